@@ -1,0 +1,37 @@
+/** Packages that ship only ES modules or untranspiled source. */
+const TO_TRANSFORM = ['@?react-native', '@?expo', '@react-navigation', 'standard-navigation'];
+
+function phone(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TO_TRANSFORM.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+// A *.test.ts file runs in plain Node. A *.test.tsx file runs once as iOS and once as Android.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
