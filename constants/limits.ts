@@ -1,0 +1,22 @@
+const MEGABYTE = 1024 * 1024;
+
+export const FREE_LIMITS = { projects: 1, tasks: 5 } as const;
+
+/** In characters. */
+export const TEXT_LIMITS = {
+  projectName: 80,
+  taskName: 120,
+  phaseName: 120,
+  notes: 2000,
+  checklistItem: 200,
+} as const;
+
+export const PLAN_LIMITS = {
+  tasks: 20_000,
+  images: 10,
+  lagDays: 3650,
+  firstYear: 1900,
+  lastYear: 2200,
+} as const;
+
+export const IMPORT_LIMITS = { fileBytes: 25 * MEGABYTE, inflatedLinkBytes: 5 * MEGABYTE } as const;

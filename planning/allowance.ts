@@ -1,0 +1,68 @@
+import { FEATURES, TIERS, type Feature } from '@/constants/features';
+import { FREE_LIMITS, PLAN_LIMITS } from '@/constants/limits';
+import { ALLOWED_DAYS } from '@/planning/days';
+import { summarize } from '@/planning/summary';
+import type { Tier } from '@/types/billing.types';
+import type { Change, EditOutcome } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
+import { countText } from '@/utils/countText';
+
+/** Why something was not done: it needs a higher tier, or it breaks a rule. */
+export type Refusal = { feature: Feature } | { message: string };
+
+export const IMAGE_LIMIT_MESSAGE = `Up to ${PLAN_LIMITS.images} images per project.`;
+export const TASK_LIMIT_MESSAGE = `Up to ${countText(PLAN_LIMITS.tasks, 'task')} per project.`;
+export const YEAR_LIMIT_MESSAGE = `Dates must lie between ${PLAN_LIMITS.firstYear} and ${PLAN_LIMITS.lastYear}.`;
+
+export function tierIncludes(tier: Tier, feature: Feature): boolean {
+  return TIERS.indexOf(tier) >= TIERS.indexOf(FEATURES[feature].tier);
+}
+
+export function allowsTasks(tier: Tier, count: number): boolean {
+  return count <= FREE_LIMITS.tasks || tierIncludes(tier, 'moreTasks');
+}
+
+export function allowsProjects(tier: Tier, count: number): boolean {
+  return count <= FREE_LIMITS.projects || tierIncludes(tier, 'moreProjects');
+}
+
+function refuseTaskCount(tier: Tier, project: Project): Refusal | null {
+  if (project.tasks.length > PLAN_LIMITS.tasks) return { message: TASK_LIMIT_MESSAGE };
+  return allowsTasks(tier, project.tasks.length) ? null : { feature: 'moreTasks' };
+}
+
+function refuseDates(project: Project): Refusal | null {
+  const { span } = summarize(project);
+  const isOutside = span && (span.start < ALLOWED_DAYS.start || span.end > ALLOWED_DAYS.end);
+  return isOutside ? { message: YEAR_LIMIT_MESSAGE } : null;
+}
+
+/** Judges a new, copied or imported project. Its links and checklists come along at any tier. */
+export function refuseProject(tier: Tier, projectCount: number, project: Project): Refusal | null {
+  if (!allowsProjects(tier, projectCount + 1)) return { feature: 'moreProjects' };
+  return refuseTaskCount(tier, project) ?? refuseDates(project);
+}
+
+/** Judges only what an edit adds, so that all that exists stays editable after a drop in tier. */
+export function refuseEdit(tier: Tier, { project, changes }: EditOutcome): Refusal | null {
+  const adds = (list: Change<unknown>[]) => list.some((change) => !change.before);
+  const uses: [Feature, () => boolean][] = [
+    ['checklists', () => adds(changes.checklist)],
+    ['reminders', () => adds(changes.reminders)],
+    ['images', () => adds(changes.images)],
+    ['dependencies', () => adds(changes.dependencies)],
+    ['baseline', () => changes.baselines.some(({ after }) => after)],
+    [
+      'fixedDates',
+      () => changes.tasks.some(({ before, after }) => after?.isFixed && !before?.isFixed),
+    ],
+  ];
+  for (const [feature, isUsed] of uses) {
+    if (!tierIncludes(tier, feature) && isUsed()) return { feature };
+  }
+  if (project.images.length > PLAN_LIMITS.images && adds(changes.images)) {
+    return { message: IMAGE_LIMIT_MESSAGE };
+  }
+  const tooMany = refuseTaskCount(tier, project);
+  return tooMany && adds(changes.tasks) ? tooMany : refuseDates(project);
+}

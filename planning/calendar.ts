@@ -1,0 +1,95 @@
+import { weekdayOf } from '@/planning/days';
+import type { Day, Holiday, Span, WorkCalendar } from '@/types/calendar.types';
+import type { ProjectSettings } from '@/types/project.types';
+
+// Working days are numbered in sequence. A day and its number convert both ways without walking
+// the calendar, so a duration is a subtraction however long it is.
+// A worklet can call only the worklets above it.
+
+type WorkWeek = Pick<ProjectSettings, 'weekendDays' | 'extraDaysOff'>;
+
+/** The calendar that skips a project's days off, whether or not its durations do. */
+export function calendarWithDaysOff(week: WorkWeek, holidays: readonly Holiday[]): WorkCalendar {
+  const isWorked = (day: Day) => !week.weekendDays.includes(weekdayOf(day));
+  const places = [0, 1, 2, 3, 4, 5, 6];
+  const workedPlaces = places.filter(isWorked);
+  const listed = new Set([...week.extraDaysOff, ...holidays.map((holiday) => holiday.day)]);
+  const calendar: WorkCalendar = {
+    workedPlaces,
+    workedBefore: places.map((place) => countBelow(workedPlaces, place)),
+    daysOff: [...listed].filter(isWorked).sort((a, b) => a - b),
+    daysOffNumbers: [],
+  };
+  return {
+    ...calendar,
+    daysOffNumbers: calendar.daysOff.map((day) => workingDayNumber(calendar, day)),
+  };
+}
+
+/** The calendar in which a project counts durations and lags. */
+export function schedulingCalendar(
+  settings: WorkWeek & Pick<ProjectSettings, 'workingDaysOnly'>,
+  holidays: readonly Holiday[],
+): WorkCalendar {
+  return settings.workingDaysOnly ? calendarWithDaysOff(settings, holidays) : EVERY_DAY;
+}
+
+function countBelow(ascending: number[], limit: number): number {
+  'worklet';
+  let low = 0;
+  let high = ascending.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (ascending[middle] < limit) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** A day off has the number of the next working day. */
+export function workingDayNumber(calendar: WorkCalendar, day: Day): number {
+  'worklet';
+  const place = ((day % 7) + 7) % 7;
+  const inEarlierWeeks = ((day - place) / 7) * calendar.workedPlaces.length;
+  return inEarlierWeeks + calendar.workedBefore[place] - countBelow(calendar.daysOff, day);
+}
+
+export function workingDayAt(calendar: WorkCalendar, number: number): Day {
+  'worklet';
+  const perWeek = calendar.workedPlaces.length;
+  const withDaysOff = number + countBelow(calendar.daysOffNumbers, number + 1);
+  const place = ((withDaysOff % perWeek) + perWeek) % perWeek;
+  return ((withDaysOff - place) / perWeek) * 7 + calendar.workedPlaces[place];
+}
+
+export function countWorkingDays(calendar: WorkCalendar, start: Day, end: Day): number {
+  'worklet';
+  return workingDayNumber(calendar, end + 1) - workingDayNumber(calendar, start);
+}
+
+export function isWorkingDay(calendar: WorkCalendar, day: Day): boolean {
+  return countWorkingDays(calendar, day, day) === 1;
+}
+
+export function workingDayOnOrAfter(calendar: WorkCalendar, day: Day): Day {
+  'worklet';
+  return workingDayAt(calendar, workingDayNumber(calendar, day));
+}
+
+/** At least 1, also for a task that was typed onto days off. */
+export function durationOf(calendar: WorkCalendar, span: Span): number {
+  'worklet';
+  return countWorkingDays(calendar, span.start, span.end) || 1;
+}
+
+/** Starts on the first working day from `earliest` and ends where the duration runs out. */
+export function spanFrom(calendar: WorkCalendar, earliest: Day, duration: number): Span {
+  'worklet';
+  const first = workingDayNumber(calendar, earliest);
+  return {
+    start: workingDayAt(calendar, first),
+    end: workingDayAt(calendar, first + duration - 1),
+  };
+}
+
+export const EVERY_DAY = calendarWithDaysOff({ weekendDays: [], extraDaysOff: [] }, []);

@@ -1,0 +1,59 @@
+import { RECORD_KINDS, recordsOf } from '@/planning/records';
+import type { Change, Changes } from '@/types/edit.types';
+import type { Project, Stamped } from '@/types/project.types';
+
+/** Records are immutable, so one has changed exactly when it is another object. */
+export function diffRecords<T extends Stamped>(before: T[], after: T[]): Change<T>[] {
+  const changes: Change<T>[] = [];
+  if (before === after) return changes;
+
+  // Most edits leave every record in its place, which needs no look-up by id.
+  const shared = Math.min(before.length, after.length);
+  let index = 0;
+  for (; index < shared; index++) {
+    const old = before[index];
+    const current = after[index];
+    if (old === current) continue;
+    if (old.id !== current.id) break;
+    changes.push({ before: old, after: current });
+  }
+
+  const unmatched = new Map<string, T>();
+  for (const old of before.slice(index)) unmatched.set(old.id, old);
+  for (const current of after.slice(index)) {
+    const old = unmatched.get(current.id);
+    unmatched.delete(current.id);
+    if (old !== current) changes.push({ before: old, after: current });
+  }
+  for (const old of unmatched.values()) changes.push({ before: old, after: undefined });
+  return changes;
+}
+
+export function diffProjects(before: Project, after: Project): Changes {
+  const entries = RECORD_KINDS.map((kind) => [
+    kind,
+    diffRecords(recordsOf(before, kind), recordsOf(after, kind)),
+  ]);
+  return Object.fromEntries(entries) as Changes;
+}
+
+export function countChanges(changes: Changes): number {
+  return RECORD_KINDS.reduce((count, kind) => count + changes[kind].length, 0);
+}
+
+/** Swaps in records by id. `undefined` deletes one, and an unknown id is added at the end. */
+export function replaceRecords<T extends Stamped>(
+  records: T[],
+  replacements: ReadonlyMap<string, T | undefined>,
+): T[] {
+  if (replacements.size === 0) return records;
+  const waiting = new Map(replacements);
+  const result: T[] = [];
+  for (const record of records) {
+    const replacement = waiting.get(record.id);
+    if (!waiting.delete(record.id)) result.push(record);
+    else if (replacement) result.push(replacement);
+  }
+  for (const added of waiting.values()) if (added) result.push(added);
+  return result;
+}

@@ -1,0 +1,60 @@
+import { ORDER_GAP } from '@/planning/ordering';
+import { UNSTAMPED, blankProject } from '@/planning/records';
+import type { Span } from '@/types/calendar.types';
+import type { NewId, Project, Stamped } from '@/types/project.types';
+
+/**
+ * The same plan as a new local project: fresh ids, and no history or tie to Drive. Image files are
+ * shared with the original, since a file is cleared only when no project refers to it.
+ */
+export function copyProject(source: Project, newId: NewId, now: number): Project {
+  const freshIds = (records: Stamped[]) => new Map(records.map(({ id }) => [id, newId()]));
+  const phaseIds = freshIds(source.phases);
+  const taskIds = freshIds(source.tasks);
+  const stamp = UNSTAMPED;
+
+  function copyOwned<T extends Stamped & { taskId: string }>(record: T): T {
+    return { ...record, id: newId(), stamp, taskId: taskIds.get(record.taskId)! };
+  }
+
+  function copySpans(spans: Record<string, Span>): Record<string, Span> {
+    const kept = Object.entries(spans).filter(([id]) => taskIds.has(id));
+    return Object.fromEntries(kept.map(([id, span]) => [taskIds.get(id), span]));
+  }
+
+  return {
+    ...blankProject(newId(), now, { ...source.settings, stamp }),
+    phases: source.phases.map((phase, place) => ({
+      ...phase,
+      id: phaseIds.get(phase.id)!,
+      stamp,
+      order: place * ORDER_GAP,
+    })),
+    tasks: source.tasks.map((task, place) => ({
+      ...task,
+      id: taskIds.get(task.id)!,
+      stamp,
+      order: place * ORDER_GAP,
+      pushedAt: 0,
+      phaseId: phaseIds.get(task.phaseId ?? '') ?? null,
+    })),
+    dependencies: source.dependencies.map((link) => ({
+      id: newId(),
+      stamp,
+      fromTaskId: taskIds.get(link.fromTaskId)!,
+      toTaskId: taskIds.get(link.toTaskId)!,
+      lagDays: link.lagDays,
+    })),
+    checklist: source.checklist.map((item, place) => ({
+      ...copyOwned(item),
+      order: place * ORDER_GAP,
+    })),
+    reminders: source.reminders.map(copyOwned),
+    images: source.images.map(copyOwned),
+    baselines: source.baselines.map((saved) => ({
+      ...saved,
+      stamp,
+      spans: copySpans(saved.spans),
+    })),
+  };
+}

@@ -1,0 +1,20 @@
+import { durationOf, spanFrom, workingDayAt, workingDayNumber } from '@/planning/calendar';
+import type { Edit } from '@/types/edit.types';
+import type { Task } from '@/types/project.types';
+
+/**
+ * Moves the chosen tasks together by days of the project's calendar, which keeps the gaps between
+ * them as well as their durations.
+ */
+export function shiftTasks(isChosen: (task: Task) => boolean, days: number): Edit {
+  return (project, { calendar }) => {
+    if (days === 0) return project;
+    const tasks = project.tasks.map((task) => {
+      if (!isChosen(task)) return task;
+      const first = workingDayAt(calendar, workingDayNumber(calendar, task.start) + days);
+      const { start, end } = spanFrom(calendar, first, durationOf(calendar, task));
+      return { ...task, start, end };
+    });
+    return { ...project, tasks };
+  };
+}

@@ -1,0 +1,46 @@
+import type { Day, Span } from '@/types/calendar.types';
+
+/** How dates and rows become points, on the screen or on a page. */
+export interface Scale {
+  /** The day whose left edge is at x = 0. */
+  origin: Day;
+  dayWidth: number;
+  rowHeight: number;
+  barHeight: number;
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+const DIAMOND_TO_BAR = 6 / 7;
+
+/** The left edge of a day's column. */
+export function xOf(scale: Scale, day: Day): number {
+  'worklet';
+  return (day - scale.origin) * scale.dayWidth;
+}
+
+/** Where the today line and a milestone stand. */
+export function middleOf(scale: Scale, day: Day): number {
+  'worklet';
+  return xOf(scale, day + 0.5);
+}
+
+export function widthOf(scale: Scale, span: Span): number {
+  'worklet';
+  return (span.end - span.start + 1) * scale.dayWidth;
+}
+
+/** The box around a bar, or around the corners of a milestone's diamond. */
+export function barBox(scale: Scale, span: Span, row: number, isMilestone: boolean): Box {
+  'worklet';
+  const height = isMilestone ? scale.barHeight * DIAMOND_TO_BAR : scale.barHeight;
+  const top = row * scale.rowHeight + (scale.rowHeight - height) / 2;
+  if (isMilestone)
+    return { left: middleOf(scale, span.start) - height / 2, top, width: height, height };
+  return { left: xOf(scale, span.start), top, width: widthOf(scale, span), height };
+}

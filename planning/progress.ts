@@ -1,0 +1,62 @@
+import { countWorkingDays, durationOf } from '@/planning/calendar';
+import { replaceRecords } from '@/planning/changes';
+import type { Day, WorkCalendar } from '@/types/calendar.types';
+import type { ChecklistItem, Project, Task } from '@/types/project.types';
+import { memoize } from '@/utils/memoize';
+
+export type Lateness = 'late' | 'overdue' | null;
+
+/** Progress and the checkmark always change together. */
+export function progressFields(progress: number): Pick<Task, 'progress' | 'done'> {
+  return { progress, done: progress === 100 };
+}
+
+/** Rounded, but never up to 100, which would call unfinished work done. */
+function roundPercent(percent: number): number {
+  return percent < 100 ? Math.min(99, Math.round(percent)) : 100;
+}
+
+export function checklistProgress(items: readonly Pick<ChecklistItem, 'checked'>[]): number {
+  return roundPercent((items.filter((item) => item.checked).length / items.length) * 100);
+}
+
+/** Weighted by calendar days, of which a milestone has one. */
+export function overallProgress(tasks: readonly Task[]): number {
+  let days = 0;
+  let weighted = 0;
+  for (const task of tasks) {
+    const length = task.end - task.start + 1;
+    days += length;
+    weighted += task.progress * length;
+  }
+  return days === 0 ? 0 : roundPercent(weighted / days);
+}
+
+export function latenessOf(task: Task, today: Day, calendar: WorkCalendar): Lateness {
+  if (task.done || today <= task.start) return null;
+  if (today > task.end) return 'overdue';
+  const elapsed = countWorkingDays(calendar, task.start, today - 1);
+  return task.progress * durationOf(calendar, task) < elapsed * 100 ? 'late' : null;
+}
+
+const progressByTask = memoize((checklist: ChecklistItem[]) => {
+  const lists = new Map<string, ChecklistItem[]>();
+  for (const item of checklist) {
+    const items = lists.get(item.taskId);
+    if (items) items.push(item);
+    else lists.set(item.taskId, [item]);
+  }
+  return new Map([...lists].map(([taskId, items]) => [taskId, checklistProgress(items)]));
+});
+
+/** Sets the progress of every task that has a checklist. */
+export function withChecklistProgress(project: Project): Project {
+  if (project.checklist.length === 0) return project;
+  const wanted = progressByTask(project.checklist);
+  const updated = new Map<string, Task>();
+  for (const task of project.tasks) {
+    const progress = wanted.get(task.id) ?? task.progress;
+    if (progress !== task.progress) updated.set(task.id, { ...task, ...progressFields(progress) });
+  }
+  return { ...project, tasks: replaceRecords(project.tasks, updated) };
+}

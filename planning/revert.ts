@@ -1,0 +1,80 @@
+import { diffProjects, replaceRecords } from '@/planning/changes';
+import { linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
+import {
+  RECORD_KINDS,
+  byId,
+  keepWhere,
+  recordsOf,
+  withRecords,
+  withoutOrphans,
+} from '@/planning/records';
+import { settle, tidy } from '@/planning/settle';
+import { isKnockOn, nextEditTime, stampChanges } from '@/planning/stamps';
+import type { Change, Changes, EditContext, EditOutcome } from '@/types/edit.types';
+import type { Project, Stamped, Task } from '@/types/project.types';
+
+/** Stamps are left out, because taking back a later step has renewed them. */
+function hasSameContent<T extends Stamped>(a: T | undefined, b: T | undefined): boolean {
+  if (a === b) return true;
+  if (!a || !b) return false;
+  for (const field in a) {
+    if (a[field] !== b[field] && field !== 'stamp' && field !== 'pushedAt') return false;
+  }
+  return true;
+}
+
+function restoreEdited(records: Stamped[], changes: Change<Stamped>[]): Stamped[] {
+  const restored = new Map<string, Stamped | undefined>();
+  for (const change of changes) {
+    if (isKnockOn(change)) continue;
+    const { id } = (change.after ?? change.before)!;
+    if (hasSameContent(byId(records).get(id), change.after)) restored.set(id, change.before);
+  }
+  return replaceRecords(records, restored);
+}
+
+/** A task that was only pushed goes back as a push too, keeping the stamp that it has now. */
+function restoreKnockOns(project: Project, changes: Change<Task>[]): Project {
+  const restored = new Map<string, Task>();
+  const tasks = byId(project.tasks);
+  for (const change of changes) {
+    const { before, after } = change;
+    const current = before && isKnockOn(change) ? tasks.get(before.id) : undefined;
+    if (!before || !current || !hasSameContent(current, after)) continue;
+    const pushedAt = before.start === current.start ? current.pushedAt : project.updatedAt;
+    restored.set(before.id, { ...before, stamp: current.stamp, pushedAt });
+  }
+  return { ...project, tasks: replaceRecords(project.tasks, restored) };
+}
+
+/** Restored links come last in the list, so they are the ones to give way. */
+function withoutMisfits(project: Project): Project {
+  const whole = withoutOrphans(project);
+  const links = withoutRepeatedLinks(whole.dependencies);
+  const closing = linksClosingLoops(links);
+  return { ...whole, dependencies: keepWhere(links, (link) => !closing.has(link)) };
+}
+
+/**
+ * Takes a step back, as a new edit with new stamps. Reverting the changes that it reports is Redo.
+ * A record that someone else has changed since is left alone, and when a merge has come between,
+ * what is restored is made to fit their work.
+ */
+export function revert(
+  project: Project,
+  step: Changes,
+  context: EditContext & { hasMerged: boolean },
+): EditOutcome {
+  let restored = { ...project, updatedAt: nextEditTime(project, context.now) };
+  for (const kind of RECORD_KINDS) {
+    restored = withRecords(restored, kind, restoreEdited(recordsOf(project, kind), step[kind]));
+  }
+  if (context.hasMerged) restored = withoutMisfits(restored);
+
+  restored = stampChanges(restored, diffProjects(project, restored), context.deviceId);
+  restored = restoreKnockOns(restored, step.tasks);
+  restored = context.hasMerged
+    ? settle(restored, diffProjects(project, restored), context.calendar)
+    : tidy(restored);
+  return { project: restored, changes: diffProjects(project, restored) };
+}

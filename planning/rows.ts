@@ -1,0 +1,56 @@
+import { overallSpan } from '@/planning/days';
+import { overallProgress } from '@/planning/progress';
+import type { Span } from '@/types/calendar.types';
+import type { Phase, Project, Task } from '@/types/project.types';
+
+export interface PhaseRow {
+  id: string;
+  phase: Phase;
+  tasks: Task[];
+  /** Null while the phase has no tasks. */
+  span: Span | null;
+  progress: number;
+  isCollapsed: boolean;
+}
+
+/** A line of the chart, the list or the PDF. */
+export type Row = Task | PhaseRow;
+
+export function isPhaseRow(row: Row): row is PhaseRow {
+  return 'phase' in row;
+}
+
+/** Tasks outside any phase come first, as do those whose phase another device has deleted. */
+export function rowsOf(
+  { tasks, phases }: Pick<Project, 'tasks' | 'phases'>,
+  collapsedPhaseIds: readonly string[] = [],
+): Row[] {
+  if (phases.length === 0) return tasks;
+
+  const rows: Row[] = [];
+  const members = new Map<string | null, Task[]>(phases.map((phase) => [phase.id, []]));
+  for (const task of tasks) (members.get(task.phaseId) ?? rows).push(task);
+
+  const collapsed = new Set(collapsedPhaseIds);
+  for (const phase of phases) {
+    const own = members.get(phase.id)!;
+    const isCollapsed = collapsed.has(phase.id);
+    const span = overallSpan(own);
+    rows.push({
+      id: phase.id,
+      phase,
+      tasks: own,
+      span,
+      progress: overallProgress(own),
+      isCollapsed,
+    });
+    if (!isCollapsed) for (const task of own) rows.push(task);
+  }
+  return rows;
+}
+
+export function togglePhase(project: Project, phaseId: string): Project {
+  const collapsed = new Set(project.collapsedPhaseIds);
+  if (!collapsed.delete(phaseId)) collapsed.add(phaseId);
+  return { ...project, collapsedPhaseIds: [...collapsed] };
+}

@@ -1,0 +1,35 @@
+import { isSameSpan } from '@/planning/days';
+import { inOrder } from '@/planning/ordering';
+import { withChecklistProgress } from '@/planning/progress';
+import { pushTasks } from '@/planning/pushing';
+import type { WorkCalendar } from '@/types/calendar.types';
+import type { Changes } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
+
+/** The tasks whose links these changes may have broken. */
+function rescheduledIds(changes: Changes): string[] {
+  const ids: string[] = [];
+  for (const { before, after } of changes.tasks) {
+    if (!after) continue;
+    if (!before || !isSameSpan(before, after) || before.isFixed !== after.isFixed)
+      ids.push(after.id);
+  }
+  for (const { after } of changes.dependencies) if (after) ids.push(after.toTaskId);
+  return ids;
+}
+
+/** Puts rows in order and makes progress agree with checklists. No date changes. */
+export function tidy(project: Project): Project {
+  return withChecklistProgress({
+    ...project,
+    phases: inOrder(project.phases),
+    tasks: inOrder(project.tasks),
+    checklist: inOrder(project.checklist),
+  });
+}
+
+/** Brings about all that follows from changes that the project already holds. */
+export function settle(project: Project, changes: Changes, calendar: WorkCalendar): Project {
+  const tidied = tidy(project);
+  return { ...tidied, tasks: pushTasks(tidied, rescheduledIds(changes), calendar) };
+}

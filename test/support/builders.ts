@@ -1,0 +1,122 @@
+import { applyEdit } from '@/planning/applyEdit';
+import { calendarWithDaysOff, schedulingCalendar } from '@/planning/calendar';
+import { dayFromIso, isoFromDay } from '@/planning/days';
+import { ORDER_GAP } from '@/planning/ordering';
+import { UNSTAMPED, blankProject, blankTask } from '@/planning/records';
+import { tidy } from '@/planning/settle';
+import type { Span } from '@/types/calendar.types';
+import type { Edit, EditContext } from '@/types/edit.types';
+import type {
+  ChecklistItem,
+  Dependency,
+  ImageAttachment,
+  Phase,
+  Project,
+  ProjectSettings,
+  Reminder,
+  Task,
+} from '@/types/project.types';
+
+// Builders take ISO dates, and a task's or phase's id is its name. 3 May 2027 is a Monday.
+
+export const day = dayFromIso;
+
+/** Monday 3 May 2027 at 08:00 on the device's clock. */
+export const NOW = new Date(2027, 4, 3, 8).getTime();
+
+export const weekdaysOnly = calendarWithDaysOff({ weekendDays: [0, 6], extraDaysOff: [] }, []);
+
+let idsMade = 0;
+export const newId = () => `id-${++idsMade}`;
+
+type TaskFields = Partial<Omit<Task, 'start' | 'end'>> & { start?: string; end?: string };
+
+export function aTask({
+  name = 'Task',
+  start = '2027-05-03',
+  end = start,
+  ...rest
+}: TaskFields = {}): Task {
+  const progress = rest.done ? 100 : 0;
+  return blankTask({ id: name, name, start: day(start), end: day(end), progress, ...rest });
+}
+
+export function aLink(fromTaskId: string, toTaskId: string, lagDays = 0): Dependency {
+  return { id: `${fromTaskId}>${toTaskId}`, stamp: UNSTAMPED, fromTaskId, toTaskId, lagDays };
+}
+
+export function aPhase(name: string): Phase {
+  return { id: name, stamp: UNSTAMPED, name, order: 0 };
+}
+
+export function anItem(taskId: string, text: string, checked = false): ChecklistItem {
+  return { id: `${taskId}:${text}`, stamp: UNSTAMPED, taskId, text, checked, order: 0 };
+}
+
+export function aReminder(taskId: string, fields: Partial<Reminder> = {}): Reminder {
+  return {
+    id: newId(),
+    stamp: UNSTAMPED,
+    taskId,
+    kind: 'start',
+    time: '09:00',
+    customOffsetDays: 0,
+    ...fields,
+  };
+}
+
+export function anImage(taskId: string, fields: Partial<ImageAttachment> = {}): ImageAttachment {
+  const id = newId();
+  return {
+    id,
+    stamp: UNSTAMPED,
+    taskId,
+    fileName: `${id}.jpg`,
+    width: 800,
+    height: 600,
+    createdAt: NOW,
+    ...fields,
+  };
+}
+
+type ProjectFields = Partial<Omit<Project, 'settings'>> & {
+  name?: string;
+  settings?: Partial<ProjectSettings>;
+};
+
+/** Rows keep the order in which they are given. */
+export function aProject({ name = 'Kitchen', settings, ...rest }: ProjectFields = {}): Project {
+  const numbered = <T>(records: T[] = []) =>
+    records.map((record, place) => ({ ...record, order: place * ORDER_GAP }));
+  return tidy({
+    ...blankProject(name, NOW, { name, ...settings }),
+    ...rest,
+    phases: numbered(rest.phases),
+    tasks: numbered(rest.tasks),
+    checklist: numbered(rest.checklist),
+  });
+}
+
+export function aContext(project: Project, fields: Partial<EditContext> = {}): EditContext {
+  const calendar = schedulingCalendar(project.settings, []);
+  return { calendar, newId, deviceId: 'phone', now: NOW, ...fields };
+}
+
+/** The project after an edit has taken the app's own path. */
+export function edited(project: Project, edit: Edit, context: Partial<EditContext> = {}): Project {
+  return applyEdit(project, edit, aContext(project, context)).project;
+}
+
+export function taskNamed(project: Project, name: string): Task {
+  const task = project.tasks.find((candidate) => candidate.name === name);
+  if (!task) throw new Error(`No task is named ${name}`);
+  return task;
+}
+
+export function isoDates(span: Span): [string, string] {
+  return [isoFromDay(span.start), isoFromDay(span.end)];
+}
+
+export function datesOf(project: Project, taskName: string): [string, string] {
+  return isoDates(taskNamed(project, taskName));
+}

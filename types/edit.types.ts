@@ -1,0 +1,28 @@
+import type { WorkCalendar } from '@/types/calendar.types';
+import type { NewId, Project, RecordKind, RecordsByKind } from '@/types/project.types';
+
+export interface EditTools {
+  calendar: WorkCalendar;
+  newId: NewId;
+}
+
+/** What a person changed. It need not stamp, sort, push or tidy: `applyEdit` does those. */
+export type Edit = (project: Project, tools: EditTools) => Project;
+
+export interface EditContext extends EditTools {
+  deviceId: string;
+  now: number;
+}
+
+/** A record added (no `before`), changed, or deleted (no `after`). */
+export interface Change<T> {
+  before: T | undefined;
+  after: T | undefined;
+}
+
+export type Changes = { [Kind in RecordKind]: Change<RecordsByKind[Kind]>[] };
+
+export interface EditOutcome {
+  project: Project;
+  changes: Changes;
+}

@@ -1,0 +1,9 @@
+/** "1 task", "1,200 tasks". */
+export function countText(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+/** A length in the project's own unit: "3 days" or "3 working days". */
+export function durationText(days: number, workingDaysOnly: boolean): string {
+  return countText(days, workingDaysOnly ? 'working day' : 'day');
+}

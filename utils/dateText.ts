@@ -1,0 +1,47 @@
+import { MS_PER_DAY } from '@/constants/time';
+import type { Day, Span } from '@/types/calendar.types';
+
+export type DateText = ReturnType<typeof createDateText>;
+
+/** Every way that the app writes a date, in one locale. The examples are British. */
+export function createDateText(locale: string) {
+  // Intl is slow on Android, where each call crosses into Java, so each text is made once.
+  function style(options: Intl.DateTimeFormatOptions) {
+    const texts = new Map<Day, string>();
+    let format: Intl.DateTimeFormat | undefined;
+    return (day: Day): string => {
+      format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      const text = texts.get(day) ?? format.format(day * MS_PER_DAY);
+      texts.set(day, text);
+      return text;
+    };
+  }
+
+  return {
+    /** 6 May */
+    short: style({ day: 'numeric', month: 'short' }),
+    /** 6 Sept 2027 */
+    withYear: style({ day: 'numeric', month: 'short', year: 'numeric' }),
+    /** 6 September 2027 */
+    spoken: style({ day: 'numeric', month: 'long', year: 'numeric' }),
+    /** Thu 6 May */
+    withWeekday: style({ weekday: 'short', day: 'numeric', month: 'short' }),
+    /** Thursday 6 May */
+    headline: style({ weekday: 'long', day: 'numeric', month: 'long' }),
+    /** Sept */
+    month: style({ month: 'short' }),
+    /** Sept 2027 */
+    monthAndYear: style({ month: 'short', year: 'numeric' }),
+    /** Thursday */
+    weekday: style({ weekday: 'long' }),
+    /** Thu */
+    weekdayShort: style({ weekday: 'short' }),
+    /** T */
+    weekdayLetter: style({ weekday: 'narrow' }),
+  };
+}
+
+/** "6 May – 10 May", or the one date of a one-day span. */
+export function spanText({ start, end }: Span, write: (day: Day) => string): string {
+  return start === end ? write(start) : `${write(start)} – ${write(end)}`;
+}
