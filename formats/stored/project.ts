@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import { RECORD_SCHEMAS, spanSchema, tombstoneSchema } from '@/formats/stored/records';
+import { conflictSchema, driveLinkSchema } from '@/formats/stored/sync';
+import { summarize } from '@/planning/summary';
+import type { Project } from '@/types/project.types';
+
+const STORAGE_VERSION = 1;
+
+/** Even with the longest notes, a part stays under the 2 MB that Android can read back. */
+const RECORDS_PER_PART = 128;
+
+const { settings: settingsSchema, ...recordLists } = RECORD_SCHEMAS;
+const LIST_SCHEMAS = { ...recordLists, tombstones: tombstoneSchema, conflicts: conflictSchema };
+
+type ListName = keyof typeof LIST_SCHEMAS;
+const LIST_NAMES = Object.keys(LIST_SCHEMAS) as ListName[];
+
+const headSchema = z.object({
+  formatVersion: z.literal(STORAGE_VERSION),
+  summary: z.object({
+    id: z.string(),
+    name: z.string(),
+    colour: z.string(),
+    createdAt: z.number(),
+    span: spanSchema.nullable(),
+    taskCount: z.number(),
+    progress: z.number(),
+    isShared: z.boolean(),
+  }),
+  fields: z.object({
+    id: z.string(),
+    createdAt: z.number(),
+    updatedAt: z.number(),
+    settings: settingsSchema,
+    collapsedPhaseIds: z.array(z.string()),
+    drive: driveLinkSchema.nullable(),
+  }),
+  parts: z.array(z.object({ list: z.enum(LIST_NAMES), number: z.number() })),
+});
+
+const summaryOnlySchema = headSchema.pick({ formatVersion: true, summary: true });
+
+type Head = z.infer<typeof headSchema>;
+
+/** A slice of one of a project's lists. Once written under its number it never changes. */
+export interface Part {
+  list: ListName;
+  number: number;
+  records: readonly unknown[];
+}
+
+/** Slices a project's lists, reusing each written part whose records are unchanged. */
+export function splitIntoParts(
+  project: Project,
+  written: Part[],
+  nextNumber: () => number,
+): Part[] {
+  const byFirstRecord = new Map(written.map((part) => [part.records[0], part]));
+  const parts: Part[] = [];
+  for (const list of LIST_NAMES) {
+    const all: readonly unknown[] = project[list];
+    const intactPartAt = (index: number) => {
+      const part = byFirstRecord.get(all[index]);
+      // A short part is rewritten along with its neighbours, or the list would splinter.
+      const isWorthKeeping =
+        part &&
+        (part.records.length * 2 >= RECORDS_PER_PART || index + part.records.length === all.length);
+      return isWorthKeeping &&
+        part.records.every((record, offset) => record === all[index + offset])
+        ? part
+        : undefined;
+    };
+
+    let start = 0;
+    while (start < all.length) {
+      let part = intactPartAt(start);
+      if (!part) {
+        const limit = Math.min(all.length, start + RECORDS_PER_PART);
+        let end = start + 1;
+        while (end < limit && !intactPartAt(end)) end++;
+        part = { list, number: nextNumber(), records: all.slice(start, end) };
+      }
+      parts.push(part);
+      start += part.records.length;
+    }
+  }
+  return parts;
+}
+
+export function writeHead(project: Project, parts: Part[]): string {
+  const { id, createdAt, updatedAt, settings, collapsedPhaseIds, drive } = project;
+  const head: Head = {
+    formatVersion: STORAGE_VERSION,
+    summary: summarize(project),
+    fields: { id, createdAt, updatedAt, settings, collapsedPhaseIds, drive },
+    parts: parts.map(({ list, number }) => ({ list, number })),
+  };
+  return JSON.stringify(head);
+}
+
+// The readers throw on anything missing, damaged or of another version.
+
+export function readSummary(text: string | null): Head['summary'] {
+  return summaryOnlySchema.parse(JSON.parse(text ?? '')).summary;
+}
+
+export function readHead(text: string | null): Head {
+  return headSchema.parse(JSON.parse(text ?? ''));
+}
+
+export function readPart({ list, number }: Head['parts'][number], text: string | null): Part {
+  return { list, number, records: z.array(LIST_SCHEMAS[list]).parse(JSON.parse(text ?? '')) };
+}
+
+export function joinParts(head: Head, parts: Part[]): Project {
+  const lists = LIST_NAMES.map((list) => [
+    list,
+    parts.filter((part) => part.list === list).flatMap((part) => part.records),
+  ]);
+  return { ...head.fields, ...(Object.fromEntries(lists) as Pick<Project, ListName>) };
+}

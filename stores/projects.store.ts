@@ -1,0 +1,139 @@
+import { createStore } from 'zustand/vanilla';
+
+import { refuseEdit, refuseProject, type Refusal } from '@/planning/allowance';
+import { applyEdit } from '@/planning/applyEdit';
+import { NO_HISTORY, withStep, type History } from '@/planning/history';
+import { PlanError } from '@/planning/planError';
+import { revert } from '@/planning/revert';
+import { summarize } from '@/planning/summary';
+import type { Tier } from '@/types/billing.types';
+import type { WorkCalendar } from '@/types/calendar.types';
+import type { Device } from '@/types/device.types';
+import type { Edit, EditOutcome } from '@/types/edit.types';
+import type { Project, ProjectSettings, ProjectSummary } from '@/types/project.types';
+
+export interface ProjectsNeeds {
+  device: Pick<Device, 'now' | 'newId'>;
+  currentTier(): Tier;
+  calendarFor(settings: ProjectSettings): WorkCalendar;
+}
+
+export type EditResult = EditOutcome | { refusal: Refusal };
+
+export interface ProjectsState {
+  deviceId: string;
+  /** Every readable project, newest first. */
+  summaries: ProjectSummary[];
+  /** By id, those that have been read in full. */
+  loaded: Record<string, Project>;
+  histories: Record<string, History>;
+
+  /** The only way in for a new, copied, imported or joined project, so the limits always hold. */
+  add(project: Project): Refusal | null;
+  remove(projectId: string): void;
+  edit(projectId: string, edit: Edit): EditResult;
+  undo(projectId: string): EditResult;
+  redo(projectId: string): EditResult;
+  /** Takes a project as read from storage, or with a change to its device-only fields. */
+  put(project: Project): void;
+  /** Takes a project that now holds another device's work. That is no step to undo. */
+  putMerged(project: Project): void;
+}
+
+export type ProjectsStore = ReturnType<typeof createProjectsStore>;
+
+const GONE = { refusal: { message: 'This project is no longer on this device.' } };
+
+export function newestFirst(a: ProjectSummary, b: ProjectSummary): number {
+  return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
+}
+
+export function createProjectsStore({ device, currentTier, calendarFor }: ProjectsNeeds) {
+  return createStore<ProjectsState>((set, get) => {
+    const historyOf = (projectId: string) => get().histories[projectId] ?? NO_HISTORY;
+    const othersThan = (projectId: string) => get().summaries.filter(({ id }) => id !== projectId);
+
+    function commit(project: Project, history: History) {
+      set({
+        loaded: { ...get().loaded, [project.id]: project },
+        histories: { ...get().histories, [project.id]: history },
+        summaries: [...othersThan(project.id), summarize(project)].sort(newestFirst),
+      });
+    }
+
+    function contextFor(project: Project) {
+      return {
+        calendar: calendarFor(project.settings),
+        newId: device.newId,
+        deviceId: get().deviceId,
+        now: device.now(),
+        hasMerged: historyOf(project.id).hasMerged,
+      };
+    }
+
+    function moveStep(projectId: string, from: 'undo' | 'redo', to: 'undo' | 'redo'): EditResult {
+      const project = get().loaded[projectId];
+      const history = historyOf(projectId);
+      const step = history[from].at(-1);
+      if (!step) return { refusal: { message: `Nothing to ${from}.` } };
+
+      const outcome = revert(project, step, contextFor(project));
+      // Undo only returns to what the user had, so no limit stands in its way.
+      const refusal = from === 'redo' && refuseEdit(currentTier(), outcome);
+      if (refusal) return { refusal };
+      const moved = {
+        [from]: history[from].slice(0, -1),
+        [to]: withStep(history[to], outcome.changes),
+      };
+      commit(outcome.project, { ...history, ...moved });
+      return outcome;
+    }
+
+    return {
+      deviceId: '',
+      summaries: [],
+      loaded: {},
+      histories: {},
+
+      add(project) {
+        const refusal = refuseProject(currentTier(), get().summaries.length, project);
+        if (!refusal) commit(project, NO_HISTORY);
+        return refusal;
+      },
+
+      remove(projectId) {
+        const { [projectId]: _project, ...loaded } = get().loaded;
+        const { [projectId]: _history, ...histories } = get().histories;
+        set({ loaded, histories, summaries: othersThan(projectId) });
+      },
+
+      edit(projectId, edit) {
+        const project = get().loaded[projectId];
+        if (!project) return GONE;
+        let outcome: EditOutcome;
+        try {
+          outcome = applyEdit(project, edit, contextFor(project));
+        } catch (error) {
+          if (error instanceof PlanError) return { refusal: { message: error.message } };
+          throw error;
+        }
+        if (outcome.project === project) return outcome;
+
+        const refusal = refuseEdit(currentTier(), outcome);
+        if (refusal) return { refusal };
+        const history = historyOf(projectId);
+        commit(outcome.project, {
+          ...history,
+          undo: withStep(history.undo, outcome.changes),
+          redo: [],
+        });
+        return outcome;
+      },
+
+      undo: (projectId) => moveStep(projectId, 'undo', 'redo'),
+      redo: (projectId) => moveStep(projectId, 'redo', 'undo'),
+      put: (project) => commit(project, historyOf(project.id)),
+      putMerged: (project) => commit(project, { ...historyOf(project.id), hasMerged: true }),
+    };
+  });
+}
