@@ -6,3 +6,51 @@ export interface ReceivedPlan {
   /** What had to be left out or changed, a sentence each. */
   notes: string[];
 }
+
+/** A `long` link is better sent as a file, and one that is `tooLong` has to be. */
+export type LinkOffer = { fit: 'fine' | 'long'; link: string } | { fit: 'tooLong' };
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface IncomingFile {
+  /** An Android app may hand over a file with no extension, so the content decides its format. */
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** Pages as HTML, and the size of their paper in points. */
+export interface Printout {
+  html: string;
+  width: number;
+  height: number;
+}
+
+export interface Files {
+  /** Settles alike whether the file was sent or the share sheet was closed. */
+  share(file: OutgoingFile): Promise<void>;
+  /** Asks for a folder. Gives the name used, numbered if it was taken, or null when cancelled. */
+  save(file: OutgoingFile): Promise<string | null>;
+  /** Null when cancelled. A file over the size limit is refused unread, with a `PlanError`. */
+  pick(): Promise<IncomingFile | null>;
+  /** Reads the `file:` or `content:` URL of "Open with", once, within the same limit. */
+  open(url: string): Promise<IncomingFile>;
+}
+
+export interface Printer {
+  sharePdf(printout: Printout, fileName: string): Promise<void>;
+  /** Closing the print dialog is not a failure. */
+  print(printout: Printout, fileName: string): Promise<void>;
+}
+
+export interface Links {
+  /** Reports each URL that opens the app, whole and once, to one listener. Returns a way to stop. */
+  watch(listener: (url: string) => void): () => void;
+  shareText(text: string): Promise<void>;
+  /** Only on a tap, since iOS asks the user. Empty when they refuse. */
+  readClipboard(): Promise<string>;
+  copyText(text: string): Promise<void>;
+}

@@ -1,7 +1,8 @@
-import { IMPORT_LIMITS, PLAN_LIMITS } from '@/constants/limits';
+import { PLAN_LIMITS } from '@/constants/limits';
 import { describeProblem, valueAt } from '@/formats/envelope/problems';
 import { repair } from '@/formats/envelope/repair';
 import { FORMAT_VERSION, envelopeSchema, type Envelope } from '@/formats/envelope/schema';
+import { refuseLargeFile } from '@/formats/envelope/size';
 import { toProject } from '@/formats/envelope/toProject';
 import { PlanError } from '@/planning/planError';
 import type { ReceivedPlan } from '@/types/sharing.types';
@@ -13,13 +14,6 @@ export class NewerFormatError extends PlanError {
   constructor() {
     super('This plan was made by a newer version of Spanwise. Update the app to open it.');
   }
-}
-
-export function refuseLargeFile(bytes: number): void {
-  if (bytes <= IMPORT_LIMITS.fileBytes) return;
-  throw new PlanError(
-    `Files can be up to ${IMPORT_LIMITS.fileBytes / 2 ** 20} MB, and this one is larger.`,
-  );
 }
 
 function parseJson(text: string): unknown {
