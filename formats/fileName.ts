@@ -1,0 +1,35 @@
+/** In characters of up to four bytes, which leaves room in the 255 bytes that a name can have. */
+const LONGEST_TITLE = 60;
+
+/** What a file system or a file's URL refuses, and marks that would disguise the extension. */
+const UNSAFE = /[\u0000-\u001f\u007f/\\:*?"<>|[\]^\u202a-\u202e\u2066-\u2069]/g;
+
+/** A name that people recognise and every file system takes, such as `Kitchen 2027.pdf`. */
+export function fileNameFor(title: string, extension: string): string {
+  const words = title
+    .replace(UNSAFE, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[. ]+/, '');
+  const shortened = [...words]
+    .slice(0, LONGEST_TITLE)
+    .join('')
+    .replace(/[. ]+$/, '');
+  return `${shortened || 'Project'}.${extension}`;
+}
+
+/** The name itself if it is free, or else `Kitchen (2).json`, `Kitchen (3).json` and so on. */
+export function unusedFileName(name: string, takenNames: string[]): string {
+  // Many file systems ignore case, and Apple's may store an accent apart from its letter.
+  const comparable = (text: string) => text.normalize().toLowerCase();
+  const taken = new Set(takenNames.map(comparable));
+  let candidate = name;
+  for (let number = 2; taken.has(comparable(candidate)); number++) {
+    candidate = name.replace(/(\.[^.]*)?$/, ` (${number})$&`);
+  }
+  return candidate;
+}
+
+/** True of the URLs that "Open with" hands to the app. */
+export function isFileUrl(url: string): boolean {
+  return /^(file|content):/i.test(url);
+}

@@ -1,0 +1,30 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { outgoingFile, unlessCancelled } from '@/services/files.service';
+import type { Printer, Printout } from '@/types/sharing.types';
+
+/** iOS rejects when its print dialog is closed. */
+const CANCEL_CODES = ['ERR_PRINT_INCOMPLETE'];
+
+async function makePdf(printout: Printout, fileName: string): Promise<string> {
+  // Without a text zoom, Android applies the system's text size and names outgrow their column.
+  const { uri } = await printToFileAsync({ ...printout, textZoom: 100 });
+  const named = outgoingFile(fileName);
+  await new File(uri).move(named, { overwrite: true });
+  return named.uri;
+}
+
+export const phonePrinter: Printer = {
+  async sharePdf(printout, fileName) {
+    const uri = await makePdf(printout, fileName);
+    await shareAsync(uri, { mimeType: 'application/pdf', dialogTitle: fileName });
+  },
+
+  async print(printout, fileName) {
+    // A finished PDF keeps its page breaks on any paper, and gives the print job its name.
+    const uri = await makePdf(printout, fileName);
+    await unlessCancelled(printAsync({ uri, orientation: 'landscape' }), CANCEL_CODES);
+  },
+};

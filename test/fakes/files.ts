@@ -1,0 +1,67 @@
+import { refuseLargeFile } from '@/formats/envelope/size';
+import { unusedFileName } from '@/formats/fileName';
+import type { Files, IncomingFile, OutgoingFile } from '@/types/sharing.types';
+
+type Content = string | Uint8Array;
+
+function incoming(name: string, content: Content): IncomingFile {
+  return { name, bytes: typeof content === 'string' ? new TextEncoder().encode(content) : content };
+}
+
+export function createFakeFiles() {
+  const shared: OutgoingFile[] = [];
+  const saved: OutgoingFile[] = [];
+  const offered = new Map<string, IncomingFile>();
+  let picked: IncomingFile | null = null;
+  let isFolderPicked = true;
+  let failure: Error | null = null;
+
+  const files: Files = {
+    async share(file) {
+      if (failure) throw failure;
+      shared.push(file);
+    },
+    async save(file) {
+      if (failure) throw failure;
+      if (!isFolderPicked) return null;
+      const takenNames = saved.map(({ name }) => name);
+      const name = unusedFileName(file.name, takenNames);
+      saved.push({ ...file, name });
+      return name;
+    },
+    async pick() {
+      if (failure) throw failure;
+      if (picked) refuseLargeFile(picked.bytes.length);
+      return picked;
+    },
+    async open(url) {
+      const file = offered.get(url);
+      if (failure || !file) throw failure ?? new Error(`No file at ${url}`);
+      refuseLargeFile(file.bytes.length);
+      return file;
+    },
+  };
+
+  return {
+    ...files,
+    shared,
+    saved,
+    /** The file that the user picks from now on. Until then they close the picker. */
+    willPick(name: string, content: Content) {
+      picked = incoming(name, content);
+    },
+    willCancelSave(isCancelled = true) {
+      isFolderPicked = !isCancelled;
+    },
+    /** Puts a file in another app, and gives the URL that "Open with" would deliver. */
+    offer(name: string, content: Content): string {
+      const url = `content://mail/attachments/${offered.size}`;
+      offered.set(url, incoming(name, content));
+      return url;
+    },
+    /** Every call throws this until it is set to null. */
+    failWith(error: Error | null) {
+      failure = error;
+    },
+  };
+}
