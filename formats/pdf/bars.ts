@@ -1,0 +1,106 @@
+import { LIGHT } from '@/constants/theme';
+import { barMark, baselineMark, diamondMark, phaseMark, pinMark } from '@/formats/pdf/marks';
+import type { PrintOptions } from '@/formats/pdf/options';
+import type { PlacedRow } from '@/formats/pdf/pagination';
+import { LINE_HEIGHT } from '@/formats/pdf/paper';
+import { rectangle, text } from '@/formats/pdf/svg';
+import { textWidth } from '@/formats/pdf/wrapping';
+import { barBox, type Box, type Scale } from '@/planning/geometry/bars';
+import { graphOf } from '@/planning/graph';
+import { latenessOf, type Lateness } from '@/planning/progress';
+import { overrunDays } from '@/planning/pushing';
+import { byId } from '@/planning/records';
+import { isPhaseRow } from '@/planning/rows';
+import type { Span } from '@/types/calendar.types';
+import type { Dependency, Project } from '@/types/project.types';
+import { countText } from '@/utils/countText';
+
+/** A day can be far thinner than a printer's dot. */
+const THINNEST_BAR = 2;
+const PIN_ROOM = 8;
+const GAP = 3;
+const LATENESS_WORDS = { late: 'Late', overdue: 'Overdue' };
+
+/** What the chart says about tasks besides their dates. The maps are by task id. */
+export interface Remarks {
+  lateness: Map<string, NonNullable<Lateness>>;
+  baseline: Map<string, Span>;
+  /** By how many days a fixed date's predecessors run past it. */
+  overruns: Map<string, number>;
+  overrunLinks: Set<Dependency>;
+}
+
+export function remarksOn(project: Project, options: PrintOptions): Remarks {
+  const remarks: Remarks = {
+    lateness: new Map(),
+    baseline: new Map(),
+    overruns: new Map(),
+    overrunLinks: new Set(),
+  };
+  const tasks = byId(project.tasks);
+  for (const [id, span] of Object.entries(project.baselines[0]?.spans ?? {})) {
+    if (tasks.has(id)) remarks.baseline.set(id, span);
+  }
+  for (const task of project.tasks) {
+    const lateness = options.showsLateness && latenessOf(task, options.today, options.calendar);
+    if (lateness) remarks.lateness.set(task.id, lateness);
+    if (!task.isFixed) continue;
+    for (const { link } of graphOf(project.dependencies).nodes.get(task.id)?.incoming ?? []) {
+      const days = overrunDays(options.calendar, tasks.get(link.fromTaskId)!, task, link.lagDays);
+      if (days === 0) continue;
+      remarks.overrunLinks.add(link);
+      remarks.overruns.set(task.id, Math.max(days, remarks.overruns.get(task.id) ?? 0));
+    }
+  }
+  return remarks;
+}
+
+/** The chart's own box for a bar, in the middle of a row that may have several lines. */
+export function boxIn(scale: Scale, placed: PlacedRow, span: Span, isMilestone: boolean): Box {
+  const row = (placed.top + placed.height / 2) / scale.rowHeight - 0.5;
+  const box = barBox(scale, span, row, isMilestone);
+  return box.width < THINNEST_BAR ? { ...box, width: THINNEST_BAR } : box;
+}
+
+/** Goes before the bar, where no arrow leaves; failing that, after it or at the chart's edge. */
+function drawWarning(words: string, box: Box, clearBefore: number, chartWidth: number): string {
+  const width = textWidth(words) + GAP;
+  const before = box.left - clearBefore - width;
+  const left =
+    before > 0 ? before : Math.min(box.left + box.width + GAP * 3, chartWidth - width - GAP);
+  const middle = box.top + box.height / 2;
+  const ground = { left, top: middle - LINE_HEIGHT / 2, width, height: LINE_HEIGHT };
+  return (
+    rectangle(ground, LIGHT.dangerTint, 2) + text(left + width / 2, middle, words, 'centred danger')
+  );
+}
+
+export function drawBar(
+  scale: Scale,
+  placed: PlacedRow,
+  remarks: Remarks,
+  chartWidth: number,
+): string {
+  const { row } = placed.entry;
+  if (isPhaseRow(row)) {
+    return row.span ? phaseMark(boxIn(scale, placed, row.span, false), row.progress) : '';
+  }
+  const box = boxIn(scale, placed, row, row.isMilestone);
+  const lateness = remarks.lateness.get(row.id);
+  const overrun = remarks.overruns.get(row.id);
+  const planned = remarks.baseline.get(row.id);
+  const colour = lateness ? LIGHT.alert : row.colour;
+
+  let shapes = row.isMilestone ? diamondMark(box, colour) : barMark(box, colour, row.progress);
+  if (planned) shapes += baselineMark(boxIn(scale, placed, planned, false));
+  if (row.isFixed) shapes += pinMark({ x: box.left - PIN_ROOM / 2, y: box.top + box.height / 2 });
+
+  // In words as well as in red, since the page may be printed in grey.
+  const warnings = [];
+  if (lateness) warnings.push(LATENESS_WORDS[lateness]);
+  if (overrun) warnings.push(`${countText(overrun, 'day')} over`);
+  if (warnings.length === 0) return shapes;
+  return (
+    shapes + drawWarning(warnings.join(', '), box, GAP + (row.isFixed ? PIN_ROOM : 0), chartWidth)
+  );
+}

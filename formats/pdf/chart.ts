@@ -1,0 +1,91 @@
+import { LIGHT } from '@/constants/theme';
+import { drawArrows } from '@/formats/pdf/arrows';
+import { drawBar, remarksOn, type Remarks } from '@/formats/pdf/bars';
+import { drawLegend } from '@/formats/pdf/legend';
+import type { PrintOptions } from '@/formats/pdf/options';
+import { paginate, rowHeightFor, type Page } from '@/formats/pdf/pagination';
+import { HEADER_HEIGHT } from '@/formats/pdf/paper';
+import { clipped, levelLine, moved, rectangle, uprightLine } from '@/formats/pdf/svg';
+import { drawCells, drawColumnTitles, layOutTable, type Table } from '@/formats/pdf/table';
+import {
+  chartedSpan,
+  drawDateHeader,
+  drawGrid,
+  layOutTimeline,
+  type Timeline,
+} from '@/formats/pdf/timeline';
+import { middleOf, type Scale } from '@/planning/geometry/bars';
+import { isPhaseRow } from '@/planning/rows';
+import type { Project } from '@/types/project.types';
+
+const BAR_TO_ROW = 0.58;
+
+interface Layout {
+  table: Table;
+  timeline: Timeline;
+  remarks: Remarks;
+  scale: Scale;
+  /** Of the table and the bars together. */
+  width: number;
+}
+
+function drawRows({ table, timeline, remarks, scale, width }: Layout, page: Page, arrows: string) {
+  const area = { left: table.width, top: 0, width: width - table.width, height: page.height };
+  let rows = '';
+  let bars = '';
+  for (const placed of page.rows) {
+    const { entry, height } = placed;
+    const top = placed.top - page.top;
+    if (isPhaseRow(entry.row)) rows += rectangle({ left: 0, top, width, height }, LIGHT.actionTint);
+    rows += levelLine(0, top, width, 'rule') + drawCells(table, entry, top + height / 2);
+    bars += drawBar(scale, placed, remarks, area.width);
+  }
+  const { today } = timeline;
+  const todayLine =
+    today === null ? '' : uprightLine(middleOf(scale, today), 0, page.height, 'today');
+  return (
+    clipped(area, drawGrid(timeline, scale, page.height)) +
+    rows +
+    clipped(area, todayLine + moved(0, -page.top, arrows + bars))
+  );
+}
+
+function drawFrame({ table, width }: Layout, page: Page): string {
+  const height = HEADER_HEIGHT + page.height;
+  return [
+    ...[0, HEADER_HEIGHT, height].map((y) => levelLine(0, y, width, 'frame')),
+    ...[0, table.width, width].map((x) => uprightLine(x, 0, height, 'frame')),
+  ].join('');
+}
+
+/** Fits all the dates into the width, and cuts the rows into pages of at most the height. */
+export function drawChart(project: Project, options: PrintOptions, width: number, height: number) {
+  const table = layOutTable(project, options);
+  const remarks = remarksOn(project, options);
+  const span = chartedSpan([...project.tasks, ...remarks.baseline.values()]);
+  const rowHeight = rowHeightFor(table, height - HEADER_HEIGHT);
+  const scale: Scale = {
+    origin: span.start,
+    dayWidth: (width - table.width) / (span.end - span.start + 1),
+    rowHeight,
+    barHeight: rowHeight * BAR_TO_ROW,
+  };
+  const timeline = layOutTimeline(span, scale, project.settings.weekStart, options);
+  const layout = { table, timeline, remarks, scale, width };
+
+  const pages = paginate(table, rowHeight, height - HEADER_HEIGHT);
+  const arrows = drawArrows(scale, pages, project.dependencies, remarks);
+  const header =
+    rectangle({ left: 0, top: 0, width, height: HEADER_HEIGHT }, LIGHT.page) +
+    drawColumnTitles(table) +
+    moved(table.width, 0, drawDateHeader(timeline, scale));
+  return {
+    legend: drawLegend(project, remarks, timeline),
+    pages: pages.map(
+      (page, index) =>
+        header +
+        moved(0, HEADER_HEIGHT, drawRows(layout, page, arrows[index])) +
+        drawFrame(layout, page),
+    ),
+  };
+}

@@ -1,0 +1,60 @@
+import { LIGHT } from '@/constants/theme';
+import { polygon, rectangle } from '@/formats/pdf/svg';
+import { arrowHeadPath, arrowLinePath, type Point } from '@/planning/geometry/arrows';
+import type { Box, Scale } from '@/planning/geometry/bars';
+import { blend } from '@/utils/colours';
+
+// The shapes that the chart and its legend share.
+
+const TINT_SHARE = 0.38;
+const BASELINE_HEIGHT = 1.6;
+
+export function barMark(box: Box, colour: string, progress: number, radius = 2): string {
+  const whole = rectangle(box, blend(colour, LIGHT.card, TINT_SHARE), radius);
+  if (progress === 0) return whole;
+  return whole + rectangle({ ...box, width: (box.width * progress) / 100 }, colour, radius);
+}
+
+export function diamondMark({ left, top, width, height }: Box, colour: string): string {
+  const x = left + width / 2;
+  const y = top + height / 2;
+  return polygon([x, top, left + width, y, x, top + height, left, y], colour);
+}
+
+/** A thin bar whose ends point down at the tasks that it spans. */
+export function phaseMark({ left, top, width, height }: Box, progress: number): string {
+  const right = left + width;
+  const waist = top + height / 2;
+  const bottom = top + height;
+  const tooth = Math.min(height / 2.5, width / 2);
+  const end = (x: number, inner: number) =>
+    polygon([x, top, inner, top, inner, waist, x, bottom], LIGHT.navy);
+  return (
+    barMark({ left, top, width, height: height / 2 }, LIGHT.navy, progress, 0) +
+    end(left, left + tooth) +
+    end(right, right - tooth)
+  );
+}
+
+/** Lies just under the box. */
+export function baselineMark(box: Box): string {
+  return rectangle(
+    { ...box, top: box.top + box.height + 0.7, height: BASELINE_HEIGHT },
+    LIGHT.muted,
+  );
+}
+
+/** A map pin, centred on a point. */
+export function pinMark({ x, y }: Point): string {
+  const outline = `M${x.toFixed(2)} ${y + 4}l-2.3-3.7a2.8 2.8 0 1 1 4.6 0z`;
+  const hole = 'm0-6.3a1 1 0 1 0 .01 0z';
+  return `<path d="${outline}${hole}" fill="${LIGHT.text}" fill-rule="evenodd"/>`;
+}
+
+export function arrowLine(scale: Scale, route: Point[], colour: string): string {
+  return `<path d="${arrowLinePath(scale, route)}" fill="none" stroke="${colour}" stroke-width=".55"/>`;
+}
+
+export function arrowHead(scale: Scale, route: Point[], colour: string): string {
+  return `<path d="${arrowHeadPath(scale, route)}" fill="${colour}" stroke="${colour}" stroke-width=".7"/>`;
+}

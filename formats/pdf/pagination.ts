@@ -1,0 +1,55 @@
+import { LINE_HEIGHT } from '@/formats/pdf/paper';
+import { continuedRow, type Table, type TableRow } from '@/formats/pdf/table';
+import { isPhaseRow } from '@/planning/rows';
+
+// Heights run on from page to page, as down one long chart of which each page shows a slice.
+
+const ROW_HEIGHTS = { tight: 15, roomy: 24 };
+
+export interface PlacedRow {
+  entry: TableRow;
+  top: number;
+  height: number;
+}
+
+export interface Page {
+  rows: PlacedRow[];
+  top: number;
+  height: number;
+}
+
+const extraHeight = (entry: TableRow) => (entry.lineCount - 1) * LINE_HEIGHT;
+
+/** The height of a one-line row. A plan that fits on one page spreads out. */
+export function rowHeightFor({ rows }: Table, pageHeight: number): number {
+  const room = rows.reduce((left, entry) => left - extraHeight(entry), pageHeight);
+  return Math.max(ROW_HEIGHTS.tight, Math.min(ROW_HEIGHTS.roomy, Math.floor(room / rows.length)));
+}
+
+/** Never splits a row, or parts a phase from its first task. There is always a first page. */
+export function paginate(table: Table, rowHeight: number, pageHeight: number): Page[] {
+  let page: Page = { rows: [], top: 0, height: 0 };
+  const pages = [page];
+  let phase: TableRow | undefined;
+
+  const heightOf = (entry: TableRow) => rowHeight + extraHeight(entry);
+  function place(entry: TableRow) {
+    page.rows.push({ entry, top: page.top + page.height, height: heightOf(entry) });
+    page.height += heightOf(entry);
+  }
+
+  table.rows.forEach((entry, index) => {
+    let needed = heightOf(entry);
+    if (isPhaseRow(entry.row)) {
+      phase = entry;
+      if (entry.row.tasks.length > 0) needed += heightOf(table.rows[index + 1]);
+    }
+    if (page.height + needed > pageHeight) {
+      page = { rows: [], top: page.top + page.height, height: 0 };
+      pages.push(page);
+      if (phase && phase !== entry) place(continuedRow(table, phase));
+    }
+    place(entry);
+  });
+  return pages;
+}
