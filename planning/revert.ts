@@ -1,5 +1,6 @@
 import { diffProjects, replaceRecords } from '@/planning/changes';
 import { linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
+import { ownerIdsOf } from '@/planning/merge/versions';
 import {
   RECORD_KINDS,
   byId,
@@ -47,6 +48,18 @@ function restoreKnockOns(project: Project, changes: Change<Task>[]): Project {
   return { ...project, tasks: replaceRecords(project.tasks, restored) };
 }
 
+/** Removing a task would take along whatever someone else has added to it, so such a task stays. */
+function withTasksInUse(restored: Project, before: Project): Project {
+  const needed = new Map<string, Task | undefined>();
+  const orphans = diffProjects(restored, withoutOrphans(restored));
+  for (const kind of RECORD_KINDS) {
+    for (const id of orphans[kind].flatMap((orphan) => ownerIdsOf(orphan.before!))) {
+      if (!byId(restored.tasks).has(id)) needed.set(id, byId(before.tasks).get(id));
+    }
+  }
+  return { ...restored, tasks: replaceRecords(restored.tasks, needed) };
+}
+
 /** Restored links come last in the list, so they are the ones to give way. */
 function withoutMisfits(project: Project): Project {
   const whole = withoutOrphans(project);
@@ -69,7 +82,7 @@ export function revert(
   for (const kind of RECORD_KINDS) {
     restored = withRecords(restored, kind, restoreEdited(recordsOf(project, kind), step[kind]));
   }
-  if (context.hasMerged) restored = withoutMisfits(restored);
+  if (context.hasMerged) restored = withoutMisfits(withTasksInUse(restored, project));
 
   restored = stampChanges(restored, diffProjects(project, restored), context.deviceId);
   restored = restoreKnockOns(restored, step.tasks);

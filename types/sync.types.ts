@@ -1,17 +1,58 @@
-import type { RecordKind } from '@/types/project.types';
-
-export type SyncState = 'synced' | 'pending' | 'conflict' | 'error';
+import type { DriveFailure, SharedFiles } from '@/types/drive.types';
+import type { RecordKind, RecordsByKind, Task } from '@/types/project.types';
 
 /** Ties a project to its files on Drive. A project without one is local. */
-export interface DriveLink {
-  fileId: string;
+export interface DriveLink extends SharedFiles {
+  /** Null for a participant, who cannot reach the owner's folder. */
   folderId: string | null;
+  /** The address of the Google account that shared or joined. */
+  email: string;
   lastSyncAt: number | null;
-  syncState: SyncState;
+  /** The revision of the project file whose work this device holds. */
+  revision: string | null;
+  /** The project's `updatedAt` when Drive last lacked nothing held here. */
+  sentUpTo: number;
+  /** An upload is due even without a new edit, as when another upload overwrote ours. */
+  owesUpload: boolean;
+  /** The image pack as last seen. */
+  pack: { revision: string | null; imageIds: string[]; mayHaveChanged: boolean };
+}
+
+interface ConflictOver<Kind extends RecordKind> {
+  id: string;
+  kind: Kind;
+  recordId: string;
+  /** `dropped` means that the record did not fit the merged plan. */
+  cause: 'overwritten' | 'dropped';
+  /** Null when the edit was a deletion. */
+  mine: RecordsByKind[Kind] | null;
+  /** The tasks that the record belonged to, which restoring it may have to bring back. */
+  tasks: Task[];
+  foundAt: number;
 }
 
 /** An edit made on this device that a merge set aside. */
-export interface Conflict {
-  id: string;
-  kind: RecordKind;
+export type Conflict = { [Kind in RecordKind]: ConflictOver<Kind> }[RecordKind];
+
+export type SyncState = 'local' | 'synced' | 'pending' | 'conflict' | 'error';
+
+export type SyncProblem =
+  | DriveFailure
+  | 'paused'
+  | 'wrongAccount'
+  | 'gone'
+  | 'unreadable'
+  | 'newerFormat'
+  | 'tooLarge'
+  | 'imagesLost';
+
+export type SyncRemedy = 'syncNow' | 'signIn' | 'pickAgain' | 'upgrade' | 'stopSharing' | 'review';
+
+export interface SyncStatus {
+  state: SyncState;
+  /** A word or two for a pill. */
+  label: string;
+  sentence: string;
+  /** The first is the main one. */
+  remedies: SyncRemedy[];
 }

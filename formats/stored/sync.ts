@@ -1,16 +1,35 @@
 import { z } from 'zod';
 
+import { RECORD_SCHEMAS } from '@/formats/stored/records';
 import { RECORD_KINDS } from '@/planning/records';
 import type { Conflict, DriveLink } from '@/types/sync.types';
 
 export const driveLinkSchema: z.ZodType<DriveLink> = z.object({
   fileId: z.string(),
+  packId: z.string(),
   folderId: z.string().nullable(),
+  email: z.string(),
   lastSyncAt: z.number().nullable(),
-  syncState: z.enum(['synced', 'pending', 'conflict', 'error']),
+  revision: z.string().nullable(),
+  sentUpTo: z.number(),
+  owesUpload: z.boolean(),
+  pack: z.object({
+    revision: z.string().nullable(),
+    imageIds: z.array(z.string()),
+    mayHaveChanged: z.boolean(),
+  }),
 });
 
-export const conflictSchema: z.ZodType<Conflict> = z.object({
-  id: z.string(),
-  kind: z.enum(RECORD_KINDS),
-});
+export const conflictSchema = z.union(
+  RECORD_KINDS.map((kind) =>
+    z.object({
+      id: z.string(),
+      kind: z.literal(kind),
+      recordId: z.string(),
+      cause: z.enum(['overwritten', 'dropped']),
+      mine: RECORD_SCHEMAS[kind].nullable(),
+      tasks: z.array(RECORD_SCHEMAS.tasks),
+      foundAt: z.number(),
+    }),
+  ),
+) as z.ZodType<Conflict>;

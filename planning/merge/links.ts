@@ -1,0 +1,21 @@
+import { graphOf } from '@/planning/graph';
+import { hasLoop, linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
+import { compareStamps, compareText } from '@/planning/merge/versions';
+import { keepWhere } from '@/planning/records';
+import type { Dependency, Project } from '@/types/project.types';
+
+/** Of two links between the same tasks, and of each loop, the newest that is not favoured goes. */
+export function withoutClashes(links: Dependency[], favoured: Dependency[] = []): Dependency[] {
+  if (withoutRepeatedLinks(links) === links && !hasLoop(links)) return links;
+  const oldestFirst = links.slice().sort((a, b) => compareStamps(a, b) || compareText(a.id, b.id));
+  const distinct = withoutRepeatedLinks(favoured.concat(oldestFirst));
+  const kept = new Set(distinct);
+  for (const link of linksClosingLoops(distinct)) kept.delete(link);
+  return keepWhere(links, (link) => kept.has(link));
+}
+
+/** The project's link between the same two tasks. */
+export function linkLike(project: Project, link: Dependency): Dependency | undefined {
+  const incoming = graphOf(project.dependencies).nodes.get(link.toTaskId)?.incoming;
+  return incoming?.find(({ from }) => from.taskId === link.fromTaskId)?.link;
+}

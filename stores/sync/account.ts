@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { readCached, writeCached } from '@/services/cache.service';
+import { DriveError, problemOf } from '@/services/drive/driveError';
+import { driveOf, type SyncNeeds } from '@/stores/sync/needs';
+import type { DriveAccount, SharedFiles } from '@/types/drive.types';
+
+const KEY = 'driveAccount';
+const accountSchema = z.object({ email: z.string(), name: z.string() });
+
+export type Account = ReturnType<typeof createAccount>;
+
+/** Who is signed in. Only the name and address are cached, so that they show offline. */
+export function createAccount(needs: SyncNeeds, show: (account: DriveAccount | null) => void) {
+  let known: DriveAccount | null | undefined;
+
+  async function current(): Promise<DriveAccount | null> {
+    if (known !== undefined) return known;
+    const cached = await readCached(needs.keyValue, KEY, accountSchema);
+    if (known === undefined) known = cached;
+    show(known);
+    return known;
+  }
+
+  async function remember(account: DriveAccount | null) {
+    known = account;
+    show(account);
+    await writeCached(needs.keyValue, KEY, account);
+    return account;
+  }
+
+  async function identify() {
+    // Should asking fail, the former account must not be shown beside the new one's token.
+    await remember(null);
+    return remember(await driveOf(needs).client.whoAmI());
+  }
+
+  const signIn = async () => ((await driveOf(needs).signIn()) ? identify() : null);
+
+  return {
+    current,
+    signIn,
+    currentOrSignIn: async () => (await current()) ?? signIn(),
+
+    async required(): Promise<DriveAccount> {
+      const account = await current();
+      if (!account) throw new DriveError(needs.drive ? 'signedOut' : 'notSetUp');
+      return account;
+    },
+
+    async pick({ fileId, packId }: SharedFiles, email: string) {
+      return (await driveOf(needs).pickFiles([fileId, packId], email)) ? identify() : null;
+    },
+
+    async signOut() {
+      await driveOf(needs).signOut();
+      await remember(null);
+    },
+
+    /** Once Google has refused the token, whatever the user taps next starts with signing in. */
+    async forgetIfRefused<T>(work: () => Promise<T>): Promise<T> {
+      const account = await current();
+      try {
+        return await work();
+      } catch (error) {
+        if (problemOf(error) === 'signedOut' && account && account === known) await remember(null);
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,135 @@
+import { tierIncludes, type Refusal } from '@/planning/allowance';
+import { PlanError } from '@/planning/planError';
+import { DriveError, allowing } from '@/services/drive/driveError';
+import type { Account } from '@/stores/sync/account';
+import { newLink } from '@/stores/sync/link';
+import { driveOf, type SyncNeeds } from '@/stores/sync/needs';
+import { PLAN_SUFFIX, PLAN_TAG, downloadPlan } from '@/stores/sync/planFile';
+import type { Runner } from '@/stores/sync/runner';
+import type { DriveFile, SharedFiles } from '@/types/drive.types';
+import type { Project } from '@/types/project.types';
+import type { DriveLink } from '@/types/sync.types';
+
+export interface DriveProject extends SharedFiles {
+  name: string;
+  modifiedAt: number;
+  isMine: boolean;
+  isOnThisDevice: boolean;
+}
+
+export type JoinResult =
+  | { outcome: 'joined'; projectId: string }
+  | { outcome: 'cancelled' }
+  | { outcome: 'refused'; refusal: Refusal }
+  /** The project is here but not tied to these files. Combining shares all edits made to it. */
+  | { outcome: 'askToCombine'; name: string };
+
+export function createJoining(needs: SyncNeeds, account: Account, runner: Runner) {
+  const { loading, projects } = needs;
+  const client = () => driveOf(needs).client;
+
+  async function projectIdsByFile(): Promise<Map<string, string>> {
+    const ids = new Map<string, string>();
+    for (const { id, isShared } of projects.getState().summaries) {
+      const link = isShared && (await loading.getState().loadProject(id))?.drive;
+      if (link) ids.set(link.fileId, id);
+    }
+    return ids;
+  }
+
+  /** The project file, provided that both files are within reach. */
+  function reach({ fileId, packId }: SharedFiles): Promise<DriveFile | null> {
+    const both = Promise.all([client().inspect(fileId), client().inspect(packId)]);
+    return both.then(([file]) => file, allowing('notFound', 'notPicked'));
+  }
+
+  async function pickAndReach(files: SharedFiles, email: string): Promise<DriveFile> {
+    const picker = await account.pick(files, email);
+    const file = picker && (await reach(files));
+    if (file) return file;
+    // Backing out gets this too: it is all one can do when the wrong account sees an empty picker.
+    throw new PlanError(
+      `The project can't be opened as ${picker?.email ?? email}. Select both of its files when Google asks. If none are shown, sign in with the account that was invited.`,
+    );
+  }
+
+  async function adopt(remote: Project, link: DriveLink, combine: boolean): Promise<JoinResult> {
+    const { id } = remote;
+    // Projects are kept in a plain object by id.
+    if (id in Object.prototype) throw new DriveError('unreadable');
+    await loading.getState().loadProject(id);
+    const { stage, unreadable } = loading.getState();
+    if (stage === 'starting' || stage === 'failed') {
+      throw new PlanError("The projects on this device haven't been read yet. Try again.");
+    }
+    if (unreadable.some((project) => project.id === id)) {
+      throw new PlanError(
+        "This device has a copy of the project that can't be read. Remove that copy, then join again.",
+      );
+    }
+
+    const local = projects.getState().loaded[id];
+    if (!local) {
+      const refusal = projects
+        .getState()
+        .add({ ...remote, drive: { ...link, sentUpTo: remote.updatedAt } });
+      if (refusal) return { outcome: 'refused', refusal };
+    } else if (local.drive?.fileId !== link.fileId) {
+      if (!combine) return { outcome: 'askToCombine', name: local.settings.name };
+      projects.getState().put({ ...local, drive: { ...link, revision: null } });
+    }
+    return { outcome: 'joined', projectId: id };
+  }
+
+  async function fetchAndAdopt(files: SharedFiles, combine: boolean): Promise<JoinResult> {
+    if (!tierIncludes(needs.currentTier(), 'drive'))
+      return { outcome: 'refused', refusal: { feature: 'drive' } };
+    const me = await account.currentOrSignIn();
+    if (!me) return { outcome: 'cancelled' };
+
+    const file = (await reach(files)) ?? (await pickAndReach(files, me.email));
+    if (file.isTrashed) throw new PlanError('This project is no longer shared.');
+    const remote = await downloadPlan(needs, file.id);
+    const link = newLink({
+      fileId: file.id,
+      packId: files.packId,
+      folderId: (file.isMine && file.properties.folderId) || null,
+      email: (await account.required()).email,
+    });
+    return runner.inTurn(remote.id, () =>
+      adopt(remote, { ...link, revision: file.revision }, combine),
+    );
+  }
+
+  return {
+    async join(files: SharedFiles, { combine = false } = {}): Promise<JoinResult> {
+      const projectId = (await projectIdsByFile()).get(files.fileId);
+      const result: JoinResult = projectId
+        ? { outcome: 'joined', projectId }
+        : await fetchAndAdopt(files, combine);
+      // The plan can open while its images are still arriving.
+      if (result.outcome === 'joined') void runner.sync(result.projectId);
+      return result;
+    },
+
+    async listDriveProjects(): Promise<DriveProject[] | null> {
+      if (!(await account.currentOrSignIn())) return null;
+      const files = await client().list(PLAN_TAG.key, PLAN_TAG.value);
+      const here = await projectIdsByFile();
+      const found = files.flatMap(
+        ({ id, name, modifiedAt, isMine, isEmpty, properties: { packId } }) => {
+          if (isEmpty || !packId) return [];
+          return {
+            fileId: id,
+            packId,
+            name: name.replace(PLAN_SUFFIX, ''),
+            modifiedAt,
+            isMine,
+            isOnThisDevice: here.has(id),
+          };
+        },
+      );
+      return found.sort((a, b) => b.modifiedAt - a.modifiedAt);
+    },
+  };
+}

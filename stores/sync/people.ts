@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { writeJoinLink } from '@/formats/drive/joinLink';
+import { PlanError } from '@/planning/planError';
+import { DriveError, allowing } from '@/services/drive/driveError';
+import type { Account } from '@/stores/sync/account';
+import { sharedProject } from '@/stores/sync/link';
+import { driveOf, requirePremium, type SyncNeeds } from '@/stores/sync/needs';
+import type { Runner } from '@/stores/sync/runner';
+import type { DriveClient, Participant, SharedFiles } from '@/types/drive.types';
+import type { DriveLink } from '@/types/sync.types';
+
+/** Throws unless the project's owner is signed in. */
+export async function ownFolderId(account: Account, link: DriveLink): Promise<string> {
+  if (!link.folderId) throw new PlanError("Only the project's owner can change who takes part.");
+  if ((await account.required()).email !== link.email) throw new DriveError('wrongAccount');
+  return link.folderId;
+}
+
+/** We invite to the folder, but in Drive itself the owner may have shared the files one by one. */
+export async function withdraw(
+  client: DriveClient,
+  { folderId, fileId, packId }: SharedFiles & { folderId: string },
+  permissionId: string,
+) {
+  const removeFrom = (id: string) =>
+    client.removeParticipant(id, permissionId).then(() => true, allowing('notFound'));
+  if (await removeFrom(folderId)) return;
+  await removeFrom(fileId);
+  await removeFrom(packId);
+}
+
+export function createPeople(needs: SyncNeeds, account: Account, { inTurn }: Runner) {
+  const client = () => driveOf(needs).client;
+  const linkOf = (projectId: string) => sharedProject(needs.projects, projectId).link();
+
+  /** Asks about the file, because a participant never picked the folder. */
+  async function participants(projectId: string): Promise<Participant[]> {
+    await account.required();
+    const people = await client().participants(linkOf(projectId).fileId);
+    return people.sort((a, b) => Number(b.role === 'owner') - Number(a.role === 'owner'));
+  }
+
+  async function invite(projectId: string, typed: string): Promise<Participant[]> {
+    requirePremium(needs);
+    const email = typed.trim().toLowerCase();
+    if (!z.email().safeParse(email).success) {
+      throw new PlanError('Enter an e-mail address, like name@example.com.');
+    }
+    const link = linkOf(projectId);
+    const folderId = await ownFolderId(account, link);
+    if (email === link.email.toLowerCase()) throw new PlanError('That is your own address.');
+
+    const message = `To join, open this link on your phone or paste it under Import in Spanwise: ${writeJoinLink(link)}`;
+    const wasSent = await inTurn(projectId, () => client().invite(folderId, email, message)).then(
+      () => true,
+      allowing('inviteRefused'),
+    );
+    // Drive gives the same refusal when it did share and only its e-mail failed.
+    const people = await participants(projectId);
+    if (wasSent || people.some((person) => person.email.toLowerCase() === email)) return people;
+    throw new DriveError('inviteRefused');
+  }
+
+  async function removeParticipant(
+    projectId: string,
+    permissionId: string,
+  ): Promise<Participant[]> {
+    const link = linkOf(projectId);
+    const folderId = await ownFolderId(account, link);
+    await inTurn(projectId, () => withdraw(client(), { ...link, folderId }, permissionId));
+    return participants(projectId);
+  }
+
+  return { participants, invite, removeParticipant };
+}

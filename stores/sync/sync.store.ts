@@ -1,0 +1,141 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Refusal } from '@/planning/allowance';
+import { restoreVersion } from '@/planning/merge/conflicts';
+import { PlanError } from '@/planning/planError';
+import { DriveError } from '@/services/drive/driveError';
+import { createAccount } from '@/stores/sync/account';
+import { createJoining, type DriveProject, type JoinResult } from '@/stores/sync/joining';
+import { sharedProject } from '@/stores/sync/link';
+import type { SyncNeeds } from '@/stores/sync/needs';
+import { createPeople } from '@/stores/sync/people';
+import { createRunner } from '@/stores/sync/runner';
+import { createSharing } from '@/stores/sync/sharing';
+import { IDLE, type SyncActivity } from '@/stores/sync/status';
+import { watchForSync } from '@/stores/sync/triggers';
+import type { DriveAccount, Participant, SharedFiles } from '@/types/drive.types';
+
+/**
+ * An action fails only with a `PlanError`. One that may open Google's pages gives false or null
+ * when the user backs out.
+ */
+interface SyncStoreState {
+  isSetUp: boolean;
+  account: DriveAccount | null;
+  /** By project id, for `syncStatusOf`. */
+  activity: Record<string, SyncActivity | undefined>;
+  /** Rises with each image file that arrives. */
+  imagesArrived: number;
+  openProjectId: string | null;
+
+  /** Also the way to change account. */
+  signIn(): Promise<boolean>;
+  signOut(): Promise<void>;
+  share(projectId: string): Promise<boolean>;
+  /** The owner ends it for everyone, and a participant for this device. Local copies stay. */
+  stopSharing(projectId: string): Promise<void>;
+  /** Keeps a local copy without asking Drive anything, for when Drive cannot be reached. */
+  stopSyncingHere(projectId: string): Promise<void>;
+  participants(projectId: string): Promise<Participant[]>;
+  invite(projectId: string, email: string): Promise<Participant[]>;
+  removeParticipant(projectId: string, permissionId: string): Promise<Participant[]>;
+  join(files: SharedFiles, options?: { combine: boolean }): Promise<JoinResult>;
+  listDriveProjects(): Promise<DriveProject[] | null>;
+  pickAgain(projectId: string): Promise<boolean>;
+  /** Neither of these fails: trouble shows in the project's status. */
+  syncNow(projectId: string): Promise<void>;
+  syncAll(): Promise<void>;
+  restoreConflict(projectId: string, conflictId: string): Refusal | null;
+  dismissConflict(projectId: string, conflictId: string): void;
+  setOpenProject(projectId: string | null): void;
+  /** Syncs whenever it is due, until the returned function is called. */
+  watch(): () => void;
+}
+
+export function createSyncStore(needs: SyncNeeds) {
+  const { projects } = needs;
+
+  return createStore<SyncStoreState>((set, get) => {
+    const account = createAccount(needs, (signedIn) => set({ account: signedIn }));
+    const runner = createRunner(needs, account, {
+      onActivity(projectId, fields) {
+        const { activity } = get();
+        set({
+          activity: { ...activity, [projectId]: { ...IDLE, ...activity[projectId], ...fields } },
+        });
+      },
+      onImage: () => set({ imagesArrived: get().imagesArrived + 1 }),
+    });
+    const sharing = createSharing(needs, account, runner);
+    const people = createPeople(needs, account, runner);
+    const joining = createJoining(needs, account, runner);
+
+    /** Lets no raw error through, and resumes every project's sync when the action signed in. */
+    function action<Inputs extends unknown[], Result>(
+      work: (...inputs: Inputs) => Promise<Result>,
+    ) {
+      return async (...inputs: Inputs) => {
+        const before = await account.current();
+        try {
+          return await account.forgetIfRefused(() => work(...inputs));
+        } catch (error) {
+          throw error instanceof PlanError ? error : new DriveError('failed');
+        } finally {
+          if (get().account !== before) void runner.syncAll();
+        }
+      };
+    }
+
+    return {
+      isSetUp: needs.drive !== null,
+      account: null,
+      activity: {},
+      imagesArrived: 0,
+      openProjectId: null,
+
+      signIn: action(async () => (await account.signIn()) !== null),
+      signOut: action(account.signOut),
+      share: action(sharing.share),
+      stopSharing: action(sharing.stopSharing),
+      stopSyncingHere: action(sharing.stopSyncingHere),
+      participants: action(people.participants),
+      invite: action(people.invite),
+      removeParticipant: action(people.removeParticipant),
+      join: action(joining.join),
+      listDriveProjects: action(joining.listDriveProjects),
+      pickAgain: action(async (projectId: string) => {
+        const link = sharedProject(projects, projectId).link();
+        return (await account.pick(link, link.email)) !== null;
+      }),
+      syncNow: async (projectId) => void (await runner.sync(projectId)),
+      syncAll: runner.syncAll,
+
+      restoreConflict(projectId, conflictId) {
+        const { loaded, edit } = projects.getState();
+        const conflict = loaded[projectId]?.conflicts.find(({ id }) => id === conflictId);
+        if (!conflict) return null;
+        const result = edit(projectId, restoreVersion(conflict));
+        if ('refusal' in result) return result.refusal;
+        get().dismissConflict(projectId, conflictId);
+        return null;
+      },
+
+      dismissConflict(projectId, conflictId) {
+        const { loaded, put } = projects.getState();
+        const project = loaded[projectId];
+        if (!project) return;
+        put({ ...project, conflicts: project.conflicts.filter(({ id }) => id !== conflictId) });
+      },
+
+      setOpenProject(openProjectId) {
+        set({ openProjectId });
+        if (openProjectId) void runner.sync(openProjectId);
+      },
+
+      watch() {
+        void account.current();
+        return watchForSync(needs, runner, get);
+      },
+    };
+  });
+}
