@@ -1,0 +1,82 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { z } from 'zod';
+
+import type { Notifier } from '@/types/notifications.types';
+
+const CHANNEL_ID = 'reminders';
+
+const targetSchema = z.object({ projectId: z.string(), taskId: z.string() });
+
+async function makeChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Task reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export function createNotifier(): Notifier {
+  return {
+    async prepare() {
+      Notifications.setNotificationHandler({
+        handleNotification: async () => ({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+      });
+      await makeChannel();
+    },
+
+    async permission() {
+      const { status, ios } = await Notifications.getPermissionsAsync();
+      return ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL ? 'granted' : status;
+    },
+
+    async requestPermission() {
+      // Android 13 shows its prompt only to an app that has a channel.
+      await makeChannel();
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    },
+
+    openSettings: () => Linking.openSettings(),
+
+    async pending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier, content }) => ({
+        id: identifier,
+        fireAt: Number(content.data?.fireAt),
+      }));
+    },
+
+    async schedule({ id, fireAt, title, body, projectId, taskId }) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        // iOS keeps a date as an interval, so only the data can say later when it fires.
+        content: { title, body, sound: true, data: { projectId, taskId, fireAt } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: fireAt,
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+    watchTaps(listener) {
+      function report(response: Notifications.NotificationResponse) {
+        Notifications.clearLastNotificationResponse();
+        const target = targetSchema.safeParse(response.notification.request.content.data);
+        if (target.success) listener(target.data);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(report);
+      const launchingTap = Notifications.getLastNotificationResponse();
+      if (launchingTap) report(launchingTap);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import type {
+  NotificationPermission,
+  NotificationTarget,
+  Notifier,
+  ReminderNotification,
+} from '@/types/notifications.types';
+
+interface Options {
+  permission?: NotificationPermission;
+  /** What the user says to the prompt. */
+  answer?: NotificationPermission;
+}
+
+export function createFakeNotifier({
+  permission = 'undetermined',
+  answer = 'granted',
+}: Options = {}) {
+  const held = new Map<string, ReminderNotification>();
+  const calls: ('request' | 'openSettings' | 'pending' | 'schedule' | 'cancel')[] = [];
+  const listeners = new Set<(target: NotificationTarget) => void>();
+  const unheardTaps: NotificationTarget[] = [];
+  let failuresLeft = 0;
+
+  function callScheduler(call: 'pending' | 'schedule' | 'cancel') {
+    calls.push(call);
+    if (failuresLeft-- > 0) throw new Error('The scheduler failed');
+  }
+
+  const notifier: Notifier = {
+    prepare: async () => {},
+    permission: async () => permission,
+    async requestPermission() {
+      calls.push('request');
+      if (permission === 'undetermined') permission = answer;
+    },
+    openSettings: async () => void calls.push('openSettings'),
+    async pending() {
+      callScheduler('pending');
+      return [...held.values()].map(({ id, fireAt }) => ({ id, fireAt }));
+    },
+    async schedule(notification) {
+      callScheduler('schedule');
+      held.set(notification.id, notification);
+    },
+    async cancel(id) {
+      callScheduler('cancel');
+      held.delete(id);
+    },
+    watchTaps(listener) {
+      listeners.add(listener);
+      for (const target of unheardTaps.splice(0)) listener(target);
+      return () => listeners.delete(listener);
+    },
+  };
+
+  return {
+    ...notifier,
+    calls,
+    /** What is pending, soonest first. */
+    scheduled: () => [...held.values()].sort((a, b) => a.fireAt - b.fireAt),
+    /** As the user would in system settings. */
+    setPermission(next: NotificationPermission) {
+      permission = next;
+    },
+    failNextCalls(count: number) {
+      failuresLeft = count;
+    },
+    /** A tap before anything listens is the one that launches the app. */
+    tap({ projectId, taskId }: NotificationTarget) {
+      if (listeners.size === 0) unheardTaps.push({ projectId, taskId });
+      listeners.forEach((listener) => listener({ projectId, taskId }));
+    },
+  };
+}

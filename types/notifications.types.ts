@@ -1,0 +1,33 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+/** What a tap opens. Either may be gone by then. */
+export interface NotificationTarget {
+  projectId: string;
+  taskId: string;
+}
+
+export interface PendingNotification {
+  id: string;
+  /** Milliseconds since 1970. */
+  fireAt: number;
+}
+
+export interface ReminderNotification extends PendingNotification, NotificationTarget {
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  /** Makes the Android channel, and lets notifications show while the app is open. */
+  prepare(): Promise<void>;
+  permission(): Promise<NotificationPermission>;
+  /** Resolves once the user has answered, or at once when the system will not ask. */
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  pending(): Promise<PendingNotification[]>;
+  /** Replaces a pending notification that has the same id. */
+  schedule(notification: ReminderNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Reports the tap that launched the app, then each later one. Returns a way to stop. */
+  watchTaps(listener: (target: NotificationTarget) => void): () => void;
+}
