@@ -1,0 +1,68 @@
+import { isExists } from 'date-fns/isExists';
+
+import { monthNamed, weekdayNamed } from '@/formats/import/dates/words';
+import { dayOf, weekdayOf } from '@/planning/days';
+import type { Day, Weekday } from '@/types/calendar.types';
+import type { DateOrder } from '@/types/import.types';
+
+/** What a date means in each order, or null where there is no such day. */
+export type Readings = Record<DateOrder, Day | null>;
+
+/** Looks like a date, but is none without a year. Compared by identity. */
+export const NO_YEAR: Readings = { dayFirst: null, monthFirst: null, yearFirst: null };
+
+const TIME =
+  /(?:t|,? (?:at )?)\d\d?(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?[^\d\s+-]{1,4})?(?: ?[+-]\d\d?(?::?\d\d)?)?(?: \(.*\))?$/;
+const ORDINAL = /(\d)(?:st|nd|rd|th|er|o)\b/g;
+const FILLER = /\b(?:of|the|del?)\b|[年月日년월일]/g;
+/** Two-digit years from here on lie in the last century. */
+const CENTURY_PIVOT = 70;
+
+function dayFrom(year: string, month: string | number, date: string): Day | null {
+  if ((year.length !== 2 && year.length !== 4) || date.length > 2) return null;
+  const century = Number(year) < CENTURY_PIVOT ? 2000 : 1900;
+  const fullYear = Number(year) + (year.length === 2 ? century : 0);
+  if (!isExists(fullYear, Number(month) - 1, Number(date))) return null;
+  return dayOf(fullYear, Number(month), Number(date));
+}
+
+export function inAnyOrder(day: Day | null): Readings {
+  return { dayFirst: day, monthFirst: day, yearFirst: day };
+}
+
+function readNumbers([first, second, third]: string[], weekday?: Weekday): Readings | null {
+  if (first.length === 4) return inAnyOrder(dayFrom(first, second, third));
+  if (first.length > 2 || second.length > 2 || third.length === 1) return null;
+  const onWeekday = (day: Day | null) =>
+    day === null || weekday === undefined || weekdayOf(day) === weekday ? day : null;
+  return {
+    dayFirst: onWeekday(dayFrom(third, second, first)),
+    monthFirst: onWeekday(dayFrom(third, first, second)),
+    yearFirst: onWeekday(dayFrom(first, second, third)),
+  };
+}
+
+function readWithMonthName(numbers: string[], words: string[]): Readings | null {
+  const month = monthNamed(words[words.length - 1]);
+  const hasOtherWord = words.length > 1 && weekdayNamed(words[0]) === undefined;
+  if (month === undefined || hasOtherWord) return null;
+  if (numbers.length === 1) return numbers[0].length <= 2 ? NO_YEAR : inAnyOrder(null);
+  const [date, year] = numbers[0].length === 4 ? [numbers[1], numbers[0]] : numbers;
+  return inAnyOrder(dayFrom(year, month, date));
+}
+
+/** Takes folded text, and drops any time of day. Null when it does not look like one date. */
+export function readDate(text: string): Readings | null {
+  const date = text.replace(TIME, '').replace(ORDINAL, '$1').replace(FILLER, ' ');
+  const numbers = /^((?:19|2\d)\d\d)(\d\d)(\d\d)$/.exec(date)?.slice(1) ?? date.match(/\d+/g) ?? [];
+  const words: string[] = date.match(/[^\d\s.,/()'’-]+/g) ?? [];
+  if (numbers.length === 0 || numbers.length > 3 || words.length > 2) return null;
+
+  if (numbers.length < 3) {
+    if (words.length > 0) return readWithMonthName(numbers, words);
+    return /^\d\d?(\/\d\d?|\.\d\d?\.)$/.test(date) ? NO_YEAR : null;
+  }
+  if (words.length === 0) return readNumbers(numbers);
+  const weekday = weekdayNamed(words[0]);
+  return words.length === 1 && weekday !== undefined ? readNumbers(numbers, weekday) : null;
+}

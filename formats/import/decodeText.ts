@@ -1,0 +1,35 @@
+import { IMPORT_LIMITS } from '@/constants/limits';
+import { PlanError } from '@/planning/planError';
+
+const SAVE_AS_CSV = 'choose Save As, then “CSV UTF-8”';
+
+const BINARY_FILES = [
+  {
+    signature: [0x50, 0x4b, 0x03, 0x04],
+    message: `This is a workbook (.xlsx) or another zipped file. In your spreadsheet app ${SAVE_AS_CSV}, or copy the cells and paste them here.`,
+  },
+  {
+    signature: [0xd0, 0xcf, 0x11, 0xe0],
+    message: `This is a Microsoft Project (.mpp) or older Excel (.xls) file. In Project choose Save As, then “XML Format”. In Excel ${SAVE_AS_CSV}.`,
+  },
+];
+
+export const NOT_UTF8_MESSAGE = `This file is not UTF-8 text. Save it again as UTF-8: in a spreadsheet app ${SAVE_AS_CSV}.`;
+
+export function checkFileSize(size: number): void {
+  if (size <= IMPORT_LIMITS.fileBytes) return;
+  const megabytes = IMPORT_LIMITS.fileBytes / 2 ** 20;
+  throw new PlanError(`This file is over ${megabytes} MB. Split the plan into smaller files.`);
+}
+
+export function decodeText(bytes: Uint8Array): string {
+  checkFileSize(bytes.length);
+  for (const { signature, message } of BINARY_FILES) {
+    if (signature.every((byte, place) => bytes[place] === byte)) throw new PlanError(message);
+  }
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new PlanError(NOT_UTF8_MESSAGE);
+  }
+}

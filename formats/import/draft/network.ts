@@ -1,0 +1,54 @@
+import type { Outline } from '@/formats/import/draft/outline';
+import { isUndated } from '@/formats/import/draft/rows';
+import { graphOf } from '@/planning/graph';
+import { linksClosingLoops } from '@/planning/loops';
+import { UNSTAMPED, keepWhere } from '@/planning/records';
+import type { DraftLink, DraftRow } from '@/types/import.types';
+import type { Dependency } from '@/types/project.types';
+
+export interface Network {
+  /** Each row comes after its group, and after all the tasks that it waits for. */
+  sorted: DraftRow[];
+  /** The links that have a say in where a row goes. */
+  incoming: Map<DraftRow, DraftLink[]>;
+  looping: Set<DraftLink>;
+}
+
+/**
+ * A group is two nodes, one before its rows and one after them, so that a link between two groups
+ * is one edge however many tasks they hold.
+ */
+export function networkOf({ rows, groups, parents, ids }: Outline, links: DraftLink[]): Network {
+  const opening = (row: DraftRow) => ids.get(row)!;
+  const closing = (row: DraftRow) => (groups.has(row) ? `${opening(row)}-end` : opening(row));
+  const edges: Dependency[] = [];
+  function addEdge(fromTaskId: string, toTaskId: string): Dependency {
+    edges.push({ id: '', stamp: UNSTAMPED, fromTaskId, toTaskId, lagDays: 0 });
+    return edges[edges.length - 1];
+  }
+
+  // A loop loses its last edge, so the outline's own edges go first.
+  parents.forEach((parent, row) => {
+    addEdge(opening(parent), opening(row));
+    addEdge(closing(row), closing(parent));
+  });
+  const placing = links
+    .filter((link) => link.type === 'FS')
+    .concat(links.filter((link) => link.type !== 'FS' && isUndated(link.to)));
+  const linkEdges = placing.map((link) => addEdge(closing(link.from), opening(link.to)));
+
+  const dropped = linksClosingLoops(edges);
+  const looping = new Set(placing.filter((_, place) => dropped.has(linkEdges[place])));
+  const incoming = new Map<DraftRow, DraftLink[]>();
+  const rowsById = new Map<string, DraftRow>();
+  for (const row of rows) {
+    incoming.set(row, []);
+    rowsById.set(opening(row), row);
+  }
+  for (const link of placing) if (!looping.has(link)) incoming.get(link.to)!.push(link);
+
+  const graph = graphOf(keepWhere(edges, (edge) => !dropped.has(edge)));
+  const alone = rows.filter((row) => !graph.nodes.has(opening(row)));
+  const joined = graph.sorted.flatMap((node) => rowsById.get(node.taskId) ?? []);
+  return { sorted: alone.concat(joined), incoming, looping };
+}

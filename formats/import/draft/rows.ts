@@ -1,0 +1,48 @@
+import { quoted } from '@/formats/import/text';
+import type { Day, Weekday } from '@/types/calendar.types';
+import type { DraftRow, DraftWeek, ImportNote } from '@/types/import.types';
+
+export function draftRow(number: number, name: string): DraftRow {
+  return {
+    number,
+    name: name || 'Untitled task',
+    parent: null,
+    isHeading: false,
+    start: null,
+    end: null,
+    duration: null,
+    isMilestone: false,
+    progress: 0,
+    notes: '',
+  };
+}
+
+export function isUndated(row: DraftRow): boolean {
+  return row.start === null && row.end === null;
+}
+
+/** The row's name is the subject of the sentence that `rest` completes. */
+export function noteOn(row: DraftRow, kind: ImportNote['kind'], rest: string): ImportNote {
+  return { row: row.number, kind, message: `${quoted(row.name)} ${rest}.` };
+}
+
+/** Puts each row under the nearest row above it that has a lower level. */
+export function nestByLevel(rows: DraftRow[], levels: number[]): void {
+  const open: number[] = [];
+  rows.forEach((row, place) => {
+    while (open.length > 0 && levels[open[open.length - 1]] >= levels[place]) open.pop();
+    row.parent = open.length > 0 ? rows[open[open.length - 1]] : null;
+    open.push(place);
+  });
+}
+
+export function draftWeek(weekendDays: Weekday[], extraDaysOff: Day[] = []): DraftWeek {
+  // Nothing can be counted in a week without a working day.
+  return { weekendDays: weekendDays.length < 7 ? weekendDays : [], extraDaysOff };
+}
+
+export const WORKED_WEEKEND_NOTE: ImportNote = {
+  row: null,
+  kind: 'leftOut',
+  message: 'Single weekend dates that the calendar marks as worked become days off. No task moves.',
+};

@@ -1,0 +1,39 @@
+import { NOT_UTF8_MESSAGE, checkFileSize } from '@/formats/import/decodeText';
+import { parseSheet } from '@/formats/import/sheet/parseSheet';
+import { checkTaskCount } from '@/formats/import/taskLimit';
+import { child, parseXml } from '@/formats/import/xml/elements';
+import { readGanttProject } from '@/formats/import/xml/ganttProject';
+import { readMsProject } from '@/formats/import/xml/msProject';
+import { PlanError } from '@/planning/planError';
+import type { Draft, ParsedPlan } from '@/types/import.types';
+
+function checked(draft: Draft): Draft {
+  if (draft.rows.length === 0) {
+    throw new PlanError('This plan holds no tasks. Add some and save it again.');
+  }
+  const groups = new Set(draft.rows.map((row) => row.parent));
+  checkTaskCount(draft.rows.filter((row) => !groups.has(row)).length);
+  return draft;
+}
+
+/** The slow step, done once. The file's name only names the project, and pasted text has none. */
+export function parsePlan(text: string, fileName = ''): ParsedPlan {
+  checkFileSize(text.length);
+  // UTF-16 without a byte-order mark decodes as UTF-8, with a null beside each letter.
+  if (text.includes('\0')) throw new PlanError(NOT_UTF8_MESSAGE);
+  if (!/^\s*<([?!]|(\w+:)?(project|workbook|html)(>\s*<|\s+[\w:-]+\s*=))/i.test(text)) {
+    return { fileName, format: 'sheet', sheet: parseSheet(text) };
+  }
+
+  const root = parseXml(text.trim());
+  if ('Project' in root) {
+    return { fileName, format: 'msProject', draft: checked(readMsProject(child(root, 'Project'))) };
+  }
+  if ('project' in root) {
+    const draft = checked(readGanttProject(child(root, 'project')));
+    return { fileName, format: 'ganttProject', draft };
+  }
+  throw new PlanError(
+    'This is not a Microsoft Project or GanttProject file. If it is a spreadsheet, save it as “CSV UTF-8”.',
+  );
+}

@@ -1,0 +1,55 @@
+import { noteOn } from '@/formats/import/draft/rows';
+import type { Line } from '@/formats/import/sheet/cells';
+import { quoted } from '@/formats/import/text';
+import type { DraftRow, ImportNote } from '@/types/import.types';
+
+/** "#3", "03", "3." and "3.0" are the same id, and names match in any letter case. */
+export function keyOf(text: string): string {
+  const key = text.trim().toLowerCase();
+  return /^#?0{0,9}(\d+)(?:\.0*)?$/.exec(key)?.[1] ?? key.replace(/\s+/g, ' ').replace(/\.$/, '');
+}
+
+/** Notion follows each name with the address of its page. */
+export function withoutPageAddresses(cell: string): string {
+  return cell.replace(/ \((?:https?:\S*|\S*\.md)\)/g, '');
+}
+
+/** Finds rows by id or by name. Visit the rows from the top, so that a repeat means the nearest above. */
+export function createDirectory(lines: Line[], ids: string[], notes: ImportNote[]) {
+  const indexes = [ids, lines.map(({ row }) => row.name)].map((texts) => {
+    const keys = texts.map(keyOf);
+    const rows = new Map<string, DraftRow>();
+    const repeated = new Set<string>();
+    keys.forEach((key, place) => {
+      if (rows.has(key)) repeated.add(key);
+      else if (key) rows.set(key, lines[place].row);
+    });
+    return { keys, rows, repeated };
+  });
+
+  return {
+    find(text: string, asker: DraftRow): DraftRow | null {
+      const key = keyOf(text);
+      for (const { rows, repeated } of indexes) {
+        const row = rows.get(key);
+        if (!row) continue;
+        if (repeated.has(key)) {
+          notes.push(
+            noteOn(
+              asker,
+              'assumed',
+              `refers to ${quoted(text)}, which several rows match, so row ${row.number} is taken`,
+            ),
+          );
+        }
+        return row;
+      }
+      return null;
+    },
+    leave(place: number): void {
+      for (const { keys, rows, repeated } of indexes) {
+        if (repeated.has(keys[place])) rows.set(keys[place], lines[place].row);
+      }
+    },
+  };
+}

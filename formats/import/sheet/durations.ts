@@ -1,0 +1,73 @@
+import { weekdayNamed } from '@/formats/import/dates/words';
+import { draftWeek, noteOn } from '@/formats/import/draft/rows';
+import { daysIn, readAmount, unitInHeader, type Amount } from '@/formats/import/sheet/amounts';
+import { cellValue, oncePerText, type Line } from '@/formats/import/sheet/cells';
+import { headerWords } from '@/formats/import/sheet/headerWords';
+import { quoted } from '@/formats/import/text';
+import { calendarWithDaysOff, countWorkingDays } from '@/planning/calendar';
+import type { Weekday } from '@/types/calendar.types';
+import type { DraftWeek, ImportNote, SheetColumn } from '@/types/import.types';
+
+const USUAL_WEEKENDS = [
+  [0, 6],
+  [5, 6],
+];
+
+/** A header may name the weekend, as in "Duration (Sun Sat off)". */
+function weekendInHeader(words: string[]): Weekday[] | null {
+  if (!words.includes('off')) return null;
+  return [...new Set(words.flatMap((word) => weekdayNamed(word) ?? []))].sort();
+}
+
+/** Calendar days, unless the unit says otherwise or most durations match their dates less a weekend. */
+function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
+  const measured = lines.flatMap(({ row: { start, end } }, place) => {
+    const amount = amounts[place];
+    return start !== null && end !== null && amount?.count ? { start, end, amount } : [];
+  });
+  const saysWorkingDays = amounts.some((amount) => amount?.unit === 'workingDay');
+  const weekends = saysWorkingDays ? USUAL_WEEKENDS : [[], ...USUAL_WEEKENDS];
+  const matches = weekends.map((weekend) => {
+    const calendar = calendarWithDaysOff(draftWeek(weekend), []);
+    return measured.filter(
+      ({ start, end, amount }) =>
+        countWorkingDays(calendar, start, end) === daysIn(amount, 7 - weekend.length),
+    ).length;
+  });
+  const most = Math.max(...matches);
+  return weekends[most * 2 > measured.length ? matches.indexOf(most) : 0];
+}
+
+/** Gives dated rows their durations, and returns the work week in which those are counted. */
+export function readDurations(
+  lines: Line[],
+  column: SheetColumn | undefined,
+  notes: ImportNote[],
+): DraftWeek {
+  if (!column) return draftWeek([]);
+  const words = headerWords(column.header).split(' ');
+  const headerUnit = unitInHeader(words);
+  const texts = lines.map(({ source }) => cellValue(source, column.index));
+  const amounts = texts.map(
+    oncePerText((text) => {
+      const amount = readAmount(text);
+      return amount && { count: amount.count, unit: amount.unit ?? headerUnit };
+    }),
+  );
+  const week = draftWeek(weekendInHeader(words) ?? weekendInRows(lines, amounts));
+
+  lines.forEach(({ row }, place) => {
+    const amount = amounts[place];
+    const days = amount && daysIn(amount, 7 - week.weekendDays.length);
+    const isNeeded = row.start === null || row.end === null;
+    if (days !== null) row.duration = Math.ceil(days);
+    if (days === 0 && (isNeeded || row.start === row.end)) row.isMilestone = true;
+    if (!isNeeded || !texts[place]) return;
+    if (days === null) {
+      notes.push(noteOn(row, 'unreadable', `has ${quoted(texts[place])}, which is not a duration`));
+    } else if (days !== row.duration) {
+      notes.push(noteOn(row, 'assumed', `has ${quoted(texts[place])} rounded up to whole days`));
+    }
+  });
+  return week;
+}

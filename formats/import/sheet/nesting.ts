@@ -1,0 +1,90 @@
+import { isUndated, nestByLevel, noteOn } from '@/formats/import/draft/rows';
+import { cellText, cellValue, type Line } from '@/formats/import/sheet/cells';
+import { createDirectory, keyOf, withoutPageAddresses } from '@/formats/import/sheet/directory';
+import { quoted } from '@/formats/import/text';
+import type { ColumnRoles, DraftRow, ImportNote, Sheet } from '@/types/import.types';
+
+const LONGEST_OUTLINE_NUMBER = 100;
+
+function nestByParent(lines: Line[], roles: ColumnRoles, notes: ImportNote[]): void {
+  const ids = lines.map(({ source }) => cellText(source, roles.id ?? roles.outline));
+  const directory = createDirectory(lines, ids, notes);
+  lines.forEach(({ source, row }, place) => {
+    const text = withoutPageAddresses(cellValue(source, roles.parent));
+    row.parent = directory.find(text, row);
+    if (text && text !== '0' && !row.parent) {
+      notes.push(
+        noteOn(row, 'unreadable', `belongs under ${quoted(text)}, which is not in the sheet`),
+      );
+    }
+    directory.leave(place);
+  });
+}
+
+function liesApart(a: DraftRow, b: DraftRow): boolean {
+  return (
+    (a.start ?? -Infinity) > (b.end ?? Infinity) || (b.start ?? -Infinity) > (a.end ?? Infinity)
+  );
+}
+
+function nestByIndent(lines: Line[], nameColumn: number): void {
+  const rows = lines.map(({ row }) => row);
+  // One space is a slip of the thumb, and so is an indent under a row whose dates lie elsewhere.
+  const levels = lines.map(
+    ({ source }) => source.cells[nameColumn].replace(/\t/g, '  ').search(/\S/) >> 1,
+  );
+  nestByLevel(rows, levels);
+  for (const row of rows)
+    if (row.parent && liesApart(row, row.parent)) row.parent = row.parent.parent;
+}
+
+function nestByOutlineNumber(lines: Line[], column: number): void {
+  const above = new Map<string, DraftRow>();
+  for (const { source, row } of lines) {
+    const key = keyOf(cellValue(source, column).slice(0, LONGEST_OUTLINE_NUMBER));
+    const parts = key.split('.');
+    for (let length = parts.length - 1; length > 0 && !row.parent; length--) {
+      row.parent = above.get(parts.slice(0, length).join('.')) ?? null;
+    }
+    above.set(key, row);
+  }
+}
+
+/** A row with nothing but a name heads the scheduled rows after it. */
+function nestByHeadings(lines: Line[], roles: ColumnRoles, notes: ImportNote[]): void {
+  const labels = [roles.name, roles.id, roles.outline];
+  const isScheduled = (row?: DraftRow) => row && (!isUndated(row) || row.duration !== null);
+  let heading: DraftRow | null = null;
+  lines.forEach(({ source, row }, place) => {
+    const isBare = source.cells.every((cell, index) => labels.includes(index) || !cell.trim());
+    if (!isBare || !isScheduled(lines[place + 1]?.row)) {
+      row.parent = heading;
+      return;
+    }
+    heading = row;
+    notes.push(noteOn(row, 'assumed', 'has only a name, so it is the phase of the rows below it'));
+  });
+}
+
+/** Sets each row's parent, in the first of the ways of showing an outline that the sheet uses. */
+export function nestRows(
+  sheet: Sheet,
+  lines: Line[],
+  roles: ColumnRoles,
+  notes: ImportNote[],
+): void {
+  const isFlat = () => lines.every(({ row }) => row.parent === null);
+  const outline = sheet.columns.find(({ index }) => index === roles.outline);
+  if (roles.parent !== null) nestByParent(lines, roles, notes);
+  if (outline && /level/i.test(outline.header) && isFlat()) {
+    const levels = lines.map(({ source }) => parseInt(cellText(source, outline.index), 10));
+    nestByLevel(
+      lines.map(({ row }) => row),
+      levels.map((level) => (Number.isNaN(level) ? Infinity : level)),
+    );
+  }
+  if (roles.name !== null && isFlat()) nestByIndent(lines, roles.name);
+  if (outline && isFlat()) nestByOutlineNumber(lines, outline.index);
+  if (roles.id !== null && isFlat()) nestByOutlineNumber(lines, roles.id);
+  if (roles.phase === null && isFlat()) nestByHeadings(lines, roles, notes);
+}

@@ -1,0 +1,30 @@
+const QUOTED_LENGTH = 40;
+
+export function oneLine(text: string): string {
+  return text
+    .replace(/[\t\n\r\u00a0]+/g, ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .trim();
+}
+
+/** Ends in an ellipsis when it is cut, and is never cut inside an emoji. */
+export function shorten(text: string, limit: number): string {
+  if (text.length <= limit) return text;
+  return `${text.slice(0, limit - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** A piece of the user's file, fit to stand in a message. */
+export function quoted(text: string): string {
+  return `“${shorten(oneLine(text), QUOTED_LENGTH)}”`;
+}
+
+/** For comparing words: lower case, single spaces, and no accents or full-width forms. */
+export function folded(text: string): string {
+  const lower = text.toLowerCase().replace(/\s+/g, ' ').trim();
+  // Normalizing crosses into Java on Android, and most text has no need of it.
+  if (/^[ -~]*$/.test(lower)) return lower;
+  return lower
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC');
+}

@@ -1,0 +1,112 @@
+import { draftRow, nestByLevel, noteOn } from '@/formats/import/draft/rows';
+import { oneLine, quoted } from '@/formats/import/text';
+import {
+  child,
+  children,
+  dayIn,
+  flagOf,
+  numberOf,
+  textOf,
+  type XmlElement,
+} from '@/formats/import/xml/elements';
+import { readMsProjectWeek } from '@/formats/import/xml/msProjectWeek';
+import { calendarWithDaysOff, countWorkingDays } from '@/planning/calendar';
+import type { WorkCalendar } from '@/types/calendar.types';
+import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
+
+const LINK_TYPES: LinkType[] = ['FF', 'FS', 'SF', 'SS'];
+const ELAPSED_FORMATS = [4, 6, 8, 10, 12];
+const PERCENT_FORMATS = [19, 20];
+/** Added to a format that is marked as an estimate. */
+const ESTIMATED = 32;
+const MINUTES_ON_THE_CLOCK = 1440;
+
+function durationIn(task: XmlElement, minutesPerDay: number): number | null {
+  const parts = /^PT(\d{1,9})H(?:(\d{1,9})M)?/.exec(textOf(task, 'Duration'));
+  return parts && Math.ceil((Number(parts[1]) * 60 + Number(parts[2] ?? 0)) / minutesPerDay);
+}
+
+function readRow(
+  task: XmlElement,
+  place: number,
+  minutesPerDay: number,
+  notes: ImportNote[],
+): DraftRow {
+  const row = draftRow(numberOf(task, 'ID') ?? place + 1, oneLine(textOf(task, 'Name')));
+  [row.start, row.end] = ['Start', 'Finish'].map((name) => {
+    const day = dayIn(task, name);
+    if (day === null && textOf(task, name)) {
+      notes.push(
+        noteOn(row, 'unreadable', `has ${quoted(textOf(task, name))}, which is not a date`),
+      );
+    }
+    return day;
+  });
+  // Work that stops at midnight takes nothing of the day that begins then.
+  if (row.end !== null && row.end !== row.start && textOf(task, 'Finish').includes('T00:00'))
+    row.end--;
+  row.duration = durationIn(task, minutesPerDay);
+  row.isMilestone = flagOf(task, 'Milestone');
+  row.progress = numberOf(task, 'PercentComplete') ?? 0;
+  row.notes = textOf(task, 'Notes');
+  return row;
+}
+
+/** A lag is in tenths of a minute, unless it is a percentage of the predecessor. */
+function lagOf(
+  link: XmlElement,
+  from: DraftRow,
+  minutesPerDay: number,
+  calendar: WorkCalendar,
+): number {
+  const lag = numberOf(link, 'LinkLag') ?? 0;
+  const format = (numberOf(link, 'LagFormat') ?? 0) % ESTIMATED;
+  if (PERCENT_FORMATS.includes(format)) return Math.floor((lag * (from.duration ?? 0)) / 100);
+  if (!ELAPSED_FORMATS.includes(format)) return Math.floor(lag / 10 / minutesPerDay);
+  const days = Math.floor(lag / 10 / MINUTES_ON_THE_CLOCK);
+  return from.end === null ? days : countWorkingDays(calendar, from.end + 1, from.end + days);
+}
+
+function isProjectSummary(task: XmlElement): boolean {
+  return numberOf(task, 'UID') === 0 && numberOf(task, 'OutlineLevel') === 0;
+}
+
+function isBlank(task: XmlElement): boolean {
+  return flagOf(task, 'IsNull') || !(textOf(task, 'Name') || textOf(task, 'Start'));
+}
+
+function nameOf(project: XmlElement, summary: XmlElement = {}): string {
+  const names = [textOf(project, 'Title'), textOf(summary, 'Name')];
+  return oneLine(names.find((name) => !/^(pro[jy]e[ck]?to? ?\d*)?$/i.test(name)) ?? '');
+}
+
+export function readMsProject(project: XmlElement): Draft {
+  const notes: ImportNote[] = [];
+  const week = readMsProjectWeek(project, notes);
+  const calendar = calendarWithDaysOff(week, []);
+  const minutesPerDay = Math.max(0, numberOf(project, 'MinutesPerDay') ?? 0) || 480;
+
+  const listed = children(child(project, 'Tasks'), 'Task');
+  const tasks = listed.filter((task) => !isBlank(task) && !isProjectSummary(task));
+  const rows = tasks.map((task, place) => readRow(task, place, minutesPerDay, notes));
+  // Other tools get the Summary flag wrong, so only the levels say what is a group.
+  nestByLevel(
+    rows,
+    tasks.map((task) => numberOf(task, 'OutlineLevel') ?? 1),
+  );
+
+  const name = nameOf(project, listed.find(isProjectSummary));
+  const draft: Draft = { name, week, rows, links: [], strayLinks: [], notes };
+  const byUid = new Map(tasks.map((task, place) => [textOf(task, 'UID'), rows[place]]));
+  rows.forEach((to, place) => {
+    for (const link of children(tasks[place], 'PredecessorLink')) {
+      const reference = textOf(link, 'PredecessorUID');
+      const from = byUid.get(reference);
+      const type = LINK_TYPES[numberOf(link, 'Type') ?? 1] ?? 'FS';
+      if (from)
+        draft.links.push({ from, to, type, lagDays: lagOf(link, from, minutesPerDay, calendar) });
+      else draft.strayLinks.push({ row: to, reference });
+    }
+  });
+  return draft;
+}
