@@ -1,0 +1,52 @@
+import type { LoadingStore } from '@/stores/loading.store';
+import type { ProjectsState, ProjectsStore } from '@/stores/projects.store';
+import type { ImageFiles } from '@/types/photos.types';
+
+interface CleanupNeeds {
+  imageFiles: ImageFiles;
+  projects: ProjectsStore;
+  loading: LoadingStore;
+}
+
+async function untilComplete(loading: LoadingStore): Promise<void> {
+  if (loading.getState().stage === 'complete') return;
+  return new Promise((resolve) => {
+    const stop = loading.subscribe(({ stage }) => {
+      if (stage !== 'complete') return;
+      stop();
+      resolve();
+    });
+  });
+}
+
+function fileNamesInUse({ loaded, histories }: ProjectsState): Set<string> {
+  const projects = Object.values(loaded);
+  const attached = projects.flatMap(({ images }) => images);
+  const setAside = projects
+    .flatMap(({ conflicts }) => conflicts)
+    .map((conflict) => (conflict.kind === 'images' ? conflict.mine : null));
+  const undoable = Object.values(histories)
+    .flatMap(({ undo, redo }) => [...undo, ...redo])
+    .flatMap((step) => step.images)
+    .flatMap(({ before, after }) => [before, after]);
+  return new Set([...attached, ...setAside, ...undoable].flatMap((image) => image?.fileName ?? []));
+}
+
+/**
+ * Deletes the image files that nothing refers to. Call it at launch: it notes which files exist
+ * before it waits for the projects, so a photo picked meanwhile for an unsaved task is safe.
+ */
+export async function clearUnusedImages({ imageFiles, projects, loading }: CleanupNeeds) {
+  try {
+    const foundAtLaunch = imageFiles.list();
+    await untilComplete(loading);
+    // The device id comes with the list, so without it no project is known, which is not the same
+    // as there being none.
+    if (!projects.getState().deviceId || loading.getState().unreadable.length > 0) return;
+
+    const inUse = fileNamesInUse(projects.getState());
+    for (const fileName of foundAtLaunch) if (!inUse.has(fileName)) imageFiles.remove(fileName);
+  } catch {
+    // Only space is lost, and the next launch tries again.
+  }
+}
