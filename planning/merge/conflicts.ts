@@ -50,6 +50,13 @@ export function findConflicts(
   return conflicts.filter((conflict) => !isSameLinkTwice(conflict, merged));
 }
 
+/** Only the latest set-aside baseline is kept, since several could outgrow a stored value. */
+export function withConflicts(earlier: Conflict[], found: Conflict[]): Conflict[] {
+  if (found.length === 0) return earlier;
+  const hasBaseline = found.some(({ kind }) => kind === 'baselines');
+  return earlier.filter(({ kind }) => !hasBaseline || kind !== 'baselines').concat(found);
+}
+
 /** When two people draw the same link, one copy is dropped and nothing is lost. */
 function isSameLinkTwice({ kind, mine }: Conflict, merged: Project): boolean {
   if (kind !== 'dependencies' || !mine) return false;

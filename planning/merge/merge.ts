@@ -1,9 +1,9 @@
 import { diffProjects } from '@/planning/changes';
-import { findConflicts } from '@/planning/merge/conflicts';
+import { findConflicts, withConflicts } from '@/planning/merge/conflicts';
 import { withoutClashes } from '@/planning/merge/links';
 import { newestOfEach } from '@/planning/merge/newest';
 import { overrunDays, pushTasks } from '@/planning/pushing';
-import { RECORD_KINDS, byId, keepWhere, withoutOrphans } from '@/planning/records';
+import { RECORD_KINDS, byId, withoutOrphans } from '@/planning/records';
 import { tidy } from '@/planning/settle';
 import { nextEditTime } from '@/planning/stamps';
 import type { WorkCalendar } from '@/types/calendar.types';
@@ -72,7 +72,6 @@ export function mergeProjects(local: Project, remote: Project, context: MergeCon
   if (isUnchanged && united.tombstones === local.tombstones) return local;
 
   const fitted = withoutMisfits(united, local);
-  const found = findConflicts(local, fitted, context);
-  const conflicts = found.length > 0 ? local.conflicts.concat(found) : local.conflicts;
+  const conflicts = withConflicts(local.conflicts, findConflicts(local, fitted, context));
   return withPushes(tidy({ ...fitted, conflicts }), [local, remote], context);
 }

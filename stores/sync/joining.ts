@@ -92,7 +92,8 @@ export function createJoining(needs: SyncNeeds, account: Account, runner: Runner
     const remote = await downloadPlan(needs, file.id);
     const link = newLink({
       fileId: file.id,
-      packId: files.packId,
+      // The file's own word counts for more than a link's, which anyone can edit.
+      packId: file.properties.packId ?? files.packId,
       folderId: (file.isMine && file.properties.folderId) || null,
       email: (await account.required()).email,
     });

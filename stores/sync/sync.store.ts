@@ -46,7 +46,7 @@ interface SyncStoreState {
   syncNow(projectId: string): Promise<void>;
   syncAll(): Promise<void>;
   restoreConflict(projectId: string, conflictId: string): Refusal | null;
-  dismissConflict(projectId: string, conflictId: string): void;
+  dismissConflicts(projectId: string, conflictIds: string[]): void;
   setOpenProject(projectId: string | null): void;
   /** Syncs whenever it is due, until the returned function is called. */
   watch(): () => void;
@@ -116,15 +116,16 @@ export function createSyncStore(needs: SyncNeeds) {
         if (!conflict) return null;
         const result = edit(projectId, restoreVersion(conflict));
         if ('refusal' in result) return result.refusal;
-        get().dismissConflict(projectId, conflictId);
+        get().dismissConflicts(projectId, [conflictId]);
         return null;
       },
 
-      dismissConflict(projectId, conflictId) {
+      dismissConflicts(projectId, conflictIds) {
         const { loaded, put } = projects.getState();
         const project = loaded[projectId];
         if (!project) return;
-        put({ ...project, conflicts: project.conflicts.filter(({ id }) => id !== conflictId) });
+        const dismissed = new Set(conflictIds);
+        put({ ...project, conflicts: project.conflicts.filter(({ id }) => !dismissed.has(id)) });
       },
 
       setOpenProject(openProjectId) {

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { RECORD_KINDS, recordsOf } from '@/planning/records';
 import type { Phone } from '@/test/support/sync/phones';
 import type { Project, Stamped } from '@/types/project.types';
+import type { Conflict } from '@/types/sync.types';
 
 interface Version {
   id: string;
@@ -27,14 +28,17 @@ function versionsIn(project: Project): Map<string, Version> {
 export function createLedger(phones: Phone[]) {
   const parents = new Map<string, string | undefined>();
   const lastEdits = new Map(phones.map((phone) => [phone, new Map<string, Version>()]));
+  const everOffered = new Map(phones.map((phone) => [phone, new Set<Conflict>()]));
 
-  // When someone else has made the very same change, theirs stands in for this one from then on.
   for (const [phone, edits] of lastEdits) {
     let last = phone.project();
     phone.projects.subscribe(() => {
       const [before, after] = [last, phone.project()];
       last = after;
       if (before.drive?.revision === after.drive?.revision) return;
+      for (const conflict of after.conflicts) everOffered.get(phone)!.add(conflict);
+
+      // When someone else has made the very same change, theirs stands in for this one.
       const [old, current] = [versionsIn(before), versionsIn(after)];
       for (const id of edits.keys()) {
         const { key, content } = old.get(id)!;
@@ -61,7 +65,7 @@ export function createLedger(phones: Phone[]) {
       const replaced = new Set(parents.values());
       return [...lastEdits].flatMap(([phone, edits]) => {
         const final = versionsIn(phone.project());
-        const offered = phone.project().conflicts;
+        const offered = [...everOffered.get(phone)!];
         const isKept = ({ id, key, content }: Version) =>
           final.get(id)?.key === key ||
           replaced.has(key) ||

@@ -1,0 +1,163 @@
+import { addDependency } from '@/planning/edits/links';
+import { updateSettings } from '@/planning/edits/settings';
+import { deleteTasks, updateTask } from '@/planning/edits/tasks';
+import { describeConflict } from '@/planning/merge/describeConflict';
+import { aReminder, anItem, day } from '@/test/support/builders';
+import { aDiskWith } from '@/test/support/projectStores';
+import { adding, changing } from '@/test/support/sync/edits';
+import { ID, XENA, aKitchen, aPhone, syncInTurn, twoPhones } from '@/test/support/sync/phones';
+import type { Edit } from '@/types/edit.types';
+import { createDateText } from '@/utils/dateText';
+
+const dates = createDateText('en-GB');
+
+/** X edits and syncs. Y, who has not seen that, edits later and syncs. */
+async function clash(earlier: Edit, later: Edit, project = aKitchen()) {
+  const { world, x, y } = await twoPhones(project);
+  x.edit(earlier);
+  y.edit(later);
+  await syncInTurn(x, y, x);
+
+  const [onX, onY] = [x, y].map((phone) =>
+    phone.project().conflicts.map((each) => describeConflict(each, phone.project(), dates)),
+  );
+  async function restore() {
+    for (const phone of [x, y]) {
+      for (const { id } of phone.project().conflicts) phone.state().restoreConflict(ID, id);
+    }
+    await syncInTurn(x, y, x);
+  }
+  return { world, x, y, onX, onY, restore };
+}
+
+const rename = updateTask('B', { name: 'Tile' });
+const lengthen = updateTask('B', { end: day('2027-05-10') });
+
+test('an edit that was overwritten unseen is offered to its author beside the winner', async () => {
+  const { x, onX, onY } = await clash(rename, lengthen);
+
+  expect(x.status()).toMatchObject({ state: 'conflict', remedies: ['review'] });
+  expect(onY).toEqual([]);
+  expect(onX).toEqual([
+    {
+      title: 'Task "Tile"',
+      reason: 'Someone else changed this before they saw your change.',
+      differences: [
+        { label: 'Name', yours: 'Tile', now: 'B' },
+        { label: 'Dates', yours: '6 May 2027 – 7 May 2027', now: '6 May 2027 – 10 May 2027' },
+      ],
+    },
+  ]);
+});
+
+test('a restored version reaches the other phone and starts no new conflict', async () => {
+  const { x, y, restore } = await clash(rename, lengthen);
+
+  await restore();
+
+  expect(y.project().tasks[1].name).toBe('Tile');
+  expect([x.status().state, y.status().state]).toEqual(['synced', 'synced']);
+});
+
+test('dismissing a conflict keeps the winner', async () => {
+  const { x } = await clash(rename, lengthen);
+
+  x.state().dismissConflicts(ID, [x.project().conflicts[0].id]);
+
+  expect(x.project().tasks[1].name).toBe('B');
+  expect(x.status().state).toBe('synced');
+});
+
+test('a conflict and the tie to Drive survive a restart', async () => {
+  const { world, x } = await clash(rename, lengthen);
+
+  const restarted = await aPhone(world, XENA, { keyValue: await aDiskWith([x.project()]) });
+
+  expect(restarted.project()).toEqual(x.project());
+});
+
+test.each([
+  ['rename', rename],
+  ['deletion', deleteTasks(['B'])],
+  ['link', addDependency('B', 'C')],
+])('the same %s on both phones is no conflict', async (_name, edit) => {
+  const { onX, onY } = await clash(edit, edit);
+
+  expect([onX, onY]).toEqual([[], []]);
+});
+
+test('a deletion that a later edit overrode can be made again', async () => {
+  const { y, onX, restore } = await clash(deleteTasks(['B']), rename);
+  expect(onX[0].differences).toEqual([{ label: 'Status', yours: 'Deleted', now: 'In the plan' }]);
+
+  await restore();
+
+  expect(y.project().tasks).toMatchObject([{ name: 'A' }, { name: 'C' }]);
+});
+
+test('an item added to a task that the other deleted comes back with its task', async () => {
+  const { y, onX, restore } = await clash(
+    adding('checklist', anItem('C', 'Seal')),
+    deleteTasks(['C']),
+  );
+  expect(onX).toMatchObject([
+    { title: 'Checklist item "Seal" of "C"', reason: expect.stringMatching(/deleted its task/) },
+  ]);
+
+  await restore();
+
+  expect(y.project().tasks[2].name).toBe('C');
+  expect(y.project().checklist).toMatchObject([{ text: 'Seal' }]);
+});
+
+test('the newest link of a loop is dropped and offered to its author', async () => {
+  const { x, onX, onY } = await clash(addDependency('B', 'C'), addDependency('C', 'A'));
+
+  expect(x.project().dependencies).toMatchObject([{ fromTaskId: 'A' }, { fromTaskId: 'B' }]);
+  expect(onX).toEqual([]);
+  expect(onY).toMatchObject([
+    { title: 'Dependency from "C" to "A"', reason: expect.stringMatching(/loop/) },
+  ]);
+});
+
+test('restoring a dropped link opens its loop at the newest other link', async () => {
+  const { x, restore } = await clash(addDependency('B', 'C'), addDependency('C', 'A'));
+
+  await restore();
+
+  expect(x.project().dependencies).toMatchObject([{ fromTaskId: 'A' }, { fromTaskId: 'C' }]);
+});
+
+test('of two links between the same tasks, the dropped one can take the place of the other', async () => {
+  const { x, onY, restore } = await clash(addDependency('B', 'C'), addDependency('B', 'C', 2));
+  expect(onY[0].differences).toEqual([{ label: 'Lag', yours: '2 days', now: '0 days' }]);
+
+  await restore();
+
+  expect(x.project().dependencies).toMatchObject([{ lagDays: 0 }, { lagDays: 2 }]);
+});
+
+test('settings are compared in words', async () => {
+  const { onX } = await clash(
+    updateSettings({ weekendDays: [5, 6] }),
+    updateSettings({ workingDaysOnly: true }),
+  );
+
+  expect(onX[0].differences).toEqual([
+    { label: 'Working days only', yours: 'No', now: 'Yes' },
+    { label: 'Weekend', yours: 'Friday, Saturday', now: 'Sunday, Saturday' },
+  ]);
+});
+
+test('a reminder is named by its task', async () => {
+  const { onX } = await clash(
+    changing('reminders', 'alarm', { kind: 'custom', customOffsetDays: -2 }),
+    changing('reminders', 'alarm', { kind: 'end' }),
+    aKitchen({ reminders: [aReminder('A', { id: 'alarm' })] }),
+  );
+
+  expect(onX[0]).toMatchObject({
+    title: 'Reminder of "A"',
+    differences: [{ yours: '2 days before the start', now: 'On the end date' }],
+  });
+});

@@ -1,0 +1,103 @@
+import { IMAGE_LIMIT_MESSAGE } from '@/planning/allowance';
+import { updateTask } from '@/planning/edits/tasks';
+import { anImage } from '@/test/support/builders';
+import { adding, removing } from '@/test/support/sync/edits';
+import {
+  ZOE,
+  aGuest,
+  requestsOf,
+  syncInTurn,
+  twoPhones,
+  type Phone,
+} from '@/test/support/sync/phones';
+
+function attach(phone: Phone, name: string) {
+  phone.imageFiles.files.set(`${name}.jpg`, btoa(name));
+  return phone.edit(adding('images', anImage('A', { id: name, fileName: `${name}.jpg` })));
+}
+
+const picturesOn = (phone: Phone) => [...phone.imageFiles.files.values()].map(atob).sort();
+
+test('an image attached by either after joining reaches the other', async () => {
+  const { x, y } = await twoPhones();
+  attach(x, 'sink');
+  attach(y, 'tap');
+
+  await syncInTurn(x, y, x);
+
+  for (const phone of [x, y]) {
+    expect(picturesOn(phone)).toEqual(['sink', 'tap']);
+    expect(phone.state().imagesArrived).toBe(1);
+    expect(await requestsOf(phone, phone.sync)).toEqual(['inspect']);
+  }
+});
+
+test('someone who joins later gets the earlier images', async () => {
+  const { world, x } = await twoPhones();
+  attach(x, 'sink');
+  await x.sync();
+
+  expect(picturesOn(await aGuest(world, x, ZOE))).toEqual(['sink']);
+});
+
+test("an image that another's upload overwrote is put back in the pack", async () => {
+  const { x, y, pack } = await twoPhones();
+  attach(x, 'sink');
+  attach(y, 'tap');
+  y.during('upload', x.sync);
+  await y.sync();
+  expect(pack.text).not.toContain('sink');
+
+  await syncInTurn(x, y);
+
+  expect(picturesOn(y)).toEqual(['sink', 'tap']);
+});
+
+test('a deleted image leaves the pack, and Undo puts it back', async () => {
+  const { x, pack } = await twoPhones();
+  attach(x, 'sink');
+  await x.sync();
+
+  x.edit(removing('images', 'sink'));
+  await x.sync();
+  expect(pack.text).not.toContain(btoa('sink'));
+
+  x.undo();
+  await x.sync();
+  expect(pack.text).toContain(btoa('sink'));
+});
+
+test('editing a task transfers no image', async () => {
+  const { x } = await twoPhones();
+  attach(x, 'sink');
+  await x.sync();
+
+  x.edit(updateTask('A', { name: 'Strip' }));
+
+  expect(await requestsOf(x, x.sync)).toEqual(['inspect', 'upload', 'inspect']);
+});
+
+test('a merge keeps twelve images, and a thirteenth is refused', async () => {
+  const { x, y } = await twoPhones();
+  for (let number = 0; number < 12; number++) attach(number < 6 ? x : y, `photo${number}`);
+
+  await syncInTurn(x, y, x);
+
+  expect(picturesOn(x)).toHaveLength(12);
+  expect(attach(x, 'extra')).toEqual({ refusal: { message: IMAGE_LIMIT_MESSAGE } });
+});
+
+test.each([
+  ['damaged', '{"formatVersion":1,"ima'],
+  ["another project's", '{"formatVersion":1,"projectId":"Shed","images":{}}'],
+])('a pack that is %s is left alone while the plan still syncs', async (_kind, text) => {
+  const { x, file, pack } = await twoPhones();
+  pack.text = text;
+  attach(x, 'sink');
+
+  await x.sync();
+
+  expect(pack.text).toBe(text);
+  expect(file.text).toContain('sink.jpg');
+  expect(x.status().label).toBe('Images stuck');
+});
