@@ -62,45 +62,50 @@ export function boxIn(scale: Scale, placed: PlacedRow, span: Span, isMilestone: 
   return box.width < THINNEST_BAR ? { ...box, width: THINNEST_BAR } : box;
 }
 
-/** Goes before the bar, where no arrow leaves; failing that, after it or at the chart's edge. */
-function drawWarning(words: string, box: Box, clearBefore: number, chartWidth: number): string {
-  const width = textWidth(words) + GAP;
-  const before = box.left - clearBefore - width;
-  const left =
-    before > 0 ? before : Math.min(box.left + box.width + GAP * 3, chartWidth - width - GAP);
-  const middle = box.top + box.height / 2;
-  const ground = { left, top: middle - LINE_HEIGHT / 2, width, height: LINE_HEIGHT };
-  return (
-    rectangle(ground, LIGHT.dangerTint, 2) + text(left + width / 2, middle, words, 'centred danger')
-  );
+export function drawBar(scale: Scale, placed: PlacedRow, remarks: Remarks): string {
+  const { row } = placed.entry;
+  if (isPhaseRow(row)) {
+    return row.span ? phaseMark(boxIn(scale, placed, row.span, false), row.progress) : '';
+  }
+  const box = boxIn(scale, placed, row, row.isMilestone);
+  const planned = remarks.baseline.get(row.id);
+  const colour = remarks.lateness.has(row.id) ? LIGHT.alert : row.colour;
+
+  let shapes = row.isMilestone ? diamondMark(box, colour) : barMark(box, colour, row.progress);
+  if (planned) shapes += baselineMark(boxIn(scale, placed, planned, false));
+  if (row.isFixed) shapes += pinMark({ x: box.left - PIN_ROOM / 2, y: box.top + box.height / 2 });
+  return shapes;
 }
 
-export function drawBar(
+function warningText(taskId: string, remarks: Remarks): string {
+  const lateness = remarks.lateness.get(taskId);
+  const overrun = remarks.overruns.get(taskId);
+  const warnings = [];
+  if (lateness) warnings.push(LATENESS_WORDS[lateness]);
+  if (overrun) warnings.push(`${countText(overrun, 'day')} over`);
+  return warnings.join(', ');
+}
+
+/** Says in words what red means, since the page may be printed in grey. */
+export function drawWarning(
   scale: Scale,
   placed: PlacedRow,
   remarks: Remarks,
   chartWidth: number,
 ): string {
   const { row } = placed.entry;
-  if (isPhaseRow(row)) {
-    return row.span ? phaseMark(boxIn(scale, placed, row.span, false), row.progress) : '';
-  }
+  const words = warningText(row.id, remarks);
+  if (!words || isPhaseRow(row)) return '';
+
+  // Before the bar, where no arrow leaves; failing that, after it or at the chart's edge.
   const box = boxIn(scale, placed, row, row.isMilestone);
-  const lateness = remarks.lateness.get(row.id);
-  const overrun = remarks.overruns.get(row.id);
-  const planned = remarks.baseline.get(row.id);
-  const colour = lateness ? LIGHT.alert : row.colour;
-
-  let shapes = row.isMilestone ? diamondMark(box, colour) : barMark(box, colour, row.progress);
-  if (planned) shapes += baselineMark(boxIn(scale, placed, planned, false));
-  if (row.isFixed) shapes += pinMark({ x: box.left - PIN_ROOM / 2, y: box.top + box.height / 2 });
-
-  // In words as well as in red, since the page may be printed in grey.
-  const warnings = [];
-  if (lateness) warnings.push(LATENESS_WORDS[lateness]);
-  if (overrun) warnings.push(`${countText(overrun, 'day')} over`);
-  if (warnings.length === 0) return shapes;
+  const width = textWidth(words) + GAP;
+  const before = box.left - (row.isFixed ? PIN_ROOM : 0) - GAP - width;
+  const after = Math.min(box.left + box.width + GAP * 3, chartWidth - width - GAP);
+  const left = before > 0 ? before : after;
+  const middle = box.top + box.height / 2;
+  const ground = { left, top: middle - LINE_HEIGHT / 2, width, height: LINE_HEIGHT };
   return (
-    shapes + drawWarning(warnings.join(', '), box, GAP + (row.isFixed ? PIN_ROOM : 0), chartWidth)
+    rectangle(ground, LIGHT.dangerTint, 2) + text(left + width / 2, middle, words, 'centred danger')
   );
 }

@@ -1,6 +1,6 @@
 import { LIGHT } from '@/constants/theme';
 import { drawArrows } from '@/formats/pdf/arrows';
-import { drawBar, remarksOn, type Remarks } from '@/formats/pdf/bars';
+import { drawBar, drawWarning, remarksOn, type Remarks } from '@/formats/pdf/bars';
 import { drawLegend } from '@/formats/pdf/legend';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { paginate, rowHeightFor, type Page } from '@/formats/pdf/pagination';
@@ -33,20 +33,22 @@ function drawRows({ table, timeline, remarks, scale, width }: Layout, page: Page
   const area = { left: table.width, top: 0, width: width - table.width, height: page.height };
   let rows = '';
   let bars = '';
+  let warnings = '';
   for (const placed of page.rows) {
     const { entry, height } = placed;
     const top = placed.top - page.top;
     if (isPhaseRow(entry.row)) rows += rectangle({ left: 0, top, width, height }, LIGHT.actionTint);
     rows += levelLine(0, top, width, 'rule') + drawCells(table, entry, top + height / 2);
-    bars += drawBar(scale, placed, remarks, area.width);
+    bars += drawBar(scale, placed, remarks);
+    warnings += drawWarning(scale, placed, remarks, area.width);
   }
   const { today } = timeline;
   const todayLine =
-    today === null ? '' : uprightLine(middleOf(scale, today), 0, page.height, 'today');
+    today === null ? '' : uprightLine(middleOf(scale, today), page.top, page.height, 'today');
   return (
     clipped(area, drawGrid(timeline, scale, page.height)) +
     rows +
-    clipped(area, todayLine + moved(0, -page.top, arrows + bars))
+    clipped(area, moved(0, -page.top, arrows + bars + todayLine + warnings))
   );
 }
 

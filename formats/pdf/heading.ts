@@ -1,7 +1,7 @@
 import { LIGHT } from '@/constants/theme';
 import { barMark } from '@/formats/pdf/marks';
 import type { PrintOptions } from '@/formats/pdf/options';
-import { LARGE_SIZE, TITLE_SIZE } from '@/formats/pdf/paper';
+import { LONG_TITLE_SIZE, TITLE_SIZE } from '@/formats/pdf/paper';
 import { text } from '@/formats/pdf/svg';
 import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
 import { durationOf } from '@/planning/calendar';
@@ -11,16 +11,17 @@ import { countText, durationText } from '@/utils/countText';
 import { spanText } from '@/utils/dateText';
 
 const TITLE_Y = 41;
+const TITLE_LINE = 15;
 const DETAILS_Y = 57;
 const PROGRESS_WIDTH = 90;
 const PROGRESS_ROOM = 160;
 
 function drawTitle(name: string, room: number): string {
   if (textWidth(name, boldSize(TITLE_SIZE)) <= room) return text(0, TITLE_Y, name, 'title bold');
-  const lines = wrapText(name, room, boldSize(LARGE_SIZE));
-  const first = TITLE_Y - (lines.length - 1) * LARGE_SIZE * 1.2;
+  const lines = wrapText(name, room, boldSize(LONG_TITLE_SIZE));
+  const first = TITLE_Y - (lines.length - 1) * TITLE_LINE;
   return lines
-    .map((line, index) => text(0, first + index * LARGE_SIZE * 1.2, line, 'large bold'))
+    .map((line, index) => text(0, first + index * TITLE_LINE, line, 'long-title bold'))
     .join('');
 }
 

@@ -6,11 +6,12 @@ import { blend } from '@/utils/colours';
 
 // The shapes that the chart and its legend share.
 
-const TINT_SHARE = 0.38;
-const BASELINE_HEIGHT = 1.6;
+const TINT_SHARE = 0.3;
+const BASELINE_HEIGHT = 2;
+const BASELINE_SHARE = 0.65;
 
 export function barMark(box: Box, colour: string, progress: number, radius = 2): string {
-  const whole = rectangle(box, blend(colour, LIGHT.card, TINT_SHARE), radius);
+  const whole = rectangle(box, blend(colour, LIGHT.card, TINT_SHARE), radius, colour);
   if (progress === 0) return whole;
   return whole + rectangle({ ...box, width: (box.width * progress) / 100 }, colour, radius);
 }
@@ -39,8 +40,8 @@ export function phaseMark({ left, top, width, height }: Box, progress: number): 
 /** Lies just under the box. */
 export function baselineMark(box: Box): string {
   return rectangle(
-    { ...box, top: box.top + box.height + 0.7, height: BASELINE_HEIGHT },
-    LIGHT.muted,
+    { ...box, top: box.top + box.height + 0.8, height: BASELINE_HEIGHT },
+    blend(LIGHT.muted, LIGHT.card, BASELINE_SHARE),
   );
 }
 
@@ -52,7 +53,7 @@ export function pinMark({ x, y }: Point): string {
 }
 
 export function arrowLine(scale: Scale, route: Point[], colour: string): string {
-  return `<path d="${arrowLinePath(scale, route)}" fill="none" stroke="${colour}" stroke-width=".55"/>`;
+  return `<path d="${arrowLinePath(scale, route)}" fill="none" stroke="${colour}" stroke-width=".45"/>`;
 }
 
 export function arrowHead(scale: Scale, route: Point[], colour: string): string {

@@ -11,6 +11,7 @@ const LETTER_COUNTRIES = /^(BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)$/;
 
 export const TEXT_SIZE = 8.2;
 export const LARGE_SIZE = 10;
+export const LONG_TITLE_SIZE = 13;
 export const TITLE_SIZE = 17;
 export const LINE_HEIGHT = 10;
 

@@ -1,5 +1,5 @@
 import { LIGHT } from '@/constants/theme';
-import { LARGE_SIZE, TEXT_SIZE, TITLE_SIZE } from '@/formats/pdf/paper';
+import { LARGE_SIZE, LONG_TITLE_SIZE, TEXT_SIZE, TITLE_SIZE } from '@/formats/pdf/paper';
 import type { Box } from '@/planning/geometry/bars';
 
 /** The classes that the shapes below can be given. Paper is always light. */
@@ -9,6 +9,7 @@ text{font-family:Helvetica,Arial,sans-serif;font-size:${TEXT_SIZE}px;fill:${LIGH
 .centred{text-anchor:middle}
 .right{text-anchor:end}
 .large{font-size:${LARGE_SIZE}px}
+.long-title{font-size:${LONG_TITLE_SIZE}px}
 .title{font-size:${TITLE_SIZE}px}
 .muted{fill:${LIGHT.muted}}
 .danger{fill:${LIGHT.danger}}
@@ -28,8 +29,13 @@ export function text(x: number, y: number, content: string, classes = ''): strin
   return `<text x="${round(x)}" y="${baseline}" class="${classes}">${escapeText(content)}</text>`;
 }
 
-export function rectangle({ left, top, width, height }: Box, fill: string, radius = 0): string {
-  return `<rect x="${round(left)}" y="${round(top)}" width="${round(width)}" height="${round(height)}" rx="${radius}" fill="${escapeText(fill)}"/>`;
+function boxAttributes({ left, top, width, height }: Box, radius: number): string {
+  return `x="${round(left)}" y="${round(top)}" width="${round(width)}" height="${round(height)}" rx="${radius}"`;
+}
+
+export function rectangle(box: Box, fill: string, radius = 0, outline?: string): string {
+  const stroke = outline ? ` stroke="${escapeText(outline)}" stroke-width=".5"` : '';
+  return `<rect ${boxAttributes(box, radius)} fill="${escapeText(fill)}"${stroke}/>`;
 }
 
 /** Takes each corner's x and y in turn. */

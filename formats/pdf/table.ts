@@ -3,7 +3,7 @@ import { HEADER_LINE, LINE_HEIGHT, TEXT_SIZE } from '@/formats/pdf/paper';
 import { text } from '@/formats/pdf/svg';
 import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
 import { durationOf } from '@/planning/calendar';
-import { overallSpan, partsOf } from '@/planning/days';
+import { overallSpan } from '@/planning/days';
 import { graphOf } from '@/planning/graph';
 import { isPhaseRow, rowsOf, type Row } from '@/planning/rows';
 import type { Project } from '@/types/project.types';
@@ -14,7 +14,7 @@ const MOST_PREDECESSORS = 6;
 /** Each column is as wide as its widest cell, within these bounds. Wider text wraps. */
 const COLUMNS = [
   { title: '#', least: 8, most: 30, classes: 'right muted' },
-  { title: 'Task', least: 80, most: 160, classes: '' },
+  { title: 'Task', least: 80, most: 150, classes: '' },
   { title: 'Start', least: 30, most: 80, classes: 'right' },
   { title: 'End', least: 30, most: 80, classes: 'right' },
   { title: 'Days', least: 20, most: 40, classes: 'right' },
@@ -54,8 +54,8 @@ function predecessorsText(numbers: number[]): string {
 
 function cellTexts(project: Project, rows: Row[], { dateText, calendar }: PrintOptions) {
   const whole = overallSpan(project.tasks);
-  const isOneYear = whole && partsOf(whole.start).year === partsOf(whole.end).year;
-  const writeDay = isOneYear ? dateText.short : dateText.withYear;
+  // Within twelve months a date needs no year, which leaves more room for the bars.
+  const writeDay = whole && whole.end - whole.start < 365 ? dateText.short : dateText.withYear;
   const { nodes } = graphOf(project.dependencies);
   const numbers = new Map<string, number>();
   for (const row of rows) if (!isPhaseRow(row)) numbers.set(row.id, numbers.size + 1);
@@ -74,7 +74,7 @@ function cellTexts(project: Project, rows: Row[], { dateText, calendar }: PrintO
   });
 }
 
-export function tableRow(columns: Column[], row: Row, texts: string[]): TableRow {
+function tableRow(columns: Column[], row: Row, texts: string[]): TableRow {
   const size = sizeOf(row);
   let lineCount = 1;
   const cells = columns.map(({ textRoom }, index) => {

@@ -7,7 +7,7 @@ import { overallSpan, partsOf } from '@/planning/days';
 import { widthOf, xOf, type Scale } from '@/planning/geometry/bars';
 import { daysOffIn, periodsIn } from '@/planning/geometry/columns';
 import type { Day, Span, Weekday } from '@/types/calendar.types';
-import type { DateText } from '@/utils/dateText';
+import { spanText, type DateText } from '@/utils/dateText';
 
 const FEWEST_DAYS = 7;
 /** The share of the plan's length that is left clear at each end. */
@@ -19,9 +19,9 @@ const YEAR_LABEL_WIDTH = 24;
 const DAY_WIDTH_FOR = {
   weekdays: 34,
   days: 11,
-  weeks: 1.6,
-  shading: 1.2,
-  months: 0.62,
+  weekRanges: 4.5,
+  weeks: 1.55,
+  shading: 1,
   quarters: 0.15,
 };
 
@@ -58,36 +58,40 @@ function monthRuns(span: Span, count: number): Span[] {
   return runs;
 }
 
+const dateLabel = ({ start }: Span) => String(partsOf(start).date);
+const datesLabel = (days: Span) => spanText(days, (day) => String(partsOf(day).date));
+const quarterLabel = ({ start }: Span) => `Q${Math.ceil(partsOf(start).month / 3)}`;
+const yearLabel = ({ start }: Span) => String(partsOf(start).year);
+
+/** The finest pair of units whose labels fit. */
 function headerLines(span: Span, dayWidth: number, weekStart: Weekday, dateText: DateText) {
-  const cells = (periods: Span[], ...writers: ((day: Day) => string)[]): Cell[] =>
-    periods.map((period) => ({
-      start: Math.max(period.start, span.start),
-      end: Math.min(period.end, span.end),
-      labels: writers.map((write) => write(Math.max(period.start, span.start))),
-    }));
-  const date = (day: Day) => String(partsOf(day).date);
-  const year = (day: Day) => String(partsOf(day).year);
-  const quarter = (day: Day) => `Q${Math.ceil(partsOf(day).month / 3)}`;
-  const weekday = (day: Day) => `${dateText.weekdayShort(day)} ${date(day)}`;
+  const cells = (periods: Span[], ...labellers: ((days: Span) => string)[]): Cell[] =>
+    periods.map(({ start, end }) => {
+      const shown = { start: Math.max(start, span.start), end: Math.min(end, span.end) };
+      return { ...shown, labels: labellers.map((label) => label(shown)) };
+    });
+  const weekdayLabel = (day: Span) => `${dateText.weekdayShort(day.start)} ${dateLabel(day)}`;
+  const monthLabel = ({ start }: Span) => dateText.month(start);
 
   if (dayWidth >= DAY_WIDTH_FOR.weeks) {
+    const upper = cells(
+      monthRuns(span, 1),
+      ({ start }) => dateText.monthAndYear(start),
+      monthLabel,
+    );
     const periods = periodsIn(span, dayWidth >= DAY_WIDTH_FOR.days ? 'day' : 'week', weekStart);
-    return {
-      upper: cells(monthRuns(span, 1), dateText.monthAndYear, dateText.month),
-      lower: cells(periods, dayWidth >= DAY_WIDTH_FOR.weekdays ? weekday : date, date),
-    };
+    const fullLabel = dayWidth >= DAY_WIDTH_FOR.weekdays ? weekdayLabel : datesLabel;
+    // Where only some weeks have room for both their dates, all show just the first.
+    const labellers = dayWidth >= DAY_WIDTH_FOR.weekRanges ? [fullLabel, dateLabel] : [dateLabel];
+    return { upper, lower: cells(periods, ...labellers) };
   }
+
   const step = YEAR_STEPS.find((years) => years * 365 * dayWidth >= YEAR_LABEL_WIDTH) ?? 100;
-  const upper = cells(monthRuns(span, step * 12), year);
-  if (dayWidth >= DAY_WIDTH_FOR.months) {
-    const named = cells(monthRuns(span, 1), dateText.month);
-    const isLegible = named.every(({ labels }) => textWidth(labels[0]) < dayWidth * 28);
-    if (isLegible) return { upper, lower: named };
-  }
-  return {
-    upper,
-    lower: dayWidth >= DAY_WIDTH_FOR.quarters ? cells(monthRuns(span, 3), quarter) : [],
-  };
+  const upper = cells(monthRuns(span, step * 12), yearLabel);
+  if (dayWidth < DAY_WIDTH_FOR.quarters) return { upper, lower: [] };
+  const months = cells(monthRuns(span, 1), monthLabel);
+  const doMonthsFit = months.every(({ labels }) => textWidth(labels[0]) < dayWidth * 28);
+  return { upper, lower: doMonthsFit ? months : cells(monthRuns(span, 3), quarterLabel) };
 }
 
 export function layOutTimeline(
