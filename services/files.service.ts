@@ -9,9 +9,6 @@ import type { Files } from '@/types/sharing.types';
 /** Closing the folder picker rejects, with one code on iOS and another on Android. */
 const CANCEL_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
-/** The copy that iOS makes in the app's own container for "Open with". */
-const INBOX_COPY = /^file:.*\/Application\/[^/]+\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/;
-
 /** Null when a native dialog rejects with one of the codes that mean the user closed it. */
 export async function unlessCancelled<T>(dialog: Promise<T>, codes: string[]): Promise<T | null> {
   try {
@@ -29,12 +26,17 @@ export function outgoingFile(name: string): File {
   return new File(folder, name);
 }
 
-async function readBytes(file: File, isOwnCopy: boolean): Promise<Uint8Array> {
+/** For "Open with", iOS leaves a copy in the app's Inbox. Its path may begin with /private. */
+function isInboxCopy(file: File): boolean {
+  return file.uri.includes(`${Paths.document.uri.replace('file://', '')}Inbox/`);
+}
+
+async function readBytes(file: File): Promise<Uint8Array> {
   try {
     refuseLargeFile(file.size);
     return await file.bytes();
   } finally {
-    if (isOwnCopy && file.exists) file.delete();
+    if (isInboxCopy(file) && file.exists) file.delete();
   }
 }
 
@@ -63,15 +65,16 @@ export const phoneFiles: Files = {
   },
 
   async pick() {
-    // Any type, because Android filters on whatever type the file's provider claims.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // Any type, because Android filters on whatever type the file's provider claims. No copy,
+    // because a video picked by mistake would be copied whole before it was refused.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     if (!assets) return null;
     const [{ name, uri }] = assets;
-    return { name, bytes: await readBytes(new File(uri), true) };
+    return { name, bytes: await readBytes(new File(uri)) };
   },
 
   async open(url) {
     const file = new File(url);
-    return { name: file.name, bytes: await readBytes(file, INBOX_COPY.test(url)) };
+    return { name: file.name, bytes: await readBytes(file) };
   },
 };
