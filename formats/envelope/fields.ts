@@ -32,10 +32,13 @@ export const day = () =>
       `must be in the years ${PLAN_LIMITS.firstYear} to ${PLAN_LIMITS.lastYear}`,
     );
 
-export const moment = () =>
-  z.iso
-    .datetime({ offset: true, local: true, error: 'must be written like 2027-05-31T09:00:00Z' })
-    .transform((iso) => Date.parse(iso));
+export function moment() {
+  const rule = 'must be written like 2027-05-31T09:00:00Z';
+  // Databases write a space for the T and no colon in the offset, which not every engine parses.
+  return matching(/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/, rule)
+    .transform((iso) => Date.parse(iso.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')))
+    .refine(Number.isFinite, rule);
+}
 
 export const colour = () =>
   matching(/^#([\da-f]{3}){1,2}$/i, 'must be written like #3B82F6')

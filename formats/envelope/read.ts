@@ -17,10 +17,11 @@ export class NewerFormatError extends PlanError {
 }
 
 function parseJson(text: string): unknown {
+  if (!text.trim()) throw new PlanError('There is nothing in it.');
   try {
     return JSON.parse(text);
   } catch {
-    throw new PlanError('This is not a whole Spanwise plan. It may be damaged or cut short.');
+    throw new PlanError('It is not valid JSON. It may have been edited or cut short.');
   }
 }
 

@@ -144,7 +144,7 @@ const tombstoneSchema = () =>
 /** Built on first use, so that it costs nothing at start-up. */
 export const envelopeSchema = z.lazy(() =>
   z.object({
-    formatVersion: z.literal(FORMAT_VERSION, `must be ${FORMAT_VERSION}`),
+    formatVersion: z.literal(FORMAT_VERSION, `must be the number ${FORMAT_VERSION}`),
     project: projectSchema(),
     tasks: field.list(taskSchema()),
     checklist: field.list(checklistItemSchema()).nullish(),

@@ -1,0 +1,132 @@
+import * as fc from 'fast-check';
+
+import { TASK_COLOURS } from '@/constants/taskColours';
+import { copyProject } from '@/planning/copyProject';
+import { ALLOWED_DAYS } from '@/planning/days';
+import { progressFields } from '@/planning/progress';
+import { BASELINE_ID, RECORD_KINDS, UNSTAMPED, blankProject } from '@/planning/records';
+import { tidy } from '@/planning/settle';
+import { NOW } from '@/test/support/builders';
+import type { Project } from '@/types/project.types';
+
+const upTo = (max: number) => fc.integer({ min: 0, max });
+const few = <T>(item: fc.Arbitrary<T>) => fc.array(item, { maxLength: 3 });
+const words = fc.string({ unit: 'binary', maxLength: 20 });
+const name = words.filter((text) => text.trim() !== '');
+const day = fc.integer({ min: ALLOWED_DAYS.start, max: ALLOWED_DAYS.end - 400 });
+const colour = fc.constantFrom('#abcdef', ...TASK_COLOURS.map(({ light }) => light));
+const order = fc.integer();
+const device = fc.constantFrom('phone', 'tablet');
+const stamp = fc.oneof(
+  fc.constant(UNSTAMPED),
+  fc.record({ updatedAt: upTo(NOW), deviceId: device, seen: fc.dictionary(device, upTo(NOW)) }),
+);
+
+const settings = fc.record({
+  stamp,
+  name,
+  colour,
+  workingDaysOnly: fc.boolean(),
+  holidayCountry: fc.constantFrom(null, 'DE'),
+  holidayRegion: fc.constantFrom(null, 'DE-BY'),
+  weekendDays: fc.uniqueArray(upTo(6), { maxLength: 6 }),
+  extraDaysOff: few(day),
+  weekStart: fc.constantFrom(0, 1),
+});
+
+const reminderTiming = fc.oneof(
+  fc.record({
+    kind: fc.constantFrom('custom'),
+    customOffsetDays: fc.integer({ min: -90, max: 90 }),
+  }),
+  fc.record({
+    kind: fc.constantFrom('start', 'dayBeforeStart', 'end', 'dayBeforeEnd'),
+    customOffsetDays: fc.constant(0),
+  }),
+);
+
+const taskWithParts = fc.record({
+  own: fc.record({
+    stamp,
+    name,
+    colour,
+    order,
+    start: day,
+    notes: words,
+    isMilestone: fc.boolean(),
+    isFixed: fc.boolean(),
+    phaseId: fc.constantFrom(null, 'phase-0', 'phase-1', 'deleted-phase'),
+    pushedAt: upTo(NOW),
+  }),
+  length: upTo(400),
+  progress: upTo(100),
+  items: few(fc.record({ stamp, order, text: name, checked: fc.boolean() })),
+  reminders: few(
+    fc.record({ stamp, time: fc.constantFrom('00:00', '23:59'), timing: reminderTiming }),
+  ),
+  links: fc.uniqueArray(fc.record({ stamp, from: upTo(7), lagDays: upTo(30) }), {
+    selector: ({ from }) => from,
+    maxLength: 3,
+  }),
+  images: few(fc.record({ stamp, width: upTo(4000), height: upTo(4000), createdAt: upTo(NOW) })),
+});
+
+function withIds<T>(prefix: string, records: T[]) {
+  return records.map((record, place) => ({ ...record, id: `${prefix}-${place}` }));
+}
+
+/** Any project that the app could hold, with a history of edits on two devices. */
+export const arbitraryProject: fc.Arbitrary<Project> = fc
+  .record({
+    settings,
+    phases: few(fc.record({ stamp, name, order })),
+    tasks: fc.array(taskWithParts, { maxLength: 8 }),
+    baselines: fc.array(fc.record({ stamp, savedOn: day }), { maxLength: 1 }),
+    tombstones: few(fc.record({ stamp, kind: fc.constantFrom(...RECORD_KINDS) })),
+  })
+  .map((drawn) => {
+    const tasks = withIds('task', drawn.tasks);
+    const items = tasks.flatMap((task) => task.items.map((item) => ({ ...item, taskId: task.id })));
+    const reminders = tasks.flatMap((task) =>
+      task.reminders.map(({ timing, ...rest }) => ({ ...rest, ...timing, taskId: task.id })),
+    );
+    const images = tasks.flatMap((task) =>
+      task.images.map((image) => ({ ...image, taskId: task.id, fileName: `${task.id}.jpg` })),
+    );
+    const links = tasks.flatMap((task, place) =>
+      task.links
+        .filter(({ from }) => from < place)
+        .map(({ from, ...rest }) => ({ ...rest, fromTaskId: tasks[from].id, toTaskId: task.id })),
+    );
+    const plannedIds = ['deleted-task', ...tasks.slice(1).map(({ id }) => id)];
+
+    return tidy({
+      ...blankProject('project', NOW - 1000, drawn.settings),
+      updatedAt: NOW,
+      phases: withIds('phase', drawn.phases),
+      tasks: tasks.map(({ id, own, length, progress }) => ({
+        ...own,
+        ...progressFields(progress),
+        id,
+        end: own.isMilestone ? own.start : own.start + length,
+      })),
+      checklist: withIds('item', items),
+      reminders: withIds('reminder', reminders),
+      images: withIds('image', images),
+      dependencies: withIds('link', links),
+      tombstones: withIds('gone', drawn.tombstones),
+      baselines: drawn.baselines.map((saved) => ({
+        ...saved,
+        id: BASELINE_ID,
+        spans: Object.fromEntries(
+          plannedIds.map((id, place) => [id, { start: saved.savedOn, end: saved.savedOn + place }]),
+        ),
+      })),
+    });
+  });
+
+/** What an import would make of a project, with ids that depend only on each record's place. */
+export function asImported(project: Project): Project {
+  let made = 0;
+  return copyProject({ ...project, images: [] }, () => `fresh-${++made}`, NOW);
+}
