@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS } from '@/constants/limits';
+import { refuseLargeFile } from '@/formats/envelope/size';
 import { PlanError } from '@/planning/planError';
 
 const SAVE_AS_CSV = 'choose Save As, then “CSV UTF-8”';
@@ -16,14 +16,8 @@ const BINARY_FILES = [
 
 export const NOT_UTF8_MESSAGE = `This file is not UTF-8 text. Save it again as UTF-8: in a spreadsheet app ${SAVE_AS_CSV}.`;
 
-export function checkFileSize(size: number): void {
-  if (size <= IMPORT_LIMITS.fileBytes) return;
-  const megabytes = IMPORT_LIMITS.fileBytes / 2 ** 20;
-  throw new PlanError(`This file is over ${megabytes} MB. Split the plan into smaller files.`);
-}
-
 export function decodeText(bytes: Uint8Array): string {
-  checkFileSize(bytes.length);
+  refuseLargeFile(bytes.length);
   for (const { signature, message } of BINARY_FILES) {
     if (signature.every((byte, place) => bytes[place] === byte)) throw new PlanError(message);
   }

@@ -1,4 +1,5 @@
-import { NOT_UTF8_MESSAGE, checkFileSize } from '@/formats/import/decodeText';
+import { refuseLargeFile } from '@/formats/envelope/size';
+import { NOT_UTF8_MESSAGE } from '@/formats/import/decodeText';
 import { parseSheet } from '@/formats/import/sheet/parseSheet';
 import { checkTaskCount } from '@/formats/import/taskLimit';
 import { child, parseXml } from '@/formats/import/xml/elements';
@@ -18,7 +19,7 @@ function checked(draft: Draft): Draft {
 
 /** The slow step, done once. The file's name only names the project, and pasted text has none. */
 export function parsePlan(text: string, fileName = ''): ParsedPlan {
-  checkFileSize(text.length);
+  refuseLargeFile(text.length);
   // UTF-16 without a byte-order mark decodes as UTF-8, with a null beside each letter.
   if (text.includes('\0')) throw new PlanError(NOT_UTF8_MESSAGE);
   if (!/^\s*<([?!]|(\w+:)?(project|workbook|html)(>\s*<|\s+[\w:-]+\s*=))/i.test(text)) {

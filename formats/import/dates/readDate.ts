@@ -14,7 +14,7 @@ export const NO_YEAR: Readings = { dayFirst: null, monthFirst: null, yearFirst: 
 const TIME =
   /(?:t|,? (?:at )?)\d\d?(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?[^\d\s+-]{1,4})?(?: ?[+-]\d\d?(?::?\d\d)?)?(?: \(.*\))?$/;
 const ORDINAL = /(\d)(?:st|nd|rd|th|er|o)\b/g;
-const FILLER = /\b(?:of|the|del?)\b|[年月日년월일]/g;
+const FILLER = /\b(?:of|the|del?)\b|\(.\)|오전|오후|[年月日년월일]/g;
 /** Two-digit years from here on lie in the last century. */
 const CENTURY_PIVOT = 70;
 

@@ -38,7 +38,7 @@ function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
   return weekends[most * 2 > measured.length ? matches.indexOf(most) : 0];
 }
 
-/** Gives dated rows their durations, and returns the work week in which those are counted. */
+/** Gives the rows their durations, and returns the work week in which those are counted. */
 export function readDurations(
   lines: Line[],
   column: SheetColumn | undefined,

@@ -36,12 +36,10 @@ export function findHeader(allRows: SheetRow[]): number {
   if (scores[best] >= (isAboveTasks ? 2 : 3)) return best;
   if (firstTask < 0) return rows.findIndex(({ cells }) => cells.some(isNameHeader));
 
+  const labelsEveryDate = (row: SheetRow) =>
+    rows[firstTask].cells.every((cell, index) => !looksLikeDate(cell) || cellValue(row, index));
   for (let place = firstTask - 1; place >= 0; place--) {
-    if (
-      !isDated[place] &&
-      cellValue(rows[place], dateColumns[firstTask]) &&
-      rows[place].cells.length > 1
-    )
+    if (!isDated[place] && rows[place].cells.length > 1 && labelsEveryDate(rows[place]))
       return place;
   }
   return -1;

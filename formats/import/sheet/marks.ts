@@ -1,3 +1,4 @@
+import { looksLikeDate } from '@/formats/import/dates/dateCell';
 import { folded } from '@/formats/import/text';
 
 export function isYes(cell: string): boolean {
@@ -12,4 +13,19 @@ export function isNo(cell: string): boolean {
 
 export function isMilestoneMark(cell: string): boolean {
   return cell !== '' && (/^(milestone|◆)$/i.test(cell) || isYes(cell));
+}
+
+/** Such as B, J1 or KAN-27. */
+export function isCode(cell: string): boolean {
+  return /^([A-Z]|[A-Z]{1,5}[-_]?[\d.]+)$/.test(cell);
+}
+
+/** Words, and not a number, a date, an address or a code. */
+export function isWording(cell: string): boolean {
+  return (
+    /[a-z\u00c0-\uffff]/i.test(cell) &&
+    !/^https?:/.test(cell) &&
+    !isCode(cell) &&
+    !looksLikeDate(cell)
+  );
 }

@@ -1,5 +1,5 @@
 import { isUndated, nestByLevel, noteOn } from '@/formats/import/draft/rows';
-import { cellText, cellValue, type Line } from '@/formats/import/sheet/cells';
+import { cellText, cellValue, filledCells, type Line } from '@/formats/import/sheet/cells';
 import { createDirectory, keyOf, withoutPageAddresses } from '@/formats/import/sheet/directory';
 import { quoted } from '@/formats/import/text';
 import type { ColumnRoles, DraftRow, ImportNote, Sheet } from '@/types/import.types';
@@ -31,7 +31,8 @@ function nestByIndent(lines: Line[], nameColumn: number): void {
   const rows = lines.map(({ row }) => row);
   // One space is a slip of the thumb, and so is an indent under a row whose dates lie elsewhere.
   const levels = lines.map(
-    ({ source }) => source.cells[nameColumn].replace(/\t/g, '  ').search(/\S/) >> 1,
+    ({ source }) =>
+      Math.max(0, (source.cells[nameColumn] ?? '').replace(/\t/g, '  ').search(/\S/)) >> 1,
   );
   nestByLevel(rows, levels);
   for (const row of rows)
@@ -51,19 +52,22 @@ function nestByOutlineNumber(lines: Line[], column: number): void {
 }
 
 /** A row with nothing but a name heads the scheduled rows after it. */
-function nestByHeadings(lines: Line[], roles: ColumnRoles, notes: ImportNote[]): void {
-  const labels = [roles.name, roles.id, roles.outline];
+function markHeadings(lines: Line[], notes: ImportNote[]): void {
   const isScheduled = (row?: DraftRow) => row && (!isUndated(row) || row.duration !== null);
-  let heading: DraftRow | null = null;
   lines.forEach(({ source, row }, place) => {
-    const isBare = source.cells.every((cell, index) => labels.includes(index) || !cell.trim());
-    if (!isBare || !isScheduled(lines[place + 1]?.row)) {
-      row.parent = heading;
+    if (isScheduled(row) || !isScheduled(lines[place + 1]?.row) || filledCells(source).length > 1)
       return;
-    }
-    heading = row;
+    row.isHeading = true;
     notes.push(noteOn(row, 'assumed', 'has only a name, so it is the phase of the rows below it'));
   });
+}
+
+function nestByHeadings(lines: Line[]): void {
+  let heading: DraftRow | null = null;
+  for (const { row } of lines) {
+    if (row.isHeading) heading = row;
+    else row.parent = heading;
+  }
 }
 
 /** Sets each row's parent, in the first of the ways of showing an outline that the sheet uses. */
@@ -86,5 +90,7 @@ export function nestRows(
   if (roles.name !== null && isFlat()) nestByIndent(lines, roles.name);
   if (outline && isFlat()) nestByOutlineNumber(lines, outline.index);
   if (roles.id !== null && isFlat()) nestByOutlineNumber(lines, roles.id);
-  if (roles.phase === null && isFlat()) nestByHeadings(lines, roles, notes);
+  if (roles.phase !== null || !isFlat()) return;
+  if (!lines.some(({ row }) => row.isHeading)) markHeadings(lines, notes);
+  nestByHeadings(lines);
 }

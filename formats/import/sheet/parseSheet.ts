@@ -1,12 +1,13 @@
+import { readDateCell } from '@/formats/import/dates/dateCell';
 import { cellText, cellValue, filledCells } from '@/formats/import/sheet/cells';
 import { findHeader, titleIn } from '@/formats/import/sheet/header';
-import { headerWords } from '@/formats/import/sheet/headerWords';
+import { headerWords, isKnownHeader } from '@/formats/import/sheet/headerWords';
 import { guessRoles } from '@/formats/import/sheet/roles';
 import { splitRows } from '@/formats/import/sheet/splitRows';
 import { checkTaskCount } from '@/formats/import/taskLimit';
 import { oneLine, quoted, shorten } from '@/formats/import/text';
 import { PlanError } from '@/planning/planError';
-import type { ImportNote, Sheet, SheetRow } from '@/types/import.types';
+import type { ColumnRoles, ImportNote, Sheet, SheetRow } from '@/types/import.types';
 
 const SAMPLES_PER_COLUMN = 40;
 const SAMPLE_LENGTH = 100;
@@ -23,6 +24,20 @@ function samplesOf(rows: SheetRow[]): Map<number, string[]> {
     });
   }
   return samples;
+}
+
+/** Of two date columns under unknown headers, the one with the earlier dates is the start. */
+function withDatesInOrder(roles: ColumnRoles, header: SheetRow, rows: SheetRow[]): ColumnRoles {
+  const columns = [roles.start, roles.end];
+  if (columns.some((column) => isKnownHeader(cellText(header, column)))) return roles;
+  const lengths = rows.slice(0, SAMPLES_PER_COLUMN).flatMap((row) => {
+    const [start, end] = columns.map((column) => readDateCell(cellText(row, column))[0]);
+    return (['dayFirst', 'monthFirst'] as const).map(
+      (order) => (end?.[order] ?? NaN) - (start?.[order] ?? NaN),
+    );
+  });
+  const isReversed = lengths.some((days) => days < 0) && !lengths.some((days) => days > 0);
+  return isReversed ? { ...roles, start: roles.end, end: roles.start } : roles;
 }
 
 function layoutNotes(
@@ -84,7 +99,7 @@ export function parseSheet(text: string): Sheet {
   return {
     title,
     columns,
-    guessedRoles,
+    guessedRoles: withDatesInOrder(guessedRoles, header, rows),
     rows,
     notes: place < 0 ? [] : layoutNotes(above, header, rows, title),
   };

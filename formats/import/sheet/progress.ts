@@ -17,15 +17,15 @@ function percentIn(text: string, scale: number): number | null {
   if (text.includes('%')) return numberIn(text.replace('%', '').trim());
   const number = numberIn(text);
   if (number !== null) return number * scale;
-  if (isYes(text) || FINISHED.test(folded(text))) return 100;
-  return text === '' || isNo(text) || UNFINISHED.test(folded(text)) ? 0 : null;
+  if (isYes(text) || FINISHED.test(text)) return 100;
+  return text === '' || isNo(text) || UNFINISHED.test(text) ? 0 : null;
 }
 
 /** Bare numbers are fractions when none of them is over 1, and percentages otherwise. */
 export function readProgress(lines: Line[], column: number | null, notes: ImportNote[]): void {
   if (column === null) return;
   const texts = lines.map(({ source }) => cellValue(source, column));
-  const numbers = [...new Set(texts)].flatMap((text) => numberIn(text) ?? []);
+  const numbers = [...new Set(texts)].flatMap((text) => numberIn(folded(text)) ?? []);
   const isFraction = (number: number) => number > 0 && number < 1;
   const scale = numbers.every((number) => number <= 1) ? 100 : 1;
   if (scale === 100 && numbers.includes(1) && !numbers.some(isFraction)) {
@@ -36,7 +36,7 @@ export function readProgress(lines: Line[], column: number | null, notes: Import
     });
   }
 
-  const percents = texts.map(oncePerText((text) => percentIn(text, scale)));
+  const percents = texts.map(oncePerText((text) => percentIn(folded(text), scale)));
   lines.forEach(({ row }, place) => {
     const percent = percents[place];
     if (percent === null || percent > 100) {

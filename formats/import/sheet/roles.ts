@@ -1,7 +1,7 @@
 import { looksLikeDate, readDateCell } from '@/formats/import/dates/dateCell';
 import { readAmount } from '@/formats/import/sheet/amounts';
 import { DECOY_HEADER, HEADER_WORDS, SECONDARY_HEADER } from '@/formats/import/sheet/headerWords';
-import { isMilestoneMark, isNo } from '@/formats/import/sheet/marks';
+import { isCode, isMilestoneMark, isNo, isWording } from '@/formats/import/sheet/marks';
 import type { ColumnRole, ColumnRoles } from '@/types/import.types';
 
 interface Candidate {
@@ -14,21 +14,6 @@ interface Candidate {
 function mostly(test: (cell: string) => boolean) {
   return ({ samples }: Candidate) =>
     samples.length > 0 && samples.filter(test).length * 2 >= samples.length;
-}
-
-/** Such as B, J1 or KAN-27. */
-function isCode(cell: string): boolean {
-  return /^([A-Z]|[A-Z]{1,5}[-_]?[\d.]+)$/.test(cell);
-}
-
-/** Words, and not a number, a date, an address or a code. */
-function isWording(cell: string): boolean {
-  return (
-    /[a-z\u00c0-\uffff]/i.test(cell) &&
-    !/^https?:/.test(cell) &&
-    !isCode(cell) &&
-    !looksLikeDate(cell)
-  );
 }
 
 function isVaried({ samples }: Candidate): boolean {
@@ -78,6 +63,12 @@ export function guessRoles(columns: Candidate[]): ColumnRoles {
   // Description is the name in a sheet that has no other, so notes are chosen after the name.
   for (const role of names) if (role !== 'notes') takeByHeader(role);
 
+  const subtasks = free.find(
+    (column) => /^sub ?tasks?$/.test(column.words) && mostly(isWording)(column),
+  );
+  if (subtasks && roles.phase === null && roles.parent === null) {
+    [roles.phase, roles.name] = [roles.name, subtasks.index];
+  }
   const predecessors = columns.find(({ index }) => index === roles.predecessors);
   take('id', (column) => holdsIdsFor(predecessors, column));
 

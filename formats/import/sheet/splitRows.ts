@@ -34,7 +34,7 @@ function quotePastedCells(text: string): string {
   );
 }
 
-/** The rows that hold anything but spaces and ruled lines. */
+/** The rows that hold anything but spaces, ruled lines and Markdown fences. */
 export function splitRows(written: string): SheetRow[] {
   const text = written.replace(/\r\n?/g, '\n').replace(/^\ufeff?"?sep=."?\n/i, '');
   const delimiter = separatorOf(text);
@@ -52,7 +52,10 @@ export function splitRows(written: string): SheetRow[] {
           `Row ${number} has a quotation mark that is not closed at the end of its cell. Remove it, or save the sheet again as CSV.`,
         );
       }
-      if (cells.some((cell) => /[^\s:=-]/.test(cell))) rows.push({ number, cells });
+      if (cells.some((cell) => /[^\s:=`-]/.test(cell))) {
+        // Between bars, spaces line the columns up and are no indent.
+        rows.push({ number, cells: delimiter === '|' ? cells.map((cell) => cell.trim()) : cells });
+      }
       checkTaskCount(rows.length - HEADER_REACH);
     },
   });

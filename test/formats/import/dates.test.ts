@@ -1,0 +1,136 @@
+import { previewOf, scheduleOf } from '@/test/formats/import/previews';
+import { datesOf, day } from '@/test/support/builders';
+
+const datesIn = (cell: string) =>
+  datesOf(previewOf(['Task\tStart', `Dig\t${cell}`]).project, 'Dig');
+
+test.each([
+  '2027-05-14',
+  '2027/5/14',
+  '20270514',
+  '14.05.2027',
+  '5/14/27',
+  '14/May/27 12:00 AM',
+  'May 14, 2027',
+  'Friday 14th May 2027',
+  '14 de mayo de 2027',
+  '14. Mai 2027',
+  '2027年5月14日(金)',
+  '2027-05-14T23:30:00-08:00',
+  '46521',
+])('%s is 14 May 2027', (cell) => {
+  expect(datesIn(cell)).toEqual(['2027-05-14', '2027-05-14']);
+});
+
+test.each([
+  'May 3, 2027 → May 14, 2027',
+  '3–14 May 2027',
+  'May 3-14, 2027',
+  '3/5 - 14/5/2027',
+  '2027-05-03 to 2027-05-14',
+  '03.05.2027-14.05.2027',
+])('%s is a range', (cell) => {
+  expect(datesIn(cell)).toEqual(['2027-05-03', '2027-05-14']);
+});
+
+test('a range over New Year starts in the year before its end', () => {
+  expect(datesIn('20 Dec - 14 Jan 2028')).toEqual(['2027-12-20', '2028-01-14']);
+});
+
+describe('beside a date that does not exist', () => {
+  const rows = ['Design,03/05/2027,14/05/2027', 'Build,31/02/2027,20/05/2027'];
+
+  test('the other dates settle the order and stay as written', () => {
+    expect(scheduleOf(previewOf(rows).project)).toEqual([
+      'Design 2027-05-03 2027-05-14',
+      'Build 2027-05-20 2027-05-20',
+    ]);
+  });
+
+  test('its row is reported', () => {
+    expect(previewOf(rows).notes).toContainEqual({
+      row: 2,
+      kind: 'unreadable',
+      message: '“Build” has “31/02/2027”, which is not a date.',
+    });
+  });
+});
+
+describe('dates that fit both orders', () => {
+  const rows = ['Task,Start,End', 'Dig,03/05/2027,04/06/2027'];
+
+  test('hold the import until the user answers', () => {
+    expect(previewOf(rows).problem).toMatch(
+      'Does “03/05/2027” in row 2 begin with the day or the month?',
+    );
+  });
+
+  test('follow the answer', () => {
+    const { project, problem } = previewOf(rows, { dateOrder: 'monthFirst' });
+
+    expect(problem).toBeNull();
+    expect(scheduleOf(project)).toEqual(['Dig 2027-03-05 2027-04-06']);
+  });
+
+  test('keep their question, so that the answer can be changed', () => {
+    expect(previewOf(rows, { dateOrder: 'monthFirst' }).dateQuestion?.options).toEqual([
+      { order: 'dayFirst', day: day('2027-05-03') },
+      { order: 'monthFirst', day: day('2027-03-05') },
+    ]);
+  });
+});
+
+test('a sheet that mixes both orders is asked about', () => {
+  const { dateQuestion } = previewOf([
+    'Dig,14/05/2027',
+    'Pour,15/05/2027',
+    'Cure,05/20/2027',
+    'Frame,06/07/2027',
+  ]);
+
+  expect(dateQuestion?.example).toBe('06/07/2027');
+});
+
+test('a weekday settles a date that begins with its year', () => {
+  expect(datesIn('Mon 27-05-03')).toEqual(['2027-05-03', '2027-05-03']);
+});
+
+test('dates that are likelier to begin with the year are asked about', () => {
+  const { dateQuestion } = previewOf(['Dig,27-05-03,27-05-14']);
+
+  expect(dateQuestion?.options.map(({ order }) => order)).toEqual(['dayFirst', 'yearFirst']);
+});
+
+test('no year is invented', () => {
+  expect(previewOf(['Task,Date', 'Dig,22/3 - 23/3']).problem).toMatch('The dates have no year');
+});
+
+test('an end before its start is reported', () => {
+  expect(previewOf(['Task,Start,End', 'Dig,2027-05-14,2027-05-03']).notes).toMatchObject([
+    { row: 2, kind: 'unreadable' },
+  ]);
+});
+
+test.each([
+  ['Start,Duration', '2027-05-06,4', 'Dig 2027-05-06 2027-05-09'],
+  ['Start,Working days', '2027-05-06,4', 'Dig 2027-05-06 2027-05-11'],
+  ['Start,Duration', '2027-05-06,2 wks', 'Dig 2027-05-06 2027-05-19'],
+  ['Start,Duration (hours)', '2027-05-06,12', 'Dig 2027-05-06 2027-05-07'],
+  ['Due,Duration', '2027-05-06,4', 'Dig 2027-05-03 2027-05-06'],
+  ['Due', '2027-05-06', 'Dig 2027-05-06 2027-05-06'],
+])('%s of %s gives %s', (headers, cells, expected) => {
+  expect(scheduleOf(previewOf([`Task,${headers}`, `Dig,${cells}`]).project)).toEqual([expected]);
+});
+
+test('durations that skip weekends turn working days on', () => {
+  const { project } = previewOf(['Task,Start,End,Days', 'Dig,2027-05-03,2027-05-14,10']);
+
+  expect(project.settings).toMatchObject({ workingDaysOnly: true, weekendDays: [0, 6] });
+});
+
+test.each([
+  ['Dig,,2', true],
+  ['Dig,2027-06-01,2', false],
+])('the row %s uses the start date: %s', (row, usesStart) => {
+  expect(previewOf(['Task,Start,Days', row]).usesStart).toBe(usesStart);
+});

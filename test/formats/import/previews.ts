@@ -1,0 +1,38 @@
+import { parsePlan } from '@/formats/import/parsePlan';
+import { previewPlan } from '@/formats/import/previewPlan';
+import { byId } from '@/planning/records';
+import { day, isoDates } from '@/test/support/builders';
+import type { ImportChoices, ImportPreview } from '@/types/import.types';
+import type { Project } from '@/types/project.types';
+
+/** Rows without dates begin on Monday 3 May 2027. */
+export function previewOf(
+  file: string | string[],
+  choices: Partial<ImportChoices> = {},
+): ImportPreview {
+  return previewPlan(parsePlan([file].flat().join('\n'), 'Loft.csv'), {
+    start: day('2027-05-03'),
+    ...choices,
+  });
+}
+
+/** Such as "Dig 2027-05-03 2027-05-04". */
+export function scheduleOf({ tasks }: Project): string[] {
+  return tasks.map((task) => [task.name, ...isoDates(task)].join(' '));
+}
+
+/** Such as "Dig>Pour" and "Pour>Frame+2", sorted. */
+export function linksOf({ tasks, dependencies }: Project): string[] {
+  const nameOf = (id: string) => byId(tasks).get(id)!.name;
+  return dependencies
+    .map(
+      ({ fromTaskId, toTaskId, lagDays }) =>
+        `${nameOf(fromTaskId)}>${nameOf(toTaskId)}${lagDays ? `+${lagDays}` : ''}`,
+    )
+    .sort();
+}
+
+/** The name of each task's phase. */
+export function phaseNamesOf({ tasks, phases }: Project): (string | null)[] {
+  return tasks.map((task) => byId(phases).get(task.phaseId ?? '')?.name ?? null);
+}
