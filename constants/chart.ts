@@ -2,3 +2,35 @@
 export const DAY_WIDTHS = { day: 36, week: 14, month: 4 } as const;
 
 export type Zoom = keyof typeof DAY_WIDTHS;
+
+export const ZOOMS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+] as const satisfies { value: Zoom; label: string }[];
+
+export const CHART = {
+  rowHeight: 52,
+  /** The part of a row, and of the header, that is text and so grows with the system's text size. */
+  rowTextHeight: 34,
+  headerHeight: 52,
+  barHeight: 28,
+  nameWidth: 132,
+  wideNameWidth: 180,
+  handleWidth: 10,
+  markerSize: 24,
+  /** From the grid's edge to the middle of an edge marker. */
+  markerInset: 24,
+} as const;
+
+export const TOUCH = {
+  holdMs: 300,
+  /** How long a finger must rest on the end of an unselected bar before it takes hold. */
+  restMs: 100,
+  /** How far a finger may wander and still be a tap or a hold. */
+  slop: 10,
+  /** How far a finger on a bar's end may wander and still be resting. */
+  restSlop: 5,
+  /** How much a pinch must grow or shrink to step to the next zoom. */
+  pinchStep: 1.5,
+} as const;

@@ -15,6 +15,8 @@ export const PLAN_LIMITS = {
   tasks: 20_000,
   images: 10,
   lagDays: 3650,
+  /** The longest duration or shift that can be typed as a number. */
+  typedDays: 9999,
   firstYear: 1900,
   lastYear: 2200,
 } as const;

@@ -1,6 +1,7 @@
 import { countChanges, diffProjects } from '@/planning/changes';
 import { LOOP_MESSAGE, hasLoop } from '@/planning/loops';
 import { PlanError } from '@/planning/planError';
+import { decidingPredecessor } from '@/planning/pushing';
 import { settle } from '@/planning/settle';
 import { nextEditTime, stampChanges } from '@/planning/stamps';
 import type { Edit, EditContext, EditOutcome } from '@/types/edit.types';
@@ -20,5 +21,11 @@ export function applyEdit(project: Project, edit: Edit, context: EditContext): E
   const updatedAt = nextEditTime(project, context.now);
   const stamped = stampChanges({ ...edited, updatedAt }, own, context.deviceId);
   const settled = settle(stamped, own, context.calendar);
-  return { project: settled, changes: diffProjects(project, settled) };
+  const changes = diffProjects(project, settled);
+
+  const held = changes.tasks.find(
+    ({ after }) => after?.stamp.updatedAt === updatedAt && after.pushedAt === updatedAt,
+  )?.after;
+  const heldBy = held && decidingPredecessor(settled, held.id, context.calendar)?.task;
+  return { project: settled, changes, heldBy };
 }

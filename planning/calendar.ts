@@ -71,9 +71,15 @@ export function isWorkingDay(calendar: WorkCalendar, day: Day): boolean {
   return countWorkingDays(calendar, day, day) === 1;
 }
 
+/** Counts from the next working day when `day` is off. */
+export function addWorkingDays(calendar: WorkCalendar, day: Day, days: number): Day {
+  'worklet';
+  return workingDayAt(calendar, workingDayNumber(calendar, day) + days);
+}
+
 export function workingDayOnOrAfter(calendar: WorkCalendar, day: Day): Day {
   'worklet';
-  return workingDayAt(calendar, workingDayNumber(calendar, day));
+  return addWorkingDays(calendar, day, 0);
 }
 
 /** At least 1, also for a task that was typed onto days off. */

@@ -34,6 +34,11 @@ export function localDay(moment: Date): Day {
   return dayOf(moment.getFullYear(), moment.getMonth() + 1, moment.getDate());
 }
 
+/** The time that the device's clock shows at a moment, as `HH:mm`. */
+export function clockTime(moment: Date): string {
+  return moment.toTimeString().slice(0, 5);
+}
+
 /** The moment when the device's clock shows a date and time. Noon exists on every date. */
 export function localMoment(day: Day, hours = 12, minutes = 0): Date {
   const { year, month, date } = partsOf(day);
@@ -68,4 +73,15 @@ export function overallSpan(spans: readonly Span[]): Span | null {
 export function isSameSpan(a: Span, b: Span): boolean {
   'worklet';
   return a.start === b.start && a.end === b.end;
+}
+
+/** Joins neighbouring days into spans. */
+export function runsOf(days: readonly Day[]): Span[] {
+  const runs: Span[] = [];
+  for (const day of days) {
+    const last = runs.at(-1);
+    if (last?.end === day - 1) last.end = day;
+    else runs.push({ start: day, end: day });
+  }
+  return runs;
 }

@@ -1,4 +1,4 @@
-import type { Dependency, Task } from '@/types/project.types';
+import type { Dependency } from '@/types/project.types';
 import { memoize } from '@/utils/memoize';
 
 export interface GraphNode {
@@ -52,10 +52,10 @@ export const graphOf = memoize((links: readonly Dependency[]): Graph => {
   return { nodes, edges, sorted };
 });
 
-/** For each node's index, where its task stands in the list. */
-export function taskPositions(graph: Graph, tasks: readonly Task[]): Int32Array {
+/** For each node's index, where its task stands in the list, or -1. */
+export function taskPositions(graph: Graph, tasks: readonly { id: string }[]): Int32Array {
   const { nodes } = graph;
-  const positions = new Int32Array(nodes.size);
+  const positions = new Int32Array(nodes.size).fill(-1);
   for (let position = 0; position < tasks.length; position++) {
     const node = nodes.get(tasks[position].id);
     if (node) positions[node.index] = position;

@@ -55,3 +55,9 @@ export function moveAfter<T extends Ordered>(
   const to = others.findIndex((record) => record.id === afterId) + 1;
   return from < 0 || from === to ? records : insertInOrder(others, to, [records[from]]);
 }
+
+export function moveToIndex<T extends Ordered>(records: T[], id: string, index: number): T[] {
+  if (index < 0 || index >= records.length) return records;
+  const others = records.filter((record) => record.id !== id);
+  return moveAfter(records, id, others[index - 1]?.id ?? null);
+}

@@ -12,7 +12,7 @@ export function progressFields(progress: number): Pick<Task, 'progress' | 'done'
 }
 
 /** Rounded, but never up to 100, which would call unfinished work done. */
-function roundPercent(percent: number): number {
+export function roundPercent(percent: number): number {
   return percent < 100 ? Math.min(99, Math.round(percent)) : 100;
 }
 

@@ -1,10 +1,4 @@
-import {
-  countWorkingDays,
-  durationOf,
-  spanFrom,
-  workingDayAt,
-  workingDayNumber,
-} from '@/planning/calendar';
+import { addWorkingDays, countWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
 import { graphOf, taskPositions } from '@/planning/graph';
 import { byId } from '@/planning/records';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
@@ -15,7 +9,7 @@ type Schedule = Pick<Project, 'tasks' | 'dependencies' | 'updatedAt'>;
 /** The first date after a predecessor's end and the lag. It may be a day off. */
 export function earliestStart(calendar: WorkCalendar, end: Day, lagDays: number): Day {
   if (lagDays === 0) return end + 1;
-  return workingDayAt(calendar, workingDayNumber(calendar, end + 1) + lagDays - 1) + 1;
+  return addWorkingDays(calendar, end + 1, lagDays - 1) + 1;
 }
 
 /** By how many days a link is broken, as when its successor's date is fixed. */

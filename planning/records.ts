@@ -1,5 +1,6 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import type {
+  Dependency,
   Project,
   ProjectSettings,
   RecordKind,
@@ -78,6 +79,15 @@ export function blankTask(
     pushedAt: 0,
     ...fields,
   };
+}
+
+export function blankLink(
+  id: string,
+  fromTaskId: string,
+  toTaskId: string,
+  lagDays = 0,
+): Dependency {
+  return { id, stamp: UNSTAMPED, fromTaskId, toTaskId, lagDays };
 }
 
 /** Lets code that treats all kinds alike see the settings as a list of one. */

@@ -49,6 +49,14 @@ export function rowsOf(
   return rows;
 }
 
+/** Opens the phase that hides a task, if one does. */
+export function withTaskInSight(project: Project, taskId: string): Project {
+  const phaseId = project.tasks.find((task) => task.id === taskId)?.phaseId;
+  return phaseId && project.collapsedPhaseIds.includes(phaseId)
+    ? togglePhase(project, phaseId)
+    : project;
+}
+
 export function togglePhase(project: Project, phaseId: string): Project {
   const collapsed = new Set(project.collapsedPhaseIds);
   if (!collapsed.delete(phaseId)) collapsed.add(phaseId);

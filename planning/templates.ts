@@ -2,7 +2,7 @@ import { EVERY_DAY, spanFrom } from '@/planning/calendar';
 import { copyProject } from '@/planning/copyProject';
 import { overallSpan } from '@/planning/days';
 import { pushTasks } from '@/planning/pushing';
-import { UNSTAMPED, blankTask } from '@/planning/records';
+import { UNSTAMPED, blankLink, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { ChecklistItem, Dependency, NewId, Project, Task } from '@/types/project.types';
 import type { Template, TemplateAnchor, TemplatePhase, TemplateTask } from '@/types/template.types';
@@ -24,13 +24,7 @@ function draftTasks(phase: TemplatePhase): Task[] {
 }
 
 function draftLinks({ name, after = [] }: TemplateTask): Dependency[] {
-  return after.map((fromTaskId) => ({
-    id: `${fromTaskId} > ${name}`,
-    stamp: UNSTAMPED,
-    fromTaskId,
-    toTaskId: name,
-    lagDays: 0,
-  }));
+  return after.map((before) => blankLink(`${before} > ${name}`, before, name));
 }
 
 function draftChecklist({ name, checklist = [] }: TemplateTask): ChecklistItem[] {
@@ -44,7 +38,7 @@ function draftChecklist({ name, checklist = [] }: TemplateTask): ChecklistItem[]
   }));
 }
 
-function dayAtEdge(tasks: Task[], edge: TemplateAnchor['edge'], bigDay: string | null): Day {
+export function dayAtEdge(tasks: Task[], edge: TemplateAnchor['edge'], bigDay: string | null): Day {
   const { start, end } = overallSpan(tasks)!;
   if (edge === 'start') return start;
   return tasks.find(({ name }) => name === bigDay)?.end ?? end;

@@ -1,5 +1,5 @@
 import type { WorkCalendar } from '@/types/calendar.types';
-import type { NewId, Project, RecordKind, RecordsByKind } from '@/types/project.types';
+import type { NewId, Project, RecordKind, RecordsByKind, Task } from '@/types/project.types';
 
 export interface EditTools {
   calendar: WorkCalendar;
@@ -25,4 +25,6 @@ export type Changes = { [Kind in RecordKind]: Change<RecordsByKind[Kind]>[] };
 export interface EditOutcome {
   project: Project;
   changes: Changes;
+  /** The predecessor that kept a task from starting as early as the person put it. */
+  heldBy?: Task;
 }

@@ -7,3 +7,8 @@ export function countText(count: number, singular: string, plural = `${singular}
 export function durationText(days: number, workingDaysOnly: boolean): string {
   return countText(days, workingDaysOnly ? 'working day' : 'day');
 }
+
+/** "3 days later" or "1 day earlier". */
+export function shiftText(days: number): string {
+  return `${countText(Math.abs(days), 'day')} ${days > 0 ? 'later' : 'earlier'}`;
+}

@@ -4,20 +4,29 @@ import type { Day, Span } from '@/types/calendar.types';
 export type DateText = ReturnType<typeof createDateText>;
 
 /** Every way that the app writes a date, in one locale. The examples are British. */
-export function createDateText(locale: string) {
+export function createDateText(locale: string, uses24HourClock: boolean | null = null) {
   // Intl is slow on Android, where each call crosses into Java, so each text is made once.
   function style(options: Intl.DateTimeFormatOptions) {
     const texts = new Map<Day, string>();
     let format: Intl.DateTimeFormat | undefined;
     return (day: Day): string => {
       format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-      const text = texts.get(day) ?? format.format(day * MS_PER_DAY);
+      const text = texts.get(day) ?? format.format(Math.round(day * MS_PER_DAY));
       texts.set(day, text);
       return text;
     };
   }
 
+  const hourCycle = uses24HourClock ? 'h23' : 'h12';
+  const timeOfDay = style({
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    ...(uses24HourClock !== null && { hourCycle }),
+  });
+
   return {
+    /** 09:00, from `HH:mm` */
+    time: (clockTime: string) => timeOfDay(Date.parse(`1970-01-01T${clockTime}:00Z`) / MS_PER_DAY),
     /** 6 May */
     short: style({ day: 'numeric', month: 'short' }),
     /** 6 Sept 2027 */

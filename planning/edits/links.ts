@@ -1,5 +1,5 @@
 import { PlanError } from '@/planning/planError';
-import { UNSTAMPED, byId } from '@/planning/records';
+import { blankLink, byId } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 
 export function addDependency(fromTaskId: string, toTaskId: string, lagDays = 0): Edit {
@@ -10,7 +10,7 @@ export function addDependency(fromTaskId: string, toTaskId: string, lagDays = 0)
     if (dependencies.some((link) => link.fromTaskId === fromTaskId && link.toTaskId === toTaskId)) {
       throw new PlanError('These tasks are already linked.');
     }
-    const link = { id: newId(), stamp: UNSTAMPED, fromTaskId, toTaskId, lagDays };
+    const link = blankLink(newId(), fromTaskId, toTaskId, lagDays);
     return { ...project, dependencies: dependencies.concat(link) };
   };
 }

@@ -1,4 +1,4 @@
-import { durationOf, spanFrom, workingDayAt, workingDayNumber } from '@/planning/calendar';
+import { addWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/project.types';
 
@@ -11,7 +11,7 @@ export function shiftTasks(isChosen: (task: Task) => boolean, days: number): Edi
     if (days === 0) return project;
     const tasks = project.tasks.map((task) => {
       if (!isChosen(task)) return task;
-      const first = workingDayAt(calendar, workingDayNumber(calendar, task.start) + days);
+      const first = addWorkingDays(calendar, task.start, days);
       const { start, end } = spanFrom(calendar, first, durationOf(calendar, task));
       return { ...task, start, end };
     });

@@ -1,6 +1,6 @@
 import type { Zoom } from '@/constants/chart';
 import { isWorkingDay } from '@/planning/calendar';
-import { startOfMonth, startOfWeek } from '@/planning/days';
+import { runsOf, startOfMonth, startOfWeek } from '@/planning/days';
 import type { Day, Span, Weekday, WorkCalendar } from '@/types/calendar.types';
 
 function periodAround(day: Day, unit: Zoom, weekStart: Weekday): Span {
@@ -24,12 +24,9 @@ export function periodsIn(span: Span, unit: Zoom, weekStart: Weekday): Span[] {
 
 /** Each unbroken run of days off within a span, to be shaded as one column. */
 export function daysOffIn(span: Span, calendar: WorkCalendar): Span[] {
-  const runs: Span[] = [];
+  const daysOff: Day[] = [];
   for (let day = span.start; day <= span.end; day++) {
-    if (isWorkingDay(calendar, day)) continue;
-    const last = runs.at(-1);
-    if (last?.end === day - 1) last.end = day;
-    else runs.push({ start: day, end: day });
+    if (!isWorkingDay(calendar, day)) daysOff.push(day);
   }
-  return runs;
+  return runsOf(daysOff);
 }

@@ -1,0 +1,64 @@
+import type { Feature } from '@/constants/features';
+import type { Span } from '@/types/calendar.types';
+
+interface InProject {
+  projectId: string;
+}
+
+interface Option {
+  value: string | null;
+  label: string;
+  detail?: string;
+}
+
+/** Every screen and sheet, with what it is opened with. */
+export type Routes = {
+  /** With two panes, `projectId` is the project shown beside the list. */
+  Projects: Partial<InProject> | undefined;
+  Project: InProject;
+  Today: undefined;
+
+  Confirm: { title: string; detail: string; action: string; cancel?: string };
+  Choose: { title: string; options: Option[]; chosen: Option['value'] };
+  Upgrade: { feature: Feature } | undefined;
+
+  NewProject: undefined;
+  Templates: { name: string };
+  RenameProject: InProject;
+  ProjectMenu: InProject;
+  ProjectSettings: InProject;
+
+  ViewMenu: InProject;
+  PlanMenu: InProject;
+  QuickAdd: InProject & { phaseId?: string };
+  ShiftPlan: InProject;
+  Find: InProject;
+
+  /** Without a `taskId` it makes a new task. */
+  TaskEditor: InProject & { taskId?: string; span?: Span; phaseId?: string };
+  TaskMenu: InProject & { taskId: string };
+  PickPredecessor: InProject & { taskId: string; linkedIds: string[] };
+
+  /** Without a `phaseId` it makes a new phase. */
+  PhaseEditor: InProject & { phaseId?: string };
+  PhaseMenu: InProject & { phaseId: string };
+  DeletePhase: InProject & { phaseId: string };
+
+  ImageViewer: InProject & { imageId: string };
+
+  Share: InProject;
+  Export: InProject;
+  Import: undefined;
+  ImportPreview: { text: string; fileName?: string } | { fileUrl: string };
+
+  Drive: InProject;
+  Conflicts: InProject;
+  Join: { text: string };
+};
+
+/** The sheets that ask something, and what each answers with. */
+export interface Answers {
+  Confirm: true;
+  Choose: Option;
+  PickPredecessor: string;
+}

@@ -1,0 +1,42 @@
+import { readEnvelope } from '@/formats/envelope/read';
+import { decodeText } from '@/formats/import/decodeText';
+import { parsePlan } from '@/formats/import/parsePlan';
+import { holdsImportLink, readLink } from '@/formats/link';
+import type { ParsedPlan } from '@/types/import.types';
+import type { IncomingFile, ReceivedPlan } from '@/types/sharing.types';
+
+/** Pasted text has no file name. */
+export interface ReceivedText {
+  text: string;
+  fileName?: string;
+}
+
+/** A plan of Spanwise's own is ready to add. Another tool's still needs the user's choices. */
+export type Received = { own: ReceivedPlan } | { foreign: ParsedPlan };
+
+export const LINK_REFUSAL = "This link can't be opened.";
+export const FILE_REFUSAL = "This file can't be opened.";
+
+const JSON_START = /^\s*\{/;
+const LINK_START = /^\s*spanwise:/i;
+const CELL_BREAK = /[\t\r\n]/;
+
+export function textOfFile({ name, bytes }: IncomingFile): ReceivedText {
+  return { text: decodeText(bytes), fileName: name };
+}
+
+export function isMeantAsLink({ text, fileName }: ReceivedText): boolean {
+  // In a file, a link further in is just a note that mentions one.
+  if (fileName !== undefined || JSON_START.test(text)) return LINK_START.test(text);
+  return holdsImportLink(text) || !CELL_BREAK.test(text.trim());
+}
+
+/** Lets the content decide the format. Throws a `PlanError` that gives the cause. */
+export function readReceived(received: ReceivedText): Received {
+  const { text, fileName } = received;
+  const isLink = isMeantAsLink(received);
+  if (!isLink && !JSON_START.test(text)) return { foreign: parsePlan(text, fileName) };
+  const { project, notes } = isLink ? readLink(text) : readEnvelope(text);
+  // A file taken from Drive by hand names images whose files did not come with it.
+  return { own: { project: { ...project, images: [] }, notes } };
+}

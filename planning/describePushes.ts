@@ -1,0 +1,17 @@
+import { isSameSpan } from '@/planning/days';
+import { isKnockOn } from '@/planning/stamps';
+import type { EditOutcome } from '@/types/edit.types';
+import { countText } from '@/utils/countText';
+
+/** What dependencies did to an edit, in words, or null when they did nothing. */
+export function describePushes({ changes, heldBy }: EditOutcome): string | null {
+  if (heldBy) return `Has to wait for “${heldBy.name}”`;
+  let moved = 0;
+  let hasPushed = false;
+  for (const change of changes.tasks) {
+    if (!change.before || !change.after || isSameSpan(change.before, change.after)) continue;
+    moved++;
+    hasPushed ||= isKnockOn(change);
+  }
+  return hasPushed ? `Moved ${countText(moved, 'task')}` : null;
+}

@@ -1,0 +1,113 @@
+import { CHART } from '@/constants/chart';
+import { barBox, type Box } from '@/planning/geometry/bars';
+import {
+  leftEdge,
+  thumbOf,
+  type Layout,
+  type Position,
+  type ScrollBounds,
+} from '@/planning/geometry/viewport';
+import { isPhaseRow, type Row } from '@/planning/rows';
+import type { Day, Span } from '@/types/calendar.types';
+
+/** As much of a row as a gesture needs. `new` is the empty row under the last one. */
+export interface Target {
+  id: string;
+  shape: 'bar' | 'milestone' | 'phase' | 'new';
+  span: Span | null;
+}
+
+/** What the UI thread knows of the chart: the mounted rows only. */
+export interface Scene {
+  firstRow: number;
+  targets: Target[];
+  bounds: ScrollBounds;
+  selectedId: string | null;
+}
+
+type RowZone = 'name' | 'body' | 'start' | 'end' | 'marker' | 'grid';
+
+export interface Hit {
+  zone: RowZone | 'header' | 'rowThumb' | 'dayThumb';
+  day: Day;
+  target: Target | null;
+}
+
+export const NEW_ROW: Target = { id: '', shape: 'new', span: null };
+
+const NARROWEST_BODY = 16;
+const END_REACH_INWARD = 14;
+const END_REACH_OUTWARD = 30;
+const MILESTONE_REACH = 10;
+const THUMB_REACH = 12;
+
+export function targetOf(row: Row): Target {
+  if (isPhaseRow(row)) return { id: row.id, shape: 'phase', span: row.span };
+  return {
+    id: row.id,
+    shape: row.isMilestone ? 'milestone' : 'bar',
+    span: { start: row.start, end: row.end },
+  };
+}
+
+/** How far each end's target reaches into a bar. Negative where the body must outgrow a tiny bar. */
+export function endInset({ width }: Pick<Box, 'width'>): number {
+  'worklet';
+  return Math.min(END_REACH_INWARD, width / 5, (width - NARROWEST_BODY) / 2);
+}
+
+/** -1 for a bar wholly off the grid's left, 1 for one off its right, and otherwise 0. */
+export function offScreenSide(bar: Box, gridLeft: number, gridWidth: number): -1 | 0 | 1 {
+  'worklet';
+  if (bar.left + bar.width <= gridLeft + 1) return -1;
+  return bar.left >= gridLeft + gridWidth - 1 ? 1 : 0;
+}
+
+function zoneInRow(layout: Layout, target: Target, gridLeft: number, gridX: number): RowZone {
+  'worklet';
+  if (gridX < 0) return 'name';
+  if (!target.span) return 'grid';
+
+  const bar = barBox(layout, target.span, 0, target.shape === 'milestone');
+  const side = offScreenSide(bar, gridLeft, layout.gridWidth);
+  if (side !== 0) {
+    const fromEdge = side < 0 ? gridX : layout.gridWidth - gridX;
+    return fromEdge <= CHART.markerInset * 2 ? 'marker' : 'grid';
+  }
+
+  const fromMiddle = gridLeft + gridX - (bar.left + bar.width / 2);
+  const pastEnd = Math.abs(fromMiddle) - bar.width / 2;
+  if (target.shape !== 'bar') return pastEnd <= MILESTONE_REACH ? 'body' : 'grid';
+  if (pastEnd <= -endInset(bar)) return 'body';
+  if (pastEnd > END_REACH_OUTWARD) return 'grid';
+  return fromMiddle < 0 ? 'start' : 'end';
+}
+
+/** Finds by arithmetic what lies under a point of the chart. */
+export function hitTest(
+  layout: Layout,
+  scene: Scene,
+  position: Position,
+  x: number,
+  y: number,
+): Hit {
+  'worklet';
+  const gridX = x - layout.nameWidth;
+  const gridY = y - layout.headerHeight;
+  const gridLeft = leftEdge(layout, position.middleDay);
+  const day = layout.origin + Math.floor((gridLeft + gridX) / layout.dayWidth);
+  if (gridY < 0) return { zone: gridX < 0 ? 'grid' : 'header', day, target: null };
+
+  const isOnThumb = (axis: keyof Position, along: number, fromEdge: number) => {
+    const { offset, length } = thumbOf(layout, axis, position[axis], scene.bounds[axis]);
+    return fromEdge <= THUMB_REACH && along >= offset && along < offset + length;
+  };
+  if (isOnThumb('topRow', gridY, layout.gridWidth - gridX))
+    return { zone: 'rowThumb', day, target: null };
+  if (isOnThumb('middleDay', gridX, layout.gridHeight - gridY))
+    return { zone: 'dayThumb', day, target: null };
+
+  const row = Math.floor(position.topRow + gridY / layout.rowHeight);
+  const target = scene.targets[row - scene.firstRow] ?? null;
+  return { zone: target ? zoneInRow(layout, target, gridLeft, gridX) : 'grid', day, target };
+}

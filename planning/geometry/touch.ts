@@ -1,0 +1,43 @@
+import { TOUCH } from '@/constants/chart';
+import type { Hit } from '@/planning/geometry/hitTest';
+import type { Grip } from '@/planning/snapping';
+
+/** One finger or mouse on the chart, from where it came down. */
+export interface Touch {
+  hit: Hit;
+  x: number;
+  y: number;
+  downAt: number;
+  isMouse: boolean;
+  isOnSelected: boolean;
+  /** A finger that stops a fling was not aimed at what happened to be under it. */
+  stoppedFling: boolean;
+  mode: 'undecided' | 'scrolling' | 'dragging' | 'spent';
+  isHeld: boolean;
+  /** Whether it has scrolled the chart or taken a bar to another day. */
+  hasMoved: boolean;
+}
+
+/** What a finger means by moving before its hold is up. In doubt it scrolls, which edits nothing. */
+export function intentOnMove(
+  touch: Touch,
+  distance: number,
+  now: number,
+): Grip | 'scroll' | 'wait' {
+  'worklet';
+  const { zone } = touch.hit;
+  if (zone === 'start' || zone === 'end') {
+    if (touch.isMouse || (touch.isOnSelected && !touch.stoppedFling)) return zone;
+    if (distance < TOUCH.restSlop) return 'wait';
+    return now - touch.downAt >= TOUCH.restMs && !touch.stoppedFling ? zone : 'scroll';
+  }
+  if (zone === 'body' && touch.isMouse) return distance < TOUCH.restSlop ? 'wait' : zone;
+  return distance < TOUCH.slop ? 'wait' : 'scroll';
+}
+
+/** What a finished hold takes hold of. On the empty last row, that is the end of a new bar. */
+export function gripOnHold({ zone, target }: Hit): Grip | null {
+  'worklet';
+  if (zone === 'body' || zone === 'start' || zone === 'end') return zone;
+  return zone === 'grid' && target?.shape === 'new' ? 'end' : null;
+}

@@ -1,0 +1,36 @@
+import { DEFAULT_COLOUR } from '@/constants/taskColours';
+import { spanFrom } from '@/planning/calendar';
+import { blankTask } from '@/planning/records';
+import type { Day } from '@/types/calendar.types';
+import type { EditTools } from '@/types/edit.types';
+import type { Project, Task } from '@/types/project.types';
+
+/** What a new task takes over from the one before it. */
+export type Placement = Pick<Task, 'start' | 'phaseId' | 'colour'>;
+
+export function placementAfter(task: Task): Placement {
+  return { start: task.end + 1, phaseId: task.phaseId, colour: task.colour };
+}
+
+/** At the end of a phase, or of the whole plan, and not in the past. */
+export function placementAtEnd(project: Project, today: Day, givenPhaseId?: string): Placement {
+  const phaseId = givenPhaseId ?? project.phases.at(-1)?.id ?? null;
+  const last = project.tasks.findLast((task) => task.phaseId === phaseId) ?? project.tasks.at(-1);
+  if (!last) return { start: today, phaseId, colour: DEFAULT_COLOUR };
+  return { start: Math.max(today, last.end + 1), phaseId, colour: last.colour };
+}
+
+/** Each starts on the working day after the one before it ends. */
+export function tasksInSequence(
+  names: string[],
+  placement: Placement,
+  duration: number,
+  { calendar, newId }: EditTools,
+): Task[] {
+  let { start } = placement;
+  return names.map((name) => {
+    const span = spanFrom(calendar, start, duration);
+    start = span.end + 1;
+    return blankTask({ id: newId(), name, ...placement, ...span });
+  });
+}

@@ -1,0 +1,76 @@
+import { TEXT_LIMITS } from '@/constants/limits';
+import { durationOf, spanFrom } from '@/planning/calendar';
+import { lengthProblem, nameProblem } from '@/planning/names';
+import { checklistProgress, progressFields } from '@/planning/progress';
+import type { Day, WorkCalendar } from '@/types/calendar.types';
+import type { ChecklistItem, Project, Task } from '@/types/project.types';
+
+/** A task and all that belongs to it, as the Task Editor holds it until Save. */
+export interface TaskDraft extends Pick<
+  Project,
+  'checklist' | 'dependencies' | 'reminders' | 'images'
+> {
+  task: Task;
+}
+
+export function draftOf(project: Project, task: Task): TaskDraft {
+  const isOwned = (record: { taskId: string }) => record.taskId === task.id;
+  return {
+    task,
+    checklist: project.checklist.filter(isOwned),
+    dependencies: project.dependencies.filter((link) => link.toTaskId === task.id),
+    reminders: project.reminders.filter(isOwned),
+    images: project.images.filter(isOwned),
+  };
+}
+
+export function withFields(draft: TaskDraft, fields: Partial<Task>): TaskDraft {
+  return { ...draft, task: { ...draft.task, ...fields } };
+}
+
+/** The start stays as typed, even on a day off, and the end follows to keep the duration. */
+export function withStart(draft: TaskDraft, start: Day, calendar: WorkCalendar): TaskDraft {
+  if (draft.task.isMilestone) return withFields(draft, { start, end: start });
+  // While the end is before the start there is no duration to keep, and this may be the fix.
+  if (draft.task.end < draft.task.start) return withFields(draft, { start });
+  return withDuration(withFields(draft, { start }), durationOf(calendar, draft.task), calendar);
+}
+
+export function withDuration(
+  draft: TaskDraft,
+  duration: number,
+  calendar: WorkCalendar,
+): TaskDraft {
+  return withFields(draft, { end: spanFrom(calendar, draft.task.start, duration).end });
+}
+
+export function withMilestone(draft: TaskDraft, isMilestone: boolean): TaskDraft {
+  return withFields(draft, { isMilestone, end: draft.task.start });
+}
+
+/** A row that was added and left empty is no item. */
+export function writtenItems(checklist: ChecklistItem[]): ChecklistItem[] {
+  return checklist.filter((item) => item.text.trim() !== '');
+}
+
+export function withChecklist(draft: TaskDraft, checklist: ChecklistItem[]): TaskDraft {
+  const items = writtenItems(checklist);
+  const changed = { ...draft, checklist };
+  return items.length === 0
+    ? changed
+    : withFields(changed, progressFields(checklistProgress(items)));
+}
+
+export function withDone(draft: TaskDraft, done: boolean): TaskDraft {
+  const checklist = draft.checklist.map((item) => ({ ...item, checked: done }));
+  return withFields({ ...draft, checklist }, progressFields(done ? 100 : 0));
+}
+
+/** By field, what must be put right before the draft can be saved. */
+export function problemsOf({ task }: TaskDraft) {
+  return {
+    name: nameProblem(task.name, TEXT_LIMITS.taskName),
+    end: task.end < task.start ? 'The end must not be before the start.' : null,
+    notes: lengthProblem(task.notes, TEXT_LIMITS.notes),
+  };
+}

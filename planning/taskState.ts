@@ -1,0 +1,59 @@
+import { latenessOf, type Lateness } from '@/planning/progress';
+import { decidingPredecessor, overrunDays } from '@/planning/pushing';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
+import type { Project, Task } from '@/types/project.types';
+import { countText } from '@/utils/countText';
+import type { DateText } from '@/utils/dateText';
+
+/** What is amiss with a task. */
+export interface TaskState {
+  lateness: Lateness;
+  /** By how many days its predecessors run past its fixed date. */
+  overrun: number;
+}
+
+/** With no `today`, as when late warnings are locked, nothing is late. */
+export function taskStateOf(
+  project: Project,
+  task: Task,
+  today: Day | null,
+  calendar: WorkCalendar,
+): TaskState {
+  const holder = task.isFixed ? decidingPredecessor(project, task.id, calendar) : null;
+  return {
+    lateness: today === null ? null : latenessOf(task, today, calendar),
+    overrun: holder ? overrunDays(calendar, holder.task, task, holder.lagDays) : 0,
+  };
+}
+
+export function overrunText(days: number): string {
+  return `${countText(days, 'day')} over`;
+}
+
+/** "Electrics, 6 May 2027 to 10 May 2027, 10% done" */
+export function describeProgress(
+  name: string,
+  span: Span,
+  progress: number,
+  dates: DateText,
+): string {
+  return `${name}, ${dates.spoken(span.start)} to ${dates.spoken(span.end)}, ${progress}% done`;
+}
+
+/** Says in words all that a bar says by its shape and colour. */
+export function describeTask(
+  task: Task,
+  { lateness, overrun }: TaskState,
+  isCritical: boolean,
+  dates: DateText,
+): string {
+  const facts = [
+    describeProgress(task.name, task, task.progress, dates),
+    task.isMilestone && 'milestone',
+    lateness,
+    task.isFixed && 'fixed date',
+    overrun > 0 && overrunText(overrun),
+    isCritical && 'critical',
+  ];
+  return facts.filter(Boolean).join(', ');
+}
