@@ -79,6 +79,7 @@ export function createLoadingStore({ storage, projects, readDeviceId }: LoadingN
       },
 
       async loadRest() {
+        if (get().stage !== 'listed') return;
         for (const { id } of projects.getState().summaries) await get().loadProject(id);
         set({ stage: 'complete' });
       },

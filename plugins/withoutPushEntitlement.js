@@ -1,0 +1,11 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Reminders are local, so the push entitlement that expo-notifications adds is not wanted. Plugins
+ * run last to first, so this one must be listed before it.
+ */
+module.exports = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });

@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { Weekday, getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+
+import type { Device, HapticCue } from '@/types/device.types';
+
+const HAPTICS: Record<HapticCue, () => Promise<void>> = {
+  lift: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  tick: () => Haptics.selectionAsync(),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+export function createDevice(): Device {
+  const [locale] = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    locale: locale.languageTag,
+    country: locale.regionCode,
+    weekStart: calendar.firstWeekday === Weekday.SUNDAY ? 0 : 1,
+    uses24HourClock: calendar.uses24hourClock,
+    now: () => Date.now(),
+    newId: () => randomUUID(),
+    // A computer or a tablet may have nothing to vibrate.
+    haptic: (cue) => void HAPTICS[cue]().catch(() => {}),
+    watchForeground(listener) {
+      const subscription = AppState.addEventListener('change', (state) =>
+        listener(state === 'active'),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { schedulingCalendar } from '@/planning/calendar';
+import { createEntitlementStore } from '@/stores/entitlement.store';
+import { createHolidaysStore, holidaysFor } from '@/stores/holidays.store';
+import { clearUnusedImages } from '@/stores/imageCleanup';
+import { createMessagesStore } from '@/stores/messages.store';
+import { watchPlanYears } from '@/stores/planYears';
+import { createProjectStores } from '@/stores/projectStores';
+import { createRemindersStore } from '@/stores/reminders.store';
+import { createSyncStore } from '@/stores/sync/sync.store';
+import { createTodayStore } from '@/stores/today.store';
+import { createViewsStore } from '@/stores/views.store';
+import type { ProjectSettings } from '@/types/project.types';
+import type { Services } from '@/types/services.types';
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** All the state of one running app. Nothing is shared between two, so a test can run two devices. */
+export function createStores(services: Services) {
+  const { device, keyValue, notifier, drive, imageFiles } = services;
+  const entitlement = createEntitlementStore(services.billing, keyValue);
+  const holidays = createHolidaysStore({ source: services.holidays, keyValue, device });
+  const rules = {
+    currentTier: () => entitlement.getState().tier,
+    calendarFor: (settings: ProjectSettings) =>
+      schedulingCalendar(settings, holidaysFor(holidays.getState(), settings)),
+  };
+  const { projects, loading, saving } = createProjectStores({ device, keyValue, ...rules });
+
+  return {
+    projects,
+    loading,
+    saving,
+    entitlement,
+    holidays,
+    reminders: createRemindersStore({ notifier, projects, loading, device }),
+    sync: createSyncStore({ drive, projects, loading, imageFiles, keyValue, device, ...rules }),
+    today: createTodayStore(device),
+    views: createViewsStore(),
+    messages: createMessagesStore(),
+  };
+}
+
+/** Reads the little that the Project List needs. */
+export async function loadEssentials({ entitlement, loading }: Stores): Promise<void> {
+  await entitlement.getState().readCache();
+  await loading.getState().loadList();
+}
+
+/** Starts all that can wait until the Project List is on screen. Returns a way to stop. */
+export function startBackgroundWork(stores: Stores, { imageFiles }: Services): () => void {
+  const { projects, loading, saving, entitlement, holidays, reminders, sync, today } = stores;
+  const stops = [
+    saving.getState().watch(),
+    today.getState().watch(),
+    holidays.getState().watch(),
+    reminders.getState().watch(),
+    sync.getState().watch(),
+    watchPlanYears(projects, holidays.getState().request),
+  ];
+  void entitlement.getState().verify();
+  void clearUnusedImages({ imageFiles, projects, loading });
+  void loading.getState().loadRest();
+  return () => stops.forEach((stop) => stop());
+}
