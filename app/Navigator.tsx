@@ -1,0 +1,108 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ImageViewerScreen } from '@/app/screens/ImageViewerScreen';
+import { ProjectScreen } from '@/app/screens/ProjectScreen';
+import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
+import { TodayScreen } from '@/app/screens/TodayScreen';
+import { ChooseSheet } from '@/app/sheets/ChooseSheet';
+import { ConfirmSheet } from '@/app/sheets/ConfirmSheet';
+import { ConflictsSheet } from '@/app/sheets/ConflictsSheet';
+import { DeletePhaseSheet } from '@/app/sheets/DeletePhaseSheet';
+import { DriveSheet } from '@/app/sheets/DriveSheet';
+import { ExportSheet } from '@/app/sheets/ExportSheet';
+import { FindSheet } from '@/app/sheets/FindSheet';
+import { ImportPreviewSheet } from '@/app/sheets/ImportPreviewSheet';
+import { ImportSheet } from '@/app/sheets/ImportSheet';
+import { JoinSheet } from '@/app/sheets/JoinSheet';
+import { NewProjectSheet } from '@/app/sheets/NewProjectSheet';
+import { PhaseEditorSheet } from '@/app/sheets/PhaseEditorSheet';
+import { PhaseMenuSheet } from '@/app/sheets/PhaseMenuSheet';
+import { PickPredecessorSheet } from '@/app/sheets/PickPredecessorSheet';
+import { PlanMenuSheet } from '@/app/sheets/PlanMenuSheet';
+import { ProjectMenuSheet } from '@/app/sheets/ProjectMenuSheet';
+import { ProjectSettingsSheet } from '@/app/sheets/ProjectSettingsSheet';
+import { QuickAddSheet } from '@/app/sheets/QuickAddSheet';
+import { RenameProjectSheet } from '@/app/sheets/RenameProjectSheet';
+import { ShareSheet } from '@/app/sheets/ShareSheet';
+import { ShiftPlanSheet } from '@/app/sheets/ShiftPlanSheet';
+import { TaskEditorSheet } from '@/app/sheets/TaskEditorSheet';
+import { TaskMenuSheet } from '@/app/sheets/TaskMenuSheet';
+import { TemplatesSheet } from '@/app/sheets/TemplatesSheet';
+import { UpgradeSheet } from '@/app/sheets/UpgradeSheet';
+import { ViewMenuSheet } from '@/app/sheets/ViewMenuSheet';
+import { WithProject } from '@/components/project/WithProject';
+import type { Routes } from '@/constants/routes';
+import { usePalette } from '@/hooks/useTheme';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+// A swipe across the chart scrolls it, so only one from the screen's edge goes back.
+const SCREEN: NativeStackNavigationOptions = {
+  headerShown: false,
+  fullScreenGestureEnabled: false,
+};
+
+const SHEET: NativeStackNavigationOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** A sheet that is opened with a `projectId` can count on `useProject`. */
+function sheetLayout({ route, children }: { route: { params?: object }; children: ReactElement }) {
+  if (!route.params || !('projectId' in route.params)) return children;
+  return <WithProject projectId={String(route.params.projectId)}>{children}</WithProject>;
+}
+
+export function Navigator() {
+  const palette = usePalette();
+  const theme = {
+    ...DefaultTheme,
+    dark: palette.isDark,
+    colors: { ...DefaultTheme.colors, background: palette.page },
+  };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={SCREEN}>
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="Project" component={ProjectScreen} />
+        <Stack.Screen name="Today" component={TodayScreen} />
+        <Stack.Group screenOptions={SHEET} screenLayout={sheetLayout}>
+          <Stack.Screen name="Choose" component={ChooseSheet} />
+          <Stack.Screen name="Confirm" component={ConfirmSheet} />
+          <Stack.Screen name="Conflicts" component={ConflictsSheet} />
+          <Stack.Screen name="DeletePhase" component={DeletePhaseSheet} />
+          <Stack.Screen name="Drive" component={DriveSheet} />
+          <Stack.Screen name="Export" component={ExportSheet} />
+          <Stack.Screen name="Find" component={FindSheet} />
+          <Stack.Screen name="Import" component={ImportSheet} />
+          <Stack.Screen name="ImportPreview" component={ImportPreviewSheet} />
+          <Stack.Screen name="Join" component={JoinSheet} />
+          <Stack.Screen name="NewProject" component={NewProjectSheet} />
+          <Stack.Screen name="PhaseEditor" component={PhaseEditorSheet} />
+          <Stack.Screen name="PhaseMenu" component={PhaseMenuSheet} />
+          <Stack.Screen name="PickPredecessor" component={PickPredecessorSheet} />
+          <Stack.Screen name="PlanMenu" component={PlanMenuSheet} />
+          <Stack.Screen name="ProjectMenu" component={ProjectMenuSheet} />
+          <Stack.Screen name="ProjectSettings" component={ProjectSettingsSheet} />
+          <Stack.Screen name="QuickAdd" component={QuickAddSheet} />
+          <Stack.Screen name="RenameProject" component={RenameProjectSheet} />
+          <Stack.Screen name="Share" component={ShareSheet} />
+          <Stack.Screen name="ShiftPlan" component={ShiftPlanSheet} />
+          <Stack.Screen name="TaskEditor" component={TaskEditorSheet} />
+          <Stack.Screen name="TaskMenu" component={TaskMenuSheet} />
+          <Stack.Screen name="Templates" component={TemplatesSheet} />
+          <Stack.Screen name="Upgrade" component={UpgradeSheet} />
+          <Stack.Screen name="ViewMenu" component={ViewMenuSheet} />
+          <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

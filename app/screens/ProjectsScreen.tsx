@@ -1,0 +1,56 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { Page } from '@/components/layout/Page';
+import { ProjectList } from '@/components/project/ProjectList';
+import { ProjectPane } from '@/components/project/ProjectPane';
+import { WithProject } from '@/components/project/WithProject';
+import { SIZE } from '@/constants/theme';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useIncoming } from '@/hooks/useIncoming';
+import { useSummaries } from '@/hooks/useProject';
+import { themedStyles } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+export function ProjectsScreen({ route, navigation }: ScreenProps<'Projects'>) {
+  const styles = useStyles();
+  const { hasTwoPanes } = useWindowLayout();
+  const isFocused = useIsFocused();
+  const isUnderProject = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'Project'),
+  );
+  const summaries = useSummaries();
+  const chosenId = summaries.find(({ id }) => id === route.params?.projectId)?.id;
+  const openId = hasTwoPanes && !isUnderProject ? (chosenId ?? summaries.at(0)?.id) : undefined;
+  // This screen is always mounted, under whatever else is open.
+  useIncoming();
+
+  // When the window narrows to one pane, the chosen project stays open.
+  useEffect(() => {
+    if (hasTwoPanes || !chosenId || !isFocused) return;
+    navigation.setParams({ projectId: undefined });
+    navigation.navigate('Project', { projectId: chosenId });
+  }, [hasTwoPanes, chosenId, isFocused, navigation]);
+
+  return (
+    <Page>
+      <View style={styles.panes}>
+        <View style={openId ? styles.listBeside : styles.listAlone}>
+          <ProjectList openId={openId} />
+        </View>
+        {openId && (
+          <WithProject key={openId} projectId={openId}>
+            <ProjectPane />
+          </WithProject>
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  listAlone: { flex: 1, maxWidth: SIZE.column },
+  listBeside: { width: SIZE.listPane, borderRightWidth: 1, borderRightColor: palette.border },
+}));

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Page } from '@/components/layout/Page';
+import { AgendaList } from '@/components/today/AgendaList';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
+import { Line } from '@/components/ui/Line';
+import { Working } from '@/components/ui/Working';
+import { SIZE, SPACE } from '@/constants/theme';
+import { useAgenda } from '@/hooks/useAgenda';
+import { useClose } from '@/hooks/useAppNavigation';
+import { useDateText, useToday } from '@/hooks/useDateText';
+
+export function TodayScreen() {
+  const agenda = useAgenda();
+  const dates = useDateText();
+  const today = useToday();
+  const close = useClose();
+
+  return (
+    <Page>
+      <View style={styles.column}>
+        <Line gap={0} style={styles.header}>
+          <GlyphButton icon="back" label="Back" onPress={close} />
+          <View>
+            <Label role="heading" kind="page" isChrome>
+              Today
+            </Label>
+            <Label kind="control" ink="muted" isChrome>
+              {dates.headline(today)}
+            </Label>
+          </View>
+        </Line>
+        {agenda ? <AgendaList agenda={agenda} /> : <Working label="Reading your projects…" />}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
+  header: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+});

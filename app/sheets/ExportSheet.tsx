@@ -1,0 +1,39 @@
+import { Sheet } from '@/components/layout/Sheet';
+import { PdfRows, SaveRow } from '@/components/share/SendRows';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { useSending } from '@/hooks/useSending';
+
+export function ExportSheet() {
+  const { sendFile } = useSending();
+  return (
+    <Sheet title="Export">
+      <Panel isFlush>
+        <PdfRows />
+      </Panel>
+      <Panel isFlush>
+        <MenuRow
+          icon="table"
+          label="Spreadsheet (.csv)"
+          detail="A row for each task, for Excel or Sheets"
+          onPress={() => sendFile('csv')}
+        />
+        <MenuRow
+          icon="calendar"
+          label="Calendar (.ics)"
+          detail="An all-day event for each task"
+          feature="calendarFile"
+          onPress={() => sendFile('ics')}
+        />
+        <MenuRow
+          icon="gantt"
+          label="Microsoft Project (.xml)"
+          detail="Tasks, phases, links and the work week"
+          feature="msProjectExport"
+          onPress={() => sendFile('xml')}
+        />
+        <SaveRow />
+      </Panel>
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+
+import { ListSheet } from '@/components/layout/ListSheet';
+import { TaskLine } from '@/components/list/TaskLine';
+import { ChoicePill } from '@/components/ui/ChoicePill';
+import { Line } from '@/components/ui/Line';
+import { NoMatches, SearchField } from '@/components/ui/SearchField';
+import { TierTag } from '@/components/ui/TierTag';
+import { SPACE } from '@/constants/theme';
+import { useStores } from '@/hooks/useApp';
+import { useClose } from '@/hooks/useAppNavigation';
+import { useEditing } from '@/hooks/useEditing';
+import { useProject } from '@/hooks/useProject';
+import { useTaskStates } from '@/hooks/useTaskStates';
+import { useGate } from '@/hooks/useTier';
+import { findTasks, type Search } from '@/planning/find';
+import { countText } from '@/utils/countText';
+
+const EVERYTHING: Search = { query: '', notDone: false, late: false, milestones: false };
+
+export function FindSheet() {
+  const project = useProject();
+  const { views } = useStores();
+  const { reveal } = useEditing(project.id);
+  const stateOf = useTaskStates(project);
+  const gate = useGate();
+  const close = useClose();
+  const [search, setSearch] = useState(EVERYTHING);
+  const found = findTasks(
+    project.tasks,
+    useDeferredValue(search),
+    (task) => stateOf(task).lateness !== null,
+  );
+  const toggle = (filter: Exclude<keyof Search, 'query'>) =>
+    setSearch({ ...search, [filter]: !search[filter] });
+
+  function show(taskId: string) {
+    views.getState().change(project.id, { mode: 'gantt' });
+    reveal(taskId);
+    close();
+  }
+
+  return (
+    <ListSheet
+      title="Find"
+      subtitle={countText(found.length, 'task')}
+      items={found}
+      keyOf={({ id }) => id}
+      renderItem={(task) => (
+        <View style={{ paddingHorizontal: SPACE.inset }}>
+          <TaskLine task={task} {...stateOf(task)} onPress={() => show(task.id)} />
+        </View>
+      )}
+      whenEmpty={<NoMatches />}
+    >
+      <SearchField
+        label="Search names and notes"
+        autoFocus
+        value={search.query}
+        onChange={(query) => setSearch({ ...search, query })}
+      />
+      <Line wraps>
+        <ChoicePill label="Not done" isChosen={search.notDone} onPress={() => toggle('notDone')} />
+        <ChoicePill
+          label="Milestones"
+          isChosen={search.milestones}
+          onPress={() => toggle('milestones')}
+        />
+        <ChoicePill
+          label="Late"
+          isChosen={search.late}
+          onPress={() => gate('lateWarnings', () => toggle('late'))}
+        >
+          <TierTag feature="lateWarnings" />
+        </ChoicePill>
+      </Line>
+    </ListSheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { ForeignPlanReview } from '@/components/import/ForeignPlanReview';
+import { PlanReview } from '@/components/import/PlanReview';
+import { Refused } from '@/components/import/Refused';
+import { Sheet } from '@/components/layout/Sheet';
+import { Working } from '@/components/ui/Working';
+import { FILE_REFUSAL, LINK_REFUSAL, isMeantAsLink } from '@/formats/received';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useReceived } from '@/hooks/useReceived';
+
+export function ImportPreviewSheet({ route: { params } }: ScreenProps<'ImportPreview'>) {
+  const { received, problem } = useReceived(params);
+
+  if (problem)
+    return (
+      <Refused
+        title={'text' in params && isMeantAsLink(params) ? LINK_REFUSAL : FILE_REFUSAL}
+        cause={problem}
+      />
+    );
+  if (received && 'own' in received) return <PlanReview {...received.own} />;
+  if (received) return <ForeignPlanReview plan={received.foreign} />;
+  return (
+    <Sheet title="Import">
+      <Working label="Reading the plan…" />
+    </Sheet>
+  );
+}

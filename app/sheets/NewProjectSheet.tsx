@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ProjectNameForm } from '@/components/project/ProjectNameForm';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { useOpenProject, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useProjectActions } from '@/hooks/useProjectActions';
+
+export function NewProjectSheet({ navigation }: ScreenProps<'NewProject'>) {
+  const { blank, add } = useProjectActions();
+  const openProject = useOpenProject();
+  const isFocused = useIsFocused();
+  const [name, setName] = useState('');
+  // The Template Picker takes the name along, so it may close this sheet without a question.
+  const leave = useDiscardGuard(isFocused && name.trim() !== '');
+
+  function create(typed: string) {
+    const project = blank(typed);
+    if (add(project)) leave(() => openProject(project.id));
+  }
+
+  return (
+    <ProjectNameForm
+      title="New project"
+      action="Create"
+      name={name}
+      onChange={setName}
+      onSubmit={create}
+    >
+      <Panel isFlush>
+        <MenuRow
+          icon="template"
+          label="Start from a template"
+          detail="Renovation, website, event, moving or exam prep"
+          feature="templates"
+          leadsOn
+          onPress={() => navigation.navigate('Templates', { name: name.trim() })}
+        />
+      </Panel>
+    </ProjectNameForm>
+  );
+}

@@ -1,0 +1,54 @@
+import { useDeferredValue, useState } from 'react';
+
+import { ListSheet } from '@/components/layout/ListSheet';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { NoMatches, SearchField } from '@/components/ui/SearchField';
+import { useStores } from '@/hooks/useApp';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useAnswer } from '@/hooks/useAsk';
+import { useDateText } from '@/hooks/useDateText';
+import { useProject } from '@/hooks/useProject';
+import { likelyPredecessors, matchingTasks } from '@/planning/find';
+import { downstreamIds } from '@/planning/graph';
+import { LOOP_MESSAGE } from '@/planning/loops';
+
+export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) {
+  const { taskId, linkedIds } = route.params;
+  const { tasks, dependencies } = useProject();
+  const { messages } = useStores();
+  const answer = useAnswer('PickPredecessor');
+  const dates = useDateText();
+  const [query, setQuery] = useState('');
+  const candidates = likelyPredecessors(tasks, taskId, linkedIds);
+  const found = matchingTasks(candidates, useDeferredValue(query));
+
+  function choose(id: string) {
+    if (downstreamIds(dependencies, taskId).has(id)) messages.getState().say(LOOP_MESSAGE);
+    else answer(id);
+  }
+
+  return (
+    <ListSheet
+      title="Starts after"
+      items={found}
+      keyOf={({ id }) => id}
+      renderItem={(task) => (
+        <MenuRow label={task.name} detail={dates.span(task)} onPress={() => choose(task.id)} />
+      )}
+      whenEmpty={
+        candidates.length > 0 ? (
+          <NoMatches />
+        ) : (
+          <BlankSlate
+            icon="link"
+            title="No other task to follow"
+            detail="Add another task first, then link the two."
+          />
+        )
+      }
+    >
+      <SearchField label="Search tasks" value={query} onChange={setQuery} />
+    </ListSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { Sheet } from '@/components/layout/Sheet';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useDateText, useToday } from '@/hooks/useDateText';
+import { useEditing } from '@/hooks/useEditing';
+import { useProject } from '@/hooks/useProject';
+import { removeBaseline, saveBaseline } from '@/planning/baseline';
+
+export function PlanMenuSheet({ route, navigation }: ScreenProps<'PlanMenu'>) {
+  const project = useProject();
+  const { edit } = useEditing(project.id);
+  const closeThen = useCloseThen();
+  const dates = useDateText();
+  const today = useToday();
+  const baseline = project.baselines.at(0);
+
+  return (
+    <Sheet title={project.settings.name}>
+      <Panel isFlush>
+        <MenuRow
+          icon="quickAdd"
+          label="Quick add"
+          detail="Type or paste many tasks at once"
+          onPress={() => navigation.replace('QuickAdd', route.params)}
+        />
+        <MenuRow
+          icon="folder"
+          label="Add phase"
+          detail="Group tasks under a heading"
+          onPress={() => navigation.replace('PhaseEditor', route.params)}
+        />
+        <MenuRow
+          icon="edit"
+          label="Rename"
+          onPress={() => navigation.replace('RenameProject', route.params)}
+        />
+      </Panel>
+      {project.tasks.length > 0 && (
+        <Panel isFlush>
+          <MenuRow
+            icon="shift"
+            label="Shift the plan"
+            detail="Move many tasks earlier or later"
+            onPress={() => navigation.replace('ShiftPlan', route.params)}
+          />
+          <MenuRow
+            icon="baseline"
+            label="Save baseline"
+            detail={
+              baseline
+                ? `Replaces the one from ${dates.day(baseline.savedOn)}`
+                : 'Keep these dates to compare with later'
+            }
+            feature="baseline"
+            onPress={closeThen(() => edit(saveBaseline(today), 'Baseline saved'))}
+          />
+          {baseline && (
+            <MenuRow
+              icon="delete"
+              label="Remove baseline"
+              isDanger
+              onPress={closeThen(() => edit(removeBaseline, 'Baseline removed'))}
+            />
+          )}
+        </Panel>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { DriveRow } from '@/components/drive/DriveRow';
+import { Sheet } from '@/components/layout/Sheet';
+import { LinkRow, PdfRows, SaveRow } from '@/components/share/SendRows';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { useSending } from '@/hooks/useSending';
+
+export function ShareSheet() {
+  const { sendFile } = useSending();
+  return (
+    <Sheet title="Share">
+      <Section title="Send a copy">
+        <Panel isFlush>
+          <LinkRow />
+          <MenuRow
+            icon="share"
+            label="Send as file (.json)"
+            detail="Their own copy, of any size, without images"
+            feature="sendCopy"
+            onPress={() => sendFile('json')}
+          />
+          <SaveRow />
+          <PdfRows />
+        </Panel>
+      </Section>
+      <Section title="Edit together, live">
+        <DriveRow />
+      </Section>
+    </Sheet>
+  );
+}

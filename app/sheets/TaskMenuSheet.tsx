@@ -1,0 +1,65 @@
+import { Sheet } from '@/components/layout/Sheet';
+import { Gone } from '@/components/project/WithProject';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { useStores } from '@/hooks/useApp';
+import { useClose, useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useDateText } from '@/hooks/useDateText';
+import { useEditing } from '@/hooks/useEditing';
+import { usePickImages } from '@/hooks/usePickImages';
+import { useProject } from '@/hooks/useProject';
+import { useRowActions } from '@/hooks/useRowActions';
+import { addImages } from '@/planning/edits/images';
+import { setDone } from '@/planning/edits/saveDraft';
+import { duplicateTask } from '@/planning/edits/tasks';
+
+export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
+  const { projectId, taskId } = route.params;
+  const project = useProject();
+  const { views } = useStores();
+  const { edit } = useEditing(projectId);
+  const { deleteTask } = useRowActions(projectId);
+  const pickImages = usePickImages();
+  const dates = useDateText();
+  const close = useClose();
+  const closeThen = useCloseThen();
+  const task = project.tasks.find(({ id }) => id === taskId);
+
+  // The sheet stays open under the picker: iOS presents nothing while a sheet is closing.
+  async function attach() {
+    const images = await pickImages(taskId, project.images.length);
+    if (images.length > 0 && edit(addImages(images))) close();
+  }
+
+  if (!task) return <Gone />;
+  return (
+    <Sheet title={task.name} subtitle={dates.span(task)}>
+      <Panel isFlush>
+        <MenuRow
+          icon="check"
+          label={task.done ? 'Mark not done' : 'Mark done'}
+          onPress={closeThen(() => edit(setDone(taskId, !task.done)))}
+        />
+        <MenuRow
+          icon="copy"
+          label="Duplicate"
+          onPress={closeThen(() => edit(duplicateTask(taskId)))}
+        />
+        <MenuRow
+          icon="link"
+          label="Add dependency"
+          detail="Then tap the task that starts after this one"
+          feature="dependencies"
+          onPress={closeThen(() => views.getState().change(projectId, { linkFromId: taskId }))}
+        />
+        <MenuRow icon="image" label="Attach image" feature="images" onPress={attach} />
+        <MenuRow
+          icon="delete"
+          label="Delete"
+          isDanger
+          onPress={closeThen(() => deleteTask(task))}
+        />
+      </Panel>
+    </Sheet>
+  );
+}

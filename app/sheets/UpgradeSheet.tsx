@@ -1,0 +1,61 @@
+import { Sheet } from '@/components/layout/Sheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Label } from '@/components/ui/Label';
+import { Notice } from '@/components/ui/Notice';
+import { Working } from '@/components/ui/Working';
+import { TierCard } from '@/components/upgrade/TierCard';
+import { FEATURES, TIERS, TIER_NAMES } from '@/constants/features';
+import { FREE_LIMITS } from '@/constants/limits';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useCheckout } from '@/hooks/useCheckout';
+import { useTier } from '@/hooks/useTier';
+import { countText } from '@/utils/countText';
+
+const SETBACKS = {
+  unreachable: {
+    title: 'Try again later',
+    detail: "The store can't be reached. What you own stays unlocked.",
+  },
+  cancelled: { title: 'Purchase cancelled', detail: 'Nothing has changed.' },
+  nothingToRestore: {
+    title: 'No purchase found',
+    detail: 'Check that this device uses the store account that you bought with.',
+  },
+};
+
+const FREE_PLAN = `The free plan holds ${countText(FREE_LIMITS.projects, 'project')} with ${countText(FREE_LIMITS.tasks, 'task')}.`;
+
+export function UpgradeSheet({ route }: ScreenProps<'Upgrade'>) {
+  const owned = useTier();
+  const { offers, setback, isBusy, isAwaitingOffers, retry, buy, restore } = useCheckout();
+  const wanted = route.params && FEATURES[route.params.feature];
+
+  const status = setback ? (
+    <Notice {...SETBACKS[setback]}>
+      {!offers && <ActionButton look="link" label="Retry" onPress={retry} />}
+    </Notice>
+  ) : (
+    isAwaitingOffers && <Working label="Asking the store for prices…" />
+  );
+
+  return (
+    <Sheet title="Room for the whole plan" isTall status={status}>
+      {wanted && (
+        <Label kind="strong">{`${TIER_NAMES[wanted.tier]} unlocks: ${wanted.name}`}</Label>
+      )}
+      {owned === 'free' && <Label ink="muted">{FREE_PLAN}</Label>}
+      {(['premium', 'pro'] as const).map((tier) => (
+        <TierCard
+          key={tier}
+          tier={tier}
+          offer={offers?.find((offer) => offer.tier === tier)}
+          isOwned={TIERS.indexOf(owned) >= TIERS.indexOf(tier)}
+          isSuggested={tier === (wanted?.tier ?? 'pro')}
+          isStoreBusy={isBusy}
+          onBuy={() => buy(tier)}
+        />
+      ))}
+      <ActionButton look="link" label="Restore purchases" disabled={isBusy} onPress={restore} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { Label } from '@/components/ui/Label';
+import { CORNER, SHADOW, SPACE } from '@/constants/theme';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useDateText } from '@/hooks/useDateText';
+import { themedStyles } from '@/hooks/useTheme';
+import { durationOf } from '@/planning/calendar';
+import type { Drag, DragPreview } from '@/planning/drag';
+import type { Layout } from '@/planning/geometry/viewport';
+import type { ProjectSettings } from '@/types/project.types';
+import { durationText, shiftText } from '@/utils/countText';
+import { spanText } from '@/utils/dateText';
+
+interface DragLabelProps {
+  drag: Drag;
+  preview: DragPreview;
+  settings: ProjectSettings;
+  index: number;
+  layout: Layout;
+  shownY: SharedValue<number>;
+}
+
+/** Above the dragged row and so clear of the thumb: where the bar would land, and what follows. */
+export function DragLabel({ drag, preview, settings, index, layout, shownY }: DragLabelProps) {
+  const styles = useStyles();
+  const dates = useDateText();
+  const calendar = useCalendar(settings);
+  const { landings, endShift } = preview;
+  const landing = landings.get(drag.id) ?? drag.to;
+  const length = durationText(durationOf(calendar, landing), settings.workingDaysOnly);
+  const landingText = spanText(landing, dates.withWeekday);
+
+  const rowTop = index * layout.rowHeight;
+  const aboveRow = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, rowTop - shownY.get()) }],
+  }));
+
+  return (
+    <Animated.View style={[styles.place, { height: layout.headerHeight }, aboveRow]}>
+      <View style={styles.label}>
+        <Label kind="tag" ink="onNavy" isChrome>
+          {drag.shape === 'milestone' ? landingText : `${landingText} · ${length}`}
+        </Label>
+        {(endShift !== 0 || landings.size > 1) && (
+          <Label kind="small" ink="onNavyMuted" isChrome>
+            {endShift === 0 ? 'Project end stays the same' : `Project ends ${shiftText(endShift)}`}
+          </Label>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  place: {
+    position: 'absolute',
+    zIndex: 2,
+    left: SPACE.sm,
+    right: SPACE.sm,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  label: {
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 6,
+    borderRadius: CORNER.card,
+    backgroundColor: palette.navy,
+    boxShadow: SHADOW.floating,
+  },
+}));

@@ -1,0 +1,43 @@
+import type { ViewProps } from 'react-native';
+
+import type { ChartActions } from '@/hooks/chart/useChartActions';
+import type { Target } from '@/planning/geometry/hitTest';
+
+const OPEN = { name: 'activate' };
+const MENU = { name: 'longpress', label: 'More actions' };
+
+const MOVES = [
+  { name: 'moveLater', label: 'Move a day later', grip: 'body', direction: 1 },
+  { name: 'moveEarlier', label: 'Move a day earlier', grip: 'body', direction: -1 },
+] as const;
+
+const NUDGES = [
+  ...MOVES,
+  { name: 'lengthen', label: 'Lengthen by a day', grip: 'end', direction: 1 },
+  { name: 'shorten', label: 'Shorten by a day', grip: 'end', direction: -1 },
+] as const;
+
+const ACTIONS_BY_SHAPE = {
+  bar: [OPEN, MENU, ...NUDGES],
+  milestone: [OPEN, MENU, ...MOVES],
+  phase: [OPEN, MENU, ...MOVES],
+  new: [OPEN],
+};
+
+/** The props that give a screen reader all that a finger can do to a name or a bar. */
+export function rowAccess(label: string, target: Target, actions: ChartActions): ViewProps {
+  const hit = { zone: 'name', target, day: 0 } as const;
+  return {
+    accessible: true,
+    role: 'button',
+    'aria-label': label,
+    accessibilityActions: ACTIONS_BY_SHAPE[target.shape],
+    onAccessibilityTap: () => actions.onTap(hit),
+    onAccessibilityAction({ nativeEvent: { actionName } }) {
+      const nudge = NUDGES.find(({ name }) => name === actionName);
+      if (nudge) actions.onNudge(target, nudge.grip, nudge.direction);
+      else if (actionName === MENU.name) actions.onMenu(hit);
+      else actions.onTap(hit);
+    },
+  };
+}

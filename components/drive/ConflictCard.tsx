@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
+import { Pair } from '@/components/ui/Pair';
+import { SPACE } from '@/constants/theme';
+import { useStores } from '@/hooks/useApp';
+import { useDateText } from '@/hooks/useDateText';
+import { useShowRefusal } from '@/hooks/useEditing';
+import { useProject } from '@/hooks/useProject';
+import { describeConflict } from '@/planning/merge/describeConflict';
+import type { Conflict } from '@/types/sync.types';
+
+interface ConflictCardProps {
+  conflict: Conflict;
+}
+
+export function ConflictCard({ conflict }: ConflictCardProps) {
+  const project = useProject();
+  const { sync } = useStores();
+  const showRefusal = useShowRefusal();
+  const { title, reason, differences } = describeConflict(conflict, project, useDateText());
+
+  function restore() {
+    const refusal = sync.getState().restoreConflict(project.id, conflict.id);
+    if (refusal) showRefusal(refusal);
+  }
+
+  const version = (heading: string, text: string) => (
+    <View style={fill}>
+      <Label kind="section" ink="muted">
+        {heading}
+      </Label>
+      <Label>{text}</Label>
+    </View>
+  );
+
+  return (
+    <View style={styles.card}>
+      <View>
+        <Label role="heading" kind="title">
+          {title}
+        </Label>
+        <Label kind="caption" ink="muted">
+          {reason}
+        </Label>
+      </View>
+      {differences.map(({ label, yours, now }) => (
+        <Line key={label} gap={SPACE.cards} style={styles.versions}>
+          {version(`${label} · yours`, yours)}
+          {version(`${label} · now`, now)}
+        </Line>
+      ))}
+      <Pair>
+        <ActionButton look="plain" label="Restore mine" onPress={restore} />
+        <ActionButton
+          look="plain"
+          label="Keep as it is"
+          onPress={() => sync.getState().dismissConflicts(project.id, [conflict.id])}
+        />
+      </Pair>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACE.inset, paddingVertical: SPACE.md, gap: SPACE.inset },
+  versions: { alignItems: 'flex-start' },
+});

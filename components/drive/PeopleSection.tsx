@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { FieldError } from '@/components/ui/FieldError';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { Tag } from '@/components/ui/Tag';
+import { TextField } from '@/components/ui/TextField';
+import { Working } from '@/components/ui/Working';
+import { CORNER, SIZE, SPACE } from '@/constants/theme';
+import { writeJoinLink } from '@/formats/drive/joinLink';
+import { useServices, useStores } from '@/hooks/useApp';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useParticipants } from '@/hooks/useParticipants';
+import { themedStyles } from '@/hooks/useTheme';
+import type { DriveLink } from '@/types/sync.types';
+
+interface PeopleSectionProps {
+  projectId: string;
+  link: DriveLink;
+}
+
+export function PeopleSection({ projectId, link }: PeopleSectionProps) {
+  const styles = useStyles();
+  const { links } = useServices();
+  const { messages } = useStores();
+  const attempt = useAttempt();
+  const { people, problem, load, invite, remove } = useParticipants(projectId);
+  const [email, setEmail] = useState('');
+  const isOwner = link.folderId !== null;
+
+  async function sendInvitation() {
+    if (!(await invite(email))) return;
+    setEmail('');
+    messages.getState().say('Invited. Now send them the join link.');
+  }
+
+  return (
+    <Section title="Drive participants">
+      <Panel isFlush>
+        {!people && !problem && <Working label="Asking Google Drive…" />}
+        {!people && problem && (
+          <ActionButton look="link" label="Load participants" onPress={load} />
+        )}
+        {people?.map((person) => (
+          <Line key={person.permissionId} gap={SPACE.inset} style={styles.person}>
+            <View aria-hidden style={styles.initial}>
+              <Label kind="title" ink="onNavy" isChrome>
+                {[...person.name][0]?.toUpperCase()}
+              </Label>
+            </View>
+            <View style={fill}>
+              <Label kind="strong" numberOfLines={1}>
+                {person.name}
+              </Label>
+              <Label kind="caption" ink="muted" numberOfLines={1}>
+                {person.email}
+              </Label>
+            </View>
+            {person.role === 'owner' && <Tag label="Owner" />}
+            {person.role !== 'owner' && isOwner && (
+              <GlyphButton
+                icon="close"
+                label={`Remove ${person.name}`}
+                onPress={() => remove(person)}
+              />
+            )}
+          </Line>
+        ))}
+        <MenuRow
+          icon="link"
+          label="Send join link"
+          detail="It works only for people who are invited and have Premium"
+          onPress={() =>
+            attempt(() => links.shareText(writeJoinLink(link)), "The link couldn't be sent.")
+          }
+        />
+      </Panel>
+      {isOwner && (
+        <Line>
+          <View style={fill}>
+            <TextField
+              label="E-mail address"
+              placeholder="Their Google e-mail"
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              value={email}
+              onChangeText={setEmail}
+            />
+          </View>
+          <ActionButton label="Invite" onPress={sendInvitation} style={styles.invite} />
+        </Line>
+      )}
+      <FieldError message={problem} />
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  person: { paddingHorizontal: SPACE.inset, paddingTop: SPACE.cards },
+  initial: {
+    width: 36,
+    height: 36,
+    borderRadius: CORNER.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.navy,
+  },
+  invite: { minHeight: SIZE.field, borderRadius: CORNER.field },
+}));

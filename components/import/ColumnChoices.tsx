@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { useAsk } from '@/hooks/useAsk';
+import type { ColumnRole, ColumnRoles, SheetColumn } from '@/types/import.types';
+
+const ROLE_NAMES: Record<ColumnRole, string> = {
+  name: 'Task name',
+  start: 'Start',
+  end: 'End',
+  duration: 'Duration',
+  progress: 'Progress',
+  milestone: 'Milestone',
+  phase: 'Phase',
+  parent: 'Parent task',
+  outline: 'Outline number',
+  id: 'ID',
+  predecessors: 'Predecessors',
+  notes: 'Notes',
+};
+
+const ROLES = Object.keys(ROLE_NAMES) as ColumnRole[];
+const ALWAYS_SHOWN: ColumnRole[] = ['name', 'start', 'end'];
+const NO_COLUMN = { value: null, label: 'No column' };
+const LONGEST_SAMPLE = 60;
+
+interface ColumnChoicesProps {
+  columns: SheetColumn[];
+  roles: ColumnRoles;
+  onChange(roles: Partial<ColumnRoles>): void;
+}
+
+export function ColumnChoices({ columns, roles, onChange }: ColumnChoicesProps) {
+  const ask = useAsk();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = ROLES.filter(
+    (role) => showsAll || roles[role] !== null || ALWAYS_SHOWN.includes(role),
+  );
+  const options = columns.map(({ index, header, sample }) => ({
+    value: String(index),
+    label: header,
+    detail: sample.slice(0, LONGEST_SAMPLE),
+  }));
+  const optionFor = (role: ColumnRole) =>
+    options.find(({ value }) => value === String(roles[role]));
+
+  async function choose(role: ColumnRole) {
+    const option = await ask('Choose', {
+      title: ROLE_NAMES[role],
+      options: [...options, NO_COLUMN],
+      chosen: optionFor(role)?.value ?? null,
+    });
+    if (option) onChange({ [role]: option.value === null ? null : Number(option.value) });
+  }
+
+  return (
+    <Section title="Columns">
+      <Panel isFlush>
+        {shown.map((role) => {
+          const column = optionFor(role);
+          return (
+            <MenuRow
+              key={role}
+              label={ROLE_NAMES[role]}
+              detail={column ? `From “${column.label}”` : NO_COLUMN.label}
+              leadsOn
+              onPress={() => void choose(role)}
+            />
+          );
+        })}
+        {shown.length < ROLES.length && (
+          <ActionButton look="link" label="Use more columns" onPress={() => setShowsAll(true)} />
+        )}
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { SheetFrame, type SheetFrameProps } from '@/components/layout/SheetFrame';
+import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+interface ListSheetProps<Item> extends Pick<SheetFrameProps, 'title' | 'subtitle' | 'footer'> {
+  /** Stays above the list: a search field, filters. */
+  children?: ReactNode;
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  whenEmpty: ReactElement;
+}
+
+/** A sheet for a list of any length. */
+export function ListSheet<Item>({
+  children,
+  items,
+  keyOf,
+  renderItem,
+  whenEmpty,
+  ...frame
+}: ListSheetProps<Item>) {
+  const styles = useStyles();
+  return (
+    <SheetFrame {...frame} isTall>
+      {children && <View style={styles.controls}>{children}</View>}
+      {items.length === 0 ? (
+        whenEmpty
+      ) : (
+        <FlatList
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+          initialNumToRender={14}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={styles.list}
+        />
+      )}
+    </SheetFrame>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  controls: {
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.inset,
+    gap: SPACE.cards,
+  },
+  list: { borderTopWidth: 1, borderTopColor: palette.border },
+  item: {
+    paddingHorizontal: SPACE.xs,
+    backgroundColor: palette.card,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.rule,
+  },
+}));

@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { Label } from '@/components/ui/Label';
+import { Tappable } from '@/components/ui/Tappable';
+import { CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { useStores } from '@/hooks/useApp';
+import { themedStyles } from '@/hooks/useTheme';
+
+interface ToastHostProps {
+  place: { top: number } | { bottom: number };
+}
+
+/** Each route has one and the top one speaks, because iOS draws a sheet above all else. */
+export function ToastHost({ place }: ToastHostProps) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const toast = useStore(useStores().messages, (state) => (isFocused ? state.toast : null));
+
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View style={[styles.host, place]}>
+      <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>
+        <View style={styles.message}>
+          <Label role="alert" kind="strong" ink="onNavy">
+            {toast.text}
+          </Label>
+        </View>
+        {toast.undo && (
+          <Tappable aria-label="Undo this change" onPress={toast.undo} style={styles.undo}>
+            <Label kind="title" ink="onNavy">
+              {' · '}
+              <Label kind="title" ink="onNavy" style={styles.underlined}>
+                Undo
+              </Label>
+            </Label>
+          </Tappable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  host: {
+    position: 'absolute',
+    left: SPACE.md,
+    right: SPACE.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.md,
+    borderRadius: CORNER.card,
+    backgroundColor: palette.navy,
+    boxShadow: SHADOW.floating,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACE.inset, justifyContent: 'center' },
+  undo: { minHeight: SIZE.target, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SyncTag } from '@/components/drive/SyncTag';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
+import { SPACE } from '@/constants/theme';
+import { useStores } from '@/hooks/useApp';
+import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
+import { useDateText } from '@/hooks/useDateText';
+import { useEditing } from '@/hooks/useEditing';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { summarize } from '@/planning/summary';
+import type { Project } from '@/types/project.types';
+
+interface ProjectHeaderProps {
+  project: Project;
+  /** The view controls: under the title, or beside it where height is scarce. */
+  children: ReactNode;
+}
+
+export function ProjectHeader({ project, children }: ProjectHeaderProps) {
+  const { isShort, hasTwoPanes } = useWindowLayout();
+  const dates = useDateText();
+  const close = useClose();
+  const { name, span, progress } = summarize(project);
+
+  return (
+    <>
+      <Line gap={0} style={[styles.bar, hasTwoPanes && styles.besideList]}>
+        {!hasTwoPanes && <GlyphButton icon="back" label="Back" onPress={close} />}
+        <View style={fill}>
+          <Label role="heading" kind="sheet" isChrome>
+            {name}
+          </Label>
+          <Label
+            kind="small"
+            ink="muted"
+            isChrome
+          >{`${span ? dates.span(span) : 'No tasks'} · ${progress}% done`}</Label>
+        </View>
+        {project.drive && <SyncTag project={project} />}
+        {isShort && <View style={styles.controlsBeside}>{children}</View>}
+        <HeaderButtons projectId={project.id} />
+      </Line>
+      {!isShort && <View style={styles.controlsUnder}>{children}</View>}
+    </>
+  );
+}
+
+function HeaderButtons({ projectId }: { projectId: string }) {
+  const navigation = useAppNavigation();
+  const { projects } = useStores();
+  const { undo, redo } = useEditing(projectId);
+  const canUndo = useStore(projects, (state) => state.histories[projectId]?.undo.length > 0);
+  const canRedo = useStore(projects, (state) => state.histories[projectId]?.redo.length > 0);
+  return (
+    <>
+      <GlyphButton icon="undo" label="Undo" ink="text" disabled={!canUndo} onPress={undo} />
+      <GlyphButton icon="redo" label="Redo" ink="text" disabled={!canRedo} onPress={redo} />
+      <GlyphButton
+        icon="more"
+        label="Plan actions"
+        ink="text"
+        onPress={() => navigation.navigate('PlanMenu', { projectId })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: SPACE.xs },
+  besideList: { paddingLeft: SPACE.md, paddingTop: SPACE.md },
+  controlsBeside: { width: 340, paddingHorizontal: SPACE.sm },
+  controlsUnder: {
+    maxWidth: 480,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.cards,
+  },
+});

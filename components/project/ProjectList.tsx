@@ -1,0 +1,105 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ProjectCard } from '@/components/project/ProjectCard';
+import { SaveNotice, UnreadableNotices } from '@/components/project/StorageNotices';
+import { TodayCard } from '@/components/today/TodayCard';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
+import { SPACE } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDateText, useToday } from '@/hooks/useDateText';
+import { useSummaries } from '@/hooks/useProject';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { useTier } from '@/hooks/useTier';
+
+interface ProjectListProps {
+  /** The project in the pane beside the list. */
+  openId?: string;
+}
+
+export function ProjectList({ openId }: ProjectListProps) {
+  const navigation = useAppNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const dates = useDateText();
+  const today = useToday();
+  const tier = useTier();
+  const summaries = useSummaries();
+  const { startNew } = useProjectActions();
+  const hasProjects = summaries.length > 0;
+
+  const header = (
+    <>
+      {!openId && <SaveNotice />}
+      <UnreadableNotices />
+      {hasProjects && <TodayCard />}
+    </>
+  );
+  const empty = (
+    <BlankSlate
+      icon="gantt"
+      title="Plan it with your thumb"
+      detail="A renovation, an event or a launch: lay out the tasks, then drag them into shape."
+    >
+      <ActionButton label="Create your first project" onPress={startNew} />
+    </BlankSlate>
+  );
+  const footer = (
+    <>
+      {hasProjects && (
+        <ActionButton look="dashed" icon="add" label="Start another project" onPress={startNew} />
+      )}
+      {tier !== 'pro' && (
+        <ActionButton
+          look="link"
+          label="Upgrade or restore"
+          onPress={() => navigation.navigate('Upgrade')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={fill}>
+      <Line gap={SPACE.cards} style={styles.header}>
+        <View style={fill}>
+          <Label kind="control" ink="muted" isChrome>
+            {dates.headline(today)}
+          </Label>
+          <Label role="heading" kind="page" isChrome>
+            Projects
+          </Label>
+        </View>
+        <ActionButton
+          look="small"
+          icon="import"
+          label="Import"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <GlyphButton icon="add" label="New project" isRaised onPress={startNew} />
+      </Line>
+      <FlatList
+        data={summaries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProjectCard summary={item} isOpen={item.id === openId} />}
+        initialNumToRender={6}
+        windowSize={5}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.stack}
+        ListEmptyComponent={empty}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.stack}
+        contentContainerStyle={[styles.content, styles.stack, { paddingBottom: bottom + SPACE.md }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: SPACE.md, paddingBottom: SPACE.inset },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  stack: { gap: SPACE.cards },
+});

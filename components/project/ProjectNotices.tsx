@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { SyncNotice } from '@/components/drive/SyncNotice';
+import { SaveNotice } from '@/components/project/StorageNotices';
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
+import { HolidayNotice } from '@/components/settings/HolidayNotice';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Label } from '@/components/ui/Label';
+import { Notice, NoticeDock } from '@/components/ui/Notice';
+import { SPACE } from '@/constants/theme';
+import { useStores } from '@/hooks/useApp';
+import { useView } from '@/hooks/useProject';
+import { themedStyles } from '@/hooks/useTheme';
+import { describeSlip } from '@/planning/baseline';
+import { byId } from '@/planning/records';
+import type { Project } from '@/types/project.types';
+
+interface ProjectNoticesProps {
+  project: Project;
+}
+
+/** They stand under the chart, so that no row moves under a finger when one appears. */
+export function ProjectNotices({ project }: ProjectNoticesProps) {
+  const styles = useStyles();
+  const { views } = useStores();
+  const linkFromId = useView(project.id, (view) => view.linkFromId);
+  const linkFrom = linkFromId ? byId(project.tasks).get(linkFromId) : undefined;
+  const slip = describeSlip(project);
+
+  return (
+    <NoticeDock>
+      {linkFrom && (
+        <Notice
+          icon="link"
+          tone="action"
+          title={`Tap the task that starts after “${linkFrom.name}”`}
+        >
+          <ActionButton
+            look="link"
+            label="Cancel"
+            onPress={() => views.getState().change(project.id, { linkFromId: null })}
+          />
+        </Notice>
+      )}
+      <SaveNotice />
+      <SyncNotice project={project} onlyWhenStuck />
+      {project.reminders.length > 0 && <PermissionNotice />}
+      <HolidayNotice settings={project.settings} />
+      {slip && (
+        <View style={styles.slip}>
+          <Label kind="tag" ink="muted" isChrome>
+            {slip}
+          </Label>
+        </View>
+      )}
+    </NoticeDock>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  slip: {
+    alignItems: 'center',
+    padding: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+}));

@@ -1,0 +1,55 @@
+import { useStore } from 'zustand';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { useStores } from '@/hooks/useApp';
+import { useAsk } from '@/hooks/useAsk';
+import { useAttempt } from '@/hooks/useAttempt';
+
+export function SaveNotice() {
+  const { saving } = useStores();
+  const hasFailed = useStore(saving, (state) => state.hasFailed);
+  if (!hasFailed) return null;
+  return (
+    <Notice
+      tone="danger"
+      title="Changes are not saved yet"
+      detail="Free some space on this device, and keep Spanwise open until this goes away."
+    >
+      <ActionButton look="link" label="Try again" onPress={saving.getState().flush} />
+    </Notice>
+  );
+}
+
+export function UnreadableNotices() {
+  const { loading, messages } = useStores();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const unreadable = useStore(loading, (state) => state.unreadable);
+
+  async function retry(id: string) {
+    if (!(await loading.getState().loadProject(id)))
+      messages.getState().say("It still can't be read.");
+  }
+
+  async function discard(id: string) {
+    const question = {
+      title: 'Delete the unreadable project?',
+      detail: 'This cannot be undone.',
+      action: 'Delete',
+    };
+    if (await ask('Confirm', question))
+      await attempt(() => loading.getState().discardUnreadable(id), "It couldn't be deleted.");
+  }
+
+  return unreadable.map(({ id, name }) => (
+    <Notice
+      key={id}
+      title={name ? `“${name}” can't be read` : "A project can't be read"}
+      detail="It has been set aside unchanged. A newer version of Spanwise may open it."
+    >
+      <ActionButton look="link" label="Delete" onPress={() => void discard(id)} />
+      <ActionButton look="link" label="Try again" onPress={() => retry(id)} />
+    </Notice>
+  ));
+}

@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Working } from '@/components/ui/Working';
+import { useStores } from '@/hooks/useApp';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { ProjectContext } from '@/hooks/useProject';
+
+interface WithProjectProps {
+  projectId: string;
+  children: ReactNode;
+}
+
+/** Shows its children once their project has been read, and closes the route if it is gone. */
+export function WithProject({ projectId, children }: WithProjectProps) {
+  const { projects, loading } = useStores();
+  const project = useStore(projects, (state) => state.loaded[projectId]);
+  const isListed = useStore(projects, (state) =>
+    state.summaries.some(({ id }) => id === projectId),
+  );
+  useEffect(() => void loading.getState().loadProject(projectId), [loading, projectId]);
+
+  if (project) return <ProjectContext value={project}>{children}</ProjectContext>;
+  return isListed ? <Working label="Opening…" /> : <Gone />;
+}
+
+/** Stands in a route whose subject has been deleted, here or on another device, and closes it. */
+export function Gone() {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && navigation.canGoBack()) navigation.goBack();
+  }, [isFocused, navigation]);
+  return null;
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+
+import { ChoicePill } from '@/components/ui/ChoicePill';
+import { DayField } from '@/components/ui/DayField';
+import { Line } from '@/components/ui/Line';
+import { PickerField } from '@/components/ui/PickerField';
+import { UnfoldingRow } from '@/components/ui/UnfoldingRow';
+import { useServices } from '@/hooks/useApp';
+import { useDateText } from '@/hooks/useDateText';
+import { clockTime } from '@/planning/days';
+import { fireTime, isSchedulable, reminderDay } from '@/planning/reminders';
+import type { Reminder, ReminderKind, Task } from '@/types/project.types';
+
+const KIND_NAMES: Record<ReminderKind, string> = {
+  dayBeforeStart: 'Day before start',
+  start: 'On the start',
+  dayBeforeEnd: 'Day before end',
+  end: 'On the end',
+  custom: 'Custom',
+};
+
+const KINDS = Object.keys(KIND_NAMES) as ReminderKind[];
+
+interface ReminderRowProps {
+  task: Task;
+  reminder: Reminder;
+  isOpen: boolean;
+  onToggle(): void;
+  onChange(fields: Partial<Reminder>): void;
+  onRemove(): void;
+}
+
+export function ReminderRow({ task, reminder, onChange, ...row }: ReminderRowProps) {
+  const { device, MomentPicker } = useServices();
+  const dates = useDateText();
+  const [isPickingTime, setPickingTime] = useState(false);
+  const day = reminderDay(task, reminder);
+  const fireAt = fireTime(task, reminder);
+  const time = dates.time(reminder.time);
+
+  let detail = `${dates.day(day)} at ${time}`;
+  if (task.done) detail = 'Silent, because the task is done';
+  else if (!isSchedulable(fireAt, device.now())) detail += ' has passed';
+
+  return (
+    <UnfoldingRow icon="bell" title={KIND_NAMES[reminder.kind]} detail={detail} {...row}>
+      <Line wraps role="radiogroup" aria-label="When">
+        {KINDS.map((kind) => (
+          <ChoicePill
+            key={kind}
+            role="radio"
+            label={KIND_NAMES[kind]}
+            isChosen={kind === reminder.kind}
+            onPress={() =>
+              onChange({ kind, customOffsetDays: kind === 'custom' ? day - task.start : 0 })
+            }
+          />
+        ))}
+      </Line>
+      {reminder.kind === 'custom' && (
+        <DayField
+          label="Reminder date"
+          value={day}
+          onChange={(picked) => onChange({ customOffsetDays: picked - task.start })}
+        />
+      )}
+      <PickerField
+        label="Time"
+        icon="clock"
+        text={time}
+        isOpen={isPickingTime}
+        onPress={() => setPickingTime(!isPickingTime)}
+      />
+      {isPickingTime && (
+        <MomentPicker
+          mode="time"
+          label="Time"
+          value={new Date(fireAt)}
+          onPick={(moment) => onChange({ time: clockTime(moment) })}
+          onClose={() => setPickingTime(false)}
+        />
+      )}
+    </UnfoldingRow>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
+import { ReminderRow } from '@/components/reminders/ReminderRow';
+import { AddRow } from '@/components/ui/AddRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { useServices, useStores } from '@/hooks/useApp';
+import type { DraftProps } from '@/hooks/useTaskDraft';
+import { UNSTAMPED, patchRecord } from '@/planning/records';
+import type { Reminder } from '@/types/project.types';
+
+const FIRST_TIMING = { kind: 'start', time: '09:00', customOffsetDays: 0 } as const;
+
+export function ReminderSection({ draft: { task, reminders }, onChange }: DraftProps) {
+  const { newId } = useServices().device;
+  const stores = useStores();
+  const [openId, setOpenId] = useState<string | null>(null);
+
+  function change(rewrite: (list: Reminder[]) => Reminder[]) {
+    onChange((draft) => ({ ...draft, reminders: rewrite(draft.reminders) }));
+  }
+
+  function add() {
+    const reminder = { id: newId(), stamp: UNSTAMPED, taskId: task.id, ...FIRST_TIMING };
+    change((list) => [...list, reminder]);
+    setOpenId(reminder.id);
+    void stores.reminders.getState().askPermission();
+  }
+
+  return (
+    <Section title="Reminders">
+      {reminders.length > 0 && <PermissionNotice />}
+      <Panel isFlush>
+        {reminders.map((reminder) => (
+          <ReminderRow
+            key={reminder.id}
+            task={task}
+            reminder={reminder}
+            isOpen={openId === reminder.id}
+            onToggle={() => setOpenId(openId === reminder.id ? null : reminder.id)}
+            onChange={(fields) => change((list) => patchRecord(list, reminder.id, fields))}
+            onRemove={() => change((list) => list.filter(({ id }) => id !== reminder.id))}
+          />
+        ))}
+        <AddRow label="Add reminder" feature="reminders" onPress={add} />
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,84 @@
+import { HolidayNotice } from '@/components/settings/HolidayNotice';
+import { Label } from '@/components/ui/Label';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { useAsk } from '@/hooks/useAsk';
+import { useToday } from '@/hooks/useDateText';
+import { useSettings } from '@/hooks/useSettings';
+import { partsOf } from '@/planning/days';
+import {
+  coveredYears,
+  defaultRegion,
+  findHolidayCountry,
+  holidayCountries,
+} from '@/services/holidayCountries.service';
+import type { HolidayRegion } from '@/types/holidays.types';
+
+const NO_COUNTRY = { value: null, label: 'No holidays' };
+const NO_REGION = { value: null, label: 'National holidays only' };
+const CREDIT = 'From Nager.Date and date-holidays (CC BY-SA 4.0).';
+
+const optionOf = ({ code, name }: HolidayRegion) => ({ value: code, label: name });
+
+export function HolidaySection() {
+  const { settings, change } = useSettings();
+  const ask = useAsk();
+  const today = useToday();
+  const country = findHolidayCountry(settings.holidayCountry);
+  const usualRegion = country && defaultRegion(country.code);
+  const region = country?.regions.find(
+    ({ code }) => code === (settings.holidayRegion ?? usualRegion),
+  );
+  const years = country && coveredYears(country.code, partsOf(today).year);
+
+  async function chooseCountry() {
+    const options = [NO_COUNTRY, ...holidayCountries().map(optionOf)];
+    const option = await ask('Choose', {
+      title: 'Holiday country',
+      options,
+      chosen: settings.holidayCountry,
+    });
+    if (!option || option.value === settings.holidayCountry) return;
+    change({
+      holidayCountry: option.value,
+      holidayRegion: option.value && defaultRegion(option.value),
+    });
+  }
+
+  async function chooseRegion(regions: HolidayRegion[]) {
+    const options = [...(usualRegion ? [] : [NO_REGION]), ...regions.map(optionOf)];
+    const option = await ask('Choose', { title: 'Region', options, chosen: region?.code ?? null });
+    if (option) change({ holidayRegion: option.value });
+  }
+
+  return (
+    <Section title="Public holidays">
+      <Panel isFlush>
+        <MenuRow
+          label="Holiday country"
+          detail={country?.name ?? NO_COUNTRY.label}
+          feature="workingDays"
+          leadsOn
+          onPress={() => void chooseCountry()}
+        />
+        {country && country.regions.length > 0 && (
+          <MenuRow
+            label="Region"
+            detail={region?.name ?? NO_REGION.label}
+            feature="workingDays"
+            leadsOn
+            onPress={() => void chooseRegion(country.regions)}
+          />
+        )}
+      </Panel>
+      <HolidayNotice settings={settings} />
+      {years && (
+        <Label
+          kind="caption"
+          ink="muted"
+        >{`Covers ${years.first} to ${years.last}. Other years skip weekends only. ${CREDIT}`}</Label>
+      )}
+    </Section>
+  );
+}

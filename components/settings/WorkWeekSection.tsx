@@ -1,0 +1,70 @@
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ChoicePill } from '@/components/ui/ChoicePill';
+import { Line } from '@/components/ui/Line';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useStores } from '@/hooks/useApp';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useDateText } from '@/hooks/useDateText';
+import { useEditing } from '@/hooks/useEditing';
+import { useProject } from '@/hooks/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import { useGate } from '@/hooks/useTier';
+import { startOfWeek, weekdayOf } from '@/planning/days';
+import { isOffWorkingDays, moveOntoWorkingDays } from '@/planning/edits/workingDays';
+import type { Weekday } from '@/types/calendar.types';
+import { countText } from '@/utils/countText';
+
+export function WorkWeekSection() {
+  const project = useProject();
+  const { settings, change } = useSettings();
+  const { edit } = useEditing(project.id);
+  const { messages } = useStores();
+  const calendar = useCalendar(settings);
+  const dates = useDateText();
+  const gate = useGate();
+  const strays = project.tasks.filter((task) => isOffWorkingDays(task, calendar)).length;
+  const oneWeek = Array.from(
+    { length: 7 },
+    (_, offset) => startOfWeek(0, settings.weekStart) + offset,
+  );
+
+  function toggle(weekday: Weekday) {
+    const weekend = new Set(settings.weekendDays);
+    if (!weekend.delete(weekday)) weekend.add(weekday);
+    if (weekend.size === oneWeek.length)
+      messages.getState().say('A week needs at least one working day.');
+    else change({ weekendDays: [...weekend].sort() });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        label="Working days only"
+        detail="Durations skip weekends and holidays"
+        feature="workingDays"
+        value={settings.workingDaysOnly}
+        onChange={(workingDaysOnly) => change({ workingDaysOnly })}
+      />
+      {strays > 0 && (
+        <ActionButton
+          look="dashed"
+          label={`Move ${countText(strays, 'task')} onto working days`}
+          onPress={() => edit(moveOntoWorkingDays, `Moved ${countText(strays, 'task')}`)}
+        />
+      )}
+      <Section title="Weekend" feature="workingDays">
+        <Line wraps>
+          {oneWeek.map((day) => (
+            <ChoicePill
+              key={day}
+              label={dates.weekdayShort(day)}
+              isChosen={settings.weekendDays.includes(weekdayOf(day))}
+              onPress={() => gate('workingDays', () => toggle(weekdayOf(day)))}
+            />
+          ))}
+        </Line>
+      </Section>
+    </>
+  );
+}

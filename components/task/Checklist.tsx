@@ -1,0 +1,95 @@
+import { TextInput } from 'react-native';
+import { NestedReorderableList } from 'react-native-reorderable-list';
+
+import { AddRow } from '@/components/ui/AddRow';
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Line } from '@/components/ui/Line';
+import { ReorderGrip, useGripGesture } from '@/components/ui/ReorderGrip';
+import { useFieldStyles } from '@/components/ui/fieldStyles';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { useServices } from '@/hooks/useApp';
+import type { DraftProps } from '@/hooks/useTaskDraft';
+import { useHasFeature } from '@/hooks/useTier';
+import { insertInOrder, moveToIndex } from '@/planning/ordering';
+import { UNSTAMPED, patchRecord } from '@/planning/records';
+import { withChecklist, writtenItems } from '@/planning/taskDraft';
+import type { ChecklistItem } from '@/types/project.types';
+
+export function Checklist({ draft, onChange }: DraftProps) {
+  const field = useFieldStyles();
+  const { newId } = useServices().device;
+  const canAdd = useHasFeature('checklists');
+  const gripGesture = useGripGesture();
+
+  function change(rewrite: (items: ChecklistItem[]) => ChecklistItem[]) {
+    onChange((current) => withChecklist(current, rewrite(current.checklist)));
+  }
+
+  function add() {
+    const item = {
+      id: newId(),
+      stamp: UNSTAMPED,
+      taskId: draft.task.id,
+      text: '',
+      checked: false,
+      order: 0,
+    };
+    change((items) => insertInOrder(writtenItems(items), writtenItems(items).length, [item]));
+  }
+
+  function renderItem({ item, index }: { item: ChecklistItem; index: number }) {
+    const patch = (fields: Partial<ChecklistItem>) =>
+      change((items) => patchRecord(items, item.id, fields));
+    const leadsToAnother = canAdd && item.text !== '' && index === draft.checklist.length - 1;
+    const name = item.text || 'empty item';
+    return (
+      <Line gap={0}>
+        <CheckCircle
+          label={name}
+          isChecked={item.checked}
+          onChange={(checked) => patch({ checked })}
+        />
+        <TextInput
+          aria-label={`Item ${index + 1}`}
+          autoFocus={item.text === ''}
+          maxLength={TEXT_LIMITS.checklistItem}
+          value={item.text}
+          onChangeText={(text) => patch({ text })}
+          submitBehavior={leadsToAnother ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={leadsToAnother ? add : undefined}
+          style={field.input}
+        />
+        <GlyphButton
+          icon="close"
+          label={`Remove ${name}`}
+          onPress={() => change((items) => items.filter(({ id }) => id !== item.id))}
+        />
+        <ReorderGrip
+          name={name}
+          onStep={(places) => change((items) => moveToIndex(items, item.id, index + places))}
+        />
+      </Line>
+    );
+  }
+
+  return (
+    <>
+      <NestedReorderableList
+        data={draft.checklist}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        scrollEnabled={false}
+        initialNumToRender={Math.max(1, draft.checklist.length)}
+        keyboardShouldPersistTaps="handled"
+        panGesture={gripGesture}
+        onReorder={({ from, to }) => change((items) => moveToIndex(items, items[from].id, to))}
+      />
+      <AddRow
+        label={draft.checklist.length > 0 ? 'Add item' : 'Add checklist item'}
+        feature="checklists"
+        onPress={add}
+      />
+    </>
+  );
+}

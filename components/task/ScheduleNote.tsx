@@ -1,0 +1,47 @@
+import { Label } from '@/components/ui/Label';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useHasFeature } from '@/hooks/useTier';
+import { isSameSpan } from '@/planning/days';
+import { decidingPredecessor } from '@/planning/pushing';
+import { byId } from '@/planning/records';
+import { slackByTask } from '@/planning/slack';
+import { overrunText, taskStateOf } from '@/planning/taskState';
+import type { Project, Task } from '@/types/project.types';
+import { durationText } from '@/utils/countText';
+
+interface ScheduleNoteProps {
+  project: Project;
+  task: Task;
+}
+
+/** Speaks of the task as it is saved, and so falls silent while its dates are being changed. */
+export function ScheduleNote({ project, task }: ScheduleNoteProps) {
+  const saved = byId(project.tasks).get(task.id);
+  const isAsSaved = saved && isSameSpan(saved, task) && saved.isFixed === task.isFixed;
+  return isAsSaved ? <SavedNote project={project} task={saved} /> : null;
+}
+
+function SavedNote({ project, task }: ScheduleNoteProps) {
+  const calendar = useCalendar(project.settings);
+  const knowsSlack = useHasFeature('criticalPath');
+  const { overrun } = taskStateOf(project, task, null, calendar);
+
+  if (overrun > 0) {
+    const holder = decidingPredecessor(project, task.id, calendar);
+    return (
+      <Label
+        kind="control"
+        ink="danger"
+      >{`“${holder?.task.name}” runs ${overrunText(overrun)}`}</Label>
+    );
+  }
+  if (!knowsSlack || task.isFixed) return null;
+  const slack = slackByTask(project, calendar).get(task.id);
+  return (
+    <Label kind="control" ink="muted">
+      {slack
+        ? `Can slip ${durationText(slack, project.settings.workingDaysOnly)}`
+        : 'On the critical path: it has no days to spare'}
+    </Label>
+  );
+}

@@ -1,0 +1,123 @@
+import { useRef } from 'react';
+import { StyleSheet, type ScrollView, type TextInput } from 'react-native';
+
+import { ImageSection } from '@/components/images/ImageSection';
+import { Sheet } from '@/components/layout/Sheet';
+import { ReminderSection } from '@/components/reminders/ReminderSection';
+import { DateSection } from '@/components/task/DateSection';
+import { PhaseSection } from '@/components/task/PhaseSection';
+import { PredecessorSection } from '@/components/task/PredecessorSection';
+import { ProgressSection } from '@/components/task/ProgressSection';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ColourChoice } from '@/components/ui/ColourChoice';
+import { Section } from '@/components/ui/Section';
+import { TextField } from '@/components/ui/TextField';
+import type { Routes } from '@/constants/routes';
+import { useClose } from '@/hooks/useAppNavigation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useRowActions } from '@/hooks/useRowActions';
+import { useTaskDraft } from '@/hooks/useTaskDraft';
+import { withFields } from '@/planning/taskDraft';
+import type { Project, Task } from '@/types/project.types';
+
+interface TaskFormProps {
+  project: Project;
+  params: Routes['TaskEditor'];
+}
+
+export function TaskForm({ project, params }: TaskFormProps) {
+  const { draft, setDraft, hasChanges, problems, save, startNext } = useTaskDraft(project, params);
+  const { deleteTask } = useRowActions(project.id);
+  const leave = useDiscardGuard(hasChanges);
+  const close = useClose();
+  const scrollRef = useRef<ScrollView>(null);
+  const nameRef = useRef<TextInput>(null);
+  const { task } = draft;
+  const isNew = params.taskId === undefined;
+  const sectionProps = { project, draft, onChange: setDraft };
+  const setFields = (fields: Partial<Task>) => setDraft((current) => withFields(current, fields));
+
+  function trySave(announcement?: string): boolean {
+    const outcome = save(announcement);
+    if (outcome === 'invalid' && problems.notes) scrollRef.current?.scrollToEnd();
+    else if (outcome === 'invalid') scrollRef.current?.scrollTo({ y: 0 });
+    return outcome === 'saved';
+  }
+
+  function saveAndClose() {
+    if (trySave()) leave();
+  }
+
+  function saveAndAddAnother() {
+    if (!trySave(`Added “${task.name.trim()}”`)) return;
+    startNext();
+    scrollRef.current?.scrollTo({ y: 0 });
+    nameRef.current?.focus();
+  }
+
+  async function deleteAndClose() {
+    if (await deleteTask(task)) leave();
+  }
+
+  const footer = (
+    <>
+      {isNew ? (
+        <ActionButton
+          look="plain"
+          label="Save and add another"
+          onPress={saveAndAddAnother}
+          style={styles.second}
+        />
+      ) : (
+        <ActionButton look="plain" label="Cancel" onPress={close} />
+      )}
+      <ActionButton label="Save" onPress={saveAndClose} style={styles.save} />
+    </>
+  );
+
+  return (
+    <Sheet title={isNew ? 'New task' : 'Edit task'} isTall footer={footer} scrollRef={scrollRef}>
+      <TextField
+        ref={nameRef}
+        label="Name"
+        placeholder="Task name"
+        autoFocus={isNew}
+        enterKeyHint="done"
+        value={task.name}
+        error={problems.name}
+        onChangeText={(name) => setFields({ name })}
+      />
+      <DateSection {...sectionProps} endProblem={problems.end} />
+      <Section title="Colour">
+        <ColourChoice value={task.colour} onChange={(colour) => setFields({ colour })} />
+      </Section>
+      <ProgressSection {...sectionProps} />
+      {project.phases.length > 0 && <PhaseSection {...sectionProps} />}
+      <PredecessorSection {...sectionProps} />
+      <ReminderSection {...sectionProps} />
+      <ImageSection {...sectionProps} />
+      <Section title="Notes">
+        <TextField
+          label="Notes"
+          multiline
+          value={task.notes}
+          error={problems.notes}
+          onChangeText={(notes) => setFields({ notes })}
+        />
+      </Section>
+      {!isNew && (
+        <ActionButton
+          look="danger"
+          icon="delete"
+          label="Delete task"
+          onPress={() => void deleteAndClose()}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  second: { flexShrink: 1 },
+  save: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GlyphTile } from '@/components/ui/GlyphTile';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
+import { Panel } from '@/components/ui/Panel';
+import type { IconName } from '@/constants/icons';
+import { SPACE, type Tone } from '@/constants/theme';
+
+const IsDocked = createContext(false);
+
+/** The notices inside are strips from edge to edge, and not cards. */
+export function NoticeDock({ children }: { children: ReactNode }) {
+  return <IsDocked value>{children}</IsDocked>;
+}
+
+interface NoticeProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Buttons for what to do about it. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  title,
+  detail,
+  icon = 'warning',
+  tone = 'warning',
+  children,
+}: NoticeProps) {
+  const isDocked = useContext(IsDocked);
+  return (
+    <Panel isFlush role="alert" aria-live="polite" style={isDocked && styles.docked}>
+      <Line wraps gap={0} style={styles.notice}>
+        <Line gap={SPACE.inset} style={styles.message}>
+          <GlyphTile icon={icon} tone={tone} />
+          <View style={fill}>
+            <Label kind="title">{title}</Label>
+            {detail ? (
+              <Label kind="caption" ink="muted">
+                {detail}
+              </Label>
+            ) : null}
+          </View>
+        </Line>
+        {children && (
+          <Line wraps gap={0} style={styles.buttons}>
+            {children}
+          </Line>
+        )}
+      </Line>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  docked: { borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
+  notice: { paddingHorizontal: SPACE.inset, justifyContent: 'flex-end' },
+  buttons: { flexShrink: 1, justifyContent: 'flex-end' },
+  message: { flexGrow: 1, flexBasis: 230, paddingVertical: SPACE.cards },
+});

@@ -1,0 +1,21 @@
+import { BrowserMomentPicker } from '@/dev/browser/MomentPicker';
+import { browserFiles } from '@/dev/browser/files';
+import { browserLinks } from '@/dev/browser/links';
+import { createBrowserNotifier } from '@/dev/browser/notifier';
+import { createBrowserImageFiles, createBrowserPhotoPicker } from '@/dev/browser/photos';
+import { browserPrinter } from '@/dev/browser/printer';
+import type { Services } from '@/types/services.types';
+
+/** For what only a phone has. */
+export function createBrowserStandIns(): Partial<Services> {
+  const imageFiles = createBrowserImageFiles();
+  return {
+    MomentPicker: BrowserMomentPicker,
+    notifier: createBrowserNotifier(),
+    imageFiles,
+    photoPicker: createBrowserPhotoPicker(imageFiles),
+    files: browserFiles,
+    printer: browserPrinter,
+    links: browserLinks,
+  };
+}

@@ -1,0 +1,130 @@
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { TOUCH } from '@/constants/chart';
+import type { Dragging } from '@/hooks/chart/useDragging';
+import type { Scrolling } from '@/hooks/chart/useScrolling';
+import type { Hit, Scene } from '@/planning/geometry/hitTest';
+import { gripOnHold, intentOnMove, type Touch } from '@/planning/geometry/touch';
+
+interface OneFingerParts {
+  scene: SharedValue<Scene>;
+  hitAt(x: number, y: number): Hit;
+  scrolling: Scrolling;
+  dragging: Dragging;
+  onTap(hit: Hit): void;
+  onMenu(hit: Hit): void;
+}
+
+/** Gesture events carry no time of their own. */
+function eventTime(): number {
+  'worklet';
+  return Date.now();
+}
+
+/** A pan, a hold and a tap that watch the same finger and agree through `touch` on what it does. */
+export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu }: OneFingerParts) {
+  const touch = useSharedValue<Touch | null>(null);
+
+  const note = (facts: Partial<Touch>) => {
+    'worklet';
+    const current = touch.get();
+    if (current) touch.set({ ...current, ...facts });
+  };
+
+  const setOff = (current: Touch, x: number, y: number) => {
+    'worklet';
+    const intent = intentOnMove(current, Math.hypot(x - current.x, y - current.y), eventTime());
+    const { target } = current.hit;
+    if (intent === 'wait') return;
+    if (intent !== 'scroll' && target?.span) {
+      dragging.lift(target, target.span, intent, current.x);
+      note({ mode: 'dragging' });
+    } else {
+      note({ mode: 'scrolling', hasMoved: true });
+    }
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId('chart-pan')
+    .minDistance(1)
+    .maxPointers(1)
+    .onBegin(({ x, y, pointerType }) => {
+      const stoppedFling = scrolling.halt();
+      const hit = hitAt(x, y);
+      touch.set({
+        hit,
+        x,
+        y,
+        downAt: eventTime(),
+        isMouse: pointerType === PointerType.MOUSE,
+        isOnSelected: hit.target?.id === scene.get().selectedId,
+        stoppedFling,
+        mode: 'undecided',
+        isHeld: false,
+        hasMoved: false,
+      });
+    })
+    .onChange(({ x, y, changeX, changeY }) => {
+      let current = touch.get();
+      if (current?.mode === 'undecided') setOff(current, x, y);
+      current = touch.get();
+      if (current?.mode === 'dragging' && dragging.follow(x)) note({ hasMoved: true });
+      if (current?.mode !== 'scrolling') return;
+      if (current.hit.zone === 'rowThumb') scrolling.pullThumb('topRow', changeY);
+      else if (current.hit.zone === 'dayThumb') scrolling.pullThumb('middleDay', changeX);
+      else scrolling.pull(changeX, changeY);
+    })
+    .onEnd(({ velocityX, velocityY }, isFinished) => {
+      const current = touch.get();
+      if (!isFinished || !current?.hasMoved) return;
+      const isOnThumb = current.hit.zone === 'rowThumb' || current.hit.zone === 'dayThumb';
+      if (current.mode === 'dragging') dragging.release(true);
+      if (current.mode === 'scrolling' && !isOnThumb) scrolling.fling(velocityX, velocityY);
+    })
+    .onFinalize(() => dragging.release(false));
+
+  const hold = Gesture.LongPress()
+    .withTestId('chart-hold')
+    .minDuration(TOUCH.holdMs)
+    .maxDistance(TOUCH.slop)
+    .onStart(() => {
+      const current = touch.get();
+      if (current?.mode !== 'undecided' || !current.hit.target) return;
+      const { target, day, zone } = current.hit;
+      const grip = gripOnHold(current.hit);
+      if (grip) {
+        dragging.lift(target, target.span ?? { start: day, end: day }, grip, current.x);
+        note({ mode: 'dragging', isHeld: true });
+      } else if (zone === 'name') {
+        note({ mode: 'spent' });
+        scheduleOnRN(onMenu, current.hit);
+      }
+    })
+    .onEnd((_, isFinished) => {
+      const current = touch.get();
+      if (isFinished && current?.isHeld && !current.hasMoved) scheduleOnRN(onMenu, current.hit);
+    });
+
+  const tap = Gesture.Tap()
+    .withTestId('chart-tap')
+    .maxDuration(TOUCH.holdMs)
+    .maxDistance(TOUCH.slop)
+    .onEnd((_, isFinished) => {
+      const current = touch.get();
+      if (!isFinished || !current || current.mode === 'spent') return;
+      if (!current.hasMoved && !current.isHeld && !current.stoppedFling)
+        scheduleOnRN(onTap, current.hit);
+    });
+
+  /** For when a second finger arrives: whatever the first had begun comes to nothing. */
+  const interrupt = () => {
+    'worklet';
+    note({ mode: 'spent', isHeld: false });
+    dragging.release(false);
+    scrolling.halt();
+  };
+
+  return { gestures: [pan, hold, tap], interrupt };
+}

@@ -1,0 +1,41 @@
+import { createContext, useContext } from 'react';
+
+import type { Answers } from '@/constants/routes';
+import { createStores, type Stores } from '@/stores/appStores';
+import type { Services } from '@/types/services.types';
+import { createDateText, type DateText } from '@/utils/dateText';
+
+/** One running app: its services and all that is made from them. */
+export interface Runtime {
+  services: Services;
+  stores: Stores;
+  dateText: DateText;
+  /** For each sheet that is asking something, who is waiting for the answer. */
+  askers: Map<keyof Answers, (answer: unknown) => void>;
+}
+
+export function createRuntime(services: Services): Runtime {
+  const { locale, uses24HourClock } = services.device;
+  return {
+    services,
+    stores: createStores(services),
+    dateText: createDateText(locale, uses24HourClock),
+    askers: new Map(),
+  };
+}
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('This component must be inside AppProviders');
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
+
+export function useStores(): Stores {
+  return useRuntime().stores;
+}

@@ -1,0 +1,20 @@
+import { useStores } from '@/hooks/useApp';
+import { PlanError } from '@/planning/planError';
+import { afterPaint } from '@/utils/afterPaint';
+
+/**
+ * Runs work that the outside world can refuse, and reports why it did: in the refusal's own words
+ * when those are for the user, and otherwise in `failure`. Reports go to a toast unless told.
+ */
+export function useAttempt(report?: (message: string) => void) {
+  const { messages } = useStores();
+  return async function attempt<Result>(work: () => Result | Promise<Result>, failure: string) {
+    await afterPaint();
+    return Promise.resolve()
+      .then(work)
+      .catch((error: unknown) => {
+        (report ?? messages.getState().say)(error instanceof PlanError ? error.message : failure);
+        return undefined;
+      });
+  };
+}

@@ -1,0 +1,29 @@
+import { createContext, useContext } from 'react';
+
+import { useRuntime } from '@/hooks/useApp';
+import { partsOf } from '@/planning/days';
+import type { Day, Span } from '@/types/calendar.types';
+import { spanText } from '@/utils/dateText';
+
+/** A context and not a store subscription, since every row and date of the chart reads it. */
+export const TodayContext = createContext<Day>(0);
+
+export function useToday(): Day {
+  return useContext(TodayContext);
+}
+
+/** Dates in the device's locale. `day` and `span` name the year only when it is not this one. */
+export function useDateText() {
+  const { dateText } = useRuntime();
+  const today = useToday();
+  const isThisYear = (day: Day) => partsOf(day).year === partsOf(today).year;
+  return {
+    ...dateText,
+    day: (day: Day) => (isThisYear(day) ? dateText.withWeekday(day) : dateText.withYear(day)),
+    span: (span: Span) =>
+      spanText(
+        span,
+        isThisYear(span.start) && isThisYear(span.end) ? dateText.short : dateText.withYear,
+      ),
+  };
+}

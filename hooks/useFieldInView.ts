@@ -1,0 +1,41 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import {
+  Keyboard,
+  TextInput,
+  type LayoutChangeEvent,
+  type ScrollView,
+  type View,
+} from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+
+/**
+ * Props for a scroll view that the keyboard shortens. It brings back a focused field that this
+ * pushed out of sight, which iOS does not do by itself.
+ */
+export function useFieldInView(givenRef?: RefObject<ScrollView | null>) {
+  const ownRef = useRef<ScrollView>(null);
+  const ref = givenRef ?? ownRef;
+  const innerViewRef = useRef<View>(null);
+  const visibleHeight = useRef(0);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!innerViewRef.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        innerViewRef.current,
+        (_left, top, _width, height) => {
+          const y = top + height + SPACE.xxl - visibleHeight.current;
+          if (y > 0) ref.current?.scrollTo({ y: Math.min(y, top) });
+        },
+      );
+    });
+    return () => subscription.remove();
+  }, [ref]);
+
+  function onLayout({ nativeEvent }: LayoutChangeEvent) {
+    visibleHeight.current = nativeEvent.layout.height;
+  }
+
+  return { ref, innerViewRef: innerViewRef as RefObject<View>, onLayout };
+}

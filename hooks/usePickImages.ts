@@ -1,0 +1,33 @@
+import { PLAN_LIMITS } from '@/constants/limits';
+import { useServices, useStores } from '@/hooks/useApp';
+import { useAttempt } from '@/hooks/useAttempt';
+import { IMAGE_LIMIT_MESSAGE } from '@/planning/allowance';
+import { UNSTAMPED } from '@/planning/records';
+import type { ImageAttachment } from '@/types/project.types';
+
+/** Opens the photo library, and gives records for as many of the picks as the project has room for. */
+export function usePickImages() {
+  const { photoPicker, device } = useServices();
+  const { messages } = useStores();
+  const attempt = useAttempt();
+
+  return async function pickImages(taskId: string, imageCount: number): Promise<ImageAttachment[]> {
+    const room = PLAN_LIMITS.images - imageCount;
+    const photos =
+      room > 0
+        ? await attempt(
+            () => photoPicker.pick(room),
+            "The image couldn't be attached. Try another.",
+          )
+        : [];
+    if (!photos) return [];
+    if (photos.length >= room) messages.getState().say(IMAGE_LIMIT_MESSAGE);
+    return photos.map((photo) => ({
+      ...photo,
+      id: device.newId(),
+      stamp: UNSTAMPED,
+      taskId,
+      createdAt: device.now(),
+    }));
+  };
+}

@@ -1,0 +1,72 @@
+import { TEXT_LIMITS } from '@/constants/limits';
+import { TASK_COLOURS } from '@/constants/taskColours';
+import { useServices, useStores } from '@/hooks/useApp';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAsk } from '@/hooks/useAsk';
+import { useShowRefusal } from '@/hooks/useEditing';
+import { allowsProjects } from '@/planning/allowance';
+import { copyProject } from '@/planning/copyProject';
+import { blankProject } from '@/planning/records';
+import type { Project } from '@/types/project.types';
+import { afterPaint } from '@/utils/afterPaint';
+
+const COPY_SUFFIX = ' copy';
+
+/** Steps through the colours in strides, so that neighbouring cards look unlike. */
+const COLOUR_STRIDE = 5;
+
+export function useProjectActions() {
+  const navigation = useAppNavigation();
+  const { device } = useServices();
+  const { projects, entitlement } = useStores();
+  const showRefusal = useShowRefusal();
+  const ask = useAsk();
+  const projectCount = () => projects.getState().summaries.length;
+
+  function startNew() {
+    if (allowsProjects(entitlement.getState().tier, projectCount() + 1))
+      navigation.navigate('NewProject');
+    else showRefusal({ feature: 'moreProjects' });
+  }
+
+  function blank(name: string): Project {
+    const colour = TASK_COLOURS[(projectCount() * COLOUR_STRIDE) % TASK_COLOURS.length].light;
+    return blankProject(device.newId(), device.now(), {
+      name,
+      colour,
+      weekStart: device.weekStart,
+    });
+  }
+
+  /** Tells whether the project was added, and shows why not. */
+  function add(project: Project): boolean {
+    const refusal = projects.getState().add(project);
+    if (refusal) showRefusal(refusal);
+    return !refusal;
+  }
+
+  /** Adds the same plan under fresh ids. Gives null when that is refused. */
+  async function addCopy(source: Project): Promise<Project | null> {
+    await afterPaint();
+    const copy = copyProject(source, device.newId, device.now());
+    return add(copy) ? copy : null;
+  }
+
+  function duplicate({ settings, ...project }: Project) {
+    const name = settings.name.slice(0, TEXT_LIMITS.projectName - COPY_SUFFIX.length) + COPY_SUFFIX;
+    return addCopy({ ...project, settings: { ...settings, name } });
+  }
+
+  async function remove(project: Project) {
+    const isSure = await ask('Confirm', {
+      title: `Delete “${project.settings.name}”?`,
+      detail: project.drive
+        ? 'It is removed from this device only. The copy on Drive stays, and others keep theirs.'
+        : 'The project and all its tasks are removed. This cannot be undone.',
+      action: 'Delete',
+    });
+    if (isSure) projects.getState().remove(project.id);
+  }
+
+  return { startNew, blank, add, addCopy, duplicate, remove };
+}

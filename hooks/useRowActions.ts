@@ -1,0 +1,60 @@
+import { useStores } from '@/hooks/useApp';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAsk } from '@/hooks/useAsk';
+import { useEditing } from '@/hooks/useEditing';
+import { allowsTasks } from '@/planning/allowance';
+import { addDependency } from '@/planning/edits/links';
+import { deleteTasks } from '@/planning/edits/tasks';
+import { togglePhase } from '@/planning/rows';
+import { viewOf } from '@/stores/views.store';
+import type { Span } from '@/types/calendar.types';
+import type { Task } from '@/types/project.types';
+
+/** What can be done to a task or a phase, the same from the chart, the list and the sheets. */
+export function useRowActions(projectId: string) {
+  const navigation = useAppNavigation();
+  const { projects, views, entitlement } = useStores();
+  const { edit } = useEditing(projectId);
+  const ask = useAsk();
+  const current = () => projects.getState().loaded[projectId];
+  const select = (selectedId: string | null) => views.getState().change(projectId, { selectedId });
+
+  function addTask(span?: Span, phaseId?: string) {
+    const hasRoom = allowsTasks(entitlement.getState().tier, current().tasks.length + 1);
+    if (hasRoom) navigation.navigate('TaskEditor', { projectId, span, phaseId });
+    else navigation.navigate('Upgrade', { feature: 'moreTasks' });
+  }
+
+  /** While a dependency is being added, this completes it instead. */
+  function openTask(taskId: string) {
+    const { linkFromId } = viewOf(views.getState(), projectId);
+    views.getState().change(projectId, { selectedId: taskId, linkFromId: null });
+    if (linkFromId) edit(addDependency(linkFromId, taskId), 'Dependency added');
+    else navigation.navigate('TaskEditor', { projectId, taskId });
+  }
+
+  function openTaskMenu(taskId: string) {
+    select(taskId);
+    navigation.navigate('TaskMenu', { projectId, taskId });
+  }
+
+  /** Asks first, and tells whether the task was deleted. */
+  async function deleteTask(task: Task): Promise<boolean> {
+    const isSure = await ask('Confirm', {
+      title: `Delete “${task.name}”?`,
+      detail: 'Its checklist, dependencies, reminders and images go with it.',
+      action: 'Delete',
+    });
+    return isSure === true && edit(deleteTasks([task.id]), 'Task deleted');
+  }
+
+  return {
+    select,
+    addTask,
+    openTask,
+    openTaskMenu,
+    deleteTask,
+    togglePhase: (phaseId: string) => projects.getState().put(togglePhase(current(), phaseId)),
+    openPhaseMenu: (phaseId: string) => navigation.navigate('PhaseMenu', { projectId, phaseId }),
+  };
+}

@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/hooks/useApp';
+import { useOpenProject } from '@/hooks/useAppNavigation';
+import { useAsk } from '@/hooks/useAsk';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useShowRefusal } from '@/hooks/useEditing';
+import { useTier } from '@/hooks/useTier';
+import type { Stores } from '@/stores/appStores';
+import { syncStatusOf } from '@/stores/sync/status';
+import type { SharedFiles } from '@/types/drive.types';
+import type { Project } from '@/types/project.types';
+
+type Sync = ReturnType<Stores['sync']['getState']>;
+
+export function useSyncStatus(project: Project) {
+  const activity = useStore(useStores().sync, (state) => state.activity[project.id]);
+  return syncStatusOf(project, activity, useTier());
+}
+
+/** The project on screen is synced as it opens, and now and then while it stays open. */
+export function useSyncWhileOpen(projectId: string) {
+  const { sync } = useStores();
+  useEffect(() => {
+    sync.getState().setOpenProject(projectId);
+    return () => sync.getState().setOpenProject(null);
+  }, [sync, projectId]);
+}
+
+/** Runs one of the sync store's actions, and reports its failure as `useAttempt` does. */
+export function useDrive(report?: (message: string) => void) {
+  const { sync } = useStores();
+  const attempt = useAttempt(report);
+  return function onDrive<Result>(action: (actions: Sync) => Promise<Result>) {
+    return attempt(() => action(sync.getState()), "Google Drive didn't answer. Try again.");
+  };
+}
+
+/** Joins a project on Drive and opens it. */
+export function useJoin(report: (message: string) => void): (files: SharedFiles) => Promise<void> {
+  const onDrive = useDrive(report);
+  const openProject = useOpenProject();
+  const showRefusal = useShowRefusal();
+  const ask = useAsk();
+
+  return async (files) => {
+    let result = await onDrive(({ join }) => join(files));
+    if (result?.outcome === 'askToCombine') {
+      const isSure = await ask('Confirm', {
+        title: `Combine with your “${result.name}”?`,
+        detail: 'This device has its own copy. Every change that you made to it will be shared.',
+        action: 'Combine',
+      });
+      if (isSure) result = await onDrive(({ join }) => join(files, { combine: true }));
+    }
+    if (result?.outcome === 'refused') showRefusal(result.refusal);
+    if (result?.outcome === 'joined') openProject(result.projectId);
+  };
+}

@@ -1,0 +1,22 @@
+import { useCalendar } from '@/hooks/useCalendar';
+import { useToday } from '@/hooks/useDateText';
+import { useView } from '@/hooks/useProject';
+import { useHasFeature } from '@/hooks/useTier';
+import { slackByTask } from '@/planning/slack';
+import { taskStateOf, type TaskState } from '@/planning/taskState';
+import type { Project, Task } from '@/types/project.types';
+
+export function useTaskStates(project: Project): (task: Task) => TaskState {
+  const calendar = useCalendar(project.settings);
+  const today = useToday();
+  const warns = useHasFeature('lateWarnings');
+  return (task) => taskStateOf(project, task, warns ? today : null, calendar);
+}
+
+/** Each task's slack while the critical path is shown, and otherwise null. */
+export function useSlack({ id, settings, tasks, dependencies }: Project) {
+  const calendar = useCalendar(settings);
+  const isWanted = useView(id, (view) => view.showsCriticalPath);
+  const isUnlocked = useHasFeature('criticalPath');
+  return isWanted && isUnlocked ? slackByTask({ tasks, dependencies }, calendar) : null;
+}
