@@ -8,16 +8,30 @@ import { tidy } from '@/planning/settle';
 import { nextEditTime } from '@/planning/stamps';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { EditContext } from '@/types/edit.types';
-import type { Dependency, Project, ProjectSettings, Tombstone } from '@/types/project.types';
+import type {
+  Dependency,
+  Project,
+  ProjectSettings,
+  RecordKind,
+  Stamped,
+  Tombstone,
+} from '@/types/project.types';
 
 interface MergeContext extends Pick<EditContext, 'deviceId' | 'now'> {
   calendarFor(settings: ProjectSettings): WorkCalendar;
 }
 
 /**
- * Buries what two valid edits made impossible together. That is nobody's edit, so each tombstone
- * takes its record's own stamp: every device makes the same one, and the author can recognise it.
+ * Dropping is nobody's edit, so the tombstone takes the record's own time and author: every device
+ * makes the same one, and the author can recognise it. Nobody else need have seen that last edit,
+ * so whoever brings the record back must not claim to have.
  */
+function tombstoneForDropped({ id, stamp }: Stamped, kind: RecordKind): Tombstone {
+  const { [stamp.deviceId]: _lastEdit, ...seen } = stamp.seen;
+  return { id, kind, stamp: { ...stamp, seen } };
+}
+
+/** Drops what two valid edits made impossible together. */
 function withoutMisfits(united: Project, local: Project): Project {
   const fitted = withoutOrphans(united);
   if (united.dependencies !== local.dependencies) {
@@ -25,7 +39,7 @@ function withoutMisfits(united: Project, local: Project): Project {
   }
   const dropped = diffProjects(united, fitted);
   const tombstones = RECORD_KINDS.flatMap((kind) =>
-    dropped[kind].map(({ before }): Tombstone => ({ id: before!.id, kind, stamp: before!.stamp })),
+    dropped[kind].map(({ before }) => tombstoneForDropped(before!, kind)),
   );
   if (tombstones.length === 0) return united;
   return { ...fitted, tombstones: united.tombstones.concat(tombstones) };

@@ -110,6 +110,18 @@ test('an item added to a task that the other deleted comes back with its task', 
   expect(y.project().checklist).toMatchObject([{ text: 'Seal' }]);
 });
 
+test('an edit that was dropped and then overwritten by an Undo is still offered', async () => {
+  const { x, y } = await twoPhones(aKitchen({ checklist: [anItem('C', 'Seal')] }));
+  x.edit(deleteTasks(['C']));
+  y.edit(changing('checklist', 'C:Seal', { text: 'Seal twice' }));
+  await syncInTurn(y, x);
+
+  x.undo();
+  await syncInTurn(x, y);
+
+  expect(y.project().conflicts).toMatchObject([{ mine: { text: 'Seal twice' } }]);
+});
+
 test('the newest link of a loop is dropped and offered to its author', async () => {
   const { x, onX, onY } = await clash(addDependency('B', 'C'), addDependency('C', 'A'));
 

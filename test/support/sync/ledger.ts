@@ -1,28 +1,33 @@
-import { isDeepStrictEqual } from 'node:util';
-
+import { fingerprint } from '@/planning/merge/versions';
 import { RECORD_KINDS, recordsOf } from '@/planning/records';
-import type { Phone } from '@/test/support/sync/phones';
+import { ID, type Phone } from '@/test/support/sync/phones';
 import type { Project, Stamped } from '@/types/project.types';
 import type { Conflict } from '@/types/sync.types';
+import { memoize } from '@/utils/memoize';
 
 interface Version {
   id: string;
   key: string;
   /** What a user sees of it, or null for a deletion. */
-  content: object | null;
+  content: string | null;
 }
 
-function versionsIn(project: Project): Map<string, Version> {
+const contentOf = memoize((record: Stamped) =>
+  fingerprint({ ...record, id: '', stamp: null, pushedAt: 0 }),
+);
+
+const versionsIn = memoize((project: Project) => {
   const versions = new Map<string, Version>();
-  function note({ id, stamp, ...fields }: Stamped, isLive: boolean) {
+  function note(record: Stamped, isLive: boolean) {
+    const { id, stamp } = record;
     const key = [id, stamp.updatedAt, stamp.deviceId, isLive].join(' ');
-    versions.set(id, { id, key, content: isLive ? { ...fields, pushedAt: 0 } : null });
+    versions.set(id, { id, key, content: isLive ? contentOf(record) : null });
   }
   for (const kind of RECORD_KINDS)
     for (const record of recordsOf(project, kind)) note(record, true);
   for (const tombstone of project.tombstones) note(tombstone, false);
   return versions;
-}
+});
 
 /** Keeps its own account of which edit was made on top of which, and never reads a stamp's `seen`. */
 export function createLedger(phones: Phone[]) {
@@ -30,22 +35,29 @@ export function createLedger(phones: Phone[]) {
   const lastEdits = new Map(phones.map((phone) => [phone, new Map<string, Version>()]));
   const everOffered = new Map(phones.map((phone) => [phone, new Set<Conflict>()]));
 
-  for (const [phone, edits] of lastEdits) {
-    let last = phone.project();
-    phone.projects.subscribe(() => {
-      const [before, after] = [last, phone.project()];
-      last = after;
-      if (before.drive?.revision === after.drive?.revision) return;
-      for (const conflict of after.conflicts) everOffered.get(phone)!.add(conflict);
+  /** A push or a checklist changes how a version reads and leaves its key alone. */
+  const readings = new Map<string, Set<string | null>>();
 
-      // When someone else has made the very same change, theirs stands in for this one.
-      const [old, current] = [versionsIn(before), versionsIn(after)];
-      for (const id of edits.keys()) {
-        const { key, content } = old.get(id)!;
-        const rivals = [{ id }, ...after.dependencies].map((rival) => current.get(rival.id)!);
-        if (rivals.some((rival) => rival.key !== key && isDeepStrictEqual(rival.content, content)))
-          edits.delete(id);
+  /** When someone else has made the very same change, theirs stands in for this phone's. */
+  function forgetMatched(edits: Map<string, Version>, before: Project, after: Project) {
+    for (const id of edits.keys()) {
+      const { key, content } = versionsIn(before).get(id)!;
+      const rivals = [{ id }, ...after.dependencies].map((each) => versionsIn(after).get(each.id)!);
+      if (rivals.some((rival) => rival.key !== key && readings.get(rival.key)!.has(content))) {
+        edits.delete(id);
       }
+    }
+  }
+
+  for (const [phone, edits] of lastEdits) {
+    phone.projects.subscribe(({ loaded: { [ID]: after } }, { loaded: { [ID]: before } }) => {
+      const isMerge = before.drive?.revision !== after.drive?.revision;
+      if (!isMerge && before.updatedAt === after.updatedAt) return;
+      for (const { key, content } of versionsIn(after).values()) {
+        readings.set(key, (readings.get(key) ?? new Set<string | null>()).add(content));
+      }
+      for (const conflict of after.conflicts) everOffered.get(phone)!.add(conflict);
+      if (isMerge) forgetMatched(edits, before, after);
     });
   }
 
