@@ -35,14 +35,14 @@ export function createStores(services: Services) {
     reminders: createRemindersStore({ notifier, projects, loading, device }),
     sync: createSyncStore({ drive, projects, loading, imageFiles, keyValue, device, ...rules }),
     today: createTodayStore(device),
-    views: createViewsStore(),
+    views: createViewsStore(keyValue),
     messages: createMessagesStore(),
   };
 }
 
 /** Reads the little that the Project List needs. */
-export async function loadEssentials({ entitlement, loading }: Stores): Promise<void> {
-  await entitlement.getState().readCache();
+export async function loadEssentials({ entitlement, views, loading }: Stores): Promise<void> {
+  await Promise.all([entitlement.getState().readCache(), views.getState().readZooms()]);
   await loading.getState().loadList();
 }
 

@@ -1,9 +1,15 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import type { Zoom } from '@/constants/chart';
+import { ZOOMS, type Zoom } from '@/constants/chart';
 import type { ViewMode } from '@/constants/viewModes';
+import { readCached, writeCached } from '@/services/cache.service';
+import type { KeyValueStore } from '@/types/storage.types';
 
-/** How a project is being looked at. It lasts until the app closes. */
+const ZOOMS_KEY = 'zooms';
+const zoomsSchema = z.array(z.tuple([z.string(), z.enum(ZOOMS.map(({ value }) => value))]));
+
+/** How a project is being looked at. Only the zoom outlasts a run of the app. */
 export interface View {
   mode: ViewMode;
   zoom: Zoom;
@@ -27,6 +33,7 @@ const FIRST_VIEW: View = {
 
 interface ViewsState {
   byProject: Record<string, View>;
+  readZooms(): Promise<void>;
   change(projectId: string, fields: Partial<View>): void;
 }
 
@@ -34,12 +41,26 @@ export function viewOf(state: ViewsState, projectId: string): View {
   return state.byProject[projectId] ?? FIRST_VIEW;
 }
 
-export function createViewsStore() {
-  return createStore<ViewsState>((set) => ({
+export function createViewsStore(keyValue: KeyValueStore) {
+  return createStore<ViewsState>((set, get) => ({
     byProject: {},
-    change: (projectId, fields) =>
-      set((state) => ({
-        byProject: { ...state.byProject, [projectId]: { ...viewOf(state, projectId), ...fields } },
-      })),
+
+    async readZooms() {
+      const zooms = (await readCached(keyValue, ZOOMS_KEY, zoomsSchema)) ?? [];
+      set({
+        byProject: Object.fromEntries(zooms.map(([id, zoom]) => [id, { ...FIRST_VIEW, zoom }])),
+      });
+    },
+
+    change(projectId, fields) {
+      const byProject = {
+        ...get().byProject,
+        [projectId]: { ...viewOf(get(), projectId), ...fields },
+      };
+      set({ byProject });
+      if (!fields.zoom) return;
+      const zooms = Object.entries(byProject).map(([id, { zoom }]) => [id, zoom]);
+      void writeCached(keyValue, ZOOMS_KEY, zooms);
+    },
   }));
 }

@@ -116,7 +116,7 @@ const NameRow = memo(function NameRow({
           </View>
         )}
         <Text
-          numberOfLines={1}
+          numberOfLines={2}
           style={[styles.name, isPhase ? styles.phaseName : row.done && styles.doneName]}
         >
           {name}
@@ -151,7 +151,13 @@ const useStyles = themedStyles((palette) => ({
   },
   phaseCell: { paddingLeft: SPACE.lg, backgroundColor: palette.page },
   disclosure: { position: 'absolute', left: SPACE.xs },
-  name: { ...TYPE.control, fontWeight: '600', color: palette.text, textAlign: 'left' },
+  name: {
+    ...TYPE.control,
+    fontWeight: '600',
+    lineHeight: 15,
+    color: palette.text,
+    textAlign: 'left',
+  },
   phaseName: { fontWeight: '800' },
   doneName: { color: palette.muted },
   dates: { fontSize: 11, color: palette.muted },

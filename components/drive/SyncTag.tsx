@@ -36,9 +36,9 @@ export function SyncTag({ project }: SyncTagProps) {
 
 const styles = StyleSheet.create({
   target: {
-    minHeight: SIZE.target,
-    maxWidth: 104,
+    height: SIZE.target,
+    marginVertical: -SPACE.inset,
+    maxWidth: '60%',
     justifyContent: 'center',
-    paddingLeft: SPACE.xs,
   },
 });

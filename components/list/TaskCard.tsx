@@ -37,8 +37,8 @@ export function TaskCard({ projectId, task, children, ...line }: TaskCardProps) 
       'Moved a day later',
     );
   const swipeActions = [
-    { label: '+1 day', icon: 'shift', tone: 'action', run: delay },
     { label: 'Delete', icon: 'delete', tone: 'danger', run: () => deleteTask(task) },
+    { label: '+1 day', icon: 'shift', tone: 'action', run: delay },
   ] as const;
 
   function renderActions(_progress: unknown, _offset: unknown, swipeable: SwipeableMethods) {

@@ -14,6 +14,10 @@ import { useEditing } from '@/hooks/useEditing';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { summarize } from '@/planning/summary';
 import type { Project } from '@/types/project.types';
+import { spanText } from '@/utils/dateText';
+
+/** There is room for the day or the year, and past this the year says more. */
+const LONG_PLAN_DAYS = 330;
 
 interface ProjectHeaderProps {
   project: Project;
@@ -26,22 +30,27 @@ export function ProjectHeader({ project, children }: ProjectHeaderProps) {
   const dates = useDateText();
   const close = useClose();
   const { name, span, progress } = summarize(project);
+  const writeDate =
+    span && span.end - span.start > LONG_PLAN_DAYS ? dates.monthAndYear : dates.short;
 
   return (
     <>
       <Line gap={0} style={[styles.bar, hasTwoPanes && styles.besideList]}>
         {!hasTwoPanes && <GlyphButton icon="back" label="Back" onPress={close} />}
         <View style={fill}>
-          <Label role="heading" kind="sheet" isChrome>
-            {name}
-          </Label>
+          <Line>
+            <Label role="heading" kind="sheet" isChrome style={styles.name}>
+              {name}
+            </Label>
+            {project.drive && <SyncTag project={project} />}
+          </Line>
           <Label
             kind="small"
             ink="muted"
             isChrome
-          >{`${span ? dates.span(span) : 'No tasks'} · ${progress}% done`}</Label>
+          >{`${span ? spanText(span, writeDate) : 'No tasks'} · ${progress}% done`}</Label>
         </View>
-        {project.drive && <SyncTag project={project} />}
+
         {isShort && <View style={styles.controlsBeside}>{children}</View>}
         <HeaderButtons projectId={project.id} />
       </Line>
@@ -72,6 +81,7 @@ function HeaderButtons({ projectId }: { projectId: string }) {
 
 const styles = StyleSheet.create({
   bar: { padding: SPACE.xs },
+  name: { flexShrink: 1 },
   besideList: { paddingLeft: SPACE.md, paddingTop: SPACE.md },
   controlsBeside: { width: 340, paddingHorizontal: SPACE.sm },
   controlsUnder: {

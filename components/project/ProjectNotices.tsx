@@ -10,10 +10,12 @@ import { Notice, NoticeDock } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
 import { useView } from '@/hooks/useProject';
+import { useSlack } from '@/hooks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
 import { describeSlip } from '@/planning/baseline';
 import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
+import { countText } from '@/utils/countText';
 
 interface ProjectNoticesProps {
   project: Project;
@@ -25,7 +27,12 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
   const { views } = useStores();
   const linkFromId = useView(project.id, (view) => view.linkFromId);
   const linkFrom = linkFromId ? byId(project.tasks).get(linkFromId) : undefined;
-  const slip = describeSlip(project);
+  const slack = useSlack(project);
+  const criticalCount = [...(slack?.values() ?? [])].filter((days) => days === 0).length;
+  const verdicts = [
+    describeSlip(project),
+    slack && countText(criticalCount, 'critical task'),
+  ].filter(Boolean);
 
   return (
     <NoticeDock>
@@ -46,10 +53,10 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       <SyncNotice project={project} onlyWhenStuck />
       {project.reminders.length > 0 && <PermissionNotice />}
       <HolidayNotice settings={project.settings} />
-      {slip && (
-        <View style={styles.slip}>
+      {verdicts.length > 0 && (
+        <View style={styles.verdicts}>
           <Label kind="tag" ink="muted" isChrome>
-            {slip}
+            {verdicts.join(' · ')}
           </Label>
         </View>
       )}
@@ -58,7 +65,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  slip: {
+  verdicts: {
     alignItems: 'center',
     padding: SPACE.sm,
     borderTopWidth: 1,

@@ -3,6 +3,7 @@ import { ChoicePill } from '@/components/ui/ChoicePill';
 import { Line } from '@/components/ui/Line';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SPACE } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
@@ -54,7 +55,7 @@ export function WorkWeekSection() {
         />
       )}
       <Section title="Weekend" feature="workingDays">
-        <Line wraps>
+        <Line wraps gap={SPACE.xs}>
           {oneWeek.map((day) => (
             <ChoicePill
               key={day}

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Glyph } from '@/components/ui/Glyph';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Tappable } from '@/components/ui/Tappable';
-import { CORNER, SIZE } from '@/constants/theme';
+import { SIZE } from '@/constants/theme';
 import { useServices } from '@/hooks/useApp';
-import { themedStyles } from '@/hooks/useTheme';
 
 interface CheckCircleProps {
   label: string;
@@ -13,7 +12,6 @@ interface CheckCircleProps {
 }
 
 export function CheckCircle({ label, isChecked, onChange }: CheckCircleProps) {
-  const styles = useStyles();
   const { device } = useServices();
 
   function toggle() {
@@ -29,24 +27,16 @@ export function CheckCircle({ label, isChecked, onChange }: CheckCircleProps) {
       onPress={toggle}
       style={styles.target}
     >
-      <View style={[styles.circle, isChecked && styles.checked]}>
-        {isChecked && <Glyph name="check" size={16} ink="onAction" />}
-      </View>
+      <CheckMark isChecked={isChecked} tone="success" />
     </Tappable>
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
-
-const useStyles = themedStyles((palette) => ({
-  target: { ...centred, width: SIZE.target, height: SIZE.target },
-  circle: {
-    ...centred,
-    width: 22,
-    height: 22,
-    borderRadius: CORNER.pill,
-    borderWidth: 1.5,
-    borderColor: palette.muted,
+const styles = StyleSheet.create({
+  target: {
+    width: SIZE.target,
+    height: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
-  checked: { backgroundColor: palette.success, borderColor: palette.success },
-}));
+});

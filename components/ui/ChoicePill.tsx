@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { Line } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
@@ -32,10 +31,9 @@ export function ChoicePill({
       style={[styles.pill, isChosen && styles.chosen]}
     >
       <Line gap={SPACE.xs}>
-        {isChosen && <Glyph name="check" size={16} ink="action" />}
         <Label
           kind="control"
-          ink={isChosen ? 'action' : 'muted'}
+          ink={isChosen ? 'onAction' : 'muted'}
           numberOfLines={1}
           style={styles.label}
         >
@@ -52,13 +50,12 @@ const useStyles = themedStyles((palette) => ({
     ...bordered(palette, CORNER.pill),
     minHeight: SIZE.target,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.md,
+    minWidth: SIZE.target,
+    flexGrow: 1,
+    paddingHorizontal: SPACE.sm,
+    alignItems: 'center',
     justifyContent: 'center',
   },
-  chosen: {
-    backgroundColor: palette.actionTint,
-    borderColor: palette.action,
-    paddingHorizontal: SPACE.cards,
-  },
+  chosen: { backgroundColor: palette.action, borderColor: palette.action },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
 import { GlyphTile } from '@/components/ui/GlyphTile';
 import { Label } from '@/components/ui/Label';
@@ -67,7 +68,7 @@ export function MenuRow({
       </View>
       {feature && <TierTag feature={feature} />}
       {isBusy && <ActivityIndicator color={palette.action} />}
-      {isChosen && <Glyph name="check" ink="action" />}
+      {isChosen !== undefined && <CheckMark isChecked={isChosen} tone="action" />}
       {leadsOn && <Glyph name="forward" ink="muted" />}
     </Tappable>
   );

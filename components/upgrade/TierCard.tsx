@@ -86,6 +86,7 @@ export function TierCard({ tier, offer, isOwned, isSuggested, isStoreBusy, onBuy
           label={`Buy ${TIER_NAMES[tier]}`}
           disabled={!offer || isStoreBusy}
           onPress={onBuy}
+          style={styles.buy}
         />
       )}
     </View>
@@ -95,5 +96,6 @@ export function TierCard({ tier, offer, isOwned, isSuggested, isStoreBusy, onBuy
 const useStyles = themedStyles((palette) => ({
   card: { ...bordered(palette, CORNER.sheet), padding: SPACE.md, gap: SPACE.sm },
   suggested: { borderColor: palette.action },
+  buy: { marginTop: SPACE.sm },
   price: { alignItems: 'flex-end' },
 }));

@@ -6,7 +6,7 @@ import { quoted, shorten } from '@/formats/import/text';
 import { YEAR_LIMIT_MESSAGE } from '@/planning/allowance';
 import { ALLOWED_DAYS } from '@/planning/days';
 import { ORDER_GAP } from '@/planning/ordering';
-import { progressFields } from '@/planning/progress';
+import { progressFields, roundPercent } from '@/planning/progress';
 import { blankProject, blankTask } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
 import type {
@@ -51,11 +51,6 @@ function noteGroupLosses(row: DraftRow, span: Span | undefined, notes: ImportNot
   }
 }
 
-/** Unfinished work is never rounded up to done. */
-function wholePercent(percent: number): number {
-  return percent >= 100 ? 100 : Math.max(0, Math.min(99, Math.round(percent)));
-}
-
 export function draftToProject(
   draft: Draft,
   fallbackName: string,
@@ -75,7 +70,7 @@ export function draftToProject(
   const tasks = outline.tasks.map((row, place) => {
     const span = spans.get(row)!;
     const parent = outline.parents.get(row);
-    const { progress, done } = progressFields(wholePercent(row.progress));
+    const { progress, done } = progressFields(roundPercent(Math.max(0, row.progress)));
     noteTaskLosses(row, span, notes);
     return blankTask({
       id: outline.ids.get(row)!,
