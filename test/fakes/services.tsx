@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { createFakeBilling } from '@/dev/fakeBilling';
+import { createFakeDevice } from '@/test/fakes/device';
+import { createFakeFiles } from '@/test/fakes/files';
+import { createFakeHolidaySource } from '@/test/fakes/holidays';
+import { createFakeKeyValue } from '@/test/fakes/keyValue';
+import { createFakeLinks } from '@/test/fakes/links';
+import { createFakeNotifier } from '@/test/fakes/notifier';
+import { createFakeImageFiles, createFakePhotoPicker } from '@/test/fakes/photos';
+import { createFakePrinter } from '@/test/fakes/printer';
+import type { MomentPickerProps } from '@/types/device.types';
+import type { Drive } from '@/types/drive.types';
+
+function FakeMomentPicker(props: MomentPickerProps) {
+  return <View testID="moment-picker" {...props} />;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createFakeServices() {
+  const imageFiles = createFakeImageFiles();
+  return {
+    device: createFakeDevice(),
+    keyValue: createFakeKeyValue(),
+    MomentPicker: FakeMomentPicker,
+    billing: createFakeBilling(),
+    holidays: createFakeHolidaySource(),
+    notifier: createFakeNotifier(),
+    imageFiles,
+    photoPicker: createFakePhotoPicker(imageFiles),
+    files: createFakeFiles(),
+    printer: createFakePrinter(),
+    links: createFakeLinks(),
+    drive: null as Drive | null,
+  };
+}
