@@ -85,6 +85,12 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: "BinaryExpression > Literal[value='web']", message: NO_TOOLING.message },
+        {
+          selector:
+            "CallExpression[callee.property.name=/^on(Begin|Start|Update|Change|End|Finalize)$/] > :function:not([body.body.0.directive='worklet'])",
+          message:
+            "Begin with 'worklet': the React Compiler moves callbacks away from where they are recognised as such.",
+        },
       ],
     },
   },

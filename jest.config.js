@@ -7,6 +7,11 @@ function phone(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    // Jest ignores the `react-native` field, through which Metro finds this source and its worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
     transform: {

@@ -1,10 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-
-// A module runs when it is first used, so the importers, the PDF and Drive cost nothing at start-up.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-module.exports = config;
+module.exports = require('./scripts/metroConfig')(__dirname);

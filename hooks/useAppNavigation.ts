@@ -40,6 +40,8 @@ export function useOpenProject(): (projectId: string) => void {
     const routes = hasTwoPanes
       ? [{ ...list, params }]
       : [list, { name: 'Project', params } as const];
+    // This sheet has done its work, even if a form under it refuses to be closed.
+    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
     navigation.reset({ index: routes.length - 1, routes });
   };
 }

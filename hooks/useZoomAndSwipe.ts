@@ -25,17 +25,25 @@ export function useZoomAndSwipe(onSwipe: (step: number) => void) {
   };
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange }) => zoom.set(within(zoom.get() * scaleChange, [1, MOST_ZOOM])))
-    .onEnd(() => settleAt(zoom.get()));
+    .onChange(({ scaleChange }) => {
+      'worklet';
+      zoom.set(within(zoom.get() * scaleChange, [1, MOST_ZOOM]));
+    })
+    .onEnd(() => {
+      'worklet';
+      settleAt(zoom.get());
+    });
 
   const pan = Gesture.Pan()
     .withTestId('image-pan')
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       x.set(x.get() + changeX);
       if (zoom.get() > 1) y.set(y.get() + changeY);
     })
     .onEnd(({ translationX }, isFinished) => {
+      'worklet';
       const isSwipe = isFinished && zoom.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE;
       if (isSwipe) scheduleOnRN(onSwipe, -Math.sign(translationX));
       settleAt(zoom.get());
@@ -44,7 +52,10 @@ export function useZoomAndSwipe(onSwipe: (step: number) => void) {
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(SWIPE_DISTANCE)
-    .onStart(() => settleAt(zoom.get() > 1 ? 1 : TAP_ZOOM));
+    .onStart(() => {
+      'worklet';
+      settleAt(zoom.get() > 1 ? 1 : TAP_ZOOM);
+    });
 
   const zoomed = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],

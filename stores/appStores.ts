@@ -55,6 +55,8 @@ export function startBackgroundWork(stores: Stores, { imageFiles }: Services): (
     holidays.getState().watch(),
     reminders.getState().watch(),
     sync.getState().watch(),
+    // Sync is paused below Premium, so a purchase resumes it.
+    entitlement.subscribe(({ tier }, before) => tier !== before.tier && sync.getState().syncAll()),
     watchPlanYears(projects, holidays.getState().request),
   ];
   void entitlement.getState().verify();

@@ -8,17 +8,6 @@ interface CleanupNeeds {
   loading: LoadingStore;
 }
 
-async function untilComplete(loading: LoadingStore): Promise<void> {
-  if (loading.getState().stage === 'complete') return;
-  return new Promise((resolve) => {
-    const stop = loading.subscribe(({ stage }) => {
-      if (stage !== 'complete') return;
-      stop();
-      resolve();
-    });
-  });
-}
-
 function fileNamesInUse({ loaded, histories }: ProjectsState): Set<string> {
   const projects = Object.values(loaded);
   const attached = projects.flatMap(({ images }) => images);
@@ -39,10 +28,9 @@ function fileNamesInUse({ loaded, histories }: ProjectsState): Set<string> {
 export async function clearUnusedImages({ imageFiles, projects, loading }: CleanupNeeds) {
   try {
     const foundAtLaunch = imageFiles.list();
-    await untilComplete(loading);
-    // The device id comes with the list, so without it no project is known, which is not the same
-    // as there being none.
-    if (!projects.getState().deviceId || loading.getState().unreadable.length > 0) return;
+    await loading.getState().loadRest();
+    const { stage, unreadable } = loading.getState();
+    if (stage !== 'complete' || unreadable.length > 0) return;
 
     const inUse = fileNamesInUse(projects.getState());
     for (const fileName of foundAtLaunch) if (!inUse.has(fileName)) imageFiles.remove(fileName);

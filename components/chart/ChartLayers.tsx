@@ -84,7 +84,14 @@ export function ChartLayers({
         </Animated.View>
       </View>
       <View style={[styles.clip, styles.overBars, { top: layout.headerHeight }]}>
-        <Animated.View style={[styles.names, { top: firstRow * layout.rowHeight }, upAndDown]}>
+        <Animated.View
+          testID="names"
+          style={[
+            styles.names,
+            { top: firstRow * layout.rowHeight, width: layout.nameWidth },
+            upAndDown,
+          ]}
+        >
           <NameLayer
             project={project}
             rows={rows}
@@ -153,7 +160,7 @@ const useStyles = themedStyles((palette) => ({
   clip: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, overflow: 'hidden' },
   layer: { flex: 1 },
   overBars: { zIndex: 1, pointerEvents: 'box-none' },
-  names: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  names: { position: 'absolute' },
   headerRules: {
     position: 'absolute',
     left: 0,

@@ -35,7 +35,7 @@ export function EdgeMarker({ row, layout, shownX }: EdgeMarkerProps) {
     opacity: Math.abs(side.get()),
     transform: [
       { translateX: side.get() * (gridWidth / 2 - CHART.markerInset) },
-      { scaleX: side.get() || 1 },
+      { scaleX: side.get() },
     ],
   }));
 

@@ -20,6 +20,11 @@ import { spanText } from '@/utils/dateText';
 /** The hint on the empty row is for someone's first few tasks. */
 const MOST_ROWS_WITH_HINT = 2;
 
+const rowSize = ({ nameWidth, gridWidth, rowHeight }: Layout) => ({
+  width: nameWidth + gridWidth,
+  height: rowHeight,
+});
+
 interface SharedProps {
   layout: Layout;
   /** Null until edge markers are wanted. */
@@ -62,7 +67,7 @@ export function NameLayer({
         />
       ))}
       {firstRow <= rows.length && rows.length < endRow && (
-        <View style={[styles.newRow, { height: layout.rowHeight }]}>
+        <View style={[styles.newRow, rowSize(layout)]}>
           <View
             {...rowAccess('New task', NEW_ROW, actions)}
             style={[styles.newName, { width: layout.nameWidth }]}
@@ -104,7 +109,7 @@ const NameRow = memo(function NameRow({
   const name = isPhase ? row.phase.name : row.name;
 
   return (
-    <View style={[styles.row, isSelected && styles.selected, { height: layout.rowHeight }]}>
+    <View testID="name-row" style={[styles.row, isSelected && styles.selected, rowSize(layout)]}>
       <View
         {...rowAccess(name, target, actions)}
         aria-expanded={isPhase ? !row.isCollapsed : undefined}

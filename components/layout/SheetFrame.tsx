@@ -49,8 +49,12 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   const pull = Gesture.Pan()
     .activeOffsetY(SPACE.sm)
-    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      drop.set(Math.max(0, translationY));
+    })
     .onEnd(({ translationY }) => {
+      'worklet';
       if (translationY > PULL_TO_CLOSE) scheduleOnRN(close);
       drop.set(withTiming(0, SETTLE));
     });
@@ -60,15 +64,10 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
 
   return (
     <View aria-hidden={!isFocused} style={fill}>
-      <Pressable accessible={false} focusable={false} onPress={close} style={styles.scrim} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-homeBar}
-        style={styles.passThrough}
-      >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={fill}>
+        <Pressable accessible={false} focusable={false} onPress={close} style={styles.scrim} />
         <View
           style={[
-            styles.passThrough,
             styles.stage,
             { marginTop: insets.top + SPACE.sm },
             isCentred && styles.centredStage,
@@ -122,8 +121,8 @@ const GRABBER_WIDTH = 38;
 
 const useStyles = themedStyles((palette) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
-  passThrough: { flex: 1, pointerEvents: 'box-none' },
-  stage: { alignItems: 'center', justifyContent: 'flex-end' },
+
+  stage: { flex: 1, pointerEvents: 'box-none', alignItems: 'center', justifyContent: 'flex-end' },
   centredStage: { justifyContent: 'center', paddingVertical: SPACE.lg },
   sheet: {
     width: '100%',

@@ -49,6 +49,7 @@ export function AgendaList({ agenda }: AgendaListProps) {
       )}
       renderItem={({ item }) => <Entry {...item} />}
       stickySectionHeadersEnabled={false}
+      initialNumToRender={14}
       windowSize={5}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.md }]}
     />

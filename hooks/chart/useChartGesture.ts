@@ -44,17 +44,28 @@ export function useChartGesture(
     .minPointers(2)
     .averageTouches(true)
     .enableTrackpadTwoFingerGesture(true)
-    .onStart(() => interrupt())
-    .onChange(({ changeX, changeY }) => scrolling.pull(changeX, changeY))
-    .onEnd(({ velocityX, velocityY }) => scrolling.fling(velocityX, velocityY));
+    .onStart(() => {
+      'worklet';
+      interrupt();
+    })
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      scrolling.pull(changeX, changeY);
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      'worklet';
+      scrolling.fling(velocityX, velocityY);
+    });
 
   const pinch = Gesture.Pinch()
     .withTestId('chart-pinch')
     .onStart(() => {
+      'worklet';
       interrupt();
       scaleAtLastStep.set(1);
     })
     .onUpdate(({ scale }) => {
+      'worklet';
       const growth = scale / scaleAtLastStep.get();
       if (Math.max(growth, 1 / growth) < TOUCH.pinchStep) return;
       scaleAtLastStep.set(scale);
@@ -66,6 +77,7 @@ export function useChartGesture(
     .enabled(Platform.OS !== 'ios')
     .mouseButton(MouseButton.RIGHT)
     .onEnd(({ x, y, pointerType }, isFinished) => {
+      'worklet';
       if (isFinished && pointerType === PointerType.MOUSE) scheduleOnRN(onMenu, hitAt(x, y));
     });
 

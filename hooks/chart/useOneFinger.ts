@@ -51,6 +51,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
     .minDistance(1)
     .maxPointers(1)
     .onBegin(({ x, y, pointerType }) => {
+      'worklet';
       const stoppedFling = scrolling.halt();
       const hit = hitAt(x, y);
       touch.set({
@@ -67,6 +68,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
       });
     })
     .onChange(({ x, y, changeX, changeY }) => {
+      'worklet';
       let current = touch.get();
       if (current?.mode === 'undecided') setOff(current, x, y);
       current = touch.get();
@@ -77,19 +79,24 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
       else scrolling.pull(changeX, changeY);
     })
     .onEnd(({ velocityX, velocityY }, isFinished) => {
+      'worklet';
       const current = touch.get();
       if (!isFinished || !current?.hasMoved) return;
       const isOnThumb = current.hit.zone === 'rowThumb' || current.hit.zone === 'dayThumb';
       if (current.mode === 'dragging') dragging.release(true);
       if (current.mode === 'scrolling' && !isOnThumb) scrolling.fling(velocityX, velocityY);
     })
-    .onFinalize(() => dragging.release(false));
+    .onFinalize(() => {
+      'worklet';
+      dragging.release(false);
+    });
 
   const hold = Gesture.LongPress()
     .withTestId('chart-hold')
     .minDuration(TOUCH.holdMs)
     .maxDistance(TOUCH.slop)
     .onStart(() => {
+      'worklet';
       const current = touch.get();
       if (current?.mode !== 'undecided' || !current.hit.target) return;
       const { target, day, zone } = current.hit;
@@ -103,6 +110,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
       }
     })
     .onEnd((_, isFinished) => {
+      'worklet';
       const current = touch.get();
       if (isFinished && current?.isHeld && !current.hasMoved) scheduleOnRN(onMenu, current.hit);
     });
@@ -112,6 +120,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
     .maxDuration(TOUCH.holdMs)
     .maxDistance(TOUCH.slop)
     .onEnd((_, isFinished) => {
+      'worklet';
       const current = touch.get();
       if (!isFinished || !current || current.mode === 'spent') return;
       if (!current.hasMoved && !current.isHeld && !current.stoppedFling)

@@ -1,5 +1,4 @@
 import { insertInOrder } from '@/planning/ordering';
-import { progressFields } from '@/planning/progress';
 import { keepWhere, patchRecord, withoutOrphans } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 import type { Stamped, Task } from '@/types/project.types';
@@ -14,19 +13,6 @@ export function addTasks(tasks: Task[]): Edit {
 
 export function updateTask(taskId: string, fields: Partial<Task>): Edit {
   return (project) => ({ ...project, tasks: patchRecord(project.tasks, taskId, fields) });
-}
-
-/** Checks or clears the task's whole checklist along with it. */
-export function setDone(taskId: string, done: boolean): Edit {
-  return (project, tools) => {
-    if (!project.checklist.some((item) => item.taskId === taskId)) {
-      return updateTask(taskId, progressFields(done ? 100 : 0))(project, tools);
-    }
-    const checklist = project.checklist.map((item) =>
-      item.taskId === taskId && item.checked !== done ? { ...item, checked: done } : item,
-    );
-    return { ...project, checklist };
-  };
 }
 
 /** The copy goes under the original, with its checklist and reminders but no links or images. */
