@@ -1,11 +1,10 @@
-import { runInThisContext } from 'node:vm';
-
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { createRemindersStore } from '@/stores/reminders.store';
 import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeNotifier } from '@/test/fakes/notifier';
 import { NOW, aLink, aProject, aReminder, aTask, day } from '@/test/support/builders';
 import { aDiskWith, openProjectStores } from '@/test/support/projectStores';
+import { travelTo } from '@/test/support/timeZone';
 
 const kitchen = aProject({
   tasks: [
@@ -195,18 +194,13 @@ test('a failed call holds up no other and is made good by the next pass', async 
 });
 
 describe('time zones', () => {
-  // Jest gives tests a copy of `process.env`, which the clock does not follow.
-  const env: NodeJS.ProcessEnv = runInThisContext('process.env');
-  const usualZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-  beforeEach(() => void (env.TZ = 'Europe/Berlin'));
-  afterEach(() => void (env.TZ = usualZone));
+  beforeEach(() => travelTo('Europe/Berlin'));
 
   test('a reminder keeps its local time after a flight', async () => {
     const app = await launch();
     expect(await app.fireTimes()).toEqual([Date.parse('2027-05-09T09:00+02:00')]);
 
-    env.TZ = 'America/New_York';
+    travelTo('America/New_York');
     app.device.setForeground(true);
 
     expect(await app.fireTimes()).toEqual([Date.parse('2027-05-09T09:00-04:00')]);

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Profiler, type ReactElement } from 'react';
 import { Dimensions, View } from 'react-native';
 
@@ -21,6 +21,11 @@ let launches = 0;
 beforeEach(() => {
   running = [];
   jest.useFakeTimers({ now: NOW });
+});
+
+afterEach(async () => {
+  cleanup();
+  await wait();
 });
 
 export async function wait(ms = 400) {

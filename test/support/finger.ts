@@ -68,8 +68,8 @@ export function touchDown(at: Point, pointerType = PointerType.TOUCH) {
     },
 
     async moveBy(x: number, y = 0) {
-      point = { x: point.x + x, y: point.y + y };
       send('pan', State.ACTIVE);
+      point = { x: point.x + x, y: point.y + y };
       send('pan', State.ACTIVE);
       if (Math.hypot(point.x - at.x, point.y - at.y) > TOUCH.slop) {
         send('hold', State.CANCELLED);

@@ -1,6 +1,7 @@
 import { addDependency } from '@/planning/edits/links';
+import { setDone } from '@/planning/edits/saveDraft';
 import { updateSettings } from '@/planning/edits/settings';
-import { addTasks, deleteTasks, setDone, updateTask } from '@/planning/edits/tasks';
+import { addTasks, deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { moveAfter } from '@/planning/ordering';
 import { BASELINE_ID, UNSTAMPED } from '@/planning/records';
 import { aPhase, aReminder, aTask, anImage, anItem } from '@/test/support/builders';

@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+
+import { middleOf, test } from '@/test/browser/preview';
+
+test.use({ hasTouch: false, viewport: { width: 1194, height: 834 } });
+
+test("a right click opens a bar's menu", async ({ app }) => {
+  await app.createKitchen(3);
+
+  await app.bar('Task 2').click({ button: 'right' });
+
+  await expect(app.button('Duplicate')).toBeVisible();
+});
+
+test('a trackpad scrolls over a bar without moving it', async ({ app, page }) => {
+  await app.createKitchen(30);
+  const before = await middleOf(app.bar('Task 2'));
+  await app.bar('Task 2').hover();
+
+  for (let turn = 0; turn < 5; turn++) {
+    await app
+      .bar('Task 2')
+      .dispatchEvent('wheel', {
+        deltaX: 13,
+        deltaY: 13,
+        wheelDeltaY: -39,
+        clientX: before.x,
+        clientY: before.y,
+      });
+  }
+
+  await expect.poll(async () => (await middleOf(app.bar('Task 2'))).y).toBeLessThan(before.y - 10);
+  await expect(app.bar('Task 2')).toHaveAccessibleName(/, 6 May/);
+});
+
+test('dragging the scroll thumb reaches the last row', async ({ app, page }) => {
+  await app.createKitchen(300);
+  const thumb = await middleOf(page.getByTestId('topRow-thumb'));
+
+  await page.mouse.move(thumb.x, thumb.y);
+  await page.mouse.down();
+  await page.mouse.move(thumb.x, 830, { steps: 40 });
+  await page.mouse.up();
+
+  await expect(app.button('Task 300')).toBeInViewport();
+});

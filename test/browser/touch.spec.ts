@@ -1,0 +1,84 @@
+import { expect } from '@playwright/test';
+
+import { YEAR, middleOf, test } from '@/test/browser/preview';
+
+const DAY = 36;
+const inMay = (first: number, last: number) =>
+  new RegExp(`, ${first} May ${YEAR} to ${last} May ${YEAR},`);
+
+test('a hold and drag moves a bar', async ({ app }) => {
+  await app.createKitchen(3);
+
+  await app.drag(await middleOf(app.bar('Task 1')), { x: 2 * DAY, y: 0 }, 600);
+
+  await expect(app.bar('Task 1')).toHaveAccessibleName(inMay(5, 7));
+});
+
+test("a drag on a bar's end resizes it", async ({ app }) => {
+  await app.createKitchen(3);
+  const { x, y } = await middleOf(app.bar('Task 1'));
+
+  await app.drag({ x: x + 1.5 * DAY, y }, { x: DAY, y: 0 }, 160);
+
+  await expect(app.bar('Task 1')).toHaveAccessibleName(inMay(3, 6));
+});
+
+test("a flick from an unselected bar's end scrolls and edits nothing", async ({ app }) => {
+  await app.createKitchen(3);
+  const before = await middleOf(app.bar('Task 2'));
+
+  await app.flick({ x: before.x - 1.5 * DAY, y: before.y }, { x: -120, y: 0 });
+
+  await expect.poll(async () => (await middleOf(app.bar('Task 2'))).x).toBeLessThan(before.x - 60);
+  await expect(app.bar('Task 2')).toHaveAccessibleName(inMay(6, 8));
+});
+
+test('a diagonal scroll moves the bars both ways, with the names pinned and level', async ({
+  app,
+}) => {
+  await app.createKitchen(30);
+  const places = async () => ({
+    name: await middleOf(app.button('Task 4')),
+    bar: await middleOf(app.bar('Task 4')),
+  });
+  const before = await places();
+
+  await app.drag({ x: 250, y: 600 }, { x: -100, y: -100 }, 0);
+
+  await expect(async () => {
+    const { name, bar } = await places();
+    expect(bar.x).toBeLessThan(before.bar.x - 50);
+    expect(bar.y).toBeLessThan(before.bar.y - 50);
+    expect(name.x).toBe(before.name.x);
+    expect(Math.abs(name.y - bar.y)).toBeLessThan(1);
+  }).toPass();
+});
+
+test('a pinch zooms out', async ({ app, page }) => {
+  await app.createKitchen(3);
+
+  await app.pinch({ x: 260, y: 600 }, 220, 95);
+
+  await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked();
+});
+
+test('a row of the list is reordered by its grip', async ({ app, page }) => {
+  await app.createKitchen(3);
+  await app.button('View: Gantt').tap();
+  await page.getByRole('radio', { name: 'List' }).tap();
+
+  await app.drag(await middleOf(app.button('Reorder Task 1')), { x: 0, y: 100 }, 400);
+
+  await expect(page.getByText(/^Task \d$/)).toHaveText(['Task 2', 'Task 1', 'Task 3']);
+});
+
+test('a moved bar is still there after a reload', async ({ app, page }) => {
+  await app.createKitchen(30);
+  await app.drag(await middleOf(app.bar('Task 1')), { x: DAY, y: 0 }, 600);
+  await page.waitForTimeout(1000);
+
+  await page.reload();
+  await app.button(/^Kitchen, /).tap();
+
+  await expect(app.bar('Task 1')).toHaveAccessibleName(inMay(4, 6));
+});

@@ -1,0 +1,78 @@
+import { DAY_WIDTHS } from '@/constants/chart';
+import { generatedPlan } from '@/dev/samples/generatedPlan';
+import { arrowBands, arrowsAcross } from '@/planning/geometry/arrowBands';
+import { arrowRoute } from '@/planning/geometry/arrows';
+import { barBox, xOf } from '@/planning/geometry/bars';
+import { periodsIn } from '@/planning/geometry/columns';
+import { aTask, day } from '@/test/support/builders';
+
+const dayView = {
+  origin: day('2027-05-03'),
+  dayWidth: DAY_WIDTHS.day,
+  rowHeight: 52,
+  barHeight: 28,
+};
+const monthView = { ...dayView, dayWidth: DAY_WIDTHS.month };
+const boxOn = (start: string, row: number) => barBox(dayView, aTask({ start }), row, false);
+
+test('a task of 1–15 September is 15 columns wide', () => {
+  expect(barBox(dayView, aTask({ start: '2027-09-01', end: '2027-09-15' }), 0, false).width).toBe(
+    15 * 36,
+  );
+});
+
+test.each(['2027-07-31', '2028-02-29'])(
+  'in month view, a task from %s to 31 March ends on the 1 April line',
+  (start) => {
+    const [april] = periodsIn(aTask({ start: '2028-04-10' }), 'month', 1);
+
+    const { left, width } = barBox(monthView, aTask({ start, end: '2028-03-31' }), 0, false);
+
+    expect(left + width).toBe(xOf(monthView, april.start));
+  },
+);
+
+describe('an arrow', () => {
+  test('comes down onto a successor below', () => {
+    expect(arrowRoute(dayView, boxOn('2027-05-03', 0), boxOn('2027-05-04', 1), false)).toEqual([
+      { x: 36, y: 26 },
+      { x: 46, y: 26 },
+      { x: 46, y: 64 },
+    ]);
+  });
+
+  test('comes up under a successor above', () => {
+    expect(arrowRoute(dayView, boxOn('2027-05-03', 1), boxOn('2027-05-04', 0), false)).toEqual([
+      { x: 36, y: 78 },
+      { x: 46, y: 78 },
+      { x: 46, y: 40 },
+    ]);
+  });
+
+  test('doubles back between the rows to a successor that starts too early', () => {
+    const route = arrowRoute(dayView, boxOn('2027-05-05', 0), boxOn('2027-05-03', 1), false);
+
+    expect(route.slice(2, 4)).toEqual([
+      { x: 116, y: 52 },
+      { x: 10, y: 52 },
+    ]);
+  });
+
+  test('is drawn once for 2,000 successors that lie beyond the rows in sight', () => {
+    const { tasks, dependencies } = generatedPlan(2000, { shape: 'fan' });
+    const window = {
+      firstRow: 6,
+      endRow: 12,
+      days: aTask({ start: '2027-05-01', end: '2027-05-31' }),
+    };
+
+    const [band] = arrowBands(
+      dayView,
+      arrowsAcross(tasks, dependencies, 6, 12),
+      window,
+      () => 'plain',
+    );
+
+    expect(band.lines.match(/M/g)).toHaveLength(7);
+  });
+});

@@ -1,0 +1,137 @@
+import { generatedPlan } from '@/dev/samples/generatedPlan';
+import { EVERY_DAY } from '@/planning/calendar';
+import { addDependency } from '@/planning/edits/links';
+import { updateSettings } from '@/planning/edits/settings';
+import { deleteTasks, updateTask } from '@/planning/edits/tasks';
+import { slackByTask } from '@/planning/slack';
+import { taskStateOf } from '@/planning/taskState';
+import { aLink, aProject, aTask, datesOf, day, edited, taskNamed } from '@/test/support/builders';
+
+const may = (name: string, first: number, last: number) => {
+  const iso = (date: number) => `2027-05-${String(date).padStart(2, '0')}`;
+  return aTask({ name, start: iso(first), end: iso(last) });
+};
+
+const pair = aProject({ tasks: [may('A', 3, 5), may('B', 8, 9)], dependencies: [aLink('A', 'B')] });
+const diamondLinks = [aLink('A', 'B'), aLink('A', 'C'), aLink('B', 'D'), aLink('C', 'D')];
+
+test.each([
+  ['as made', diamondLinks],
+  ['reversed', [...diamondLinks].reverse()],
+])('a task reached by two paths is shifted once, with the links %s', (_, dependencies) => {
+  const tasks = [may('A', 3, 4), may('B', 5, 6), may('C', 5, 8), may('D', 9, 10)];
+
+  const after = edited(
+    aProject({ tasks, dependencies }),
+    updateTask('A', { end: day('2027-05-07') }),
+  );
+
+  expect(['B', 'C', 'D'].map((name) => datesOf(after, name))).toEqual([
+    ['2027-05-08', '2027-05-09'],
+    ['2027-05-08', '2027-05-11'],
+    ['2027-05-12', '2027-05-13'],
+  ]);
+});
+
+test('a later end uses up the gap before it pushes', () => {
+  const after = edited(pair, updateTask('A', { end: day('2027-05-08') }));
+
+  expect(datesOf(after, 'B')).toEqual(['2027-05-09', '2027-05-10']);
+});
+
+test('a longer lag pushes', () => {
+  const after = edited(pair, (project) => ({ ...project, dependencies: [aLink('A', 'B', 4)] }));
+
+  expect(datesOf(after, 'B')).toEqual(['2027-05-10', '2027-05-11']);
+});
+
+test('an earlier end pulls nothing', () => {
+  const after = edited(pair, updateTask('A', { end: day('2027-05-04') }));
+
+  expect(datesOf(after, 'B')).toEqual(['2027-05-08', '2027-05-09']);
+});
+
+test('a pushed task keeps its stamp, because nobody edited it', () => {
+  const after = edited(pair, updateTask('A', { end: day('2027-05-08') }));
+
+  expect(taskNamed(after, 'B')).toMatchObject({
+    stamp: taskNamed(pair, 'B').stamp,
+    pushedAt: after.updatedAt,
+  });
+});
+
+test.each([
+  ['back to its predecessor', 'A'],
+  ['to itself', 'B'],
+])('a link from a task %s is refused as a loop', (_, target) => {
+  expect(() => edited(pair, addDependency('B', target))).toThrow('This would create a loop.');
+});
+
+test('deleting a task removes its links and does not join its neighbours', () => {
+  const chain = aProject({
+    tasks: [may('A', 3, 3), may('B', 4, 4), may('C', 5, 5)],
+    dependencies: [aLink('A', 'B'), aLink('B', 'C')],
+  });
+
+  expect(edited(chain, deleteTasks(['B'])).dependencies).toEqual([]);
+});
+
+test('a chain of 20,000 tasks is pushed without overflowing the stack', () => {
+  const chain = generatedPlan(20_000, { shape: 'chain' });
+
+  const after = edited(chain, updateTask(chain.tasks[0].id, { end: chain.tasks[0].end + 7 }));
+
+  expect(after.tasks.at(-1)!.end).toBe(chain.tasks.at(-1)!.end + 7);
+});
+
+test('turning working days on moves nothing, then or at the next edit', () => {
+  const lagged = aProject({
+    tasks: [may('A', 6, 7), may('B', 10, 10)],
+    dependencies: [aLink('A', 'B', 2)],
+  });
+
+  const after = edited(
+    edited(lagged, updateSettings({ workingDaysOnly: true })),
+    updateTask('A', { notes: 'Grey' }),
+  );
+
+  expect(datesOf(after, 'B')).toEqual(['2027-05-10', '2027-05-10']);
+});
+
+test('a milestone typed on a Saturday stays there when its predecessor grows up to it', () => {
+  const tasks = [
+    aTask({ name: 'A', start: '2027-06-07' }),
+    aTask({ name: 'Party', start: '2027-06-12', isMilestone: true }),
+  ];
+  const plan = aProject({
+    tasks,
+    dependencies: [aLink('A', 'Party')],
+    settings: { workingDaysOnly: true },
+  });
+
+  const after = edited(plan, updateTask('A', { end: day('2027-06-11') }));
+
+  expect(datesOf(after, 'Party')).toEqual(['2027-06-12', '2027-06-12']);
+});
+
+describe('a fixed date', () => {
+  const wedding = aProject({
+    tasks: [
+      aTask({ name: 'Dress', start: '2027-06-01', end: '2027-06-10' }),
+      aTask({ name: 'Wedding', start: '2027-06-12', isFixed: true }),
+      aTask({ name: 'Thank-you notes', start: '2027-07-01' }),
+    ],
+    dependencies: [aLink('Dress', 'Wedding')],
+  });
+
+  test('stays put and is flagged 3 days over', () => {
+    const after = edited(wedding, updateTask('Dress', { end: day('2027-06-14') }));
+
+    expect(datesOf(after, 'Wedding')).toEqual(['2027-06-12', '2027-06-12']);
+    expect(taskStateOf(after, taskNamed(after, 'Wedding'), null, EVERY_DAY).overrun).toBe(3);
+  });
+
+  test('limits how far its predecessors can slip', () => {
+    expect(slackByTask(wedding, EVERY_DAY).get('Dress')).toBe(1);
+  });
+});

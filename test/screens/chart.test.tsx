@@ -1,0 +1,188 @@
+import { act } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createFakeNotifier } from '@/test/fakes/notifier';
+import { launchApp, openProject, resizeWindow, wait, type RunningApp } from '@/test/support/app';
+import { aLink, aProject, aReminder, aTask } from '@/test/support/builders';
+import { barAt, days, dragEnd, placeOf, swipe, touchDown } from '@/test/support/finger';
+
+const TODAY = aProject({ tasks: [aTask({ name: 'Tiling' })] });
+const todayLineX = (app: RunningApp) => placeOf(app, app.getByTestId('today')).middle.x;
+const isInSight = (x: number) => x > 132 && x < 390;
+
+test.each(['Day', 'Week', 'Month'])(
+  'in %s view the today line crosses a one-day task today',
+  async (zoom) => {
+    const app = await openProject(TODAY);
+
+    await app.press(zoom);
+
+    expect(todayLineX(app)).toBeCloseTo(barAt(app, 'Tiling').middle.x);
+  },
+);
+
+test('the today line moves at midnight', async () => {
+  const app = await openProject(TODAY);
+
+  await wait(17 * 3_600_000);
+
+  expect(todayLineX(app)).toBeCloseTo(barAt(app, 'Tiling').middle.x + days(1));
+});
+
+test('zooming keeps the middle date in place', async () => {
+  const app = await openProject(TODAY);
+
+  await app.press('Today', 'Month');
+
+  expect(todayLineX(app)).toBeCloseTo(261);
+});
+
+test('a pinch steps to the next zoom', async () => {
+  const app = await openProject(TODAY);
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('chart-pinch'), [
+      { scale: 1 },
+      { scale: 0.9 },
+      { scale: 0.6 },
+    ]),
+  );
+  await wait();
+
+  expect(app.control('Week')).toBeChecked();
+});
+
+test('the zoom is remembered after a restart', async () => {
+  const first = await openProject(TODAY);
+  await first.press('Month');
+  await first.quit();
+
+  const app = await openProject(TODAY, first.services);
+
+  expect(app.control('Month')).toBeChecked();
+});
+
+test('a plan that lies ahead opens on its start', async () => {
+  const app = await openProject(
+    aProject({ tasks: [aTask({ name: 'Tiling', start: '2028-02-01' })] }),
+  );
+
+  expect(isInSight(barAt(app, 'Tiling').middle.x)).toBe(true);
+});
+
+test('a tap on an edge marker scrolls to its bar', async () => {
+  const app = await openProject(
+    aProject({ tasks: [aTask(), aTask({ name: 'Handover', start: '2027-09-01' })] }),
+  );
+
+  await touchDown({ x: 366, y: 130 }).lift();
+  await wait();
+
+  expect(isInSight(barAt(app, 'Handover').middle.x)).toBe(true);
+});
+
+test('deleting the only task leaves an empty chart on today at 0%', async () => {
+  const app = await openProject(
+    aProject({ tasks: [aTask({ name: 'Tiling', start: '2028-02-01', done: true })] }),
+  );
+
+  await app.press('Tiling', 'Delete task', 'Delete');
+  await wait();
+
+  expect(app.getByText('No tasks · 0% done')).toBeOnTheScreen();
+  expect(isInSight(todayLineX(app))).toBe(true);
+});
+
+test('a free user sees no lateness', async () => {
+  const app = await openProject(
+    aProject({ tasks: [aTask({ name: 'Tiling', start: '2027-05-01' })] }),
+    { tier: 'free' },
+  );
+
+  expect(app.bar('Tiling')).toHaveAccessibleName('Tiling, 1 May 2027 to 1 May 2027, 0% done');
+});
+
+test('at 200% text, after a long scroll and a rotation, the last name is level with its bar', async () => {
+  const tasks = Array.from({ length: 60 }, (_, index) =>
+    aTask({ name: index === 57 ? 'x'.repeat(120) : `Task ${index + 1}` }),
+  );
+  const app = await openProject(aProject({ tasks }), { window: { fontScale: 2 } });
+
+  await swipe({ x: 60, y: 400 }, 0, { y: -9000 });
+  await resizeWindow({ width: 844, height: 390, fontScale: 2 });
+  await swipe({ x: 60, y: 200 }, 0, { y: -9000 });
+
+  const styleOf = (element) => StyleSheet.flatten(element.props.style);
+  const heights = app.getAllByTestId('name-row').map((row) => styleOf(row).height);
+  const namesEnd = heights.reduce(
+    (sum, height) => sum + height,
+    styleOf(app.getByTestId('names')).top,
+  );
+  const bar = styleOf(app.bar('Task 60'));
+  expect(bar.top + bar.height / 2).toBe(namesEnd - heights.at(-1) / 2);
+});
+
+test('a dependency is added from the menu by tapping the other task', async () => {
+  const app = await openProject(aProject({ tasks: [aTask({ name: 'A' }), aTask({ name: 'B' })] }));
+
+  await app.perform('A', 'longpress');
+  await app.press('Add dependency', 'B');
+
+  expect(app.datesOf('B')).toEqual(['2027-05-04', '2027-05-04']);
+});
+
+describe('Undo', () => {
+  test('starts disabled', async () => {
+    expect((await openProject(TODAY)).control('Undo')).toBeDisabled();
+  });
+
+  test('restores in one step every task that a drag pushed, and their reminders', async () => {
+    const tasks = [
+      aTask({ name: 'A', start: '2027-05-03', end: '2027-05-04' }),
+      aTask({ name: 'B', start: '2027-05-05', end: '2027-05-06' }),
+      aTask({ name: 'C', start: '2027-05-05', end: '2027-05-08' }),
+      aTask({ name: 'D', start: '2027-05-09', end: '2027-05-10' }),
+    ];
+    const dependencies = [aLink('A', 'B'), aLink('A', 'C'), aLink('B', 'D'), aLink('C', 'D')];
+    const app = await openProject(aProject({ tasks, dependencies, reminders: [aReminder('D')] }), {
+      notifier: createFakeNotifier({ permission: 'granted' }),
+    });
+    await dragEnd(barAt(app, 'A').end, days(3));
+    expect(app.datesOf('D')).toEqual(['2027-05-12', '2027-05-13']);
+
+    await app.fire(app.getByLabelText('Undo'), 'press');
+
+    expect(app.project().tasks).toMatchObject(tasks.map(({ start, end }) => ({ start, end })));
+    expect(app.services.notifier.scheduled()).toMatchObject([
+      { fireAt: Date.parse('2027-05-09T09:00') },
+    ]);
+  });
+});
+
+describe('a wide window', () => {
+  const TABLET = { width: 1194, height: 834 };
+
+  test('shows the Project List and the chart side by side', async () => {
+    const app = await launchApp({ projects: [TODAY], window: TABLET });
+
+    expect(app.getByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
+    expect(app.bar('Tiling')).toBeOnTheScreen();
+  });
+
+  test('keeps the project open as it widens and narrows again', async () => {
+    const app = await openProject(TODAY);
+
+    await resizeWindow(TABLET);
+    await resizeWindow({});
+    await wait();
+
+    expect(app.bar('Tiling')).toBeOnTheScreen();
+  });
+
+  test('that is a phone on its side gives the chart the whole width', async () => {
+    const app = await openProject(TODAY, { window: { width: 844, height: 390 } });
+
+    expect(app.queryByRole('heading', { name: 'Projects' })).toBeNull();
+  });
+});

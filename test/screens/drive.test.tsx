@@ -1,0 +1,115 @@
+import { DRIVE_LOGINS } from '@/dev/driveLogins';
+import { createFakeDrive } from '@/test/fakes/drive';
+import { launchApp, openProject, type RunningApp } from '@/test/support/app';
+import { aProject, aReminder, aTask } from '@/test/support/builders';
+import { shareBetweenTwoPhones } from '@/test/support/twoPhones';
+
+const KITCHEN = aProject({ tasks: [aTask({ name: 'Tiling', start: '2027-05-05' })] });
+
+async function writeNotes(app: RunningApp, notes: string) {
+  await app.press('Tiling');
+  await app.type('Notes', notes);
+  await app.press('Save');
+}
+
+test('a build without a Google client id says that Drive is not set up', async () => {
+  const app = await openProject(KITCHEN);
+
+  await app.press('Share', 'Share via Drive');
+
+  expect(app.getByText(/not set up/)).toBeOnTheScreen();
+});
+
+test('a shared project has a badge in the Project List', async () => {
+  const { guest } = await shareBetweenTwoPhones(KITCHEN);
+
+  await guest.press('Back');
+
+  expect(guest.getByText('Shared')).toBeOnTheScreen();
+});
+
+test('the same account finds its project under Import on a second device', async () => {
+  const cloud = createFakeDrive(DRIVE_LOGINS);
+  const phone = await openProject(KITCHEN, { drive: cloud.connect() });
+  await phone.press('Share', 'Share via Drive');
+  const tablet = await launchApp({ drive: cloud.connect() });
+
+  await tablet.press('Import', 'From Google Drive', 'Kitchen');
+
+  expect(tablet.bar('Tiling')).toBeOnTheScreen();
+});
+
+test('an overwritten edit is shown beside the winner and restored with one tap', async () => {
+  const { owner, guest, setOffline, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
+  setOffline(true);
+  await writeNotes(owner, 'Grey grout');
+  await writeNotes(guest, 'White grout');
+  setOffline(false);
+  await syncBoth();
+  await owner.press('Review');
+  expect(owner.getAllByText(/grout/)).toHaveLength(2);
+
+  await owner.press('Restore mine');
+  await syncBoth();
+
+  expect(guest.project().tasks[0].notes).toBe('Grey grout');
+});
+
+test('an editor that is open during a sync saves only what was changed in it', async () => {
+  const { owner, guest, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
+  await owner.press('Tiling');
+  await owner.type('Notes', 'Grey grout');
+  await guest.perform('Tiling', 'moveLater');
+  await syncBoth();
+
+  await owner.press('Save');
+
+  expect(owner.project().tasks[0]).toMatchObject({
+    notes: 'Grey grout',
+    start: KITCHEN.tasks[0].start + 1,
+  });
+});
+
+test('a reminder follows dates that were merged in', async () => {
+  const { owner, guest, syncBoth } = await shareBetweenTwoPhones({
+    ...KITCHEN,
+    reminders: [aReminder('Tiling')],
+  });
+  owner.services.notifier.setPermission('granted');
+
+  await guest.perform('Tiling', 'moveLater');
+  await syncBoth();
+
+  expect(owner.services.notifier.scheduled()).toMatchObject([
+    { fireAt: Date.parse('2027-05-06T09:00') },
+  ]);
+});
+
+test('an expired authorisation prompts for sign-in, after which the project syncs', async () => {
+  const { owner, drives } = await shareBetweenTwoPhones(KITCHEN);
+  drives[0].controls.signedInAs = null;
+  await owner.returnToApp();
+
+  await owner.fire(owner.getByLabelText('Sign in'), 'press');
+
+  expect(owner.control('Drive: Synced')).toBeOnTheScreen();
+});
+
+test('a participant who is removed in Settings keeps a copy and can stop syncing', async () => {
+  const { owner, guest, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
+  await owner.press('Settings', `Remove ${DRIVE_LOGINS[1].name}`, 'Remove');
+  await syncBoth();
+
+  await guest.press('Stop syncing');
+
+  expect(guest.project()).toMatchObject({ drive: null, tasks: [{ name: 'Tiling' }] });
+});
+
+test('Stop sharing leaves the owner with a local project', async () => {
+  const { owner } = await shareBetweenTwoPhones(KITCHEN);
+
+  await owner.press(/^Drive: /, 'Stop sharing', 'Stop sharing');
+
+  expect(owner.project().drive).toBeNull();
+  expect(owner.bar('Tiling')).toBeOnTheScreen();
+});

@@ -1,0 +1,128 @@
+import { act } from '@testing-library/react-native';
+
+import { writeEnvelope } from '@/formats/envelope/write';
+import { offerLink } from '@/formats/link';
+import { createFakeLinks } from '@/test/fakes/links';
+import { launchApp, openProject, wait, type RunningApp } from '@/test/support/app';
+import { aProject, aTask } from '@/test/support/builders';
+
+const GARDEN = aProject({
+  name: 'Garden',
+  tasks: [...'ABCDEF'].map((name) => aTask({ name, end: '2027-05-05' })),
+});
+const { link: LINK } = offerLink(GARDEN);
+const projectCount = (app: RunningApp) => app.stores.projects.getState().summaries.length;
+
+async function receive(app: RunningApp, url: string) {
+  act(() => app.services.links.open(url));
+  await wait();
+}
+
+async function paste(text: string, options: Parameters<typeof launchApp>[0] = {}) {
+  const app = await launchApp(options);
+  app.services.links.clipboard.text = text;
+  await app.press('Import', 'Paste');
+  return app;
+}
+
+test('a link that launches the app shows what it holds, and adds nothing yet', async () => {
+  const links = createFakeLinks();
+  links.open(LINK);
+
+  const app = await launchApp({ links });
+
+  for (const text of ['Garden', '3 May 2027 – 5 May 2027', '6 tasks'])
+    expect(app.getByText(text)).toBeOnTheScreen();
+  expect(projectCount(app)).toBe(0);
+});
+
+test('a cut link is refused and creates nothing', async () => {
+  const app = await paste(LINK.slice(0, -10));
+
+  expect(app.getByText("This link can't be opened.")).toBeOnTheScreen();
+  expect(projectCount(app)).toBe(0);
+});
+
+test('an import past the free limit waits through the purchase', async () => {
+  const app = await paste(LINK, { tier: 'free' });
+
+  await app.press('Add project', 'Buy Premium', 'Add project');
+
+  expect(app.project().tasks).toHaveLength(6);
+});
+
+test('a link that arrives while the editor is open is added without losing the draft', async () => {
+  const app = await openProject(aProject({ tasks: [aTask({ name: 'Tiling' })] }));
+  await app.press('Tiling');
+  await app.type('Notes', 'Grey grout');
+
+  await receive(app, LINK);
+  await app.press('Add project', 'Keep editing');
+
+  expect(projectCount(app)).toBe(2);
+  expect(app.getByLabelText('Notes')).toHaveDisplayValue('Grey grout');
+});
+
+test("the return from Google's sign-in is not taken for an import", async () => {
+  const app = await launchApp();
+
+  await receive(app, 'app.spanwise.planner:/oauthredirect?code=1');
+
+  expect(app.control('Create your first project')).toBeOnTheScreen();
+});
+
+test('"Open with Spanwise" imports a file from another app', async () => {
+  const app = await launchApp();
+
+  await receive(app, app.services.files.offer('attachment', writeEnvelope(GARDEN, 'file')));
+  await app.press('Add project');
+
+  expect(app.getByRole('heading', { name: 'Garden' })).toBeOnTheScreen();
+});
+
+test('a picked file that is not UTF-8 is told how to save it', async () => {
+  const app = await launchApp();
+  app.services.files.willPick('plan.csv', Uint8Array.of(0x54, 0xe2, 0x63, 0x68, 0x65));
+
+  await app.press('Import', 'Choose a file');
+
+  expect(app.getByText(/Save it again as UTF-8/)).toBeOnTheScreen();
+});
+
+describe('cells pasted from a spreadsheet', () => {
+  test('cannot be added until an unclear date order is settled', async () => {
+    const app = await paste('Task\tStart\tEnd\nDesign\t03/05/2027\t04/05/2027');
+    expect(app.control('Add project')).toBeDisabled();
+
+    await app.press('5 March 2027', 'Add project');
+
+    expect(app.datesOf('Design')).toEqual(['2027-03-05', '2027-04-05']);
+  });
+
+  test('without dates are scheduled from the start that the user picks', async () => {
+    const app = await paste('Task\tDuration\tPredecessors\nDesign\t3\t\nBuild\t2\tDesign');
+
+    await app.pick('Start date', '2027-06-01');
+    await app.press('Add project');
+
+    expect(app.datesOf('Build')).toEqual(['2027-06-04', '2027-06-05']);
+  });
+
+  test('can have another column taken for the end', async () => {
+    const app = await paste('Task\tStart\tEnd\tLatest\nDesign\t2027-05-03\t2027-05-04\t2027-05-09');
+
+    await app.press('End', 'Latest', 'Add project');
+
+    expect(app.datesOf('Design')).toEqual(['2027-05-03', '2027-05-09']);
+  });
+
+  test('keep a link that the dates break, if the user lets tasks move', async () => {
+    const app = await paste(
+      'Task\tStart\tEnd\tPredecessors\nDesign\t2027-05-03\t2027-05-05\t\nBuild\t2027-05-05\t2027-05-06\tDesign',
+    );
+
+    await app.press('Keep 1 link by moving tasks', 'Add project');
+
+    expect(app.datesOf('Build')).toEqual(['2027-05-06', '2027-05-07']);
+  });
+});

@@ -1,0 +1,99 @@
+import { launchApp, openProject } from '@/test/support/app';
+import { aProject, aTask } from '@/test/support/builders';
+
+const KITCHEN = aProject({
+  tasks: [
+    aTask({ name: 'Order', start: '2027-04-30' }),
+    aTask({ name: 'Tiling', start: '2027-05-01', end: '2027-05-05' }),
+  ],
+});
+const GARDEN = aProject({
+  name: 'Garden',
+  tasks: [
+    aTask({ name: 'Mow' }),
+    aTask({ name: 'Sow', start: '2027-05-08' }),
+    aTask({ name: 'Harvest', start: '2027-08-01' }),
+  ],
+});
+
+describe('the List view', () => {
+  async function openList() {
+    const app = await openProject(KITCHEN);
+    await app.press(/^View/, 'List');
+    return app;
+  }
+
+  test('says late and overdue in words', async () => {
+    const app = await openList();
+
+    expect(app.bar('Order')).toHaveTextContent(/Overdue/);
+    expect(app.bar('Tiling')).toHaveTextContent(/Late/);
+  });
+
+  test("ticks a task off, which raises the project's progress", async () => {
+    const app = await openList();
+
+    await app.press('Tiling done');
+
+    expect(app.getByText('30 Apr – 5 May · 83% done')).toBeOnTheScreen();
+  });
+
+  test('reorders without dragging', async () => {
+    const app = await openList();
+
+    await app.perform('Reorder Order', 'moveDown');
+
+    expect(app.taskNames()).toEqual(['Tiling', 'Order']);
+  });
+});
+
+describe('Today', () => {
+  async function openToday() {
+    const app = await launchApp({ projects: [KITCHEN, GARDEN] });
+    await app.press('Today, 1 under way · 1 due · 1 overdue');
+    return app;
+  }
+
+  test('groups the tasks of every project', async () => {
+    const app = await openToday();
+
+    const lines = app
+      .getAllByText(/ · \d$|^(Order|Tiling|Mow|Sow|Harvest)$/)
+      .map(({ props }) => props.children);
+
+    expect(lines).toEqual([
+      'Overdue · 1',
+      'Order',
+      'Due today · 1',
+      'Mow',
+      'Under way · 1',
+      'Tiling',
+      'Starting this week · 1',
+      'Sow',
+    ]);
+  });
+
+  test('ticks a task off in its own project', async () => {
+    const app = await openToday();
+
+    await app.press('Mow done');
+
+    expect(app.project('Garden').tasks[0].done).toBe(true);
+  });
+
+  test('offers to undo a tick, since the task leaves the list', async () => {
+    const app = await openToday();
+
+    await app.press('Mow done', 'Undo this change');
+
+    expect(app.control('Mow done')).not.toBeChecked();
+  });
+
+  test('opens a task', async () => {
+    const app = await openToday();
+
+    await app.press(/^Sow, /);
+
+    expect(app.getByLabelText('Name')).toHaveDisplayValue('Sow');
+  });
+});

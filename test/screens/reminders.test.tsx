@@ -1,0 +1,91 @@
+import { createFakeNotifier } from '@/test/fakes/notifier';
+import { launchApp, openProject } from '@/test/support/app';
+import { aProject, aTask } from '@/test/support/builders';
+
+const KITCHEN = aProject({
+  tasks: [aTask({ name: 'Tiling', start: '2027-05-03', end: '2027-05-07' })],
+});
+
+async function addReminder(notifier = createFakeNotifier()) {
+  const app = await openProject(KITCHEN, { notifier });
+  await app.press('Tiling', 'Add reminder');
+  return app;
+}
+
+test.each([
+  ['Day before start', 'Sun 2 May at 09:00 has passed'],
+  ['Day before end', 'Thu 6 May at 09:00'],
+  ['On the end', 'Fri 7 May at 09:00'],
+])('a reminder for "%s" says: %s', async (kind, words) => {
+  const app = await addReminder();
+
+  await app.press(kind);
+
+  expect(app.getByText(words)).toBeOnTheScreen();
+});
+
+test('a custom reminder is scheduled for the date and time that were picked', async () => {
+  const app = await addReminder();
+
+  await app.press('Custom');
+  await app.pick('Reminder date', '2027-05-20');
+  await app.pick('Time', '2027-05-20T18:30');
+  await app.press('Save');
+
+  expect(app.services.notifier.scheduled()).toMatchObject([
+    { fireAt: Date.parse('2027-05-20T18:30') },
+  ]);
+});
+
+test('permission is asked for with the first reminder and not before', async () => {
+  const app = await openProject(KITCHEN);
+  await app.press('Tiling');
+  expect(app.services.notifier.calls).not.toContain('request');
+
+  await app.press('Add reminder');
+
+  expect(app.services.notifier.calls).toContain('request');
+});
+
+describe('with permission denied', () => {
+  test('a banner leads to system settings', async () => {
+    const app = await addReminder(createFakeNotifier({ answer: 'denied' }));
+
+    await app.press('Save', 'Open settings');
+
+    expect(app.services.notifier.calls).toContain('openSettings');
+  });
+
+  test('the reminder is saved, and scheduled on return once it is granted', async () => {
+    const notifier = createFakeNotifier({ answer: 'denied' });
+    const app = await addReminder(notifier);
+    await app.press('Save');
+    expect(notifier.scheduled()).toHaveLength(0);
+
+    notifier.setPermission('granted');
+    await app.returnToApp();
+
+    expect(notifier.scheduled()).toHaveLength(1);
+  });
+});
+
+describe('a tap that launches the app', () => {
+  async function launchByTap(taskId: string) {
+    const notifier = createFakeNotifier();
+    notifier.tap({ projectId: 'Kitchen', taskId });
+    return launchApp({ projects: [KITCHEN], notifier });
+  }
+
+  test('opens the task', async () => {
+    const app = await launchByTap('Tiling');
+
+    expect(app.getByLabelText('Name')).toHaveDisplayValue('Tiling');
+  });
+
+  test('opens the project and says so when the task is gone', async () => {
+    const app = await launchByTap('Plumbing');
+
+    expect(app.getByRole('heading', { name: 'Kitchen' })).toBeOnTheScreen();
+    expect(app.getByText('That task has been deleted.')).toBeOnTheScreen();
+  });
+});

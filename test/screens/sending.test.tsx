@@ -1,0 +1,71 @@
+import { generatedPlan } from '@/dev/samples/generatedPlan';
+import { openProject } from '@/test/support/app';
+import { aProject, aTask } from '@/test/support/builders';
+
+const KITCHEN = aProject({ tasks: [aTask({ name: 'Tiling' })] });
+
+test.each([
+  ['Share', 'Send as file (.json)', 'Kitchen.json'],
+  ['Export', 'Spreadsheet (.csv)', 'Kitchen.csv'],
+  ['Export', 'Calendar (.ics)', 'Kitchen.ics'],
+  ['Export', 'Microsoft Project (.xml)', 'Kitchen.xml'],
+])('%s, "%s" shares %s', async (tool, row, name) => {
+  const app = await openProject(KITCHEN);
+
+  await app.press(tool, row);
+
+  expect(app.services.files.shared).toMatchObject([
+    { name, text: expect.stringContaining('Tiling') },
+  ]);
+});
+
+test('Print opens the print dialog', async () => {
+  const app = await openProject(KITCHEN);
+
+  await app.press('Share', 'Print');
+
+  expect(app.services.printer.printed).toHaveLength(1);
+});
+
+test('Save to Files is free, and says what it saved', async () => {
+  const app = await openProject(KITCHEN, { tier: 'free' });
+
+  await app.press('Share', 'Save to Files');
+
+  expect(app.getByText('Saved as “Kitchen.json”')).toBeOnTheScreen();
+});
+
+test('a place that refuses the file is reported', async () => {
+  const app = await openProject(KITCHEN);
+  app.services.files.failWith(new Error('EACCES'));
+
+  await app.press('Share', 'Save to Files');
+
+  expect(app.getByText("The file couldn't be saved there. Try another place.")).toBeOnTheScreen();
+});
+
+test('a locked row shows its tier and opens Upgrade', async () => {
+  const app = await openProject(KITCHEN, { tier: 'premium' });
+  await app.press('Share');
+  expect(app.control('Export PDF')).toHaveTextContent(/Pro$/);
+
+  await app.press('Export PDF');
+
+  expect(app.getByText('Pro unlocks: PDF export and printing')).toBeOnTheScreen();
+});
+
+test('the sheet recommends a file for a long link', async () => {
+  const app = await openProject(generatedPlan(300));
+
+  await app.press('Share');
+
+  expect(app.control('Send as link')).toHaveTextContent(/A file is safer/);
+});
+
+test('a plan too big for a link goes as a file', async () => {
+  const app = await openProject(generatedPlan(4000));
+
+  await app.press('Share', 'Send as link');
+
+  expect(app.services.files.shared).toMatchObject([{ name: '4000 tasks.json' }]);
+});
