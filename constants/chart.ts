@@ -29,8 +29,8 @@ export const TOUCH = {
   restMs: 100,
   /** How far a finger may wander and still be a tap or a hold. */
   slop: 10,
-  /** How far a finger on a bar's end may wander and still be resting. */
-  restSlop: 5,
+  /** How far a finger on a bar may wander and still be resting. */
+  restSlop: 6,
   /** How much a pinch must grow or shrink to step to the next zoom. */
   pinchStep: 1.5,
 } as const;

@@ -6,6 +6,7 @@ import {
   type ScrollView,
   type View,
 } from 'react-native';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { SPACE } from '@/constants/theme';
 
@@ -18,6 +19,11 @@ export function useFieldInView(givenRef?: RefObject<ScrollView | null>) {
   const ref = givenRef ?? ownRef;
   const innerViewRef = useRef<View>(null);
   const visibleHeight = useRef(0);
+  const offset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    'worklet';
+    offset.set(contentOffset.y);
+  });
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -26,16 +32,16 @@ export function useFieldInView(givenRef?: RefObject<ScrollView | null>) {
         innerViewRef.current,
         (_left, top, _width, height) => {
           const y = top + height + SPACE.xxl - visibleHeight.current;
-          if (y > 0) ref.current?.scrollTo({ y: Math.min(y, top) });
+          if (y > offset.get()) ref.current?.scrollTo({ y: Math.min(y, top) });
         },
       );
     });
     return () => subscription.remove();
-  }, [ref]);
+  }, [ref, offset]);
 
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
     visibleHeight.current = nativeEvent.layout.height;
   }
 
-  return { ref, innerViewRef: innerViewRef as RefObject<View>, onLayout };
+  return { ref, innerViewRef: innerViewRef as RefObject<View>, onLayout, onScroll };
 }

@@ -1,5 +1,6 @@
 import type { Day } from '@/types/calendar.types';
 import type { Project, Task } from '@/types/project.types';
+import { groupBy } from '@/utils/groupBy';
 
 const DAYS_AHEAD = 7;
 
@@ -16,7 +17,7 @@ function groupOf(task: Task, today: Day): keyof Agenda {
   return task.start <= today ? 'underWay' : 'starting';
 }
 
-/** The unfinished tasks that matter today and in the week ahead, the most pressing first. */
+/** The unfinished tasks that matter today and in the week ahead. */
 export function agendaOf(projects: readonly Project[], today: Day): Agenda {
   const agenda: Agenda = { overdue: [], due: [], underWay: [], starting: [] };
   for (const project of projects) {
@@ -25,8 +26,12 @@ export function agendaOf(projects: readonly Project[], today: Day): Agenda {
         agenda[groupOf(task, today)].push({ project, task });
     }
   }
-  agenda.overdue.sort((a, b) => a.task.end - b.task.end);
-  agenda.underWay.sort((a, b) => a.task.end - b.task.end);
-  agenda.starting.sort((a, b) => a.task.start - b.task.start);
   return agenda;
+}
+
+/** By start for tasks that have yet to begin, and by end for the rest. */
+export function mostPressingFirst(entries: AgendaEntry[], group: keyof Agenda): AgendaEntry[] {
+  // Many tasks share a date, so sorting the dates is far less work than sorting the tasks.
+  const byDay = groupBy(entries, ({ task }) => (group === 'starting' ? task.start : task.end));
+  return [...byDay].sort(([a], [b]) => a - b).flatMap(([, sameDay]) => sameDay);
 }

@@ -1,4 +1,5 @@
 import { weekdayOf } from '@/planning/days';
+import { countBelow, tallyOf } from '@/planning/tally';
 import type { Day, Holiday, Span, WorkCalendar } from '@/types/calendar.types';
 import type { ProjectSettings } from '@/types/project.types';
 
@@ -16,13 +17,13 @@ export function calendarWithDaysOff(week: WorkWeek, holidays: readonly Holiday[]
   const listed = new Set([...week.extraDaysOff, ...holidays.map((holiday) => holiday.day)]);
   const calendar: WorkCalendar = {
     workedPlaces,
-    workedBefore: places.map((place) => countBelow(workedPlaces, place)),
-    daysOff: [...listed].filter(isWorked).sort((a, b) => a - b),
-    daysOffNumbers: [],
+    workedBefore: places.map((place) => workedPlaces.filter((worked) => worked < place).length),
+    daysOff: tallyOf([...listed].filter(isWorked).sort((a, b) => a - b)),
+    daysOffNumbers: tallyOf([]),
   };
   return {
     ...calendar,
-    daysOffNumbers: calendar.daysOff.map((day) => workingDayNumber(calendar, day)),
+    daysOffNumbers: tallyOf(calendar.daysOff.values.map((day) => workingDayNumber(calendar, day))),
   };
 }
 
@@ -32,18 +33,6 @@ export function schedulingCalendar(
   holidays: readonly Holiday[],
 ): WorkCalendar {
   return settings.workingDaysOnly ? calendarWithDaysOff(settings, holidays) : EVERY_DAY;
-}
-
-function countBelow(ascending: number[], limit: number): number {
-  'worklet';
-  let low = 0;
-  let high = ascending.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (ascending[middle] < limit) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** A day off has the number of the next working day. */
@@ -56,10 +45,11 @@ export function workingDayNumber(calendar: WorkCalendar, day: Day): number {
 
 export function workingDayAt(calendar: WorkCalendar, number: number): Day {
   'worklet';
-  const perWeek = calendar.workedPlaces.length;
+  const { workedPlaces } = calendar;
+  const perWeek = workedPlaces.length;
   const withDaysOff = number + countBelow(calendar.daysOffNumbers, number + 1);
   const place = ((withDaysOff % perWeek) + perWeek) % perWeek;
-  return ((withDaysOff - place) / perWeek) * 7 + calendar.workedPlaces[place];
+  return ((withDaysOff - place) / perWeek) * 7 + workedPlaces[place];
 }
 
 export function countWorkingDays(calendar: WorkCalendar, start: Day, end: Day): number {

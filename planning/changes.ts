@@ -49,11 +49,13 @@ export function replaceRecords<T extends Stamped>(
   if (replacements.size === 0) return records;
   const waiting = new Map(replacements);
   const result: T[] = [];
-  for (const record of records) {
+  let index = 0;
+  while (index < records.length && waiting.size > 0) {
+    const record = records[index++];
     const replacement = waiting.get(record.id);
     if (!waiting.delete(record.id)) result.push(record);
     else if (replacement) result.push(replacement);
   }
-  for (const added of waiting.values()) if (added) result.push(added);
-  return result;
+  const added = [...waiting.values()].filter((record) => record !== undefined);
+  return result.concat(records.slice(index), added);
 }

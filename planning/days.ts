@@ -6,7 +6,7 @@ const WEEKDAY_OF_DAY_ZERO = 4;
 
 /** The month counts from 1. Months and dates past their end roll over. */
 export function dayOf(year: number, month: number, date: number): Day {
-  return Date.UTC(year, month - 1, date) / MS_PER_DAY;
+  return Math.floor(Date.UTC(year, month - 1, date) / MS_PER_DAY);
 }
 
 export function partsOf(day: Day): { year: number; month: number; date: number } {
@@ -22,7 +22,7 @@ export const ALLOWED_DAYS: Span = {
 
 /** Takes a valid `YYYY-MM-DD`. */
 export function dayFromIso(iso: string): Day {
-  return Date.parse(iso) / MS_PER_DAY;
+  return Math.floor(Date.parse(iso) / MS_PER_DAY);
 }
 
 export function isoFromDay(day: Day): string {

@@ -2,6 +2,7 @@ import { countWorkingDays, durationOf } from '@/planning/calendar';
 import { replaceRecords } from '@/planning/changes';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { ChecklistItem, Project, Task } from '@/types/project.types';
+import { groupBy } from '@/utils/groupBy';
 import { memoize } from '@/utils/memoize';
 
 export type Lateness = 'late' | 'overdue' | null;
@@ -40,12 +41,7 @@ export function latenessOf(task: Task, today: Day, calendar: WorkCalendar): Late
 }
 
 const progressByTask = memoize((checklist: ChecklistItem[]) => {
-  const lists = new Map<string, ChecklistItem[]>();
-  for (const item of checklist) {
-    const items = lists.get(item.taskId);
-    if (items) items.push(item);
-    else lists.set(item.taskId, [item]);
-  }
+  const lists = groupBy(checklist, (item) => item.taskId);
   return new Map([...lists].map(([taskId, items]) => [taskId, checklistProgress(items)]));
 });
 

@@ -1,6 +1,7 @@
 import { addWorkingDays, countWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
-import { graphOf, taskPositions } from '@/planning/graph';
-import { byId } from '@/planning/records';
+import { ALLOWED_DAYS } from '@/planning/days';
+import { graphOf, taskPositions, type GraphEdge } from '@/planning/graph';
+import { byId, movedTask } from '@/planning/records';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project, Task } from '@/types/project.types';
 
@@ -30,29 +31,40 @@ export function pushTasks(
 ): Task[] {
   if (changedIds.length === 0) return schedule.tasks;
   const graph = graphOf(schedule.dependencies);
-  const changedNodes = changedIds.flatMap((id) => graph.nodes.get(id) ?? []);
+  const changedNodes = [...new Set(changedIds)].flatMap((id) => graph.nodes.get(id) ?? []);
   if (changedNodes.length === 0) return schedule.tasks;
 
-  const hasChanged = new Uint8Array(graph.nodes.size);
-  for (const node of changedNodes) hasChanged[node.index] = 1;
   const tasks = schedule.tasks.slice();
   const positions = taskPositions(graph, tasks);
+  const hasChanged = new Uint8Array(graph.nodes.size);
+  const earliest = new Int32Array(graph.nodes.size).fill(ALLOWED_DAYS.start);
 
-  for (const { index, incoming } of graph.sorted) {
-    const task = tasks[positions[index]];
-    let earliest = task.start;
-    for (let edge = 0; edge < incoming.length; edge++) {
-      const { from, link } = incoming[edge];
-      if (!hasChanged[from.index] && !hasChanged[index]) continue;
-      const allowed = earliestStart(calendar, tasks[positions[from.index]].end, link.lagDays);
-      if (allowed > earliest) earliest = allowed;
-    }
-    if (earliest === task.start || task.isFixed) continue;
-
-    const { start, end } = spanFrom(calendar, earliest, durationOf(calendar, task));
-    tasks[positions[index]] = { ...task, start, end, pushedAt: schedule.updatedAt };
-    hasChanged[index] = 1;
+  function holdBack({ to: { index }, link }: GraphEdge, predecessorEnd: Day) {
+    const allowed = earliestStart(calendar, predecessorEnd, link.lagDays);
+    if (allowed > earliest[index]) earliest[index] = allowed;
   }
+
+  for (const { index, incoming } of changedNodes) {
+    hasChanged[index] = 1;
+    for (const edge of incoming) holdBack(edge, tasks[positions[edge.from.index]].end);
+  }
+
+  graph.sorted.forEach(({ index, outgoing }) => {
+    const position = positions[index];
+    const start = earliest[index];
+    let task = tasks[position];
+    if (start > task.start && !task.isFixed) {
+      task = movedTask(
+        task,
+        spanFrom(calendar, start, durationOf(calendar, task)),
+        schedule.updatedAt,
+      );
+      tasks[position] = task;
+    } else if (!hasChanged[index]) {
+      return;
+    }
+    for (let edge = 0; edge < outgoing.length; edge++) holdBack(outgoing[edge], task.end);
+  });
   return tasks;
 }
 

@@ -1,4 +1,5 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
+import type { Span } from '@/types/calendar.types';
 import type {
   Dependency,
   Project,
@@ -78,6 +79,28 @@ export function blankTask(
     order: 0,
     pushedAt: 0,
     ...fields,
+  };
+}
+
+/** Spelled out, because one edit can move thousands of tasks and a spread takes several times as long. */
+export function movedTask(task: Task, { start, end }: Span, pushedAt = task.pushedAt): Task {
+  const { id, stamp, name, isMilestone, isFixed, progress, done, colour, notes, phaseId, order } =
+    task;
+  return {
+    id,
+    stamp,
+    name,
+    start,
+    end,
+    isMilestone,
+    isFixed,
+    progress,
+    done,
+    colour,
+    notes,
+    phaseId,
+    order,
+    pushedAt,
   };
 }
 

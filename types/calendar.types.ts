@@ -15,6 +15,15 @@ export interface Holiday {
   name: string;
 }
 
+/** Ascending whole numbers, indexed so that counting those below a limit needs no search. */
+export interface Tally {
+  values: number[];
+  first: number;
+  last: number;
+  /** For each short stretch from `first`, how many values come before it. */
+  counts: number[];
+}
+
 /**
  * Which days count towards a duration. Plain data, so that a gesture can snap with it on the UI
  * thread. Its weeks begin on day 0, a Thursday.
@@ -24,8 +33,8 @@ export interface WorkCalendar {
   workedPlaces: number[];
   /** For each place in a week, how many worked places come before it. */
   workedBefore: number[];
-  /** Holidays and extra days off that would otherwise be worked, ascending. */
-  daysOff: Day[];
+  /** Holidays and extra days off that would otherwise be worked. */
+  daysOff: Tally;
   /** For each of those, the number of the next working day. */
-  daysOffNumbers: number[];
+  daysOffNumbers: Tally;
 }

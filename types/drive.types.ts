@@ -69,7 +69,7 @@ export interface DriveClient {
 }
 
 /** `signIn` and `pickFiles` give false when the user backs out. Either may change the account. */
-export interface DriveSignIn {
+interface DriveSignIn {
   signIn(): Promise<boolean>;
   pickFiles(fileIds: string[], email: string): Promise<boolean>;
   signOut(): Promise<void>;

@@ -1,6 +1,11 @@
+/** "1,200". Not `toLocaleString`, which sets up a formatter on every call. */
+export function numberText(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** "1 task", "1,200 tasks". */
 export function countText(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${numberText(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** A length in the project's own unit: "3 days" or "3 working days". */

@@ -27,11 +27,8 @@ export function FindSheet() {
   const gate = useGate();
   const close = useClose();
   const [search, setSearch] = useState(EVERYTHING);
-  const found = findTasks(
-    project.tasks,
-    useDeferredValue(search),
-    (task) => stateOf(task).lateness !== null,
-  );
+  const shownSearch = useDeferredValue(search);
+  const found = findTasks(project.tasks, shownSearch, (task) => stateOf(task).lateness !== null);
   const toggle = (filter: Exclude<keyof Search, 'query'>) =>
     setSearch({ ...search, [filter]: !search[filter] });
 
@@ -44,7 +41,7 @@ export function FindSheet() {
   return (
     <ListSheet
       title="Find"
-      subtitle={countText(found.length, 'task')}
+      subtitle={shownSearch === search ? countText(found.length, 'task') : 'Searching…'}
       items={found}
       keyOf={({ id }) => id}
       renderItem={(task) => (

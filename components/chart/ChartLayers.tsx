@@ -75,7 +75,6 @@ export function ChartLayers({
       <View style={[styles.clip, { left: layout.nameWidth }]}>
         <Animated.View aria-hidden style={[styles.layer, sideways]}>
           <DateColumns
-            projectId={project.id}
             settings={project.settings}
             layout={layout}
             firstDay={firstDay}

@@ -5,7 +5,6 @@ import type { Zoom } from '@/constants/chart';
 import { CHROME_TEXT_SCALE, CORNER, SPACE, TYPE } from '@/constants/theme';
 import { useHolidays } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { useView } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
 import { calendarWithDaysOff } from '@/planning/calendar';
 import { partsOf } from '@/planning/days';
@@ -16,7 +15,6 @@ import type { Day } from '@/types/calendar.types';
 import type { ProjectSettings } from '@/types/project.types';
 
 interface DateColumnsProps {
-  projectId: string;
   settings: ProjectSettings;
   layout: Layout;
   firstDay: Day;
@@ -24,8 +22,8 @@ interface DateColumnsProps {
 }
 
 /** The date header, and under it the shading of days off and the lines between weeks or months. */
-export function DateColumns({ projectId, settings, layout, firstDay, lastDay }: DateColumnsProps) {
-  const zoom = useView(projectId, (view) => view.zoom);
+export function DateColumns({ settings, layout, firstDay, lastDay }: DateColumnsProps) {
+  const { zoom } = layout;
   const today = useToday();
   const holidays = useHolidays(settings);
   const days = { start: firstDay, end: lastDay };

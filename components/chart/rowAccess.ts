@@ -3,7 +3,7 @@ import type { ViewProps } from 'react-native';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import type { Target } from '@/planning/geometry/hitTest';
 
-const OPEN = { name: 'activate' };
+const OPEN = { name: 'activate', label: 'Open' };
 const MENU = { name: 'longpress', label: 'More actions' };
 
 const MOVES = [

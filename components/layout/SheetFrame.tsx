@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,11 +13,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SheetFooter } from '@/components/layout/SheetFooter';
+import { SheetHeader } from '@/components/layout/SheetHeader';
 import { ToastHost } from '@/components/layout/ToastHost';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
-import { CHROME_TEXT_SCALE, CORNER, SIZE, SPACE } from '@/constants/theme';
+import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { useClose } from '@/hooks/useAppNavigation';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -40,12 +39,15 @@ export interface SheetFrameProps {
 export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { hasTwoPanes: isCentred } = useWindowLayout();
+  const { hasTwoPanes: isCentred, isShort } = useWindowLayout();
+  // On a phone on its side, the keyboard leaves room for the field and Save but not for a title.
+  const isCramped = useKeyboardState(({ isVisible }) => isVisible) && isShort;
   const isFocused = useIsFocused();
   const close = useClose();
 
   const drop = useSharedValue(RISE);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const dimming = useAnimatedStyle(() => ({ opacity: Math.max(0.3, 1 - drop.get() / (2 * RISE)) }));
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   const pull = Gesture.Pan()
     .activeOffsetY(SPACE.sm)
@@ -59,17 +61,24 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
       drop.set(withTiming(0, SETTLE));
     });
 
+  // Android leaves the keyboard up when another sheet opens over this one.
+  useEffect(() => {
+    if (!isFocused) Keyboard.dismiss();
+  }, [isFocused]);
+
   // The keyboard covers the home bar, so the room kept for that can slide under it.
-  const homeBar = isCentred ? 0 : insets.bottom;
+  const keyboardOffset = -insets.bottom;
 
   return (
     <View aria-hidden={!isFocused} style={fill}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={fill}>
-        <Pressable accessible={false} focusable={false} onPress={close} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={fill}>
+        <Animated.View style={[styles.scrim, dimming]}>
+          <Pressable accessible={false} focusable={false} onPress={close} style={fill} />
+        </Animated.View>
         <View
           style={[
             styles.stage,
-            { marginTop: insets.top + SPACE.sm },
+            { marginTop: insets.top + SPACE.sm, marginBottom: isCentred ? insets.bottom : 0 },
             isCentred && styles.centredStage,
           ]}
         >
@@ -80,33 +89,15 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
             onAccessibilityEscape={close}
             style={[
               styles.sheet,
-              { paddingBottom: homeBar },
+              { paddingBottom: isCentred ? 0 : insets.bottom },
               isTall && fill,
               isCentred && styles.centredSheet,
               sliding,
             ]}
           >
-            <GestureDetector gesture={pull}>
-              <View collapsable={false} style={styles.header}>
-                {!isCentred && <View style={styles.grabber} />}
-                <View style={fill}>
-                  <Label
-                    role="heading"
-                    kind="sheet"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={CHROME_TEXT_SCALE}
-                  >
-                    {title}
-                  </Label>
-                  {subtitle ? (
-                    <Label kind="caption" ink="muted" isChrome>
-                      {subtitle}
-                    </Label>
-                  ) : null}
-                </View>
-                <GlyphButton icon="close" label="Close" onPress={close} />
-              </View>
-            </GestureDetector>
+            {!isCramped && (
+              <SheetHeader title={title} subtitle={subtitle} hasGrabber={!isCentred} pull={pull} />
+            )}
             {children}
             {footer && <SheetFooter>{footer}</SheetFooter>}
           </Animated.View>
@@ -116,8 +107,6 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
     </View>
   );
 }
-
-const GRABBER_WIDTH = 38;
 
 const useStyles = themedStyles((palette) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
@@ -136,21 +125,4 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
   },
   centredSheet: { maxHeight: 820, borderRadius: CORNER.sheet, borderWidth: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.xs,
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.xs,
-  },
-  grabber: {
-    position: 'absolute',
-    top: SPACE.sm,
-    width: GRABBER_WIDTH,
-    height: 4,
-    borderRadius: CORNER.pill,
-    backgroundColor: palette.outline,
-  },
 }));

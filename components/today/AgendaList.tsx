@@ -6,7 +6,7 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/theme';
 import { useTaskStates } from '@/hooks/useTaskStates';
-import type { Agenda, AgendaEntry } from '@/planning/agenda';
+import { mostPressingFirst, type Agenda, type AgendaEntry } from '@/planning/agenda';
 
 const GROUPS = [
   { key: 'overdue', title: 'Overdue' },
@@ -21,9 +21,10 @@ interface AgendaListProps {
 
 export function AgendaList({ agenda }: AgendaListProps) {
   const { bottom } = useSafeAreaInsets();
-  const sections = GROUPS.map((group) => ({ ...group, data: agenda[group.key] })).filter(
-    ({ data }) => data.length > 0,
-  );
+  const sections = GROUPS.map((group) => ({
+    ...group,
+    data: mostPressingFirst(agenda[group.key], group.key),
+  })).filter(({ data }) => data.length > 0);
 
   if (sections.length === 0) {
     return (

@@ -29,6 +29,7 @@ export function PillToggle<Value>({
           <Tappable
             key={option.label}
             role="radio"
+            aria-label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
             style={styles.target}

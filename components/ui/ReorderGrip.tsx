@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -27,19 +29,37 @@ interface ReorderGripProps {
 
 export function ReorderGrip({ name, onStep }: ReorderGripProps) {
   const startDrag = useReorderableDrag();
+  const isDown = useSharedValue(false);
+
+  // A row that is lifted after the finger has left would stay lifted, and the list would not scroll.
+  const lift = () => isDown.get() && startDrag();
+  const touch = Gesture.Tap()
+    .onBegin(() => {
+      'worklet';
+      isDown.set(true);
+      scheduleOnRN(lift);
+    })
+    .onFinalize(() => {
+      'worklet';
+      isDown.set(false);
+    });
+
   return (
-    <Pressable
-      role="button"
-      aria-label={`Reorder ${name}`}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-      }
-      onPressIn={startDrag}
-      style={styles.grip}
-    >
-      <Glyph name="grip" ink="muted" />
-    </Pressable>
+    <GestureDetector gesture={touch}>
+      <View
+        accessible
+        role="button"
+        aria-label={`Reorder ${name}`}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        }
+
+        style={styles.grip}
+      >
+        <Glyph name="grip" ink="muted" />
+      </View>
+    </GestureDetector>
   );
 }
 

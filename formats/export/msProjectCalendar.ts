@@ -19,7 +19,7 @@ export function calendarElement({ workedPlaces, daysOff }: WorkCalendar) {
       ? { DayType: weekday + 1, DayWorking: 1, WorkingTimes: WORKING_TIMES }
       : { DayType: weekday + 1, DayWorking: 0 },
   );
-  const periods = daysOff
+  const periods = daysOff.values
     .map(isoFromDay)
     .map((date) => ({ FromDate: `${date}T00:00:00`, ToDate: `${date}T23:59:00` }));
   const exceptions = periods.map((TimePeriod) => ({

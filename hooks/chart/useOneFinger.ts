@@ -1,12 +1,17 @@
+import { Platform } from 'react-native';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { TOUCH } from '@/constants/chart';
+import { SPACE } from '@/constants/theme';
 import type { Dragging } from '@/hooks/chart/useDragging';
 import type { Scrolling } from '@/hooks/chart/useScrolling';
 import type { Hit, Scene } from '@/planning/geometry/hitTest';
-import { gripOnHold, intentOnMove, type Touch } from '@/planning/geometry/touch';
+import { gripOnHold, intentOnMove, isOnlyWobbling, type Touch } from '@/planning/geometry/touch';
+
+/** The screen's edge is left to the swipe that goes back on iOS. */
+const SURFACE = { left: Platform.OS === 'ios' ? -SPACE.md : 0 };
 
 interface OneFingerParts {
   scene: SharedValue<Scene>;
@@ -48,6 +53,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
 
   const pan = Gesture.Pan()
     .withTestId('chart-pan')
+    .hitSlop(SURFACE)
     .minDistance(1)
     .maxPointers(1)
     .onBegin(({ x, y, pointerType }) => {
@@ -72,7 +78,8 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
       let current = touch.get();
       if (current?.mode === 'undecided') setOff(current, x, y);
       current = touch.get();
-      if (current?.mode === 'dragging' && dragging.follow(x)) note({ hasMoved: true });
+      const isCarrying = current?.mode === 'dragging' && !isOnlyWobbling(current, x);
+      if (isCarrying && dragging.follow(x)) note({ hasMoved: true });
       if (current?.mode !== 'scrolling') return;
       if (current.hit.zone === 'rowThumb') scrolling.pullThumb('topRow', changeY);
       else if (current.hit.zone === 'dayThumb') scrolling.pullThumb('middleDay', changeX);
@@ -93,6 +100,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
 
   const hold = Gesture.LongPress()
     .withTestId('chart-hold')
+    .hitSlop(SURFACE)
     .minDuration(TOUCH.holdMs)
     .maxDistance(TOUCH.slop)
     .onStart(() => {
@@ -117,6 +125,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
 
   const tap = Gesture.Tap()
     .withTestId('chart-tap')
+    .hitSlop(SURFACE)
     .maxDuration(TOUCH.holdMs)
     .maxDistance(TOUCH.slop)
     .onEnd((_, isFinished) => {

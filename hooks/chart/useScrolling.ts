@@ -1,4 +1,5 @@
 import {
+  ReduceMotion,
   cancelAnimation,
   useSharedValue,
   withDecay,
@@ -17,8 +18,9 @@ import {
 
 type Axis = keyof Position;
 
-/** In points a second. A finger that leaves more slowly than this has come to rest. */
+/** In points a second. */
 const SLOWEST_FLING = 60;
+const RESTING_SPEED = 10;
 
 export type Scrolling = ReturnType<typeof useScrolling>;
 
@@ -43,7 +45,11 @@ export function useScrolling(layout: Layout, scroll: Scroll, scene: SharedValue<
     if (Math.abs(speed) < SLOWEST_FLING) return;
     coastingAxes.set(coastingAxes.get() + 1);
     const onRest = () => coastingAxes.set(Math.max(0, coastingAxes.get() - 1));
-    scroll[axis].set(withDecay({ velocity: -speed / unit, clamp: rangeOf(axis) }, onRest));
+    // A decay ends at a velocity of 1, so it is given one in multiples of the speed to end at.
+    const momentum = { velocity: -speed / RESTING_SPEED, velocityFactor: RESTING_SPEED / unit };
+    scroll[axis].set(
+      withDecay({ ...momentum, clamp: rangeOf(axis), reduceMotion: ReduceMotion.Never }, onRest),
+    );
   };
 
   /** Tells whether the chart was still moving. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
@@ -57,7 +57,8 @@ function openingPosition(layout: Layout, project: Project, today: Day): Position
 export function useViewport(project: Project, width: number): Viewport {
   const window = useWindowLayout();
   const today = useToday();
-  const zoom = useView(project.id, (view) => view.zoom);
+  // The zoom control answers at once, and the chart follows as soon as it has been drawn.
+  const zoom = useDeferredValue(useView(project.id, (view) => view.zoom));
   // Coordinates count from a day near the plan, which keeps them small enough to be exact.
   const [origin] = useState(() => summarize(project).span?.start ?? today);
   // Until it is measured, the chart is taken to fill the window, so that it draws at once.
@@ -76,6 +77,7 @@ export function useViewport(project: Project, width: number): Viewport {
   const headerHeight = grown(CHART.headerHeight, chromeScale);
   const layout: Layout = {
     origin,
+    zoom,
     dayWidth: DAY_WIDTHS[zoom],
     rowHeight: grown(CHART.rowHeight, textScale),
     barHeight: CHART.barHeight,

@@ -1,4 +1,5 @@
 import { addWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
+import { movedTask } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/project.types';
 
@@ -12,8 +13,7 @@ export function shiftTasks(isChosen: (task: Task) => boolean, days: number): Edi
     const tasks = project.tasks.map((task) => {
       if (!isChosen(task)) return task;
       const first = addWorkingDays(calendar, task.start, days);
-      const { start, end } = spanFrom(calendar, first, durationOf(calendar, task));
-      return { ...task, start, end };
+      return movedTask(task, spanFrom(calendar, first, durationOf(calendar, task)));
     });
     return { ...project, tasks };
   };

@@ -27,12 +27,19 @@ export function intentOnMove(
   'worklet';
   const { zone } = touch.hit;
   if (zone === 'start' || zone === 'end') {
-    if (touch.isMouse || (touch.isOnSelected && !touch.stoppedFling)) return zone;
+    if (touch.isMouse) return zone;
     if (distance < TOUCH.restSlop) return 'wait';
-    return now - touch.downAt >= TOUCH.restMs && !touch.stoppedFling ? zone : 'scroll';
+    const isMeant = touch.isOnSelected || now - touch.downAt >= TOUCH.restMs;
+    return isMeant && !touch.stoppedFling ? zone : 'scroll';
   }
   if (zone === 'body' && touch.isMouse) return distance < TOUCH.restSlop ? 'wait' : zone;
   return distance < TOUCH.slop ? 'wait' : 'scroll';
+}
+
+/** A resting finger rolls by a few points, which in month view would already be a day. */
+export function isOnlyWobbling(touch: Touch, x: number): boolean {
+  'worklet';
+  return !touch.hasMoved && !touch.isMouse && Math.abs(x - touch.x) < TOUCH.restSlop;
 }
 
 /** What a finished hold takes hold of. On the empty last row, that is the end of a new bar. */

@@ -1,8 +1,10 @@
+import type { Zoom } from '@/constants/chart';
 import { xOf, type Scale } from '@/planning/geometry/bars';
 import type { Day, Span } from '@/types/calendar.types';
 
 /** The chart's measures. The grid is what the name column and the date header leave. */
 export interface Layout extends Scale {
+  zoom: Zoom;
   nameWidth: number;
   headerHeight: number;
   gridWidth: number;

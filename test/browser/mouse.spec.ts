@@ -12,22 +12,15 @@ test("a right click opens a bar's menu", async ({ app }) => {
   await expect(app.button('Duplicate')).toBeVisible();
 });
 
-test('a trackpad scrolls over a bar without moving it', async ({ app, page }) => {
+test('a trackpad scrolls over a bar without moving it', async ({ app }) => {
   await app.createKitchen(30);
   const before = await middleOf(app.bar('Task 2'));
-  await app.bar('Task 2').hover();
 
-  for (let turn = 0; turn < 5; turn++) {
-    await app
-      .bar('Task 2')
-      .dispatchEvent('wheel', {
-        deltaX: 13,
-        deltaY: 13,
-        wheelDeltaY: -39,
-        clientX: before.x,
-        clientY: before.y,
-      });
-  }
+  // Playwright's own wheel turns in the notches of a mouse, and not as a trackpad does.
+  await app.bar('Task 2').evaluate((bar, { x, y }) => {
+    const swipe = { deltaY: 13, clientX: x, clientY: y, bubbles: true };
+    for (let frame = 0; frame < 5; frame++) bar.dispatchEvent(new WheelEvent('wheel', swipe));
+  }, before);
 
   await expect.poll(async () => (await middleOf(app.bar('Task 2'))).y).toBeLessThan(before.y - 10);
   await expect(app.bar('Task 2')).toHaveAccessibleName(/, 6 May/);
