@@ -18,7 +18,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
   }, [hasTwoPanes, isFocused, navigation, projectId]);
 
   return (
-    <Page>
+    <Page showsProject>
       <WithProject projectId={projectId}>
         <ProjectPane />
       </WithProject>

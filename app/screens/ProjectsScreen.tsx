@@ -34,7 +34,7 @@ export function ProjectsScreen({ route, navigation }: ScreenProps<'Projects'>) {
   }, [hasTwoPanes, chosenId, isFocused, navigation]);
 
   return (
-    <Page>
+    <Page showsProject={openId !== undefined}>
       <View style={styles.panes}>
         <View style={openId ? styles.listBeside : styles.listAlone}>
           <ProjectList openId={openId} />

@@ -3,23 +3,23 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/layout/ToastHost';
+import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-/** Enough to clear a project's toolbar. */
-const TOAST_CLEARANCE = 76;
-
 interface PageProps {
+  /** A project shows toasts itself, clear of its notices and its toolbar. */
+  showsProject?: boolean;
   children: ReactNode;
 }
 
 /** A full screen, clear of the notch. Its content runs under the home bar and pads for it. */
-export function Page({ children }: PageProps) {
+export function Page({ showsProject, children }: PageProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {children}
-      <ToastHost place={{ bottom: bottom + TOAST_CLEARANCE }} />
+      {!showsProject && <ToastHost place={{ bottom: bottom + SPACE.xxl }} />}
     </View>
   );
 }

@@ -103,7 +103,7 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost place={{ top: insets.top + SPACE.md }} />
+      <ToastHost onlyNew place={{ top: insets.top + SPACE.md }} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -12,13 +12,19 @@ import { themedStyles } from '@/hooks/useTheme';
 
 interface ToastHostProps {
   place: { top: number } | { bottom: number };
+  /** Leaves out a toast that was already showing when this host appeared. */
+  onlyNew?: boolean;
 }
 
 /** Each route has one and the top one speaks, because iOS draws a sheet above all else. */
-export function ToastHost({ place }: ToastHostProps) {
+export function ToastHost({ place, onlyNew }: ToastHostProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const toast = useStore(useStores().messages, (state) => (isFocused ? state.toast : null));
+  const { messages } = useStores();
+  const [old] = useState(() => onlyNew && messages.getState().toast);
+  const toast = useStore(messages, (state) =>
+    isFocused && state.toast !== old ? state.toast : null,
+  );
 
   useEffect(() => {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.text);

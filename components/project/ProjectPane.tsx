@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GanttChart } from '@/components/chart/GanttChart';
 import { ImageGrid } from '@/components/images/ImageGrid';
+import { ToastHost } from '@/components/layout/ToastHost';
 import { TaskList } from '@/components/list/TaskList';
 import { FirstTaskPrompt } from '@/components/project/FirstTaskPrompt';
 import { ProjectHeader } from '@/components/project/ProjectHeader';
@@ -10,7 +11,7 @@ import { ProjectNotices } from '@/components/project/ProjectNotices';
 import { ProjectToolbar, RAIL_WIDTH } from '@/components/project/ProjectToolbar';
 import { ViewControls } from '@/components/project/ViewControls';
 import { fill } from '@/components/ui/Line';
-import { SIZE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useViewport } from '@/hooks/chart/useViewport';
 import { useProject, useView } from '@/hooks/useProject';
 import { useSyncWhileOpen } from '@/hooks/useSync';
@@ -18,7 +19,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 export function ProjectPane() {
   const project = useProject();
-  const { left, right } = useSafeAreaInsets();
+  const { left, right, bottom } = useSafeAreaInsets();
   const { width, isShort, hasTwoPanes } = useWindowLayout();
   const mode = useView(project.id, (view) => view.mode);
   const contentWidth =
@@ -29,7 +30,7 @@ export function ProjectPane() {
 
   return (
     <View style={[fill, isShort && styles.sideways]}>
-      <View style={fill}>
+      <View style={[fill, isShort && { paddingBottom: bottom }]}>
         <ProjectHeader project={project}>
           <ViewControls projectId={project.id} scroll={viewport.scroll} />
         </ProjectHeader>
@@ -38,6 +39,7 @@ export function ProjectPane() {
           {mode === 'list' && !isEmpty && <TaskList project={project} />}
           {mode === 'images' && <ImageGrid project={project} width={contentWidth} />}
           {mode !== 'images' && isEmpty && <FirstTaskPrompt projectId={project.id} />}
+          <ToastHost place={{ bottom: SPACE.md }} />
         </View>
         <ProjectNotices project={project} />
       </View>

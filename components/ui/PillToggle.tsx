@@ -56,7 +56,13 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: INSET,
   },
   // The target reaches over the track's border to be a full 44 high.
-  target: { flex: 1, minHeight: SIZE.target, marginVertical: -1, paddingVertical: INSET + 1 },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZE.target,
+    marginVertical: -1,
+    paddingVertical: INSET + 1,
+  },
   pill: {
     flex: 1,
     alignItems: 'center',

@@ -13,7 +13,7 @@ import type { Span, WorkCalendar } from '@/types/calendar.types';
 
 /** Within this many points of the grid's side, a drag scrolls the chart, faster the nearer it is. */
 const EDGE_REACH = 36;
-const EDGE_POINTS_PER_MS = 0.42;
+const EDGE_DAYS_A_SECOND = { day: 10, week: 20, month: 45 };
 
 interface DragListeners {
   onLift(drag: Drag): void;
@@ -94,8 +94,8 @@ export function useDragging(
     const right = Math.max(layout.nameWidth + layout.gridWidth - EDGE_REACH, firstX + 4);
     const urge = within((x - within(x, [left, right])) / EDGE_REACH, [-1, 1]);
     if (urge === 0 || !liveDrag.get()) return;
-    const points = urge * EDGE_POINTS_PER_MS * (timeSincePreviousFrame ?? 0);
-    scroll.middleDay.set(scroll.middleDay.get() + points / layout.dayWidth);
+    const seconds = (timeSincePreviousFrame ?? 0) / 1000;
+    scroll.middleDay.set(scroll.middleDay.get() + urge * EDGE_DAYS_A_SECOND[layout.zoom] * seconds);
     follow(x);
   };
   const eachFrame = useFrameCallback(scrollAtEdge, false);

@@ -18,7 +18,7 @@ test('a trackpad scrolls over a bar without moving it', async ({ app }) => {
 
   // Playwright's own wheel turns in the notches of a mouse, and not as a trackpad does.
   await app.bar('Task 2').evaluate((bar, { x, y }) => {
-    const swipe = { deltaY: 13, clientX: x, clientY: y, bubbles: true };
+    const swipe = { deltaY: 13, wheelDeltaY: -39, clientX: x, clientY: y, bubbles: true };
     for (let frame = 0; frame < 5; frame++) bar.dispatchEvent(new WheelEvent('wheel', swipe));
   }, before);
 
