@@ -1,1 +1,1 @@
-module.exports = require('../scripts/metroConfig')(__dirname);
+module.exports = require('../metro.base.config')(__dirname);

@@ -38,14 +38,6 @@ export const offerLink = memoize((project: Project): LinkOffer => {
   return { fit: link.length > COMFORTABLE_LENGTH ? 'long' : 'fine', link };
 });
 
-/** Throws a `PlanError` when the project must go as a file. */
-export function writeLink(project: Project): string {
-  const offer = offerLink(project);
-  if (offer.fit === 'tooLong')
-    throw new PlanError('This plan is too big for a link. Send it as a file.');
-  return offer.link;
-}
-
 function findLink(text: string): RegExpExecArray | null {
   return LINK_PATTERN.exec(text.replace(WRAPPING, ''));
 }

@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 
-import type { Answers } from '@/constants/routes';
 import { createStores, type Stores } from '@/stores/appStores';
 import type { Services } from '@/types/services.types';
 import { createDateText, type DateText } from '@/utils/dateText';
@@ -11,7 +10,7 @@ export interface Runtime {
   stores: Stores;
   dateText: DateText;
   /** For each sheet that is asking something, who is waiting for the answer. */
-  askers: Map<keyof Answers, (answer: unknown) => void>;
+  askers: Map<string, (answer: unknown) => void>;
 }
 
 export function createRuntime(services: Services): Runtime {

@@ -1,11 +1,11 @@
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useReveal } from '@/hooks/useProject';
 import type { Refusal } from '@/planning/allowance';
 import { countChanges } from '@/planning/changes';
 import { describePushes } from '@/planning/describePushes';
-import { withTaskInSight } from '@/planning/rows';
 import type { EditResult } from '@/stores/projects.store';
-import type { Edit } from '@/types/edit.types';
+import type { Edit, EditOutcome } from '@/types/edit.types';
 
 /** Opens Upgrade for a locked feature, and says why for anything else. */
 export function useShowRefusal(): (refusal: Refusal) => void {
@@ -17,40 +17,38 @@ export function useShowRefusal(): (refusal: Refusal) => void {
       : messages.getState().say(refusal.message);
 }
 
-/** How screens change a project. Each function tells whether it went through, and shows why not. */
+/** How screens change a project. `edit` tells whether it went through, and shows why not. */
 export function useEditing(projectId: string) {
-  const { projects, views, messages } = useStores();
+  const { projects, messages } = useStores();
   const showRefusal = useShowRefusal();
+  const reveal = useReveal();
 
-  function wentThrough(result: EditResult) {
+  function wentThrough(result: EditResult): result is EditOutcome {
     // A toast's Undo is for the edit that raised it, so it must not outlast the next one.
     if (messages.getState().toast?.undo) messages.getState().dismiss();
     if ('refusal' in result) showRefusal(result.refusal);
     return !('refusal' in result);
   }
 
-  const undo = () => wentThrough(projects.getState().undo(projectId));
-  const redo = () => wentThrough(projects.getState().redo(projectId));
-
-  /** Selects a task and brings its bar into sight. */
-  function reveal(taskId: string) {
-    const project = projects.getState().loaded[projectId];
-    const opened = withTaskInSight(project, taskId);
-    if (opened !== project) projects.getState().put(opened);
-    views.getState().change(projectId, { selectedId: taskId, revealId: taskId });
+  function step(result: EditResult) {
+    if (wentThrough(result) && countChanges(result.changes) === 0)
+      messages.getState().say('Someone else has changed that since, so it stays.');
   }
+
+  const undo = () => step(projects.getState().undo(projectId));
+  const redo = () => step(projects.getState().redo(projectId));
 
   /** `announcement` is for an edit whose result may be out of sight. */
   function edit(change: Edit, announcement?: string): boolean {
     const result = projects.getState().edit(projectId, change);
-    wentThrough(result);
-    if ('refusal' in result) return false;
+    if (!wentThrough(result)) return false;
     const added = result.changes.tasks.find(({ before }) => !before)?.after;
-    if (added) reveal(added.id);
-    const text = describePushes(result) ?? announcement;
-    if (text && countChanges(result.changes) > 0) messages.getState().say(text, undo);
+    if (added) reveal(projectId, added.id);
+    const hasChanged = countChanges(result.changes) > 0;
+    const text = describePushes(result) ?? (hasChanged && announcement);
+    if (text) messages.getState().say(text, hasChanged ? undo : undefined);
     return true;
   }
 
-  return { edit, undo, redo, reveal };
+  return { edit, undo, redo };
 }

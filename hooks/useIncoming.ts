@@ -4,6 +4,7 @@ import { hasJoinLink } from '@/formats/drive/joinLink';
 import { isFileUrl } from '@/formats/fileName';
 import { useServices, useStores } from '@/hooks/useApp';
 import { useAppNavigation, useOpenProject } from '@/hooks/useAppNavigation';
+import { useReveal } from '@/hooks/useProject';
 import type { NotificationTarget } from '@/types/notifications.types';
 
 /** Opens the preview of pasted text or a link, or the invitation that it holds. */
@@ -16,9 +17,10 @@ export function useOpenText(): (text: string) => void {
 export function useIncoming() {
   const navigation = useAppNavigation();
   const { links, notifier } = useServices();
-  const { loading, views, messages } = useStores();
+  const { loading, messages } = useStores();
   const openProject = useOpenProject();
   const openText = useOpenText();
+  const reveal = useReveal();
 
   // Google's sign-in returns through here too, under a scheme of its own.
   const openUrl = useEffectEvent((url: string) => {
@@ -28,13 +30,14 @@ export function useIncoming() {
 
   const openTask = useEffectEvent(async ({ projectId, taskId }: NotificationTarget) => {
     const project = await loading.getState().loadProject(projectId);
-    const hasSheetOpen = navigation
-      .getState()
-      .routes.some(({ name }) => name !== 'Projects' && name !== 'Project');
+    const { routes } = navigation.getState();
+    const hasSheetOpen = routes.some(({ name }) => name !== 'Projects' && name !== 'Project');
+    if (routes.some(({ params }) => params && 'taskId' in params && params.taskId === taskId))
+      return;
     if (project && !hasSheetOpen) openProject(projectId);
     if (!project?.tasks.some(({ id }) => id === taskId))
       return messages.getState().say('That task has been deleted.');
-    views.getState().change(projectId, { selectedId: taskId, revealId: taskId });
+    reveal(projectId, taskId);
     navigation.push('TaskEditor', { projectId, taskId });
   });
 

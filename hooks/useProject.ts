@@ -2,7 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useApp';
-import { rowsOf, type Row } from '@/planning/rows';
+import { rowsOf, withTaskInSight, type Row } from '@/planning/rows';
 import { viewOf, type View } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
 
@@ -28,4 +28,15 @@ export function useRows({ tasks, phases, collapsedPhaseIds }: Project): Row[] {
     () => rowsOf({ tasks, phases }, collapsedPhaseIds),
     [tasks, phases, collapsedPhaseIds],
   );
+}
+
+/** Selects a task and brings its bar into sight, with any other change of view that is wanted. */
+export function useReveal() {
+  const { projects, views } = useStores();
+  return (projectId: string, taskId: string, view?: Partial<View>) => {
+    const project = projects.getState().loaded[projectId];
+    const opened = withTaskInSight(project, taskId);
+    if (opened !== project) projects.getState().put(opened);
+    views.getState().change(projectId, { ...view, selectedId: taskId, revealId: taskId });
+  };
 }

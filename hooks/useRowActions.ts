@@ -25,6 +25,12 @@ export function useRowActions(projectId: string) {
     else navigation.navigate('Upgrade', { feature: 'moreTasks' });
   }
 
+  /** In the phase that the user is working in. */
+  function addTaskNearSelection() {
+    const { selectedId } = viewOf(views.getState(), projectId);
+    addTask(undefined, current().tasks.find(({ id }) => id === selectedId)?.phaseId ?? undefined);
+  }
+
   /** While a dependency is being added, this completes it instead. */
   function openTask(taskId: string) {
     const { linkFromId } = viewOf(views.getState(), projectId);
@@ -51,6 +57,7 @@ export function useRowActions(projectId: string) {
   return {
     select,
     addTask,
+    addTaskNearSelection,
     openTask,
     openTaskMenu,
     deleteTask,

@@ -1,4 +1,4 @@
-import { writeEnvelope } from '@/formats/envelope/write';
+import { writeOwnFile } from '@/formats/envelope/write';
 import { writeCalendarFile } from '@/formats/export/calendarFile';
 import { writeCsv } from '@/formats/export/csv';
 import { writeMsProject } from '@/formats/export/msProject';
@@ -42,7 +42,7 @@ export function useSending() {
   };
 
   const writers: Record<Extension, () => string> = {
-    json: () => writeEnvelope(project, 'file'),
+    json: () => writeOwnFile(project),
     csv: () => writeCsv(project, calendar, device.locale),
     ics: () => writeCalendarFile(project, device.now()),
     xml: () => writeMsProject(project, calendar),

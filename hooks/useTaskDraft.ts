@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import type { Routes } from '@/constants/routes';
-import { useServices } from '@/hooks/useApp';
+import { useServices, useStores } from '@/hooks/useApp';
 import { useCalendar, useHolidayRequest } from '@/hooks/useCalendar';
 import { useToday } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
+import { useReveal } from '@/hooks/useProject';
 import { hasDraftChanged, saveDraft } from '@/planning/edits/saveDraft';
 import {
   placementAfter,
@@ -12,6 +13,7 @@ import {
   tasksInSequence,
   type Placement,
 } from '@/planning/newTasks';
+import { byId } from '@/planning/records';
 import { draftOf, problemsOf, type TaskDraft } from '@/planning/taskDraft';
 import type { Project } from '@/types/project.types';
 
@@ -27,7 +29,9 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
   const { newId } = useServices().device;
   const calendar = useCalendar(project.settings);
   const today = useToday();
-  const { edit, reveal } = useEditing(project.id);
+  const { projects } = useStores();
+  const { edit } = useEditing(project.id);
+  const reveal = useReveal();
   const taskAt = (placement: Placement) =>
     tasksInSequence([''], placement, 1, { calendar, newId })[0];
 
@@ -47,12 +51,14 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
     setTriedToSave(true);
     if (Object.values(problems).some(Boolean)) return 'invalid';
     if (!edit(saveDraft(opened, draft), announcement)) return 'refused';
-    if (draft.task.start !== opened.task.start) reveal(draft.task.id);
+    if (draft.task.start !== opened.task.start) reveal(project.id, draft.task.id);
     return 'saved';
   }
 
   function startNext() {
-    const next = draftOf(project, taskAt(placementAfter(draft.task)));
+    // As saved, since a predecessor may have pushed it.
+    const saved = byId(projects.getState().loaded[project.id].tasks).get(draft.task.id)!;
+    const next = draftOf(project, taskAt(placementAfter(saved)));
     setOpened(next);
     setDraft(next);
     setTriedToSave(false);

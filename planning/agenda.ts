@@ -17,13 +17,17 @@ function groupOf(task: Task, today: Day): keyof Agenda {
   return task.start <= today ? 'underWay' : 'starting';
 }
 
-/** The unfinished tasks that matter today and in the week ahead. */
-export function agendaOf(projects: readonly Project[], today: Day): Agenda {
+/** The unfinished tasks that matter today and in the week ahead, and any finished ones to keep. */
+export function agendaOf(
+  projects: readonly Project[],
+  today: Day,
+  keptIds: readonly string[] = [],
+): Agenda {
   const agenda: Agenda = { overdue: [], due: [], underWay: [], starting: [] };
   for (const project of projects) {
     for (const task of project.tasks) {
-      if (!task.done && task.start <= today + DAYS_AHEAD)
-        agenda[groupOf(task, today)].push({ project, task });
+      if (task.start > today + DAYS_AHEAD || (task.done && !keptIds.includes(task.id))) continue;
+      agenda[groupOf(task, today)].push({ project, task });
     }
   }
   return agenda;

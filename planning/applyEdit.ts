@@ -1,7 +1,7 @@
 import { countChanges, diffProjects } from '@/planning/changes';
+import { holdBack } from '@/planning/holdingBack';
 import { LOOP_MESSAGE, hasLoop } from '@/planning/loops';
 import { PlanError } from '@/planning/planError';
-import { decidingPredecessor } from '@/planning/pushing';
 import { settle } from '@/planning/settle';
 import { nextEditTime, stampChanges } from '@/planning/stamps';
 import type { Edit, EditContext, EditOutcome } from '@/types/edit.types';
@@ -12,20 +12,17 @@ import type { Project } from '@/types/project.types';
  * The changes it reports are one Undo step.
  */
 export function applyEdit(project: Project, edit: Edit, context: EditContext): EditOutcome {
-  const edited = edit(project, context);
-  const own = diffProjects(project, edited);
-  if (countChanges(own) === 0) return { project, changes: own };
-  if (own.dependencies.length > 0 && hasLoop(edited.dependencies))
+  const wished = edit(project, context);
+  const wishes = diffProjects(project, wished);
+  if (wishes.dependencies.length > 0 && hasLoop(wished.dependencies))
     throw new PlanError(LOOP_MESSAGE);
+
+  const { project: edited, heldBy } = holdBack(wished, wishes.tasks, context.calendar);
+  const own = heldBy ? diffProjects(project, edited) : wishes;
+  if (countChanges(own) === 0) return { project, changes: own, heldBy };
 
   const updatedAt = nextEditTime(project, context.now);
   const stamped = stampChanges({ ...edited, updatedAt }, own, context.deviceId);
   const settled = settle(stamped, own, context.calendar);
-  const changes = diffProjects(project, settled);
-
-  const held = changes.tasks.find(
-    ({ after }) => after?.stamp.updatedAt === updatedAt && after.pushedAt === updatedAt,
-  )?.after;
-  const heldBy = held && decidingPredecessor(settled, held.id, context.calendar)?.task;
-  return { project: settled, changes, heldBy };
+  return { project: settled, changes: diffProjects(project, settled), heldBy };
 }

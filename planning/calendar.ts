@@ -61,15 +61,23 @@ export function isWorkingDay(calendar: WorkCalendar, day: Day): boolean {
   return countWorkingDays(calendar, day, day) === 1;
 }
 
-/** Counts from the next working day when `day` is off. */
+/** Always a working day: from a Saturday, both 0 days and 1 day lead to Monday. */
 export function addWorkingDays(calendar: WorkCalendar, day: Day, days: number): Day {
   'worklet';
+  if (days > 0) return workingDayAt(calendar, workingDayNumber(calendar, day + 1) + days - 1);
   return workingDayAt(calendar, workingDayNumber(calendar, day) + days);
 }
 
 export function workingDayOnOrAfter(calendar: WorkCalendar, day: Day): Day {
   'worklet';
   return addWorkingDays(calendar, day, 0);
+}
+
+/** The days that `addWorkingDays` must add to reach `to`, or the working day after it. */
+export function workingDaysUntil(calendar: WorkCalendar, from: Day, to: Day): number {
+  return to > from
+    ? countWorkingDays(calendar, from + 1, to - 1) + 1
+    : countWorkingDays(calendar, from, to - 1);
 }
 
 /** At least 1, also for a task that was typed onto days off. */

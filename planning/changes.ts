@@ -59,3 +59,13 @@ export function replaceRecords<T extends Stamped>(
   const added = [...waiting.values()].filter((record) => record !== undefined);
   return result.concat(records.slice(index), added);
 }
+
+/** Whether two versions of a record differ only in when they were made. */
+export function hasSameContent<T extends Stamped>(a: T | undefined, b: T | undefined): boolean {
+  if (a === b) return true;
+  if (!a || !b) return false;
+  for (const field in a) {
+    if (a[field] !== b[field] && field !== 'stamp' && field !== 'pushedAt') return false;
+  }
+  return true;
+}

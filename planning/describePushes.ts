@@ -5,7 +5,6 @@ import { countText } from '@/utils/countText';
 
 /** What dependencies did to an edit, in words, or null when they did nothing. */
 export function describePushes({ changes, heldBy }: EditOutcome): string | null {
-  if (heldBy) return `Has to wait for “${heldBy.name}”`;
   let moved = 0;
   let hasPushed = false;
   for (const change of changes.tasks) {
@@ -13,5 +12,9 @@ export function describePushes({ changes, heldBy }: EditOutcome): string | null 
     moved++;
     hasPushed ||= isKnockOn(change);
   }
-  return hasPushed ? `Moved ${countText(moved, 'task')}` : null;
+  const facts = [
+    heldBy && `Has to wait for “${heldBy.name}”`,
+    hasPushed && `Moved ${countText(moved, 'task')}`,
+  ];
+  return facts.filter(Boolean).join(' · ') || null;
 }

@@ -1,11 +1,11 @@
-import { addWorkingDays, countWorkingDays } from '@/planning/calendar';
-import { diffProjects, diffRecords } from '@/planning/changes';
+import { applyEdit } from '@/planning/applyEdit';
+import { addWorkingDays, workingDaysUntil } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
 import { shiftTasks } from '@/planning/edits/shift';
 import { updateTask } from '@/planning/edits/tasks';
 import type { Target } from '@/planning/geometry/hitTest';
-import { settle } from '@/planning/settle';
 import { dragSpan, type Grip } from '@/planning/snapping';
+import { summarize } from '@/planning/summary';
 import type { Span } from '@/types/calendar.types';
 import type { Edit, EditTools } from '@/types/edit.types';
 import type { Project, Task } from '@/types/project.types';
@@ -18,6 +18,8 @@ export interface Drag extends Pick<Target, 'id' | 'shape'> {
 }
 
 export interface DragPreview {
+  /** Where the bar itself would land, which a predecessor may make later than the finger. */
+  landing: Span;
   /** By id, each task that letting go would move, as it would then be. */
   landings: ReadonlyMap<string, Task>;
   /** By how many calendar days the project's end would move. */
@@ -25,10 +27,14 @@ export interface DragPreview {
 }
 
 export function dropEdit({ id, shape, from, to }: Drag): Edit {
-  if (shape !== 'phase') return updateTask(id, { start: to.start, end: to.end });
   return (project, tools) => {
-    const days = countWorkingDays(tools.calendar, from.start, to.start - 1);
-    return shiftTasks((task) => task.phaseId === id, days)(project, tools);
+    if (shape === 'phase') {
+      const days = workingDaysUntil(tools.calendar, from.start, to.start);
+      return shiftTasks((task) => task.phaseId === id, days)(project, tools);
+    }
+    // Asked again, because a sync may have made the task a milestone while it was in the hand.
+    const end = project.tasks.find((task) => task.id === id)?.isMilestone ? to.start : to.end;
+    return updateTask(id, { start: to.start, end })(project, tools);
   };
 }
 
@@ -38,18 +44,23 @@ export function nudgeEdit({ id, shape, span }: Target, grip: Grip, direction: -1
     if (!span) return project;
     const { calendar } = tools;
     const day = grip === 'end' ? span.end : span.start;
-    const days = direction > 0 ? 1 : addWorkingDays(calendar, day, -1) - day;
+    const days = addWorkingDays(calendar, day, direction) - day;
     const to = dragSpan(span, grip, days, calendar);
     return dropEdit({ id, shape, grip, from: span, to })(project, tools);
   };
 }
 
 export function previewDrop(project: Project, drag: Drag, tools: EditTools): DragPreview {
-  const dropped = dropEdit(drag)(project, tools);
-  const { tasks } = settle(dropped, diffProjects(project, dropped), tools.calendar);
+  const dropped = applyEdit(project, dropEdit(drag), { ...tools, deviceId: '', now: 0 });
   const landings = new Map<string, Task>();
-  for (const { after } of diffRecords(project.tasks, tasks))
-    if (after) landings.set(after.id, after);
-  const endOf = (list: Task[]) => overallSpan(list)?.end ?? 0;
-  return { landings, endShift: endOf(tasks) - endOf(project.tasks) };
+  for (const { after } of dropped.changes.tasks) if (after) landings.set(after.id, after);
+  const carried = dropped.project.tasks.filter(
+    ({ id, phaseId }) => id === drag.id || phaseId === drag.id,
+  );
+  const endOf = (version: Project) => summarize(version).span?.end ?? 0;
+  return {
+    landing: overallSpan(carried) ?? drag.to,
+    landings,
+    endShift: endOf(dropped.project) - endOf(project),
+  };
 }

@@ -12,10 +12,15 @@ export function placementAfter(task: Task): Placement {
   return { start: task.end + 1, phaseId: task.phaseId, colour: task.colour };
 }
 
+/** The task that a new one follows: its phase's last, or the plan's last while the phase is empty. */
+export function lastTaskIn({ tasks }: Project, phaseId: string | null): Task | undefined {
+  return tasks.findLast((task) => task.phaseId === phaseId) ?? tasks.at(-1);
+}
+
 /** At the end of a phase, or of the whole plan, and not in the past. */
 export function placementAtEnd(project: Project, today: Day, givenPhaseId?: string): Placement {
   const phaseId = givenPhaseId ?? project.phases.at(-1)?.id ?? null;
-  const last = project.tasks.findLast((task) => task.phaseId === phaseId) ?? project.tasks.at(-1);
+  const last = lastTaskIn(project, phaseId);
   if (!last) return { start: today, phaseId, colour: DEFAULT_COLOUR };
   return { start: Math.max(today, last.end + 1), phaseId, colour: last.colour };
 }

@@ -10,7 +10,7 @@ type Schedule = Pick<Project, 'tasks' | 'dependencies' | 'updatedAt'>;
 /** The first date after a predecessor's end and the lag. It may be a day off. */
 export function earliestStart(calendar: WorkCalendar, end: Day, lagDays: number): Day {
   if (lagDays === 0) return end + 1;
-  return addWorkingDays(calendar, end + 1, lagDays - 1) + 1;
+  return addWorkingDays(calendar, end, lagDays) + 1;
 }
 
 /** By how many days a link is broken, as when its successor's date is fixed. */
@@ -39,14 +39,14 @@ export function pushTasks(
   const hasChanged = new Uint8Array(graph.nodes.size);
   const earliest = new Int32Array(graph.nodes.size).fill(ALLOWED_DAYS.start);
 
-  function holdBack({ to: { index }, link }: GraphEdge, predecessorEnd: Day) {
+  function constrain({ to: { index }, link }: GraphEdge, predecessorEnd: Day) {
     const allowed = earliestStart(calendar, predecessorEnd, link.lagDays);
     if (allowed > earliest[index]) earliest[index] = allowed;
   }
 
   for (const { index, incoming } of changedNodes) {
     hasChanged[index] = 1;
-    for (const edge of incoming) holdBack(edge, tasks[positions[edge.from.index]].end);
+    for (const edge of incoming) constrain(edge, tasks[positions[edge.from.index]].end);
   }
 
   graph.sorted.forEach(({ index, outgoing }) => {
@@ -63,7 +63,7 @@ export function pushTasks(
     } else if (!hasChanged[index]) {
       return;
     }
-    for (let edge = 0; edge < outgoing.length; edge++) holdBack(outgoing[edge], task.end);
+    for (let edge = 0; edge < outgoing.length; edge++) constrain(outgoing[edge], task.end);
   });
   return tasks;
 }

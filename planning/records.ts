@@ -83,7 +83,11 @@ export function blankTask(
 }
 
 /** Spelled out, because one edit can move thousands of tasks and a spread takes several times as long. */
-export function movedTask(task: Task, { start, end }: Span, pushedAt = task.pushedAt): Task {
+export function movedTask(
+  task: Task,
+  { start, end }: Span,
+  pushedAt = task.pushedAt,
+): Required<Task> {
   const { id, stamp, name, isMilestone, isFixed, progress, done, colour, notes, phaseId, order } =
     task;
   return {

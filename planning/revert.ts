@@ -1,4 +1,5 @@
-import { diffProjects, replaceRecords } from '@/planning/changes';
+import { diffProjects, hasSameContent, replaceRecords } from '@/planning/changes';
+import type { Step } from '@/planning/history';
 import { linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
 import { ownerIdsOf } from '@/planning/merge/versions';
 import {
@@ -11,18 +12,8 @@ import {
 } from '@/planning/records';
 import { settle, tidy } from '@/planning/settle';
 import { isKnockOn, nextEditTime, stampChanges } from '@/planning/stamps';
-import type { Change, Changes, EditContext, EditOutcome } from '@/types/edit.types';
+import type { Change, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project, Stamped, Task } from '@/types/project.types';
-
-/** Stamps are left out, because taking back a later step has renewed them. */
-function hasSameContent<T extends Stamped>(a: T | undefined, b: T | undefined): boolean {
-  if (a === b) return true;
-  if (!a || !b) return false;
-  for (const field in a) {
-    if (a[field] !== b[field] && field !== 'stamp' && field !== 'pushedAt') return false;
-  }
-  return true;
-}
 
 function restoreEdited(records: Stamped[], changes: Change<Stamped>[]): Stamped[] {
   const restored = new Map<string, Stamped | undefined>();
@@ -73,20 +64,16 @@ function withoutMisfits(project: Project): Project {
  * A record that someone else has changed since is left alone, and when a merge has come between,
  * what is restored is made to fit their work.
  */
-export function revert(
-  project: Project,
-  step: Changes,
-  context: EditContext & { hasMerged: boolean },
-): EditOutcome {
+export function revert(project: Project, step: Step, context: EditContext): EditOutcome {
   let restored = { ...project, updatedAt: nextEditTime(project, context.now) };
   for (const kind of RECORD_KINDS) {
     restored = withRecords(restored, kind, restoreEdited(recordsOf(project, kind), step[kind]));
   }
-  if (context.hasMerged) restored = withoutMisfits(withTasksInUse(restored, project));
+  if (step.predatesMerge) restored = withoutMisfits(withTasksInUse(restored, project));
 
   restored = stampChanges(restored, diffProjects(project, restored), context.deviceId);
   restored = restoreKnockOns(restored, step.tasks);
-  restored = context.hasMerged
+  restored = step.predatesMerge
     ? settle(restored, diffProjects(project, restored), context.calendar)
     : tidy(restored);
   return { project: restored, changes: diffProjects(project, restored) };

@@ -20,6 +20,28 @@ export function isPhaseRow(row: Row): row is PhaseRow {
   return 'phase' in row;
 }
 
+const latestRows = new WeakMap<Phase, PhaseRow>();
+
+/** The same object for as long as nothing in the phase changes, so that its row does not render. */
+function phaseRow(phase: Phase, tasks: Task[], isCollapsed: boolean): PhaseRow {
+  const latest = latestRows.get(phase);
+  const hasSameTasks =
+    latest?.tasks.length === tasks.length &&
+    latest.tasks.every((task, index) => task === tasks[index]);
+  if (hasSameTasks && latest.isCollapsed === isCollapsed) return latest;
+
+  const row = {
+    id: phase.id,
+    phase,
+    tasks,
+    span: overallSpan(tasks),
+    progress: overallProgress(tasks),
+    isCollapsed,
+  };
+  latestRows.set(phase, row);
+  return row;
+}
+
 /** Tasks outside any phase come first, as do those whose phase another device has deleted. */
 export function rowsOf(
   { tasks, phases }: Pick<Project, 'tasks' | 'phases'>,
@@ -35,15 +57,7 @@ export function rowsOf(
   for (const phase of phases) {
     const own = members.get(phase.id)!;
     const isCollapsed = collapsed.has(phase.id);
-    const span = overallSpan(own);
-    rows.push({
-      id: phase.id,
-      phase,
-      tasks: own,
-      span,
-      progress: overallProgress(own),
-      isCollapsed,
-    });
+    rows.push(phaseRow(phase, own, isCollapsed));
     if (!isCollapsed) for (const task of own) rows.push(task);
   }
   return rows;

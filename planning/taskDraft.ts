@@ -44,10 +44,6 @@ export function withDuration(
   return withFields(draft, { end: spanFrom(calendar, draft.task.start, duration).end });
 }
 
-export function withMilestone(draft: TaskDraft, isMilestone: boolean): TaskDraft {
-  return withFields(draft, { isMilestone, end: draft.task.start });
-}
-
 /** A row that was added and left empty is no item. */
 export function writtenItems(checklist: ChecklistItem[]): ChecklistItem[] {
   return checklist.filter((item) => item.text.trim() !== '');

@@ -1,4 +1,4 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { getStringAsync } from 'expo-clipboard';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Share } from 'react-native';
 
@@ -24,8 +24,4 @@ export const phoneLinks: Links = {
   },
 
   readClipboard: () => getStringAsync(),
-
-  async copyText(text) {
-    await setStringAsync(text);
-  },
 };

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { refuseEdit, refuseProject, type Refusal } from '@/planning/allowance';
 import { applyEdit } from '@/planning/applyEdit';
-import { NO_HISTORY, withStep, type History } from '@/planning/history';
+import { NO_HISTORY, afterMerge, withStep, type History } from '@/planning/history';
 import { PlanError } from '@/planning/planError';
 import { revert } from '@/planning/revert';
 import { summarize } from '@/planning/summary';
@@ -53,6 +53,7 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
     const historyOf = (projectId: string) => get().histories[projectId] ?? NO_HISTORY;
     const othersThan = (projectId: string) => get().summaries.filter(({ id }) => id !== projectId);
 
+    // Saving, reminders and sync each watch for this, from `startBackgroundWork`.
     function commit(project: Project, history: History) {
       set({
         loaded: { ...get().loaded, [project.id]: project },
@@ -67,7 +68,6 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
         newId: device.newId,
         deviceId: get().deviceId,
         now: device.now(),
-        hasMerged: historyOf(project.id).hasMerged,
       };
     }
 
@@ -133,7 +133,7 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
       undo: (projectId) => moveStep(projectId, 'undo', 'redo'),
       redo: (projectId) => moveStep(projectId, 'redo', 'undo'),
       put: (project) => commit(project, historyOf(project.id)),
-      putMerged: (project) => commit(project, { ...historyOf(project.id), hasMerged: true }),
+      putMerged: (project) => commit(project, afterMerge(historyOf(project.id))),
     };
   });
 }

@@ -52,5 +52,4 @@ export interface Links {
   shareText(text: string): Promise<void>;
   /** Only on a tap, since iOS asks the user. Empty when they refuse. */
   readClipboard(): Promise<string>;
-  copyText(text: string): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
@@ -12,7 +13,9 @@ import { useClose } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 
 export function TodayScreen() {
-  const agenda = useAgenda();
+  // A ticked task keeps its place, so that the next row does not slide under the finger.
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const agenda = useAgenda(tickedIds);
   const dates = useDateText();
   const today = useToday();
   const close = useClose();
@@ -31,7 +34,11 @@ export function TodayScreen() {
             </Label>
           </View>
         </Line>
-        {agenda ? <AgendaList agenda={agenda} /> : <Working label="Reading your projects…" />}
+        {agenda ? (
+          <AgendaList agenda={agenda} onTick={(id) => setTickedIds([...tickedIds, id])} />
+        ) : (
+          <Working label="Reading your projects…" />
+        )}
       </View>
     </Page>
   );

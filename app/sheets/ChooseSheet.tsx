@@ -14,7 +14,7 @@ const MOST_WITHOUT_SEARCH = 10;
 
 export function ChooseSheet({ route }: ScreenProps<'Choose'>) {
   const { title, options, chosen } = route.params;
-  const answer = useAnswer('Choose');
+  const answer = useAnswer<'Choose'>();
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
 

@@ -7,7 +7,7 @@ import { useAnswer } from '@/hooks/useAsk';
 
 export function ConfirmSheet({ route }: ScreenProps<'Confirm'>) {
   const { title, detail, action, cancel = 'Cancel' } = route.params;
-  const answer = useAnswer('Confirm');
+  const answer = useAnswer<'Confirm'>();
   const close = useClose();
   return (
     <Sheet title={title}>

@@ -8,10 +8,8 @@ import { Line } from '@/components/ui/Line';
 import { NoMatches, SearchField } from '@/components/ui/SearchField';
 import { TierTag } from '@/components/ui/TierTag';
 import { SPACE } from '@/constants/theme';
-import { useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
+import { useProject, useReveal } from '@/hooks/useProject';
 import { useTaskStates } from '@/hooks/useTaskStates';
 import { useGate } from '@/hooks/useTier';
 import { findTasks, type Search } from '@/planning/find';
@@ -21,8 +19,7 @@ const EVERYTHING: Search = { query: '', notDone: false, late: false, milestones:
 
 export function FindSheet() {
   const project = useProject();
-  const { views } = useStores();
-  const { reveal } = useEditing(project.id);
+  const reveal = useReveal();
   const stateOf = useTaskStates(project);
   const gate = useGate();
   const close = useClose();
@@ -33,8 +30,7 @@ export function FindSheet() {
     setSearch({ ...search, [filter]: !search[filter] });
 
   function show(taskId: string) {
-    views.getState().change(project.id, { mode: 'gantt' });
-    reveal(taskId);
+    reveal(project.id, taskId, { mode: 'gantt' });
     close();
   }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { DriveProjectsRow } from '@/components/drive/DriveProjectsRow';
@@ -12,6 +13,7 @@ import { FILE_REFUSAL, textOfFile } from '@/formats/received';
 import { useServices } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useOpenText } from '@/hooks/useIncoming';
 
 export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
@@ -21,6 +23,9 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   const [pasteProblem, setPasteProblem] = useState<string | null>(null);
   const [fileProblem, setFileProblem] = useState<string | null>(null);
   const attempt = useAttempt(setFileProblem);
+  const isFocused = useIsFocused();
+  // Under its preview the text has done its work, and adding the project may close this sheet.
+  useDiscardGuard(isFocused && text.trim() !== '');
 
   async function pickFile() {
     setFileProblem(null);

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ProjectNameForm } from '@/components/project/ProjectNameForm';
@@ -11,10 +11,10 @@ import { useProjectActions } from '@/hooks/useProjectActions';
 export function NewProjectSheet({ navigation }: ScreenProps<'NewProject'>) {
   const { blank, add } = useProjectActions();
   const openProject = useOpenProject();
-  const isFocused = useIsFocused();
+  const isUnderTemplates = useNavigationState(({ routes }) => routes.at(-1)?.name === 'Templates');
   const [name, setName] = useState('');
   // The Template Picker takes the name along, so it may close this sheet without a question.
-  const leave = useDiscardGuard(isFocused && name.trim() !== '');
+  const leave = useDiscardGuard(!isUnderTemplates && name.trim() !== '');
 
   function create(typed: string) {
     const project = blank(typed);

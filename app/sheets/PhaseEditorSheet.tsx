@@ -23,16 +23,16 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
   const { edit } = useEditing(project.id);
   const phases = byId(project.phases);
   const [id] = useState(() => route.params.phaseId ?? newId());
-  const savedName = phases.get(id)?.name ?? '';
-  const [name, setName] = useState(savedName);
+  const [opened] = useState(phases.get(id)?.name ?? '');
+  const [name, setName] = useState(opened);
   const [membership, setMembership] = useState<ReadonlyMap<string, boolean>>(new Map());
   const [hasTried, setTried] = useState(false);
   const problem = nameProblem(name, TEXT_LIMITS.phaseName);
-  const leave = useDiscardGuard(name.trim() !== savedName || membership.size > 0);
+  const leave = useDiscardGuard(name.trim() !== opened || membership.size > 0);
 
   function save() {
     setTried(true);
-    if (!problem && edit(savePhase(id, name.trim(), membership))) leave();
+    if (!problem && edit(savePhase(id, { opened, typed: name.trim() }, membership))) leave();
   }
 
   function rowFor(task: Task) {

@@ -17,7 +17,7 @@ export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) 
   const { taskId, linkedIds } = route.params;
   const { tasks, dependencies } = useProject();
   const { messages } = useStores();
-  const answer = useAnswer('PickPredecessor');
+  const answer = useAnswer<'PickPredecessor'>();
   const dates = useDateText();
   const [query, setQuery] = useState('');
   const candidates = likelyPredecessors(tasks, taskId, linkedIds);

@@ -16,10 +16,11 @@ import { useCalendar, useHolidayRequest } from '@/hooks/useCalendar';
 import { useToday } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
-import { addWorkingDays, countWorkingDays } from '@/planning/calendar';
+import { addWorkingDays, workingDaysUntil } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
 import { shiftTasks } from '@/planning/edits/shift';
 import type { Task } from '@/types/project.types';
+import { afterPaint } from '@/utils/afterPaint';
 import { countText } from '@/utils/countText';
 
 const SCOPES = [
@@ -53,7 +54,8 @@ export function ShiftPlanSheet() {
   const count = countText(chosen.length, 'task');
   useHolidayRequest(settings, shifted);
 
-  function shift() {
+  async function shift() {
+    await afterPaint();
     if (edit(shiftTasks(isChosen, days), `Moved ${count}`)) close();
   }
 
@@ -97,7 +99,7 @@ export function ShiftPlanSheet() {
         <DayField
           label="New start"
           value={shifted.start}
-          onChange={(day) => setDays(countWorkingDays(calendar, span.start, day - 1))}
+          onChange={(day) => setDays(workingDaysUntil(calendar, span.start, day))}
         />
       </Section>
       {tasks.some((task) => task.isFixed) && (

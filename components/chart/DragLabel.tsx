@@ -27,8 +27,7 @@ export function DragLabel({ drag, preview, settings, index, layout, shownY }: Dr
   const styles = useStyles();
   const dates = useDateText();
   const calendar = useCalendar(settings);
-  const { landings, endShift } = preview;
-  const landing = landings.get(drag.id) ?? drag.to;
+  const { landing, landings, endShift } = preview;
   const length = durationText(durationOf(calendar, landing), settings.workingDaysOnly);
   const landingText = spanText(landing, dates.withWeekday);
 

@@ -11,6 +11,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { TextField } from '@/components/ui/TextField';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { Working } from '@/components/ui/Working';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { writeJoinLink } from '@/formats/drive/joinLink';
@@ -54,14 +55,7 @@ export function PeopleSection({ projectId, link }: PeopleSectionProps) {
                 {[...person.name][0]?.toUpperCase()}
               </Label>
             </View>
-            <View style={fill}>
-              <Label kind="strong" numberOfLines={1}>
-                {person.name}
-              </Label>
-              <Label kind="caption" ink="muted" numberOfLines={1}>
-                {person.email}
-              </Label>
-            </View>
+            <TitleAndDetail title={person.name} detail={person.email} />
             {person.role === 'owner' && <Tag label="Owner" />}
             {person.role !== 'owner' && isOwner && (
               <GlyphButton
@@ -72,14 +66,6 @@ export function PeopleSection({ projectId, link }: PeopleSectionProps) {
             )}
           </Line>
         ))}
-        <MenuRow
-          icon="link"
-          label="Send join link"
-          detail="It works only for people who are invited and have Premium"
-          onPress={() =>
-            attempt(() => links.shareText(writeJoinLink(link)), "The link couldn't be sent.")
-          }
-        />
       </Panel>
       {isOwner && (
         <Line>
@@ -98,12 +84,23 @@ export function PeopleSection({ projectId, link }: PeopleSectionProps) {
         </Line>
       )}
       <FieldError message={problem} />
+      <Panel isFlush>
+        {' '}
+        <MenuRow
+          icon="link"
+          label="Send join link"
+          detail="It works only for people who are invited and have Premium"
+          onPress={() =>
+            attempt(() => links.shareText(writeJoinLink(link)), "The link couldn't be sent.")
+          }
+        />
+      </Panel>
     </Section>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  person: { paddingHorizontal: SPACE.inset, paddingTop: SPACE.cards },
+  person: { paddingHorizontal: SPACE.inset, paddingVertical: SPACE.cards },
   initial: {
     width: 36,
     height: 36,

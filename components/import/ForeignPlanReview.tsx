@@ -54,6 +54,14 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
       notes={sentences}
       problem={problem}
       isUpdating={applied !== choices}
+      columns={
+        sheet && (
+          <ColumnChoices
+            {...sheet}
+            onChange={(roles) => choose({ roles: { ...choices.roles, ...roles } })}
+          />
+        )
+      }
     >
       {dateQuestion && (
         <Section title={`Which date is ${dateQuestion.example}?`}>
@@ -93,12 +101,6 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
             />
           )}
         </Section>
-      )}
-      {sheet && (
-        <ColumnChoices
-          {...sheet}
-          onChange={(roles) => choose({ roles: { ...choices.roles, ...roles } })}
-        />
       )}
     </PlanReview>
   );

@@ -27,12 +27,21 @@ interface PlanReviewProps {
   /** Why the project cannot be added as it stands. */
   problem?: string | null;
   isUpdating?: boolean;
-  /** The choices that shape the project. */
+  /** Stands last, under the notes, which matter more. */
+  columns?: ReactNode;
+  /** The questions that shape the project. */
   children?: ReactNode;
 }
 
 /** What an import found. Nothing is added until "Add project". */
-export function PlanReview({ project, notes, problem, isUpdating, children }: PlanReviewProps) {
+export function PlanReview({
+  project,
+  notes,
+  problem,
+  isUpdating,
+  columns,
+  children,
+}: PlanReviewProps) {
   const { addCopy } = useProjectActions();
   const openProject = useOpenProject();
   const dates = useDateText();
@@ -114,6 +123,7 @@ export function PlanReview({ project, notes, problem, isUpdating, children }: Pl
           </Panel>
         </Section>
       )}
+      {columns}
     </Sheet>
   );
 }

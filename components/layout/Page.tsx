@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapShield } from '@/components/layout/DoubleTapShield';
 import { ToastHost } from '@/components/layout/ToastHost';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
@@ -20,6 +21,7 @@ export function Page({ showsProject, children }: PageProps) {
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {children}
       {!showsProject && <ToastHost place={{ bottom: bottom + SPACE.xxl }} />}
+      <DoubleTapShield />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { DoubleTapShield } from '@/components/layout/DoubleTapShield';
 import { SheetFooter } from '@/components/layout/SheetFooter';
 import { SheetHeader } from '@/components/layout/SheetHeader';
 import { ToastHost } from '@/components/layout/ToastHost';
@@ -104,6 +105,7 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
         </View>
       </KeyboardAvoidingView>
       <ToastHost onlyNew place={{ top: insets.top + SPACE.md }} />
+      <DoubleTapShield />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
-import { CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { CHROME_TEXT_SCALE, CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -35,13 +35,19 @@ export function ToastHost({ place, onlyNew }: ToastHostProps) {
     <View style={[styles.host, place]}>
       <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>
         <View style={styles.message}>
-          <Label role="alert" kind="strong" ink="onNavy">
+          <Label
+            role="alert"
+            kind="strong"
+            ink="onNavy"
+            numberOfLines={4}
+            maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+          >
             {toast.text}
           </Label>
         </View>
         {toast.undo && (
           <Tappable aria-label="Undo this change" onPress={toast.undo} style={styles.undo}>
-            <Label kind="title" ink="onNavy">
+            <Label kind="title" ink="onNavy" isChrome>
               {' · '}
               <Label kind="title" ink="onNavy" style={styles.underlined}>
                 Undo

@@ -20,16 +20,22 @@ interface TaskCardProps extends Partial<TaskState> {
   projectId: string;
   projectName?: string;
   task: Task;
+  onTick?(taskId: string): void;
   /** Stands at the card's right edge. */
   children?: ReactNode;
 }
 
 /** A task to tick off, open, hold for its menu, or swipe for a day's delay or Delete. */
-export function TaskCard({ projectId, task, children, ...line }: TaskCardProps) {
+export function TaskCard({ projectId, task, onTick, children, ...line }: TaskCardProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { edit } = useEditing(projectId);
   const { openTask, openTaskMenu, deleteTask } = useRowActions(projectId);
+
+  function tick(done: boolean) {
+    onTick?.(task.id);
+    edit(setDone(task.id, done));
+  }
 
   const delay = () =>
     edit(
@@ -70,13 +76,7 @@ export function TaskCard({ projectId, task, children, ...line }: TaskCardProps) 
       containerStyle={styles.spaced}
     >
       <View style={[styles.card, !children && styles.padded]}>
-        <CheckCircle
-          label={`${task.name} done`}
-          isChecked={task.done}
-          onChange={(done) =>
-            edit(setDone(task.id, done), line.projectName && `“${task.name}” is done`)
-          }
-        />
+        <CheckCircle label={`${task.name} done`} isChecked={task.done} onChange={tick} />
         <TaskLine
           task={task}
           {...line}

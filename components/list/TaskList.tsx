@@ -1,24 +1,18 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import ReorderableList from 'react-native-reorderable-list';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
+import { PhaseHeading } from '@/components/list/PhaseHeading';
 import { TaskCard } from '@/components/list/TaskCard';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Glyph } from '@/components/ui/Glyph';
-import { Label } from '@/components/ui/Label';
-import { Line, fill } from '@/components/ui/Line';
 import { ReorderGrip, useGripGesture } from '@/components/ui/ReorderGrip';
-import { Tappable } from '@/components/ui/Tappable';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { SIZE, SPACE } from '@/constants/theme';
-import { useDateText } from '@/hooks/useDateText';
+import { SPACE } from '@/constants/theme';
 import { useEditing } from '@/hooks/useEditing';
 import { useRows } from '@/hooks/useProject';
 import { useRowActions } from '@/hooks/useRowActions';
 import { useTaskStates } from '@/hooks/useTaskStates';
-import { stepPhase } from '@/planning/edits/phases';
 import { moveRow } from '@/planning/edits/reorder';
-import { isPhaseRow, type PhaseRow, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/rows';
 import type { TaskState } from '@/planning/taskState';
 import type { Project, Task } from '@/types/project.types';
 
@@ -33,6 +27,14 @@ export function TaskList({ project }: TaskListProps) {
   const { addTask } = useRowActions(project.id);
   const gripGesture = useGripGesture();
 
+  const [dropCount, setDropCount] = useState(0);
+
+  // Rows stay where the drag left them until the list renders, also when the drop changed nothing.
+  function drop({ from, to }: ReorderableListReorderEvent) {
+    edit(moveRow(rows[from].id, to - from));
+    setDropCount(dropCount + 1);
+  }
+
   function renderRow({ item }: { item: Row }) {
     if (isPhaseRow(item)) return <PhaseHeading projectId={project.id} row={item} />;
     return <TaskItem projectId={project.id} task={item} {...stateOf(item)} />;
@@ -45,7 +47,8 @@ export function TaskList({ project }: TaskListProps) {
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
       panGesture={gripGesture}
-      onReorder={({ from, to }) => edit(moveRow(rows[from].id, to - from))}
+      onReorder={drop}
+      extraData={dropCount}
       initialNumToRender={8}
       windowSize={5}
       ListFooterComponent={
@@ -73,49 +76,6 @@ const TaskItem = memo(function TaskItem(props: TaskItemProps) {
   );
 });
 
-interface PhaseHeadingProps {
-  projectId: string;
-  row: PhaseRow;
-}
-
-function PhaseHeading({ projectId, row }: PhaseHeadingProps) {
-  const dates = useDateText();
-  const { edit } = useEditing(projectId);
-  const { togglePhase, openPhaseMenu } = useRowActions(projectId);
-  const { name } = row.phase;
-
-  return (
-    <Line gap={0} style={styles.item}>
-      <Tappable
-        aria-label={name}
-        aria-expanded={!row.isCollapsed}
-        onPress={() => togglePhase(row.id)}
-        style={fill}
-      >
-        <Line style={styles.heading}>
-          <Glyph name={row.isCollapsed ? 'forward' : 'down'} ink="muted" />
-          <View style={fill}>
-            <Label kind="title" numberOfLines={2}>
-              {name}
-            </Label>
-            <Label kind="small" ink="muted">
-              {row.span ? `${dates.span(row.span)} · ${row.progress}% done` : 'No tasks'}
-            </Label>
-          </View>
-        </Line>
-      </Tappable>
-      <GlyphButton
-        icon="more"
-        label={`Actions for ${name}`}
-        onPress={() => openPhaseMenu(row.id)}
-      />
-      <ReorderGrip name={name} onStep={(places) => edit(stepPhase(row.id, places))} />
-    </Line>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
-  item: { paddingBottom: SPACE.sm },
-  heading: { minHeight: SIZE.target },
 });

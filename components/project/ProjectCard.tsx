@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Label } from '@/components/ui/Label';
-import { Line, fill } from '@/components/ui/Line';
+import { Line } from '@/components/ui/Line';
 import { Meter } from '@/components/ui/Meter';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { CORNER, SPACE } from '@/constants/theme';
 import { useAppNavigation, useOpenProject } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
@@ -40,14 +40,7 @@ export const ProjectCard = memo(function ProjectCard({ summary, isOpen }: Projec
       >
         <Line gap={SPACE.cards} style={styles.top}>
           <View style={[styles.stripe, { backgroundColor: colour }]} />
-          <View style={fill}>
-            <Label kind="title" numberOfLines={2}>
-              {name}
-            </Label>
-            <Label kind="caption" ink="muted">
-              {facts}
-            </Label>
-          </View>
+          <TitleAndDetail kind="title" title={name} detail={facts} />
           {isShared && <Tag label="Shared" />}
         </Line>
         <Meter percent={progress} colour={colour} />

@@ -1,6 +1,9 @@
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { SyncNotice } from '@/components/drive/SyncNotice';
+import { OverrunNotice } from '@/components/project/OverrunNotice';
 import { SaveNotice } from '@/components/project/StorageNotices';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { HolidayNotice } from '@/components/settings/HolidayNotice';
@@ -33,38 +36,44 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
     describeSlip(project),
     slack && countText(criticalCount, 'critical task'),
   ].filter(Boolean);
+  const stopLinking = useCallback(
+    () => views.getState().change(project.id, { linkFromId: null }),
+    [views, project.id],
+  );
+  // Out of this notice's sight, a tap on a task must open it again.
+  useFocusEffect(useCallback(() => stopLinking, [stopLinking]));
 
   return (
-    <NoticeDock>
-      {linkFrom && (
-        <Notice
-          icon="link"
-          tone="action"
-          title={`Tap the task that starts after “${linkFrom.name}”`}
-        >
-          <ActionButton
-            look="link"
-            label="Cancel"
-            onPress={() => views.getState().change(project.id, { linkFromId: null })}
-          />
-        </Notice>
-      )}
-      <SaveNotice />
-      <SyncNotice project={project} onlyWhenStuck />
-      {project.reminders.length > 0 && <PermissionNotice />}
-      <HolidayNotice settings={project.settings} />
-      {verdicts.length > 0 && (
-        <View style={styles.verdicts}>
-          <Label kind="tag" ink="muted" isChrome>
-            {verdicts.join(' · ')}
-          </Label>
-        </View>
-      )}
-    </NoticeDock>
+    <ScrollView alwaysBounceVertical={false} style={styles.dock}>
+      <NoticeDock>
+        {linkFrom && (
+          <Notice
+            icon="link"
+            tone="action"
+            title={`Tap the task that starts after “${linkFrom.name}”`}
+          >
+            <ActionButton look="link" label="Cancel" onPress={stopLinking} />
+          </Notice>
+        )}
+        <SaveNotice />
+        <OverrunNotice project={project} />
+        <SyncNotice project={project} onlyWhenStuck />
+        {project.reminders.length > 0 && <PermissionNotice />}
+        <HolidayNotice settings={project.settings} />
+        {verdicts.length > 0 && (
+          <View style={styles.verdicts}>
+            <Label kind="tag" ink="muted" isChrome>
+              {verdicts.join(' · ')}
+            </Label>
+          </View>
+        )}
+      </NoticeDock>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  dock: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
   verdicts: {
     alignItems: 'center',
     padding: SPACE.sm,

@@ -30,7 +30,7 @@ export function ProjectToolbar({ projectId }: ProjectToolbarProps) {
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
   const { isShort } = useWindowLayout();
-  const { addTask } = useRowActions(projectId);
+  const { addTaskNearSelection } = useRowActions(projectId);
 
   const tools = TOOLS.map(({ label, icon, route }) => (
     <Tappable
@@ -57,7 +57,7 @@ export function ProjectToolbar({ projectId }: ProjectToolbarProps) {
     >
       {tools.slice(0, 2)}
       <View style={styles.slot}>
-        <GlyphButton icon="add" label="Add task" isRaised onPress={addTask} />
+        <GlyphButton icon="add" label="Add task" isRaised onPress={addTaskNearSelection} />
       </View>
       {tools.slice(2)}
     </View>

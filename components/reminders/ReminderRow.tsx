@@ -5,21 +5,12 @@ import { DayField } from '@/components/ui/DayField';
 import { Line } from '@/components/ui/Line';
 import { PickerField } from '@/components/ui/PickerField';
 import { UnfoldingRow } from '@/components/ui/UnfoldingRow';
+import { REMINDER_KINDS, REMINDER_NAMES } from '@/constants/reminders';
 import { useServices } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
 import { clockTime } from '@/planning/days';
 import { fireTime, isSchedulable, reminderDay } from '@/planning/reminders';
-import type { Reminder, ReminderKind, Task } from '@/types/project.types';
-
-const KIND_NAMES: Record<ReminderKind, string> = {
-  dayBeforeStart: 'Day before start',
-  start: 'On the start',
-  dayBeforeEnd: 'Day before end',
-  end: 'On the end',
-  custom: 'Custom',
-};
-
-const KINDS = Object.keys(KIND_NAMES) as ReminderKind[];
+import type { Reminder, Task } from '@/types/project.types';
 
 interface ReminderRowProps {
   task: Task;
@@ -43,13 +34,13 @@ export function ReminderRow({ task, reminder, onChange, ...row }: ReminderRowPro
   else if (!isSchedulable(fireAt, device.now())) detail += ' has passed';
 
   return (
-    <UnfoldingRow icon="bell" title={KIND_NAMES[reminder.kind]} detail={detail} {...row}>
+    <UnfoldingRow icon="bell" title={REMINDER_NAMES[reminder.kind]} detail={detail} {...row}>
       <Line wraps role="radiogroup" aria-label="When">
-        {KINDS.map((kind) => (
+        {REMINDER_KINDS.map((kind) => (
           <ChoicePill
             key={kind}
             role="radio"
-            label={KIND_NAMES[kind]}
+            label={REMINDER_NAMES[kind]}
             isChosen={kind === reminder.kind}
             onPress={() =>
               onChange({ kind, customOffsetDays: kind === 'custom' ? day - task.start : 0 })

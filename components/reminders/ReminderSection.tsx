@@ -5,12 +5,13 @@ import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { AddRow } from '@/components/ui/AddRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { DEFAULT_REMINDER_TIME } from '@/constants/reminders';
 import { useServices, useStores } from '@/hooks/useApp';
 import type { DraftProps } from '@/hooks/useTaskDraft';
 import { UNSTAMPED, patchRecord } from '@/planning/records';
 import type { Reminder } from '@/types/project.types';
 
-const FIRST_TIMING = { kind: 'start', time: '09:00', customOffsetDays: 0 } as const;
+const FIRST_TIMING = { kind: 'start', time: DEFAULT_REMINDER_TIME, customOffsetDays: 0 } as const;
 
 export function ReminderSection({ draft: { task, reminders }, onChange }: DraftProps) {
   const { newId } = useServices().device;

@@ -59,6 +59,7 @@ export function WorkWeekSection() {
           {oneWeek.map((day) => (
             <ChoicePill
               key={day}
+              isRound
               label={dates.weekdayShort(day)}
               isChosen={settings.weekendDays.includes(weekdayOf(day))}
               onPress={() => gate('workingDays', () => toggle(weekdayOf(day)))}

@@ -12,7 +12,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import type { DraftProps } from '@/hooks/useTaskDraft';
 import { durationOf } from '@/planning/calendar';
-import { withDuration, withFields, withMilestone, withStart } from '@/planning/taskDraft';
+import { withDuration, withFields, withStart } from '@/planning/taskDraft';
 import type { Day } from '@/types/calendar.types';
 
 const LABELS = { start: 'Start', end: 'End' };
@@ -27,6 +27,8 @@ export function DateSection({ project, draft: { task }, onChange, endProblem }: 
   const dates = useDateText();
   const calendar = useCalendar(project.settings);
   const [openEdge, setOpenEdge] = useState<Edge | null>(null);
+  const [durationAsBar, setDurationAsBar] = useState(1);
+  const duration = Math.max(1, durationOf(calendar, task));
 
   function pick(day: Day) {
     onChange((draft) =>
@@ -36,7 +38,11 @@ export function DateSection({ project, draft: { task }, onChange, endProblem }: 
 
   function setMilestone(isMilestone: boolean) {
     setOpenEdge(null);
-    onChange((draft) => withMilestone(draft, isMilestone));
+    if (isMilestone) setDurationAsBar(duration);
+    onChange((draft) => {
+      const switched = withFields(draft, { isMilestone, end: draft.task.start });
+      return isMilestone ? switched : withDuration(switched, durationAsBar, calendar);
+    });
   }
 
   const field = (edge: Edge) => (
@@ -75,8 +81,8 @@ export function DateSection({ project, draft: { task }, onChange, endProblem }: 
               label="Duration"
               min={1}
               max={PLAN_LIMITS.typedDays}
-              value={Math.max(1, durationOf(calendar, task))}
-              onChange={(duration) => onChange((draft) => withDuration(draft, duration, calendar))}
+              value={duration}
+              onChange={(days) => onChange((draft) => withDuration(draft, days, calendar))}
             />
           </Section>
         )}

@@ -17,9 +17,10 @@ const GROUPS = [
 
 interface AgendaListProps {
   agenda: Agenda;
+  onTick(taskId: string): void;
 }
 
-export function AgendaList({ agenda }: AgendaListProps) {
+export function AgendaList({ agenda, onTick }: AgendaListProps) {
   const { bottom } = useSafeAreaInsets();
   const sections = GROUPS.map((group) => ({
     ...group,
@@ -48,7 +49,7 @@ export function AgendaList({ agenda }: AgendaListProps) {
           style={styles.heading}
         >{`${section.title} · ${section.data.length}`}</Label>
       )}
-      renderItem={({ item }) => <Entry {...item} />}
+      renderItem={({ item }) => <Entry {...item} onTick={onTick} />}
       stickySectionHeadersEnabled={false}
       initialNumToRender={14}
       windowSize={5}
@@ -57,13 +58,14 @@ export function AgendaList({ agenda }: AgendaListProps) {
   );
 }
 
-function Entry({ project, task }: AgendaEntry) {
+function Entry({ project, task, onTick }: AgendaEntry & Pick<AgendaListProps, 'onTick'>) {
   const stateOf = useTaskStates(project);
   return (
     <TaskCard
       projectId={project.id}
       projectName={project.settings.name}
       task={task}
+      onTick={onTick}
       {...stateOf(task)}
     />
   );

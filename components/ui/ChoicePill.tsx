@@ -10,6 +10,8 @@ interface ChoicePillProps {
   label: string;
   isChosen: boolean;
   onPress(): void;
+  /** For a short label, so that a week's days fit on one line. */
+  isRound?: boolean;
   role?: 'checkbox' | 'radio';
   children?: ReactNode;
 }
@@ -18,6 +20,7 @@ export function ChoicePill({
   label,
   isChosen,
   onPress,
+  isRound,
   role = 'checkbox',
   children,
 }: ChoicePillProps) {
@@ -28,7 +31,7 @@ export function ChoicePill({
       aria-label={label}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.pill, isChosen && styles.chosen]}
+      style={[styles.pill, isRound && styles.round, isChosen && styles.chosen]}
     >
       <Line gap={SPACE.xs}>
         <Label
@@ -49,13 +52,14 @@ const useStyles = themedStyles((palette) => ({
   pill: {
     ...bordered(palette, CORNER.pill),
     minHeight: SIZE.target,
-    maxWidth: '100%',
+
     minWidth: SIZE.target,
-    flexGrow: 1,
-    paddingHorizontal: SPACE.sm,
+
+    paddingHorizontal: SPACE.md,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  round: { paddingHorizontal: SPACE.xs },
   chosen: { backgroundColor: palette.action, borderColor: palette.action },
   label: { flexShrink: 1 },
 }));

@@ -1,12 +1,11 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
 import { GlyphTile } from '@/components/ui/GlyphTile';
-import { Label } from '@/components/ui/Label';
-import { fill } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
 import { TierTag } from '@/components/ui/TierTag';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import type { Feature } from '@/constants/features';
 import type { IconName } from '@/constants/icons';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -56,16 +55,7 @@ export function MenuRow({
       style={styles.row}
     >
       {icon && <GlyphTile icon={icon} tone={isDanger ? 'danger' : 'action'} />}
-      <View style={fill}>
-        <Label kind="strong" ink={isDanger ? 'danger' : 'text'} numberOfLines={3}>
-          {label}
-        </Label>
-        {detail ? (
-          <Label kind="caption" ink="muted">
-            {detail}
-          </Label>
-        ) : null}
-      </View>
+      <TitleAndDetail title={label} detail={detail} ink={isDanger ? 'danger' : 'text'} />
       {feature && <TierTag feature={feature} />}
       {isBusy && <ActivityIndicator color={palette.action} />}
       {isChosen !== undefined && <CheckMark isChecked={isChosen} tone="action" />}

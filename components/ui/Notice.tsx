@@ -1,10 +1,10 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GlyphTile } from '@/components/ui/GlyphTile';
-import { Label } from '@/components/ui/Label';
-import { Line, fill } from '@/components/ui/Line';
+import { Line } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import type { IconName } from '@/constants/icons';
 import { SPACE, type Tone } from '@/constants/theme';
 
@@ -37,14 +37,7 @@ export function Notice({
       <Line wraps gap={0} style={styles.notice}>
         <Line gap={SPACE.inset} style={styles.message}>
           <GlyphTile icon={icon} tone={tone} />
-          <View style={fill}>
-            <Label kind="title">{title}</Label>
-            {detail ? (
-              <Label kind="caption" ink="muted">
-                {detail}
-              </Label>
-            ) : null}
-          </View>
+          <TitleAndDetail kind="title" title={title} detail={detail} />
         </Line>
         {children && (
           <Line wraps gap={0} style={styles.buttons}>
@@ -60,5 +53,5 @@ const styles = StyleSheet.create({
   docked: { borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
   notice: { paddingHorizontal: SPACE.inset, justifyContent: 'flex-end' },
   buttons: { flexShrink: 1, justifyContent: 'flex-end' },
-  message: { flexGrow: 1, flexBasis: 230, paddingVertical: SPACE.cards },
+  message: { flexGrow: 1, flexBasis: 200, paddingVertical: SPACE.cards },
 });

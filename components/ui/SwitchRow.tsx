@@ -1,9 +1,8 @@
 import { Switch, View } from 'react-native';
 
-import { Label } from '@/components/ui/Label';
-import { fill } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
 import { TierTag } from '@/components/ui/TierTag';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { useFieldStyles } from '@/components/ui/fieldStyles';
 import type { Feature } from '@/constants/features';
 import { usePalette } from '@/hooks/useTheme';
@@ -31,16 +30,9 @@ export function SwitchRow({ label, detail, value, onChange, feature }: SwitchRow
       accessibilityHint={detail}
       aria-checked={value}
       onPress={() => gate(needed, () => onChange(!value))}
-      style={styles.box}
+      style={[styles.box, styles.padded]}
     >
-      <View style={[fill, styles.padded]}>
-        <Label kind="strong">{label}</Label>
-        {detail ? (
-          <Label kind="caption" ink="muted">
-            {detail}
-          </Label>
-        ) : null}
-      </View>
+      <TitleAndDetail title={label} detail={detail} />
       {needed && <TierTag feature={needed} />}
       {/* The whole row is the control, so the switch only shows its state. */}
       <View aria-hidden style={styles.inert}>

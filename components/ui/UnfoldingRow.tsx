@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
@@ -42,14 +42,7 @@ export function UnfoldingRow({
         >
           <Line gap={SPACE.inset} style={styles.summary}>
             <Glyph name={icon} ink="muted" />
-            <View style={fill}>
-              <Label kind="strong" numberOfLines={2}>
-                {title}
-              </Label>
-              <Label kind="caption" ink="muted">
-                {detail}
-              </Label>
-            </View>
+            <TitleAndDetail title={title} detail={detail} />
             <Glyph name={isOpen ? 'down' : 'forward'} ink="muted" />
           </Line>
         </Tappable>

@@ -17,7 +17,7 @@ const PITCHES = {
       'Unlimited projects and tasks',
       'Checklists, reminders and images',
       'Working days and public holidays',
-      'Late warnings, links and Drive sharing',
+      'Late warnings, sharing by link or Drive',
     ],
   },
   pro: {

@@ -29,5 +29,4 @@ export const browserLinks: Links = {
   },
   shareText: copyText,
   readClipboard: () => navigator.clipboard.readText(),
-  copyText,
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
+import { REMINDER_KINDS } from '@/constants/reminders';
 import * as field from '@/formats/envelope/fields';
 import { ALLOWED_DAYS } from '@/planning/days';
 import { RECORD_KINDS } from '@/planning/records';
@@ -103,11 +104,10 @@ const dependencySchema = () =>
   });
 
 function reminderSchema() {
-  const kinds = ['start', 'dayBeforeStart', 'end', 'dayBeforeEnd', 'custom'] as const;
   const furthest = ALLOWED_DAYS.end - ALLOWED_DAYS.start;
   return field.record({
     ...ownedFields(),
-    kind: z.enum(kinds, `must be one of ${kinds.join(', ')}`),
+    kind: z.enum(REMINDER_KINDS, `must be one of ${REMINDER_KINDS.join(', ')}`),
     time: field.matching(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be written like 09:00').nullish(),
     customOffsetDays: field.wholeNumber(-furthest, furthest).nullish(),
   });

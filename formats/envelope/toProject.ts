@@ -1,11 +1,10 @@
+import { DEFAULT_REMINDER_TIME } from '@/constants/reminders';
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import type { Envelope } from '@/formats/envelope/schema';
 import { ORDER_GAP } from '@/planning/ordering';
 import { progressFields } from '@/planning/progress';
 import { BASELINE_ID, RECORD_KINDS, UNSTAMPED, blankProject, recordsOf } from '@/planning/records';
 import type { Project, ProjectSettings, Stamp, Stamped, Task } from '@/types/project.types';
-
-const DEFAULT_REMINDER_TIME = '09:00';
 
 type WrittenStamp = NonNullable<Envelope['project']['settingsStamp']>;
 type LiveTask = Exclude<Envelope['tasks'][number], { deleted: true }>;

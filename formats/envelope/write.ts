@@ -1,9 +1,11 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import { FORMAT_VERSION } from '@/formats/envelope/schema';
+import { fitsFileLimit } from '@/formats/envelope/size';
 import { isoMoment, styleFor, type Purpose, type Style } from '@/formats/envelope/styles';
 import { isoFromDay } from '@/planning/days';
+import { PlanError } from '@/planning/planError';
 import { blankProject } from '@/planning/records';
-import type { Baseline, Project } from '@/types/project.types';
+import type { Baseline, Project, Task } from '@/types/project.types';
 
 const NOT_SHARED = { driveFileId: null, driveFolderId: null, lastSyncAt: null, syncState: 'local' };
 
@@ -26,9 +28,12 @@ function writeProject(project: Project, { detail, unless, stamp }: Style) {
   };
 }
 
+/** Names every field of a task, so that a new one cannot be left out of links, files and Drive. */
+type WrittenTask = Record<Exclude<keyof Task, 'stamp'>, unknown> & Record<string, unknown>;
+
 function writeTasks(project: Project, purpose: Purpose, style: Style) {
   const { taskId, phaseId, detail, unless, stamp } = style;
-  return project.tasks.map((task) => ({
+  return project.tasks.map((task): WrittenTask => ({
     id: taskId(task.id),
     projectId: detail(project.id),
     name: task.name,
@@ -126,4 +131,13 @@ export function writeEnvelope(project: Project, purpose: Purpose): string {
     ...(purpose === 'drive' && writeDriveLists(project, style)),
   };
   return JSON.stringify(envelope, null, purpose === 'file' ? 2 : 0);
+}
+
+/** Refuses to write a backup that could never be imported. */
+export function writeOwnFile(project: Project): string {
+  const text = writeEnvelope(project, 'file');
+  if (fitsFileLimit(text)) return text;
+  throw new PlanError(
+    'This plan is too big for a Spanwise file. Export it as a spreadsheet instead.',
+  );
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { REMINDER_KINDS } from '@/constants/reminders';
 import { RECORD_KINDS } from '@/planning/records';
 import type { RecordKind, RecordsByKind, Tombstone } from '@/types/project.types';
 
 // Storage holds records as they are in memory. These schemas check their shape and not the limits
 // on input, so that tightening a limit can never lock someone out of a saved project.
+// A new field needs a `.default()`, since projects that are already saved lack it.
 
 const day = z.number();
 
@@ -21,7 +23,7 @@ const stamped = z.object({
 
 const ownedByTask = stamped.extend({ taskId: z.string() });
 
-export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordsByKind[Kind]> } = {
+export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<Required<RecordsByKind[Kind]>> } = {
   settings: stamped.extend({
     name: z.string(),
     colour: z.string(),
@@ -54,7 +56,7 @@ export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordsByKind[Kin
     lagDays: z.number(),
   }),
   reminders: ownedByTask.extend({
-    kind: z.enum(['start', 'dayBeforeStart', 'end', 'dayBeforeEnd', 'custom']),
+    kind: z.enum(REMINDER_KINDS),
     time: z.string(),
     customOffsetDays: z.number(),
   }),

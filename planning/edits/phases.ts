@@ -4,19 +4,20 @@ import { UNSTAMPED, patchRecord } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 
 /**
- * Names a phase, adding it at the end if it is new. `membership` says, by task id, which tasks
+ * Saves what was changed of a phase, adding it at the end if it is new.
+ * `membership` says, by task id, which tasks
  * join it and which leave it.
  */
 export function savePhase(
   id: string,
-  name: string,
+  name: { opened: string; typed: string },
   membership: ReadonlyMap<string, boolean>,
 ): Edit {
   return (project) => {
     const phases = project.phases.some((phase) => phase.id === id)
-      ? patchRecord(project.phases, id, { name })
+      ? patchRecord(project.phases, id, name.typed === name.opened ? {} : { name: name.typed })
       : insertInOrder(project.phases, project.phases.length, [
-          { id, stamp: UNSTAMPED, name, order: 0 },
+          { id, stamp: UNSTAMPED, name: name.typed, order: 0 },
         ]);
     const tasks = project.tasks.map((task) => {
       const isMember = task.phaseId === id;

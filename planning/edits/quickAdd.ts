@@ -2,7 +2,7 @@ import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
 import { TASK_LIMIT_MESSAGE } from '@/planning/allowance';
 import { addTasks } from '@/planning/edits/tasks';
 import { lengthProblem } from '@/planning/names';
-import { tasksInSequence, type Placement } from '@/planning/newTasks';
+import { lastTaskIn, tasksInSequence, type Placement } from '@/planning/newTasks';
 import { blankLink } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 
@@ -35,9 +35,11 @@ export function quickAdd(names: string[], { placement, duration, isLinked }: Seq
     const tasks = tasksInSequence(names, placement, duration, tools);
     const added = addTasks(tasks)(project, tools);
     if (!isLinked) return added;
-    const links = tasks
+    const previous = lastTaskIn(project, placement.phaseId);
+    const chain = previous && previous.end < placement.start ? [previous, ...tasks] : tasks;
+    const links = chain
       .slice(1)
-      .map((task, index) => blankLink(tools.newId(), tasks[index].id, task.id));
+      .map((task, index) => blankLink(tools.newId(), chain[index].id, task.id));
     return { ...added, dependencies: project.dependencies.concat(links) };
   };
 }

@@ -15,7 +15,12 @@ export function moveRow(rowId: string, places: number): Edit {
     const above = rows.filter((row) => row !== moved).slice(0, toIndex);
     const phaseAbove = above.findLast(isPhaseRow);
     const phaseId = phaseAbove?.id ?? null;
-    if (isPhaseRow(moved)) return { ...project, phases: moveAfter(project.phases, rowId, phaseId) };
+    if (isPhaseRow(moved)) {
+      // Dragged up into the middle of another phase, it takes that phase's place.
+      const passed = above.filter(isPhaseRow);
+      const follows = passed.at(places < 0 && !isPhaseRow(rows[toIndex]) ? -2 : -1);
+      return { ...project, phases: moveAfter(project.phases, rowId, follows?.id ?? null) };
+    }
 
     // Straight under an open phase's heading there is no task to follow, so it goes to the top.
     const follows = phaseAbove?.isCollapsed ? phaseAbove.tasks.at(-1) : above.at(-1);

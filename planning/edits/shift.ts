@@ -3,10 +3,7 @@ import { movedTask } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/project.types';
 
-/**
- * Moves the chosen tasks together by days of the project's calendar, which keeps the gaps between
- * them as well as their durations.
- */
+/** Moves each chosen task by the same number of days of the project's calendar. */
 export function shiftTasks(isChosen: (task: Task) => boolean, days: number): Edit {
   return (project, { calendar }) => {
     if (days === 0) return project;

@@ -32,7 +32,7 @@ async function drive(page: Page) {
       await page.getByLabel('Days each', { exact: true }).fill('3');
       await button(`Add ${taskCount} tasks`).click();
       await expect(this.bar('Task 1')).toBeInViewport({ ratio: 1 });
-      await this.bar('Task 1').click({ trial: true });
+      await this.bar('Task 1').hover();
     },
 
     async drag(from: Point, by: Point, restMs: number) {

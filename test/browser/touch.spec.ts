@@ -66,6 +66,7 @@ test('a row of the list is reordered by its grip', async ({ app, page }) => {
   await app.createKitchen(3);
   await app.button('View: Gantt').tap();
   await page.getByRole('radio', { name: 'List' }).tap();
+  await app.button('Reorder Task 1').hover();
 
   await app.drag(await middleOf(app.button('Reorder Task 1')), { x: 0, y: 100 }, 400);
 
@@ -81,4 +82,17 @@ test('a moved bar is still there after a reload', async ({ app, page }) => {
   await app.button(/^Kitchen, /).tap();
 
   await expect(app.bar('Task 1')).toHaveAccessibleName(inMay(4, 6));
+});
+
+test('a double tap on Delete does not answer the question that it raises', async ({
+  app,
+  page,
+}) => {
+  await app.createKitchen(3);
+  await app.button('Back').tap();
+  await app.button('Actions for Kitchen').tap();
+
+  await app.button('Delete').dblclick({ position: { x: 300, y: 30 } });
+
+  await expect(page.getByRole('heading', { name: 'Delete “Kitchen”?' })).toBeVisible();
 });

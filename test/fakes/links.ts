@@ -22,10 +22,6 @@ export function createFakeLinks() {
       clipboard.reads++;
       return clipboard.text;
     },
-    async copyText(text) {
-      if (failure) throw failure;
-      clipboard.text = text;
-    },
   };
 
   return {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { downstreamIds } from '@/planning/graph';
 import { hasLoop, linksClosingLoops } from '@/planning/loops';

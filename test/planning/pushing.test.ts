@@ -2,6 +2,7 @@ import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { EVERY_DAY } from '@/planning/calendar';
 import { addDependency } from '@/planning/edits/links';
 import { updateSettings } from '@/planning/edits/settings';
+import { shiftTasks } from '@/planning/edits/shift';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { slackByTask } from '@/planning/slack';
 import { taskStateOf } from '@/planning/taskState';
@@ -134,4 +135,37 @@ describe('a fixed date', () => {
   test('limits how far its predecessors can slip', () => {
     expect(slackByTask(wedding, EVERY_DAY).get('Dress')).toBe(1);
   });
+});
+
+describe('a successor put too early', () => {
+  test('by its start alone stops at its earliest day and keeps its end', () => {
+    const after = edited(pair, updateTask('B', { start: day('2027-05-01') }));
+
+    expect(datesOf(after, 'B')).toEqual(['2027-05-06', '2027-05-09']);
+  });
+
+  test('is no edit when it lands back where it was', () => {
+    const tight = aProject({
+      tasks: [may('A', 3, 5), may('B', 6, 6)],
+      dependencies: [aLink('A', 'B')],
+    });
+
+    expect(
+      edited(tight, updateTask('B', { start: day('2027-05-04'), end: day('2027-05-04') })),
+    ).toBe(tight);
+  });
+});
+
+test('in working days, a task on a Saturday that is shifted a day lands on Monday', () => {
+  const plan = aProject({ tasks: [may('A', 8, 8)], settings: { workingDaysOnly: true } });
+
+  expect(
+    datesOf(
+      edited(
+        plan,
+        shiftTasks(() => true, 1),
+      ),
+      'A',
+    ),
+  ).toEqual(['2027-05-10', '2027-05-10']);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { diffRecords } from '@/planning/changes';
 import { moveRow } from '@/planning/edits/reorder';
@@ -53,4 +53,8 @@ test("a task moved under a phase's heading becomes its first task", () => {
 
 test('a phase moves with its tasks', () => {
   expect(idsOf(edited(phased, moveRow('Build', -2)))).toEqual(['Build', 'B', 'C', 'Plan', 'A']);
+});
+
+test('a phase dragged up among the tasks of another goes before it', () => {
+  expect(idsOf(edited(phased, moveRow('Build', -1)))).toEqual(['Build', 'B', 'C', 'Plan', 'A']);
 });

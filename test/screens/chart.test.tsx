@@ -132,6 +132,15 @@ test('a dependency is added from the menu by tapping the other task', async () =
   expect(app.datesOf('B')).toEqual(['2027-05-04', '2027-05-04']);
 });
 
+test('leaving the project gives up a half-made dependency', async () => {
+  const app = await openProject(aProject({ tasks: [aTask({ name: 'A' }), aTask({ name: 'B' })] }));
+  await app.perform('A', 'longpress');
+
+  await app.press('Add dependency', 'Back', /^Today, /, /^B, /);
+
+  expect(app.getByLabelText('Name')).toHaveDisplayValue('B');
+});
+
 describe('Undo', () => {
   test('starts disabled', async () => {
     expect((await openProject(TODAY)).control('Undo')).toBeDisabled();

@@ -1,7 +1,7 @@
 import { DRIVE_LOGINS } from '@/dev/driveLogins';
 import { createFakeDrive } from '@/test/fakes/drive';
 import { launchApp, openProject, type RunningApp } from '@/test/support/app';
-import { aProject, aReminder, aTask } from '@/test/support/builders';
+import { aPhase, aProject, aReminder, aTask } from '@/test/support/builders';
 import { shareBetweenTwoPhones } from '@/test/support/twoPhones';
 
 const KITCHEN = aProject({ tasks: [aTask({ name: 'Tiling', start: '2027-05-05' })] });
@@ -68,6 +68,24 @@ test('an editor that is open during a sync saves only what was changed in it', a
     notes: 'Grey grout',
     start: KITCHEN.tasks[0].start + 1,
   });
+});
+
+test('an open phase editor keeps a new name that syncs in', async () => {
+  const { owner, guest, syncBoth } = await shareBetweenTwoPhones({
+    ...KITCHEN,
+    phases: [aPhase('Walls')],
+  });
+  for (const app of [owner, guest]) {
+    await app.perform('Walls', 'longpress');
+    await app.press('Edit phase');
+  }
+  await guest.type('Name', 'Surfaces');
+  await guest.press('Save');
+  await syncBoth();
+
+  await owner.press('Tiling', 'Save');
+
+  expect(owner.bar('Surfaces phase')).toBeOnTheScreen();
 });
 
 test('a reminder follows dates that were merged in', async () => {

@@ -1,4 +1,4 @@
-import { openProject } from '@/test/support/app';
+import { launchApp, openProject } from '@/test/support/app';
 import { aLink, aProject, aTask, anItem } from '@/test/support/builders';
 
 const TILING = aTask({ name: 'Tiling', start: '2027-05-03', end: '2027-05-05' });
@@ -43,6 +43,38 @@ test('a milestone has one date', async () => {
   expect(app.bar('Tiling')).toHaveAccessibleName(
     'Tiling, 3 May 2027 to 3 May 2027, 0% done, milestone',
   );
+});
+
+test('switching Milestone on and off again keeps the dates', async () => {
+  const app = await editTiling();
+
+  await app.press('Milestone', 'Milestone', 'Save');
+
+  expect(app.datesOf('Tiling')).toEqual(['2027-05-03', '2027-05-05']);
+});
+
+test('a milestone typed on a Saturday in working days is still there after a restart', async () => {
+  const first = await editTiling({ settings: { workingDaysOnly: true } });
+  await first.press('Milestone');
+  await first.pick('Start', '2027-06-12');
+  await first.press('Save');
+  await first.quit();
+
+  const app = await launchApp(first.services);
+
+  expect(app.datesOf('Tiling')).toEqual(['2027-06-12', '2027-06-12']);
+});
+
+test('"Save and add another" follows a task to where its predecessor pushed it', async () => {
+  const app = await openProject(
+    aProject({ tasks: [aTask({ name: 'Order', end: '2027-05-28' }), TILING] }),
+  );
+  await app.press('Add task', 'Add dependency', 'Order');
+  await app.type('Name', 'Fit');
+
+  await app.press('Save and add another');
+
+  expect(app.control('Start, Sun 30 May')).toBeOnTheScreen();
 });
 
 test('progress of 100 marks the task done', async () => {
@@ -194,6 +226,7 @@ describe('dependencies', () => {
     await app.press('Save');
 
     expect(app.getByText('3 days over')).toBeOnTheScreen();
+    expect(app.getByText('The plan runs 3 days past a fixed date')).toBeOnTheScreen();
     expect(app.getByTestId('overrun-arrows')).toBeOnTheScreen();
   });
 });

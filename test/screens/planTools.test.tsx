@@ -25,6 +25,17 @@ describe('quick add', () => {
     expect(startsIn(app)).toEqual(['05-03', '05-05', '05-07']);
   });
 
+  test('can link the new tasks in order, on from the last task', async () => {
+    const app = await openProject(PLAN);
+    await app.press('Plan actions', 'Quick add');
+    await app.type('Task names', 'Paint\nClean');
+    await app.press('Link in order', 'Add 2 tasks');
+
+    await app.perform('Handover', 'moveLater');
+
+    expect(startsIn(app).slice(3)).toEqual(['05-07', '05-08', '05-09']);
+  });
+
   test('past the free limit opens Upgrade and keeps the list for afterwards', async () => {
     const app = await openProject(PLAN, { tier: 'free' });
     await app.press('Plan actions', 'Quick add');

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { generatedPlan } from '@/dev/samples/generatedPlan';
+import { withoutOrphans } from '@/planning/records';
 import { openProject, type RunningApp } from '@/test/support/app';
 import { aPhase, aProject, aTask } from '@/test/support/builders';
 import { scrollOf, swipe } from '@/test/support/finger';
@@ -31,6 +32,9 @@ const PLAN = aProject({
 });
 const ROWS = ['First', 'A', 'B', 'Second', 'C'];
 
+const LARGE = generatedPlan(5000, { years: 10 });
+const SMALL = withoutOrphans({ ...LARGE, tasks: LARGE.tasks.slice(0, 100) });
+
 test.each([
   ['Gantt', 'chart'],
   ['List', 'task-list'],
@@ -38,8 +42,8 @@ test.each([
   'the %s view mounts no more views for 5,000 tasks over ten years than for 100',
   async (view, testID) => {
     const counts = [];
-    for (const size of [100, 5000]) {
-      const app = await openProject(generatedPlan(size, { years: size / 500 }));
+    for (const plan of [SMALL, LARGE]) {
+      const app = await openProject(plan);
       await app.press(/^View/, view);
       counts.push(viewsIn(app, testID).length);
       await app.quit();

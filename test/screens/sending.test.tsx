@@ -1,8 +1,14 @@
+import { useColorScheme } from 'react-native';
+
+import { DARK } from '@/constants/theme';
 import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { openProject } from '@/test/support/app';
 import { aProject, aTask } from '@/test/support/builders';
+import { swipe } from '@/test/support/finger';
 
 const KITCHEN = aProject({ tasks: [aTask({ name: 'Tiling' })] });
+
+afterEach(() => jest.mocked(useColorScheme).mockReturnValue('light'));
 
 test.each([
   ['Share', 'Send as file (.json)', 'Kitchen.json'],
@@ -25,6 +31,22 @@ test('Print opens the print dialog', async () => {
   await app.press('Share', 'Print');
 
   expect(app.services.printer.printed).toHaveLength(1);
+});
+
+test('the PDF is the same from a scrolled chart in dark mode', async () => {
+  const plan = generatedPlan(60, { years: 0.75 });
+  const light = await openProject(plan);
+  await light.press('Export', 'Export PDF');
+  jest.mocked(useColorScheme).mockReturnValue('dark');
+  const dark = await openProject(plan);
+  await swipe({ x: 60, y: 400 }, -900, { y: -1500 });
+
+  await dark.press('Export', 'Export PDF');
+
+  expect(dark.getByTestId('chart', { includeHiddenElements: true })).toHaveStyle({
+    backgroundColor: DARK.card,
+  });
+  expect(dark.services.printer.shared).toEqual(light.services.printer.shared);
 });
 
 test('Save to Files is free, and says what it saved', async () => {

@@ -95,6 +95,14 @@ describe('a one-day bar in month view', () => {
     expect(app.datesOf('Tiny')).toEqual(['2027-05-03', '2027-05-05']);
   });
 
+  test('opens its menu under a finger that rolls a little while it holds', async () => {
+    const { app, middle } = await openTiny();
+
+    await holdAndDrag(middle, 4);
+
+    expect(app.control('Duplicate')).toBeOnTheScreen();
+  });
+
   test('is moved by its body', async () => {
     const { app, middle } = await openTiny();
 

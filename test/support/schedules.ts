@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { schedulingCalendar } from '@/planning/calendar';
 import { blankTask } from '@/planning/records';
