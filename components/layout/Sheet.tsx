@@ -1,5 +1,5 @@
 import type { ReactNode, RefObject } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 
 import { SheetFrame, type SheetFrameProps } from '@/components/layout/SheetFrame';
@@ -26,11 +26,7 @@ export function Sheet({ status, scrollRef, children, ...frame }: SheetProps) {
       >
         {children}
       </ScrollViewContainer>
-      {status && (
-        <View>
-          <NoticeDock>{status}</NoticeDock>
-        </View>
-      )}
+      {status && <NoticeDock>{status}</NoticeDock>}
     </SheetFrame>
   );
 }

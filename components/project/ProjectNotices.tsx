@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SyncNotice } from '@/components/drive/SyncNotice';
 import { OverrunNotice } from '@/components/project/OverrunNotice';
@@ -44,36 +44,33 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
   useFocusEffect(useCallback(() => stopLinking, [stopLinking]));
 
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.dock}>
-      <NoticeDock>
-        {linkFrom && (
-          <Notice
-            icon="link"
-            tone="action"
-            title={`Tap the task that starts after “${linkFrom.name}”`}
-          >
-            <ActionButton look="link" label="Cancel" onPress={stopLinking} />
-          </Notice>
-        )}
-        <SaveNotice />
-        <OverrunNotice project={project} />
-        <SyncNotice project={project} onlyWhenStuck />
-        {project.reminders.length > 0 && <PermissionNotice />}
-        <HolidayNotice settings={project.settings} />
-        {verdicts.length > 0 && (
-          <View style={styles.verdicts}>
-            <Label kind="tag" ink="muted" isChrome>
-              {verdicts.join(' · ')}
-            </Label>
-          </View>
-        )}
-      </NoticeDock>
-    </ScrollView>
+    <NoticeDock>
+      {linkFrom && (
+        <Notice
+          icon="link"
+          tone="action"
+          title={`Tap the task that starts after “${linkFrom.name}”`}
+        >
+          <ActionButton look="link" label="Cancel" onPress={stopLinking} />
+        </Notice>
+      )}
+      <SaveNotice />
+      <OverrunNotice project={project} />
+      <SyncNotice project={project} onlyWhenStuck />
+      {project.reminders.length > 0 && <PermissionNotice />}
+      <HolidayNotice settings={project.settings} />
+      {verdicts.length > 0 && (
+        <View style={styles.verdicts}>
+          <Label kind="tag" ink="muted" isChrome>
+            {verdicts.join(' · ')}
+          </Label>
+        </View>
+      )}
+    </NoticeDock>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  dock: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
   verdicts: {
     alignItems: 'center',
     padding: SPACE.sm,

@@ -53,7 +53,7 @@ export function ActionButton({
       <Label
         kind={look === 'small' ? 'control' : 'title'}
         ink={ink}
-        maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+        maxFontSizeMultiplier={look === 'small' ? CHROME_TEXT_SCALE : undefined}
         style={styles.label}
       >
         {label}
@@ -72,7 +72,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center', paddingVertical: SPACE.xs },
   main: { backgroundColor: palette.action },
   plain: bordered(palette),
   danger: { backgroundColor: palette.dangerTint, borderWidth: 1, borderColor: palette.danger },

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { useFieldStyles } from '@/components/ui/fieldStyles';
-import { CHROME_TEXT_SCALE, TYPE } from '@/constants/theme';
+import { TYPE } from '@/constants/theme';
 
 interface StepperProps {
   label: string;
@@ -42,7 +42,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         aria-label={label}
         inputMode="numeric"
         selectTextOnFocus
-        maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+
         value={unfinished ?? String(value)}
         onChangeText={type}
         onBlur={() => setUnfinished(null)}

@@ -25,13 +25,6 @@
         background-color: white !important;
       }
     </style>
-    <script>
-      // A browser follows a touch with a click, which would land on the sheet that the touch opened.
-      addEventListener('touchend', (event) => {
-        if (event.cancelable && event.target.closest('[data-testid="chart"]'))
-          event.preventDefault();
-      });
-    </script>
   </head>
   <body>
     <div id="root"></div>

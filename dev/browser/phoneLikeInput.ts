@@ -1,0 +1,36 @@
+let swipes = 0;
+
+function swipeEvent(deltaX: number, deltaY: number): WheelEvent {
+  // Gesture Handler takes a wheel for a trackpad unless it turns in notches of 120.
+  const trackpad = { deltaX, deltaY, wheelDeltaY: 1 };
+  // A browser brings its own momentum, so the swipes are dated too far apart to make a fling.
+  return Object.defineProperty(new WheelEvent('wheel', trackpad), 'timeStamp', {
+    value: ++swipes * 1000,
+  });
+}
+
+function chartUnder({ target }: Event) {
+  return target instanceof Element ? target.closest('[data-testid="chart"]') : null;
+}
+
+/** Makes a browser's input reach the chart as a phone's or an iPad's does. */
+export function makeInputPhoneLike() {
+  // A browser follows a touch with a click, which would land on the sheet that the touch opened.
+  addEventListener('touchend', (event) => {
+    if (event.cancelable && chartUnder(event)) event.preventDefault();
+  });
+
+  // A browser reports how far to scroll, where an iPad reports how far the fingers moved.
+  addEventListener(
+    'wheel',
+    (event) => {
+      const chart = event.isTrusted && chartUnder(event);
+      if (!chart) return;
+      event.preventDefault();
+      event.stopPropagation();
+      chart.dispatchEvent(swipeEvent(0, 0));
+      chart.dispatchEvent(swipeEvent(-event.deltaX, -event.deltaY));
+    },
+    { capture: true, passive: false },
+  );
+}
