@@ -27,7 +27,6 @@ export const ICONS = {
   import: ['square.and.arrow.down', 'file-download'],
   link: ['link', 'link'],
   list: ['list.bullet', 'format-list-bulleted'],
-  lock: ['lock', 'lock-outline'],
   more: ['ellipsis', 'more-vert'],
   people: ['person.2', 'people-outline'],
   print: ['printer', 'print'],

@@ -1,4 +1,4 @@
-import type { ReminderKind } from '@/types/project.types';
+import type { ReminderKind } from '@/types/records.types';
 
 export const REMINDER_NAMES: Record<ReminderKind, string> = {
   start: 'On the start',

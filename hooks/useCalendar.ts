@@ -5,7 +5,7 @@ import { useStores } from '@/hooks/useApp';
 import { schedulingCalendar } from '@/planning/calendar';
 import { holidaysFor } from '@/stores/holidays.store';
 import type { Holiday, Span, WorkCalendar } from '@/types/calendar.types';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 export function useHolidays(settings: ProjectSettings): Holiday[] {
   return useStore(useStores().holidays, (state) => holidaysFor(state, settings));

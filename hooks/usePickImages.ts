@@ -3,7 +3,7 @@ import { useServices, useStores } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { IMAGE_LIMIT_MESSAGE } from '@/planning/allowance';
 import { UNSTAMPED } from '@/planning/records';
-import type { ImageAttachment } from '@/types/project.types';
+import type { ImageAttachment } from '@/types/records.types';
 
 /** Opens the photo library, and gives records for as many of the picks as the project has room for. */
 export function usePickImages() {

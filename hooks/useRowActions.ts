@@ -8,7 +8,7 @@ import { deleteTasks } from '@/planning/edits/tasks';
 import { togglePhase } from '@/planning/rows';
 import { viewOf } from '@/stores/views.store';
 import type { Span } from '@/types/calendar.types';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 /** What can be done to a task or a phase, the same from the chart, the list and the sheets. */
 export function useRowActions(projectId: string) {

@@ -1,7 +1,7 @@
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
 import { updateSettings } from '@/planning/edits/settings';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 /** The settings of the route's project. Each change is saved at once, as one Undo step. */
 export function useSettings() {

@@ -4,7 +4,8 @@ import { useView } from '@/hooks/useProject';
 import { useHasFeature } from '@/hooks/useTier';
 import { slackByTask } from '@/planning/slack';
 import { taskStateOf, type TaskState } from '@/planning/taskState';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 export function useTaskStates(project: Project): (task: Task) => TaskState {
   const calendar = useCalendar(project.settings);

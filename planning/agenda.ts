@@ -1,5 +1,6 @@
 import type { Day } from '@/types/calendar.types';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { groupBy } from '@/utils/groupBy';
 
 const DAYS_AHEAD = 7;

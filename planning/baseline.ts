@@ -3,7 +3,8 @@ import { BASELINE_ID, UNSTAMPED } from '@/planning/records';
 import { summarize } from '@/planning/summary';
 import type { Day } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';
-import type { Baseline, Project } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Baseline } from '@/types/records.types';
 import { shiftText } from '@/utils/countText';
 import { memoize } from '@/utils/memoize';
 

@@ -1,7 +1,7 @@
 import { weekdayOf } from '@/planning/days';
 import { countBelow, tallyOf } from '@/planning/tally';
 import type { Day, Holiday, Span, WorkCalendar } from '@/types/calendar.types';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 // Working days are numbered in sequence. A day and its number convert both ways without walking
 // the calendar, so a duration is a subtraction however long it is.

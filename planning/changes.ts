@@ -1,6 +1,7 @@
 import { RECORD_KINDS, recordsOf } from '@/planning/records';
 import type { Change, Changes } from '@/types/edit.types';
-import type { Project, Stamped } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Stamped } from '@/types/records.types';
 
 /** Records are immutable, so one has changed exactly when it is another object. */
 export function diffRecords<T extends Stamped>(before: T[], after: T[]): Change<T>[] {

@@ -1,7 +1,8 @@
 import { ORDER_GAP } from '@/planning/ordering';
 import { UNSTAMPED, blankProject } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
-import type { NewId, Project, Stamped } from '@/types/project.types';
+import type { NewId, Project } from '@/types/project.types';
+import type { Stamped } from '@/types/records.types';
 
 /**
  * The same plan as a new local project: fresh ids, and no history or tie to Drive. Image files are

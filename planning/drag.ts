@@ -8,7 +8,8 @@ import { dragSpan, type Grip } from '@/planning/snapping';
 import { summarize } from '@/planning/summary';
 import type { Span } from '@/types/calendar.types';
 import type { Edit, EditTools } from '@/types/edit.types';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 /** A bar in the hand: where it was taken from, and where the finger has it now. */
 export interface Drag extends Pick<Target, 'id' | 'shape'> {

@@ -1,4 +1,4 @@
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 import { foldText, matcherFor } from '@/utils/searchText';
 

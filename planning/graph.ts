@@ -1,4 +1,4 @@
-import type { Dependency } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
 export interface GraphNode {

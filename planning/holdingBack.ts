@@ -4,7 +4,8 @@ import { decidingPredecessor, pushTasks } from '@/planning/pushing';
 import { byId, movedTask } from '@/planning/records';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Change } from '@/types/edit.types';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 interface Move {
   before: Task;

@@ -1,6 +1,6 @@
 import { graphOf, type GraphEdge, type GraphNode } from '@/planning/graph';
 import { keepWhere } from '@/planning/records';
-import type { Dependency } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 
 export const LOOP_MESSAGE = 'This would create a loop.';
 

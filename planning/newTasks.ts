@@ -3,7 +3,8 @@ import { spanFrom } from '@/planning/calendar';
 import { blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { EditTools } from '@/types/edit.types';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 /** What a new task takes over from the one before it. */
 export type Placement = Pick<Task, 'start' | 'phaseId' | 'colour'>;

@@ -1,4 +1,4 @@
-import type { Stamped } from '@/types/project.types';
+import type { Stamped } from '@/types/records.types';
 
 interface Ordered extends Stamped {
   order: number;

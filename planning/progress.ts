@@ -1,7 +1,8 @@
 import { countWorkingDays, durationOf } from '@/planning/calendar';
 import { replaceRecords } from '@/planning/changes';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
-import type { ChecklistItem, Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { ChecklistItem, Task } from '@/types/records.types';
 import { groupBy } from '@/utils/groupBy';
 import { memoize } from '@/utils/memoize';
 

@@ -3,7 +3,8 @@ import { ALLOWED_DAYS } from '@/planning/days';
 import { graphOf, taskPositions, type GraphEdge } from '@/planning/graph';
 import { byId, movedTask } from '@/planning/records';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 type Schedule = Pick<Project, 'tasks' | 'dependencies' | 'updatedAt'>;
 

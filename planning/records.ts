@@ -1,14 +1,14 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import type { Span } from '@/types/calendar.types';
+import type { Project } from '@/types/project.types';
 import type {
   Dependency,
-  Project,
   ProjectSettings,
   RecordKind,
   Stamp,
   Stamped,
   Task,
-} from '@/types/project.types';
+} from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
 export const RECORD_KINDS = [

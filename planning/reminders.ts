@@ -2,7 +2,8 @@ import { localDay, localMoment } from '@/planning/days';
 import { byId } from '@/planning/records';
 import type { Day, Span } from '@/types/calendar.types';
 import type { ReminderNotification } from '@/types/notifications.types';
-import type { Project, Reminder, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Reminder, Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 /** iOS holds 64 notifications and drops the rest. */

@@ -13,7 +13,8 @@ import {
 import { settle, tidy } from '@/planning/settle';
 import { isKnockOn, nextEditTime, stampChanges } from '@/planning/stamps';
 import type { Change, EditContext, EditOutcome } from '@/types/edit.types';
-import type { Project, Stamped, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Stamped, Task } from '@/types/records.types';
 
 function restoreEdited(records: Stamped[], changes: Change<Stamped>[]): Stamped[] {
   const restored = new Map<string, Stamped | undefined>();

@@ -1,7 +1,8 @@
 import { overallSpan } from '@/planning/days';
 import { overallProgress } from '@/planning/progress';
 import type { Span } from '@/types/calendar.types';
-import type { Phase, Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Phase, Task } from '@/types/records.types';
 
 export interface PhaseRow {
   id: string;

@@ -1,7 +1,8 @@
 import { replaceRecords } from '@/planning/changes';
 import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
 import type { Change, Changes } from '@/types/edit.types';
-import type { Project, Stamp, Stamped, Tombstone } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Stamp, Stamped, Tombstone } from '@/types/records.types';
 
 /** Later than every stamp in the project, so that a slow clock loses no edit. */
 export function nextEditTime(project: Project, now: number): number {

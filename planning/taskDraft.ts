@@ -3,7 +3,8 @@ import { durationOf, spanFrom } from '@/planning/calendar';
 import { lengthProblem, nameProblem } from '@/planning/names';
 import { checklistProgress, progressFields } from '@/planning/progress';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
-import type { ChecklistItem, Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { ChecklistItem, Task } from '@/types/records.types';
 
 /** A task and all that belongs to it, as the Task Editor holds it until Save. */
 export interface TaskDraft extends Pick<

@@ -1,7 +1,8 @@
 import { latenessOf, type Lateness } from '@/planning/progress';
 import { decidingPredecessor, overrunDays } from '@/planning/pushing';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 import type { DateText } from '@/utils/dateText';
 

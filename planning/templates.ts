@@ -4,7 +4,8 @@ import { overallSpan } from '@/planning/days';
 import { pushTasks } from '@/planning/pushing';
 import { UNSTAMPED, blankLink, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
-import type { ChecklistItem, Dependency, NewId, Project, Task } from '@/types/project.types';
+import type { NewId, Project } from '@/types/project.types';
+import type { ChecklistItem, Dependency, Task } from '@/types/records.types';
 import type { Template, TemplateAnchor, TemplatePhase, TemplateTask } from '@/types/template.types';
 
 // Records are drafted with names for ids. Copying the draft gives them real ids and their order.

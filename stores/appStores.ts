@@ -9,8 +9,9 @@ import { createRemindersStore } from '@/stores/reminders.store';
 import { createSyncStore } from '@/stores/sync/sync.store';
 import { createTodayStore } from '@/stores/today.store';
 import { createViewsStore } from '@/stores/views.store';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 import type { Services } from '@/types/services.types';
+import { afterPaint } from '@/utils/afterPaint';
 
 export type Stores = ReturnType<typeof createStores>;
 
@@ -24,7 +25,12 @@ export function createStores(services: Services) {
     calendarFor: (settings: ProjectSettings) =>
       schedulingCalendar(settings, holidaysFor(holidays.getState(), settings)),
   };
-  const { projects, loading, saving } = createProjectStores({ device, keyValue, ...rules });
+  const { projects, loading, saving } = createProjectStores({
+    device,
+    keyValue,
+    giveWay: afterPaint,
+    ...rules,
+  });
 
   return {
     projects,

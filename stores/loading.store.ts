@@ -9,6 +9,8 @@ interface LoadingNeeds {
   storage: ProjectStorage;
   projects: ProjectsStore;
   readDeviceId(): Promise<string>;
+  /** Awaited before each project that is read in the background, so that the screen stays live. */
+  giveWay?(): Promise<void>;
 }
 
 export interface LoadingState {
@@ -25,7 +27,7 @@ export interface LoadingState {
 export type LoadingStore = ReturnType<typeof createLoadingStore>;
 
 /** Fills the projects store from storage: first the summaries, then each project in full. */
-export function createLoadingStore({ storage, projects, readDeviceId }: LoadingNeeds) {
+export function createLoadingStore({ storage, projects, readDeviceId, giveWay }: LoadingNeeds) {
   const underWay = new Map<string, Promise<Project | null>>();
 
   return createStore<LoadingState>((set, get) => {
@@ -80,7 +82,10 @@ export function createLoadingStore({ storage, projects, readDeviceId }: LoadingN
 
       async loadRest() {
         if (get().stage !== 'listed') return;
-        for (const { id } of projects.getState().summaries) await get().loadProject(id);
+        for (const { id } of projects.getState().summaries) {
+          await giveWay?.();
+          await get().loadProject(id);
+        }
         set({ stage: 'complete' });
       },
 

@@ -1,7 +1,7 @@
 import { summarize } from '@/planning/summary';
 import type { ProjectsStore } from '@/stores/projects.store';
 import type { Span } from '@/types/calendar.types';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 /** Far enough that the holidays are there before an edit pushes the plan into the next year. */
 const DAYS_AHEAD = 120;

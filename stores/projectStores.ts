@@ -9,14 +9,15 @@ import type { KeyValueStore } from '@/types/storage.types';
 interface Needs extends ProjectsNeeds {
   device: Device;
   keyValue: KeyValueStore;
+  giveWay?(): Promise<void>;
 }
 
 /** The projects, with the two stores that carry them from and to storage. */
 export function createProjectStores(needs: Needs) {
-  const { device, keyValue } = needs;
+  const { device, keyValue, giveWay } = needs;
   const storage = createProjectStorage(keyValue);
   const projects = createProjectsStore(needs);
   const readDeviceId = () => loadDeviceId(keyValue, device.newId);
-  const loading = createLoadingStore({ storage, projects, readDeviceId });
+  const loading = createLoadingStore({ storage, projects, readDeviceId, giveWay });
   return { projects, loading, saving: createSavingStore({ storage, projects, loading, device }) };
 }

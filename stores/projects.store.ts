@@ -10,7 +10,8 @@ import type { Tier } from '@/types/billing.types';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Device } from '@/types/device.types';
 import type { Edit, EditOutcome } from '@/types/edit.types';
-import type { Project, ProjectSettings, ProjectSummary } from '@/types/project.types';
+import type { Project, ProjectSummary } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 export interface ProjectsNeeds {
   device: Pick<Device, 'now' | 'newId'>;

@@ -1,5 +1,6 @@
 import type { WorkCalendar } from '@/types/calendar.types';
-import type { NewId, Project, RecordKind, RecordsByKind, Task } from '@/types/project.types';
+import type { NewId, Project } from '@/types/project.types';
+import type { RecordKind, RecordsByKind, Task } from '@/types/records.types';
 
 export interface EditTools {
   calendar: WorkCalendar;

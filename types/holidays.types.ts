@@ -1,5 +1,5 @@
 import type { Holiday } from '@/types/calendar.types';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 export type HolidaySettings = Pick<ProjectSettings, 'holidayCountry' | 'holidayRegion'>;
 

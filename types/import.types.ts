@@ -1,5 +1,6 @@
 import type { Day } from '@/types/calendar.types';
-import type { Project, ProjectSettings } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 export type ColumnRole =
   | 'name'

@@ -1,5 +1,5 @@
 import type { DriveFailure, SharedFiles } from '@/types/drive.types';
-import type { RecordKind, RecordsByKind, Task } from '@/types/project.types';
+import type { RecordKind, RecordsByKind, Task } from '@/types/records.types';
 
 /** Ties a project to its files on Drive. A project without one is local. */
 export interface DriveLink extends SharedFiles {

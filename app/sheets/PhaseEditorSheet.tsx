@@ -15,7 +15,7 @@ import { useProject } from '@/hooks/useProject';
 import { savePhase } from '@/planning/edits/phases';
 import { nameProblem } from '@/planning/names';
 import { byId } from '@/planning/records';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
   const project = useProject();

@@ -19,7 +19,7 @@ import { useProject } from '@/hooks/useProject';
 import { addWorkingDays, workingDaysUntil } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
 import { shiftTasks } from '@/planning/edits/shift';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { afterPaint } from '@/utils/afterPaint';
 import { countText } from '@/utils/countText';
 

@@ -15,7 +15,7 @@ import { overrunDays } from '@/planning/pushing';
 import type { Row } from '@/planning/rows';
 import { linkGap } from '@/planning/slack';
 import type { WorkCalendar } from '@/types/calendar.types';
-import type { Dependency, Task } from '@/types/project.types';
+import type { Dependency, Task } from '@/types/records.types';
 
 const STROKES = {
   plain: { ink: 'muted', width: 1.25 },

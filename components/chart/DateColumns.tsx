@@ -12,7 +12,7 @@ import { widthOf, xOf } from '@/planning/geometry/bars';
 import { daysOffIn, periodsIn } from '@/planning/geometry/columns';
 import type { Layout } from '@/planning/geometry/viewport';
 import type { Day } from '@/types/calendar.types';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 interface DateColumnsProps {
   settings: ProjectSettings;

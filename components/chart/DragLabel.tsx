@@ -9,7 +9,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { durationOf } from '@/planning/calendar';
 import type { Drag, DragPreview } from '@/planning/drag';
 import type { Layout } from '@/planning/geometry/viewport';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 import { durationText, shiftText } from '@/utils/countText';
 import { spanText } from '@/utils/dateText';
 

@@ -15,7 +15,7 @@ import { targetOf } from '@/planning/geometry/hitTest';
 import type { Layout } from '@/planning/geometry/viewport';
 import { describeTask, overrunText, type TaskState } from '@/planning/taskState';
 import type { Span } from '@/types/calendar.types';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { shadeFor } from '@/utils/colours';
 
 const MARK_SIZE = 16;

@@ -14,7 +14,7 @@ import { bordered, themedStyles, usePalette } from '@/hooks/useTheme';
 import { setDone } from '@/planning/edits/saveDraft';
 import { shiftTasks } from '@/planning/edits/shift';
 import type { TaskState } from '@/planning/taskState';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 interface TaskCardProps extends Partial<TaskState> {
   projectId: string;

@@ -10,7 +10,7 @@ import { SPACE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
 import { describeTask, overrunText, type TaskState } from '@/planning/taskState';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { shadeFor } from '@/utils/colours';
 
 const LATENESS_WORDS = { late: 'Late', overdue: 'Overdue' };

@@ -14,7 +14,8 @@ import { useTaskStates } from '@/hooks/useTaskStates';
 import { moveRow } from '@/planning/edits/reorder';
 import { isPhaseRow, type Row } from '@/planning/rows';
 import type { TaskState } from '@/planning/taskState';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 interface TaskListProps {
   project: Project;

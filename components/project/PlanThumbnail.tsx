@@ -3,7 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/useTheme';
 import { overallSpan } from '@/planning/days';
 import { barBox } from '@/planning/geometry/bars';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { shadeFor } from '@/utils/colours';
 
 const WIDTH = 88;

@@ -10,7 +10,7 @@ import { useServices } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
 import { clockTime } from '@/planning/days';
 import { fireTime, isSchedulable, reminderDay } from '@/planning/reminders';
-import type { Reminder, Task } from '@/types/project.types';
+import type { Reminder, Task } from '@/types/records.types';
 
 interface ReminderRowProps {
   task: Task;

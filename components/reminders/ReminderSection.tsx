@@ -9,7 +9,7 @@ import { DEFAULT_REMINDER_TIME } from '@/constants/reminders';
 import { useServices, useStores } from '@/hooks/useApp';
 import type { DraftProps } from '@/hooks/useTaskDraft';
 import { UNSTAMPED, patchRecord } from '@/planning/records';
-import type { Reminder } from '@/types/project.types';
+import type { Reminder } from '@/types/records.types';
 
 const FIRST_TIMING = { kind: 'start', time: DEFAULT_REMINDER_TIME, customOffsetDays: 0 } as const;
 

@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useStores } from '@/hooks/useApp';
 import { areHolidaysUnavailable } from '@/stores/holidays.store';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 interface HolidayNoticeProps {
   settings: ProjectSettings;

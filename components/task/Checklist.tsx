@@ -14,7 +14,7 @@ import { useHasFeature } from '@/hooks/useTier';
 import { insertInOrder, moveToIndex } from '@/planning/ordering';
 import { UNSTAMPED, patchRecord } from '@/planning/records';
 import { withChecklist, writtenItems } from '@/planning/taskDraft';
-import type { ChecklistItem } from '@/types/project.types';
+import type { ChecklistItem } from '@/types/records.types';
 
 export function Checklist({ draft, onChange }: DraftProps) {
   const field = useFieldStyles();

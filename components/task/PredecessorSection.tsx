@@ -13,7 +13,7 @@ import { useAsk } from '@/hooks/useAsk';
 import type { DraftProps } from '@/hooks/useTaskDraft';
 import { blankLink, byId, patchRecord } from '@/planning/records';
 import { withFields } from '@/planning/taskDraft';
-import type { Dependency } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 import { durationText } from '@/utils/countText';
 
 export function PredecessorSection({ project, draft, onChange }: DraftProps) {

@@ -6,7 +6,8 @@ import { decidingPredecessor } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { slackByTask } from '@/planning/slack';
 import { overrunText, taskStateOf } from '@/planning/taskState';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { durationText } from '@/utils/countText';
 
 interface ScheduleNoteProps {

@@ -18,7 +18,8 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRowActions } from '@/hooks/useRowActions';
 import { useTaskDraft } from '@/hooks/useTaskDraft';
 import { withFields } from '@/planning/taskDraft';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 interface TaskFormProps {
   project: Project;

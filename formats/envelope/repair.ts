@@ -1,7 +1,8 @@
 import { linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
 import { byId, keepWhere, withoutOrphans } from '@/planning/records';
 import { tidy } from '@/planning/settle';
-import type { Dependency, Project } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 import type { ReceivedPlan } from '@/types/sharing.types';
 
 function leftOut<T>(before: T[], after: T[]): T[] {

@@ -1,5 +1,6 @@
 import { UNSTAMPED, byId } from '@/planning/records';
-import type { Project, Stamp, Stamped } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Stamp, Stamped } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
 export type Purpose = 'link' | 'file' | 'drive';

@@ -4,7 +4,8 @@ import type { Envelope } from '@/formats/envelope/schema';
 import { ORDER_GAP } from '@/planning/ordering';
 import { progressFields } from '@/planning/progress';
 import { BASELINE_ID, RECORD_KINDS, UNSTAMPED, blankProject, recordsOf } from '@/planning/records';
-import type { Project, ProjectSettings, Stamp, Stamped, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { ProjectSettings, Stamp, Stamped, Task } from '@/types/records.types';
 
 type WrittenStamp = NonNullable<Envelope['project']['settingsStamp']>;
 type LiveTask = Exclude<Envelope['tasks'][number], { deleted: true }>;

@@ -5,7 +5,8 @@ import { isoMoment, styleFor, type Purpose, type Style } from '@/formats/envelop
 import { isoFromDay } from '@/planning/days';
 import { PlanError } from '@/planning/planError';
 import { blankProject } from '@/planning/records';
-import type { Baseline, Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Baseline, Task } from '@/types/records.types';
 
 const NOT_SHARED = { driveFileId: null, driveFolderId: null, lastSyncAt: null, syncState: 'local' };
 

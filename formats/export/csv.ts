@@ -8,7 +8,8 @@ import { graphOf } from '@/planning/graph';
 import { byId } from '@/planning/records';
 import { isPhaseRow, rowsOf } from '@/planning/rows';
 import type { WorkCalendar } from '@/types/calendar.types';
-import type { Project, ProjectSettings, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { ProjectSettings, Task } from '@/types/records.types';
 
 /** Without it, Excel reads the file in the computer's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';

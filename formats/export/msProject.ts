@@ -8,7 +8,8 @@ import { graphOf } from '@/planning/graph';
 import { byId } from '@/planning/records';
 import { isPhaseRow, rowsOf, type PhaseRow } from '@/planning/rows';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
-import type { Project, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 // Elements stand in the order in which Project writes them, and these are its codes.
 const IN_DAYS = 7;

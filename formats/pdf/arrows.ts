@@ -5,7 +5,7 @@ import type { Page } from '@/formats/pdf/pagination';
 import { arrowRoute } from '@/planning/geometry/arrows';
 import type { Box, Scale } from '@/planning/geometry/bars';
 import { isPhaseRow } from '@/planning/rows';
-import type { Dependency } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 
 /** For each x at which arrows run down whole pages, the page on which the longest ends. */
 type Crossings = Map<number, number>;

@@ -12,7 +12,8 @@ import { overrunDays } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { isPhaseRow } from '@/planning/rows';
 import type { Span } from '@/types/calendar.types';
-import type { Dependency, Project } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 /** A day can be far thinner than a printer's dot. */

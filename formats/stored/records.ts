@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { REMINDER_KINDS } from '@/constants/reminders';
 import { RECORD_KINDS } from '@/planning/records';
-import type { RecordKind, RecordsByKind, Tombstone } from '@/types/project.types';
+import type { RecordKind, RecordsByKind, Tombstone } from '@/types/records.types';
 
 // Storage holds records as they are in memory. These schemas check their shape and not the limits
 // on input, so that tightening a limit can never lock someone out of a saved project.

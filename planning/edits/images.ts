@@ -1,6 +1,6 @@
 import { withoutOrphans } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
-import type { ImageAttachment } from '@/types/project.types';
+import type { ImageAttachment } from '@/types/records.types';
 
 /** The task may have been deleted by someone else while the picker was open. */
 export function addImages(images: ImageAttachment[]): Edit {

@@ -5,7 +5,7 @@ import { withoutRepeatedLinks } from '@/planning/loops';
 import { patchRecord, withoutOrphans } from '@/planning/records';
 import { draftOf, withDone, writtenItems, type TaskDraft } from '@/planning/taskDraft';
 import type { Change, Edit } from '@/types/edit.types';
-import type { Stamped, Task } from '@/types/project.types';
+import type { Stamped, Task } from '@/types/records.types';
 
 const LISTS = ['checklist', 'dependencies', 'reminders', 'images'] as const;
 

@@ -1,7 +1,7 @@
 import { addWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
 import { movedTask } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 /** Moves each chosen task by the same number of days of the project's calendar. */
 export function shiftTasks(isChosen: (task: Task) => boolean, days: number): Edit {

@@ -1,7 +1,7 @@
 import { insertInOrder } from '@/planning/ordering';
 import { keepWhere, patchRecord, withoutOrphans } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
-import type { Stamped, Task } from '@/types/project.types';
+import type { Stamped, Task } from '@/types/records.types';
 
 /** Adds tasks at the end of their phase. */
 export function addTasks(tasks: Task[]): Edit {

@@ -1,7 +1,7 @@
 import { durationOf, isWorkingDay, spanFrom } from '@/planning/calendar';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';
-import type { Task } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 /** A finished task is history, and a fixed one is on its day on purpose. */
 export function isOffWorkingDays(task: Task, calendar: WorkCalendar): boolean {

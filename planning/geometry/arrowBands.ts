@@ -3,7 +3,7 @@ import { barBox, xOf, type Box, type Scale } from '@/planning/geometry/bars';
 import { BAND_ROWS, within, type MountedWindow, type Range } from '@/planning/geometry/viewport';
 import { graphOf, taskPositions } from '@/planning/graph';
 import type { Row } from '@/planning/rows';
-import type { Dependency, Task } from '@/types/project.types';
+import type { Dependency, Task } from '@/types/records.types';
 
 export type ArrowTone = 'plain' | 'critical' | 'overrun';
 

@@ -3,7 +3,8 @@ import { linkLike, withoutClashes } from '@/planning/merge/links';
 import { compareStamps, looksAlike, ownerIdsOf } from '@/planning/merge/versions';
 import { RECORD_KINDS, byId, recordsOf, withRecords, withoutOrphans } from '@/planning/records';
 import type { Change, Edit, EditContext } from '@/types/edit.types';
-import type { Project, Stamped } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Stamped } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
 
 /** The edits made on this device that are in `local` and were set aside on the way to `merged`. */

@@ -3,7 +3,8 @@ import { fieldTexts } from '@/planning/merge/fieldTexts';
 import { linkLike } from '@/planning/merge/links';
 import { ownerIdsOf } from '@/planning/merge/versions';
 import { byId, recordsOf } from '@/planning/records';
-import type { Project, RecordKind, RecordsByKind } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { RecordKind, RecordsByKind } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
 import type { DateText } from '@/utils/dateText';
 

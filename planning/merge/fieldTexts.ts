@@ -1,14 +1,14 @@
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { overallSpan, startOfWeek } from '@/planning/days';
 import { byId } from '@/planning/records';
+import type { Project } from '@/types/project.types';
 import type {
-  Project,
   RecordKind,
   RecordsByKind,
   Reminder,
   ReminderKind,
   Stamped,
-} from '@/types/project.types';
+} from '@/types/records.types';
 import { countText, durationText } from '@/utils/countText';
 import { spanText, type DateText } from '@/utils/dateText';
 

@@ -2,7 +2,8 @@ import { graphOf } from '@/planning/graph';
 import { hasLoop, linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
 import { compareStamps, compareText } from '@/planning/merge/versions';
 import { keepWhere } from '@/planning/records';
-import type { Dependency, Project } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 
 /** Of two links between the same tasks, and of each loop, the newest that is not favoured goes. */
 export function withoutClashes(links: Dependency[], favoured: Dependency[] = []): Dependency[] {

@@ -8,14 +8,14 @@ import { tidy } from '@/planning/settle';
 import { nextEditTime } from '@/planning/stamps';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { EditContext } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
 import type {
   Dependency,
-  Project,
   ProjectSettings,
   RecordKind,
   Stamped,
   Tombstone,
-} from '@/types/project.types';
+} from '@/types/records.types';
 
 interface MergeContext extends Pick<EditContext, 'deviceId' | 'now'> {
   calendarFor(settings: ProjectSettings): WorkCalendar;

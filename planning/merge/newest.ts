@@ -7,7 +7,8 @@ import {
   pushedAtOf,
 } from '@/planning/merge/versions';
 import { RECORD_KINDS, byId, keepWhere, recordsOf, withRecords } from '@/planning/records';
-import type { ChecklistItem, Project, Stamped } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { ChecklistItem, Stamped } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
 const taskIdsIn = memoize((items: ChecklistItem[]) => new Set(items.map((item) => item.taskId)));

@@ -1,5 +1,6 @@
 import { RECORD_KINDS, byId, recordsOf } from '@/planning/records';
-import type { Dependency, Project, Stamped, Task } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Dependency, Stamped, Task } from '@/types/records.types';
 
 /** Not `localeCompare`, since every device must reach the same answer. */
 export function compareText(a: string, b: string): number {

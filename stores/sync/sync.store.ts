@@ -20,7 +20,6 @@ import type { DriveAccount, Participant, SharedFiles } from '@/types/drive.types
  * when the user backs out.
  */
 interface SyncStoreState {
-  isSetUp: boolean;
   account: DriveAccount | null;
   /** By project id, for `syncStatusOf`. */
   activity: Record<string, SyncActivity | undefined>;
@@ -87,7 +86,6 @@ export function createSyncStore(needs: SyncNeeds) {
     }
 
     return {
-      isSetUp: needs.drive !== null,
       account: null,
       activity: {},
       imagesArrived: 0,

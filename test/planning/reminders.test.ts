@@ -1,6 +1,6 @@
 import { fireTime, wantedNotifications } from '@/planning/reminders';
 import { NOW, aProject, aReminder, aTask } from '@/test/support/builders';
-import type { Reminder } from '@/types/project.types';
+import type { Reminder } from '@/types/records.types';
 
 const tiling = aTask({ name: 'Tiling', start: '2027-05-10', end: '2027-05-14' });
 

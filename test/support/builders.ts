@@ -6,16 +6,16 @@ import { UNSTAMPED, blankProject, blankTask } from '@/planning/records';
 import { tidy } from '@/planning/settle';
 import type { Span } from '@/types/calendar.types';
 import type { Edit, EditContext } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
 import type {
   ChecklistItem,
   Dependency,
   ImageAttachment,
   Phase,
-  Project,
   ProjectSettings,
   Reminder,
   Task,
-} from '@/types/project.types';
+} from '@/types/records.types';
 
 // Builders take ISO dates, and a task's or phase's id is its name. 3 May 2027 is a Monday.
 

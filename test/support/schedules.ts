@@ -4,7 +4,7 @@ import { schedulingCalendar } from '@/planning/calendar';
 import { blankTask } from '@/planning/records';
 import { aLink, aProject, day } from '@/test/support/builders';
 import type { Span } from '@/types/calendar.types';
-import type { ProjectSettings } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 
 export const SEEDED = { seed: 20270503, numRuns: 200 };
 

@@ -7,7 +7,7 @@ import { earliestStart } from '@/planning/pushing';
 import { UNSTAMPED } from '@/planning/records';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
 import type { DraftLink, DraftRow, ImportNote } from '@/types/import.types';
-import type { Dependency } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 type Spans = Map<DraftRow, Span>;

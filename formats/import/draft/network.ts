@@ -4,7 +4,7 @@ import { graphOf } from '@/planning/graph';
 import { linksClosingLoops } from '@/planning/loops';
 import { UNSTAMPED, keepWhere } from '@/planning/records';
 import type { DraftLink, DraftRow } from '@/types/import.types';
-import type { Dependency } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
 
 export interface Network {
   /** Each row comes after its group, and after all the tasks that it waits for. */

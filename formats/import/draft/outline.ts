@@ -4,7 +4,7 @@ import { shorten } from '@/formats/import/text';
 import { ORDER_GAP } from '@/planning/ordering';
 import { UNSTAMPED } from '@/planning/records';
 import type { DraftRow, ImportNote } from '@/types/import.types';
-import type { Phase } from '@/types/project.types';
+import type { Phase } from '@/types/records.types';
 
 export interface Outline {
   rows: DraftRow[];

@@ -1,6 +1,6 @@
 import { patchRecord, recordsOf, withRecords } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
-import type { RecordKind, RecordsByKind } from '@/types/project.types';
+import type { RecordKind, RecordsByKind } from '@/types/records.types';
 
 export function adding<Kind extends RecordKind>(kind: Kind, record: RecordsByKind[Kind]): Edit {
   return (project) => withRecords(project, kind, [...recordsOf(project, kind), record]);

@@ -1,7 +1,8 @@
 import { fingerprint } from '@/planning/merge/versions';
 import { RECORD_KINDS, recordsOf } from '@/planning/records';
 import { ID, type Phone } from '@/test/support/sync/phones';
-import type { Project, Stamped } from '@/types/project.types';
+import type { Project } from '@/types/project.types';
+import type { Stamped } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
 import { memoize } from '@/utils/memoize';
 
