@@ -10,23 +10,21 @@ import { MonthInSight } from '@/components/chart/MonthInSight';
 import { NameLayer } from '@/components/chart/NameLayer';
 import { ScrollThumb } from '@/components/chart/ScrollThumb';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
+import { useFollowPlan } from '@/hooks/chart/useFollowPlan';
 import { useMountedWindow } from '@/hooks/chart/useMountedWindow';
 import type { Viewport } from '@/hooks/chart/useViewport';
 import { useServices } from '@/hooks/useApp';
 import { useCalendar, useHolidayRequest } from '@/hooks/useCalendar';
-import { useView } from '@/hooks/useProject';
+import { useToday } from '@/hooks/useDateText';
+import { useProject, useRows, useView } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
 import { previewDrop, type Drag } from '@/planning/drag';
 import { NEW_ROW, targetOf, type Scene } from '@/planning/geometry/hitTest';
-import type { ScrollBounds } from '@/planning/geometry/viewport';
-import type { Row } from '@/planning/rows';
-import type { Project } from '@/types/project.types';
+import { scrollBounds } from '@/planning/geometry/viewport';
+import { summarize } from '@/planning/summary';
 
 interface ChartLayersProps {
-  project: Project;
-  rows: Row[];
   viewport: Viewport;
-  bounds: ScrollBounds;
   scene: SharedValue<Scene>;
   drag: Drag | null;
   liveDrag: SharedValue<Drag | null>;
@@ -34,18 +32,12 @@ interface ChartLayersProps {
 }
 
 /** Three layers follow one scroll: the dates move sideways, the names up and down, the bars both. */
-export function ChartLayers({
-  project,
-  rows,
-  viewport,
-  bounds,
-  scene,
-  drag,
-  liveDrag,
-  actions,
-}: ChartLayersProps) {
+export function ChartLayers({ viewport, scene, drag, liveDrag, actions }: ChartLayersProps) {
   const styles = useStyles();
   const { layout, scroll } = viewport;
+  const project = useProject();
+  const rows = useRows(project);
+  const bounds = scrollBounds(layout, summarize(project).span, rows.length, useToday());
   const { newId } = useServices().device;
   const calendar = useCalendar(project.settings);
   const selectedId = useView(project.id, (view) => view.selectedId);
@@ -53,6 +45,7 @@ export function ChartLayers({
   const { firstRow, endRow } = window;
   const { start: firstDay, end: lastDay } = window.days;
   useHolidayRequest(project.settings, window.days);
+  useFollowPlan(project.id, viewport, rows, bounds);
 
   useLayoutEffect(() => {
     const targets = rows.slice(firstRow, endRow).map(targetOf);

@@ -4,15 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { ChartLayers } from '@/components/chart/ChartLayers';
 import { useChartActions } from '@/hooks/chart/useChartActions';
 import { useChartGesture } from '@/hooks/chart/useChartGesture';
-import { useFollowPlan } from '@/hooks/chart/useFollowPlan';
 import { glide, type Viewport } from '@/hooks/chart/useViewport';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useToday } from '@/hooks/useDateText';
-import { useRows } from '@/hooks/useProject';
+import { useProject } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
-import { daysInSight, rowsInSight, scrollBounds, within } from '@/planning/geometry/viewport';
-import { summarize } from '@/planning/summary';
-import type { Project } from '@/types/project.types';
+import { daysInSight, rowsInSight, within } from '@/planning/geometry/viewport';
 
 /** Screen readers page through the rows as they adjust a slider, and through the dates by name. */
 const PAGE_TURNS = [
@@ -23,20 +19,17 @@ const PAGE_TURNS = [
 ] as const;
 
 interface GanttChartProps {
-  project: Project;
   viewport: Viewport;
 }
 
-export function GanttChart({ project, viewport }: GanttChartProps) {
+/** The gesture surface. It passes no tasks down, since each render makes the detector reconfigure. */
+export function GanttChart({ viewport }: GanttChartProps) {
   const styles = useStyles();
   const { layout, scroll, onLayout } = viewport;
-  const today = useToday();
-  const rows = useRows(project);
-  const calendar = useCalendar(project.settings);
-  const bounds = scrollBounds(layout, summarize(project).span, rows.length, today);
-  const actions = useChartActions(project.id, viewport);
-  const { gesture, scene, drag, liveDrag } = useChartGesture(viewport, bounds, calendar, actions);
-  useFollowPlan(project.id, viewport, rows, bounds);
+  const { id, settings } = useProject();
+  const calendar = useCalendar(settings);
+  const actions = useChartActions(id, viewport);
+  const { gesture, scene, drag, liveDrag } = useChartGesture(viewport, calendar, actions);
 
   function turnPage({ nativeEvent }: AccessibilityActionEvent) {
     const turn = PAGE_TURNS.find(({ name }) => name === nativeEvent.actionName);
@@ -44,7 +37,7 @@ export function GanttChart({ project, viewport }: GanttChartProps) {
     const page = Math.floor(turn.axis === 'topRow' ? rowsInSight(layout) : daysInSight(layout));
     glide(
       scroll[turn.axis],
-      within(scroll[turn.axis].get() + turn.pages * page, bounds[turn.axis]),
+      within(scroll[turn.axis].get() + turn.pages * page, scene.get().bounds[turn.axis]),
     );
   }
 
@@ -62,10 +55,9 @@ export function GanttChart({ project, viewport }: GanttChartProps) {
         {/* A new zoom mounts afresh, so that its offsets and its bars arrive in the same frame. */}
         <ChartLayers
           key={layout.dayWidth}
-          project={project}
-          rows={rows}
+
           viewport={viewport}
-          bounds={bounds}
+
           scene={scene}
           drag={drag}
           liveDrag={liveDrag}

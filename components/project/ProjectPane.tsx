@@ -35,7 +35,7 @@ export function ProjectPane() {
           <ViewControls projectId={project.id} scroll={viewport.scroll} />
         </ProjectHeader>
         <View style={fill}>
-          {mode === 'gantt' && <GanttChart project={project} viewport={viewport} />}
+          {mode === 'gantt' && <GanttChart viewport={viewport} />}
           {mode === 'list' && !isEmpty && <TaskList project={project} />}
           {mode === 'images' && <ImageGrid project={project} width={contentWidth} />}
           {mode !== 'images' && isEmpty && <FirstTaskPrompt projectId={project.id} />}

@@ -10,18 +10,23 @@ import { useOneFinger } from '@/hooks/chart/useOneFinger';
 import { useScrolling } from '@/hooks/chart/useScrolling';
 import { positionOf, type Viewport } from '@/hooks/chart/useViewport';
 import { hitTest, type Scene } from '@/planning/geometry/hitTest';
-import type { ScrollBounds } from '@/planning/geometry/viewport';
 import type { WorkCalendar } from '@/types/calendar.types';
+
+const EMPTY_SCENE: Scene = {
+  firstRow: 0,
+  targets: [],
+  bounds: { middleDay: [0, 0], topRow: [0, 0] },
+  selectedId: null,
+};
 
 /** The one gesture that covers the whole chart. Whoever mounts the rows keeps `scene` true. */
 export function useChartGesture(
   { layout, scroll }: Viewport,
-  bounds: ScrollBounds,
   calendar: WorkCalendar,
   actions: ChartActions,
 ) {
   const { onTap, onMenu, onZoom } = actions;
-  const scene = useSharedValue<Scene>({ firstRow: 0, targets: [], bounds, selectedId: null });
+  const scene = useSharedValue(EMPTY_SCENE);
   const scaleAtLastStep = useSharedValue(1);
 
   const hitAt = (x: number, y: number) => {
