@@ -13,6 +13,9 @@ export interface GraphEdge {
   link: Dependency;
   from: GraphNode;
   to: GraphNode;
+  /** Copies of `to.index` and `link.lagDays`, which a push reads for every edge. */
+  toIndex: number;
+  lagDays: number;
 }
 
 export interface Graph {
@@ -35,7 +38,7 @@ export const graphOf = memoize((links: readonly Dependency[]): Graph => {
   const edges = links.map((link) => {
     const from = nodes.get(link.fromTaskId) ?? addNode(link.fromTaskId);
     const to = nodes.get(link.toTaskId) ?? addNode(link.toTaskId);
-    const edge = { link, from, to };
+    const edge = { link, from, to, toIndex: to.index, lagDays: link.lagDays };
     from.outgoing.push(edge);
     to.incoming.push(edge);
     return edge;

@@ -1,6 +1,6 @@
 import { addWorkingDays, countWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
 import { ALLOWED_DAYS } from '@/planning/days';
-import { graphOf, taskPositions, type GraphEdge } from '@/planning/graph';
+import { graphOf, taskPositions } from '@/planning/graph';
 import { byId, movedTask } from '@/planning/records';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
@@ -40,32 +40,33 @@ export function pushTasks(
   const hasChanged = new Uint8Array(graph.nodes.size);
   const earliest = new Int32Array(graph.nodes.size).fill(ALLOWED_DAYS.start);
 
-  function constrain({ to: { index }, link }: GraphEdge, predecessorEnd: Day) {
-    const allowed = earliestStart(calendar, predecessorEnd, link.lagDays);
-    if (allowed > earliest[index]) earliest[index] = allowed;
-  }
-
   for (const { index, incoming } of changedNodes) {
     hasChanged[index] = 1;
-    for (const edge of incoming) constrain(edge, tasks[positions[edge.from.index]].end);
+    for (const { from, lagDays } of incoming) {
+      const allowed = earliestStart(calendar, tasks[positions[from.index]].end, lagDays);
+      earliest[index] = Math.max(earliest[index], allowed);
+    }
   }
 
-  graph.sorted.forEach(({ index, outgoing }) => {
+  const { sorted } = graph;
+  const { updatedAt } = schedule;
+  for (let turn = 0; turn < sorted.length; turn++) {
+    const { index, outgoing } = sorted[turn];
     const position = positions[index];
     const start = earliest[index];
     let task = tasks[position];
     if (start > task.start && !task.isFixed) {
-      task = movedTask(
-        task,
-        spanFrom(calendar, start, durationOf(calendar, task)),
-        schedule.updatedAt,
-      );
+      task = movedTask(task, spanFrom(calendar, start, durationOf(calendar, task)), updatedAt);
       tasks[position] = task;
     } else if (!hasChanged[index]) {
-      return;
+      continue;
     }
-    for (let edge = 0; edge < outgoing.length; edge++) constrain(outgoing[edge], task.end);
-  });
+    for (let edge = 0; edge < outgoing.length; edge++) {
+      const { toIndex, lagDays } = outgoing[edge];
+      const allowed = earliestStart(calendar, task.end, lagDays);
+      if (allowed > earliest[toIndex]) earliest[toIndex] = allowed;
+    }
+  }
   return tasks;
 }
 
