@@ -2,6 +2,7 @@ import { weekdayOf } from '@/planning/days';
 import { countBelow, tallyOf } from '@/planning/tally';
 import type { Day, Holiday, Span, WorkCalendar } from '@/types/calendar.types';
 import type { ProjectSettings } from '@/types/records.types';
+import { memoize } from '@/utils/memoize';
 
 // Working days are numbered in sequence. A day and its number convert both ways without walking
 // the calendar, so a duration is a subtraction however long it is.
@@ -27,12 +28,16 @@ export function calendarWithDaysOff(week: WorkWeek, holidays: readonly Holiday[]
   };
 }
 
+const calendarsOf = memoize((week: WorkWeek) =>
+  memoize((holidays: readonly Holiday[]) => calendarWithDaysOff(week, holidays)),
+);
+
 /** The calendar in which a project counts durations and lags. */
 export function schedulingCalendar(
   settings: WorkWeek & Pick<ProjectSettings, 'workingDaysOnly'>,
   holidays: readonly Holiday[],
 ): WorkCalendar {
-  return settings.workingDaysOnly ? calendarWithDaysOff(settings, holidays) : EVERY_DAY;
+  return settings.workingDaysOnly ? calendarsOf(settings)(holidays) : EVERY_DAY;
 }
 
 /** A day off has the number of the next working day. */

@@ -19,8 +19,7 @@ export interface Holiday {
 export interface Tally {
   values: number[];
   first: number;
-  last: number;
-  /** For each short stretch from `first`, how many values come before it. */
+  /** For each number from `first` to the last value, how many values come before it. */
   counts: number[];
 }
 

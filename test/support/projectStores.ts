@@ -6,6 +6,9 @@ import { createFakeKeyValue } from '@/test/fakes/keyValue';
 import type { Tier } from '@/types/billing.types';
 import type { Project } from '@/types/project.types';
 
+/** The same list each time, as the holidays store gives. */
+const NO_HOLIDAYS = [] as const;
+
 /** A disk that already holds these projects. */
 export async function aDiskWith(projects: Project[]) {
   const keyValue = createFakeKeyValue();
@@ -24,7 +27,7 @@ export async function openProjectStores({
     device,
     keyValue,
     currentTier,
-    calendarFor: (settings) => schedulingCalendar(settings, []),
+    calendarFor: (settings) => schedulingCalendar(settings, NO_HOLIDAYS),
   });
   await stores.loading.getState().loadList();
   await stores.loading.getState().loadRest();
