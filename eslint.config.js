@@ -61,7 +61,7 @@ const MISSING_INTL = [
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/'] },
   expoConfig,
-  { rules: { 'no-nested-ternary': 'error' } },
+  { rules: { curly: ['error', 'multi-line'], 'no-nested-ternary': 'error' } },
   importRules(['index.ts']),
   ...LAYERS.map(layerRules),
   {

@@ -31,8 +31,9 @@ export function useEditing(projectId: string) {
   }
 
   function step(result: EditResult) {
-    if (wentThrough(result) && countChanges(result.changes) === 0)
+    if (wentThrough(result) && countChanges(result.changes) === 0) {
       messages.getState().say('Someone else has changed that since, so it stays.');
+    }
   }
 
   const undo = () => step(projects.getState().undo(projectId));

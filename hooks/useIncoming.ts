@@ -32,11 +32,14 @@ export function useIncoming() {
     const project = await loading.getState().loadProject(projectId);
     const { routes } = navigation.getState();
     const hasSheetOpen = routes.some(({ name }) => name !== 'Projects' && name !== 'Project');
-    if (routes.some(({ params }) => params && 'taskId' in params && params.taskId === taskId))
-      return;
+    const isOpen = routes.some(
+      ({ params }) => params && 'taskId' in params && params.taskId === taskId,
+    );
+    if (isOpen) return;
     if (project && !hasSheetOpen) openProject(projectId);
-    if (!project?.tasks.some(({ id }) => id === taskId))
+    if (!project?.tasks.some(({ id }) => id === taskId)) {
       return messages.getState().say('That task has been deleted.');
+    }
     reveal(projectId, taskId);
     navigation.push('TaskEditor', { projectId, taskId });
   });

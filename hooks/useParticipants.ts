@@ -30,8 +30,9 @@ export function useParticipants(projectId: string) {
       detail: 'They keep their copy, but it stops syncing.',
       action: 'Remove',
     };
-    if (await ask('Confirm', question))
+    if (await ask('Confirm', question)) {
       show(await onDrive((sync) => sync.removeParticipant(projectId, permissionId)));
+    }
   }
 
   const loadForAccount = useEffectEvent(load);

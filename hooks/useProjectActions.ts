@@ -24,9 +24,9 @@ export function useProjectActions() {
   const projectCount = () => projects.getState().summaries.length;
 
   function startNew() {
-    if (allowsProjects(entitlement.getState().tier, projectCount() + 1))
+    if (allowsProjects(entitlement.getState().tier, projectCount() + 1)) {
       navigation.navigate('NewProject');
-    else showRefusal({ feature: 'moreProjects' });
+    } else showRefusal({ feature: 'moreProjects' });
   }
 
   function blank(name: string): Project {

@@ -14,8 +14,9 @@ import type { Project } from '@/types/project.types';
 export function applyEdit(project: Project, edit: Edit, context: EditContext): EditOutcome {
   const wished = edit(project, context);
   const wishes = diffProjects(project, wished);
-  if (wishes.dependencies.length > 0 && hasLoop(wished.dependencies))
+  if (wishes.dependencies.length > 0 && hasLoop(wished.dependencies)) {
     throw new PlanError(LOOP_MESSAGE);
+  }
 
   const { project: edited, heldBy } = holdBack(wished, wishes.tasks, context.calendar);
   const own = heldBy ? diffProjects(project, edited) : wishes;

@@ -48,8 +48,9 @@ export function holdBack(
   const held = new Map<string, Task>();
   for (const { before, after } of moves) {
     const landing = byId(tasks).get(after.id)!;
-    if (landing !== after)
+    if (landing !== after) {
       held.set(after.id, hasSameContent(landing, before) ? before : movedTask(after, landing));
+    }
   }
 
   const [firstId] = held.keys();

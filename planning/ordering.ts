@@ -16,8 +16,9 @@ function compareOrder(a: Ordered, b: Ordered): number {
 export function inOrder<T extends Ordered>(records: T[]): T[] {
   for (let index = 1; index < records.length; index++) {
     if (records[index - 1].order < records[index].order) continue;
-    if (compareOrder(records[index - 1], records[index]) > 0)
+    if (compareOrder(records[index - 1], records[index]) > 0) {
       return records.slice().sort(compareOrder);
+    }
   }
   return records;
 }

@@ -48,6 +48,7 @@ export function pushTasks(
     }
   }
 
+  // Counted loops, because without a JIT an iterator costs more than the work in it.
   const { sorted } = graph;
   const { updatedAt } = schedule;
   for (let turn = 0; turn < sorted.length; turn++) {

@@ -11,8 +11,9 @@ function rescheduledIds(changes: Changes): string[] {
   const ids: string[] = [];
   for (const { before, after } of changes.tasks) {
     if (!after) continue;
-    if (!before || !isSameSpan(before, after) || before.isFixed !== after.isFixed)
+    if (!before || !isSameSpan(before, after) || before.isFixed !== after.isFixed) {
       ids.push(after.id);
+    }
   }
   for (const { after } of changes.dependencies) if (after) ids.push(after.toTaskId);
   return ids;

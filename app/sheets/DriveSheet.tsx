@@ -26,8 +26,9 @@ export function DriveSheet() {
       : 'This device keeps its copy and stops syncing. The others carry on.';
     if (!(await ask('Confirm', { title: 'Stop sharing?', detail, action: 'Stop sharing' }))) return;
     const hasStopped = await onDrive((sync) => sync.stopSharing(id).then(() => true));
-    if (!hasStopped && (await ask('Confirm', STOP_HERE)))
+    if (!hasStopped && (await ask('Confirm', STOP_HERE))) {
       await onDrive((sync) => sync.stopSyncingHere(id));
+    }
   }
 
   if (!drive) return <Gone />;

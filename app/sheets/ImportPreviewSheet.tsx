@@ -10,13 +10,14 @@ import { useReceived } from '@/hooks/useReceived';
 export function ImportPreviewSheet({ route: { params } }: ScreenProps<'ImportPreview'>) {
   const { received, problem } = useReceived(params);
 
-  if (problem)
+  if (problem) {
     return (
       <Refused
         title={'text' in params && isMeantAsLink(params) ? LINK_REFUSAL : FILE_REFUSAL}
         cause={problem}
       />
     );
+  }
   if (received && 'own' in received) return <PlanReview {...received.own} />;
   if (received) return <ForeignPlanReview plan={received.foreign} />;
   return (

@@ -26,10 +26,11 @@ export function JoinSheet({ route }: ScreenProps<'Join'>) {
   const join = useJoin(setProblem);
   const files = filesNamedIn(route.params.text);
 
-  if (!files)
+  if (!files) {
     return (
       <Refused title={LINK_REFUSAL} cause="Part of the invitation is missing. Ask for it again." />
     );
+  }
   return (
     <Sheet
       title="Invitation"

@@ -16,6 +16,7 @@ import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
 import { listProblem, namesIn, quickAdd } from '@/planning/edits/quickAdd';
 import { placementAtEnd } from '@/planning/newTasks';
+import { afterPaint } from '@/utils/afterPaint';
 import { countText } from '@/utils/countText';
 
 export function QuickAddSheet({ route }: ScreenProps<'QuickAdd'>) {
@@ -34,7 +35,8 @@ export function QuickAddSheet({ route }: ScreenProps<'QuickAdd'>) {
   const phase = project.phases.find(({ id }) => id === placement.phaseId);
   const count = names.length > 0 ? countText(names.length, 'task') : 'tasks';
 
-  function add() {
+  async function add() {
+    await afterPaint();
     if (edit(quickAdd(names, { placement, duration, isLinked }), `Added ${count}`)) leave();
   }
 

@@ -16,7 +16,7 @@ export function ShareSheet() {
           <MenuRow
             icon="share"
             label="Send as file (.json)"
-            detail="Their own copy, of any size, without images"
+            detail="Their own copy, without images. Best for a big plan"
             feature="sendCopy"
             onPress={() => sendFile('json')}
           />

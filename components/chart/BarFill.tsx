@@ -16,8 +16,9 @@ interface BarFillProps {
 export function BarFill({ shape, colour, progress, isOutlined }: BarFillProps) {
   const palette = usePalette();
   const outline = isOutlined && { borderWidth: 2, borderColor: palette.text };
-  if (shape === 'milestone')
+  if (shape === 'milestone') {
     return <View style={[styles.diamond, { backgroundColor: colour }, outline]} />;
+  }
 
   const paint = { backgroundColor: blend(colour, palette.card, 0.32), borderColor: colour };
   return (

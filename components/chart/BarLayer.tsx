@@ -61,8 +61,9 @@ export function BarLayer({
 
   function drawBar(row: Row, index: number) {
     const shared = { index, layout, actions, isLifted: row.id === drag?.id };
-    if (isPhaseRow(row))
+    if (isPhaseRow(row)) {
       return row.span && <PhaseBar key={row.id} row={row} {...cut(row.span)} {...shared} />;
+    }
     const isCritical = slack && slack.get(row.id) === 0;
     return (
       <TaskBar

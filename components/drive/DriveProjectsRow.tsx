@@ -15,8 +15,9 @@ export function DriveProjectsRow() {
   async function choose() {
     const found = await onDrive(({ listDriveProjects }) => listDriveProjects());
     if (!found) return;
-    if (found.length === 0)
+    if (found.length === 0) {
       return say('This Google account has no Spanwise projects. To join one, paste its link.');
+    }
 
     const options = found.map(({ fileId, name, modifiedAt, isOnThisDevice }) => ({
       value: fileId,

@@ -20,7 +20,7 @@ export function StoredImage({ fileName, fit = 'cover' }: StoredImageProps) {
   // A sync may bring the file, so each change of the sync store is a reason to look again.
   const exists = useStore(useStores().sync, () => imageFiles.exists(fileName));
 
-  if (exists)
+  if (exists) {
     return (
       <Image
         testID="stored-image"
@@ -29,6 +29,7 @@ export function StoredImage({ fileName, fit = 'cover' }: StoredImageProps) {
         style={styles.image}
       />
     );
+  }
   return (
     <View style={[styles.image, styles.placeholder]}>
       <Glyph name="image" size={24} ink="muted" />

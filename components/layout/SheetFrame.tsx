@@ -112,7 +112,6 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
 
 const useStyles = themedStyles((palette) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
-
   stage: { flex: 1, pointerEvents: 'box-none', alignItems: 'center', justifyContent: 'flex-end' },
   centredStage: { justifyContent: 'center', paddingVertical: SPACE.lg },
   sheet: {

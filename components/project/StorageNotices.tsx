@@ -28,8 +28,9 @@ export function UnreadableNotices() {
   const unreadable = useStore(loading, (state) => state.unreadable);
 
   async function retry(id: string) {
-    if (!(await loading.getState().loadProject(id)))
+    if (!(await loading.getState().loadProject(id))) {
       messages.getState().say("It still can't be read.");
+    }
   }
 
   async function discard(id: string) {
@@ -38,8 +39,9 @@ export function UnreadableNotices() {
       detail: 'This cannot be undone.',
       action: 'Delete',
     };
-    if (await ask('Confirm', question))
+    if (await ask('Confirm', question)) {
       await attempt(() => loading.getState().discardUnreadable(id), "It couldn't be deleted.");
+    }
   }
 
   return unreadable.map(({ id, name }) => (

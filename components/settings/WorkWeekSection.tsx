@@ -33,9 +33,9 @@ export function WorkWeekSection() {
   function toggle(weekday: Weekday) {
     const weekend = new Set(settings.weekendDays);
     if (!weekend.delete(weekday)) weekend.add(weekday);
-    if (weekend.size === oneWeek.length)
+    if (weekend.size === oneWeek.length) {
       messages.getState().say('A week needs at least one working day.');
-    else change({ weekendDays: [...weekend].sort() });
+    } else change({ weekendDays: [...weekend].sort() });
   }
 
   return (

@@ -22,8 +22,9 @@ export function Glyph({ name, size = 20, ink = 'text', colour }: GlyphProps) {
   const [symbol, material] = ICONS[name];
   const tint = colour ?? palette[ink];
 
-  if (Platform.OS !== 'ios')
+  if (Platform.OS !== 'ios') {
     return <MaterialIcons aria-hidden name={material} size={size} color={tint} />;
+  }
   const margin = size * SYMBOL_MARGIN;
   return (
     <SymbolView

@@ -38,8 +38,9 @@ function randomFrom(seed: number) {
 }
 
 function placeSlots(size: number, shape: Shape, length: number, random: (below: number) => number) {
-  if (shape === 'oneDay')
+  if (shape === 'oneDay') {
     return Array.from({ length: size }, (): Slot => ({ from: 0, to: 1, after: [] }));
+  }
   const slots: Slot[] = [{ from: 0, to: 3, after: [] }];
   let driver = 0;
   for (let index = 1; index < size; index++) {

@@ -35,8 +35,9 @@ export function useChartActions(projectId: string, { layout, scroll }: Viewport)
   function onTap({ zone, target, day }: Hit) {
     if (zone === 'header') return nameHoliday(day);
     if (!target || zone === 'grid') return rows.select(null);
-    if (zone === 'marker' && target.span)
+    if (zone === 'marker' && target.span) {
       return glide(scroll.middleDay, middleDayShowing(layout, target.span));
+    }
     if (target.shape === 'new') return rows.addTask();
     if (target.shape === 'phase') return rows.togglePhase(target.id);
     rows.openTask(target.id);
@@ -44,8 +45,9 @@ export function useChartActions(projectId: string, { layout, scroll }: Viewport)
 
   function onMenu({ zone, target, day }: Hit) {
     if (!target) return;
-    if (target.shape === 'new')
+    if (target.shape === 'new') {
       return rows.addTask(zone === 'grid' ? { start: day, end: day } : undefined);
+    }
     if (target.shape === 'phase') return rows.openPhaseMenu(target.id);
     rows.openTaskMenu(target.id);
   }

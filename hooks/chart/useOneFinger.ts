@@ -132,8 +132,9 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
       'worklet';
       const current = touch.get();
       if (!isFinished || !current || current.mode === 'spent') return;
-      if (!current.hasMoved && !current.isHeld && !current.stoppedFling)
+      if (!current.hasMoved && !current.isHeld && !current.stoppedFling) {
         scheduleOnRN(onTap, current.hit);
+      }
     });
 
   /** For when a second finger arrives: whatever the first had begun comes to nothing. */

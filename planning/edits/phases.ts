@@ -5,8 +5,7 @@ import type { Edit } from '@/types/edit.types';
 
 /**
  * Saves what was changed of a phase, adding it at the end if it is new.
- * `membership` says, by task id, which tasks
- * join it and which leave it.
+ * `membership` says, by task id, which tasks join it and which leave it.
  */
 export function savePhase(
   id: string,

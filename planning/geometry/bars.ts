@@ -40,7 +40,8 @@ export function barBox(scale: Scale, span: Span, row: number, isMilestone: boole
   'worklet';
   const height = isMilestone ? scale.barHeight * DIAMOND_TO_BAR : scale.barHeight;
   const top = row * scale.rowHeight + (scale.rowHeight - height) / 2;
-  if (isMilestone)
+  if (isMilestone) {
     return { left: middleOf(scale, span.start) - height / 2, top, width: height, height };
+  }
   return { left: xOf(scale, span.start), top, width: widthOf(scale, span), height };
 }

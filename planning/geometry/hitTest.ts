@@ -102,10 +102,12 @@ export function hitTest(
     const { offset, length } = thumbOf(layout, axis, position[axis], scene.bounds[axis]);
     return fromEdge <= THUMB_REACH && along >= offset && along < offset + length;
   };
-  if (isOnThumb('topRow', gridY, layout.gridWidth - gridX))
+  if (isOnThumb('topRow', gridY, layout.gridWidth - gridX)) {
     return { zone: 'rowThumb', day, target: null };
-  if (isOnThumb('middleDay', gridX, layout.gridHeight - gridY))
+  }
+  if (isOnThumb('middleDay', gridX, layout.gridHeight - gridY)) {
     return { zone: 'dayThumb', day, target: null };
+  }
 
   const row = Math.floor(position.topRow + gridY / layout.rowHeight);
   const target = scene.targets[row - scene.firstRow] ?? null;

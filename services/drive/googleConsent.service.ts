@@ -45,8 +45,9 @@ export async function askConsent(
 ): Promise<Grant | null> {
   const request = new AuthRequest({ ...client, ...options, scopes: [SCOPE] });
   const result = await prompt(request);
-  if (result.type === 'success')
+  if (result.type === 'success') {
     return { code: result.params.code, verifier: request.codeVerifier! };
+  }
   if (result.type !== 'error' || result.params.error === 'access_denied') return null;
   throw new PlanError("Signing in to Google didn't work. Try again.");
 }

@@ -82,8 +82,9 @@ export function createJoining(needs: SyncNeeds, account: Account, runner: Runner
   }
 
   async function fetchAndAdopt(files: SharedFiles, combine: boolean): Promise<JoinResult> {
-    if (!tierIncludes(needs.currentTier(), 'drive'))
+    if (!tierIncludes(needs.currentTier(), 'drive')) {
       return { outcome: 'refused', refusal: { feature: 'drive' } };
+    }
     const me = await account.currentOrSignIn();
     if (!me) return { outcome: 'cancelled' };
 

@@ -60,8 +60,9 @@ export function createRunner(needs: SyncNeeds, account: Account, { onActivity, o
   }
 
   async function syncAll(): Promise<void> {
-    for (const { id, isShared } of needs.projects.getState().summaries)
+    for (const { id, isShared } of needs.projects.getState().summaries) {
       if (isShared) await sync(id);
+    }
   }
 
   return { inTurn, sync, syncAll };

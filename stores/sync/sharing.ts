@@ -84,8 +84,9 @@ export function createSharing(needs: SyncNeeds, account: Account, runner: Runner
     for (const { role, permissionId } of people ?? []) {
       if (role !== 'owner') await withdraw(client(), { ...link, folderId }, permissionId);
     }
-    for (const id of [link.fileId, link.packId])
+    for (const id of [link.fileId, link.packId]) {
       await client().trash(id).catch(allowing('notFound'));
+    }
     // Drive may refuse this when the owner has put files of their own in the folder.
     await client()
       .trash(folderId)

@@ -8,8 +8,9 @@ import { receivePlan, sendPlan } from '@/stores/sync/planFile';
 export async function syncOnce(needs: SyncNeeds, shared: SharedProject, onImage: () => void) {
   const file = await driveOf(needs).client.inspect(shared.link().fileId);
   if (file.isTrashed) throw new DriveError('gone');
-  if (!file.revision || file.revision !== shared.link().revision)
+  if (!file.revision || file.revision !== shared.link().revision) {
     await receivePlan(needs, shared, file);
+  }
 
   let hasSent = false;
   try {

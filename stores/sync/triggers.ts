@@ -42,8 +42,9 @@ export function watchForSync(
   function noteEdits(now: ProjectsState, before: ProjectsState) {
     for (const id in now.loaded) {
       const isEdited = now.loaded[id].updatedAt > (before.loaded[id]?.updatedAt ?? Infinity);
-      if (isEdited && hasUnsentWork(now.loaded[id]))
+      if (isEdited && hasUnsentWork(now.loaded[id])) {
         editTimer ??= setTimeout(sendUnsent, AFTER_EDIT_MS);
+      }
     }
   }
 

@@ -64,8 +64,9 @@ async function drive(page: Page) {
         { id: 1, x: x + gap / 2, y },
       ];
       await touch('touchStart', ...fingers(fromGap));
-      for (let step = 1; step <= STEPS; step++)
+      for (let step = 1; step <= STEPS; step++) {
         await touch('touchMove', ...fingers(fromGap + ((toGap - fromGap) * step) / STEPS));
+      }
       await touch('touchEnd');
     },
   };

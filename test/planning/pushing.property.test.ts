@@ -38,11 +38,12 @@ test('pushing gives the dates that a day-by-day reference gives', () => {
       for (const { fromTaskId, toTaskId, lagDays } of before.dependencies) {
         const eve = earliest(spans.get(fromTaskId)!.end, lagDays) - 1;
         const span = spans.get(toTaskId)!;
-        if (span.start <= eve)
+        if (span.start <= eve) {
           spans.set(toTaskId, {
             start: workedAfter(eve, 1),
             end: workedAfter(eve, duration(span)),
           });
+        }
       }
     }
 

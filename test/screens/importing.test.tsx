@@ -31,8 +31,9 @@ test('a link that launches the app shows what it holds, and adds nothing yet', a
 
   const app = await launchApp({ links });
 
-  for (const text of ['Garden', '3 May 2027 – 5 May 2027', '6 tasks'])
+  for (const text of ['Garden', '3 May 2027 – 5 May 2027', '6 tasks']) {
     expect(app.getByText(text)).toBeOnTheScreen();
+  }
   expect(projectCount(app)).toBe(0);
 });
 

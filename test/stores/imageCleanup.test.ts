@@ -77,8 +77,9 @@ test('a photo picked while the projects load is kept', async () => {
 
 test('nothing is cleared while a project is unreadable', async () => {
   const disk = await aDiskWith([kitchen]);
-  for (const [key, value] of disk.values)
+  for (const [key, value] of disk.values) {
     if (value.includes('tiles.jpg')) disk.values.set(key, '{');
+  }
 
   expect(await filesLeftBy(await launch(disk))).toEqual(['tiles.jpg', 'stray.jpg']);
 });

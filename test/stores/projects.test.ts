@@ -105,8 +105,9 @@ describe('Undo', () => {
     const plan = generatedPlan(5000);
     const store = await storeWith(plan);
 
-    for (let week = 1; week <= 25; week++)
+    for (let week = 1; week <= 25; week++) {
       store.edit(updateTask(plan.tasks[0].id, { end: plan.tasks[0].end + week * 7 }));
+    }
 
     expect(store.history().undo).toHaveLength(20);
   });

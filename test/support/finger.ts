@@ -79,8 +79,9 @@ export function touchDown(at: Point, pointerType = PointerType.TOUCH) {
     },
 
     async lift() {
-      for (const gesture of ['pan', 'hold'] as const)
+      for (const gesture of ['pan', 'hold'] as const) {
         send(gesture, states.get(gesture) === State.ACTIVE ? State.END : State.FAILED);
+      }
       send('tap', State.ACTIVE);
       send('tap', State.END);
       await wait();

@@ -26,8 +26,9 @@ export function faultOf(
 ): string | null {
   if (link.type !== 'FS') return `it is ${OTHER_TYPES[link.type]}`;
   if (looping.has(link)) return 'it would create a loop';
-  if (link.lagDays > PLAN_LIMITS.lagDays)
+  if (link.lagDays > PLAN_LIMITS.lagDays) {
     return `its lag is over ${countText(PLAN_LIMITS.lagDays, 'day')}`;
+  }
   const from = spans.get(link.from);
   const to = spans.get(link.to);
   if (!from || !to) return 'the group has no tasks';

@@ -25,10 +25,11 @@ export function scheduleDraft(draft: Draft, outline: Outline, choices: ImportCho
   draft.links.forEach((link, place) => {
     const fault = faults[place];
     if (fault === null) kept.push(link);
-    else
+    else {
       notes.push(
         noteOn(link.to, 'leftOut', `loses its link from ${quoted(link.from.name)}: ${fault}`),
       );
+    }
   });
   for (const { row, reference } of draft.strayLinks) {
     notes.push(

@@ -78,8 +78,9 @@ export function readDates(
     row.end = dayOf(row, spans[place].end);
   });
 
-  if (question)
+  if (question) {
     return { dateQuestion: question, problem: order === answer ? null : questionText(question) };
+  }
   const isHopeless = unreadable.length > 0 && lines.every(({ row }) => isUndated(row));
   return { dateQuestion: null, problem: isHopeless ? unreadableText(unreadable[0]) : null };
 }

@@ -39,8 +39,9 @@ export function findHeader(allRows: SheetRow[]): number {
   const labelsEveryDate = (row: SheetRow) =>
     rows[firstTask].cells.every((cell, index) => !looksLikeDate(cell) || cellValue(row, index));
   for (let place = firstTask - 1; place >= 0; place--) {
-    if (!isDated[place] && rows[place].cells.length > 1 && labelsEveryDate(rows[place]))
+    if (!isDated[place] && rows[place].cells.length > 1 && labelsEveryDate(rows[place])) {
       return place;
+    }
   }
   return -1;
 }

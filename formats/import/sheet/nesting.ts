@@ -35,8 +35,9 @@ function nestByIndent(lines: Line[], nameColumn: number): void {
       Math.max(0, (source.cells[nameColumn] ?? '').replace(/\t/g, '  ').search(/\S/)) >> 1,
   );
   nestByLevel(rows, levels);
-  for (const row of rows)
+  for (const row of rows) {
     if (row.parent && liesApart(row, row.parent)) row.parent = row.parent.parent;
+  }
 }
 
 function nestByOutlineNumber(lines: Line[], column: number): void {
@@ -55,8 +56,9 @@ function nestByOutlineNumber(lines: Line[], column: number): void {
 function markHeadings(lines: Line[], notes: ImportNote[]): void {
   const isScheduled = (row?: DraftRow) => row && (!isUndated(row) || row.duration !== null);
   lines.forEach(({ source, row }, place) => {
-    if (isScheduled(row) || !isScheduled(lines[place + 1]?.row) || filledCells(source).length > 1)
+    if (isScheduled(row) || !isScheduled(lines[place + 1]?.row) || filledCells(source).length > 1) {
       return;
+    }
     row.isHeading = true;
     notes.push(noteOn(row, 'assumed', 'has only a name, so it is the phase of the rows below it'));
   });

@@ -52,8 +52,9 @@ export function readPredecessors(
     const joiner = / and | [&+] /i.test(piece) ? / and | [&+] /i : /[\s&+/|]+/;
     const links = link ? [link] : piece.split(joiner).map((part) => plainLink(part, to));
     if (links.every((found) => found !== null)) for (const found of links) draft.links.push(found);
-    else if (!isPlaceholder(piece) && piece !== '0')
+    else if (!isPlaceholder(piece) && piece !== '0') {
       draft.strayLinks.push({ row: to, reference: piece });
+    }
   }
 
   /** Takes pieces with their separators between them, and returns the place of the last it used. */

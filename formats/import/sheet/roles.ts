@@ -30,14 +30,16 @@ function holdsIdsFor(predecessors: Candidate | undefined, { samples }: Candidate
 /** Whether the cells bear out a header. Rank 0 says the role outright. */
 function fits(role: ColumnRole, rank: number, column: Candidate): boolean {
   // A column headed Milestone often holds the names of milestones.
-  if (role === 'milestone')
+  if (role === 'milestone') {
     return column.samples.some(isMilestoneMark) || column.samples.every(isNo);
+  }
   if (rank === 0) return true;
   if (role === 'name') return mostly(isWording)(column);
   if (role === 'duration') return mostly((cell) => readAmount(cell) !== null)(column);
   if (role === 'progress') return column.samples.length > 0 && !mostly(looksLikeDate)(column);
-  if (role === 'start' || role === 'end')
+  if (role === 'start' || role === 'end') {
     return column.samples.some((cell) => readDateCell(cell).length > 0);
+  }
   return true;
 }
 
@@ -94,8 +96,9 @@ export function guessRoles(columns: Candidate[]): ColumnRoles {
   );
   take('name', (column) => mostly(isWording)(column) && !HEADER_WORDS.notes[0].test(column.words));
   takeByHeader('notes');
-  if (roles.name === null && roles.phase !== null)
+  if (roles.name === null && roles.phase !== null) {
     return { ...roles, name: roles.phase, phase: null };
+  }
   take('name', (column) => column.samples.length > 0 && !holdsDates(column));
   return { ...roles, name: roles.name ?? roles.id };
 }

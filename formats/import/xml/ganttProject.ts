@@ -37,8 +37,9 @@ function readRows(project: XmlElement, notes: ImportNote[]): Map<DraftRow, XmlEl
     const start = textOf(task, 'start');
     const duration = numberOf(task, 'duration');
     row.start = writesDayFirst ? (readDate(start)?.dayFirst ?? null) : dayIn(task, 'start');
-    if (start && row.start === null)
+    if (start && row.start === null) {
       notes.push(noteOn(row, 'unreadable', `has ${quoted(start)}, which is not a date`));
+    }
     row.isMilestone = flagOf(task, 'meeting') || duration === 0;
     if (duration !== null && duration > 0 && !row.isMilestone) row.duration = Math.ceil(duration);
     row.progress = numberOf(task, 'complete') ?? 0;
@@ -62,8 +63,9 @@ export function readGanttProject(project: XmlElement): Draft {
   const rows = [...elements.keys()];
   const { week, calendar } = readGanttProjectWeek(project, reachOf(rows), notes);
   for (const row of rows) {
-    if (row.start !== null && row.duration)
+    if (row.start !== null && row.duration) {
       row.end = spanFrom(calendar, row.start, row.duration).end;
+    }
   }
 
   const name = oneLine(textOf(project, 'name'));

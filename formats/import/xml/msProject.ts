@@ -43,8 +43,9 @@ function readRow(
     return day;
   });
   // Work that stops at midnight takes nothing of the day that begins then.
-  if (row.end !== null && row.end !== row.start && textOf(task, 'Finish').includes('T00:00'))
+  if (row.end !== null && row.end !== row.start && textOf(task, 'Finish').includes('T00:00')) {
     row.end--;
+  }
   row.duration = durationIn(task, minutesPerDay);
   row.isMilestone = flagOf(task, 'Milestone');
   row.progress = numberOf(task, 'PercentComplete') ?? 0;
@@ -103,9 +104,9 @@ export function readMsProject(project: XmlElement): Draft {
       const reference = textOf(link, 'PredecessorUID');
       const from = byUid.get(reference);
       const type = LINK_TYPES[numberOf(link, 'Type') ?? 1] ?? 'FS';
-      if (from)
+      if (from) {
         draft.links.push({ from, to, type, lagDays: lagOf(link, from, minutesPerDay, calendar) });
-      else draft.strayLinks.push({ row: to, reference });
+      } else draft.strayLinks.push({ row: to, reference });
     }
   });
   return draft;

@@ -42,8 +42,9 @@ describe('a calendar file', () => {
 
     const lines = writeCalendarFile(project, NOW).split('\r\n');
 
-    for (const field of ['NAME', 'SUMMARY', 'DESCRIPTION'])
+    for (const field of ['NAME', 'SUMMARY', 'DESCRIPTION']) {
       expect(lines).toContain(`${field}:a\\;b\\,c\\nEND:VEVENT`);
+    }
   });
 });
 

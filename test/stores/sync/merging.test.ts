@@ -80,8 +80,9 @@ test('an undone push is undone on both phones', async () => {
   x.undo();
   await syncInTurn(x, y, x);
 
-  for (const phone of [x, y])
+  for (const phone of [x, y]) {
     expect(datesOf(phone.project(), 'B')).toEqual(['2027-05-06', '2027-05-07']);
+  }
 });
 
 test('a deleted item and link stay deleted while another item is ticked', async () => {

@@ -24,8 +24,9 @@ const versionsIn = memoize((project: Project) => {
     const key = [id, stamp.updatedAt, stamp.deviceId, isLive].join(' ');
     versions.set(id, { id, key, content: isLive ? contentOf(record) : null });
   }
-  for (const kind of RECORD_KINDS)
+  for (const kind of RECORD_KINDS) {
     for (const record of recordsOf(project, kind)) note(record, true);
+  }
   for (const tombstone of project.tombstones) note(tombstone, false);
   return versions;
 });
