@@ -30,6 +30,8 @@ function phone(platform) {
 // A *.test.ts file runs in plain Node. A *.test.tsx file runs once as iOS and once as Android.
 module.exports = {
   testTimeout: 120_000,
+  // A worker grows with each copy of React Native that it loads, until it is too slow to exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       displayName: 'node',
