@@ -48,6 +48,7 @@ export function ProjectHeader({ project, children }: ProjectHeaderProps) {
             kind="small"
             ink="muted"
             isChrome
+            adjustsFontSizeToFit
           >{`${span ? spanText(span, writeDate) : 'No tasks'} · ${progress}% done`}</Label>
         </View>
 

@@ -17,6 +17,9 @@ import type { Day } from '@/types/calendar.types';
 
 const LABELS = { start: 'Start', end: 'End' };
 
+/** "Milestone" beside the widest switch, which is iOS's. */
+const SWITCH_ROW_WIDTH = 170;
+
 type Edge = keyof typeof LABELS;
 
 interface DateSectionProps extends DraftProps {
@@ -73,7 +76,7 @@ export function DateSection({ project, draft: { task }, onChange, endProblem }: 
           onClose={() => setOpenEdge(null)}
         />
       )}
-      <Pair>
+      <Pair narrowest={SWITCH_ROW_WIDTH}>
         <SwitchRow label="Milestone" value={task.isMilestone} onChange={setMilestone} />
         {!task.isMilestone && (
           <Section title={project.settings.workingDaysOnly ? 'Working days' : 'Days'}>
