@@ -60,3 +60,10 @@ export function withoutRepeatedLinks(links: Dependency[]): Dependency[] {
     return true;
   });
 }
+
+/** Later links give way to earlier ones. */
+export function withoutRepeatsOrLoops(links: Dependency[]): Dependency[] {
+  const distinct = withoutRepeatedLinks(links);
+  const closing = linksClosingLoops(distinct);
+  return keepWhere(distinct, (link) => !closing.has(link));
+}

@@ -1,15 +1,8 @@
 import { diffProjects, hasSameContent, replaceRecords } from '@/planning/changes';
 import type { Step } from '@/planning/history';
-import { linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
+import { withoutRepeatsOrLoops } from '@/planning/loops';
 import { ownerIdsOf } from '@/planning/merge/versions';
-import {
-  RECORD_KINDS,
-  byId,
-  keepWhere,
-  recordsOf,
-  withRecords,
-  withoutOrphans,
-} from '@/planning/records';
+import { RECORD_KINDS, byId, recordsOf, withRecords, withoutOrphans } from '@/planning/records';
 import { settle, tidy } from '@/planning/settle';
 import { isKnockOn, nextEditTime, stampChanges } from '@/planning/stamps';
 import type { Change, EditContext, EditOutcome } from '@/types/edit.types';
@@ -55,9 +48,7 @@ function withTasksInUse(restored: Project, before: Project): Project {
 /** Restored links come last in the list, so they are the ones to give way. */
 function withoutMisfits(project: Project): Project {
   const whole = withoutOrphans(project);
-  const links = withoutRepeatedLinks(whole.dependencies);
-  const closing = linksClosingLoops(links);
-  return { ...whole, dependencies: keepWhere(links, (link) => !closing.has(link)) };
+  return { ...whole, dependencies: withoutRepeatsOrLoops(whole.dependencies) };
 }
 
 /**

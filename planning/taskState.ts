@@ -6,6 +6,8 @@ import type { Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 import type { DateText } from '@/utils/dateText';
 
+export const LATENESS_WORDS = { late: 'Late', overdue: 'Overdue' };
+
 /** What is amiss with a task. */
 export interface TaskState {
   lateness: Lateness;

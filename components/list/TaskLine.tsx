@@ -9,11 +9,9 @@ import { TOUCH } from '@/constants/chart';
 import { SPACE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
-import { describeTask, overrunText, type TaskState } from '@/planning/taskState';
+import { LATENESS_WORDS, describeTask, overrunText, type TaskState } from '@/planning/taskState';
 import type { Task } from '@/types/records.types';
 import { shadeFor } from '@/utils/colours';
-
-const LATENESS_WORDS = { late: 'Late', overdue: 'Overdue' };
 
 interface TaskLineProps extends Partial<TaskState> {
   task: Task;

@@ -11,16 +11,15 @@ import { latenessOf, type Lateness } from '@/planning/progress';
 import { overrunDays } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { isPhaseRow } from '@/planning/rows';
+import { LATENESS_WORDS, overrunText } from '@/planning/taskState';
 import type { Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Dependency } from '@/types/records.types';
-import { countText } from '@/utils/countText';
 
 /** A day can be far thinner than a printer's dot. */
 const THINNEST_BAR = 2;
 const PIN_ROOM = 8;
 const GAP = 3;
-const LATENESS_WORDS = { late: 'Late', overdue: 'Overdue' };
 
 /** What the chart says about tasks besides their dates. The maps are by task id. */
 export interface Remarks {
@@ -83,7 +82,7 @@ function warningText(taskId: string, remarks: Remarks): string {
   const overrun = remarks.overruns.get(taskId);
   const warnings = [];
   if (lateness) warnings.push(LATENESS_WORDS[lateness]);
-  if (overrun) warnings.push(`${countText(overrun, 'day')} over`);
+  if (overrun) warnings.push(overrunText(overrun));
   return warnings.join(', ');
 }
 

@@ -1,5 +1,5 @@
 import { graphOf } from '@/planning/graph';
-import { hasLoop, linksClosingLoops, withoutRepeatedLinks } from '@/planning/loops';
+import { hasLoop, withoutRepeatedLinks, withoutRepeatsOrLoops } from '@/planning/loops';
 import { compareStamps, compareText } from '@/planning/merge/versions';
 import { keepWhere } from '@/planning/records';
 import type { Project } from '@/types/project.types';
@@ -9,9 +9,7 @@ import type { Dependency } from '@/types/records.types';
 export function withoutClashes(links: Dependency[], favoured: Dependency[] = []): Dependency[] {
   if (withoutRepeatedLinks(links) === links && !hasLoop(links)) return links;
   const oldestFirst = links.slice().sort((a, b) => compareStamps(a, b) || compareText(a.id, b.id));
-  const distinct = withoutRepeatedLinks(favoured.concat(oldestFirst));
-  const kept = new Set(distinct);
-  for (const link of linksClosingLoops(distinct)) kept.delete(link);
+  const kept = new Set(withoutRepeatsOrLoops(favoured.concat(oldestFirst)));
   return keepWhere(links, (link) => kept.has(link));
 }
 

@@ -4,7 +4,7 @@ import { noteOn } from '@/formats/import/draft/rows';
 import { quoted } from '@/formats/import/text';
 import { withoutRepeatedLinks } from '@/planning/loops';
 import { earliestStart } from '@/planning/pushing';
-import { UNSTAMPED } from '@/planning/records';
+import { blankLink } from '@/planning/records';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
 import type { DraftLink, DraftRow, ImportNote } from '@/types/import.types';
 import type { Dependency } from '@/types/records.types';
@@ -65,13 +65,10 @@ export function dependenciesOf(
   let room = outline.rows.length * GROUP_LINKS.perRow + GROUP_LINKS.spare;
 
   function add(from: DraftRow, to: DraftRow, lagDays: number) {
-    dependencies.push({
-      id: `link-${dependencies.length}`,
-      stamp: UNSTAMPED,
-      fromTaskId: outline.ids.get(from)!,
-      toTaskId: outline.ids.get(to)!,
-      lagDays: Math.max(0, lagDays),
-    });
+    const id = `link-${dependencies.length}`;
+    dependencies.push(
+      blankLink(id, outline.ids.get(from)!, outline.ids.get(to)!, Math.max(0, lagDays)),
+    );
   }
 
   // Of two links between the same tasks the first stays, and that must be the stricter.

@@ -2,7 +2,7 @@ import type { Outline } from '@/formats/import/draft/outline';
 import { isUndated } from '@/formats/import/draft/rows';
 import { graphOf } from '@/planning/graph';
 import { linksClosingLoops } from '@/planning/loops';
-import { UNSTAMPED, keepWhere } from '@/planning/records';
+import { blankLink, keepWhere } from '@/planning/records';
 import type { DraftLink, DraftRow } from '@/types/import.types';
 import type { Dependency } from '@/types/records.types';
 
@@ -23,7 +23,7 @@ export function networkOf({ rows, groups, parents, ids }: Outline, links: DraftL
   const closing = (row: DraftRow) => (groups.has(row) ? `${opening(row)}-end` : opening(row));
   const edges: Dependency[] = [];
   function addEdge(fromTaskId: string, toTaskId: string): Dependency {
-    edges.push({ id: '', stamp: UNSTAMPED, fromTaskId, toTaskId, lagDays: 0 });
+    edges.push(blankLink('', fromTaskId, toTaskId));
     return edges[edges.length - 1];
   }
 
