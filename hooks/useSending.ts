@@ -32,12 +32,12 @@ export function useSending() {
   const attempt = useAttempt();
   const { settings } = project;
   const calendar = useCalendar(settings);
+  const holidays = useHolidays(settings);
   const printOptions = {
     today: useToday(),
     dateText: useDateText(),
     country: device.country,
     calendar,
-    shadingCalendar: calendarWithDaysOff(settings, useHolidays(settings)),
     showsLateness: useHasFeature('lateWarnings'),
   };
 
@@ -52,6 +52,11 @@ export function useSending() {
     mimeType: MIME_TYPES[extension],
     text: writers[extension](),
   });
+
+  function printout() {
+    const shadingCalendar = calendarWithDaysOff(settings, holidays);
+    return writePrintout(project, { ...printOptions, shadingCalendar });
+  }
 
   function shareLink() {
     const offer = offerLink(project);
@@ -68,9 +73,6 @@ export function useSending() {
     sendFile: (extension: Extension) => attempt(() => files.share(fileOf(extension)), FILE_FAILURE),
     saveToFiles: () => attempt(save, "The file couldn't be saved there. Try another place."),
     makePdf: (way: 'sharePdf' | 'print') =>
-      attempt(
-        () => printer[way](writePrintout(project, printOptions), fileNameFor(settings.name, 'pdf')),
-        FILE_FAILURE,
-      ),
+      attempt(() => printer[way](printout(), fileNameFor(settings.name, 'pdf')), FILE_FAILURE),
   };
 }
