@@ -48,7 +48,7 @@ export function createStores(services: Services) {
 
 /** Reads the little that the Project List needs. */
 export async function loadEssentials({ entitlement, views, loading }: Stores): Promise<void> {
-  await Promise.all([entitlement.getState().readCache(), views.getState().readZooms()]);
+  await Promise.all([entitlement.getState().readCache(), views.getState().readCache()]);
   await loading.getState().loadList();
 }
 

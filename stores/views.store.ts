@@ -1,30 +1,47 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { ZOOMS, type Zoom } from '@/constants/chart';
-import type { ViewMode } from '@/constants/viewModes';
+import { ZOOMS } from '@/constants/chart';
+import { VIEW_MODES } from '@/constants/viewModes';
 import { readCached, writeCached } from '@/services/cache.service';
 import type { KeyValueStore } from '@/types/storage.types';
 
-const ZOOMS_KEY = 'zooms';
-const zoomsSchema = z.array(z.tuple([z.string(), z.enum(ZOOMS.map(({ value }) => value))]));
+const VIEWS_KEY = 'views';
+const VERSION_1_KEY = 'zooms';
 
-/** How a project is being looked at. Only the zoom outlasts a run of the app. */
-export interface View {
-  mode: ViewMode;
-  zoom: Zoom;
+const zoomSchema = z.enum(ZOOMS.map(({ value }) => value));
+
+/** The part of a view that outlasts a run of the app. */
+const rememberedSchema = z.object({
+  mode: z.enum(VIEW_MODES.map(({ value }) => value)),
+  zoom: zoomSchema,
+  /** The date in the middle of the chart. Null until the chart has been shown. */
+  middleDay: z.number().nullable(),
+  /** How many rows the chart or the List has scrolled past. Null until one has been shown. */
+  topRow: z.number().nullable(),
+});
+
+type Remembered = z.infer<typeof rememberedSchema>;
+
+const viewsSchema = z.array(z.tuple([z.string(), rememberedSchema]));
+const version1Schema = z.array(z.tuple([z.string(), zoomSchema.transform((zoom) => ({ zoom }))]));
+
+/** How a project is being looked at. */
+export interface View extends Remembered {
   showsCriticalPath: boolean;
   /** The task last touched. */
   selectedId: string | null;
-  /** A row that the chart should scroll to. */
+  /** A row that the chart or the List should scroll to. */
   revealId: string | null;
-  /** The predecessor of a link whose other task has yet to be tapped. */
+  /** The predecessor of a dependency whose other task has yet to be tapped. */
   linkFromId: string | null;
 }
 
 const FIRST_VIEW: View = {
   mode: 'gantt',
   zoom: 'day',
+  middleDay: null,
+  topRow: null,
   showsCriticalPath: false,
   selectedId: null,
   revealId: null,
@@ -33,7 +50,8 @@ const FIRST_VIEW: View = {
 
 interface ViewsState {
   byProject: Record<string, View>;
-  readZooms(): Promise<void>;
+  readCache(): Promise<void>;
+  /** A change to the mode, zoom or place is written to storage, so report a scroll once it rests. */
   change(projectId: string, fields: Partial<View>): void;
 }
 
@@ -45,11 +63,13 @@ export function createViewsStore(keyValue: KeyValueStore) {
   return createStore<ViewsState>((set, get) => ({
     byProject: {},
 
-    async readZooms() {
-      const zooms = (await readCached(keyValue, ZOOMS_KEY, zoomsSchema)) ?? [];
-      set({
-        byProject: Object.fromEntries(zooms.map(([id, zoom]) => [id, { ...FIRST_VIEW, zoom }])),
-      });
+    async readCache() {
+      const stored =
+        (await readCached(keyValue, VIEWS_KEY, viewsSchema)) ??
+        (await readCached(keyValue, VERSION_1_KEY, version1Schema)) ??
+        [];
+      const views = stored.map(([id, remembered]) => [id, { ...FIRST_VIEW, ...remembered }]);
+      set({ byProject: Object.fromEntries(views) });
     },
 
     change(projectId, fields) {
@@ -58,9 +78,9 @@ export function createViewsStore(keyValue: KeyValueStore) {
         [projectId]: { ...viewOf(get(), projectId), ...fields },
       };
       set({ byProject });
-      if (!fields.zoom) return;
-      const zooms = Object.entries(byProject).map(([id, { zoom }]) => [id, zoom]);
-      void writeCached(keyValue, ZOOMS_KEY, zooms);
+      if (!Object.keys(fields).some((field) => field in rememberedSchema.shape)) return;
+      // Parsing leaves out the fields that are not remembered.
+      void writeCached(keyValue, VIEWS_KEY, viewsSchema.parse(Object.entries(byProject)));
     },
   }));
 }
