@@ -10,7 +10,7 @@ import type {
   Task,
   Tombstone,
 } from '@/types/records.types';
-import type { Conflict, DriveLink } from '@/types/sync.types';
+import type { Conflict, DriveState } from '@/types/sync.types';
 
 /** Lists hold live records only. Those with an `order` are kept sorted by it. */
 export interface Project {
@@ -31,7 +31,7 @@ export interface Project {
 
   // The rest belongs to this device: it is never sent, merged or undone.
   collapsedPhaseIds: string[];
-  drive: DriveLink | null;
+  drive: DriveState | null;
   conflicts: Conflict[];
 }
 

@@ -1,8 +1,8 @@
 import type { DriveFailure, SharedFiles } from '@/types/drive.types';
 import type { RecordKind, RecordsByKind, Task } from '@/types/records.types';
 
-/** Ties a project to its files on Drive. A project without one is local. */
-export interface DriveLink extends SharedFiles {
+/** Where a shared project's files are on Drive, and how far this device has synced with them. */
+export interface DriveState extends SharedFiles {
   /** Null for a participant, who cannot reach the owner's folder. */
   folderId: string | null;
   /** The address of the Google account that shared or joined. */

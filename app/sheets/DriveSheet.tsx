@@ -35,7 +35,7 @@ export function DriveSheet() {
   return (
     <Sheet title="Shared via Drive" subtitle={project.settings.name} isTall>
       <SyncNotice project={project} />
-      <PeopleSection projectId={id} link={drive} />
+      <PeopleSection projectId={id} drive={drive} />
       <AccountRow />
       <ActionButton look="danger" label="Stop sharing" onPress={stop} />
     </Sheet>

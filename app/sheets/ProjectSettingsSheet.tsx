@@ -35,7 +35,7 @@ export function ProjectSettingsSheet() {
         <ColourChoice value={settings.colour} onChange={(colour) => change({ colour })} />
       </Section>
       {drive ? (
-        <PeopleSection projectId={id} link={drive} />
+        <PeopleSection projectId={id} drive={drive} />
       ) : (
         <Section title="Drive participants">
           <DriveRow />

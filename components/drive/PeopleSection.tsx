@@ -19,21 +19,21 @@ import { useServices, useStores } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useParticipants } from '@/hooks/useParticipants';
 import { themedStyles } from '@/hooks/useTheme';
-import type { DriveLink } from '@/types/sync.types';
+import type { DriveState } from '@/types/sync.types';
 
 interface PeopleSectionProps {
   projectId: string;
-  link: DriveLink;
+  drive: DriveState;
 }
 
-export function PeopleSection({ projectId, link }: PeopleSectionProps) {
+export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
   const styles = useStyles();
   const { links } = useServices();
   const { messages } = useStores();
   const attempt = useAttempt();
   const { people, problem, load, invite, remove } = useParticipants(projectId);
   const [email, setEmail] = useState('');
-  const isOwner = link.folderId !== null;
+  const isOwner = drive.folderId !== null;
 
   async function sendInvitation() {
     if (!(await invite(email))) return;
@@ -91,7 +91,7 @@ export function PeopleSection({ projectId, link }: PeopleSectionProps) {
           label="Send join link"
           detail="It works only for people who are invited and have Premium"
           onPress={() =>
-            attempt(() => links.shareText(writeJoinLink(link)), "The link couldn't be sent.")
+            attempt(() => links.shareText(writeJoinLink(drive)), "The link couldn't be sent.")
           }
         />
       </Panel>

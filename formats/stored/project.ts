@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { RECORD_SCHEMAS, spanSchema, tombstoneSchema } from '@/formats/stored/records';
-import { conflictSchema, driveLinkSchema } from '@/formats/stored/sync';
+import { conflictSchema, driveStateSchema } from '@/formats/stored/sync';
 import { summarize } from '@/planning/summary';
 import type { Project } from '@/types/project.types';
 
@@ -34,7 +34,7 @@ const headSchema = z.object({
     updatedAt: z.number(),
     settings: settingsSchema,
     collapsedPhaseIds: z.array(z.string()),
-    drive: driveLinkSchema.nullable(),
+    drive: driveStateSchema.nullable(),
   }),
   parts: z.array(z.object({ list: z.enum(LIST_NAMES), number: z.number() })),
 });

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { RECORD_SCHEMAS } from '@/formats/stored/records';
 import { RECORD_KINDS } from '@/planning/records';
-import type { Conflict, DriveLink } from '@/types/sync.types';
+import type { Conflict, DriveState } from '@/types/sync.types';
 
-export const driveLinkSchema: z.ZodType<DriveLink> = z.object({
+export const driveStateSchema: z.ZodType<DriveState> = z.object({
   fileId: z.string(),
   packId: z.string(),
   folderId: z.string().nullable(),

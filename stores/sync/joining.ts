@@ -8,7 +8,7 @@ import { PLAN_SUFFIX, PLAN_TAG, downloadPlan } from '@/stores/sync/planFile';
 import type { Runner } from '@/stores/sync/runner';
 import type { DriveFile, SharedFiles } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
-import type { DriveLink } from '@/types/sync.types';
+import type { DriveState } from '@/types/sync.types';
 
 export interface DriveProject extends SharedFiles {
   name: string;
@@ -53,7 +53,7 @@ export function createJoining(needs: SyncNeeds, account: Account, runner: Runner
     );
   }
 
-  async function adopt(remote: Project, link: DriveLink, combine: boolean): Promise<JoinResult> {
+  async function adopt(remote: Project, link: DriveState, combine: boolean): Promise<JoinResult> {
     const { id } = remote;
     // Projects are kept in a plain object by id.
     if (id in Object.prototype) throw new DriveError('unreadable');

@@ -1,7 +1,7 @@
 import { PlanError } from '@/planning/planError';
 import type { ProjectsStore } from '@/stores/projects.store';
 import type { Project } from '@/types/project.types';
-import type { DriveLink } from '@/types/sync.types';
+import type { DriveState } from '@/types/sync.types';
 
 export class NotSharedError extends PlanError {
   constructor() {
@@ -10,8 +10,8 @@ export class NotSharedError extends PlanError {
 }
 
 export function newLink(
-  place: Pick<DriveLink, 'fileId' | 'packId' | 'folderId' | 'email'>,
-): DriveLink {
+  place: Pick<DriveState, 'fileId' | 'packId' | 'folderId' | 'email'>,
+): DriveState {
   return {
     ...place,
     lastSyncAt: null,
@@ -42,7 +42,7 @@ export function sharedProject(projects: ProjectsStore, projectId: string) {
 
   const link = () => project().drive!;
 
-  function updateLink(fields: Partial<DriveLink>) {
+  function updateLink(fields: Partial<DriveState>) {
     projects.getState().put({ ...project(), drive: { ...link(), ...fields } });
   }
 

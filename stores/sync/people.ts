@@ -8,10 +8,10 @@ import { sharedProject } from '@/stores/sync/link';
 import { driveOf, requirePremium, type SyncNeeds } from '@/stores/sync/needs';
 import type { Runner } from '@/stores/sync/runner';
 import type { DriveClient, Participant, SharedFiles } from '@/types/drive.types';
-import type { DriveLink } from '@/types/sync.types';
+import type { DriveState } from '@/types/sync.types';
 
 /** Throws unless the project's owner is signed in. */
-export async function ownFolderId(account: Account, link: DriveLink): Promise<string> {
+export async function ownFolderId(account: Account, link: DriveState): Promise<string> {
   if (!link.folderId) throw new PlanError("Only the project's owner can change who takes part.");
   if ((await account.required()).email !== link.email) throw new DriveError('wrongAccount');
   return link.folderId;

@@ -4,7 +4,7 @@ import { NotSharedError, sharedProject } from '@/stores/sync/link';
 import { requirePremium, type SyncNeeds } from '@/stores/sync/needs';
 import type { SyncActivity } from '@/stores/sync/status';
 import { syncOnce } from '@/stores/sync/syncOnce';
-import type { DriveLink, SyncProblem } from '@/types/sync.types';
+import type { DriveState, SyncProblem } from '@/types/sync.types';
 
 interface Reports {
   onActivity(projectId: string, activity: Partial<SyncActivity>): void;
@@ -25,7 +25,7 @@ export function createRunner(needs: SyncNeeds, account: Account, { onActivity, o
   }
 
   /** Drive answers alike whether a file is deleted, no longer shared, or another account's. */
-  async function explain(error: unknown, link: DriveLink): Promise<SyncProblem | null> {
+  async function explain(error: unknown, link: DriveState): Promise<SyncProblem | null> {
     if (error instanceof NotSharedError) return null;
     const problem = problemOf(error);
     if (problem !== 'notFound') return problem;

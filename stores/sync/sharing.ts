@@ -11,7 +11,7 @@ import { ownFolderId, withdraw } from '@/stores/sync/people';
 import type { Runner } from '@/stores/sync/runner';
 import type { NewDriveFile } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
-import type { DriveLink } from '@/types/sync.types';
+import type { DriveState } from '@/types/sync.types';
 
 const placeSchema = z.object({
   email: z.string(),
@@ -29,7 +29,7 @@ export function createSharing(needs: SyncNeeds, account: Account, runner: Runner
   const { keyValue, loading, projects } = needs;
   const client = () => driveOf(needs).client;
 
-  function setLink(projectId: string, drive: DriveLink | null) {
+  function setLink(projectId: string, drive: DriveState | null) {
     const project = projects.getState().loaded[projectId];
     if (project) projects.getState().put({ ...project, drive });
   }
@@ -77,7 +77,7 @@ export function createSharing(needs: SyncNeeds, account: Account, runner: Runner
     setLink(projectId, newLink(place));
   }
 
-  async function takeOffDrive(link: DriveLink) {
+  async function takeOffDrive(link: DriveState) {
     const folderId = await ownFolderId(account, link);
     // Others can still open a file that is in its owner's bin.
     const people = await client().participants(link.fileId).catch(allowing('notFound'));
