@@ -5,6 +5,7 @@ import type { SFSymbol } from 'expo-symbols';
 export const ICONS = {
   add: ['plus', 'add'],
   back: ['chevron.left', 'chevron-left'],
+  backup: ['archivebox', 'inventory-2'],
   baseline: ['flag', 'outlined-flag'],
   bell: ['bell', 'notifications-none'],
   calendar: ['calendar', 'calendar-today'],
@@ -23,6 +24,7 @@ export const ICONS = {
   gantt: ['chart.bar.doc.horizontal', 'view-timeline'],
   globe: ['globe', 'public'],
   grip: ['line.3.horizontal', 'drag-handle'],
+  history: ['clock.arrow.circlepath', 'history'],
   image: ['photo', 'image'],
   import: ['square.and.arrow.down', 'file-download'],
   link: ['link', 'link'],

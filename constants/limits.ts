@@ -21,4 +21,10 @@ export const PLAN_LIMITS = {
   lastYear: 2200,
 } as const;
 
+/** For versions, these are days on which the project was edited. */
+export const KEPT_DAYS = { deletedProjects: 30, versions: 30 } as const;
+
+/** `bytes` holds for the zip file and also for all that it unpacks to. */
+export const BACKUP_LIMITS = { bytes: 200 * MEGABYTE, files: 20_000 } as const;
+
 export const IMPORT_LIMITS = { fileBytes: 25 * MEGABYTE, inflatedLinkBytes: 5 * MEGABYTE } as const;
