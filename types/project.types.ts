@@ -1,4 +1,4 @@
-import type { Span } from '@/types/calendar.types';
+import type { Day, Span } from '@/types/calendar.types';
 import type {
   Baseline,
   ChecklistItem,
@@ -45,6 +45,15 @@ export interface ProjectSummary {
   taskCount: number;
   progress: number;
   isShared: boolean;
+  miniature: MiniatureBar[];
+  /** The earliest ends of unfinished tasks, from which overdue tasks are counted on any day. */
+  unfinishedEnds: Day[];
+  conflictCount: number;
+}
+
+/** A row of the small picture of a plan. */
+export interface MiniatureBar extends Span {
+  colour: string;
 }
 
 export type NewId = () => string;

@@ -46,7 +46,7 @@ export function PlanReview({
   const openProject = useOpenProject();
   const dates = useDateText();
   const [notesShown, setNotesShown] = useState(NOTES_A_PAGE);
-  const { name, span } = summarize(project);
+  const { name, span, miniature } = summarize(project);
   const counts = [
     countText(project.tasks.length, 'task'),
     project.phases.length > 0 && countText(project.phases.length, 'phase'),
@@ -91,7 +91,7 @@ export function PlanReview({
               {counts.filter(Boolean).join(' · ')}
             </Label>
           </View>
-          <PlanThumbnail tasks={project.tasks} />
+          <PlanThumbnail bars={miniature} />
         </Line>
         {project.tasks.slice(0, SAMPLE_TASKS).map((task) => (
           <Line key={task.id}>

@@ -1,48 +1,60 @@
+import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { usePalette } from '@/hooks/useTheme';
+import { CORNER } from '@/constants/theme';
+import { themedStyles, usePalette } from '@/hooks/useTheme';
 import { overallSpan } from '@/planning/days';
-import { barBox } from '@/planning/geometry/bars';
-import type { Task } from '@/types/records.types';
+import type { Day } from '@/types/calendar.types';
+import type { MiniatureBar } from '@/types/project.types';
 import { shadeFor } from '@/utils/colours';
 
-const WIDTH = 88;
-const HEIGHT = 64;
-const FEWEST_ROWS = 8;
-const MOST_ROWS = 32;
+const WIDTH = 68;
+const HEIGHT = 52;
+const FEWEST_ROWS = 6;
 const NARROWEST_BAR = 3;
 
 interface PlanThumbnailProps {
-  tasks: Task[];
+  bars: MiniatureBar[];
+  /** Marked with a line while it falls within the plan. */
+  today?: Day;
 }
 
-/** The shape of a plan at a glance. A long one is sampled. */
-export function PlanThumbnail({ tasks }: PlanThumbnailProps) {
+/** The shape of a plan at a glance. */
+export function PlanThumbnail({ bars, today }: PlanThumbnailProps) {
+  const styles = useStyles();
   const palette = usePalette();
-  const stride = Math.ceil(tasks.length / MOST_ROWS);
-  const shown = tasks.filter((_, index) => index % stride === 0);
-  const span = overallSpan(shown);
-  if (!span) return null;
+  const { start, end } = overallSpan(bars) ?? { start: 0, end: 0 };
+  const dayWidth = WIDTH / (end - start + 1);
+  const rowHeight = HEIGHT / Math.max(bars.length, FEWEST_ROWS);
+  const top = (HEIGHT - bars.length * rowHeight) / 2;
 
-  const rowHeight = HEIGHT / Math.max(shown.length, FEWEST_ROWS);
-  const dayWidth = (WIDTH - NARROWEST_BAR) / (span.end - span.start + 1);
-  const scale = { origin: span.start, dayWidth, rowHeight, barHeight: rowHeight * 0.8 };
   return (
-    <Svg width={WIDTH} height={shown.length * rowHeight}>
-      {shown.map((task, row) => {
-        const { left, top, width, height } = barBox(scale, task, row, false);
-        return (
+    <View style={styles.tile}>
+      <Svg width={WIDTH} height={HEIGHT}>
+        {bars.map((bar, row) => (
           <Rect
             key={row}
-            x={left}
-            y={top}
-            width={Math.max(width, NARROWEST_BAR)}
-            height={height}
-            rx={1}
-            fill={shadeFor(palette, task.colour)}
+            x={Math.min((bar.start - start) * dayWidth, WIDTH - NARROWEST_BAR)}
+            y={top + (row + 0.1) * rowHeight}
+            width={Math.max((bar.end - bar.start + 1) * dayWidth, NARROWEST_BAR)}
+            height={rowHeight * 0.8}
+            rx={rowHeight * 0.3}
+            fill={shadeFor(palette, bar.colour)}
           />
-        );
-      })}
-    </Svg>
+        ))}
+        {today !== undefined && today >= start && today <= end && (
+          <Rect
+            x={(today - start + 0.5) * dayWidth - 0.5}
+            width={1}
+            height={HEIGHT}
+            fill={palette.alert}
+          />
+        )}
+      </Svg>
+    </View>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  tile: { padding: 6, borderRadius: CORNER.bar, backgroundColor: palette.dayOff },
+}));

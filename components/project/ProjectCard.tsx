@@ -1,16 +1,19 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { PlanThumbnail } from '@/components/project/PlanThumbnail';
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Line } from '@/components/ui/Line';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
 import { Meter } from '@/components/ui/Meter';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
-import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
-import { CORNER, SPACE } from '@/constants/theme';
+import { SPACE, type Tone } from '@/constants/theme';
 import { useAppNavigation, useOpenProject } from '@/hooks/useAppNavigation';
-import { useDateText } from '@/hooks/useDateText';
+import { useDateText, useToday } from '@/hooks/useDateText';
 import { bordered, themedStyles, usePalette } from '@/hooks/useTheme';
+import { useHasFeature } from '@/hooks/useTier';
+import { describeOverdue } from '@/planning/summary';
 import type { ProjectSummary } from '@/types/project.types';
 import { shadeFor } from '@/utils/colours';
 import { countText } from '@/utils/countText';
@@ -23,27 +26,47 @@ interface ProjectCardProps {
 export const ProjectCard = memo(function ProjectCard({ summary, isOpen }: ProjectCardProps) {
   const styles = useStyles();
   const dates = useDateText();
+  const today = useToday();
   const navigation = useAppNavigation();
   const openProject = useOpenProject();
-  const { id, name, span, taskCount, progress, isShared } = summary;
+  const warnsOfLateness = useHasFeature('lateWarnings');
+  const { id, name, span, taskCount, progress, miniature } = summary;
   const colour = shadeFor(usePalette(), summary.colour);
   const facts = span ? `${dates.span(span)} · ${countText(taskCount, 'task')}` : 'No tasks yet';
+  const tags = tagsOf(summary, warnsOfLateness ? describeOverdue(summary, today) : null);
+  const spoken = [
+    name,
+    facts,
+    `${progress}% done`,
+    ...tags.map(({ label }) => label.toLowerCase()),
+  ];
   const openMenu = () => navigation.navigate('ProjectMenu', { projectId: id });
 
   return (
     <View>
       <Tappable
-        aria-label={`${name}, ${facts}, ${progress}% done${isShared ? ', shared' : ''}`}
+        aria-label={spoken.join(', ')}
         onPress={() => openProject(id)}
         onLongPress={openMenu}
         style={[styles.card, isOpen && styles.open]}
       >
-        <Line gap={SPACE.cards} style={styles.top}>
-          <View style={[styles.stripe, { backgroundColor: colour }]} />
-          <TitleAndDetail kind="title" title={name} detail={facts} />
-          {isShared && <Tag label="Shared" />}
-        </Line>
-        <Meter percent={progress} colour={colour} />
+        <PlanThumbnail bars={miniature} today={today} />
+        <View style={[fill, styles.words]}>
+          <Label kind="title" style={styles.name}>
+            {name}
+          </Label>
+          <Label kind="caption" ink="muted">
+            {facts}
+          </Label>
+          <Meter percent={progress} colour={colour} />
+          {tags.length > 0 && (
+            <Line gap={SPACE.xs} wraps>
+              {tags.map((tag) => (
+                <Tag key={tag.label} {...tag} />
+              ))}
+            </Line>
+          )}
+        </View>
       </Tappable>
       <View style={styles.menu}>
         <GlyphButton icon="more" label={`Actions for ${name}`} onPress={openMenu} />
@@ -52,10 +75,26 @@ export const ProjectCard = memo(function ProjectCard({ summary, isOpen }: Projec
   );
 });
 
+function tagsOf({ conflictCount, isShared }: ProjectSummary, overdue: string | null) {
+  const tags: { label: string; tone: Tone }[] = [];
+  if (overdue) tags.push({ label: overdue, tone: 'danger' });
+  if (conflictCount > 0) {
+    tags.push({ label: `${countText(conflictCount, 'edit')} to review`, tone: 'warning' });
+  }
+  if (isShared) tags.push({ label: 'Shared', tone: 'action' });
+  return tags;
+}
+
 const useStyles = themedStyles((palette) => ({
-  card: { ...bordered(palette), padding: SPACE.md, gap: SPACE.inset },
+  card: {
+    ...bordered(palette),
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.inset,
+    padding: SPACE.inset,
+  },
   open: { borderColor: palette.action },
-  top: { paddingRight: SPACE.xl },
-  stripe: { width: 4, alignSelf: 'stretch', borderRadius: CORNER.pill },
-  menu: { position: 'absolute', top: SPACE.inset, right: SPACE.xs },
+  words: { gap: SPACE.xs, paddingTop: 2, paddingRight: SPACE.xs },
+  name: { marginRight: SPACE.lg },
+  menu: { position: 'absolute', top: 2, right: 0 },
 }));

@@ -21,7 +21,7 @@ interface TemplateCardProps {
 
 export function TemplateCard({ template, sample, isChosen, onPress }: TemplateCardProps) {
   const styles = useStyles();
-  const { span, taskCount } = summarize(sample);
+  const { span, taskCount, miniature } = summarize(sample);
   const weeks = span ? Math.round((span.end - span.start + 1) / 7) : 0;
 
   return (
@@ -42,7 +42,7 @@ export function TemplateCard({ template, sample, isChosen, onPress }: TemplateCa
           ink="muted"
         >{`${countText(taskCount, 'task')} · ${countText(weeks, 'week')}`}</Label>
       </View>
-      <PlanThumbnail tasks={sample.tasks} />
+      <PlanThumbnail bars={miniature} />
     </Tappable>
   );
 }

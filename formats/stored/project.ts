@@ -27,6 +27,10 @@ const headSchema = z.object({
     taskCount: z.number(),
     progress: z.number(),
     isShared: z.boolean(),
+    // Version 1 stored none of these. They appear once the project has been read in full.
+    miniature: z.array(spanSchema.extend({ colour: z.string() })).default([]),
+    unfinishedEnds: z.array(z.number()).default([]),
+    conflictCount: z.number().default(0),
   }),
   fields: z.object({
     id: z.string(),
