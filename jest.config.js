@@ -1,5 +1,6 @@
 /** Packages that ship only ES modules or untranspiled source. */
 const TO_TRANSFORM = ['@?react-native', '@?expo', '@react-navigation', 'standard-navigation'];
+const QUIET_LOG = '<rootDir>/test/support/quietLog.ts';
 
 function phone(platform) {
   return {
@@ -13,7 +14,7 @@ function phone(platform) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
+    setupFilesAfterEnv: [QUIET_LOG, '<rootDir>/test/support/setUpPhone.ts'],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
@@ -37,6 +38,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      setupFilesAfterEnv: [QUIET_LOG],
     },
     phone('ios'),
     phone('android'),

@@ -1,6 +1,7 @@
 import { useStores } from '@/hooks/useApp';
 import { PlanError } from '@/planning/planError';
 import { afterPaint } from '@/utils/afterPaint';
+import { logError } from '@/utils/log';
 
 /**
  * Runs work that the outside world can refuse, and reports why it did: in the refusal's own words
@@ -13,6 +14,7 @@ export function useAttempt(report?: (message: string) => void) {
     return Promise.resolve()
       .then(work)
       .catch((error: unknown) => {
+        logError('action', error);
         (report ?? messages.getState().say)(error instanceof PlanError ? error.message : failure);
         return undefined;
       });

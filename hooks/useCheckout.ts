@@ -5,6 +5,7 @@ import { useServices, useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import type { StoreAnswer } from '@/stores/entitlement.store';
 import type { Offer, PaidTier } from '@/types/billing.types';
+import { logError } from '@/utils/log';
 
 export type Setback = 'unreachable' | 'cancelled' | 'nothingToRestore';
 
@@ -19,7 +20,11 @@ export function useCheckout() {
   const isAwaitingOffers = offers === null && setback === null;
 
   useEffect(() => {
-    if (isAwaitingOffers) billing.getOffers().then(setOffers, () => setSetback('unreachable'));
+    if (!isAwaitingOffers) return;
+    billing.getOffers().then(setOffers, (error) => {
+      logError('billing offers', error);
+      setSetback('unreachable');
+    });
   }, [billing, isAwaitingOffers]);
 
   async function follow(request: Promise<StoreAnswer>, whenNothing: Setback) {

@@ -4,6 +4,7 @@ import { Weekday, getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Device, HapticCue } from '@/types/device.types';
+import { logError } from '@/utils/log';
 
 const HAPTICS: Record<HapticCue, () => Promise<void>> = {
   lift: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -22,7 +23,7 @@ export function createDevice(): Device {
     now: () => Date.now(),
     newId: () => randomUUID(),
     // A computer or a tablet may have nothing to vibrate.
-    haptic: (cue) => void HAPTICS[cue]().catch(() => {}),
+    haptic: (cue) => void HAPTICS[cue]().catch((error) => logError('haptics', error)),
     watchForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state === 'active'),

@@ -9,6 +9,7 @@ import {
 } from '@/formats/stored/project';
 import type { Project, ProjectSummary } from '@/types/project.types';
 import type { KeyValueStore, UnreadableProject } from '@/types/storage.types';
+import { logError } from '@/utils/log';
 
 const HEADS = 'project/';
 const PARTS = 'part/';
@@ -44,8 +45,9 @@ export function createProjectStorage(store: KeyValueStore) {
     const keptKeys = new Set(kept.map((part) => partKey(id, part)));
     const stale = [...(partKeys.get(id) ?? [])].filter((key) => !keptKeys.has(key));
     partKeys.set(id, keptKeys);
+    if (stale.length === 0) return;
     // A leftover only takes up room, and the next launch tries again.
-    if (stale.length > 0) await store.multiRemove(stale).catch(() => {});
+    await store.multiRemove(stale).catch((error) => logError('storage cleanup', error));
   }
 
   async function list() {
@@ -61,7 +63,8 @@ export function createProjectStorage(store: KeyValueStore) {
     for (const [key, text] of headKeys.length > 0 ? await store.multiGet(headKeys) : []) {
       try {
         summaries.push(readSummary(text));
-      } catch {
+      } catch (error) {
+        logError('project summary', error);
         unreadable.push({ id: key.slice(HEADS.length), name: null });
       }
     }

@@ -5,6 +5,7 @@ import { TIERS } from '@/constants/features';
 import { readCached, writeCached } from '@/services/cache.service';
 import type { Billing, Entitlement, PaidTier, Tier } from '@/types/billing.types';
 import type { KeyValueStore } from '@/types/storage.types';
+import { logError } from '@/utils/log';
 
 const KEY = 'entitlement';
 
@@ -30,7 +31,10 @@ export function createEntitlementStore(billing: Billing, keyValue: KeyValueStore
 
   return createStore<EntitlementState>((set) => {
     async function accept(request: Promise<Entitlement | null>): Promise<StoreAnswer> {
-      const entitlement = await request.catch(() => 'unreachable' as const);
+      const entitlement = await request.catch((error) => {
+        logError('billing', error);
+        return 'unreachable' as const;
+      });
       if (entitlement === 'unreachable') return entitlement;
       if (!entitlement) return 'nothing';
       hasStoreAnswered = true;

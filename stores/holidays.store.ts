@@ -9,6 +9,7 @@ import type { Day, Holiday, Span } from '@/types/calendar.types';
 import type { Device } from '@/types/device.types';
 import type { HolidayRow, HolidaySettings, HolidaySource } from '@/types/holidays.types';
 import type { KeyValueStore } from '@/types/storage.types';
+import { logError } from '@/utils/log';
 import { memoize } from '@/utils/memoize';
 
 /** Governments add and move holidays, so an older list is used and also fetched again. */
@@ -67,7 +68,8 @@ export function createHolidaysStore({ source, keyValue, device }: HolidaysNeeds)
       let rows: HolidayRow[] | null;
       try {
         rows = await source.fetchYear(country, year);
-      } catch {
+      } catch (error) {
+        logError('holidays', error);
         if (!cached) set({ failures: [...otherFailures(country, year), { country, year }] });
         return;
       }

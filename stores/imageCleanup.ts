@@ -1,6 +1,7 @@
 import type { LoadingStore } from '@/stores/loading.store';
 import type { ProjectsState, ProjectsStore } from '@/stores/projects.store';
 import type { ImageFiles } from '@/types/photos.types';
+import { logError } from '@/utils/log';
 
 interface CleanupNeeds {
   imageFiles: ImageFiles;
@@ -34,7 +35,8 @@ export async function clearUnusedImages({ imageFiles, projects, loading }: Clean
 
     const inUse = fileNamesInUse(projects.getState());
     for (const fileName of foundAtLaunch) if (!inUse.has(fileName)) imageFiles.remove(fileName);
-  } catch {
+  } catch (error) {
     // Only space is lost, and the next launch tries again.
+    logError('image cleanup', error);
   }
 }

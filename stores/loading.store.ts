@@ -4,6 +4,7 @@ import type { ProjectStorage } from '@/services/projectStorage.service';
 import { newestFirst, type ProjectsStore } from '@/stores/projects.store';
 import type { Project } from '@/types/project.types';
 import type { UnreadableProject } from '@/types/storage.types';
+import { logError } from '@/utils/log';
 
 interface LoadingNeeds {
   storage: ProjectStorage;
@@ -37,7 +38,10 @@ export function createLoadingStore({ storage, projects, readDeviceId, giveWay }:
       [...projects.getState().summaries, ...get().unreadable].find(({ id }) => id === projectId);
 
     async function read(projectId: string): Promise<Project | null> {
-      const project = await storage.load(projectId).catch(() => null);
+      const project = await storage.load(projectId).catch((error) => {
+        logError('project load', error);
+        return null;
+      });
       underWay.delete(projectId);
       const listed = findListed(projectId);
       if (!listed) return null;
@@ -67,7 +71,8 @@ export function createLoadingStore({ storage, projects, readDeviceId, giveWay }:
           ]);
           projects.setState({ deviceId, summaries: summaries.sort(newestFirst) });
           set({ stage: 'listed', unreadable });
-        } catch {
+        } catch (error) {
+          logError('project list', error);
           set({ stage: 'failed' });
         }
       },

@@ -10,6 +10,7 @@ import type {
   Notifier,
   PendingNotification,
 } from '@/types/notifications.types';
+import { logError } from '@/utils/log';
 
 /** An edit is painted before any of this work, and a burst of edits shares one pass. */
 const RECONCILE_DELAY_MS = 200;
@@ -35,7 +36,9 @@ interface RemindersState {
 }
 
 /** What a failed call leaves undone still differs from what is wanted, so the next pass does it. */
-function leaveForNextPass() {}
+function leaveForNextPass(error: unknown) {
+  logError('reminders', error);
+}
 
 export function createRemindersStore({ notifier, projects, loading, device }: RemindersNeeds) {
   let held: Map<string, PendingNotification> | undefined;
@@ -104,7 +107,10 @@ export function createRemindersStore({ notifier, projects, loading, device }: Re
       async askPermission() {
         if (hasAsked || get().permission === 'granted') return;
         hasAsked = true;
-        await notifier.requestPermission().catch(() => (hasAsked = false));
+        await notifier.requestPermission().catch((error) => {
+          logError('notification permission', error);
+          hasAsked = false;
+        });
         await recheckPermission();
       },
 

@@ -4,6 +4,7 @@ import type { ProjectStorage } from '@/services/projectStorage.service';
 import type { LoadingStore } from '@/stores/loading.store';
 import type { ProjectsState, ProjectsStore } from '@/stores/projects.store';
 import type { Device } from '@/types/device.types';
+import { logError } from '@/utils/log';
 
 /** Long enough for an edit to be painted first, and for a burst of edits to become one write. */
 const SAVE_DELAY_MS = 150;
@@ -41,7 +42,8 @@ export function createSavingStore({ storage, projects, loading, device }: Saving
         const project = projects.getState().loaded[id];
         try {
           await (project ? storage.save(project) : storage.remove(id));
-        } catch {
+        } catch (error) {
+          logError('project save', error);
           waiting.add(id);
           hasFailed = true;
         }

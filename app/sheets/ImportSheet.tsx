@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useOpenText } from '@/hooks/useIncoming';
+import { logError } from '@/utils/log';
 
 export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   const { files, links } = useServices();
@@ -34,7 +35,10 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   }
 
   async function paste() {
-    const pasted = await links.readClipboard().catch(() => '');
+    const pasted = await links.readClipboard().catch((error) => {
+      logError('clipboard', error);
+      return '';
+    });
     if (pasted.trim()) openText(pasted);
     else setPasteProblem('There is nothing to paste. Copy a link or some cells first.');
   }

@@ -12,11 +12,13 @@ import { readJoinLink } from '@/formats/drive/joinLink';
 import { LINK_REFUSAL } from '@/formats/received';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useJoin } from '@/hooks/useSync';
+import { logError } from '@/utils/log';
 
 function filesNamedIn(text: string) {
   try {
     return readJoinLink(text);
-  } catch {
+  } catch (error) {
+    logError('join link', error);
     return null;
   }
 }

@@ -20,8 +20,10 @@ function parseJson(text: string): unknown {
   if (!text.trim()) throw new PlanError('There is nothing in it.');
   try {
     return JSON.parse(text);
-  } catch {
-    throw new PlanError('It is not valid JSON. It may have been edited or cut short.');
+  } catch (error) {
+    throw new PlanError('It is not valid JSON. It may have been edited or cut short.', {
+      cause: error,
+    });
   }
 }
 

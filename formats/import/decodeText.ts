@@ -23,7 +23,7 @@ export function decodeText(bytes: Uint8Array): string {
   }
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new PlanError(NOT_UTF8_MESSAGE);
+  } catch (error) {
+    throw new PlanError(NOT_UTF8_MESSAGE, { cause: error });
   }
 }

@@ -99,8 +99,8 @@ export const PROBLEMS: Record<SyncProblem, SyncStatus> = {
 export class DriveError extends PlanError {
   readonly problem: SyncProblem;
 
-  constructor(problem: SyncProblem) {
-    super(PROBLEMS[problem].sentence);
+  constructor(problem: SyncProblem, options?: ErrorOptions) {
+    super(PROBLEMS[problem].sentence, options);
     this.problem = problem;
   }
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { DriveError, allowing } from '@/services/drive/driveError';
 import type { AccessTokens, DriveFailure } from '@/types/drive.types';
+import { logError } from '@/utils/log';
 
 export interface DriveHttpSettings {
   baseUrl: string;
@@ -38,7 +39,8 @@ const errorBodySchema = z.object({
 export function readBody<T>(body: string, schema: z.ZodType<T>): T | null {
   try {
     return schema.parse(JSON.parse(body));
-  } catch {
+  } catch (error) {
+    logError('drive reply', error);
     return null;
   }
 }

@@ -36,8 +36,10 @@ export function parseXml(text: string): XmlElement {
       jPath: false,
       stopNodes: SKIPPED,
     }).parse(text);
-  } catch {
-    throw new PlanError(`This XML file is nested too deeply or is not a plan. ${SAVE_AGAIN}`);
+  } catch (error) {
+    throw new PlanError(`This XML file is nested too deeply or is not a plan. ${SAVE_AGAIN}`, {
+      cause: error,
+    });
   }
 }
 
