@@ -4,7 +4,7 @@ import { applyEdit } from '@/planning/applyEdit';
 import { schedulingCalendar } from '@/planning/calendar';
 import { updateTask } from '@/planning/edits/tasks';
 import { dragSpan } from '@/planning/snapping';
-import { PLAN_TAG } from '@/stores/sync/planFile';
+import { PLAN_TAG } from '@/stores/sync/sharing';
 import type { FakeDrive } from '@/test/fakes/drive';
 import type { Device } from '@/types/device.types';
 import type { DriveAccount, DriveClient } from '@/types/drive.types';

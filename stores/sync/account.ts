@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { readCached, writeCached } from '@/services/cache.service';
 import { DriveError, problemOf } from '@/services/drive/driveError';
-import { driveOf, type SyncNeeds } from '@/stores/sync/needs';
+import { requireDrive, type SyncContext } from '@/stores/sync/context';
 import type { DriveAccount, SharedFiles } from '@/types/drive.types';
 
 const KEY = 'driveAccount';
@@ -11,12 +11,12 @@ const accountSchema = z.object({ email: z.string(), name: z.string() });
 export type Account = ReturnType<typeof createAccount>;
 
 /** Who is signed in. Only the name and address are cached, so that they show offline. */
-export function createAccount(needs: SyncNeeds, show: (account: DriveAccount | null) => void) {
+export function createAccount(context: SyncContext, show: (account: DriveAccount | null) => void) {
   let known: DriveAccount | null | undefined;
 
   async function current(): Promise<DriveAccount | null> {
     if (known !== undefined) return known;
-    const cached = await readCached(needs.keyValue, KEY, accountSchema);
+    const cached = await readCached(context.keyValue, KEY, accountSchema);
     if (known === undefined) known = cached;
     show(known);
     return known;
@@ -25,17 +25,17 @@ export function createAccount(needs: SyncNeeds, show: (account: DriveAccount | n
   async function remember(account: DriveAccount | null) {
     known = account;
     show(account);
-    await writeCached(needs.keyValue, KEY, account);
+    await writeCached(context.keyValue, KEY, account);
     return account;
   }
 
   async function identify() {
     // Should asking fail, the former account must not be shown beside the new one's token.
     await remember(null);
-    return remember(await driveOf(needs).client.whoAmI());
+    return remember(await requireDrive(context).client.whoAmI());
   }
 
-  const signIn = async () => ((await driveOf(needs).signIn()) ? identify() : null);
+  const signIn = async () => ((await requireDrive(context).signIn()) ? identify() : null);
 
   return {
     current,
@@ -44,16 +44,16 @@ export function createAccount(needs: SyncNeeds, show: (account: DriveAccount | n
 
     async required(): Promise<DriveAccount> {
       const account = await current();
-      if (!account) throw new DriveError(needs.drive ? 'signedOut' : 'notSetUp');
+      if (!account) throw new DriveError(context.drive ? 'signedOut' : 'notSetUp');
       return account;
     },
 
     async pick({ fileId, packId }: SharedFiles, email: string) {
-      return (await driveOf(needs).pickFiles([fileId, packId], email)) ? identify() : null;
+      return (await requireDrive(context).pickFiles([fileId, packId], email)) ? identify() : null;
     },
 
     async signOut() {
-      await driveOf(needs).signOut();
+      await requireDrive(context).signOut();
       await remember(null);
     },
 

@@ -2,10 +2,10 @@ import { tierIncludes, type Refusal } from '@/planning/allowance';
 import { PlanError } from '@/planning/planError';
 import { DriveError, allowing } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
-import { newLink } from '@/stores/sync/link';
-import { driveOf, type SyncNeeds } from '@/stores/sync/needs';
-import { PLAN_SUFFIX, PLAN_TAG, downloadPlan } from '@/stores/sync/planFile';
-import type { Runner } from '@/stores/sync/runner';
+import { requireDrive, neverSynced, type SyncContext } from '@/stores/sync/context';
+import type { Scheduler } from '@/stores/sync/scheduler';
+import { PLAN_SUFFIX, PLAN_TAG } from '@/stores/sync/sharing';
+import { downloadPlan } from '@/stores/sync/syncProject';
 import type { DriveFile, SharedFiles } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
 import type { DriveState } from '@/types/sync.types';
@@ -21,18 +21,18 @@ export type JoinResult =
   | { outcome: 'joined'; projectId: string }
   | { outcome: 'cancelled' }
   | { outcome: 'refused'; refusal: Refusal }
-  /** The project is here but not tied to these files. Combining shares all edits made to it. */
+  /** The project is here but does not sync with these files. Combining shares all edits made to it. */
   | { outcome: 'askToCombine'; name: string };
 
-export function createJoining(needs: SyncNeeds, account: Account, runner: Runner) {
-  const { loading, projects } = needs;
-  const client = () => driveOf(needs).client;
+export function createJoining(context: SyncContext, account: Account, scheduler: Scheduler) {
+  const { loading, projects } = context;
+  const client = () => requireDrive(context).client;
 
   async function projectIdsByFile(): Promise<Map<string, string>> {
     const ids = new Map<string, string>();
     for (const { id, isShared } of projects.getState().summaries) {
-      const link = isShared && (await loading.getState().loadProject(id))?.drive;
-      if (link) ids.set(link.fileId, id);
+      const drive = isShared && (await loading.getState().loadProject(id))?.drive;
+      if (drive) ids.set(drive.fileId, id);
     }
     return ids;
   }
@@ -53,7 +53,7 @@ export function createJoining(needs: SyncNeeds, account: Account, runner: Runner
     );
   }
 
-  async function adopt(remote: Project, link: DriveState, combine: boolean): Promise<JoinResult> {
+  async function adopt(remote: Project, drive: DriveState, combine: boolean): Promise<JoinResult> {
     const { id } = remote;
     // Projects are kept in a plain object by id.
     if (id in Object.prototype) throw new DriveError('unreadable');
@@ -72,17 +72,17 @@ export function createJoining(needs: SyncNeeds, account: Account, runner: Runner
     if (!local) {
       const refusal = projects
         .getState()
-        .add({ ...remote, drive: { ...link, sentUpTo: remote.updatedAt } });
+        .add({ ...remote, drive: { ...drive, sentUpTo: remote.updatedAt } });
       if (refusal) return { outcome: 'refused', refusal };
-    } else if (local.drive?.fileId !== link.fileId) {
+    } else if (local.drive?.fileId !== drive.fileId) {
       if (!combine) return { outcome: 'askToCombine', name: local.settings.name };
-      projects.getState().put({ ...local, drive: { ...link, revision: null } });
+      projects.getState().put({ ...local, drive: { ...drive, revision: null } });
     }
     return { outcome: 'joined', projectId: id };
   }
 
   async function fetchAndAdopt(files: SharedFiles, combine: boolean): Promise<JoinResult> {
-    if (!tierIncludes(needs.currentTier(), 'drive')) {
+    if (!tierIncludes(context.currentTier(), 'drive')) {
       return { outcome: 'refused', refusal: { feature: 'drive' } };
     }
     const me = await account.currentOrSignIn();
@@ -90,16 +90,21 @@ export function createJoining(needs: SyncNeeds, account: Account, runner: Runner
 
     const file = (await reach(files)) ?? (await pickAndReach(files, me.email));
     if (file.isTrashed) throw new PlanError('This project is no longer shared.');
-    const remote = await downloadPlan(needs, file.id);
-    const link = newLink({
+    if (file.isEmpty) {
+      throw new PlanError(
+        "This project hasn't reached Google Drive yet. Ask its owner to open it.",
+      );
+    }
+    const remote = await downloadPlan(context, file.id);
+    const drive = neverSynced({
       fileId: file.id,
       // The file's own word counts for more than a link's, which anyone can edit.
       packId: file.properties.packId ?? files.packId,
       folderId: (file.isMine && file.properties.folderId) || null,
       email: (await account.required()).email,
     });
-    return runner.inTurn(remote.id, () =>
-      adopt(remote, { ...link, revision: file.revision }, combine),
+    return scheduler.inTurn(remote.id, () =>
+      adopt(remote, { ...drive, revision: file.revision }, combine),
     );
   }
 
@@ -110,7 +115,7 @@ export function createJoining(needs: SyncNeeds, account: Account, runner: Runner
         ? { outcome: 'joined', projectId }
         : await fetchAndAdopt(files, combine);
       // The plan can open while its images are still arriving.
-      if (result.outcome === 'joined') void runner.sync(result.projectId);
+      if (result.outcome === 'joined') void scheduler.sync(result.projectId);
       return result;
     },
 

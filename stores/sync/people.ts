@@ -4,17 +4,21 @@ import { writeJoinLink } from '@/formats/drive/joinLink';
 import { PlanError } from '@/planning/planError';
 import { DriveError, allowing } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
-import { sharedProject } from '@/stores/sync/link';
-import { driveOf, requirePremium, type SyncNeeds } from '@/stores/sync/needs';
-import type { Runner } from '@/stores/sync/runner';
+import {
+  requireDrive,
+  requirePremium,
+  sharedProject,
+  type SyncContext,
+} from '@/stores/sync/context';
+import type { Scheduler } from '@/stores/sync/scheduler';
 import type { DriveClient, Participant, SharedFiles } from '@/types/drive.types';
 import type { DriveState } from '@/types/sync.types';
 
 /** Throws unless the project's owner is signed in. */
-export async function ownFolderId(account: Account, link: DriveState): Promise<string> {
-  if (!link.folderId) throw new PlanError("Only the project's owner can change who takes part.");
-  if ((await account.required()).email !== link.email) throw new DriveError('wrongAccount');
-  return link.folderId;
+export async function ownFolderId(account: Account, drive: DriveState): Promise<string> {
+  if (!drive.folderId) throw new PlanError("Only the project's owner can change who takes part.");
+  if ((await account.required()).email !== drive.email) throw new DriveError('wrongAccount');
+  return drive.folderId;
 }
 
 /** We invite to the folder, but in Drive itself the owner may have shared the files one by one. */
@@ -30,28 +34,28 @@ export async function withdraw(
   await removeFrom(packId);
 }
 
-export function createPeople(needs: SyncNeeds, account: Account, { inTurn }: Runner) {
-  const client = () => driveOf(needs).client;
-  const linkOf = (projectId: string) => sharedProject(needs.projects, projectId).link();
+export function createPeople(context: SyncContext, account: Account, { inTurn }: Scheduler) {
+  const client = () => requireDrive(context).client;
+  const driveOf = (projectId: string) => sharedProject(context.projects, projectId).drive();
 
   /** Asks about the file, because a participant never picked the folder. */
   async function participants(projectId: string): Promise<Participant[]> {
     await account.required();
-    const people = await client().participants(linkOf(projectId).fileId);
+    const people = await client().participants(driveOf(projectId).fileId);
     return people.sort((a, b) => Number(b.role === 'owner') - Number(a.role === 'owner'));
   }
 
   async function invite(projectId: string, typed: string): Promise<Participant[]> {
-    requirePremium(needs);
+    requirePremium(context);
     const email = typed.trim().toLowerCase();
     if (!z.email().safeParse(email).success) {
       throw new PlanError('Enter an e-mail address, like name@example.com.');
     }
-    const link = linkOf(projectId);
-    const folderId = await ownFolderId(account, link);
-    if (email === link.email.toLowerCase()) throw new PlanError('That is your own address.');
+    const drive = driveOf(projectId);
+    const folderId = await ownFolderId(account, drive);
+    if (email === drive.email.toLowerCase()) throw new PlanError('That is your own address.');
 
-    const message = `To join, open this link on your phone or paste it under Import in Spanwise: ${writeJoinLink(link)}`;
+    const message = `To join, open this link on your phone or paste it under Import in Spanwise: ${writeJoinLink(drive)}`;
     const wasSent = await inTurn(projectId, () => client().invite(folderId, email, message)).then(
       () => true,
       allowing('inviteRefused'),
@@ -66,9 +70,9 @@ export function createPeople(needs: SyncNeeds, account: Account, { inTurn }: Run
     projectId: string,
     permissionId: string,
   ): Promise<Participant[]> {
-    const link = linkOf(projectId);
-    const folderId = await ownFolderId(account, link);
-    await inTurn(projectId, () => withdraw(client(), { ...link, folderId }, permissionId));
+    const drive = driveOf(projectId);
+    const folderId = await ownFolderId(account, drive);
+    await inTurn(projectId, () => withdraw(client(), { ...drive, folderId }, permissionId));
     return participants(projectId);
   }
 

@@ -4,14 +4,22 @@ import { writeImagePack } from '@/formats/drive/imagePack';
 import { readCached } from '@/services/cache.service';
 import { DriveError, allowing } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
-import { newLink, sharedProject } from '@/stores/sync/link';
-import { driveOf, requirePremium, type SyncNeeds } from '@/stores/sync/needs';
-import { PLAN_SUFFIX, PLAN_TAG, planText } from '@/stores/sync/planFile';
+import {
+  requireDrive,
+  requirePremium,
+  neverSynced,
+  sharedProject,
+  type SyncContext,
+} from '@/stores/sync/context';
 import { ownFolderId, withdraw } from '@/stores/sync/people';
-import type { Runner } from '@/stores/sync/runner';
+import type { Scheduler } from '@/stores/sync/scheduler';
 import type { NewDriveFile } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
 import type { DriveState } from '@/types/sync.types';
+
+/** Marks a project's file on Drive, so that the account's other devices can list it. */
+export const PLAN_TAG = { key: 'spanwise', value: 'project' };
+export const PLAN_SUFFIX = '.spanwise.json';
 
 const placeSchema = z.object({
   email: z.string(),
@@ -25,11 +33,11 @@ type Place = z.infer<typeof placeSchema>;
 
 const placeKey = (projectId: string) => `share/${projectId}`;
 
-export function createSharing(needs: SyncNeeds, account: Account, runner: Runner) {
-  const { keyValue, loading, projects } = needs;
-  const client = () => driveOf(needs).client;
+export function createSharing(context: SyncContext, account: Account, scheduler: Scheduler) {
+  const { keyValue, loading, projects } = context;
+  const client = () => requireDrive(context).client;
 
-  function setLink(projectId: string, drive: DriveState | null) {
+  function setDrive(projectId: string, drive: DriveState | null) {
     const project = projects.getState().loaded[projectId];
     if (project) projects.getState().put({ ...project, drive });
   }
@@ -41,27 +49,22 @@ export function createSharing(needs: SyncNeeds, account: Account, runner: Runner
     return place;
   }
 
-  async function ensureFile(file: Omit<NewDriveFile, 'type'>, text: string) {
-    await client().create({ ...file, type: 'json' });
-    const { isTrashed, isEmpty } = await client().inspect(file.id);
-    if (isTrashed) throw new DriveError('gone');
-    if (isEmpty) await client().upload(file.id, text);
+  async function ensureFile(wanted: Omit<NewDriveFile, 'type'>) {
+    await client().create({ ...wanted, type: 'json' });
+    const file = await client().inspect(wanted.id);
+    if (file.isTrashed) throw new DriveError('gone');
+    return file;
   }
 
-  async function fillPlace(project: Project, place: Place): Promise<Place> {
+  /** The files hold nothing of the project until its first sync. */
+  async function createFiles(project: Project, place: Place): Promise<Place> {
     const { folderId, fileId, packId } = place;
     const { name } = project.settings;
-    const text = planText(project);
     const properties = { [PLAN_TAG.key]: PLAN_TAG.value, folderId, packId };
     await client().create({ id: folderId, name: `${name} (Spanwise)`, type: 'folder' });
-    await ensureFile(
-      { id: packId, name: `${name}.images.json`, parentId: folderId },
-      writeImagePack(project.id, new Map()),
-    );
-    await ensureFile(
-      { id: fileId, name: name + PLAN_SUFFIX, parentId: folderId, properties },
-      text,
-    );
+    const pack = await ensureFile({ id: packId, name: `${name}.images.json`, parentId: folderId });
+    if (pack.isEmpty) await client().upload(packId, writeImagePack(project.id, new Map()));
+    await ensureFile({ id: fileId, name: name + PLAN_SUFFIX, parentId: folderId, properties });
     return place;
   }
 
@@ -71,20 +74,20 @@ export function createSharing(needs: SyncNeeds, account: Account, runner: Runner
     const begun = await readCached(keyValue, placeKey(projectId), placeSchema);
     const resumed =
       begun?.email === email
-        ? await fillPlace(project, begun).catch(allowing('gone', 'notFound'))
+        ? await createFiles(project, begun).catch(allowing('gone', 'notFound'))
         : null;
-    const place = resumed ?? (await fillPlace(project, await reservePlace(projectId, email)));
-    setLink(projectId, newLink(place));
+    const place = resumed ?? (await createFiles(project, await reservePlace(projectId, email)));
+    setDrive(projectId, neverSynced(place));
   }
 
-  async function takeOffDrive(link: DriveState) {
-    const folderId = await ownFolderId(account, link);
+  async function takeOffDrive(drive: DriveState) {
+    const folderId = await ownFolderId(account, drive);
     // Others can still open a file that is in its owner's bin.
-    const people = await client().participants(link.fileId).catch(allowing('notFound'));
+    const people = await client().participants(drive.fileId).catch(allowing('notFound'));
     for (const { role, permissionId } of people ?? []) {
-      if (role !== 'owner') await withdraw(client(), { ...link, folderId }, permissionId);
+      if (role !== 'owner') await withdraw(client(), { ...drive, folderId }, permissionId);
     }
-    for (const id of [link.fileId, link.packId]) {
+    for (const id of [drive.fileId, drive.packId]) {
       await client().trash(id).catch(allowing('notFound'));
     }
     // Drive may refuse this when the owner has put files of their own in the folder.
@@ -93,32 +96,32 @@ export function createSharing(needs: SyncNeeds, account: Account, runner: Runner
       .catch(allowing('notFound', 'notPicked', 'failed'));
   }
 
-  async function unlink(projectId: string) {
+  async function makeLocal(projectId: string) {
     await keyValue.multiRemove([placeKey(projectId)]);
-    setLink(projectId, null);
+    setDrive(projectId, null);
   }
 
   return {
     async share(projectId: string): Promise<boolean> {
-      requirePremium(needs);
+      requirePremium(context);
       const me = await account.currentOrSignIn();
       if (!me) return false;
-      await runner.inTurn(projectId, () => putOnDrive(projectId, me.email));
-      await runner.sync(projectId);
+      await scheduler.inTurn(projectId, () => putOnDrive(projectId, me.email));
+      await scheduler.sync(projectId);
       return true;
     },
 
     async stopSharing(projectId: string): Promise<void> {
       // The copy that stays should have everyone's last changes, and the others should have ours.
-      const problem = await runner.sync(projectId);
+      const problem = await scheduler.sync(projectId);
       if (problem === 'offline' || problem === 'busy') throw new DriveError(problem);
-      await runner.inTurn(projectId, async () => {
-        const link = sharedProject(projects, projectId).link();
-        if (link.folderId) await takeOffDrive(link);
-        await unlink(projectId);
+      await scheduler.inTurn(projectId, async () => {
+        const drive = sharedProject(projects, projectId).drive();
+        if (drive.folderId) await takeOffDrive(drive);
+        await makeLocal(projectId);
       });
     },
 
-    stopSyncingHere: (projectId: string) => runner.inTurn(projectId, () => unlink(projectId)),
+    stopSyncingHere: (projectId: string) => scheduler.inTurn(projectId, () => makeLocal(projectId)),
   };
 }

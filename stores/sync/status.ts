@@ -1,6 +1,5 @@
 import { tierIncludes } from '@/planning/allowance';
 import { PROBLEMS } from '@/services/drive/driveError';
-import { hasUnsentWork } from '@/stores/sync/link';
 import type { Tier } from '@/types/billing.types';
 import type { Project } from '@/types/project.types';
 import type { SyncProblem, SyncStatus } from '@/types/sync.types';
@@ -41,6 +40,11 @@ const SYNCED: SyncStatus = {
   sentence: 'All your changes are on Google Drive.',
   remedies: ['syncNow'],
 };
+
+/** Every edit moves the project's clock on, so this comparison is the whole queue. */
+export function hasUnsentWork({ drive, updatedAt }: Project): boolean {
+  return drive !== null && (drive.owesUpload || updatedAt > drive.sentUpTo);
+}
 
 function toReview(count: number): SyncStatus {
   return {

@@ -6,13 +6,11 @@ import { PlanError } from '@/planning/planError';
 import { DriveError } from '@/services/drive/driveError';
 import { createAccount } from '@/stores/sync/account';
 import { createJoining, type DriveProject, type JoinResult } from '@/stores/sync/joining';
-import { sharedProject } from '@/stores/sync/link';
-import type { SyncNeeds } from '@/stores/sync/needs';
+import { sharedProject, type SyncContext } from '@/stores/sync/context';
 import { createPeople } from '@/stores/sync/people';
-import { createRunner } from '@/stores/sync/runner';
+import { createScheduler, watchForSync } from '@/stores/sync/scheduler';
 import { createSharing } from '@/stores/sync/sharing';
 import { IDLE, type SyncActivity } from '@/stores/sync/status';
-import { watchForSync } from '@/stores/sync/triggers';
 import type { DriveAccount, Participant, SharedFiles } from '@/types/drive.types';
 
 /**
@@ -51,23 +49,23 @@ interface SyncStoreState {
   watch(): () => void;
 }
 
-export function createSyncStore(needs: SyncNeeds) {
-  const { projects } = needs;
+export function createSyncStore(context: SyncContext) {
+  const { projects } = context;
 
   return createStore<SyncStoreState>((set, get) => {
-    const account = createAccount(needs, (signedIn) => set({ account: signedIn }));
-    const runner = createRunner(needs, account, {
+    const account = createAccount(context, (signedIn) => set({ account: signedIn }));
+    const scheduler = createScheduler(context, account, {
       onActivity(projectId, fields) {
         const { activity } = get();
         set({
           activity: { ...activity, [projectId]: { ...IDLE, ...activity[projectId], ...fields } },
         });
       },
-      onImage: () => set({ imagesArrived: get().imagesArrived + 1 }),
+      onImageArrived: () => set({ imagesArrived: get().imagesArrived + 1 }),
     });
-    const sharing = createSharing(needs, account, runner);
-    const people = createPeople(needs, account, runner);
-    const joining = createJoining(needs, account, runner);
+    const sharing = createSharing(context, account, scheduler);
+    const people = createPeople(context, account, scheduler);
+    const joining = createJoining(context, account, scheduler);
 
     /** Lets no raw error through, and resumes every project's sync when the action signed in. */
     function action<Inputs extends unknown[], Result>(
@@ -78,9 +76,9 @@ export function createSyncStore(needs: SyncNeeds) {
         try {
           return await account.forgetIfRefused(() => work(...inputs));
         } catch (error) {
-          throw error instanceof PlanError ? error : new DriveError('failed');
+          throw error instanceof PlanError ? error : new DriveError('failed', { cause: error });
         } finally {
-          if (get().account !== before) void runner.syncAll();
+          if (get().account !== before) void scheduler.syncAll();
         }
       };
     }
@@ -102,11 +100,11 @@ export function createSyncStore(needs: SyncNeeds) {
       join: action(joining.join),
       listDriveProjects: action(joining.listDriveProjects),
       pickAgain: action(async (projectId: string) => {
-        const link = sharedProject(projects, projectId).link();
-        return (await account.pick(link, link.email)) !== null;
+        const drive = sharedProject(projects, projectId).drive();
+        return (await account.pick(drive, drive.email)) !== null;
       }),
-      syncNow: async (projectId) => void (await runner.sync(projectId)),
-      syncAll: runner.syncAll,
+      syncNow: async (projectId) => void (await scheduler.sync(projectId)),
+      syncAll: scheduler.syncAll,
 
       restoreConflict(projectId, conflictId) {
         const { loaded, edit } = projects.getState();
@@ -128,12 +126,12 @@ export function createSyncStore(needs: SyncNeeds) {
 
       setOpenProject(openProjectId) {
         set({ openProjectId });
-        if (openProjectId) void runner.sync(openProjectId);
+        if (openProjectId) void scheduler.sync(openProjectId);
       },
 
       watch() {
         void account.current();
-        return watchForSync(needs, runner, get);
+        return watchForSync(context, scheduler, get);
       },
     };
   });

@@ -1,5 +1,6 @@
 import { IMAGE_LIMIT_MESSAGE } from '@/planning/allowance';
 import { updateTask } from '@/planning/edits/tasks';
+import { DriveError } from '@/services/drive/driveError';
 import { anImage } from '@/test/support/builders';
 import { adding, removing } from '@/test/support/sync/edits';
 import {
@@ -51,6 +52,29 @@ test("an image that another's upload overwrote is put back in the pack", async (
   await syncInTurn(x, y);
 
   expect(picturesOn(y)).toEqual(['sink', 'tap']);
+});
+
+test('an image attached during an upload is not announced before its picture', async () => {
+  const { x, file } = await twoPhones();
+  attach(x, 'sink');
+  x.during('upload', () => attach(x, 'tap'));
+
+  await x.sync();
+
+  expect(file.text).toContain('sink.jpg');
+  expect(file.text).not.toContain('tap.jpg');
+  expect(x.status().label).toBe('Waiting');
+});
+
+test('a pack that Drive refuses does not hold up the plan', async () => {
+  const { x, file } = await twoPhones();
+  attach(x, 'sink');
+  x.during('upload', () => Promise.reject(new DriveError('full')));
+
+  await x.sync();
+
+  expect(file.text).toContain('sink.jpg');
+  expect(x.status().label).toBe('Drive full');
 });
 
 test('a deleted image leaves the pack, and Undo puts it back', async () => {
