@@ -3,5 +3,5 @@ import { describeError } from '@/utils/describeError';
 /** Writes a failure to the device's own log. The tag says what the app was doing. */
 export function logError(tag: string, error: unknown): void {
   // eslint-disable-next-line no-console
-  console.warn(`[${tag}] ${describeError(error)}`);
+  console.info(`[${tag}] ${describeError(error)}`);
 }
