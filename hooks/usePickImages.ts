@@ -1,6 +1,7 @@
 import { PLAN_LIMITS } from '@/constants/limits';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useServices } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useSay } from '@/hooks/useSay';
 import { IMAGE_LIMIT_MESSAGE } from '@/planning/allowance';
 import { UNSTAMPED } from '@/planning/records';
 import type { ImageAttachment } from '@/types/records.types';
@@ -8,7 +9,7 @@ import type { ImageAttachment } from '@/types/records.types';
 /** Opens the photo library, and gives records for as many of the picks as the project has room for. */
 export function usePickImages() {
   const { photoPicker, device } = useServices();
-  const { messages } = useStores();
+  const say = useSay();
   const attempt = useAttempt();
 
   return async function pickImages(taskId: string, imageCount: number): Promise<ImageAttachment[]> {
@@ -21,7 +22,7 @@ export function usePickImages() {
           )
         : [];
     if (!photos) return [];
-    if (photos.length >= room) messages.getState().say(IMAGE_LIMIT_MESSAGE);
+    if (photos.length >= room) say(IMAGE_LIMIT_MESSAGE);
     return photos.map((photo) => ({
       ...photo,
       id: device.newId(),

@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useApp';
+import { byId } from '@/planning/records';
 import { rowsOf, withTaskInSight, type Row } from '@/planning/rows';
 import { viewOf, type View } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
@@ -30,13 +31,19 @@ export function useRows({ tasks, phases, collapsedPhaseIds }: Project): Row[] {
   );
 }
 
-/** Selects a task and brings its bar into sight, with any other change of view that is wanted. */
+/** Brings a task or a phase into sight and selects the task, with any other change of view. */
 export function useReveal() {
   const { projects, views } = useStores();
-  return (projectId: string, taskId: string, view?: Partial<View>) => {
+  return (projectId: string, rowId: string, view?: Partial<View>) => {
     const project = projects.getState().loaded[projectId];
-    const opened = withTaskInSight(project, taskId);
+    const opened = withTaskInSight(project, rowId);
     if (opened !== project) projects.getState().put(opened);
-    views.getState().change(projectId, { ...view, selectedId: taskId, revealId: taskId });
+    const showsNoRows = viewOf(views.getState(), projectId).mode === 'images';
+    views.getState().change(projectId, {
+      ...(showsNoRows && { mode: 'gantt' }),
+      ...view,
+      selectedId: byId(project.tasks).has(rowId) ? rowId : null,
+      revealId: rowId,
+    });
   };
 }

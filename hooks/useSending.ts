@@ -5,11 +5,12 @@ import { writeMsProject } from '@/formats/export/msProject';
 import { fileNameFor } from '@/formats/fileName';
 import { offerLink } from '@/formats/link';
 import { writePrintout } from '@/formats/pdf/write';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useServices } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCalendar, useHolidays } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { useProject } from '@/hooks/useProject';
+import { useSay } from '@/hooks/useSay';
 import { useHasFeature } from '@/hooks/useTier';
 import { calendarWithDaysOff } from '@/planning/calendar';
 
@@ -28,7 +29,7 @@ type Extension = keyof typeof MIME_TYPES;
 export function useSending() {
   const project = useProject();
   const { files, printer, links, device } = useServices();
-  const { messages } = useStores();
+  const say = useSay();
   const attempt = useAttempt();
   const { settings } = project;
   const calendar = useCalendar(settings);
@@ -65,7 +66,7 @@ export function useSending() {
 
   async function save() {
     const name = await files.save(fileOf('json'));
-    if (name) messages.getState().say(`Saved as “${name}”`);
+    if (name) say(`Saved as “${name}”`);
   }
 
   return {

@@ -51,7 +51,8 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
     setTriedToSave(true);
     if (Object.values(problems).some(Boolean)) return 'invalid';
     if (!edit(saveDraft(opened, draft), announcement)) return 'refused';
-    if (draft.task.start !== opened.task.start) reveal(project.id, draft.task.id);
+    const { id, start, phaseId: savedPhaseId } = draft.task;
+    if (start !== opened.task.start || savedPhaseId !== opened.task.phaseId) reveal(project.id, id);
     return 'saved';
   }
 

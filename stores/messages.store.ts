@@ -2,9 +2,17 @@ import { createStore } from 'zustand/vanilla';
 
 const TOAST_MS = 5000;
 
+interface Toast {
+  text: string;
+  /** The project that it is about. It is not shown over any other. */
+  projectId?: string;
+  isAboutEdit?: boolean;
+  undo?(): void;
+}
+
 interface MessagesState {
-  toast: { text: string; undo?: () => void } | null;
-  say(text: string, undo?: () => void): void;
+  toast: Toast | null;
+  say(text: string, details?: Omit<Toast, 'text'>): void;
   dismiss(): void;
 }
 
@@ -14,10 +22,10 @@ export function createMessagesStore() {
   return createStore<MessagesState>((set, get) => ({
     toast: null,
 
-    say(text, undo) {
+    say(text, details) {
       clearTimeout(timer);
       timer = setTimeout(get().dismiss, TOAST_MS);
-      set({ toast: { text, undo } });
+      set({ toast: { text, ...details } });
     },
 
     dismiss() {

@@ -4,11 +4,11 @@ import { ListSheet } from '@/components/layout/ListSheet';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { NoMatches, SearchField } from '@/components/ui/SearchField';
-import { useStores } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAnswer } from '@/hooks/useAsk';
 import { useDateText } from '@/hooks/useDateText';
 import { useProject } from '@/hooks/useProject';
+import { useSay } from '@/hooks/useSay';
 import { likelyPredecessors, matchingTasks } from '@/planning/find';
 import { downstreamIds } from '@/planning/graph';
 import { LOOP_MESSAGE } from '@/planning/loops';
@@ -16,7 +16,7 @@ import { LOOP_MESSAGE } from '@/planning/loops';
 export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) {
   const { taskId, linkedIds } = route.params;
   const { tasks, dependencies } = useProject();
-  const { messages } = useStores();
+  const say = useSay();
   const answer = useAnswer<'PickPredecessor'>();
   const dates = useDateText();
   const [query, setQuery] = useState('');
@@ -24,7 +24,7 @@ export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) 
   const found = matchingTasks(candidates, useDeferredValue(query));
 
   function choose(id: string) {
-    if (downstreamIds(dependencies, taskId).has(id)) messages.getState().say(LOOP_MESSAGE);
+    if (downstreamIds(dependencies, taskId).has(id)) say(LOOP_MESSAGE);
     else answer(id);
   }
 

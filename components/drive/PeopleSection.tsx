@@ -15,9 +15,10 @@ import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { Working } from '@/components/ui/Working';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { writeJoinLink } from '@/formats/drive/joinLink';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useServices } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useParticipants } from '@/hooks/useParticipants';
+import { useSay } from '@/hooks/useSay';
 import { themedStyles } from '@/hooks/useTheme';
 import type { DriveState } from '@/types/sync.types';
 
@@ -29,7 +30,7 @@ interface PeopleSectionProps {
 export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
   const styles = useStyles();
   const { links } = useServices();
-  const { messages } = useStores();
+  const say = useSay();
   const attempt = useAttempt();
   const { people, problem, load, invite, remove } = useParticipants(projectId);
   const [email, setEmail] = useState('');
@@ -38,7 +39,7 @@ export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
   async function sendInvitation() {
     if (!(await invite(email))) return;
     setEmail('');
-    messages.getState().say('Invited. Now send them the join link.');
+    say('Invited. Now send them the join link.');
   }
 
   return (

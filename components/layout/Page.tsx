@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DoubleTapShield } from '@/components/layout/DoubleTapShield';
 import { ToastHost } from '@/components/layout/ToastHost';
+import { DockedSaveNotice } from '@/components/project/StorageNotices';
+import { fill } from '@/components/ui/Line';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 interface PageProps {
-  /** A project shows toasts itself, clear of its notices and its toolbar. */
+  /** A project shows toasts and a failed save itself, clear of its toolbar. */
   showsProject?: boolean;
   children: ReactNode;
 }
@@ -19,8 +21,11 @@ export function Page({ showsProject, children }: PageProps) {
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      {children}
-      {!showsProject && <ToastHost place={{ bottom: bottom + SPACE.xxl }} />}
+      <View style={fill}>
+        {children}
+        {!showsProject && <ToastHost place={{ bottom: bottom + SPACE.xxl }} />}
+      </View>
+      {!showsProject && <DockedSaveNotice bottomInset={bottom} />}
       <DoubleTapShield />
     </View>
   );

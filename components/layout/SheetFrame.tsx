@@ -16,6 +16,7 @@ import { DoubleTapShield } from '@/components/layout/DoubleTapShield';
 import { SheetFooter } from '@/components/layout/SheetFooter';
 import { SheetHeader } from '@/components/layout/SheetHeader';
 import { ToastHost } from '@/components/layout/ToastHost';
+import { DockedSaveNotice } from '@/components/project/StorageNotices';
 import { fill } from '@/components/ui/Line';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { useClose } from '@/hooks/useAppNavigation';
@@ -41,8 +42,9 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hasTwoPanes: isCentred, isShort } = useWindowLayout();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   // On a phone on its side, the keyboard leaves room for the field and Save but not for a title.
-  const isCramped = useKeyboardState(({ isVisible }) => isVisible) && isShort;
+  const isCramped = isTyping && isShort;
   const isFocused = useIsFocused();
   const close = useClose();
 
@@ -100,6 +102,7 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
               <SheetHeader title={title} subtitle={subtitle} hasGrabber={!isCentred} pull={pull} />
             )}
             {children}
+            {!isTyping && <DockedSaveNotice />}
             {footer && <SheetFooter>{footer}</SheetFooter>}
           </Animated.View>
         </View>

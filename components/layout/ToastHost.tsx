@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -8,6 +8,7 @@ import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { CHROME_TEXT_SCALE, CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
+import { ProjectContext } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
 
 interface ToastHostProps {
@@ -22,9 +23,12 @@ export function ToastHost({ place, onlyNew }: ToastHostProps) {
   const isFocused = useIsFocused();
   const { messages } = useStores();
   const [old] = useState(() => onlyNew && messages.getState().toast);
-  const toast = useStore(messages, (state) =>
-    isFocused && state.toast !== old ? state.toast : null,
-  );
+  const shownProjectId = useContext(ProjectContext)?.id;
+  const toast = useStore(messages, (state) => {
+    const ownerId = state.toast?.projectId;
+    const isOfAnotherProject = ownerId && shownProjectId && ownerId !== shownProjectId;
+    return isFocused && state.toast !== old && !isOfAnotherProject ? state.toast : null;
+  });
 
   useEffect(() => {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.text);

@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeDock } from '@/components/ui/Notice';
 import { useStores } from '@/hooks/useApp';
 import { useAsk } from '@/hooks/useAsk';
 import { useAttempt } from '@/hooks/useAttempt';
+import { usePalette } from '@/hooks/useTheme';
 
 export function SaveNotice() {
   const { saving } = useStores();
@@ -18,6 +21,21 @@ export function SaveNotice() {
     >
       <ActionButton look="link" label="Try again" onPress={saving.getState().flush} />
     </Notice>
+  );
+}
+
+/** The warning as a strip along the bottom of a screen or sheet that has no notices of its own. */
+export function DockedSaveNotice({ bottomInset = 0 }: { bottomInset?: number }) {
+  const palette = usePalette();
+  const isFocused = useIsFocused();
+  const hasFailed = useStore(useStores().saving, (state) => state.hasFailed);
+  if (!hasFailed || !isFocused) return null;
+  return (
+    <View style={{ paddingBottom: bottomInset, backgroundColor: palette.card }}>
+      <NoticeDock>
+        <SaveNotice />
+      </NoticeDock>
+    </View>
   );
 }
 

@@ -4,11 +4,11 @@ import { Line } from '@/components/ui/Line';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACE } from '@/constants/theme';
-import { useStores } from '@/hooks/useApp';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
+import { useSay } from '@/hooks/useSay';
 import { useSettings } from '@/hooks/useSettings';
 import { useGate } from '@/hooks/useTier';
 import { startOfWeek, weekdayOf } from '@/planning/days';
@@ -20,7 +20,7 @@ export function WorkWeekSection() {
   const project = useProject();
   const { settings, change } = useSettings();
   const { edit } = useEditing(project.id);
-  const { messages } = useStores();
+  const say = useSay();
   const calendar = useCalendar(settings);
   const dates = useDateText();
   const gate = useGate();
@@ -34,7 +34,7 @@ export function WorkWeekSection() {
     const weekend = new Set(settings.weekendDays);
     if (!weekend.delete(weekday)) weekend.add(weekday);
     if (weekend.size === oneWeek.length) {
-      messages.getState().say('A week needs at least one working day.');
+      say('A week needs at least one working day.');
     } else change({ weekendDays: [...weekend].sort() });
   }
 
