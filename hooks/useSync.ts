@@ -8,7 +8,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useShowRefusal } from '@/hooks/useEditing';
 import { useTier } from '@/hooks/useTier';
 import type { Stores } from '@/stores/appStores';
-import { syncStatusOf } from '@/stores/sync/status';
+import { driveStatusOf, reviewStatusOf, syncStatusOf } from '@/stores/sync/status';
 import type { SharedFiles } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
 
@@ -16,7 +16,12 @@ type Sync = ReturnType<Stores['sync']['getState']>;
 
 export function useSyncStatus(project: Project) {
   const activity = useStore(useStores().sync, (state) => state.activity[project.id]);
-  return syncStatusOf(project, activity, useTier());
+  const tier = useTier();
+  return {
+    drive: driveStatusOf(project, activity, tier),
+    review: reviewStatusOf(project),
+    overall: syncStatusOf(project, activity, tier),
+  };
 }
 
 /** The project on screen is synced as it opens, and now and then while it stays open. */

@@ -50,6 +50,9 @@ export type DriveFailure =
   | 'inviteRefused'
   | 'failed';
 
+/** What a user is told before they stop sharing a project or delete a shared one. */
+export type LeavingRisk = 'unsent' | 'unfetched' | 'othersKeepAccess';
+
 /** Every call fails with a `DriveError`. */
 export interface DriveClient {
   whoAmI(): Promise<DriveAccount>;

@@ -2,9 +2,10 @@ import { SYNC_TONES } from '@/components/drive/SyncTag';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useStopSharing } from '@/hooks/useStopSharing';
 import { useDrive, useSyncStatus } from '@/hooks/useSync';
 import type { Project } from '@/types/project.types';
-import type { SyncRemedy } from '@/types/sync.types';
+import type { SyncRemedy, SyncStatus } from '@/types/sync.types';
 
 interface SyncNoticeProps {
   project: Project;
@@ -12,11 +13,12 @@ interface SyncNoticeProps {
   onlyWhenStuck?: boolean;
 }
 
-/** How the sync stands, in a sentence, with what to do about it. */
+/** How the sync stands and what there is to review, each with what to do about it. */
 export function SyncNotice({ project, onlyWhenStuck }: SyncNoticeProps) {
   const navigation = useAppNavigation();
   const onDrive = useDrive();
-  const { state, label, sentence, remedies } = useSyncStatus(project);
+  const stopSharing = useStopSharing(project.id);
+  const { drive, review } = useSyncStatus(project);
   const projectId = project.id;
 
   const buttons: Record<SyncRemedy, { label: string; onPress(): unknown }> = {
@@ -26,10 +28,7 @@ export function SyncNotice({ project, onlyWhenStuck }: SyncNoticeProps) {
       label: 'Select the files',
       onPress: () => onDrive((sync) => sync.pickAgain(projectId)),
     },
-    stopSharing: {
-      label: 'Stop syncing',
-      onPress: () => onDrive((sync) => sync.stopSyncingHere(projectId)),
-    },
+    stopSharing: { label: 'Stop syncing', onPress: stopSharing },
     upgrade: {
       label: 'See Premium',
       onPress: () => navigation.navigate('Upgrade', { feature: 'drive' }),
@@ -37,12 +36,20 @@ export function SyncNotice({ project, onlyWhenStuck }: SyncNoticeProps) {
     review: { label: 'Review', onPress: () => navigation.navigate('Conflicts', { projectId }) },
   };
 
-  if (onlyWhenStuck && state !== 'error' && state !== 'conflict') return null;
+  function notice({ state, label, sentence, remedies }: SyncStatus) {
+    return (
+      <Notice icon="sync" tone={SYNC_TONES[state]} title={label} detail={sentence}>
+        {remedies.map((remedy) => (
+          <ActionButton key={remedy} look="link" {...buttons[remedy]} />
+        ))}
+      </Notice>
+    );
+  }
+
   return (
-    <Notice icon="sync" tone={SYNC_TONES[state]} title={label} detail={sentence}>
-      {remedies.map((remedy) => (
-        <ActionButton key={remedy} look="link" {...buttons[remedy]} />
-      ))}
-    </Notice>
+    <>
+      {review && notice(review)}
+      {(!onlyWhenStuck || drive.state === 'error') && notice(drive)}
+    </>
   );
 }

@@ -22,7 +22,7 @@ interface SyncTagProps {
 
 export function SyncTag({ project }: SyncTagProps) {
   const navigation = useAppNavigation();
-  const { state, label } = useSyncStatus(project);
+  const { state, label } = useSyncStatus(project).overall;
   return (
     <Tappable
       aria-label={`Drive: ${label}`}

@@ -13,28 +13,43 @@ import {
 } from '@/stores/sync/context';
 import { ownFolderId, withdraw } from '@/stores/sync/people';
 import type { Scheduler } from '@/stores/sync/scheduler';
-import type { NewDriveFile } from '@/types/drive.types';
+import { hasUnsentWork } from '@/stores/sync/status';
+import { downloadPlan } from '@/stores/sync/syncProject';
+import type { DriveFile, LeavingRisk, NewDriveFile } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
-import type { DriveState } from '@/types/sync.types';
+import type { DriveState, SyncProblem } from '@/types/sync.types';
+import { logError } from '@/utils/log';
+
+export type StopResult = { outcome: 'stopped' } | { outcome: 'askFirst'; risks: LeavingRisk[] };
 
 /** Marks a project's file on Drive, so that the account's other devices can list it. */
 export const PLAN_TAG = { key: 'spanwise', value: 'project' };
 export const PLAN_SUFFIX = '.spanwise.json';
 
-const placeSchema = z.object({
+/** While one of these lasts, Drive can't be asked to end anyone's access either. */
+const UNREACHABLE: SyncProblem[] = [
+  'offline',
+  'busy',
+  'overQuota',
+  'signedOut',
+  'wrongAccount',
+  'blocked',
+  'notSetUp',
+];
+
+const locationSchema = z.object({
   email: z.string(),
   folderId: z.string(),
   fileId: z.string(),
   packId: z.string(),
 });
 
-/** The ids reserved for a share. Stored before any is used, so a second try makes no duplicates. */
-type Place = z.infer<typeof placeSchema>;
+type OwnLocation = z.infer<typeof locationSchema>;
 
-const placeKey = (projectId: string) => `share/${projectId}`;
+const reservedKey = (projectId: string) => `share/${projectId}`;
 
 export function createSharing(context: SyncContext, account: Account, scheduler: Scheduler) {
-  const { keyValue, loading, projects } = context;
+  const { keyValue, loading, projects, imageFiles } = context;
   const client = () => requireDrive(context).client;
 
   function setDrive(projectId: string, drive: DriveState | null) {
@@ -42,11 +57,23 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
     if (project) projects.getState().put({ ...project, drive });
   }
 
-  async function reservePlace(projectId: string, email: string): Promise<Place> {
-    const [folderId, fileId, packId] = await client().reserveIds(3);
-    const place = { email, folderId, fileId, packId };
-    await keyValue.setItem(placeKey(projectId), JSON.stringify(place));
-    return place;
+  async function projectIdOf(file: DriveFile): Promise<string | undefined> {
+    if (file.properties.projectId) return file.properties.projectId;
+    // A file that version 1 created names its project only inside.
+    const plan = downloadPlan(context, file.id).catch(allowing('unreadable', 'newerFormat'));
+    return (await plan)?.id;
+  }
+
+  /** The files of a share that was never ended on Drive. Others may still be editing them. */
+  async function findFiles(projectId: string, email: string): Promise<OwnLocation | null> {
+    for (const file of await client().list(PLAN_TAG.key, PLAN_TAG.value)) {
+      const { folderId, packId } = file.properties;
+      if (!file.isMine || !folderId || !packId) continue;
+      if ((await projectIdOf(file)) === projectId) {
+        return { email, folderId, fileId: file.id, packId };
+      }
+    }
+    return null;
   }
 
   async function ensureFile(wanted: Omit<NewDriveFile, 'type'>) {
@@ -57,34 +84,43 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
   }
 
   /** The files hold nothing of the project until its first sync. */
-  async function createFiles(project: Project, place: Place): Promise<Place> {
-    const { folderId, fileId, packId } = place;
+  async function ensureFiles(project: Project, location: OwnLocation): Promise<OwnLocation> {
+    const { folderId, fileId, packId } = location;
     const { name } = project.settings;
-    const properties = { [PLAN_TAG.key]: PLAN_TAG.value, folderId, packId };
+    const properties = { [PLAN_TAG.key]: PLAN_TAG.value, projectId: project.id, folderId, packId };
     await client().create({ id: folderId, name: `${name} (Spanwise)`, type: 'folder' });
     const pack = await ensureFile({ id: packId, name: `${name}.images.json`, parentId: folderId });
     if (pack.isEmpty) await client().upload(packId, writeImagePack(project.id, new Map()));
     await ensureFile({ id: fileId, name: name + PLAN_SUFFIX, parentId: folderId, properties });
-    return place;
+    return location;
+  }
+
+  /** The ids are stored before any is used, so a second try makes no duplicates. */
+  async function createFiles(project: Project, email: string): Promise<OwnLocation> {
+    const reserved = await readCached(keyValue, reservedKey(project.id), locationSchema);
+    if (reserved?.email === email) {
+      const resumed = await ensureFiles(project, reserved).catch(allowing('gone', 'notFound'));
+      if (resumed) return resumed;
+    }
+    const [folderId, fileId, packId] = await client().reserveIds(3);
+    const location = { email, folderId, fileId, packId };
+    await keyValue.setItem(reservedKey(project.id), JSON.stringify(location));
+    return ensureFiles(project, location);
   }
 
   async function putOnDrive(projectId: string, email: string) {
     const project = await loading.getState().loadProject(projectId);
     if (!project || project.drive) return;
-    const begun = await readCached(keyValue, placeKey(projectId), placeSchema);
-    const resumed =
-      begun?.email === email
-        ? await createFiles(project, begun).catch(allowing('gone', 'notFound'))
-        : null;
-    const place = resumed ?? (await createFiles(project, await reservePlace(projectId, email)));
-    setDrive(projectId, neverSynced(place));
+    const location = (await findFiles(projectId, email)) ?? (await createFiles(project, email));
+    setDrive(projectId, neverSynced(location));
   }
 
-  async function takeOffDrive(drive: DriveState) {
+  async function takeOffDrive(projectId: string, drive: DriveState) {
     const folderId = await ownFolderId(account, drive);
+    const peopleOn = (id: string) => client().participants(id).catch(allowing('notFound'));
     // Others can still open a file that is in its owner's bin.
-    const people = await client().participants(drive.fileId).catch(allowing('notFound'));
-    for (const { role, permissionId } of people ?? []) {
+    const people = (await peopleOn(drive.fileId)) ?? (await peopleOn(folderId)) ?? [];
+    for (const { role, permissionId } of people) {
       if (role !== 'owner') await withdraw(client(), { ...drive, folderId }, permissionId);
     }
     for (const id of [drive.fileId, drive.packId]) {
@@ -94,11 +130,42 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
     await client()
       .trash(folderId)
       .catch(allowing('notFound', 'notPicked', 'failed'));
+    await keyValue.multiRemove([reservedKey(projectId)]);
   }
 
-  async function makeLocal(projectId: string) {
-    await keyValue.multiRemove([placeKey(projectId)]);
-    setDrive(projectId, null);
+  /** `problem` is what stopped the project's last sync. */
+  function risksOfLeaving(project: Project, problem: SyncProblem | null): LeavingRisk[] {
+    const { drive, images } = project;
+    if (!drive) return [];
+    const hasUnsentImage = images.some(
+      ({ id, fileName }) => imageFiles.exists(fileName) && !drive.pack.imageIds.includes(id),
+    );
+    const risks: LeavingRisk[] = [];
+    if (hasUnsentWork(project) || hasUnsentImage) risks.push('unsent');
+    if (problem) risks.push('unfetched');
+    if (problem && drive.folderId && UNREACHABLE.includes(problem)) risks.push('othersKeepAccess');
+    return risks;
+  }
+
+  async function stopSharing(projectId: string, accepted: LeavingRisk[] = []) {
+    // The copy that stays should have everyone's last changes, and the others should have ours.
+    const problem = await scheduler.sync(projectId);
+    return scheduler.inTurn(projectId, async (): Promise<StopResult> => {
+      const shared = sharedProject(projects, projectId);
+      const risks = risksOfLeaving(shared.project(), problem);
+      if (risks.some((risk) => !accepted.includes(risk))) return { outcome: 'askFirst', risks };
+      try {
+        if (shared.drive().folderId) await takeOffDrive(projectId, shared.drive());
+      } catch (error) {
+        logError('stop sharing', error);
+        return {
+          outcome: 'askFirst',
+          risks: [...new Set([...risks, 'othersKeepAccess' as const])],
+        };
+      }
+      setDrive(projectId, null);
+      return { outcome: 'stopped' };
+    });
   }
 
   return {
@@ -110,18 +177,9 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
       await scheduler.sync(projectId);
       return true;
     },
-
-    async stopSharing(projectId: string): Promise<void> {
-      // The copy that stays should have everyone's last changes, and the others should have ours.
-      const problem = await scheduler.sync(projectId);
-      if (problem === 'offline' || problem === 'busy') throw new DriveError(problem);
-      await scheduler.inTurn(projectId, async () => {
-        const drive = sharedProject(projects, projectId).drive();
-        if (drive.folderId) await takeOffDrive(drive);
-        await makeLocal(projectId);
-      });
-    },
-
-    stopSyncingHere: (projectId: string) => scheduler.inTurn(projectId, () => makeLocal(projectId)),
+    risksOfLeaving,
+    stopSharing,
+    stopSyncingHere: (projectId: string) =>
+      scheduler.inTurn(projectId, async () => setDrive(projectId, null)),
   };
 }

@@ -46,7 +46,10 @@ export function hasUnsentWork({ drive, updatedAt }: Project): boolean {
   return drive !== null && (drive.owesUpload || updatedAt > drive.sentUpTo);
 }
 
-function toReview(count: number): SyncStatus {
+/** Apart from `driveStatusOf`, so that no trouble with Drive can hide it. */
+export function reviewStatusOf(project: Project): SyncStatus | null {
+  const count = project.conflicts.length;
+  if (count === 0) return null;
   return {
     state: 'conflict',
     label: `${count} to review`,
@@ -55,19 +58,26 @@ function toReview(count: number): SyncStatus {
   };
 }
 
-export function syncStatusOf(
+export function driveStatusOf(
   project: Project,
   activity: SyncActivity | undefined,
   tier: Tier,
 ): SyncStatus {
   const { isSyncing, problem } = activity ?? IDLE;
-  const review = project.conflicts.length > 0 ? toReview(project.conflicts.length) : null;
-  if (!project.drive) return review ?? LOCAL;
+  if (!project.drive) return LOCAL;
   if (!tierIncludes(tier, 'drive')) return PROBLEMS.paused;
-
-  const trouble = problem && problem !== 'paused' ? PROBLEMS[problem] : null;
-  if (trouble?.state === 'error') return trouble;
+  if (problem && problem !== 'paused') return PROBLEMS[problem];
   // A routine check changes no status, or the badge would flicker twice a minute.
-  if (!hasUnsentWork(project)) return review ?? trouble ?? SYNCED;
-  return review ?? trouble ?? (isSyncing ? SYNCING : WAITING);
+  if (!hasUnsentWork(project)) return SYNCED;
+  return isSyncing ? SYNCING : WAITING;
+}
+
+/** The more pressing of the two, for where there is room for only one. */
+export function syncStatusOf(
+  project: Project,
+  activity: SyncActivity | undefined,
+  tier: Tier,
+): SyncStatus {
+  const status = driveStatusOf(project, activity, tier);
+  return status.state === 'error' ? status : (reviewStatusOf(project) ?? status);
 }

@@ -9,9 +9,10 @@ import { createJoining, type DriveProject, type JoinResult } from '@/stores/sync
 import { sharedProject, type SyncContext } from '@/stores/sync/context';
 import { createPeople } from '@/stores/sync/people';
 import { createScheduler, watchForSync } from '@/stores/sync/scheduler';
-import { createSharing } from '@/stores/sync/sharing';
+import { createSharing, type StopResult } from '@/stores/sync/sharing';
 import { IDLE, type SyncActivity } from '@/stores/sync/status';
-import type { DriveAccount, Participant, SharedFiles } from '@/types/drive.types';
+import type { DriveAccount, LeavingRisk, Participant, SharedFiles } from '@/types/drive.types';
+import type { Project } from '@/types/project.types';
 
 /**
  * An action fails only with a `PlanError`. One that may open Google's pages gives false or null
@@ -29,8 +30,13 @@ interface SyncStoreState {
   signIn(): Promise<boolean>;
   signOut(): Promise<void>;
   share(projectId: string): Promise<boolean>;
-  /** The owner ends it for everyone, and a participant for this device. Local copies stay. */
-  stopSharing(projectId: string): Promise<void>;
+  /** As of the last sync. */
+  risksOfLeaving(project: Project): LeavingRisk[];
+  /**
+   * The owner ends it for everyone, and a participant for this device. Local copies stay. It syncs
+   * first, and stays shared if that shows a risk that the user has not accepted.
+   */
+  stopSharing(projectId: string, accepted?: LeavingRisk[]): Promise<StopResult>;
   /** Keeps a local copy without asking Drive anything, for when Drive cannot be reached. */
   stopSyncingHere(projectId: string): Promise<void>;
   participants(projectId: string): Promise<Participant[]>;
@@ -92,6 +98,8 @@ export function createSyncStore(context: SyncContext) {
       signIn: action(async () => (await account.signIn()) !== null),
       signOut: action(account.signOut),
       share: action(sharing.share),
+      risksOfLeaving: (project) =>
+        sharing.risksOfLeaving(project, get().activity[project.id]?.problem ?? null),
       stopSharing: action(sharing.stopSharing),
       stopSyncingHere: action(sharing.stopSyncingHere),
       participants: action(people.participants),

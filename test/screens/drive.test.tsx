@@ -118,7 +118,7 @@ test('a participant who is removed in Settings keeps a copy and can stop syncing
   await owner.press('Settings', `Remove ${DRIVE_LOGINS[1].name}`, 'Remove');
   await syncBoth();
 
-  await guest.press('Stop syncing');
+  await guest.press('Stop syncing', 'Stop sharing');
 
   expect(guest.project()).toMatchObject({ drive: null, tasks: [{ name: 'Tiling' }] });
 });

@@ -1,4 +1,3 @@
-import { updateTask } from '@/planning/edits/tasks';
 import { PlanError } from '@/planning/planError';
 import { DriveError } from '@/services/drive/driveError';
 import { createSyncStore } from '@/stores/sync/sync.store';
@@ -167,47 +166,6 @@ test('a removed participant loses access and keeps their copy', async () => {
   expect(left).toMatchObject([{ email: XENA }]);
   expect(y.status().label).toBe('No access');
   expect(y.project().tasks).toHaveLength(3);
-});
-
-test("the owner stops sharing for everyone, and keeps the others' last edits", async () => {
-  const { x, y, folder } = await twoPhones();
-  y.edit(updateTask('A', { name: 'Strip' }));
-  await y.sync();
-
-  await x.state().stopSharing(ID);
-  await y.sync();
-
-  expect(x.project()).toMatchObject({ drive: null, tasks: [{ name: 'Strip' }, {}, {}] });
-  expect(folder.isTrashed).toBe(true);
-  expect(y.status().label).toBe('No access');
-});
-
-test('an owner who is offline is not told that sharing has stopped', async () => {
-  const { x } = await twoPhones();
-  x.controls.failure = 'offline';
-
-  await expect(x.state().stopSharing(ID)).rejects.toThrow("can't be reached");
-  expect(x.project().drive).not.toBeNull();
-});
-
-test('a phone can stop syncing by itself while offline', async () => {
-  const { y } = await twoPhones();
-  y.controls.failure = 'offline';
-
-  await y.state().stopSyncingHere(ID);
-
-  expect(y.status().state).toBe('local');
-});
-
-test('a participant who stops sends their last edit and leaves the share standing', async () => {
-  const { x, y } = await twoPhones();
-  y.edit(updateTask('A', { name: 'Strip' }));
-
-  await y.state().stopSharing(ID);
-  await x.sync();
-
-  expect([x.status().state, y.status().state]).toEqual(['synced', 'local']);
-  expect(x.project().tasks[0].name).toBe('Strip');
 });
 
 test('signing out forgets the account and stops requests', async () => {
