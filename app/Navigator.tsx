@@ -27,6 +27,7 @@ import { PlanMenuSheet } from '@/app/sheets/PlanMenuSheet';
 import { ProjectMenuSheet } from '@/app/sheets/ProjectMenuSheet';
 import { ProjectSettingsSheet } from '@/app/sheets/ProjectSettingsSheet';
 import { QuickAddSheet } from '@/app/sheets/QuickAddSheet';
+import { RecentlyDeletedSheet } from '@/app/sheets/RecentlyDeletedSheet';
 import { RenameProjectSheet } from '@/app/sheets/RenameProjectSheet';
 import { ShareSheet } from '@/app/sheets/ShareSheet';
 import { ShiftPlanSheet } from '@/app/sheets/ShiftPlanSheet';
@@ -93,6 +94,7 @@ export function Navigator() {
           <Stack.Screen name="ProjectMenu" component={ProjectMenuSheet} />
           <Stack.Screen name="ProjectSettings" component={ProjectSettingsSheet} />
           <Stack.Screen name="QuickAdd" component={QuickAddSheet} />
+          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedSheet} />
           <Stack.Screen name="RenameProject" component={RenameProjectSheet} />
           <Stack.Screen name="Share" component={ShareSheet} />
           <Stack.Screen name="ShiftPlan" component={ShiftPlanSheet} />

@@ -27,12 +27,16 @@ export type Routes = {
   RenameProject: InProject;
   ProjectMenu: InProject;
   ProjectSettings: InProject;
+  RecentlyDeleted: undefined;
+  Backup: undefined;
 
   ViewMenu: InProject;
   PlanMenu: InProject;
   QuickAdd: InProject & { phaseId?: string };
   ShiftPlan: InProject;
   Find: InProject;
+  EarlierVersions: InProject;
+  EarlierVersion: InProject & { editedAt: number };
 
   /** Without a `taskId` it makes a new task. */
   TaskEditor: InProject & { taskId?: string; span?: Span; phaseId?: string };

@@ -1,4 +1,4 @@
-import { TEXT_LIMITS } from '@/constants/limits';
+import { KEPT_DAYS, TEXT_LIMITS } from '@/constants/limits';
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { useServices, useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -12,13 +12,15 @@ import { afterPaint } from '@/utils/afterPaint';
 
 const COPY_SUFFIX = ' copy';
 
+const RESTORE_HINT = `You can restore it from Recently deleted for ${KEPT_DAYS.deletedProjects} days.`;
+
 /** Steps through the colours in strides, so that neighbouring cards look unlike. */
 const COLOUR_STRIDE = 5;
 
 export function useProjectActions() {
   const navigation = useAppNavigation();
   const { device } = useServices();
-  const { projects, entitlement } = useStores();
+  const { projects, recentlyDeleted, entitlement } = useStores();
   const showRefusal = useShowRefusal();
   const ask = useAsk();
   const projectCount = () => projects.getState().summaries.length;
@@ -61,11 +63,11 @@ export function useProjectActions() {
     const isSure = await ask('Confirm', {
       title: `Delete “${project.settings.name}”?`,
       detail: project.drive
-        ? 'It is removed from this device only. The copy on Drive stays, and others keep theirs.'
-        : 'The project and all its tasks are removed. This cannot be undone.',
+        ? `It is removed from this device only. The copy on Drive stays, and others keep theirs. ${RESTORE_HINT}`
+        : RESTORE_HINT,
       action: 'Delete',
     });
-    if (isSure) projects.getState().remove(project.id);
+    if (isSure) recentlyDeleted.getState().deleteProject(project.id);
   }
 
   return { startNew, blank, add, addCopy, duplicate, remove };

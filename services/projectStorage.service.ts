@@ -1,115 +1,120 @@
-import {
-  joinParts,
-  readHead,
-  readPart,
-  readSummary,
-  splitIntoParts,
-  writeHead,
-  type Part,
-} from '@/formats/stored/project';
-import type { Project, ProjectSummary } from '@/types/project.types';
-import type { KeyValueStore, UnreadableProject } from '@/types/storage.types';
+import { z } from 'zod';
+
+import { readSummary } from '@/formats/stored/project';
+import { headKey, keysByProject, noKeys } from '@/services/storage/keys';
+import { withRoom } from '@/services/storage/room';
+import { createStoredProject, type StoredProject } from '@/services/storage/storedProject';
+import type { Project } from '@/types/project.types';
+import type { KeyValueStore, ProjectListing } from '@/types/storage.types';
 import { logError } from '@/utils/log';
 
-const HEADS = 'project/';
-const PARTS = 'part/';
-
-const headKey = (id: string) => HEADS + id;
-const partKey = (id: string, part: Pick<Part, 'number'>) => `${PARTS}${id}/${part.number}`;
-const ownerOfPart = (key: string) => key.slice(PARTS.length, key.lastIndexOf('/'));
-
-interface OnDisk {
-  project: Project | null;
-  parts: Part[];
-  /** Never used twice, not even after a failed save, whose head may have been written after all. */
-  lastNumber: number;
-}
+/** While several projects are being added as one, this names them. After a kill they are erased. */
+const UNFINISHED_KEY = 'unfinishedProjects';
 
 export type ProjectStorage = ReturnType<typeof createProjectStorage>;
 
-/**
- * Keeps a project as a small head and the parts that it names. A save writes new parts beside the
- * old and then replaces the head, so the app can be killed at any point and leave one whole version.
- * Saves and removals must not overlap.
- */
-export function createProjectStorage(store: KeyValueStore) {
-  const onDisk = new Map<string, OnDisk>();
-  /** By project id, every part key that may exist, whether or not a head names it. */
-  const partKeys = new Map<string, Set<string>>();
+/** Every stored project. Calls run one at a time, in the order in which they were made. */
+export function createProjectStorage(store: KeyValueStore, now: () => number = Date.now) {
+  const projects = new Map<string, StoredProject>();
+  let isOpen = false;
+  let lastCall: Promise<unknown> = Promise.resolve();
 
-  function notePartKey(id: string, key: string) {
-    partKeys.set(id, (partKeys.get(id) ?? new Set<string>()).add(key));
-  }
-
-  async function clearPartsExcept(id: string, kept: Part[]) {
-    const keptKeys = new Set(kept.map((part) => partKey(id, part)));
-    const stale = [...(partKeys.get(id) ?? [])].filter((key) => !keptKeys.has(key));
-    partKeys.set(id, keptKeys);
-    if (stale.length === 0) return;
-    // A leftover only takes up room, and the next launch tries again.
-    await store.multiRemove(stale).catch((error) => logError('storage cleanup', error));
-  }
-
-  async function list() {
-    const keys = await store.getAllKeys();
-    const headKeys = keys.filter((key) => key.startsWith(HEADS));
-    for (const key of keys) if (key.startsWith(PARTS)) notePartKey(ownerOfPart(key), key);
-    for (const id of [...partKeys.keys()]) {
-      if (!headKeys.includes(headKey(id))) await clearPartsExcept(id, []);
-    }
-
-    const summaries: ProjectSummary[] = [];
-    const unreadable: UnreadableProject[] = [];
-    for (const [key, text] of headKeys.length > 0 ? await store.multiGet(headKeys) : []) {
-      try {
-        summaries.push(readSummary(text));
-      } catch (error) {
-        logError('project summary', error);
-        unreadable.push({ id: key.slice(HEADS.length), name: null });
-      }
-    }
-    return { summaries, unreadable };
-  }
-
-  async function load(id: string): Promise<Project> {
-    const head = readHead(await store.getItem(headKey(id)));
-    const parts = await Promise.all(
-      head.parts.map(async (part) => readPart(part, await store.getItem(partKey(id, part)))),
-    );
-    const project = joinParts(head, parts);
-    onDisk.set(id, {
-      project,
-      parts,
-      lastNumber: Math.max(0, ...parts.map((part) => part.number)),
-    });
-    await clearPartsExcept(id, parts);
+  function stored(id: string): StoredProject {
+    const project = projects.get(id) ?? createStoredProject(store, id, noKeys());
+    projects.set(id, project);
     return project;
   }
 
-  async function save(project: Project): Promise<void> {
-    const { id } = project;
-    const current = onDisk.get(id) ?? { project: null, parts: [], lastNumber: 0 };
-    if (current.project === project) return;
-    onDisk.set(id, current);
-
-    const firstNew = current.lastNumber + 1;
-    const parts = splitIntoParts(project, current.parts, () => ++current.lastNumber);
-    const entries = parts
-      .filter((part) => part.number >= firstNew)
-      .map((part): [string, string] => [partKey(id, part), JSON.stringify(part.records)]);
-    for (const [key] of entries) notePartKey(id, key);
-
-    if (entries.length > 0) await store.multiSet(entries);
-    await store.setItem(headKey(id), writeHead(project, parts));
-    onDisk.set(id, { ...current, project, parts });
-    await clearPartsExcept(id, parts);
+  async function erase(id: string) {
+    await stored(id).erase();
+    projects.delete(id);
   }
 
-  async function remove(id: string): Promise<void> {
-    await store.multiRemove([headKey(id)]);
-    onDisk.delete(id);
-    await clearPartsExcept(id, []);
+  async function unfinishedIds(): Promise<string[]> {
+    return z.array(z.string()).parse(JSON.parse((await store.getItem(UNFINISHED_KEY)) ?? '[]'));
   }
 
-  return { list, load, save, remove };
+  /** They are never listed, even when erasing them fails and has to wait for the next launch. */
+  async function eraseLeftovers(ids: string[]) {
+    const leftovers = ids.map(stored);
+    for (const id of ids) projects.delete(id);
+    try {
+      for (const leftover of leftovers) await leftover.erase();
+      if (ids.length > 0) await store.multiRemove([UNFINISHED_KEY]);
+    } catch (error) {
+      logError('storage cleanup', error);
+    }
+  }
+
+  /** Finds what is stored, and clears what a kill left half done. */
+  async function open() {
+    const found = keysByProject(await store.getAllKeys());
+    for (const [id, keys] of found) projects.set(id, createStoredProject(store, id, keys));
+    const headless = [...found.keys()].filter((id) => !found.get(id)?.hasHead);
+    await eraseLeftovers([...headless, ...(await unfinishedIds())]);
+    isOpen = true;
+  }
+
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const start = () => (isOpen ? work() : open().then(work));
+    const result = lastCall.then(start, start);
+    lastCall = result;
+    return result;
+  }
+
+  const writeInTurn = (write: () => Promise<void>) =>
+    inTurn(() => withRoom(write, [...projects.values()]));
+
+  async function list(): Promise<ProjectListing> {
+    const ids = [...projects.keys()];
+    const heads = new Map(ids.length > 0 ? await store.multiGet(ids.map(headKey)) : []);
+    const listing: ProjectListing = { summaries: [], deleted: [], unreadable: [] };
+    for (const id of ids) {
+      try {
+        const summary = readSummary(heads.get(headKey(id)) ?? null);
+        const deletion = await stored(id).readDeletion();
+        if (deletion) listing.deleted.push({ summary, deletedAt: deletion.deletedAt });
+        else listing.summaries.push(summary);
+      } catch (error) {
+        logError('project list', error);
+        listing.unreadable.push({ id, name: null });
+      }
+    }
+    return listing;
+  }
+
+  async function addAll(added: Project[]) {
+    const ids = added.map(({ id }) => id);
+    try {
+      await store.setItem(UNFINISHED_KEY, JSON.stringify(ids));
+      for (const project of added) await stored(project.id).save(project, now());
+      await store.multiRemove([UNFINISHED_KEY]);
+    } catch (error) {
+      await eraseLeftovers(ids);
+      throw error;
+    }
+  }
+
+  async function neededImages(): Promise<string[]> {
+    const lists = await Promise.all([...projects.values()].map((each) => each.neededImages()));
+    return lists.flat();
+  }
+
+  return {
+    list: () => inTurn(list),
+    load: (id: string) => inTurn(() => stored(id).load()),
+    save: (project: Project) => writeInTurn(() => stored(project.id).save(project, now())),
+    /** Saves new projects: all of them or, after a failure or a kill, none. */
+    addAll: (added: Project[]) => writeInTurn(() => addAll(added)),
+    saveAsDeleted: (project: Project, deletedAt: number) =>
+      writeInTurn(() => stored(project.id).saveAsDeleted(project, deletedAt)),
+    erase: (id: string) => inTurn(() => erase(id)),
+    /** Newest first. */
+    listVersions: (id: string) => inTurn(() => stored(id).listVersions()),
+    loadVersion: (id: string, editedAt: number) => inTurn(() => stored(id).loadVersion(editedAt)),
+    /** Keeps the project as last saved, without waiting for the day to end. */
+    keepAsVersion: (id: string) => writeInTurn(() => stored(id).keepAsVersion()),
+    /** The image files of deleted projects, of earlier versions and of the projects read so far. */
+    neededImages: () => inTurn(neededImages),
+  };
 }

@@ -25,17 +25,11 @@ export function createStores(services: Services) {
     calendarFor: (settings: ProjectSettings) =>
       schedulingCalendar(settings, holidaysFor(holidays.getState(), settings)),
   };
-  const { projects, loading, saving } = createProjectStores({
-    device,
-    keyValue,
-    giveWay: afterPaint,
-    ...rules,
-  });
+  const projectStores = createProjectStores({ device, keyValue, giveWay: afterPaint, ...rules });
+  const { projects, loading } = projectStores;
 
   return {
-    projects,
-    loading,
-    saving,
+    ...projectStores,
     entitlement,
     holidays,
     reminders: createRemindersStore({ notifier, projects, loading, device }),
@@ -57,6 +51,7 @@ export function startBackgroundWork(stores: Stores, { imageFiles }: Services): (
   const { projects, loading, saving, entitlement, holidays, reminders, sync, today } = stores;
   const stops = [
     saving.getState().watch(),
+    stores.recentlyDeleted.getState().watch(),
     today.getState().watch(),
     holidays.getState().watch(),
     reminders.getState().watch(),
@@ -66,7 +61,7 @@ export function startBackgroundWork(stores: Stores, { imageFiles }: Services): (
     watchPlanYears(projects, holidays.getState().request),
   ];
   void entitlement.getState().verify();
-  void clearUnusedImages({ imageFiles, projects, loading });
+  void clearUnusedImages({ ...stores, imageFiles });
   void loading.getState().loadRest();
   return () => stops.forEach((stop) => stop());
 }

@@ -1,39 +1,43 @@
+import { imageFileNames } from '@/planning/imageFileNames';
+import type { ProjectStorage } from '@/services/projectStorage.service';
 import type { LoadingStore } from '@/stores/loading.store';
-import type { ProjectsState, ProjectsStore } from '@/stores/projects.store';
+import type { ProjectsStore } from '@/stores/projects.store';
+import type { RecentlyDeletedStore } from '@/stores/recentlyDeleted.store';
 import type { ImageFiles } from '@/types/photos.types';
 import { logError } from '@/utils/log';
 
 interface CleanupNeeds {
   imageFiles: ImageFiles;
   projects: ProjectsStore;
+  recentlyDeleted: RecentlyDeletedStore;
   loading: LoadingStore;
+  storage: ProjectStorage;
 }
 
-function fileNamesInUse({ loaded, histories }: ProjectsState): Set<string> {
-  const projects = Object.values(loaded);
-  const attached = projects.flatMap(({ images }) => images);
-  const setAside = projects
-    .flatMap(({ conflicts }) => conflicts)
-    .map((conflict) => (conflict.kind === 'images' ? conflict.mine : null));
+function fileNamesInMemory({ projects, recentlyDeleted }: CleanupNeeds): string[] {
+  const { loaded, histories } = projects.getState();
+  const deleted = recentlyDeleted.getState().deleted.flatMap(({ project }) => project ?? []);
   const undoable = Object.values(histories)
     .flatMap(({ undo, redo }) => [...undo, ...redo])
     .flatMap((step) => step.images)
-    .flatMap(({ before, after }) => [before, after]);
-  return new Set([...attached, ...setAside, ...undoable].flatMap((image) => image?.fileName ?? []));
+    .flatMap(({ before, after }) => (before ?? after)?.fileName ?? []);
+  return [...Object.values(loaded), ...deleted].flatMap(imageFileNames).concat(undoable);
 }
 
 /**
  * Deletes the image files that nothing refers to. Call it at launch: it notes which files exist
  * before it waits for the projects, so a photo picked meanwhile for an unsaved task is safe.
  */
-export async function clearUnusedImages({ imageFiles, projects, loading }: CleanupNeeds) {
+export async function clearUnusedImages(needs: CleanupNeeds) {
+  const { imageFiles, loading, storage } = needs;
   try {
     const foundAtLaunch = imageFiles.list();
+    if (foundAtLaunch.length === 0) return;
     await loading.getState().loadRest();
     const { stage, unreadable } = loading.getState();
     if (stage !== 'complete' || unreadable.length > 0) return;
 
-    const inUse = fileNamesInUse(projects.getState());
+    const inUse = new Set([...(await storage.neededImages()), ...fileNamesInMemory(needs)]);
     for (const fileName of foundAtLaunch) if (!inUse.has(fileName)) imageFiles.remove(fileName);
   } catch (error) {
     // Only space is lost, and the next launch tries again.

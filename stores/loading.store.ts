@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ProjectStorage } from '@/services/projectStorage.service';
 import { newestFirst, type ProjectsStore } from '@/stores/projects.store';
+import type { RecentlyDeletedStore } from '@/stores/recentlyDeleted.store';
 import type { Project } from '@/types/project.types';
 import type { UnreadableProject } from '@/types/storage.types';
 import { logError } from '@/utils/log';
@@ -9,6 +10,7 @@ import { logError } from '@/utils/log';
 interface LoadingNeeds {
   storage: ProjectStorage;
   projects: ProjectsStore;
+  recentlyDeleted: RecentlyDeletedStore;
   readDeviceId(): Promise<string>;
   /** Awaited before each project that is read in the background, so that the screen stays live. */
   giveWay?(): Promise<void>;
@@ -28,7 +30,8 @@ export interface LoadingState {
 export type LoadingStore = ReturnType<typeof createLoadingStore>;
 
 /** Fills the projects store from storage: first the summaries, then each project in full. */
-export function createLoadingStore({ storage, projects, readDeviceId, giveWay }: LoadingNeeds) {
+export function createLoadingStore(needs: LoadingNeeds) {
+  const { storage, projects, recentlyDeleted, readDeviceId, giveWay } = needs;
   const underWay = new Map<string, Promise<Project | null>>();
 
   return createStore<LoadingState>((set, get) => {
@@ -52,7 +55,6 @@ export function createLoadingStore({ storage, projects, readDeviceId, giveWay }:
           set({ unreadable: otherUnreadable(projectId) });
         }
       } else {
-        // In this order, so that leaving the list is not taken for a deletion.
         set({ unreadable: [...otherUnreadable(projectId), { id: projectId, name: listed.name }] });
         projects.getState().remove(projectId);
       }
@@ -65,11 +67,12 @@ export function createLoadingStore({ storage, projects, readDeviceId, giveWay }:
 
       async loadList() {
         try {
-          const [deviceId, { summaries, unreadable }] = await Promise.all([
+          const [deviceId, { summaries, deleted, unreadable }] = await Promise.all([
             readDeviceId(),
             storage.list(),
           ]);
           projects.setState({ deviceId, summaries: summaries.sort(newestFirst) });
+          recentlyDeleted.setState({ deleted });
           set({ stage: 'listed', unreadable });
         } catch (error) {
           logError('project list', error);
@@ -95,7 +98,7 @@ export function createLoadingStore({ storage, projects, readDeviceId, giveWay }:
       },
 
       async discardUnreadable(projectId) {
-        await storage.remove(projectId);
+        await storage.erase(projectId);
         set({ unreadable: otherUnreadable(projectId) });
       },
     };

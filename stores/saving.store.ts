@@ -1,8 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ProjectStorage } from '@/services/projectStorage.service';
-import type { LoadingStore } from '@/stores/loading.store';
 import type { ProjectsState, ProjectsStore } from '@/stores/projects.store';
+import {
+  findDeleted,
+  type RecentlyDeletedState,
+  type RecentlyDeletedStore,
+} from '@/stores/recentlyDeleted.store';
 import type { Device } from '@/types/device.types';
 import { logError } from '@/utils/log';
 
@@ -13,7 +17,7 @@ const RETRY_DELAY_MS = 5000;
 interface SavingNeeds {
   storage: ProjectStorage;
   projects: ProjectsStore;
-  loading: LoadingStore;
+  recentlyDeleted: RecentlyDeletedStore;
   device: Pick<Device, 'watchForeground'>;
 }
 
@@ -21,14 +25,21 @@ interface SavingState {
   hasFailed: boolean;
   /** Writes all that is waiting, now. */
   flush(): Promise<void>;
-  /** Saves every change to the projects store until the returned function is called. */
+  /** Saves every change and deletion until the returned function is called. */
   watch(): () => void;
 }
 
-export function createSavingStore({ storage, projects, loading, device }: SavingNeeds) {
+export function createSavingStore({ storage, projects, recentlyDeleted, device }: SavingNeeds) {
   const waiting = new Set<string>();
   let writes = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function write(projectId: string) {
+    const project = projects.getState().loaded[projectId];
+    const deleted = findDeleted(recentlyDeleted.getState(), projectId);
+    if (project) await storage.save(project);
+    else if (deleted?.project) await storage.saveAsDeleted(deleted.project, deleted.deletedAt);
+  }
 
   return createStore<SavingState>((set, get) => {
     function flushIn(delay: number) {
@@ -39,9 +50,8 @@ export function createSavingStore({ storage, projects, loading, device }: Saving
       let hasFailed = false;
       for (const id of [...waiting]) {
         waiting.delete(id);
-        const project = projects.getState().loaded[id];
         try {
-          await (project ? storage.save(project) : storage.remove(id));
+          await write(id);
         } catch (error) {
           logError('project save', error);
           waiting.add(id);
@@ -54,10 +64,11 @@ export function createSavingStore({ storage, projects, loading, device }: Saving
 
     function noteChanges(now: ProjectsState, before: ProjectsState) {
       for (const id in now.loaded) if (now.loaded[id] !== before.loaded[id]) waiting.add(id);
-      const kept = new Set(
-        [...now.summaries, ...loading.getState().unreadable].map(({ id }) => id),
-      );
-      for (const { id } of before.summaries) if (!kept.has(id)) waiting.add(id);
+      if (waiting.size > 0) flushIn(SAVE_DELAY_MS);
+    }
+
+    function noteDeletions({ deleted }: RecentlyDeletedState, before: RecentlyDeletedState) {
+      for (const each of deleted) if (!before.deleted.includes(each)) waiting.add(each.summary.id);
       if (waiting.size > 0) flushIn(SAVE_DELAY_MS);
     }
 
@@ -72,11 +83,13 @@ export function createSavingStore({ storage, projects, loading, device }: Saving
       },
 
       watch() {
-        const stopNoting = projects.subscribe(noteChanges);
-        const stopFlushing = device.watchForeground(() => void get().flush());
+        const stops = [
+          projects.subscribe(noteChanges),
+          recentlyDeleted.subscribe(noteDeletions),
+          device.watchForeground(() => void get().flush()),
+        ];
         return () => {
-          stopNoting();
-          stopFlushing();
+          for (const stop of stops) stop();
           void get().flush();
         };
       },

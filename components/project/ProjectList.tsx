@@ -2,7 +2,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ProjectCard } from '@/components/project/ProjectCard';
-import { SaveNotice, UnreadableNotices } from '@/components/project/StorageNotices';
+import { RecoveryRows } from '@/components/project/RecoveryRows';
+import { UnreadableNotices } from '@/components/project/StorageNotices';
 import { TodayCard } from '@/components/today/TodayCard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BlankSlate } from '@/components/ui/BlankSlate';
@@ -33,7 +34,6 @@ export function ProjectList({ openId }: ProjectListProps) {
 
   const header = (
     <>
-      {!openId && <SaveNotice />}
       <UnreadableNotices />
       {hasProjects && <TodayCard />}
     </>
@@ -52,6 +52,7 @@ export function ProjectList({ openId }: ProjectListProps) {
       {hasProjects && (
         <ActionButton look="dashed" icon="add" label="Start another project" onPress={startNew} />
       )}
+      <RecoveryRows />
       {tier !== 'pro' && (
         <ActionButton
           look="link"

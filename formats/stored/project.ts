@@ -18,6 +18,8 @@ const LIST_NAMES = Object.keys(LIST_SCHEMAS) as ListName[];
 
 const headSchema = z.object({
   formatVersion: z.literal(STORAGE_VERSION),
+  /** When the plan last changed, by this device's clock. `updatedAt` follows other clocks too. */
+  editedAt: z.number().optional(),
   summary: z.object({
     id: z.string(),
     name: z.string(),
@@ -92,10 +94,11 @@ export function splitIntoParts(
   return parts;
 }
 
-export function writeHead(project: Project, parts: Part[]): string {
+export function writeHead(project: Project, parts: Part[], editedAt: number): string {
   const { id, createdAt, updatedAt, settings, collapsedPhaseIds, drive } = project;
   const head: Head = {
     formatVersion: STORAGE_VERSION,
+    editedAt,
     summary: summarize(project),
     fields: { id, createdAt, updatedAt, settings, collapsedPhaseIds, drive },
     parts: parts.map(({ list, number }) => ({ list, number })),

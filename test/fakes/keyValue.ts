@@ -8,6 +8,8 @@ const LARGEST_READABLE_BYTES = 2 * 1024 * 1024;
  */
 export function createFakeKeyValue(values = new Map<string, string>()) {
   let writesLeft = Infinity;
+  let capacity = Infinity;
+  const used = () => [...values.values()].reduce((sum, value) => sum + value.length, 0);
 
   function read(key: string) {
     const value = values.get(key) ?? null;
@@ -18,9 +20,12 @@ export function createFakeKeyValue(values = new Map<string, string>()) {
   }
 
   function write(key: string, value: string | null) {
-    if (writesLeft-- <= 0) throw new Error('The disk is full');
-    if (value === null) values.delete(key);
-    else values.set(key, value);
+    if (writesLeft-- <= 0) throw new Error('Disk I/O error');
+    if (value === null) return void values.delete(key);
+    if (capacity < Infinity && used() + value.length > capacity) {
+      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+    }
+    values.set(key, value);
   }
 
   const store: KeyValueStore = {
@@ -35,9 +40,14 @@ export function createFakeKeyValue(values = new Map<string, string>()) {
   return {
     ...store,
     values,
-    /** Every write after this many fails, as on a full disk or in a killed app. */
+    /** Every write after this many fails, as on a broken disk or in a killed app. */
     allowWrites(count: number) {
       writesLeft = count;
+    },
+    /** In characters, as is `leaveFree`. */
+    used,
+    leaveFree(room: number) {
+      capacity = used() + room;
     },
   };
 }

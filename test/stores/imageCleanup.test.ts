@@ -1,5 +1,7 @@
+import { MS_PER_DAY } from '@/constants/time';
 import { copyProject } from '@/planning/copyProject';
 import { deleteTasks } from '@/planning/edits/tasks';
+import { createProjectStorage } from '@/services/projectStorage.service';
 import { clearUnusedImages } from '@/stores/imageCleanup';
 import { createFakeImageFiles } from '@/test/fakes/photos';
 import { NOW, aProject, aTask, anImage, newId } from '@/test/support/builders';
@@ -25,10 +27,34 @@ test('only a file that nothing refers to is cleared', async () => {
   expect(await filesLeftBy(await launch(await aDiskWith([kitchen])))).toEqual(['tiles.jpg']);
 });
 
-test('deleting a duplicate leaves the images of the original', async () => {
+test('the images of a recently deleted project are kept', async () => {
+  const disk = await aDiskWith([]);
+  await createProjectStorage(disk).saveAsDeleted(kitchen, NOW);
+
+  expect(await filesLeftBy(await launch(disk))).toEqual(['tiles.jpg']);
+});
+
+test('the images of an erased project are cleared', async () => {
+  const app = await launch(await aDiskWith([kitchen]));
+  app.recentlyDeleted.getState().deleteProject('Kitchen');
+  await app.recentlyDeleted.getState().erase('Kitchen');
+
+  expect(await filesLeftBy(app)).toEqual([]);
+});
+
+test('an image that only an earlier version shows is kept', async () => {
+  const disk = await aDiskWith([kitchen]);
+  const nextDay = createProjectStorage(disk, () => Date.now() + 2 * MS_PER_DAY);
+  await nextDay.save({ ...(await nextDay.load('Kitchen')), images: [] });
+
+  expect(await filesLeftBy(await launch(disk))).toEqual(['tiles.jpg']);
+});
+
+test('erasing a duplicate leaves the images of the original', async () => {
   const duplicate = copyProject(kitchen, newId, NOW);
   const app = await launch(await aDiskWith([kitchen, duplicate]));
-  app.projects.getState().remove(duplicate.id);
+  app.recentlyDeleted.getState().deleteProject(duplicate.id);
+  await app.recentlyDeleted.getState().erase(duplicate.id);
 
   expect(await filesLeftBy(app)).toEqual(['tiles.jpg']);
 });

@@ -51,11 +51,19 @@ test('a failed save is tried again until it works', async () => {
   expect(await storedNotes()).toBe('Grey');
 });
 
-test('deleting a project leaves none of its keys', async () => {
-  const { projects, keyValue } = await watchedKitchen();
+test('a 675 KB save that fails with 400 KB free works once 400 KB more is free', async () => {
+  const { projects, saving, keyValue } = await watchedKitchen();
+  const tasks = Array.from({ length: 300 }, (_, place) =>
+    aTask({ name: `T${place}`, notes: 'n'.repeat(2000) }),
+  );
+  keyValue.values.set('other', 'x'.repeat(400_000));
+  keyValue.leaveFree(400_000);
+  projects.getState().add(aProject({ name: 'Shed', tasks }));
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(saving.getState().hasFailed).toBe(true);
 
-  projects.getState().remove('Kitchen');
-  await jest.advanceTimersByTimeAsync(1000);
+  keyValue.values.delete('other');
+  await saving.getState().flush();
 
-  expect([...keyValue.values.keys()]).toEqual(['deviceId']);
+  expect((await createProjectStorage(keyValue).load('Shed')).tasks).toHaveLength(300);
 });

@@ -1,0 +1,67 @@
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Line } from '@/components/ui/Line';
+import { Pair } from '@/components/ui/Pair';
+import { Panel } from '@/components/ui/Panel';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
+import { useStores } from '@/hooks/useApp';
+import { useAsk } from '@/hooks/useAsk';
+import { useClose } from '@/hooks/useAppNavigation';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useDateText } from '@/hooks/useDateText';
+import { useShowRefusal } from '@/hooks/useEditing';
+import { lastDayKept } from '@/stores/recentlyDeleted.store';
+import type { DeletedProject } from '@/types/storage.types';
+import { countText } from '@/utils/countText';
+
+interface DeletedProjectCardProps {
+  deleted: DeletedProject;
+}
+
+export function DeletedProjectCard({ deleted }: DeletedProjectCardProps) {
+  const { recentlyDeleted, sync, messages } = useStores();
+  const showRefusal = useShowRefusal();
+  const attempt = useAttempt();
+  const ask = useAsk();
+  const close = useClose();
+  const dates = useDateText();
+  const { id, name, taskCount } = deleted.summary;
+
+  async function restore() {
+    const refusal = await recentlyDeleted.getState().restore(id);
+    if (refusal) return showRefusal(refusal);
+    void sync.getState().syncNow(id);
+    close();
+    messages.getState().say(`Restored “${name}”`);
+  }
+
+  async function erase() {
+    const isSure = await ask('Confirm', {
+      title: `Erase “${name}”?`,
+      detail:
+        'The project and its earlier versions are erased from this device. This cannot be undone.',
+      action: 'Erase',
+    });
+    if (isSure) await attempt(() => recentlyDeleted.getState().erase(id), "It couldn't be erased.");
+  }
+
+  return (
+    <Panel>
+      <Line>
+        <TitleAndDetail
+          kind="title"
+          title={name}
+          detail={`${countText(taskCount, 'task')} · Kept until ${dates.short(lastDayKept(deleted))}`}
+        />
+      </Line>
+      <Pair narrowest={110}>
+        <ActionButton look="small" icon="delete" label="Erase now" onPress={() => void erase()} />
+        <ActionButton
+          look="small"
+          icon="undo"
+          label="Restore"
+          onPress={() => attempt(restore, "It can't be read.")}
+        />
+      </Pair>
+    </Panel>
+  );
+}

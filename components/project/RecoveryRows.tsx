@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { useStores } from '@/hooks/useApp';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { countText } from '@/utils/countText';
+
+/** The ways to keep and get back projects, each shown once there is something for it. */
+export function RecoveryRows() {
+  const navigation = useAppNavigation();
+  const { recentlyDeleted } = useStores();
+  const deletedCount = useStore(recentlyDeleted, ({ deleted }) => deleted.length);
+  if (deletedCount === 0) return null;
+
+  return (
+    <Panel isFlush>
+      {deletedCount > 0 && (
+        <MenuRow
+          icon="delete"
+          label="Recently deleted"
+          detail={countText(deletedCount, 'project')}
+          leadsOn
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,36 @@
+export const headKey = (projectId: string) => `project/${projectId}`;
+export const deletionKey = (projectId: string) => `deleted/${projectId}`;
+export const partKey = (projectId: string, number: number) => `part/${projectId}/${number}`;
+export const versionKey = (projectId: string, editedAt: number) =>
+  `version/${projectId}/${editedAt}`;
+
+/** Which keys one project has in storage. */
+export interface ProjectKeys {
+  hasHead: boolean;
+  isDeleted: boolean;
+  /** Every part that may exist, whether or not a head names it. */
+  partNumbers: Set<number>;
+  versionTimes: Set<number>;
+}
+
+export function noKeys(): ProjectKeys {
+  return { hasHead: false, isDeleted: false, partNumbers: new Set(), versionTimes: new Set() };
+}
+
+/** Sorts all of storage's keys by project id, and passes over those of other things. */
+export function keysByProject(allKeys: readonly string[]): Map<string, ProjectKeys> {
+  const byProject = new Map<string, ProjectKeys>();
+  for (const key of allKeys) {
+    const match =
+      /^(project|deleted)\/(.+)$/s.exec(key) ?? /^(part|version)\/(.+)\/(\d+)$/s.exec(key);
+    if (!match) continue;
+    const [, kind, projectId, number] = match;
+    const keys = byProject.get(projectId) ?? noKeys();
+    byProject.set(projectId, keys);
+    if (kind === 'project') keys.hasHead = true;
+    if (kind === 'deleted') keys.isDeleted = true;
+    if (kind === 'part') keys.partNumbers.add(Number(number));
+    if (kind === 'version') keys.versionTimes.add(Number(number));
+  }
+  return byProject;
+}
