@@ -104,8 +104,8 @@ export function createProjectStorage(store: KeyValueStore, now: () => number = D
     list: () => inTurn(list),
     load: (id: string) => inTurn(() => stored(id).load()),
     save: (project: Project) => writeInTurn(() => stored(project.id).save(project, now())),
-    /** Saves new projects: all of them or, after a failure or a kill, none. */
-    addAll: (added: Project[]) => writeInTurn(() => addAll(added)),
+    /** Saves new projects: all of them or, after a failure or a kill, none. No version makes way. */
+    addAll: (added: Project[]) => inTurn(() => addAll(added)),
     saveAsDeleted: (project: Project, deletedAt: number) =>
       writeInTurn(() => stored(project.id).saveAsDeleted(project, deletedAt)),
     erase: (id: string) => inTurn(() => erase(id)),

@@ -44,6 +44,7 @@ export function createFakeKeyValue(values = new Map<string, string>()) {
     allowWrites(count: number) {
       writesLeft = count;
     },
+    hasRefusedWrite: () => writesLeft < 0,
     /** In characters, as is `leaveFree`. */
     used,
     leaveFree(room: number) {
