@@ -1,5 +1,15 @@
 /** Packages that ship only ES modules or untranspiled source. */
-const TO_TRANSFORM = ['@?react-native', '@?expo', '@react-navigation', 'standard-navigation'];
+const TO_TRANSFORM = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'fractional-indexing',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!${TO_TRANSFORM.join('|')})`,
+  '/node_modules/@react-native/babel-preset/',
+];
 const QUIET_LOG = '<rootDir>/test/support/quietLog.ts';
 
 function phone(platform) {
@@ -21,10 +31,7 @@ function phone(platform) {
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${TO_TRANSFORM.join('|')})`,
-      '/node_modules/@react-native/babel-preset/',
-    ],
+    transformIgnorePatterns,
   };
 }
 
@@ -39,6 +46,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       setupFilesAfterEnv: [QUIET_LOG],
+      transformIgnorePatterns,
     },
     phone('ios'),
     phone('android'),
