@@ -17,18 +17,6 @@ export function fileNameFor(title: string, extension: string): string {
   return `${shortened || 'Project'}.${extension}`;
 }
 
-/** The name itself if it is free, or else `Kitchen (2).json`, `Kitchen (3).json` and so on. */
-export function unusedFileName(name: string, takenNames: string[]): string {
-  // Many file systems ignore case, and Apple's may store an accent apart from its letter.
-  const comparable = (text: string) => text.normalize().toLowerCase();
-  const taken = new Set(takenNames.map(comparable));
-  let candidate = name;
-  for (let number = 2; taken.has(comparable(candidate)); number++) {
-    candidate = name.replace(/(\.[^.]*)?$/, ` (${number})$&`);
-  }
-  return candidate;
-}
-
 /** True of the URLs that "Open with" hands to the app. */
 export function isFileUrl(url: string): boolean {
   return /^(file|content):/i.test(url);

@@ -1,20 +1,16 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { errorCodes, pick, saveDocuments } from '@react-native-documents/picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { refuseLargeFile } from '@/formats/envelope/size';
-import { unusedFileName } from '@/formats/fileName';
-import type { Files } from '@/types/sharing.types';
+import type { Files, OutgoingFile } from '@/types/sharing.types';
 
-/** Closing the folder picker rejects, with one code on iOS and another on Android. */
-const CANCEL_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
-
-/** Null when a native dialog rejects with one of the codes that mean the user closed it. */
-export async function unlessCancelled<T>(dialog: Promise<T>, codes: string[]): Promise<T | null> {
+/** Null when a native dialog rejects with the code that means the user closed it. */
+export async function unlessCancelled<T>(dialog: Promise<T>, code: string): Promise<T | null> {
   try {
     return await dialog;
   } catch (error) {
-    if (codes.includes(Object(error).code)) return null;
+    if (Object(error).code === code) return null;
     throw error;
   }
 }
@@ -24,6 +20,13 @@ export function outgoingFile(name: string): File {
   const folder = new Directory(Paths.cache, 'outgoing');
   folder.create({ idempotent: true });
   return new File(folder, name);
+}
+
+function writeToCache({ name, text }: OutgoingFile): File {
+  const file = outgoingFile(name);
+  file.create({ overwrite: true });
+  file.write(text);
+  return file;
 }
 
 /** For "Open with", iOS leaves a copy in the app's Inbox. Its path may begin with /private. */
@@ -40,41 +43,39 @@ async function readBytes(file: File): Promise<Uint8Array> {
   }
 }
 
+/** A `content:` URL ends in its provider's id for the file, such as `msf:1000012345`. */
+function nameInUrl(file: File): string {
+  return file.uri.startsWith('content:') ? '' : file.name;
+}
+
 export const phoneFiles: Files = {
-  async share({ name, mimeType, text }) {
-    const file = outgoingFile(name);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  async share(file) {
+    await shareAsync(writeToCache(file).uri, { mimeType: file.mimeType, dialogTitle: file.name });
   },
 
-  async save({ name, mimeType, text }) {
-    const folder = await unlessCancelled(Directory.pickDirectoryAsync(), CANCEL_CODES);
-    if (!folder) return null;
-    const takenNames = folder.list().map((entry) => entry.name);
-    const freeName = unusedFileName(name, takenNames);
-    const file = folder.createFile(freeName, mimeType);
-    try {
-      file.write(text);
-    } catch (error) {
-      // Half a file would pass for a backup.
-      file.delete();
-      throw error;
-    }
-    return freeName;
+  async save(file) {
+    // The system's save dialog, because Android's folder picker bars Downloads.
+    const dialog = saveDocuments({
+      sourceUris: [writeToCache(file).uri],
+      fileName: file.name,
+      mimeType: file.mimeType,
+      copy: true,
+    });
+    const [saved] = (await unlessCancelled(dialog, errorCodes.OPERATION_CANCELED)) ?? [];
+    if (!saved) return null;
+    if (saved.error) throw new Error(saved.error);
+    return saved.name ?? file.name;
   },
 
   async pick() {
-    // Any type, because Android filters on whatever type the file's provider claims. No copy,
-    // because a video picked by mistake would be copied whole before it was refused.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
-    if (!assets) return null;
-    const [{ name, uri }] = assets;
-    return { name, bytes: await readBytes(new File(uri)) };
+    // Any type, because Android filters on whatever type the file's provider claims.
+    const [picked] = (await unlessCancelled(pick(), errorCodes.OPERATION_CANCELED)) ?? [];
+    if (!picked) return null;
+    return { name: picked.name ?? '', bytes: await readBytes(new File(picked.uri)) };
   },
 
   async open(url) {
     const file = new File(url);
-    return { name: file.name, bytes: await readBytes(file) };
+    return { name: nameInUrl(file), bytes: await readBytes(file) };
   },
 };

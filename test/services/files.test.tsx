@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { pick, saveDocuments } from '@react-native-documents/picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -6,11 +6,17 @@ import { phoneFiles } from '@/services/files.service';
 import { newId } from '@/test/support/builders';
 
 // The file system is Expo's own in-memory one.
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  pick: jest.fn(),
+  saveDocuments: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const plan = { name: 'Flat #2.json', mimeType: 'application/json', text: '{"name":"基礎"}' };
-const pickFolder = jest.spyOn(Directory, 'pickDirectoryAsync');
+const CANCELLED = { code: 'OPERATION_CANCELED' };
+const DOWNLOAD_URL =
+  'content://com.android.providers.downloads.documents/document/msf%3A1000012345';
 
 function aFolder(name = newId()): Directory {
   const folder = new Directory(Paths.document, name);
@@ -35,69 +41,68 @@ test('the share sheet gets the latest text under a readable name', async () => {
 });
 
 describe('Save to Files', () => {
-  const kitchen = { ...plan, name: 'Kitchen.json' };
+  function dialogSaves(outcome: object) {
+    jest
+      .mocked(saveDocuments)
+      .mockResolvedValue([{ uri: DOWNLOAD_URL, name: null, error: null, ...outcome }]);
+  }
 
-  test('writes into the picked folder', async () => {
-    const folder = aFolder();
-    pickFolder.mockResolvedValue(folder);
+  test("hands the system's save dialog the whole file and its name", async () => {
+    dialogSaves({});
 
-    expect(await phoneFiles.save(kitchen)).toBe('Kitchen.json');
-    expect(await new File(folder, 'Kitchen.json').text()).toBe(plan.text);
+    await phoneFiles.save(plan);
+
+    const [{ sourceUris, ...options }] = jest.mocked(saveDocuments).mock.lastCall!;
+    expect(await new File(sourceUris[0]).text()).toBe(plan.text);
+    expect(options).toEqual({ fileName: plan.name, mimeType: plan.mimeType, copy: true });
   });
 
-  test('leaves a file of the same name as it was', async () => {
-    const folder = aFolder();
-    const earlier = aFile(folder, 'Kitchen.json', 'last week');
-    pickFolder.mockResolvedValue(folder);
+  test('gives the name that the user chose', async () => {
+    dialogSaves({ name: 'Flat (1).json' });
 
-    expect(await phoneFiles.save(kitchen)).toBe('Kitchen (2).json');
-    expect(await earlier.text()).toBe('last week');
+    expect(await phoneFiles.save(plan)).toBe('Flat (1).json');
   });
 
-  test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
-    'takes %s as a cancel',
-    async (code) => {
-      pickFolder.mockRejectedValue(Object.assign(new Error('Cancelled'), { code }));
+  test('gives nothing when the dialog is closed', async () => {
+    jest.mocked(saveDocuments).mockRejectedValue(CANCELLED);
 
-      expect(await phoneFiles.save(kitchen)).toBeNull();
-    },
-  );
-
-  test('passes on any other failure of the picker', async () => {
-    pickFolder.mockRejectedValue(new Error('No activity'));
-
-    await expect(phoneFiles.save(kitchen)).rejects.toThrow('No activity');
+    expect(await phoneFiles.save(plan)).toBeNull();
   });
 
-  test('leaves no file behind when writing fails', async () => {
-    const folder = aFolder();
-    pickFolder.mockResolvedValue(folder);
-    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
-      throw new Error('The disk is full');
-    });
+  test('passes on any other failure of the dialog', async () => {
+    jest.mocked(saveDocuments).mockRejectedValue(new Error('No activity'));
 
-    await expect(phoneFiles.save(kitchen)).rejects.toThrow('The disk is full');
-    expect(folder.list()).toEqual([]);
+    await expect(phoneFiles.save(plan)).rejects.toThrow('No activity');
+  });
+
+  test('fails when Android reports a failed copy inside its result', async () => {
+    dialogSaves({ error: 'No data was copied to the destination file' });
+
+    await expect(phoneFiles.save(plan)).rejects.toThrow('No data was copied');
   });
 });
 
 describe('receiving', () => {
-  test('a picked file of any type gives its shown name and its bytes', async () => {
+  test('a picked file gives its shown name and its bytes', async () => {
     const { uri } = aFile(aFolder(), '1042', 'abc');
-    const assets = [{ name: 'Kitchen.json', uri, lastModified: 0 }];
-    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+    jest.mocked(pick).mockResolvedValue([{ name: 'Kitchen.json', uri }]);
 
     expect(await phoneFiles.pick()).toEqual({
       name: 'Kitchen.json',
       bytes: Uint8Array.of(97, 98, 99),
     });
-    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: false });
   });
 
   test('closing the picker gives nothing', async () => {
-    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+    jest.mocked(pick).mockRejectedValue(CANCELLED);
 
     expect(await phoneFiles.pick()).toBeNull();
+  });
+
+  test("the id at the end of a content URL is not taken for the file's name", async () => {
+    jest.spyOn(File.prototype, 'bytes').mockResolvedValueOnce(Uint8Array.of(97));
+
+    expect(await phoneFiles.open(DOWNLOAD_URL)).toEqual({ name: '', bytes: Uint8Array.of(97) });
   });
 
   test('the copy that iOS puts in the Inbox is read and removed', async () => {

@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { phonePrinter } from '@/services/print.service';
 import { newId } from '@/test/support/builders';
 
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -39,6 +40,17 @@ test('the print dialog gets the PDF in landscape', async () => {
     uri: expect.stringMatching(/\/Kitchen\.pdf$/),
     orientation: 'landscape',
   });
+});
+
+test.each([
+  ['My plan.pdf', 'My-plan.pdf'],
+  ['Café #2.pdf', 'Cafe-2.pdf'],
+  ['基礎.pdf', 'Spanwise.pdf'],
+])('the print job of %s is named %s, with nothing escaped', async (fileName, jobName) => {
+  await phonePrinter.print(printout, fileName);
+
+  const [{ uri }] = jest.mocked(printAsync).mock.lastCall!;
+  expect(uri!.split('/').pop()).toBe(jobName);
 });
 
 test('closing the print dialog is not a failure', async () => {
