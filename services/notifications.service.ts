@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 
+import { exactAlarms } from '@/services/exactAlarms.service';
 import type { Notifier } from '@/types/notifications.types';
 
 const CHANNEL_ID = 'reminders';
@@ -18,6 +19,8 @@ async function makeChannel() {
 
 export function createNotifier(): Notifier {
   return {
+    ...exactAlarms,
+
     async prepare() {
       Notifications.setNotificationHandler({
         handleNotification: async () => ({
@@ -31,8 +34,11 @@ export function createNotifier(): Notifier {
     },
 
     async permission() {
-      const { status, ios } = await Notifications.getPermissionsAsync();
-      return ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL ? 'granted' : status;
+      const { status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+      const isProvisional = ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+      if (status === 'granted' || isProvisional) return 'granted';
+      // From Android 13 the status is `denied` even before the user has been asked.
+      return canAskAgain ? 'askable' : 'denied';
     },
 
     async requestPermission() {

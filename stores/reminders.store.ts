@@ -25,10 +25,12 @@ interface RemindersNeeds {
 interface RemindersState {
   /** Null until it has been read. */
   permission: NotificationPermission | null;
+  ringsOnTime: boolean;
   /** For when a reminder is added. Prompts at most once in a run of the app. */
   askPermission(): Promise<void>;
-  /** For the banner: opens system settings, or prompts if the user has never been asked. */
+  /** For the banner: prompts while the system still will, and otherwise opens its settings. */
   allowNotifications(): Promise<void>;
+  allowRingingOnTime(): Promise<void>;
   /** Makes the pending notifications the wanted ones, after any pass under way. Never rejects. */
   reconcile(): Promise<void>;
   /** Reconciles after every change and return to the app until the returned function is called. */
@@ -90,11 +92,21 @@ export function createRemindersStore({ notifier, projects, loading, device }: Re
   return createStore<RemindersState>((set, get) => {
     async function readPermission() {
       set({ permission: await notifier.permission() });
+      set({ ringsOnTime: await notifier.ringsOnTime() });
     }
 
     function recheckPermission() {
       void enqueue(readPermission);
       return get().reconcile();
+    }
+
+    async function prompt() {
+      hasAsked = true;
+      await notifier.requestPermission().catch((error) => {
+        logError('notification permission', error);
+        hasAsked = false;
+      });
+      await recheckPermission();
     }
 
     function reconcileSoon() {
@@ -103,21 +115,20 @@ export function createRemindersStore({ notifier, projects, loading, device }: Re
 
     return {
       permission: null,
+      ringsOnTime: true,
 
       async askPermission() {
-        if (hasAsked || get().permission === 'granted') return;
-        hasAsked = true;
-        await notifier.requestPermission().catch((error) => {
-          logError('notification permission', error);
-          hasAsked = false;
-        });
-        await recheckPermission();
+        if (!hasAsked && get().permission !== 'granted') await prompt();
       },
 
-      allowNotifications() {
-        // iOS lists an app's notification switch only after the app has asked.
-        const canPrompt = get().permission === 'undetermined' && !hasAsked;
-        return canPrompt ? get().askPermission() : notifier.openSettings();
+      allowNotifications: () =>
+        get().permission === 'askable' ? prompt() : notifier.openSettings(),
+
+      async allowRingingOnTime() {
+        await notifier.requestRingingOnTime().catch((error) => logError('exact alarms', error));
+        // An alarm stays inexact until it is set again, as all are at launch.
+        void enqueue(async () => (held = undefined));
+        await recheckPermission();
       },
 
       reconcile() {

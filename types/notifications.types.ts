@@ -1,4 +1,5 @@
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+/** While it is `askable` the system will still prompt, which Android does twice. */
+export type NotificationPermission = 'granted' | 'askable' | 'denied';
 
 /** What a tap opens. Either may be gone by then. */
 export interface NotificationTarget {
@@ -24,6 +25,10 @@ export interface Notifier {
   /** Resolves once the user has answered, or at once when the system will not ask. */
   requestPermission(): Promise<void>;
   openSettings(): Promise<void>;
+  /** False while the system may hold a reminder back. */
+  ringsOnTime(): Promise<boolean>;
+  /** Opens the system's setting for that, and resolves on return. */
+  requestRingingOnTime(): Promise<void>;
   pending(): Promise<PendingNotification[]>;
   /** Replaces a pending notification that has the same id. */
   schedule(notification: ReminderNotification): Promise<void>;

@@ -57,7 +57,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       <SaveNotice />
       <OverrunNotice project={project} />
       <SyncNotice project={project} onlyWhenStuck />
-      {project.reminders.length > 0 && <PermissionNotice />}
+      {project.reminders.length > 0 && <PermissionNotice asksToRingOnTime={false} />}
       <HolidayNotice settings={project.settings} />
       {verdicts.length > 0 && (
         <View style={styles.verdicts}>

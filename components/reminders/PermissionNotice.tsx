@@ -5,24 +5,32 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useStores } from '@/hooks/useApp';
 
-export function PermissionNotice() {
-  const { reminders } = useStores();
-  const permission = useStore(reminders, (state) => state.permission);
+const OFF = {
+  title: 'Notifications are off',
+  detail: 'Your reminders are saved, and will ring once you allow them.',
+};
+const LATE = {
+  title: 'Reminders may be an hour late',
+  detail: 'Allow “Alarms & reminders” and they will ring on time.',
+};
+
+/** `asksToRingOnTime` is for where reminders are set. Elsewhere a late one is not worth a banner. */
+export function PermissionNotice({ asksToRingOnTime = true }) {
+  const { permission, ringsOnTime, allowNotifications, allowRingingOnTime } = useStore(
+    useStores().reminders,
+  );
   const [isPutOff, setPutOff] = useState(false);
-  if (permission === null || permission === 'granted' || isPutOff) return null;
+  const isOff = permission === 'askable' || permission === 'denied';
+  const isLate = asksToRingOnTime && !ringsOnTime;
+  if (isPutOff || !(isOff || isLate)) return null;
 
   return (
-    <Notice
-      icon="bell"
-      tone="action"
-      title="Notifications are off"
-      detail="Your reminders are saved, and will ring once you allow them."
-    >
+    <Notice icon="bell" tone="action" {...(isOff ? OFF : LATE)}>
       <ActionButton look="link" label="Not now" onPress={() => setPutOff(true)} />
       <ActionButton
         look="link"
         label={permission === 'denied' ? 'Open settings' : 'Allow'}
-        onPress={reminders.getState().allowNotifications}
+        onPress={isOff ? allowNotifications : allowRingingOnTime}
       />
     </Notice>
   );

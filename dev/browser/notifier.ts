@@ -8,8 +8,9 @@ import type { Notifier } from '@/types/notifications.types';
 export function createBrowserNotifier(): Notifier {
   const isDenied = new URLSearchParams(location.search).get('notifications') === 'denied';
   const notifier = createFakeNotifier({
-    permission: isDenied ? 'undetermined' : 'granted',
+    permission: isDenied ? 'askable' : 'granted',
     answer: 'denied',
+    ringsOnTime: !isDenied,
   });
 
   return {

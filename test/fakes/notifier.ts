@@ -8,17 +8,22 @@ import type {
 interface Options {
   permission?: NotificationPermission;
   /** What the user says to the prompt. */
-  answer?: NotificationPermission;
+  answer?: 'granted' | 'denied';
+  ringsOnTime?: boolean;
 }
 
+/** Like Android 14: it prompts a second time after a refusal, and is late unless allowed. */
 export function createFakeNotifier({
-  permission = 'undetermined',
+  permission = 'askable',
   answer = 'granted',
+  ringsOnTime = false,
 }: Options = {}) {
   const held = new Map<string, ReminderNotification>();
   const calls: ('request' | 'openSettings' | 'pending' | 'schedule' | 'cancel')[] = [];
   const listeners = new Set<(target: NotificationTarget) => void>();
   const unheardTaps: NotificationTarget[] = [];
+  const lateIds = new Set<string>();
+  let promptsLeft = 2;
   let failuresLeft = 0;
 
   function callScheduler(call: 'pending' | 'schedule' | 'cancel') {
@@ -31,9 +36,12 @@ export function createFakeNotifier({
     permission: async () => permission,
     async requestPermission() {
       calls.push('request');
-      if (permission === 'undetermined') permission = answer;
+      if (permission !== 'askable') return;
+      if (answer === 'granted' || --promptsLeft === 0) permission = answer;
     },
     openSettings: async () => void calls.push('openSettings'),
+    ringsOnTime: async () => ringsOnTime,
+    requestRingingOnTime: async () => void (ringsOnTime = true),
     async pending() {
       callScheduler('pending');
       return [...held.values()].map(({ id, fireAt }) => ({ id, fireAt }));
@@ -41,6 +49,8 @@ export function createFakeNotifier({
     async schedule(notification) {
       callScheduler('schedule');
       held.set(notification.id, notification);
+      if (ringsOnTime) lateIds.delete(notification.id);
+      else lateIds.add(notification.id);
     },
     async cancel(id) {
       callScheduler('cancel');
@@ -58,6 +68,8 @@ export function createFakeNotifier({
     calls,
     /** What is pending, soonest first. */
     scheduled: () => [...held.values()].sort((a, b) => a.fireAt - b.fireAt),
+    /** What is pending and was scheduled before ringing on time was allowed. */
+    late: () => [...held.values()].filter(({ id }) => lateIds.has(id)),
     /** As the user would in system settings. */
     setPermission(next: NotificationPermission) {
       permission = next;

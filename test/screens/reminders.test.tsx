@@ -48,10 +48,10 @@ test('permission is asked for with the first reminder and not before', async () 
 });
 
 describe('with permission denied', () => {
-  test('a banner leads to system settings', async () => {
+  test('a banner prompts while the system will, and then leads to its settings', async () => {
     const app = await addReminder(createFakeNotifier({ answer: 'denied' }));
 
-    await app.press('Save', 'Open settings');
+    await app.press('Save', 'Allow', 'Open settings');
 
     expect(app.services.notifier.calls).toContain('openSettings');
   });
@@ -66,6 +66,38 @@ describe('with permission denied', () => {
     await app.returnToApp();
 
     expect(notifier.scheduled()).toHaveLength(1);
+  });
+});
+
+describe('where the system may hold reminders back', () => {
+  const WARNING = 'Reminders may be an hour late';
+
+  test('the first reminder asks to ring on time, until that is allowed', async () => {
+    const app = await addReminder();
+    expect(app.getByText(WARNING)).toBeOnTheScreen();
+
+    await app.press('Allow');
+
+    expect(app.queryByText(WARNING)).toBeNull();
+  });
+
+  test('allowing it sets earlier reminders again', async () => {
+    const app = await addReminder();
+    await app.press('On the end', 'Save');
+    expect(app.services.notifier.late()).toHaveLength(1);
+
+    await app.press('Tiling', 'Allow');
+
+    expect(app.services.notifier.late()).toHaveLength(0);
+    expect(app.services.notifier.scheduled()).toHaveLength(1);
+  });
+
+  test('the chart carries no banner about it', async () => {
+    const app = await addReminder();
+
+    await app.press('Save');
+
+    expect(app.queryByText(WARNING)).toBeNull();
   });
 });
 

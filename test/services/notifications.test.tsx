@@ -68,7 +68,9 @@ test('Android alone has a channel by the time of the prompt', async () => {
 });
 
 test.each([
-  [{ status: 'undetermined' }, 'undetermined'],
+  [{ status: 'undetermined', canAskAgain: true }, 'askable'],
+  [{ status: 'denied', canAskAgain: true }, 'askable'],
+  [{ status: 'denied', canAskAgain: false }, 'denied'],
   [{ status: 'undetermined', ios: { status: 3 } }, 'granted'],
   [{ status: 'denied', granted: true }, 'denied'],
 ])('the permission %j reads as %s', async (reply, permission) => {
