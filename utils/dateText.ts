@@ -3,6 +3,14 @@ import type { Day, Span } from '@/types/calendar.types';
 
 export type DateText = ReturnType<typeof createDateText>;
 
+/**
+ * The chart counts Gregorian days in Western digits, whereas Intl follows the locale, which may be
+ * Persian or Thai. This goes in the tag because Hermes on iOS can ignore the `calendar` option.
+ */
+function withChartCalendar(locale: string): string {
+  return `${locale.split('-u-')[0]}-u-ca-gregory-nu-latn`;
+}
+
 /** Every way that the app writes a date, in one locale. The examples are British. */
 export function createDateText(locale: string, uses24HourClock: boolean | null = null) {
   // Intl is slow on Android, where each call crosses into Java, so each text is made once.
@@ -10,7 +18,10 @@ export function createDateText(locale: string, uses24HourClock: boolean | null =
     const texts = new Map<Day, string>();
     let format: Intl.DateTimeFormat | undefined;
     return (day: Day): string => {
-      format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      format ??= new Intl.DateTimeFormat(withChartCalendar(locale), {
+        ...options,
+        timeZone: 'UTC',
+      });
       const text = texts.get(day) ?? format.format(Math.round(day * MS_PER_DAY));
       texts.set(day, text);
       return text;
