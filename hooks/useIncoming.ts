@@ -24,6 +24,9 @@ export function useIncoming() {
 
   // Google's sign-in returns through here too, under a scheme of its own.
   const openUrl = useEffectEvent((url: string) => {
+    // The URL that launches the app can arrive twice.
+    const { routes } = navigation.getState();
+    if (routes.some(({ params }) => Object.values(params ?? {}).includes(url))) return;
     if (isFileUrl(url)) navigation.push('ImportPreview', { fileUrl: url });
     else if (/^spanwise:\/*(import|join)/i.test(url)) openText(url);
   });
