@@ -49,7 +49,8 @@ const SCREEN: NativeStackNavigationOptions = {
 };
 
 const SHEET: NativeStackNavigationOptions = {
-  presentation: 'containedTransparentModal',
+  // Not the contained kind, of which iOS closes only the top one when two close together.
+  presentation: 'transparentModal',
   // iOS opens a sheet only once the last has closed, so a sheet animates itself and closes at once.
   animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
