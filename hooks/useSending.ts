@@ -4,6 +4,7 @@ import { writeCsv } from '@/formats/export/csv';
 import { writeMsProject } from '@/formats/export/msProject';
 import { fileNameFor } from '@/formats/fileName';
 import { offerLink } from '@/formats/link';
+import { copyMessage } from '@/formats/linkMessage';
 import { writePrintout } from '@/formats/pdf/write';
 import { useServices } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -61,7 +62,9 @@ export function useSending() {
 
   function shareLink() {
     const offer = offerLink(project);
-    return offer.fit === 'tooLong' ? files.share(fileOf('json')) : links.shareText(offer.link);
+    return offer.fit === 'tooLong'
+      ? files.share(fileOf('json'))
+      : links.shareText(copyMessage(settings.name, offer.link));
   }
 
   async function save() {

@@ -15,9 +15,11 @@ import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { Working } from '@/components/ui/Working';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { writeJoinLink } from '@/formats/drive/joinLink';
+import { joinMessage } from '@/formats/linkMessage';
 import { useServices } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useParticipants } from '@/hooks/useParticipants';
+import { useProject } from '@/hooks/useProject';
 import { useSay } from '@/hooks/useSay';
 import { themedStyles } from '@/hooks/useTheme';
 import type { DriveState } from '@/types/sync.types';
@@ -29,6 +31,7 @@ interface PeopleSectionProps {
 
 export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
   const styles = useStyles();
+  const { settings } = useProject();
   const { links } = useServices();
   const say = useSay();
   const attempt = useAttempt();
@@ -86,13 +89,15 @@ export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
       )}
       <FieldError message={problem} />
       <Panel isFlush>
-        {' '}
         <MenuRow
           icon="link"
           label="Send join link"
           detail="It works only for people who are invited and have Premium"
           onPress={() =>
-            attempt(() => links.shareText(writeJoinLink(drive)), "The link couldn't be sent.")
+            attempt(
+              () => links.shareText(joinMessage(settings.name, writeJoinLink(drive))),
+              "The link couldn't be sent.",
+            )
           }
         />
       </Panel>
