@@ -58,6 +58,29 @@ const MISSING_INTL = [
   'Locale',
 ];
 
+const KEEPS_ERROR =
+  ":has(CallExpression[callee.name='logError'], ThrowStatement[argument.type='Identifier'], Property[key.name='cause'], CallExpression[callee.name='reject'])";
+const NO_DROPPED_ERROR = [
+  'CatchClause',
+  "CallExpression[callee.property.name='catch'] > :function",
+  "CallExpression[callee.property.name='then'] > :function:nth-child(2)",
+].map((handler) => ({
+  selector: `${handler}:not(${KEEPS_ERROR})`,
+  message: 'Log the error with logError, or pass it on, itself or as a `cause`.',
+}));
+
+const NOT_TEXT =
+  'JSXElement[openingElement.name.name!=/^(Text|Label)$/][openingElement.name.property.name!="Text"]';
+const STRING = ':matches(Literal[value=type(string)], TemplateLiteral)';
+const NO_RAW_TEXT = [
+  'JSXText[value=/\\S|^ +$/]',
+  `JSXExpressionContainer > ${STRING}`,
+  `JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > ${STRING}`,
+].map((text) => ({
+  selector: `${NOT_TEXT} > ${text}`,
+  message: 'A browser shows text outside Label or Text, but a phone does not.',
+}));
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/'] },
   expoConfig,
@@ -84,6 +107,8 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        ...NO_DROPPED_ERROR,
+        ...NO_RAW_TEXT,
         { selector: "BinaryExpression > Literal[value='web']", message: NO_TOOLING.message },
         {
           selector:

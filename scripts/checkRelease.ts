@@ -4,6 +4,7 @@ import { execSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 
 const LARGEST_BUNDLE_BYTES = 6_000_000;
+const OLDEST_REANIMATED = '4.5.5';
 const TOOLING = /^\/?(dev|test|bench|scripts)\//;
 
 const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
@@ -33,3 +34,15 @@ assert.deepEqual(
   [],
 );
 console.log(`Asks for: ${asked.join(', ')}`);
+
+assert(
+  config.ios.infoPlist.UIApplicationSceneManifest,
+  'Without a scene manifest, iOS 27 stops the app at launch',
+);
+
+const reanimated: string = readJson('node_modules/react-native-reanimated/package.json').version;
+assert(
+  reanimated.localeCompare(OLDEST_REANIMATED, 'en', { numeric: true }) >= 0,
+  `Reanimated ${reanimated} loses the place of sheets and the chart while the app is paused`,
+);
+console.log(`Has a scene manifest and Reanimated ${reanimated}`);
