@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { BlankSlate } from '@/components/ui/BlankSlate';
+import { CrashScreen } from '@/app/screens/CrashScreen';
+import { logError } from '@/utils/log';
 
 /** The stores and their saving live above this, so a screen that fails loses no edit. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
@@ -11,20 +11,12 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
     return { hasCrashed: true };
   }
 
+  override componentDidCatch(error: unknown) {
+    logError('crash', error);
+  }
+
   override render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <BlankSlate
-        icon="warning"
-        tone="warning"
-        title="Something went wrong"
-        detail="This screen couldn't be shown. Your projects are safe."
-      >
-        <ActionButton
-          label="Back to projects"
-          onPress={() => this.setState({ hasCrashed: false })}
-        />
-      </BlankSlate>
-    );
+    return <CrashScreen onLeave={() => this.setState({ hasCrashed: false })} />;
   }
 }

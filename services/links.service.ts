@@ -1,4 +1,4 @@
-import { getStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Share } from 'react-native';
 
@@ -24,4 +24,8 @@ export const phoneLinks: Links = {
   },
 
   readClipboard: () => getStringAsync(),
+
+  async writeClipboard(text) {
+    await setStringAsync(text);
+  },
 };

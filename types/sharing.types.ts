@@ -17,7 +17,7 @@ export interface OutgoingFile {
 }
 
 export interface IncomingFile {
-  /** An Android app may hand over a file with no extension, so the content decides its format. */
+  /** Empty when the system does not tell it, as with Android's "Open with". */
   name: string;
   bytes: Uint8Array;
 }
@@ -32,7 +32,7 @@ export interface Printout {
 export interface Files {
   /** Settles alike whether the file was sent or the share sheet was closed. */
   share(file: OutgoingFile): Promise<void>;
-  /** Asks for a folder. Gives the name used, numbered if it was taken, or null when cancelled. */
+  /** Opens the system's save dialog. Gives the name that was used, or null when cancelled. */
   save(file: OutgoingFile): Promise<string | null>;
   /** Null when cancelled. A file over the size limit is refused unread, with a `PlanError`. */
   pick(): Promise<IncomingFile | null>;
@@ -47,9 +47,10 @@ export interface Printer {
 }
 
 export interface Links {
-  /** Reports each URL that opens the app, whole and once, to one listener. Returns a way to stop. */
+  /** Reports each URL that opens the app, whole, to one listener. Returns a way to stop. */
   watch(listener: (url: string) => void): () => void;
   shareText(text: string): Promise<void>;
   /** Only on a tap, since iOS asks the user. Empty when they refuse. */
   readClipboard(): Promise<string>;
+  writeClipboard(text: string): Promise<void>;
 }

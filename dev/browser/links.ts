@@ -29,4 +29,5 @@ export const browserLinks: Links = {
   },
   shareText: copyText,
   readClipboard: () => navigator.clipboard.readText(),
+  writeClipboard: copyText,
 };

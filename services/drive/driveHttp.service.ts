@@ -45,6 +45,10 @@ export function readBody<T>(body: string, schema: z.ZodType<T>): T | null {
   }
 }
 
+function reasonIn(body: string): string {
+  return readBody(body, errorBodySchema)?.error.errors[0]?.reason ?? '';
+}
+
 function failureOf(error: unknown): DriveFailure {
   if (!isAxiosError<string>(error)) return 'failed';
   if (!error.response) return 'offline';
@@ -52,8 +56,14 @@ function failureOf(error: unknown): DriveFailure {
   if (status === 401) return 'signedOut';
   if (status === 404) return 'notFound';
   if (status === 429 || status >= 500) return 'busy';
-  const reason = readBody(data, errorBodySchema)?.error.errors[0]?.reason ?? '';
-  return FAILURES_BY_REASON.get(reason) ?? 'failed';
+  return FAILURES_BY_REASON.get(reasonIn(data)) ?? 'failed';
+}
+
+/** An axios error holds its request, and so the token. */
+function withoutRequest(error: unknown): unknown {
+  if (!isAxiosError<string>(error)) return error;
+  const { name, code, response } = error;
+  return { name, code, status: response?.status, reason: response && reasonIn(response.data) };
 }
 
 /** Sends a request with the token, backs off while Drive is busy, and refreshes a token once. */
@@ -81,7 +91,7 @@ export function createDriveHttp(tokens: AccessTokens, settings: DriveHttpSetting
         headers: { ...request.headers, Authorization: `Bearer ${token}` },
       });
     } catch (error) {
-      throw new DriveError(failureOf(error));
+      throw new DriveError(failureOf(error), { cause: withoutRequest(error) });
     }
   }
 

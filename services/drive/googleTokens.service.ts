@@ -10,8 +10,8 @@ const TIMEOUT_MS = 20_000;
 const REFUSALS = ['invalid_grant', 'invalid_client', 'unauthorized_client'];
 
 function asDriveError(error: unknown): DriveError {
-  if (!(error instanceof TokenError)) return new DriveError('offline');
-  return new DriveError(REFUSALS.includes(error.code) ? 'signedOut' : 'failed');
+  if (!(error instanceof TokenError)) return new DriveError('offline', { cause: error });
+  return new DriveError(REFUSALS.includes(error.code) ? 'signedOut' : 'failed', { cause: error });
 }
 
 /** The library's requests have no timeout, and one that hung would hold up every sync. */

@@ -1,5 +1,4 @@
 import { refuseLargeFile } from '@/formats/envelope/size';
-import { unusedFileName } from '@/formats/fileName';
 import type { Files, IncomingFile, OutgoingFile } from '@/types/sharing.types';
 
 type Content = string | Uint8Array;
@@ -13,7 +12,7 @@ export function createFakeFiles() {
   const saved: OutgoingFile[] = [];
   const offered = new Map<string, IncomingFile>();
   let picked: IncomingFile | null = null;
-  let isFolderPicked = true;
+  let isSaveCancelled = false;
   let failure: Error | null = null;
 
   const files: Files = {
@@ -23,11 +22,9 @@ export function createFakeFiles() {
     },
     async save(file) {
       if (failure) throw failure;
-      if (!isFolderPicked) return null;
-      const takenNames = saved.map(({ name }) => name);
-      const name = unusedFileName(file.name, takenNames);
-      saved.push({ ...file, name });
-      return name;
+      if (isSaveCancelled) return null;
+      saved.push(file);
+      return file.name;
     },
     async pick() {
       if (failure) throw failure;
@@ -51,12 +48,12 @@ export function createFakeFiles() {
       picked = incoming(name, content);
     },
     willCancelSave(isCancelled = true) {
-      isFolderPicked = !isCancelled;
+      isSaveCancelled = isCancelled;
     },
-    /** Puts a file in another app, and gives the URL that "Open with" would deliver. */
-    offer(name: string, content: Content): string {
-      const url = `content://mail/attachments/${offered.size}`;
-      offered.set(url, incoming(name, content));
+    /** Gives the URL of Android's "Open with", which tells nothing of the file's name. */
+    offer(content: Content): string {
+      const url = `content://com.android.providers.downloads.documents/document/msf%3A${1000012345 + offered.size}`;
+      offered.set(url, incoming('', content));
       return url;
     },
     /** Every call throws this until it is set to null. */

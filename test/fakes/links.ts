@@ -22,15 +22,22 @@ export function createFakeLinks() {
       clipboard.reads++;
       return clipboard.text;
     },
+    async writeClipboard(text) {
+      if (failure) throw failure;
+      clipboard.text = text;
+    },
   };
 
   return {
     ...links,
     shared,
     clipboard,
-    /** The system opens the app with a URL. Before the app is rendered, that is a cold start. */
+    /**
+     * The system opens the app with a URL. Before the app is rendered that is a cold start, where
+     * iOS gives the URL twice: as the one that launched the app, and as an event.
+     */
     open(url: string) {
-      if (listeners.size === 0) waiting.push(url);
+      if (listeners.size === 0) waiting.push(url, url);
       for (const listener of listeners) listener(url);
     },
     /** Sharing and the clipboard throw this until it is set to null. */

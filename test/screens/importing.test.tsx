@@ -75,7 +75,7 @@ test("the return from Google's sign-in is not taken for an import", async () => 
 test('"Open with Spanwise" imports a file from another app', async () => {
   const app = await launchApp();
 
-  await receive(app, app.services.files.offer('attachment', writeEnvelope(GARDEN, 'file')));
+  await receive(app, app.services.files.offer(writeEnvelope(GARDEN, 'file')));
   await app.press('Add project');
 
   expect(app.getByRole('heading', { name: 'Garden' })).toBeOnTheScreen();
