@@ -9,7 +9,8 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (key: string, value: string) => mockStored.set(key, value),
 }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  ResultCode: { Success: -1, Canceled: 0 },
   startActivityAsync: jest.fn(),
 }));
 
