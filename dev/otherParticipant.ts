@@ -23,7 +23,14 @@ async function lengthenFirstTask(
 
   const calendar = schedulingCalendar(project.settings, []);
   const edit = updateTask(task.id, dragSpan(task, 'end', 2, calendar));
-  const outcome = applyEdit(project, edit, { calendar, newId, now: now(), deviceId: other.email });
+  const context = {
+    calendar,
+    calendarFor: () => calendar,
+    newId,
+    now: now(),
+    deviceId: other.email,
+  };
+  const outcome = applyEdit(project, edit, context);
   await client.upload(fileId, writeEnvelope(outcome.project, 'drive'));
   return [`"${task.name}"`];
 }

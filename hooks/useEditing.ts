@@ -48,10 +48,9 @@ export function useEditing(projectId: string) {
   function step(result: EditResult) {
     if (!wentThrough(result)) return;
     goToResult(result, true);
-    const text =
-      countChanges(result.changes) === 0
-        ? 'Someone else has changed that since, so it stays.'
-        : describeUnseen(result);
+    const text = result.isPartial
+      ? 'What someone else has changed since stays as it is.'
+      : describeUnseen(result);
     if (text) tell(text);
   }
 

@@ -26,7 +26,7 @@ export function usePickImages() {
     return photos.map((photo) => ({
       ...photo,
       id: device.newId(),
-      stamp: UNSTAMPED,
+      stamps: UNSTAMPED,
       taskId,
       createdAt: device.now(),
     }));

@@ -3,7 +3,8 @@ import { holdBack } from '@/planning/holdingBack';
 import { LOOP_MESSAGE, hasLoop } from '@/planning/loops';
 import { PlanError } from '@/planning/planError';
 import { settle } from '@/planning/settle';
-import { nextEditTime, stampChanges } from '@/planning/stamps';
+import { stampChanges } from '@/planning/stamping';
+import { nextEditTime } from '@/planning/stamps';
 import type { Edit, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
@@ -12,18 +13,21 @@ import type { Project } from '@/types/project.types';
  * The changes it reports are one Undo step.
  */
 export function applyEdit(project: Project, edit: Edit, context: EditContext): EditOutcome {
-  const wished = edit(project, context);
-  const wishes = diffProjects(project, wished);
-  if (wishes.dependencies.length > 0 && hasLoop(wished.dependencies)) {
+  const requested = edit(project, context);
+  const requests = diffProjects(project, requested);
+  if (requests.dependencies.length > 0 && hasLoop(requested.dependencies)) {
     throw new PlanError(LOOP_MESSAGE);
   }
 
-  const { project: edited, heldBy } = holdBack(wished, wishes.tasks, context.calendar);
-  const own = heldBy ? diffProjects(project, edited) : wishes;
-  if (countChanges(own) === 0) return { project, changes: own, heldBy };
-
-  const updatedAt = nextEditTime(project, context.now);
-  const stamped = stampChanges({ ...edited, updatedAt }, own, context.deviceId);
-  const settled = settle(stamped, own, context.calendar);
-  return { project: settled, changes: diffProjects(project, settled), heldBy };
+  const hasSameSettings = requested.settings === project.settings;
+  const calendar = hasSameSettings ? context.calendar : context.calendarFor(requested.settings);
+  const { project: edited, heldBy } = holdBack(requested, requests.tasks, calendar);
+  const own = heldBy ? diffProjects(project, edited) : requests;
+  // Conflicts stay on this device, so discarding one leaves nothing to upload.
+  const isPlanEdited = countChanges(own) > own.conflicts.length;
+  const updatedAt = isPlanEdited ? nextEditTime(project, context.now) : project.updatedAt;
+  const stamped = stampChanges(project, { ...edited, updatedAt }, own, context.deviceId);
+  const settled = settle(stamped, own, calendar);
+  const changes = diffProjects(project, settled);
+  return { project: countChanges(changes) > 0 ? settled : project, changes, heldBy };
 }

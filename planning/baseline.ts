@@ -15,7 +15,7 @@ export function saveBaseline(today: Day): Edit {
     );
     return {
       ...project,
-      baselines: [{ id: BASELINE_ID, stamp: UNSTAMPED, savedOn: today, spans }],
+      baselines: [{ id: BASELINE_ID, stamps: UNSTAMPED, savedOn: today, spans }],
     };
   };
 }

@@ -1,10 +1,13 @@
 import { RECORD_KINDS, recordsOf } from '@/planning/records';
 import type { Change, Changes } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
-import type { Stamped } from '@/types/records.types';
+
+interface Identified {
+  id: string;
+}
 
 /** Records are immutable, so one has changed exactly when it is another object. */
-export function diffRecords<T extends Stamped>(before: T[], after: T[]): Change<T>[] {
+export function diffRecords<T extends Identified>(before: T[], after: T[]): Change<T>[] {
   const changes: Change<T>[] = [];
   if (before === after) return changes;
 
@@ -35,15 +38,23 @@ export function diffProjects(before: Project, after: Project): Changes {
     kind,
     diffRecords(recordsOf(before, kind), recordsOf(after, kind)),
   ]);
-  return Object.fromEntries(entries) as Changes;
+  const conflicts = diffRecords(before.conflicts, after.conflicts);
+  return { ...Object.fromEntries(entries), conflicts };
 }
 
 export function countChanges(changes: Changes): number {
-  return RECORD_KINDS.reduce((count, kind) => count + changes[kind].length, 0);
+  return RECORD_KINDS.reduce(
+    (count, kind) => count + changes[kind].length,
+    changes.conflicts.length,
+  );
+}
+
+export function idOf({ before, after }: Change<Identified>): string {
+  return (after ?? before)!.id;
 }
 
 /** Swaps in records by id. `undefined` deletes one, and an unknown id is added at the end. */
-export function replaceRecords<T extends Stamped>(
+export function replaceRecords<T extends Identified>(
   records: T[],
   replacements: ReadonlyMap<string, T | undefined>,
 ): T[] {
@@ -61,12 +72,7 @@ export function replaceRecords<T extends Stamped>(
   return result.concat(records.slice(index), added);
 }
 
-/** Whether two versions of a record differ only in when they were made. */
-export function hasSameContent<T extends Stamped>(a: T | undefined, b: T | undefined): boolean {
-  if (a === b) return true;
-  if (!a || !b) return false;
-  for (const field in a) {
-    if (a[field] !== b[field] && field !== 'stamp' && field !== 'pushedAt') return false;
-  }
-  return true;
+/** Puts records back exactly as they were before some changes. */
+export function withoutChanges<T extends Identified>(records: T[], changes: Change<T>[]): T[] {
+  return replaceRecords(records, new Map(changes.map((change) => [idOf(change), change.before])));
 }

@@ -1,4 +1,4 @@
-import { ORDER_GAP } from '@/planning/ordering';
+import { orderAt } from '@/planning/ordering';
 import { UNSTAMPED, blankProject } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
 import type { NewId, Project } from '@/types/project.types';
@@ -12,10 +12,10 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
   const freshIds = (records: Stamped[]) => new Map(records.map(({ id }) => [id, newId()]));
   const phaseIds = freshIds(source.phases);
   const taskIds = freshIds(source.tasks);
-  const stamp = UNSTAMPED;
+  const stamps = UNSTAMPED;
 
   function copyOwned<T extends Stamped & { taskId: string }>(record: T): T {
-    return { ...record, id: newId(), stamp, taskId: taskIds.get(record.taskId)! };
+    return { ...record, id: newId(), stamps, taskId: taskIds.get(record.taskId)! };
   }
 
   function copySpans(spans: Record<string, Span>): Record<string, Span> {
@@ -24,37 +24,37 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
   }
 
   return {
-    ...blankProject(newId(), now, { ...source.settings, stamp }),
+    ...blankProject(newId(), now, { ...source.settings, stamps }),
     phases: source.phases.map((phase, place) => ({
       ...phase,
       id: phaseIds.get(phase.id)!,
-      stamp,
-      order: place * ORDER_GAP,
+      stamps,
+      order: orderAt(place),
     })),
     tasks: source.tasks.map((task, place) => ({
       ...task,
       id: taskIds.get(task.id)!,
-      stamp,
-      order: place * ORDER_GAP,
+      stamps,
+      order: orderAt(place),
       pushedAt: 0,
       phaseId: phaseIds.get(task.phaseId ?? '') ?? null,
     })),
     dependencies: source.dependencies.map((link) => ({
       id: newId(),
-      stamp,
+      stamps,
       fromTaskId: taskIds.get(link.fromTaskId)!,
       toTaskId: taskIds.get(link.toTaskId)!,
       lagDays: link.lagDays,
     })),
     checklist: source.checklist.map((item, place) => ({
       ...copyOwned(item),
-      order: place * ORDER_GAP,
+      order: orderAt(place),
     })),
     reminders: source.reminders.map(copyOwned),
     images: source.images.map(copyOwned),
     baselines: source.baselines.map((saved) => ({
       ...saved,
-      stamp,
+      stamps,
       spans: copySpans(saved.spans),
     })),
   };

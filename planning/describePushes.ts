@@ -1,5 +1,5 @@
 import { isSameSpan } from '@/planning/days';
-import { isKnockOn } from '@/planning/stamps';
+import { isPush } from '@/planning/stamps';
 import type { EditOutcome } from '@/types/edit.types';
 import { countText } from '@/utils/countText';
 
@@ -10,7 +10,7 @@ export function describePushes({ changes, heldBy }: EditOutcome): string | null 
   for (const change of changes.tasks) {
     if (!change.before || !change.after || isSameSpan(change.before, change.after)) continue;
     moved++;
-    hasPushed ||= isKnockOn(change);
+    hasPushed ||= isPush(change);
   }
   const facts = [
     heldBy && `Has to wait for “${heldBy.name}”`,

@@ -52,7 +52,8 @@ export function nudgeEdit({ id, shape, span }: Target, grip: Grip, direction: -1
 }
 
 export function previewDrop(project: Project, drag: Drag, tools: EditTools): DragPreview {
-  const dropped = applyEdit(project, dropEdit(drag), { ...tools, deviceId: '', now: 0 });
+  const context = { ...tools, calendarFor: () => tools.calendar, deviceId: '', now: 0 };
+  const dropped = applyEdit(project, dropEdit(drag), context);
   const landings = new Map<string, Task>();
   for (const { after } of dropped.changes.tasks) if (after) landings.set(after.id, after);
   const carried = dropped.project.tasks.filter(

@@ -75,3 +75,11 @@ export function downstreamIds(links: readonly Dependency[], taskId: string): Set
   }
   return reached;
 }
+
+export function dependencyBetween(
+  dependencies: readonly Dependency[],
+  { fromTaskId, toTaskId }: Pick<Dependency, 'fromTaskId' | 'toTaskId'>,
+): Dependency | undefined {
+  const incoming = graphOf(dependencies).nodes.get(toTaskId)?.incoming;
+  return incoming?.find(({ from }) => from.taskId === fromTaskId)?.link;
+}

@@ -1,5 +1,7 @@
-import { countChanges } from '@/planning/changes';
-import type { Changes } from '@/types/edit.types';
+import { countChanges, diffRecords } from '@/planning/changes';
+import type { Change, Changes, EditOutcome } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
+import type { Tombstone } from '@/types/records.types';
 
 const MOST_STEPS = 100;
 
@@ -7,8 +9,11 @@ const MOST_STEPS = 100;
 const MOST_RECORDS = 100_000;
 
 export interface Step extends Changes {
+  tombstones: Change<Tombstone>[];
+  /** Whether it made new stamps that cannot have left this device, so that it can be erased. */
+  isUnsent: boolean;
   /** Whether another device's work has come in since. */
-  predatesMerge?: boolean;
+  predatesMerge: boolean;
 }
 
 export interface History {
@@ -18,9 +23,23 @@ export interface History {
 
 export const NO_HISTORY: History = { undo: [], redo: [] };
 
-export function afterMerge({ undo, redo }: History): History {
-  const mark = (step: Step) => ({ ...step, predatesMerge: true });
+export function stepOf(before: Project, outcome: EditOutcome, isUnsent: boolean): Step {
+  const tombstones = diffRecords(before.tombstones, outcome.project.tombstones);
+  return { ...outcome.changes, tombstones, isUnsent, predatesMerge: false };
+}
+
+function withEveryStep({ undo, redo }: History, marks: Partial<Step>): History {
+  const mark = (step: Step) => ({ ...step, ...marks });
   return { undo: undo.map(mark), redo: redo.map(mark) };
+}
+
+export function afterSending(history: History): History {
+  return withEveryStep(history, { isUnsent: false });
+}
+
+/** A step may have beaten an edit that the merge then let go, so it can no longer be erased. */
+export function afterMerge(history: History): History {
+  return withEveryStep(history, { isUnsent: false, predatesMerge: true });
 }
 
 /** Adds a step, forgetting the oldest ones when there are too many. */

@@ -1,5 +1,5 @@
 import { workingDayOnOrAfter } from '@/planning/calendar';
-import { hasSameContent, replaceRecords } from '@/planning/changes';
+import { replaceRecords } from '@/planning/changes';
 import { decidingPredecessor, pushTasks } from '@/planning/pushing';
 import { byId, movedTask } from '@/planning/records';
 import type { WorkCalendar } from '@/types/calendar.types';
@@ -32,8 +32,8 @@ function withStartsStopped(project: Project, moves: Move[], calendar: WorkCalend
 }
 
 /**
- * Lands each task that a person put too early on its earliest day. One that is then just as it was
- * counts as not edited, or its new stamp would replace someone else's real edit.
+ * Lands each task that a person put too early on its earliest day. This comes before stamping, so
+ * that a task which ends up just as it was counts as not edited.
  */
 export function holdBack(
   edited: Project,
@@ -46,11 +46,9 @@ export function holdBack(
   const movedIds = moves.map(({ after }) => after.id);
   const tasks = pushTasks(withStartsStopped(edited, moves, calendar), movedIds, calendar);
   const held = new Map<string, Task>();
-  for (const { before, after } of moves) {
+  for (const { after } of moves) {
     const landing = byId(tasks).get(after.id)!;
-    if (landing !== after) {
-      held.set(after.id, hasSameContent(landing, before) ? before : movedTask(after, landing));
-    }
+    if (landing !== after) held.set(after.id, movedTask(after, landing));
   }
 
   const [firstId] = held.keys();

@@ -1,15 +1,39 @@
-import type { Stamped } from '@/types/records.types';
+import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
-interface Ordered extends Stamped {
-  order: number;
+interface Ordered {
+  id: string;
+  order: string;
 }
 
-/** The room left between neighbours, so that moving a row changes that row alone. */
-export const ORDER_GAP = 32_768;
+/** How many characters of its author's id go into an order. */
+const MARK_LENGTH = 4;
+
+/** Each row added to a run makes its orders a little longer, so a run ends at this length. */
+const LONGEST_RUN_ORDER = 48;
+
+const FURTHEST_NUMBER = 4e15;
+
+/** An order that sorts as the number does. To the library, "p" announces 16 digits. */
+export function orderAt(number: number): string {
+  const limited = Math.min(FURTHEST_NUMBER, Math.max(-FURTHEST_NUMBER, number));
+  const whole = Math.floor(limited);
+  const fraction = whole === limited ? '' : (limited - whole).toFixed(17).slice(2);
+  return `p${String(whole + FURTHEST_NUMBER).padStart(16, '0')}${fraction.replace(/0+$/, '')}`;
+}
+
+/** Whether text from outside is an order that the library can work with. */
+export function isOrder(text: string): boolean {
+  const [, head, rest] = /^([a-zB-Z])([a-zA-Z\d]+)$/.exec(text) ?? [];
+  if (!head) return false;
+  // The first letter announces how many digits are whole. Any after those may not end in 0.
+  const whole = head >= 'a' ? head.charCodeAt(0) - 96 : 91 - head.charCodeAt(0);
+  return rest.length === whole || (rest.length > whole && !rest.endsWith('0'));
+}
 
 function compareOrder(a: Ordered, b: Ordered): number {
-  // Two devices can give the same order to different rows, and both must sort them alike.
-  return a.order - b.order || (a.id < b.id ? -1 : 1);
+  // Two rows can have the same order, and every device must sort them alike.
+  if (a.order === b.order) return a.id < b.id ? -1 : 1;
+  return a.order < b.order ? -1 : 1;
 }
 
 /** Gives back the same list when it is sorted already. */
@@ -24,25 +48,39 @@ export function inOrder<T extends Ordered>(records: T[]): T[] {
 }
 
 /**
- * Puts records into a sorted list at an index. Only when the gap there has run out are the rows
- * after it renumbered, and then as few as will do.
+ * What the orders of new rows between two others begin with. It ends in a mark of their author's,
+ * so that two people who add rows at the same place get a run each, and not their rows in turns.
  */
-export function insertInOrder<T extends Ordered>(records: T[], index: number, added: T[]): T[] {
-  const low =
-    index > 0
-      ? records[index - 1].order
-      : (records[0]?.order ?? 0) - ORDER_GAP * (added.length + 1);
-  const placed = added.slice();
-  let next = index;
-  while (next < records.length && records[next].order - low <= placed.length) {
-    placed.push(records[next++]);
+function runBetween(above: string | null, below: string | null, authorId: string): string {
+  // An order holds only letters and digits, and may not end in 0.
+  const mark = `${authorId.replace(/[^a-z\d]/gi, '').slice(-MARK_LENGTH)}V`;
+  if (above?.includes(mark) && above.length < LONGEST_RUN_ORDER) {
+    const ownRun = above.slice(0, above.lastIndexOf(mark) + mark.length);
+    if (above < `${ownRun}z` && !below?.startsWith(ownRun)) return ownRun;
   }
-  const step =
-    next < records.length
-      ? Math.floor((records[next].order - low) / (placed.length + 1))
-      : ORDER_GAP;
-  const numbered = placed.map((record, place) => ({ ...record, order: low + step * (place + 1) }));
-  return records.slice(0, index).concat(numbered, records.slice(next));
+  let start = generateKeyBetween(above, below);
+  while (below?.startsWith(start)) start = generateKeyBetween(start, below);
+  return start + mark;
+}
+
+/** Puts records into a sorted list at an index. */
+export function insertInOrder<T extends Ordered>(
+  records: T[],
+  index: number,
+  added: T[],
+  authorId: string,
+): T[] {
+  const above = records[index - 1]?.order ?? null;
+  // Nothing fits between rows of the same order, so those below are given new ones too.
+  let next = index;
+  while (records[next]?.order === above) next++;
+  const placed = added.concat(records.slice(index, next));
+
+  const run = runBetween(above, records[next]?.order ?? null, authorId);
+  const low = above?.startsWith(run) ? above : run;
+  const orders = generateNKeysBetween(low, `${run}z`, placed.length);
+  const ordered = placed.map((record, place) => ({ ...record, order: orders[place] }));
+  return records.slice(0, index).concat(ordered, records.slice(next));
 }
 
 /** Moves a record to just after another, or to the top when there is none. */
@@ -54,7 +92,8 @@ export function moveAfter<T extends Ordered>(
   const from = records.findIndex((record) => record.id === id);
   const others = records.filter((record) => record.id !== id);
   const to = others.findIndex((record) => record.id === afterId) + 1;
-  return from < 0 || from === to ? records : insertInOrder(others, to, [records[from]]);
+  // A moved row belongs to no run, so it is marked with its own id.
+  return from < 0 || from === to ? records : insertInOrder(others, to, [records[from]], id);
 }
 
 export function moveToIndex<T extends Ordered>(records: T[], id: string, index: number): T[] {

@@ -41,9 +41,18 @@ export function latenessOf(task: Task, today: Day, calendar: WorkCalendar): Late
   return task.progress * durationOf(calendar, task) < elapsed * 100 ? 'late' : null;
 }
 
+/** By task id. */
+export const checklistsOf = memoize((checklist: ChecklistItem[]) =>
+  groupBy(checklist, (item) => item.taskId),
+);
+
+export function hasChecklist({ checklist }: Project, taskId: string): boolean {
+  return checklistsOf(checklist).has(taskId);
+}
+
 const progressByTask = memoize((checklist: ChecklistItem[]) => {
-  const lists = groupBy(checklist, (item) => item.taskId);
-  return new Map([...lists].map(([taskId, items]) => [taskId, checklistProgress(items)]));
+  const lists = [...checklistsOf(checklist)];
+  return new Map(lists.map(([taskId, items]) => [taskId, checklistProgress(items)]));
 });
 
 /** Sets the progress of every task that has a checklist. */

@@ -1,18 +1,18 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
-import type { Span } from '@/types/calendar.types';
+import type { Span, Weekday } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type {
   Dependency,
   ProjectSettings,
   RecordKind,
-  Stamp,
+  RecordsByKind,
   Stamped,
+  Stamps,
   Task,
 } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
-export const RECORD_KINDS = [
-  'settings',
+export const LIST_KINDS = [
   'phases',
   'tasks',
   'checklist',
@@ -22,12 +22,16 @@ export const RECORD_KINDS = [
   'baselines',
 ] as const satisfies RecordKind[];
 
+export const RECORD_KINDS = ['settings', ...LIST_KINDS] as const;
+
 /** A project has one of each, so their ids are the same on every device. */
 export const SETTINGS_ID = 'settings';
 export const BASELINE_ID = 'baseline';
 
-/** For a record that nobody has edited yet. Any real stamp is later. */
-export const UNSTAMPED: Stamp = { updatedAt: 0, deviceId: '', seen: {} };
+/** For a record that nobody has edited yet. */
+export const UNSTAMPED: Stamps = {};
+
+export const USUAL_WEEKEND: Weekday[] = [0, 6];
 
 export function blankProject(
   id: string,
@@ -38,14 +42,15 @@ export function blankProject(
     id,
     createdAt: now,
     updatedAt: now,
+    seen: {},
     settings: {
       id: SETTINGS_ID,
-      stamp: UNSTAMPED,
+      stamps: UNSTAMPED,
       colour: DEFAULT_COLOUR,
       workingDaysOnly: false,
       holidayCountry: null,
       holidayRegion: null,
-      weekendDays: [0, 6],
+      weekendDays: USUAL_WEEKEND,
       extraDaysOff: [],
       weekStart: 1,
       ...settings,
@@ -68,7 +73,7 @@ export function blankTask(
   fields: Pick<Task, 'id' | 'name' | 'start' | 'end'> & Partial<Task>,
 ): Task {
   return {
-    stamp: UNSTAMPED,
+    stamps: UNSTAMPED,
     isMilestone: false,
     isFixed: false,
     progress: 0,
@@ -76,7 +81,7 @@ export function blankTask(
     colour: DEFAULT_COLOUR,
     notes: '',
     phaseId: null,
-    order: 0,
+    order: '',
     pushedAt: 0,
     ...fields,
   };
@@ -88,11 +93,11 @@ export function movedTask(
   { start, end }: Span,
   pushedAt = task.pushedAt,
 ): Required<Task> {
-  const { id, stamp, name, isMilestone, isFixed, progress, done, colour, notes, phaseId, order } =
+  const { id, stamps, name, isMilestone, isFixed, progress, done, colour, notes, phaseId, order } =
     task;
   return {
     id,
-    stamp,
+    stamps,
     name,
     start,
     end,
@@ -114,7 +119,7 @@ export function blankLink(
   toTaskId: string,
   lagDays = 0,
 ): Dependency {
-  return { id, stamp: UNSTAMPED, fromTaskId, toTaskId, lagDays };
+  return { id, stamps: UNSTAMPED, fromTaskId, toTaskId, lagDays };
 }
 
 /** Lets code that treats all kinds alike see the settings as a list of one. */
@@ -126,15 +131,21 @@ export function withRecords(project: Project, kind: RecordKind, records: Stamped
   return { ...project, [kind]: kind === 'settings' ? records[0] : records };
 }
 
-const indexOnce = memoize((records: readonly Stamped[]) => {
-  const index = new Map<string, Stamped>();
+const indexOnce = memoize((records: readonly { id: string }[]) => {
+  const index = new Map<string, unknown>();
   for (const record of records) index.set(record.id, record);
   return index;
 });
 
 /** Built once for each list. */
-export function byId<T extends Stamped>(records: readonly T[]): ReadonlyMap<string, T> {
+export function byId<T extends { id: string }>(records: readonly T[]): ReadonlyMap<string, T> {
   return indexOnce(records) as Map<string, T>;
+}
+
+/** A record as it stands in the plan or, failing that, as it was when it was deleted. */
+export function latestVersion<Kind extends RecordKind>(project: Project, kind: Kind, id: string) {
+  const record = byId(recordsOf(project, kind)).get(id) ?? byId(project.tombstones).get(id)?.record;
+  return (record ?? null) as RecordsByKind[Kind] | null;
 }
 
 /** Changes one record. Gives back the same list when that would change nothing. */
@@ -151,6 +162,15 @@ export function patchRecord<T extends Stamped>(records: T[], id: string, fields:
 export function keepWhere<T>(records: T[], isKept: (record: T) => boolean): T[] {
   const kept = records.filter(isKept);
   return kept.length === records.length ? records : kept;
+}
+
+/** The tasks that a record cannot exist without. */
+export function taskIdsOf(record: Stamped & Partial<Dependency & { taskId: string }>): string[] {
+  return [record.taskId, record.fromTaskId, record.toTaskId].filter((id) => id !== undefined);
+}
+
+export function hasItsTasks({ tasks }: Project, record: Stamped): boolean {
+  return taskIdsOf(record).every((id) => byId(tasks).has(id));
 }
 
 /** Drops whatever belongs to a task that is gone. */

@@ -1,72 +1,146 @@
-import { diffProjects, hasSameContent, replaceRecords } from '@/planning/changes';
+import { changedAspects, withAspects } from '@/planning/aspects';
+import { diffProjects, idOf, replaceRecords, withoutChanges } from '@/planning/changes';
 import type { Step } from '@/planning/history';
-import { withoutRepeatsOrLoops } from '@/planning/loops';
-import { ownerIdsOf } from '@/planning/merge/versions';
-import { RECORD_KINDS, byId, recordsOf, withRecords, withoutOrphans } from '@/planning/records';
+import { RECORD_KINDS, byId, recordsOf, taskIdsOf, withRecords } from '@/planning/records';
+import { repair } from '@/planning/repair';
 import { settle, tidy } from '@/planning/settle';
-import { isKnockOn, nextEditTime, stampChanges } from '@/planning/stamps';
+import { stampChanges } from '@/planning/stamping';
+import { compareStamps, nextEditTime, stampOf } from '@/planning/stamps';
 import type { Change, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
-import type { Stamped, Task } from '@/types/records.types';
+import type { RecordKind, Stamped, Task } from '@/types/records.types';
 
-function restoreEdited(records: Stamped[], changes: Change<Stamped>[]): Stamped[] {
-  const restored = new Map<string, Stamped | undefined>();
-  for (const change of changes) {
-    if (isKnockOn(change)) continue;
-    const { id } = (change.after ?? change.before)!;
-    if (hasSameContent(byId(records).get(id), change.after)) restored.set(id, change.before);
-  }
-  return replaceRecords(records, restored);
+/**
+ * Takes a step back. Reverting the changes that it reports is Redo.
+ *
+ * A step that never left this device is erased, stamps and all, so that it cannot beat someone
+ * else's edit. Any other is taken back by a new edit, which leaves alone what others have changed.
+ */
+export function revert(project: Project, step: Step, context: EditContext): EditOutcome {
+  const current = {
+    ...project,
+    updatedAt: nextEditTime(project, context.now),
+    conflicts: withoutChanges(project.conflicts, step.conflicts),
+  };
+  const reverted = step.isUnsent ? erase(current, step) : editBack(current, step, context);
+  const isPartial = step.predatesMerge && !isTakenBack(reverted, step);
+  return { project: reverted, changes: diffProjects(project, reverted), isPartial };
 }
 
-/** A task that was only pushed goes back as a push too, keeping the stamp that it has now. */
-function restoreKnockOns(project: Project, changes: Change<Task>[]): Project {
-  const restored = new Map<string, Task>();
-  const tasks = byId(project.tasks);
+function erase(project: Project, step: Step): Project {
+  let erased = { ...project, tombstones: withoutChanges(project.tombstones, step.tombstones) };
+  for (const kind of RECORD_KINDS) {
+    erased = withRecords(erased, kind, withoutChanges(recordsOf(project, kind), step[kind]));
+  }
+  return tidy(erased);
+}
+
+function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditContext): Project {
+  let edited = project;
+  for (const kind of RECORD_KINDS) {
+    edited = withRecords(edited, kind, withoutEdits(project, kind, step[kind], deviceId));
+  }
+  if (step.predatesMerge) edited = repair(withTasksInUse(edited, project), project);
+
+  const stamped = stampChanges(project, edited, diffProjects(project, edited), deviceId);
+  const reverted = { ...stamped, tasks: withoutSideEffects(stamped, step.tasks, deviceId) };
+  return step.predatesMerge
+    ? settle(reverted, diffProjects(project, reverted), calendarFor(reverted.settings))
+    : tidy(reverted);
+}
+
+function isEditedByOthers(current: Stamped, left: Stamped, aspect: string, deviceId: string) {
+  const stamp = stampOf(current, aspect);
+  return stamp.by !== deviceId && compareStamps(stamp, stampOf(left, aspect)) !== 0;
+}
+
+/** Those of some aspects that are still as a step left them. */
+function untouched(
+  aspects: string[],
+  [kind, current, left]: [RecordKind, Stamped, Stamped],
+  deviceId: string,
+): string[] {
+  if (current === left) return aspects;
+  const changed = changedAspects(kind, left, current);
+  return aspects.filter(
+    (aspect) => !changed.includes(aspect) && !isEditedByOthers(current, left, aspect, deviceId),
+  );
+}
+
+/** Takes back what the person did to the records of one kind. */
+function withoutEdits(
+  project: Project,
+  kind: RecordKind,
+  changes: Change<Stamped>[],
+  deviceId: string,
+): Stamped[] {
+  const records = recordsOf(project, kind);
+  const reverted = new Map<string, Stamped | undefined>();
   for (const change of changes) {
     const { before, after } = change;
-    const current = before && isKnockOn(change) ? tasks.get(before.id) : undefined;
-    if (!before || !current || !hasSameContent(current, after)) continue;
-    const pushedAt = before.start === current.start ? current.pushedAt : project.updatedAt;
-    restored.set(before.id, { ...before, stamp: current.stamp, pushedAt });
+    if (before?.stamps === after?.stamps) continue;
+    const id = idOf(change);
+    const current = byId(records).get(id);
+
+    if (before && after && current) {
+      const edited = changedAspects(kind, before, after).filter(
+        (aspect) => before.stamps[aspect] !== after.stamps[aspect],
+      );
+      const aspects = untouched(edited, [kind, current, after], deviceId);
+      reverted.set(id, withAspects(kind, current, before, aspects));
+    } else if (!before && after && current) {
+      const isInUse = Object.keys(current.stamps).some((aspect) =>
+        isEditedByOthers(current, after, aspect, deviceId),
+      );
+      if (!isInUse) reverted.set(id, undefined);
+    } else if (!after && !current) {
+      const tombstone = byId(project.tombstones).get(id);
+      const isDeletedByOthers = tombstone?.stamp && tombstone.stamp.by !== deviceId;
+      if (!isDeletedByOthers) reverted.set(id, tombstone?.record ?? before);
+    }
   }
-  return { ...project, tasks: replaceRecords(project.tasks, restored) };
+  return replaceRecords(records, reverted);
+}
+
+/** What a dependency or a checklist did to a task goes back the same way, with no new stamp. */
+function withoutSideEffects(project: Project, changes: Change<Task>[], deviceId: string): Task[] {
+  const tasks = byId(project.tasks);
+  const reverted = new Map<string, Task>();
+  for (const { before, after } of changes) {
+    const current = before && tasks.get(before.id);
+    if (!before || !after || !current) continue;
+    const unstamped = changedAspects('tasks', before, after).filter(
+      (aspect) => before.stamps[aspect] === after.stamps[aspect],
+    );
+    const aspects = untouched(unstamped, ['tasks', current, after], deviceId);
+    if (aspects.length === 0) continue;
+    const task = withAspects('tasks', current, before, aspects);
+    if (aspects.includes('dates')) task.pushedAt = project.updatedAt;
+    reverted.set(task.id, task);
+  }
+  return replaceRecords(project.tasks, reverted);
 }
 
 /** Removing a task would take along whatever someone else has added to it, so such a task stays. */
-function withTasksInUse(restored: Project, before: Project): Project {
-  const needed = new Map<string, Task | undefined>();
-  const orphans = diffProjects(restored, withoutOrphans(restored));
+function withTasksInUse(edited: Project, project: Project): Project {
+  const inUse = new Map<string, Task | undefined>();
   for (const kind of RECORD_KINDS) {
-    for (const id of orphans[kind].flatMap((orphan) => ownerIdsOf(orphan.before!))) {
-      if (!byId(restored.tasks).has(id)) needed.set(id, byId(before.tasks).get(id));
+    for (const id of recordsOf(edited, kind).flatMap(taskIdsOf)) {
+      if (!byId(edited.tasks).has(id)) inUse.set(id, byId(project.tasks).get(id));
     }
   }
-  return { ...restored, tasks: replaceRecords(restored.tasks, needed) };
+  return { ...edited, tasks: replaceRecords(edited.tasks, inUse) };
 }
 
-/** Restored links come last in the list, so they are the ones to give way. */
-function withoutMisfits(project: Project): Project {
-  const whole = withoutOrphans(project);
-  return { ...whole, dependencies: withoutRepeatsOrLoops(whole.dependencies) };
-}
-
-/**
- * Takes a step back, as a new edit with new stamps. Reverting the changes that it reports is Redo.
- * A record that someone else has changed since is left alone, and when a merge has come between,
- * what is restored is made to fit their work.
- */
-export function revert(project: Project, step: Step, context: EditContext): EditOutcome {
-  let restored = { ...project, updatedAt: nextEditTime(project, context.now) };
-  for (const kind of RECORD_KINDS) {
-    restored = withRecords(restored, kind, restoreEdited(recordsOf(project, kind), step[kind]));
-  }
-  if (step.predatesMerge) restored = withoutMisfits(withTasksInUse(restored, project));
-
-  restored = stampChanges(restored, diffProjects(project, restored), context.deviceId);
-  restored = restoreKnockOns(restored, step.tasks);
-  restored = step.predatesMerge
-    ? settle(restored, diffProjects(project, restored), context.calendar)
-    : tidy(restored);
-  return { project: restored, changes: diffProjects(project, restored) };
+/** Whether all that a step changed is again as it was before. */
+function isTakenBack(project: Project, step: Step): boolean {
+  return RECORD_KINDS.every((kind) =>
+    step[kind].every((change: Change<Stamped>) => {
+      const { before, after } = change;
+      const current = byId(recordsOf(project, kind)).get(idOf(change));
+      if (!before || !after || !current) return !before === !current;
+      const remaining = changedAspects(kind, before, current);
+      return !changedAspects(kind, before, after).some((aspect) => remaining.includes(aspect));
+    }),
+  );
 }

@@ -1,3 +1,4 @@
+import { looksAlike } from '@/planning/aspects';
 import { isSameSpan } from '@/planning/days';
 import { inOrder } from '@/planning/ordering';
 import { withChecklistProgress } from '@/planning/progress';
@@ -15,7 +16,9 @@ function rescheduledIds(changes: Changes): string[] {
       ids.push(after.id);
     }
   }
-  for (const { after } of changes.dependencies) if (after) ids.push(after.toTaskId);
+  for (const { before, after } of changes.dependencies) {
+    if (after && !(before && looksAlike('dependencies', before, after))) ids.push(after.toTaskId);
+  }
   return ids;
 }
 

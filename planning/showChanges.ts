@@ -1,6 +1,6 @@
 import { isSameSpan } from '@/planning/days';
 import type { Row } from '@/planning/rows';
-import { isKnockOn } from '@/planning/stamps';
+import { isPush } from '@/planning/stamps';
 import type { Change, Changes, EditOutcome } from '@/types/edit.types';
 import type { Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
@@ -27,7 +27,7 @@ export function changedRowId(changes: Changes, rows: Row[], topRow: number): str
   const { checklist, reminders, images } = changes;
   const ids = new Set([
     ...touched(changes.phases).map(({ id }) => id),
-    ...touched(changes.tasks.filter((change) => !isKnockOn(change))).map(({ id }) => id),
+    ...touched(changes.tasks.filter((change) => !isPush(change))).map(({ id }) => id),
     ...touched<{ taskId: string }>([...checklist, ...reminders, ...images]).map(
       ({ taskId }) => taskId,
     ),

@@ -1,40 +1,76 @@
-import { replaceRecords } from '@/planning/changes';
-import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
-import type { Change, Changes } from '@/types/edit.types';
+import { RECORD_KINDS, recordsOf } from '@/planning/records';
+import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
-import type { Stamp, Stamped, Tombstone } from '@/types/records.types';
+import type { Stamp, Stamped, Task } from '@/types/records.types';
+
+/** Stands for the device in a stamp that no person's edit made. */
+export const NOBODY = '';
+
+const NEVER_EDITED: Stamp = { at: 0, by: NOBODY };
 
 /** Later than every stamp in the project, so that a slow clock loses no edit. */
 export function nextEditTime(project: Project, now: number): number {
   return Math.max(now, project.updatedAt + 1);
 }
 
-/** True of a task that a dependency or its checklist changed, and no person. */
-export function isKnockOn({ before, after }: Change<Stamped>): boolean {
-  return before?.stamp === after?.stamp;
+/** Not `localeCompare`, since every device must reach the same answer. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
 }
 
-/** Marks changes that the project already holds as this device's, at the project's `updatedAt`. */
-export function stampChanges(project: Project, changes: Changes, deviceId: string): Project {
-  const { updatedAt } = project;
-  const buried = byId(project.tombstones);
-  const tombstones = new Map<string, Tombstone | undefined>();
-  const firstStamp: Stamp = { updatedAt, deviceId, seen: { [deviceId]: updatedAt } };
-  const stampOver = (previous: Stamped | undefined): Stamp =>
-    previous ? { ...firstStamp, seen: { ...previous.stamp.seen, ...firstStamp.seen } } : firstStamp;
+export function compareStamps(a: Stamp, b: Stamp): number {
+  return a === b ? 0 : a.at - b.at || compareText(a.by, b.by);
+}
 
-  let stamped = project;
-  for (const kind of RECORD_KINDS) {
-    const records = new Map<string, Stamped>();
-    for (const { before, after } of changes[kind]) {
-      if (after) {
-        records.set(after.id, { ...after, stamp: stampOver(before ?? buried.get(after.id)) });
-        if (buried.has(after.id)) tombstones.set(after.id, undefined);
-      } else if (before) {
-        tombstones.set(before.id, { id: before.id, kind, stamp: stampOver(before) });
-      }
-    }
-    stamped = withRecords(stamped, kind, replaceRecords(recordsOf(stamped, kind), records));
+/** The first when they are equal. */
+export function newerStamp(a = NEVER_EDITED, b = NEVER_EDITED): Stamp {
+  return compareStamps(a, b) < 0 ? b : a;
+}
+
+/** The edit that gave an aspect its value. Adding a record sets all of its aspects. */
+export function stampOf({ stamps }: Stamped, aspect: string): Stamp {
+  return newerStamp(stamps[aspect], stamps.added);
+}
+
+/** The edit that last put a record into the plan. */
+export function arrivalOf({ stamps }: Stamped): Stamp {
+  return newerStamp(stamps.restored, stamps.added);
+}
+
+export function stampsOf({ stamps }: Stamped): Stamp[] {
+  return Object.values(stamps).filter((stamp) => stamp !== undefined);
+}
+
+/** When a person last edited a record, or 0. */
+export function lastEditTime(record: Stamped): number {
+  return Math.max(0, ...stampsOf(record).map(({ at }) => at));
+}
+
+/** Whether a dependency moved the task, and no person. */
+export function isPush({ before, after }: Change<Task>): boolean {
+  if (!before || !after || before.start === after.start) return false;
+  return before.stamps.dates === after.stamps.dates;
+}
+
+/** Completes a project that has just been read, from the stamps that it holds. */
+export function withLatestEdits(read: Omit<Project, 'seen'>): Project {
+  const project: Project = { ...read, seen: {} };
+  function note(stamp: Stamp | null | undefined) {
+    if (!stamp) return;
+    project.updatedAt = Math.max(project.updatedAt, stamp.at);
+    project.seen[stamp.by] = Math.max(project.seen[stamp.by] ?? 0, stamp.at);
   }
-  return { ...stamped, tombstones: replaceRecords(project.tombstones, tombstones) };
+  function noteRecord({ stamps }: Stamped) {
+    for (const name in stamps) note(stamps[name]);
+  }
+
+  for (const kind of RECORD_KINDS) recordsOf(project, kind).forEach(noteRecord);
+  for (const { stamp, record } of project.tombstones) {
+    note(stamp);
+    if (record) noteRecord(record);
+  }
+  for (const { pushedAt } of project.tasks) {
+    if (pushedAt > project.updatedAt) project.updatedAt = pushedAt;
+  }
+  return project;
 }

@@ -9,7 +9,7 @@ import type { ChecklistItem, Task } from '@/types/records.types';
 /** A task and all that belongs to it, as the Task Editor holds it until Save. */
 export interface TaskDraft extends Pick<
   Project,
-  'checklist' | 'dependencies' | 'reminders' | 'images'
+  'checklist' | 'dependencies' | 'reminders' | 'images' | 'seen'
 > {
   task: Task;
 }
@@ -18,6 +18,7 @@ export function draftOf(project: Project, task: Task): TaskDraft {
   const isOwned = (record: { taskId: string }) => record.taskId === task.id;
   return {
     task,
+    seen: project.seen,
     checklist: project.checklist.filter(isOwned),
     dependencies: project.dependencies.filter((link) => link.toTaskId === task.id),
     reminders: project.reminders.filter(isOwned),

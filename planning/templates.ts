@@ -31,11 +31,11 @@ function draftLinks({ name, after = [] }: TemplateTask): Dependency[] {
 function draftChecklist({ name, checklist = [] }: TemplateTask): ChecklistItem[] {
   return checklist.map((text) => ({
     id: text,
-    stamp: UNSTAMPED,
+    stamps: UNSTAMPED,
     taskId: name,
     text,
     checked: false,
-    order: 0,
+    order: '',
   }));
 }
 
@@ -55,7 +55,7 @@ export function projectFromTemplate(
   const listed = template.phases.flatMap((phase) => phase.tasks);
   const draft: Project = {
     ...base,
-    phases: template.phases.map(({ name }) => ({ id: name, stamp: UNSTAMPED, name, order: 0 })),
+    phases: template.phases.map(({ name }) => ({ id: name, stamps: UNSTAMPED, name, order: '' })),
     tasks: template.phases.flatMap(draftTasks),
     dependencies: listed.flatMap(draftLinks),
     checklist: listed.flatMap(draftChecklist),

@@ -2,8 +2,16 @@ import { createStore } from 'zustand/vanilla';
 
 import { refuseEdit, refuseProject, type Refusal } from '@/planning/allowance';
 import { applyEdit } from '@/planning/applyEdit';
-import { NO_HISTORY, afterMerge, withStep, type History } from '@/planning/history';
+import {
+  NO_HISTORY,
+  afterMerge,
+  afterSending,
+  stepOf,
+  withStep,
+  type History,
+} from '@/planning/history';
 import { PlanError } from '@/planning/planError';
+import { refuseRestoring } from '@/planning/restoring';
 import { revert } from '@/planning/revert';
 import { summarize } from '@/planning/summary';
 import type { Tier } from '@/types/billing.types';
@@ -39,6 +47,8 @@ export interface ProjectsState {
   put(project: Project): void;
   /** Takes a project that now holds another device's work. That is no step to undo. */
   putMerged(project: Project): void;
+  /** Call before an upload: an edit that may have reached Drive is undone by a new edit. */
+  markSent(projectId: string): void;
 }
 
 export type ProjectsStore = ReturnType<typeof createProjectsStore>;
@@ -66,6 +76,7 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
     function contextFor(project: Project) {
       return {
         calendar: calendarFor(project.settings),
+        calendarFor,
         newId: device.newId,
         deviceId: get().deviceId,
         now: device.now(),
@@ -82,9 +93,10 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
       // Undo only returns to what the user had, so no limit stands in its way.
       const refusal = from === 'redo' && refuseEdit(currentTier(), outcome);
       if (refusal) return { refusal };
+      // Erasing a step makes no stamps, so taking that back has to be a new edit.
       const moved = {
         [from]: history[from].slice(0, -1),
-        [to]: withStep(history[to], outcome.changes),
+        [to]: withStep(history[to], stepOf(project, outcome, !step.isUnsent)),
       };
       commit(outcome.project, { ...history, ...moved });
       return outcome;
@@ -120,12 +132,12 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
         }
         if (outcome.project === project) return outcome;
 
-        const refusal = refuseEdit(currentTier(), outcome);
+        const refusal = (edit.isRestoring ? refuseRestoring : refuseEdit)(currentTier(), outcome);
         if (refusal) return { refusal };
         const history = historyOf(projectId);
         commit(outcome.project, {
           ...history,
-          undo: withStep(history.undo, outcome.changes),
+          undo: withStep(history.undo, stepOf(project, outcome, true)),
           redo: [],
         });
         return outcome;
@@ -135,6 +147,10 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
       redo: (projectId) => moveStep(projectId, 'redo', 'undo'),
       put: (project) => commit(project, historyOf(project.id)),
       putMerged: (project) => commit(project, afterMerge(historyOf(project.id))),
+
+      markSent(projectId) {
+        set({ histories: { ...get().histories, [projectId]: afterSending(historyOf(projectId)) } });
+      },
     };
   });
 }

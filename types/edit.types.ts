@@ -1,6 +1,7 @@
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { NewId, Project } from '@/types/project.types';
-import type { RecordKind, RecordsByKind, Task } from '@/types/records.types';
+import type { ProjectSettings, RecordKind, RecordsByKind, Task } from '@/types/records.types';
+import type { Conflict } from '@/types/sync.types';
 
 export interface EditTools {
   calendar: WorkCalendar;
@@ -8,9 +9,15 @@ export interface EditTools {
 }
 
 /** What a person changed. It need not stamp, sort, push or tidy: `applyEdit` does those. */
-export type Edit = (project: Project, tools: EditTools) => Project;
+export interface Edit {
+  (project: Project, context: EditContext): Project;
+  /** Whether it brings lost work back, which is free at any tier. */
+  isRestoring?: boolean;
+}
 
 export interface EditContext extends EditTools {
+  /** For an edit that changes the settings: `calendar` is the one from before. */
+  calendarFor(settings: ProjectSettings): WorkCalendar;
   deviceId: string;
   now: number;
 }
@@ -21,11 +28,15 @@ export interface Change<T> {
   after: T | undefined;
 }
 
-export type Changes = { [Kind in RecordKind]: Change<RecordsByKind[Kind]>[] };
+export type Changes = { [Kind in RecordKind]: Change<RecordsByKind[Kind]>[] } & {
+  conflicts: Change<Conflict>[];
+};
 
 export interface EditOutcome {
   project: Project;
   changes: Changes;
   /** The predecessor that kept a task from starting as early as the person put it. */
   heldBy?: Task;
+  /** Whether an Undo or a Redo left something alone, because someone else has changed it since. */
+  isPartial?: boolean;
 }

@@ -12,12 +12,17 @@ import type {
 } from '@/types/records.types';
 import type { Conflict, DriveState } from '@/types/sync.types';
 
+/** By device id, the time of an edit. */
+export type Seen = Record<string, number>;
+
 /** Lists hold live records only. Those with an `order` are kept sorted by it. */
 export interface Project {
   id: string;
   createdAt: number;
   /** No stamp or push in the project is later than this. */
   updatedAt: number;
+  /** Each other device's latest edit that has arrived here. */
+  seen: Seen;
   settings: ProjectSettings;
   phases: Phase[];
   tasks: Task[];
@@ -29,7 +34,7 @@ export interface Project {
   baselines: Baseline[];
   tombstones: Tombstone[];
 
-  // The rest belongs to this device: it is never sent, merged or undone.
+  // The rest belongs to this device: it is never sent or merged.
   collapsedPhaseIds: string[];
   drive: DriveState | null;
   conflicts: Conflict[];

@@ -1,5 +1,5 @@
 import type { DriveFailure, SharedFiles } from '@/types/drive.types';
-import type { RecordKind, RecordsByKind, Task } from '@/types/records.types';
+import type { RecordKind, RecordsByKind } from '@/types/records.types';
 
 /** Where a shared project's files are on Drive, and how far this device has synced with them. */
 export interface DriveState extends SharedFiles {
@@ -22,13 +22,10 @@ interface ConflictOver<Kind extends RecordKind> {
   id: string;
   kind: Kind;
   recordId: string;
-  /** `dropped` means that the record did not fit the merged plan. */
-  cause: 'overwritten' | 'dropped';
+  /** The one aspect in dispute, or null when the dispute is whether the record stays at all. */
+  aspect: string | null;
   /** Null when the edit was a deletion. */
   mine: RecordsByKind[Kind] | null;
-  /** The tasks that the record belonged to, which restoring it may have to bring back. */
-  tasks: Task[];
-  foundAt: number;
 }
 
 /** An edit made on this device that a merge set aside. */

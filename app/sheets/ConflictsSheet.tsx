@@ -1,11 +1,13 @@
 import { ConflictCard } from '@/components/drive/ConflictCard';
+import { DoubleTapShield } from '@/components/layout/DoubleTapShield';
 import { ListSheet } from '@/components/layout/ListSheet';
 import { Gone } from '@/components/project/WithProject';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { fill } from '@/components/ui/Line';
-import { useStores } from '@/hooks/useApp';
 import { useAsk } from '@/hooks/useAsk';
+import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
+import { dismissConflicts } from '@/planning/edits/conflicts';
 
 const QUESTION = {
   title: 'Keep everything as it is?',
@@ -15,12 +17,13 @@ const QUESTION = {
 
 export function ConflictsSheet() {
   const { id, conflicts } = useProject();
-  const { sync } = useStores();
+  const { edit } = useEditing(id);
   const ask = useAsk();
 
   async function keepAll() {
-    const seen = conflicts.map((conflict) => conflict.id);
-    if (await ask('Confirm', QUESTION)) sync.getState().dismissConflicts(id, seen);
+    if (await ask('Confirm', QUESTION)) {
+      edit(dismissConflicts(conflicts), 'Your changes are discarded');
+    }
   }
 
   return (
@@ -29,7 +32,13 @@ export function ConflictsSheet() {
       subtitle="Yours are kept here until you decide"
       items={conflicts}
       keyOf={(conflict) => conflict.id}
-      renderItem={(conflict) => <ConflictCard conflict={conflict} />}
+      renderItem={(conflict) => (
+        <>
+          <ConflictCard conflict={conflict} />
+          {/* When a card goes, the next one moves up under the finger. */}
+          <DoubleTapShield key={conflicts.length} />
+        </>
+      )}
       whenEmpty={<Gone />}
       footer={
         conflicts.length > 1 && (

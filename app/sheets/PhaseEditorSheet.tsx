@@ -15,6 +15,7 @@ import { useProject } from '@/hooks/useProject';
 import { savePhase } from '@/planning/edits/phases';
 import { nameProblem } from '@/planning/names';
 import { byId } from '@/planning/records';
+import { havingSeen } from '@/planning/stamping';
 import type { Task } from '@/types/records.types';
 
 export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
@@ -24,6 +25,7 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
   const phases = byId(project.phases);
   const [id] = useState(() => route.params.phaseId ?? newId());
   const [opened] = useState(phases.get(id)?.name ?? '');
+  const [seen] = useState(project.seen);
   const [name, setName] = useState(opened);
   const [membership, setMembership] = useState<ReadonlyMap<string, boolean>>(new Map());
   const [hasTried, setTried] = useState(false);
@@ -32,7 +34,8 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
 
   function save() {
     setTried(true);
-    if (!problem && edit(savePhase(id, { opened, typed: name.trim() }, membership))) leave();
+    const change = savePhase(id, { opened, typed: name.trim() }, membership);
+    if (!problem && edit(havingSeen(seen, change))) leave();
   }
 
   function rowFor(task: Task) {

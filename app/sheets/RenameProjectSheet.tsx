@@ -2,15 +2,20 @@ import { useState } from 'react';
 
 import { ProjectNameForm } from '@/components/project/ProjectNameForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSettings } from '@/hooks/useSettings';
+import { useEditing } from '@/hooks/useEditing';
+import { useProject } from '@/hooks/useProject';
+import { updateSettings } from '@/planning/edits/settings';
+import { havingSeen } from '@/planning/stamping';
 
 export function RenameProjectSheet() {
-  const { settings, change } = useSettings();
-  const [name, setName] = useState(settings.name);
-  const leave = useDiscardGuard(name.trim() !== settings.name);
+  const [opened] = useState(useProject());
+  const { edit } = useEditing(opened.id);
+  const [name, setName] = useState(opened.settings.name);
+  const hasChanged = name.trim() !== opened.settings.name;
+  const leave = useDiscardGuard(hasChanged);
 
   function save(typed: string) {
-    if (change({ name: typed })) leave();
+    if (!hasChanged || edit(havingSeen(opened.seen, updateSettings({ name: typed })))) leave();
   }
 
   return (

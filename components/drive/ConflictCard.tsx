@@ -5,10 +5,10 @@ import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { Pair } from '@/components/ui/Pair';
 import { SPACE } from '@/constants/theme';
-import { useStores } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
-import { useShowRefusal } from '@/hooks/useEditing';
+import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
+import { dismissConflicts, restoreConflict } from '@/planning/edits/conflicts';
 import { describeConflict } from '@/planning/merge/describeConflict';
 import type { Conflict } from '@/types/sync.types';
 
@@ -18,14 +18,8 @@ interface ConflictCardProps {
 
 export function ConflictCard({ conflict }: ConflictCardProps) {
   const project = useProject();
-  const { sync } = useStores();
-  const showRefusal = useShowRefusal();
+  const { edit } = useEditing(project.id);
   const { title, reason, differences } = describeConflict(conflict, project, useDateText());
-
-  function restore() {
-    const refusal = sync.getState().restoreConflict(project.id, conflict.id);
-    if (refusal) showRefusal(refusal);
-  }
 
   const version = (heading: string, text: string) => (
     <View style={fill}>
@@ -53,11 +47,15 @@ export function ConflictCard({ conflict }: ConflictCardProps) {
         </Line>
       ))}
       <Pair>
-        <ActionButton look="plain" label="Restore mine" onPress={restore} />
+        <ActionButton
+          look="plain"
+          label="Restore mine"
+          onPress={() => edit(restoreConflict(conflict), 'Your change is restored')}
+        />
         <ActionButton
           look="plain"
           label="Keep as it is"
-          onPress={() => sync.getState().dismissConflicts(project.id, [conflict.id])}
+          onPress={() => edit(dismissConflicts([conflict]), 'Your change is discarded')}
         />
       </Pair>
     </View>

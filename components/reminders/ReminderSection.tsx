@@ -23,7 +23,7 @@ export function ReminderSection({ draft: { task, reminders }, onChange }: DraftP
   }
 
   function add() {
-    const reminder = { id: newId(), stamp: UNSTAMPED, taskId: task.id, ...FIRST_TIMING };
+    const reminder = { id: newId(), stamps: UNSTAMPED, taskId: task.id, ...FIRST_TIMING };
     change((list) => [...list, reminder]);
     setOpenId(reminder.id);
     void stores.reminders.getState().askPermission();

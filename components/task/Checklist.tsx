@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { NestedReorderableList } from 'react-native-reorderable-list';
+import { useStore } from 'zustand';
 
 import { AddRow } from '@/components/ui/AddRow';
 import { CheckCircle } from '@/components/ui/CheckCircle';
@@ -8,7 +9,7 @@ import { Line } from '@/components/ui/Line';
 import { ReorderGrip, useGripGesture } from '@/components/ui/ReorderGrip';
 import { useFieldStyles } from '@/components/ui/fieldStyles';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { useServices } from '@/hooks/useApp';
+import { useServices, useStores } from '@/hooks/useApp';
 import type { DraftProps } from '@/hooks/useTaskDraft';
 import { useHasFeature } from '@/hooks/useTier';
 import { insertInOrder, moveToIndex } from '@/planning/ordering';
@@ -19,6 +20,7 @@ import type { ChecklistItem } from '@/types/records.types';
 export function Checklist({ draft, onChange }: DraftProps) {
   const field = useFieldStyles();
   const { newId } = useServices().device;
+  const deviceId = useStore(useStores().projects, (state) => state.deviceId);
   const canAdd = useHasFeature('checklists');
   const gripGesture = useGripGesture();
 
@@ -29,13 +31,16 @@ export function Checklist({ draft, onChange }: DraftProps) {
   function add() {
     const item = {
       id: newId(),
-      stamp: UNSTAMPED,
+      stamps: UNSTAMPED,
       taskId: draft.task.id,
       text: '',
       checked: false,
-      order: 0,
+      order: '',
     };
-    change((items) => insertInOrder(writtenItems(items), writtenItems(items).length, [item]));
+    change((items) => {
+      const written = writtenItems(items);
+      return insertInOrder(written, written.length, [item], deviceId);
+    });
   }
 
   function renderItem({ item, index }: { item: ChecklistItem; index: number }) {

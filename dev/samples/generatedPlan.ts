@@ -1,7 +1,7 @@
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { schedulingCalendar, workingDayAt, workingDayNumber } from '@/planning/calendar';
 import { dayOf } from '@/planning/days';
-import { ORDER_GAP } from '@/planning/ordering';
+import { orderAt } from '@/planning/ordering';
 import { progressFields } from '@/planning/progress';
 import { UNSTAMPED, blankProject, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
@@ -76,14 +76,14 @@ export function generatedPlan(size: number, options: PlanOptions = {}): Project 
       end: workingDayAt(calendar, first + to - 1),
       colour: TASK_COLOURS[random(TASK_COLOURS.length)].light,
       notes: shape === 'longNotes' ? `Note ${index}. `.repeat(300).slice(0, 2000) : '',
-      order: index * ORDER_GAP,
+      order: orderAt(index),
       ...progressFields(random(5) * 20),
     }),
   );
   const dependencies = slots.flatMap(({ after }, index) =>
     after.map((before) => ({
       id: idOf(`link-${before}-${index}`),
-      stamp: UNSTAMPED,
+      stamps: UNSTAMPED,
       fromTaskId: tasks[before].id,
       toTaskId: tasks[index].id,
       lagDays: 0,

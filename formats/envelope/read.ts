@@ -1,10 +1,13 @@
 import { PLAN_LIMITS } from '@/constants/limits';
 import { describeProblem, valueAt } from '@/formats/envelope/problems';
-import { repair } from '@/formats/envelope/repair';
+import { repairNotes } from '@/formats/envelope/repairNotes';
 import { FORMAT_VERSION, envelopeSchema, type Envelope } from '@/formats/envelope/schema';
 import { refuseLargeFile } from '@/formats/envelope/size';
 import { toProject } from '@/formats/envelope/toProject';
+import { envelopeFromVersion1 } from '@/formats/version1/envelope';
 import { PlanError } from '@/planning/planError';
+import { repair } from '@/planning/repair';
+import { tidy } from '@/planning/settle';
 import type { ReceivedPlan } from '@/types/sharing.types';
 import { countText } from '@/utils/countText';
 
@@ -27,27 +30,30 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** What can be refused without checking a single record. */
-function checkOutline(json: unknown): void {
+/** Refuses what it can without checking a single record, and gives the rest in today's version. */
+function upToDate(json: unknown): unknown {
   const version = valueAt(json, 'formatVersion');
   if (version === undefined) throw new PlanError('This is not a Spanwise plan.');
   if (typeof version === 'number' && version > FORMAT_VERSION) throw new NewerFormatError();
 
-  const tasks = valueAt(json, 'tasks');
-  if (!Array.isArray(tasks)) return;
-  let live = 0;
-  for (const task of tasks) {
-    if (task?.deleted === true || ++live <= PLAN_LIMITS.tasks) continue;
-    throw new PlanError(
-      `A project can have up to ${countText(PLAN_LIMITS.tasks, 'task')}, and this one has more.`,
-    );
+  const envelope = { ...(json as Record<string, unknown>) };
+  if (Array.isArray(envelope.tasks)) {
+    // Another program may list its deleted tasks among the others.
+    const tasks = envelope.tasks.filter((task) => task?.deleted !== true);
+    if (tasks.length > PLAN_LIMITS.tasks) {
+      throw new PlanError(
+        `A project can have up to ${countText(PLAN_LIMITS.tasks, 'task')}, and this one has more.`,
+      );
+    }
+    envelope.tasks = tasks;
   }
+  return version === 1 ? envelopeFromVersion1(envelope) : envelope;
 }
 
 function checkIds(envelope: Envelope): void {
   for (const list of LISTS) {
     const used = new Set<string>();
-    envelope[list]?.forEach(({ id }, place) => {
+    envelope[list].forEach(({ id }, place) => {
       if (!id) return;
       if (used.has(id)) {
         const problem = { path: [list, place, 'id'], message: 'is used twice' };
@@ -61,10 +67,11 @@ function checkIds(envelope: Envelope): void {
 /** Keeps the ids and stamps that are written. Throws a `PlanError` that gives the cause. */
 export function readEnvelope(text: string): ReceivedPlan {
   refuseLargeFile(text.length);
-  const json = parseJson(text);
-  checkOutline(json);
+  const json = upToDate(parseJson(text));
   const result = envelopeSchema.safeParse(json);
   if (!result.success) throw new PlanError(describeProblem(json, result.error.issues[0]));
   checkIds(result.data);
-  return repair(toProject(result.data));
+  const written = toProject(result.data);
+  const project = tidy(repair(written));
+  return { project, notes: repairNotes(written, project) };
 }

@@ -1,161 +1,54 @@
 import { z } from 'zod';
 
-import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
-import { REMINDER_KINDS } from '@/constants/reminders';
-import * as field from '@/formats/envelope/fields';
-import { ALLOWED_DAYS } from '@/planning/days';
-import { RECORD_KINDS } from '@/planning/records';
+import { FIELDS, fieldSet, list } from '@/formats/envelope/fields';
+import { LIST_KINDS } from '@/planning/records';
+import { recordSchemas, stampSchema } from '@/types/recordSchemas';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
-const stampFields = () => ({
-  updatedAt: field.moment().nullish(),
-  deviceId: z.string('must be text').nullish(),
-  seen: z.record(z.string(), field.number(), 'must be a set of fields').nullish(),
-});
+export const RECORD_SCHEMAS = recordSchemas(FIELDS);
 
-/** Nothing refers to a record of this sort, so a link leaves out its id. */
-const ownedFields = () => ({ ...stampFields(), id: field.id().nullish(), taskId: field.id() });
+const { optional, matching } = FIELDS;
+const optionalList = <Entry>(entry: z.ZodType<Entry>) => optional(list(entry), []);
 
-const projectSchema = () =>
-  field.record({
-    id: field.id().nullish(),
-    name: field.name(TEXT_LIMITS.projectName),
-    createdAt: field.moment().nullish(),
-    updatedAt: field.moment().nullish(),
-    colour: field.colour(),
-    workingDaysOnly: field.flag(),
-    holidayCountry: field
-      .matching(/^[a-z]{2}$/i, 'must be a country code like DE')
-      .toUpperCase()
-      .nullish(),
-    holidayRegion: field.matching(/^[A-Z]{2}-.{1,40}$/, 'must be a code like DE-BY').nullish(),
-    weekStart: z.literal([0, 1], 'must be 0 for Sunday or 1 for Monday').nullish(),
-    weekendDays: field
-      .list(field.wholeNumber(0, 6))
-      .refine((days) => new Set(days).size < 7, 'must leave at least one working day in the week')
-      .nullish(),
-    extraDaysOff: field.list(field.day()).nullish(),
-    settingsStamp: field.record(stampFields()).nullish(),
+const taskSchema = RECORD_SCHEMAS.tasks
+  .refine((task) => task.end >= task.start, { path: ['end'], error: 'must not be before start' })
+  .refine((task) => !task.isMilestone || task.end === task.start, {
+    path: ['end'],
+    error: 'must be the same as start for a milestone',
   });
 
-const liveTaskSchema = () =>
-  field
-    .record({
-      ...stampFields(),
-      id: field.id(),
-      deleted: z.literal(false).nullish(),
-      name: field.name(TEXT_LIMITS.taskName),
-      start: field.day(),
-      end: field.day(),
-      isMilestone: field.flag(),
-      isFixed: field.flag(),
-      progress: field.wholeNumber(0, 100).nullish(),
-      done: field.flag(),
-      colour: field.colour(),
-      notes: field.text(TEXT_LIMITS.notes).nullish(),
-      phaseId: field.id().nullish(),
-      order: field.number().nullish(),
-      pushedAt: field.moment().nullish(),
-    })
-    .refine((task) => task.end >= task.start, { path: ['end'], error: 'must not be before start' })
-    .refine((task) => !task.isMilestone || task.end === task.start, {
-      path: ['end'],
-      error: 'must be the same as start for a milestone',
-    });
+const dependencySchema = RECORD_SCHEMAS.dependencies
+  .extend({ type: matching(/^(fs|finish.?to.?start)$/i, 'must be finish-to-start').nullish() })
+  .transform(({ type: _type, ...dependency }) => dependency);
 
-const taskSchema = () =>
-  z.discriminatedUnion(
-    'deleted',
-    [
-      liveTaskSchema(),
-      field.record({ ...stampFields(), id: field.id(), deleted: z.literal(true) }),
-    ],
-    {
-      error: ({ code }) =>
-        code === 'invalid_union' ? 'must be true or false' : 'must be a set of fields',
-    },
-  );
-
-const phaseSchema = () =>
-  field.record({
-    ...stampFields(),
-    id: field.id(),
-    name: field.name(TEXT_LIMITS.phaseName),
-    order: field.number().nullish(),
-  });
-
-const checklistItemSchema = () =>
-  field.record({
-    ...ownedFields(),
-    text: field.name(TEXT_LIMITS.checklistItem),
-    checked: field.flag(),
-    order: field.number().nullish(),
-  });
-
-const dependencySchema = () =>
-  field.record({
-    ...stampFields(),
-    id: field.id().nullish(),
-    fromTaskId: field.id(),
-    toTaskId: field.id(),
-    type: field.matching(/^(fs|finish.?to.?start)$/i, 'must be finish-to-start').nullish(),
-    lagDays: field.wholeNumber(0, PLAN_LIMITS.lagDays).nullish(),
-  });
-
-function reminderSchema() {
-  const furthest = ALLOWED_DAYS.end - ALLOWED_DAYS.start;
-  return field.record({
-    ...ownedFields(),
-    kind: z.enum(REMINDER_KINDS, `must be one of ${REMINDER_KINDS.join(', ')}`),
-    time: field.matching(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be written like 09:00').nullish(),
-    customOffsetDays: field.wholeNumber(-furthest, furthest).nullish(),
-  });
-}
-
-const baselineSchema = () =>
-  field.record({
-    ...stampFields(),
-    savedOn: field.day(),
-    spans: field.list(
-      field
-        .record({ taskId: field.id(), start: field.day(), end: field.day() })
-        .refine((span) => span.end >= span.start, 'must not end before they start'),
-    ),
-  });
-
-const imageSchema = () =>
-  field.record({
-    ...ownedFields(),
-    // The name is joined onto the images folder, so it must not be able to lead out of it.
-    fileName: field.matching(/^\w[\w.-]{0,127}$/, 'must be a plain file name'),
-    width: field.number(),
-    height: field.number(),
-    createdAt: field.moment(),
-  });
-
-const tombstoneSchema = () =>
-  field.record({
-    ...stampFields(),
-    id: field.id(),
-    kind: z.enum(RECORD_KINDS, `must be one of ${RECORD_KINDS.join(', ')}`),
-  });
-
-/** Built on first use, so that it costs nothing at start-up. */
-export const envelopeSchema = z.lazy(() =>
-  z.object({
-    formatVersion: z.literal(FORMAT_VERSION, `must be the number ${FORMAT_VERSION}`),
-    project: projectSchema(),
-    tasks: field.list(taskSchema()),
-    checklist: field.list(checklistItemSchema()).nullish(),
-    dependencies: field.list(dependencySchema()).nullish(),
-    reminders: field.list(reminderSchema()).nullish(),
-    phases: field.list(phaseSchema()).nullish(),
-    baseline: baselineSchema().nullish(),
-    images: field.list(imageSchema()).nullish(),
-    tombstones: field.list(tombstoneSchema()).nullish(),
+const [firstTombstone, ...otherTombstones] = LIST_KINDS.map((kind) =>
+  fieldSet({
+    id: z.string('must be text'),
+    kind: z.literal(kind),
+    stamp: stampSchema.nullable().default(null),
+    record: RECORD_SCHEMAS[kind].nullish(),
   }),
 );
 
-/** A checked envelope, with its dates as days and its moments as milliseconds. */
+export const envelopeSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION, `must be the number 1 or ${FORMAT_VERSION}`),
+  project: RECORD_SCHEMAS.settings.extend({ createdAt: FIELDS.moment, updatedAt: FIELDS.moment }),
+  tasks: list(taskSchema),
+  checklist: optionalList(RECORD_SCHEMAS.checklist),
+  dependencies: optionalList(dependencySchema),
+  reminders: optionalList(RECORD_SCHEMAS.reminders),
+  phases: optionalList(RECORD_SCHEMAS.phases),
+  baseline: RECORD_SCHEMAS.baselines.nullish(),
+  images: optionalList(RECORD_SCHEMAS.images),
+  tombstones: optionalList(
+    z.discriminatedUnion(
+      'kind',
+      [firstTombstone, ...otherTombstones],
+      `must be one of ${LIST_KINDS.join(', ')}`,
+    ),
+  ),
+});
+
+/** A checked envelope, with its values as they are in memory. */
 export type Envelope = z.output<typeof envelopeSchema>;

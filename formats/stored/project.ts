@@ -1,11 +1,18 @@
 import { z } from 'zod';
 
-import { RECORD_SCHEMAS, spanSchema, tombstoneSchema } from '@/formats/stored/records';
-import { conflictSchema, driveStateSchema } from '@/formats/stored/sync';
+import {
+  RECORD_SCHEMAS,
+  conflictSchema,
+  driveStateSchema,
+  spanSchema,
+  tombstoneSchema,
+} from '@/formats/stored/records';
+import { storedFromVersion1 } from '@/formats/version1/stored';
+import { withLatestEdits } from '@/planning/stamps';
 import { summarize } from '@/planning/summary';
 import type { Project } from '@/types/project.types';
 
-const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 2;
 
 /** Even with the longest notes, a part stays under the 2 MB that Android can read back. */
 const RECORDS_PER_PART = 128;
@@ -17,7 +24,7 @@ type ListName = keyof typeof LIST_SCHEMAS;
 const LIST_NAMES = Object.keys(LIST_SCHEMAS) as ListName[];
 
 const headSchema = z.object({
-  formatVersion: z.literal(STORAGE_VERSION),
+  formatVersion: z.literal([1, STORAGE_VERSION]),
   /** When the plan last changed, by this device's clock. `updatedAt` follows other clocks too. */
   editedAt: z.number().optional(),
   summary: z.object({
@@ -38,7 +45,8 @@ const headSchema = z.object({
     id: z.string(),
     createdAt: z.number(),
     updatedAt: z.number(),
-    settings: settingsSchema,
+    /** Checked with the other records, in `readProject`. */
+    settings: z.unknown(),
     collapsedPhaseIds: z.array(z.string()),
     drive: driveStateSchema.nullable(),
   }),
@@ -106,7 +114,7 @@ export function writeHead(project: Project, parts: Part[], editedAt: number): st
   return JSON.stringify(head);
 }
 
-// The readers throw on anything missing, damaged or of another version.
+// The readers throw on anything missing, damaged or of a newer version.
 
 export function readSummary(text: string | null): Head['summary'] {
   return summaryOnlySchema.parse(JSON.parse(text ?? '')).summary;
@@ -116,14 +124,37 @@ export function readHead(text: string | null): Head {
   return headSchema.parse(JSON.parse(text ?? ''));
 }
 
-export function readPart({ list, number }: Head['parts'][number], text: string | null): Part {
-  return { list, number, records: z.array(LIST_SCHEMAS[list]).parse(JSON.parse(text ?? '')) };
+function joinLists(parts: Part[]): Record<string, unknown[]> {
+  const recordsIn = (list: ListName) =>
+    parts.filter((part) => part.list === list).flatMap((part) => part.records);
+  return Object.fromEntries(LIST_NAMES.map((list) => [list, recordsIn(list)]));
 }
 
-export function joinParts(head: Head, parts: Part[]): Project {
-  const lists = LIST_NAMES.map((list) => [
-    list,
-    parts.filter((part) => part.list === list).flatMap((part) => part.records),
-  ]);
-  return { ...head.fields, ...(Object.fromEntries(lists) as Pick<Project, ListName>) };
+function checkedRecords(list: ListName, records: unknown): unknown[] {
+  return z.array(LIST_SCHEMAS[list]).parse(records);
+}
+
+/** Takes the text of each of the head's parts. Gives back the parts that a save can use again. */
+export function readProject(head: Head, texts: (string | null)[]) {
+  const unchecked = head.parts.map((part, place): Part => ({
+    ...part,
+    records: JSON.parse(texts[place] ?? ''),
+  }));
+  const toProject = (settings: unknown, lists: Record<string, unknown[]>) =>
+    withLatestEdits({
+      ...head.fields,
+      ...(lists as Pick<Project, ListName>),
+      settings: settingsSchema.parse(settings),
+    });
+
+  if (head.formatVersion === 1) {
+    const migrated = storedFromVersion1({ ...head.fields, ...joinLists(unchecked) });
+    const lists = LIST_NAMES.map((list) => [list, checkedRecords(list, migrated[list])]);
+    return { project: toProject(migrated.settings, Object.fromEntries(lists)), parts: [] };
+  }
+  const parts = unchecked.map((part) => ({
+    ...part,
+    records: checkedRecords(part.list, part.records),
+  }));
+  return { project: toProject(head.fields.settings, joinLists(parts)), parts };
 }

@@ -1,72 +1,75 @@
 import { z } from 'zod';
 
-import { REMINDER_KINDS } from '@/constants/reminders';
 import { RECORD_KINDS } from '@/planning/records';
-import type { RecordKind, RecordsByKind, Tombstone } from '@/types/records.types';
+import { recordSchemas, stampSchema, stampsSchema } from '@/types/recordSchemas';
+import type { RecordKind, Tombstone } from '@/types/records.types';
+import type { Conflict, DriveState } from '@/types/sync.types';
 
-// Storage holds records as they are in memory. These schemas check their shape and not the limits
-// on input, so that tightening a limit can never lock someone out of a saved project.
-// A new field needs a `.default()`, since projects that are already saved lack it.
+const text = z.string();
+const number = z.number();
 
-const day = z.number();
+export const spanSchema = z.object({ start: number, end: number });
 
-export const spanSchema = z.object({ start: day, end: day });
-
-const stamped = z.object({
-  id: z.string(),
-  stamp: z.object({
-    updatedAt: z.number(),
-    deviceId: z.string(),
-    seen: z.record(z.string(), z.number()),
-  }),
+/**
+ * Storage holds records as they are in memory. It checks their shape and not the limits on input,
+ * so that tightening a limit can never lock someone out of a saved project.
+ */
+export const RECORD_SCHEMAS = recordSchemas({
+  id: text,
+  taskId: text,
+  phaseId: text,
+  parentId: text.nullable().default(null),
+  order: text,
+  stamps: stampsSchema,
+  flag: z.boolean().default(false),
+  number,
+  colour: text,
+  country: text.nullable(),
+  day: number,
+  days: z.array(number),
+  weekend: z.array(number),
+  gapDays: number.default(0),
+  offsetDays: number.default(0),
+  moment: number.default(0),
+  spansByTask: z.record(text, spanSchema),
+  name: () => text,
+  text: () => text,
+  wholeNumber: () => number,
+  matching: () => text,
+  optional: (schema, usual) => schema.prefault(usual),
 });
 
-const ownedByTask = stamped.extend({ taskId: z.string() });
+/** A schema for each kind of record, told apart by `kind`. */
+function forEachKind<Value>(shapeFor: (kind: RecordKind) => z.ZodRawShape) {
+  const [first, ...others] = RECORD_KINDS.map((kind) =>
+    z.object({ id: text, kind: z.literal(kind), ...shapeFor(kind) }),
+  );
+  return z.discriminatedUnion('kind', [first, ...others]) as z.ZodType as z.ZodType<Value>;
+}
 
-export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<Required<RecordsByKind[Kind]>> } = {
-  settings: stamped.extend({
-    name: z.string(),
-    colour: z.string(),
-    workingDaysOnly: z.boolean(),
-    holidayCountry: z.string().nullable(),
-    holidayRegion: z.string().nullable(),
-    weekendDays: z.array(z.number()),
-    extraDaysOff: z.array(day),
-    weekStart: z.literal([0, 1]),
-  }),
-  phases: stamped.extend({ name: z.string(), order: z.number() }),
-  tasks: stamped.extend({
-    name: z.string(),
-    start: day,
-    end: day,
-    isMilestone: z.boolean(),
-    isFixed: z.boolean(),
-    progress: z.number(),
-    done: z.boolean(),
-    colour: z.string(),
-    notes: z.string(),
-    phaseId: z.string().nullable(),
-    order: z.number(),
-    pushedAt: z.number(),
-  }),
-  checklist: ownedByTask.extend({ text: z.string(), checked: z.boolean(), order: z.number() }),
-  dependencies: stamped.extend({
-    fromTaskId: z.string(),
-    toTaskId: z.string(),
-    lagDays: z.number(),
-  }),
-  reminders: ownedByTask.extend({
-    kind: z.enum(REMINDER_KINDS),
-    time: z.string(),
-    customOffsetDays: z.number(),
-  }),
-  images: ownedByTask.extend({
-    fileName: z.string(),
-    width: z.number(),
-    height: z.number(),
-    createdAt: z.number(),
-  }),
-  baselines: stamped.extend({ savedOn: day, spans: z.record(z.string(), spanSchema) }),
-};
+export const tombstoneSchema = forEachKind<Tombstone>((kind) => ({
+  stamp: stampSchema.nullable(),
+  record: RECORD_SCHEMAS[kind].nullable(),
+}));
 
-export const tombstoneSchema: z.ZodType<Tombstone> = stamped.extend({ kind: z.enum(RECORD_KINDS) });
+export const conflictSchema = forEachKind<Conflict>((kind) => ({
+  recordId: text,
+  aspect: text.nullable(),
+  mine: RECORD_SCHEMAS[kind].nullable(),
+}));
+
+export const driveStateSchema: z.ZodType<DriveState> = z.object({
+  fileId: text,
+  packId: text,
+  folderId: text.nullable(),
+  email: text,
+  lastSyncAt: number.nullable(),
+  revision: text.nullable(),
+  sentUpTo: number,
+  owesUpload: z.boolean(),
+  pack: z.object({
+    revision: text.nullable(),
+    imageIds: z.array(text),
+    mayHaveChanged: z.boolean(),
+  }),
+});

@@ -12,12 +12,11 @@ export function savePhase(
   name: { opened: string; typed: string },
   membership: ReadonlyMap<string, boolean>,
 ): Edit {
-  return (project) => {
+  return (project, { deviceId }) => {
+    const added = { id, stamps: UNSTAMPED, name: name.typed, order: '' };
     const phases = project.phases.some((phase) => phase.id === id)
       ? patchRecord(project.phases, id, name.typed === name.opened ? {} : { name: name.typed })
-      : insertInOrder(project.phases, project.phases.length, [
-          { id, stamp: UNSTAMPED, name: name.typed, order: 0 },
-        ]);
+      : insertInOrder(project.phases, project.phases.length, [added], deviceId);
     const tasks = project.tasks.map((task) => {
       const isMember = task.phaseId === id;
       if ((membership.get(task.id) ?? isMember) === isMember) return task;

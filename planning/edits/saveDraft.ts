@@ -1,23 +1,17 @@
-import { diffRecords } from '@/planning/changes';
-import { isSameSpan } from '@/planning/days';
+import { changedAspects, looksAlike, withAspects } from '@/planning/aspects';
+import { diffRecords, idOf, replaceRecords } from '@/planning/changes';
 import { addTasks } from '@/planning/edits/tasks';
-import { withoutRepeatedLinks } from '@/planning/loops';
-import { patchRecord, withoutOrphans } from '@/planning/records';
+import { byId, latestVersion, recordsOf, withRecords, withoutOrphans } from '@/planning/records';
+import { repair } from '@/planning/repair';
+import { havingSeen } from '@/planning/stamping';
 import { draftOf, withDone, writtenItems, type TaskDraft } from '@/planning/taskDraft';
 import type { Change, Edit } from '@/types/edit.types';
-import type { Stamped, Task } from '@/types/records.types';
+import type { Project } from '@/types/project.types';
+import type { Stamped } from '@/types/records.types';
 
-const LISTS = ['checklist', 'dependencies', 'reminders', 'images'] as const;
+const DRAFT_KINDS = ['tasks', 'checklist', 'dependencies', 'reminders', 'images'] as const;
 
-function changedFields<T extends object>(before: T, after: T): Partial<T> {
-  const fields: Partial<T> = {};
-  for (const name in after) if (after[name] !== before[name]) fields[name] = after[name];
-  return fields;
-}
-
-function isRealChange({ before, after }: Change<Stamped>): boolean {
-  return !before || !after || Object.keys(changedFields(before, after)).length > 0;
-}
+type DraftKind = (typeof DRAFT_KINDS)[number];
 
 function cleaned(draft: TaskDraft): TaskDraft {
   const checklist = writtenItems(draft.checklist).map((item) => ({
@@ -27,60 +21,80 @@ function cleaned(draft: TaskDraft): TaskDraft {
   return { ...draft, checklist, task: { ...draft.task, name: draft.task.name.trim() } };
 }
 
+function changesIn(kind: DraftKind, opened: TaskDraft, draft: TaskDraft): Change<Stamped>[] {
+  const recordsIn = (each: TaskDraft) => (kind === 'tasks' ? [each.task] : each[kind]);
+  return diffRecords<Stamped>(recordsIn(opened), recordsIn(draft)).filter(
+    ({ before, after }) => !before || !after || !looksAlike(kind, before, after),
+  );
+}
+
 export function hasDraftChanged(opened: TaskDraft, current: TaskDraft): boolean {
   const [before, after] = [cleaned(opened), cleaned(current)];
-  const listChanges = LISTS.flatMap((list) => diffRecords<Stamped>(before[list], after[list]));
-  return [{ before: before.task, after: after.task }, ...listChanges].some(isRealChange);
+  return DRAFT_KINDS.some((kind) => changesIn(kind, before, after).length > 0);
 }
 
-function carryOver<T extends Stamped>(records: T[], opened: T[], edited: T[]): T[] {
-  let result = records;
-  for (const { before, after } of diffRecords(opened, edited)) {
-    if (before && after) result = patchRecord(result, after.id, changedFields(before, after));
-    else if (after) result = result.filter(({ id }) => id !== after.id).concat(after);
-    else result = result.filter(({ id }) => id !== before?.id);
+function carryOver(project: Project, kind: DraftKind, changes: Change<Stamped>[]): Project {
+  const saved = new Map<string, Stamped | undefined>();
+  for (const change of changes) {
+    const { before, after } = change;
+    const current = before && after && latestVersion(project, kind, after.id);
+    saved.set(
+      idOf(change),
+      current ? withAspects(kind, current, after, changedAspects(kind, before, after)) : after,
+    );
   }
-  return result;
+  return withRecords(project, kind, replaceRecords(recordsOf(project, kind), saved));
 }
 
-function changedTaskFields(
-  { task: before }: TaskDraft,
-  { task, checklist }: TaskDraft,
-): Partial<Task> {
-  const { progress, done: _done, ...fields } = changedFields(before, task);
-  // Fields that must agree are saved together, and a checklist sets the progress by itself.
-  const hasNewDates = !isSameSpan(before, task) || before.isMilestone !== task.isMilestone;
-  const hasNewProgress = progress !== undefined && checklist.length === 0;
-  return {
-    ...fields,
-    ...(hasNewDates && { start: task.start, end: task.end, isMilestone: task.isMilestone }),
-    ...(hasNewProgress && { progress, done: task.done }),
-  };
+/** A dependency that the person has just set takes the place of one that synced in meanwhile. */
+function withoutRivals(project: Project, changes: Change<Stamped>[], draft: TaskDraft): Project {
+  const set = changes.flatMap((change) => byId(draft.dependencies).get(idOf(change)) ?? []);
+  if (set.length === 0) return project;
+  const dependencies = project.dependencies.filter(
+    ({ id, fromTaskId, toTaskId }) =>
+      toTaskId !== draft.task.id ||
+      !set.some((own) => own.fromTaskId === fromTaskId && own.id !== id),
+  );
+  return { ...project, dependencies };
+}
+
+/** Done covers the items that synced in while the editor was open, too. */
+function withAllChecked(project: Project, taskId: string): Project {
+  const checklist = project.checklist.map((item) =>
+    item.taskId === taskId && !item.checked ? { ...item, checked: true } : item,
+  );
+  return { ...project, checklist };
 }
 
 /**
- * Saves only what was changed in the editor, so that whatever synced in while it was open is kept.
- * A task that is not in the project, being new or deleted by someone else, is saved whole.
+ * Saves only the aspects that were changed in the editor, so that whatever else synced in while it
+ * was open is kept. A task that someone else has deleted meanwhile comes back whole.
  */
 export function saveDraft(openedDraft: TaskDraft, currentDraft: TaskDraft): Edit {
-  return (project, tools) => {
-    const draft = cleaned(currentDraft);
-    const { task } = draft;
-    const isPresent = project.tasks.some(({ id }) => id === task.id);
-    const opened = isPresent ? cleaned(openedDraft) : draftOf(project, task);
-    const { tasks } = isPresent ? project : addTasks([task])(project, tools);
-    const links = carryOver(project.dependencies, opened.dependencies, draft.dependencies);
+  const opened = cleaned(openedDraft);
+  const draft = cleaned(currentDraft);
+  // A checklist sets the progress by itself, which is nobody's edit.
+  if (draft.checklist.length > 0) {
+    draft.task = withAspects('tasks', draft.task, opened.task, ['progress']);
+  }
 
-    const saved = {
-      ...project,
-      tasks: patchRecord(tasks, task.id, changedTaskFields(opened, draft)),
-      checklist: carryOver(project.checklist, opened.checklist, draft.checklist),
-      reminders: carryOver(project.reminders, opened.reminders, draft.reminders),
-      images: carryOver(project.images, opened.images, draft.images),
-    };
-    if (links === project.dependencies) return saved;
-    return withoutOrphans({ ...saved, dependencies: withoutRepeatedLinks(links) });
-  };
+  return havingSeen(opened.seen, (project, context) => {
+    let saved = project;
+    let known = opened;
+    if (!project.tasks.some(({ id }) => id === draft.task.id)) {
+      const deleted = latestVersion(project, 'tasks', draft.task.id);
+      if (deleted) {
+        saved = repair({ ...project, tasks: project.tasks.concat(deleted) }, project);
+      } else {
+        saved = addTasks([draft.task])(project, context);
+        known = draftOf(project, draft.task);
+      }
+    }
+    saved = withoutRivals(saved, changesIn('dependencies', known, draft), draft);
+    for (const kind of DRAFT_KINDS) saved = carryOver(saved, kind, changesIn(kind, known, draft));
+    if (currentDraft.task.done && !opened.task.done) saved = withAllChecked(saved, draft.task.id);
+    return saved.dependencies === project.dependencies ? saved : withoutOrphans(saved);
+  });
 }
 
 /** The editor's Done switch, without the editor. */

@@ -5,9 +5,9 @@ import type { Stamped, Task } from '@/types/records.types';
 
 /** Adds tasks at the end of their phase. */
 export function addTasks(tasks: Task[]): Edit {
-  return (project) => ({
+  return (project, { deviceId }) => ({
     ...project,
-    tasks: insertInOrder(project.tasks, project.tasks.length, tasks),
+    tasks: insertInOrder(project.tasks, project.tasks.length, tasks, deviceId),
   });
 }
 
@@ -17,7 +17,7 @@ export function updateTask(taskId: string, fields: Partial<Task>): Edit {
 
 /** The copy goes under the original, with its checklist and reminders but no links or images. */
 export function duplicateTask(taskId: string): Edit {
-  return (project, { newId }) => {
+  return (project, { newId, deviceId }) => {
     const index = project.tasks.findIndex((task) => task.id === taskId);
     if (index < 0) return project;
     const copy = { ...project.tasks[index], id: newId() };
@@ -29,7 +29,7 @@ export function duplicateTask(taskId: string): Edit {
 
     return {
       ...project,
-      tasks: insertInOrder(project.tasks, index + 1, [copy]),
+      tasks: insertInOrder(project.tasks, index + 1, [copy], deviceId),
       checklist: withCopies(project.checklist),
       reminders: withCopies(project.reminders),
     };

@@ -1,8 +1,8 @@
-import { downstreamIds } from '@/planning/graph';
-import { fieldTexts } from '@/planning/merge/fieldTexts';
-import { linkLike } from '@/planning/merge/links';
-import { ownerIdsOf } from '@/planning/merge/versions';
-import { byId, recordsOf } from '@/planning/records';
+import { changedAspects } from '@/planning/aspects';
+import { dependencyBetween, downstreamIds } from '@/planning/graph';
+import { hasChecklist } from '@/planning/progress';
+import { aspectTexts, recordTitle, type Texts } from '@/planning/recordTexts';
+import { byId, hasItsTasks, latestVersion, recordsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, RecordsByKind } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
@@ -11,56 +11,35 @@ import type { DateText } from '@/utils/dateText';
 type AnyRecord = RecordsByKind[RecordKind];
 
 export interface ConflictDescription {
-  /** Such as `Reminder of "Tiling"`. */
   title: string;
   reason: string;
   /** Empty when the two versions have since come to read the same. */
   differences: { label: string; yours: string; now: string }[];
 }
 
-const KIND_NAMES: Record<RecordKind, string> = {
-  settings: 'Settings of',
-  phases: 'Phase',
-  tasks: 'Task',
-  checklist: 'Checklist item',
-  dependencies: 'Dependency',
-  reminders: 'Reminder',
-  images: 'Image',
-  baselines: 'Baseline',
-};
-
-function currentVersion({ kind, mine, recordId }: Conflict, project: Project) {
-  if (kind === 'dependencies' && mine) return linkLike(project, mine);
+/** What stands in the plan in place of the set-aside version. */
+function rivalOf({ kind, mine, recordId }: Conflict, project: Project): AnyRecord | undefined {
+  if (kind === 'dependencies' && mine) return dependencyBetween(project.dependencies, mine);
   return byId(recordsOf(project, kind)).get(recordId) as AnyRecord | undefined;
 }
 
-function titleOf({ kind, tasks }: Conflict, record: AnyRecord | undefined, project: Project) {
-  if (!record) return KIND_NAMES[kind];
-  if ('name' in record) return `${KIND_NAMES[kind]} "${record.name}"`;
-  const [first, second] = ownerIdsOf(record).map(
-    (id) => (byId(project.tasks).get(id) ?? byId(tasks).get(id))?.name,
-  );
-  if (second) return `${KIND_NAMES[kind]} from "${first}" to "${second}"`;
-  if ('text' in record) return `${KIND_NAMES[kind]} "${record.text}" of "${first}"`;
-  return first ? `${KIND_NAMES[kind]} of "${first}"` : KIND_NAMES[kind];
-}
-
-function whyDropped({ kind, mine }: Conflict, project: Project): string {
-  if (kind !== 'dependencies' || !mine) return 'It was removed when someone else deleted its task.';
-  if (linkLike(project, mine)) return 'Someone else linked the same two tasks first.';
-  if (!downstreamIds(project.dependencies, mine.toTaskId).has(mine.fromTaskId)) {
-    return "It didn't fit with someone else's changes at the time.";
-  }
-  return "With someone else's links it would make a loop. Restoring yours removes the newest of those.";
-}
-
-function reasonFor(conflict: Conflict, current: AnyRecord | undefined, project: Project): string {
-  if (conflict.tasks.some(({ id }) => !byId(project.tasks).has(id))) {
+function reasonFor(conflict: Conflict, rival: AnyRecord | undefined, project: Project): string {
+  const { kind, mine, aspect, recordId } = conflict;
+  if (!mine) return 'Someone else changed this before they saw that you had deleted it.';
+  if (!hasItsTasks(project, mine)) {
     return 'Someone else deleted its task. Restoring yours brings the task back.';
   }
-  if (conflict.cause === 'dropped') return whyDropped(conflict, project);
-  if (!conflict.mine) return 'Someone else changed this before they saw that you had deleted it.';
-  return `Someone else ${current ? 'changed' : 'deleted'} this before they saw your change.`;
+  if (rival && rival.id !== recordId) return 'Someone else added the same dependency first.';
+  if (aspect === 'progress' && hasChecklist(project, recordId)) {
+    return 'Someone else gave it a checklist, which now sets its progress.';
+  }
+  if (rival) return 'Someone else changed this before they saw your change.';
+  const closesLoop =
+    kind === 'dependencies' &&
+    downstreamIds(project.dependencies, mine.toTaskId).has(mine.fromTaskId);
+  return closesLoop
+    ? "With someone else's dependencies it would make a loop. Restoring yours removes the newest of those."
+    : 'Someone else deleted this before they saw your work on it. Restoring brings all of it back.';
 }
 
 export function describeConflict(
@@ -68,19 +47,23 @@ export function describeConflict(
   project: Project,
   dates: DateText,
 ): ConflictDescription {
-  const { kind, mine } = conflict;
-  const current = currentVersion(conflict, project);
-  const title = titleOf(conflict, mine ?? current, project);
-  const reason = reasonFor(conflict, current, project);
+  const { kind, mine, aspect, recordId } = conflict;
+  const rival = rivalOf(conflict, project);
+  const named = latestVersion(project, kind, recordId) ?? mine;
 
-  function textsOf(record: AnyRecord | null | undefined): Record<string, string> {
+  function textsOf(record: AnyRecord | null | undefined): Texts {
     if (!record) return { Status: 'Deleted' };
-    return mine && current ? fieldTexts(kind, record, project, dates) : { Status: 'In the plan' };
+    if (!mine || !rival) return { Status: 'In the plan' };
+    const aspects = aspect ? [aspect] : changedAspects(kind, mine, rival);
+    return aspectTexts(kind, record, aspects, project, dates);
   }
 
-  const [yours, now] = [textsOf(mine), textsOf(current)];
-  const differences = Object.keys(yours)
-    .filter((label) => yours[label] !== now[label])
-    .map((label) => ({ label, yours: yours[label], now: now[label] }));
-  return { title, reason, differences };
+  const [yours, now] = [textsOf(mine), textsOf(rival)];
+  return {
+    title: named ? recordTitle(kind, named, project) : 'Something that you deleted',
+    reason: reasonFor(conflict, rival, project),
+    differences: Object.keys(yours)
+      .filter((label) => yours[label] !== now[label])
+      .map((label) => ({ label, yours: yours[label], now: now[label] })),
+  };
 }

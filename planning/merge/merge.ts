@@ -1,53 +1,63 @@
-import { diffProjects } from '@/planning/changes';
-import { findConflicts, withConflicts } from '@/planning/merge/conflicts';
-import { withoutClashes } from '@/planning/merge/links';
+import { conflictsAfterMerge } from '@/planning/merge/findConflicts';
 import { newestOfEach } from '@/planning/merge/newest';
 import { overrunDays, pushTasks } from '@/planning/pushing';
-import { RECORD_KINDS, byId, withoutOrphans } from '@/planning/records';
+import { RECORD_KINDS, byId, recordsOf } from '@/planning/records';
+import { repair } from '@/planning/repair';
 import { tidy } from '@/planning/settle';
-import { nextEditTime } from '@/planning/stamps';
-import type { WorkCalendar } from '@/types/calendar.types';
+import { arrivalOf, compareStamps, nextEditTime } from '@/planning/stamps';
 import type { EditContext } from '@/types/edit.types';
-import type { Project } from '@/types/project.types';
-import type {
-  Dependency,
-  ProjectSettings,
-  RecordKind,
-  Stamped,
-  Tombstone,
-} from '@/types/records.types';
+import type { Project, Seen } from '@/types/project.types';
+import type { Dependency } from '@/types/records.types';
+import { isEqual } from '@/utils/isEqual';
 
-interface MergeContext extends Pick<EditContext, 'deviceId' | 'now'> {
-  calendarFor(settings: ProjectSettings): WorkCalendar;
-}
+type MergeContext = Pick<EditContext, 'deviceId' | 'now' | 'calendarFor'>;
 
 /**
- * Dropping is nobody's edit, so the tombstone takes the record's own time and author: every device
- * makes the same one, and the author can recognise it. Nobody else need have seen that last edit,
- * so whoever brings the record back must not claim to have.
+ * Takes Drive's copy into this device's. Unchanged records keep their identity, and so does the
+ * project when Drive has nothing new.
  */
-function tombstoneForDropped({ id, stamp }: Stamped, kind: RecordKind): Tombstone {
-  const { [stamp.deviceId]: _lastEdit, ...seen } = stamp.seen;
-  return { id, kind, stamp: { ...stamp, seen } };
+export function mergeProjects(local: Project, remote: Project, context: MergeContext): Project {
+  const newest = newestOfEach(local, remote);
+  if (newest === local) return local;
+
+  const { dependencies } = newest;
+  const united = {
+    ...newest,
+    updatedAt: Math.max(local.updatedAt, remote.updatedAt),
+    seen: seenByEither(local.seen, remote.seen),
+    dependencies: dependencies === local.dependencies ? dependencies : oldestFirst(dependencies),
+  };
+  const merged = tidy(repair(united, local));
+  const conflicts = conflictsAfterMerge(local, merged, context.deviceId);
+  return withPushes({ ...merged, conflicts }, [local, remote], context);
 }
 
-/** Drops what two valid edits made impossible together. */
-function withoutMisfits(united: Project, local: Project): Project {
-  const fitted = withoutOrphans(united);
-  if (united.dependencies !== local.dependencies) {
-    fitted.dependencies = withoutClashes(fitted.dependencies);
+/** Whether a copy has every record and deletion exactly as the project has it. */
+export function holdsAllOf(copy: Project, project: Project): boolean {
+  function holds(held: { id: string }[], wanted: { id: string }[]) {
+    const index = byId(held);
+    return wanted.every((record) => isEqual(record, index.get(record.id)));
   }
-  const dropped = diffProjects(united, fitted);
-  const tombstones = RECORD_KINDS.flatMap((kind) =>
-    dropped[kind].map(({ before }) => tombstoneForDropped(before!, kind)),
+  return (
+    holds(copy.tombstones, project.tombstones) &&
+    RECORD_KINDS.every((kind) => holds(recordsOf(copy, kind), recordsOf(project, kind)))
   );
-  if (tombstones.length === 0) return united;
-  return { ...fitted, tombstones: united.tombstones.concat(tombstones) };
+}
+
+function seenByEither(ours: Seen, theirs: Seen): Seen {
+  const seen = { ...ours };
+  for (const [device, at] of Object.entries(theirs)) seen[device] = Math.max(at, ours[device] ?? 0);
+  return seen;
+}
+
+/** So that the repair drops the newest dependency of a loop, the same one on every device. */
+function oldestFirst(dependencies: Dependency[]): Dependency[] {
+  return dependencies.slice().sort((a, b) => compareStamps(arrivalOf(a), arrivalOf(b)));
 }
 
 /**
- * Pushes where the merge broke a link. One that was as broken on either side, as after a change of
- * calendar, is left alone, or merely syncing would move tasks.
+ * Pushes where the merge broke a dependency. One that was as broken on either side, as after a
+ * change of calendar, is left alone, or merely syncing would move tasks.
  */
 function withPushes(
   merged: Project,
@@ -56,36 +66,23 @@ function withPushes(
 ): Project {
   const calendar = calendarFor(merged.settings);
 
-  function overrunIn(project: Project, link: Dependency | undefined): number {
-    if (!link) return 0;
+  function overrunIn(project: Project, dependency: Dependency | undefined): number {
+    if (!dependency) return 0;
     const tasks = byId(project.tasks);
-    const to = tasks.get(link.toTaskId)!;
-    return to.isFixed ? 0 : overrunDays(calendar, tasks.get(link.fromTaskId)!, to, link.lagDays);
+    const to = tasks.get(dependency.toTaskId)!;
+    if (to.isFixed) return 0;
+    return overrunDays(calendar, tasks.get(dependency.fromTaskId)!, to, dependency.lagDays);
   }
 
-  const broken = merged.dependencies.filter((link) => {
-    const days = overrunIn(merged, link);
+  const broken = merged.dependencies.filter((dependency) => {
+    const days = overrunIn(merged, dependency);
     return (
       days > 0 &&
-      sides.every((side) => overrunIn(side, byId(side.dependencies).get(link.id)) < days)
+      sides.every((side) => overrunIn(side, byId(side.dependencies).get(dependency.id)) < days)
     );
   });
   if (broken.length === 0) return merged;
   const later = { ...merged, updatedAt: nextEditTime(merged, now) };
-  const lateIds = broken.map((link) => link.toTaskId);
+  const lateIds = broken.map((dependency) => dependency.toTaskId);
   return { ...later, tasks: pushTasks(later, lateIds, calendar) };
-}
-
-/**
- * Takes Drive's copy into this device's. Unchanged records keep their identity, and so does the
- * project when Drive has nothing new.
- */
-export function mergeProjects(local: Project, remote: Project, context: MergeContext): Project {
-  const united = newestOfEach(local, remote);
-  const isUnchanged = RECORD_KINDS.every((kind) => united[kind] === local[kind]);
-  if (isUnchanged && united.tombstones === local.tombstones) return local;
-
-  const fitted = withoutMisfits(united, local);
-  const conflicts = withConflicts(local.conflicts, findConflicts(local, fitted, context));
-  return withPushes(tidy({ ...fitted, conflicts }), [local, remote], context);
 }

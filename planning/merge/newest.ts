@@ -1,62 +1,96 @@
+import { changedAspects, valuesOf, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
-import {
-  compareStamps,
-  compareText,
-  fingerprint,
-  isEqual,
-  pushedAtOf,
-} from '@/planning/merge/versions';
-import { RECORD_KINDS, byId, keepWhere, recordsOf, withRecords } from '@/planning/records';
+import { hasChecklist } from '@/planning/progress';
+import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
+import { compareStamps, compareText, lastEditTime, newerStamp, stampOf } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
-import type { ChecklistItem, Stamped } from '@/types/records.types';
-import { memoize } from '@/utils/memoize';
+import type { RecordKind, Stamp, Stamped, Stamps, Tombstone } from '@/types/records.types';
 
-const taskIdsIn = memoize((items: ChecklistItem[]) => new Set(items.map((item) => item.taskId)));
+type Version = Stamped & { pushedAt?: number };
 
-/**
- * The last tie-break. Progress that a checklist sets is worked out again after the merge, so it
- * ranks below any that stands on its own, and two such values are a draw.
- */
-function contentRank(record: Stamped, project: Project): string {
-  const isComputed = taskIdsIn(project.checklist).has(record.id);
-  return fingerprint(isComputed ? { ...record, done: false, progress: -1 } : record);
+/** Gives back `ours` when they have nothing newer. */
+function newerStamps(ours: Stamps, theirs: Stamps): Stamps {
+  let stamps = ours;
+  for (const name in theirs) {
+    const newer = newerStamp(ours[name], theirs[name]);
+    if (newer === theirs[name] && newer !== ours[name]) stamps = { ...stamps, [name]: newer };
+  }
+  return stamps;
 }
 
-/** The newest version of every record, or its tombstone. Absence never means deletion. */
+/** Above 0 when their version of an aspect is the newer. A push counts only under the same edit. */
+function leadOf(theirs: Version, ours: Version, aspect: string): number {
+  const lead = compareStamps(stampOf(theirs, aspect), stampOf(ours, aspect));
+  return lead || (aspect === 'dates' ? (theirs.pushedAt ?? 0) - (ours.pushedAt ?? 0) : 0);
+}
+
+/**
+ * The newest version of every aspect of every record. A record is deleted when no edit of it is
+ * newer than its deletion. Absence never means deletion.
+ */
 export function newestOfEach(local: Project, remote: Project): Project {
-  function isNewer(theirs: Stamped, ours: Stamped): boolean {
-    const lead = compareStamps(theirs, ours) || pushedAtOf(theirs) - pushedAtOf(ours);
-    if (lead !== 0 || isEqual(theirs, ours)) return lead > 0;
-    return compareText(contentRank(theirs, remote), contentRank(ours, local)) > 0;
+  /**
+   * Equal stamps can carry unequal values: progress that a checklist has set, or the edits of two
+   * phones restored from one backup. Progress that stands on its own beats any that a checklist
+   * will set again, and otherwise any rule will do that every device follows.
+   */
+  function winsTie(kind: RecordKind, theirs: Version, ours: Version, aspect: string): boolean {
+    if (aspect === 'progress' && hasChecklist(remote, theirs.id)) return false;
+    if (aspect === 'progress' && hasChecklist(local, ours.id)) return true;
+    const textOf = (version: Version) => JSON.stringify(valuesOf(kind, version, aspect));
+    return compareText(textOf(theirs), textOf(ours)) > 0;
   }
 
-  function unite<T extends Stamped>(ours: T[], theirs: T[]): T[] {
-    const held = byId(ours);
-    const winners = new Map<string, T>();
-    for (const record of theirs) {
-      const rival = held.get(record.id);
-      if (!rival || isNewer(record, rival)) winners.set(record.id, record);
-    }
-    return replaceRecords(ours, winners);
-  }
-
-  const tombstones = unite(local.tombstones, remote.tombstones);
-  const buried = byId(tombstones);
-  const outlived = new Set<Stamped>();
-  let united = local;
-  for (const kind of RECORD_KINDS) {
-    const live = keepWhere(unite(recordsOf(local, kind), recordsOf(remote, kind)), (record) => {
-      const tombstone = buried.get(record.id);
-      if (!tombstone) return true;
-      if (kind !== 'settings' && compareStamps(tombstone, record) >= 0) return false;
-      outlived.add(tombstone);
-      return true;
+  function mergeRecord(kind: RecordKind, ours: Version, theirs: Version): Version {
+    const stamps = newerStamps(ours.stamps, theirs.stamps);
+    const won = changedAspects(kind, ours, theirs).filter((aspect) => {
+      const lead = leadOf(theirs, ours, aspect);
+      return lead === 0 ? winsTie(kind, theirs, ours, aspect) : lead > 0;
     });
-    united = withRecords(united, kind, live);
+    const hasNewPush = theirs.pushedAt !== ours.pushedAt && leadOf(theirs, ours, 'dates') > 0;
+    if (stamps === ours.stamps && won.length === 0 && !hasNewPush) return ours;
+
+    const merged = withAspects(kind, ours, theirs, won);
+    merged.stamps = stamps;
+    if (hasNewPush) merged.pushedAt = theirs.pushedAt;
+    return merged;
   }
-  return {
-    ...united,
-    updatedAt: Math.max(local.updatedAt, remote.updatedAt),
-    tombstones: keepWhere(tombstones, (tombstone) => !outlived.has(tombstone)),
-  };
+
+  const ourTombstones = byId(local.tombstones);
+  const tombstones = new Map<string, Tombstone | undefined>();
+
+  function mergeKind(kind: RecordKind): Stamped[] {
+    const ourRecords = byId(recordsOf(local, kind));
+    const records = new Map<string, Stamped | undefined>();
+
+    function take(id: string, theirs: Stamped | null, theirDeletion: Stamp | null) {
+      const tombstone = ourTombstones.get(id);
+      const ours = ourRecords.get(id) ?? tombstone?.record ?? null;
+      const ourDeletion = tombstone?.stamp ?? null;
+      const record = ours && theirs ? mergeRecord(kind, ours, theirs) : (ours ?? theirs);
+      const stamp = standingDeletion(record, ourDeletion, theirDeletion);
+      if (record === ours && stamp === ourDeletion) return;
+      records.set(id, stamp || !record ? undefined : record);
+      if (stamp) tombstones.set(id, { id, kind, stamp, record });
+      else if (tombstone) tombstones.set(id, undefined);
+    }
+
+    for (const record of recordsOf(remote, kind)) take(record.id, record, null);
+    for (const tombstone of remote.tombstones) {
+      if (tombstone.kind === kind) take(tombstone.id, tombstone.record, tombstone.stamp);
+    }
+    return replaceRecords(recordsOf(local, kind), records);
+  }
+
+  let merged = local;
+  for (const kind of RECORD_KINDS) merged = withRecords(merged, kind, mergeKind(kind));
+  const hasSameRecords = RECORD_KINDS.every((kind) => merged[kind] === local[kind]);
+  if (hasSameRecords && tombstones.size === 0) return local;
+  return { ...merged, tombstones: replaceRecords(local.tombstones, tombstones) };
+}
+
+/** The newer of two deletions, unless the record has been edited since. */
+function standingDeletion(record: Stamped | null, ours: Stamp | null, theirs: Stamp | null) {
+  const deletion = ours && theirs ? newerStamp(ours, theirs) : (ours ?? theirs);
+  return deletion && record && lastEditTime(record) > deletion.at ? null : deletion;
 }

@@ -1,7 +1,6 @@
 import {
-  joinParts,
   readHead,
-  readPart,
+  readProject,
   readSummary,
   splitIntoParts,
   writeHead,
@@ -53,10 +52,10 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
   async function read(text?: string | null): Promise<Saved> {
     if (!text) throw new Error('The head is missing');
     const head = readHead(text);
-    const parts = await Promise.all(
-      head.parts.map(async (part) => readPart(part, await store.getItem(partKey(id, part.number)))),
+    const texts = await Promise.all(
+      head.parts.map(({ number }) => store.getItem(partKey(id, number))),
     );
-    const project = joinParts(head, parts);
+    const { project, parts } = readProject(head, texts);
     const editedAt = head.editedAt ?? project.updatedAt;
     return { project, parts, partNumbers: numbersOf(head.parts), head: text, editedAt };
   }

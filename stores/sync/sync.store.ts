@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Refusal } from '@/planning/allowance';
-import { restoreVersion } from '@/planning/merge/conflicts';
 import { PlanError } from '@/planning/planError';
 import { DriveError } from '@/services/drive/driveError';
 import { createAccount } from '@/stores/sync/account';
@@ -48,8 +46,6 @@ interface SyncStoreState {
   /** Neither of these fails: trouble shows in the project's status. */
   syncNow(projectId: string): Promise<void>;
   syncAll(): Promise<void>;
-  restoreConflict(projectId: string, conflictId: string): Refusal | null;
-  dismissConflicts(projectId: string, conflictIds: string[]): void;
   setOpenProject(projectId: string | null): void;
   /** Syncs whenever it is due, until the returned function is called. */
   watch(): () => void;
@@ -113,24 +109,6 @@ export function createSyncStore(context: SyncContext) {
       }),
       syncNow: async (projectId) => void (await scheduler.sync(projectId)),
       syncAll: scheduler.syncAll,
-
-      restoreConflict(projectId, conflictId) {
-        const { loaded, edit } = projects.getState();
-        const conflict = loaded[projectId]?.conflicts.find(({ id }) => id === conflictId);
-        if (!conflict) return null;
-        const result = edit(projectId, restoreVersion(conflict));
-        if ('refusal' in result) return result.refusal;
-        get().dismissConflicts(projectId, [conflictId]);
-        return null;
-      },
-
-      dismissConflicts(projectId, conflictIds) {
-        const { loaded, put } = projects.getState();
-        const project = loaded[projectId];
-        if (!project) return;
-        const dismissed = new Set(conflictIds);
-        put({ ...project, conflicts: project.conflicts.filter(({ id }) => !dismissed.has(id)) });
-      },
 
       setOpenProject(openProjectId) {
         set({ openProjectId });

@@ -3,8 +3,7 @@ import { readImagePack, writeImagePack, type ImagePack } from '@/formats/drive/i
 import { NewerFormatError, readEnvelope } from '@/formats/envelope/read';
 import { writeEnvelope } from '@/formats/envelope/write';
 import { refuseProject } from '@/planning/allowance';
-import { mergeProjects } from '@/planning/merge/merge';
-import { holdsAllOf } from '@/planning/merge/versions';
+import { holdsAllOf, mergeProjects } from '@/planning/merge/merge';
 import { byId } from '@/planning/records';
 import { DriveError, allowing } from '@/services/drive/driveError';
 import { requireDrive, type SharedProject, type SyncContext } from '@/stores/sync/context';
@@ -37,6 +36,7 @@ export async function syncProject(sync: Sync) {
     if (!file.canEdit) throw new DriveError('readOnly');
     // Every upload of edits begins here. What is edited from now on waits for the next sync.
     const outgoing = shared.project();
+    sync.projects.getState().markSent(outgoing.id);
     // Images go first, so that nobody receives a record before its picture.
     if (outdatedPack) await uploadImages(sync, outgoing, outdatedPack).catch(postpone);
     await uploadPlan(sync, outgoing);

@@ -34,7 +34,7 @@ describe('writing', () => {
     const json = gunzipSync(Buffer.from(link.slice(PREFIX.length), 'base64url')).toString();
 
     expect(link).toMatch(/^spanwise:\/\/import#[\w-]+$/);
-    expect(JSON.parse(json)).toMatchObject({ formatVersion: 1, project: { name: 'Kitchen' } });
+    expect(JSON.parse(json)).toMatchObject({ formatVersion: 2, project: { name: 'Kitchen' } });
   });
 
   test('60 tasks without notes make a link under 4,000 characters', () => {
@@ -126,6 +126,6 @@ describe('refusals', () => {
   });
 
   test('a link of a newer format asks for an update', () => {
-    expect(() => readLink(linkOf('{"formatVersion":2}'))).toThrow('Update the app');
+    expect(() => readLink(linkOf('{"formatVersion":3}'))).toThrow('Update the app');
   });
 });

@@ -56,7 +56,7 @@ test('a pushed task keeps its stamp, because nobody edited it', () => {
   const after = edited(pair, updateTask('A', { end: day('2027-05-08') }));
 
   expect(taskNamed(after, 'B')).toMatchObject({
-    stamp: taskNamed(pair, 'B').stamp,
+    stamps: taskNamed(pair, 'B').stamps,
     pushedAt: after.updatedAt,
   });
 });

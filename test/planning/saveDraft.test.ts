@@ -37,7 +37,7 @@ test('checking an item does not count as an edit of its task', () => {
 
   const saved = edited(project, saveDraft(opened, checked));
 
-  expect(saved.tasks[0]).toMatchObject({ done: true, stamp: project.tasks[0].stamp });
+  expect(saved.tasks[0]).toMatchObject({ done: true, stamps: project.tasks[0].stamps });
 });
 
 test('removing the last item keeps the progress', () => {

@@ -79,10 +79,8 @@ test('an image that a merge set aside is kept', async () => {
     id: 'conflict',
     kind: 'images',
     recordId: tiles.id,
-    cause: 'dropped',
+    aspect: null,
     mine: tiles,
-    tasks: [],
-    foundAt: NOW,
   };
   const app = await launch(await aDiskWith([{ ...bare, conflicts: [conflict] }]));
 

@@ -1,7 +1,7 @@
 import { applyEdit } from '@/planning/applyEdit';
 import { calendarWithDaysOff, schedulingCalendar } from '@/planning/calendar';
 import { dayFromIso, isoFromDay } from '@/planning/days';
-import { ORDER_GAP } from '@/planning/ordering';
+import { orderAt } from '@/planning/ordering';
 import { UNSTAMPED, blankProject, blankTask } from '@/planning/records';
 import { tidy } from '@/planning/settle';
 import type { Span } from '@/types/calendar.types';
@@ -42,21 +42,21 @@ export function aTask({
 }
 
 export function aLink(fromTaskId: string, toTaskId: string, lagDays = 0): Dependency {
-  return { id: `${fromTaskId}>${toTaskId}`, stamp: UNSTAMPED, fromTaskId, toTaskId, lagDays };
+  return { id: `${fromTaskId}>${toTaskId}`, stamps: UNSTAMPED, fromTaskId, toTaskId, lagDays };
 }
 
 export function aPhase(name: string): Phase {
-  return { id: name, stamp: UNSTAMPED, name, order: 0 };
+  return { id: name, stamps: UNSTAMPED, name, order: '' };
 }
 
 export function anItem(taskId: string, text: string, checked = false): ChecklistItem {
-  return { id: `${taskId}:${text}`, stamp: UNSTAMPED, taskId, text, checked, order: 0 };
+  return { id: `${taskId}:${text}`, stamps: UNSTAMPED, taskId, text, checked, order: '' };
 }
 
 export function aReminder(taskId: string, fields: Partial<Reminder> = {}): Reminder {
   return {
     id: newId(),
-    stamp: UNSTAMPED,
+    stamps: UNSTAMPED,
     taskId,
     kind: 'start',
     time: '09:00',
@@ -69,7 +69,7 @@ export function anImage(taskId: string, fields: Partial<ImageAttachment> = {}): 
   const id = newId();
   return {
     id,
-    stamp: UNSTAMPED,
+    stamps: UNSTAMPED,
     taskId,
     fileName: `${id}.jpg`,
     width: 800,
@@ -87,7 +87,7 @@ type ProjectFields = Partial<Omit<Project, 'settings'>> & {
 /** Rows keep the order in which they are given. */
 export function aProject({ name = 'Kitchen', settings, ...rest }: ProjectFields = {}): Project {
   const numbered = <T>(records: T[] = []) =>
-    records.map((record, place) => ({ ...record, order: place * ORDER_GAP }));
+    records.map((record, place) => ({ ...record, order: orderAt(place) }));
   return tidy({
     ...blankProject(name, NOW, { name, ...settings }),
     ...rest,
@@ -98,8 +98,9 @@ export function aProject({ name = 'Kitchen', settings, ...rest }: ProjectFields 
 }
 
 export function aContext(project: Project, fields: Partial<EditContext> = {}): EditContext {
-  const calendar = schedulingCalendar(project.settings, []);
-  return { calendar, newId, deviceId: 'phone', now: NOW, ...fields };
+  const calendarFor = (settings: ProjectSettings) => schedulingCalendar(settings, []);
+  const calendar = calendarFor(project.settings);
+  return { calendar, calendarFor, newId, deviceId: 'phone', now: NOW, ...fields };
 }
 
 /** The project after an edit has taken the app's own path. */

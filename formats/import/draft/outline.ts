@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@/constants/limits';
 import { noteOn } from '@/formats/import/draft/rows';
 import { shorten } from '@/formats/import/text';
-import { ORDER_GAP } from '@/planning/ordering';
+import { orderAt } from '@/planning/ordering';
 import { UNSTAMPED } from '@/planning/records';
 import type { DraftRow, ImportNote } from '@/types/import.types';
 import type { Phase } from '@/types/records.types';
@@ -79,6 +79,6 @@ export function phasesOf(outline: Outline, notes: ImportNote[]): Phase[] {
           noteOn(row, 'shortened', `has its phase name cut to ${TEXT_LIMITS.phaseName} characters`),
         );
       }
-      return { id: ids.get(row)!, stamp: UNSTAMPED, name, order: place * ORDER_GAP };
+      return { id: ids.get(row)!, stamps: UNSTAMPED, name, order: orderAt(place) };
     });
 }

@@ -5,7 +5,7 @@ import { scheduleDraft } from '@/formats/import/draft/schedule';
 import { quoted, shorten } from '@/formats/import/text';
 import { YEAR_LIMIT_MESSAGE } from '@/planning/allowance';
 import { ALLOWED_DAYS } from '@/planning/days';
-import { ORDER_GAP } from '@/planning/ordering';
+import { orderAt } from '@/planning/ordering';
 import { progressFields, roundPercent } from '@/planning/progress';
 import { blankProject, blankTask } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
@@ -82,7 +82,7 @@ export function draftToProject(
       done,
       notes: shorten(row.notes, TEXT_LIMITS.notes),
       phaseId: parent ? outline.ids.get(parent)! : null,
-      order: place * ORDER_GAP,
+      order: orderAt(place),
     });
   });
 

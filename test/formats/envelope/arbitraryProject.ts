@@ -3,9 +3,11 @@ import * as fc from 'fast-check';
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { copyProject } from '@/planning/copyProject';
 import { ALLOWED_DAYS } from '@/planning/days';
+import { orderAt } from '@/planning/ordering';
 import { progressFields } from '@/planning/progress';
-import { BASELINE_ID, RECORD_KINDS, UNSTAMPED, blankProject } from '@/planning/records';
+import { BASELINE_ID, blankProject } from '@/planning/records';
 import { tidy } from '@/planning/settle';
+import { withLatestEdits } from '@/planning/stamps';
 import { NOW } from '@/test/support/builders';
 import type { Project } from '@/types/project.types';
 
@@ -15,15 +17,13 @@ const words = fc.string({ unit: 'binary', maxLength: 20 });
 const name = words.filter((text) => text.trim() !== '');
 const day = fc.integer({ min: ALLOWED_DAYS.start, max: ALLOWED_DAYS.end - 400 });
 const colour = fc.constantFrom('#abcdef', ...TASK_COLOURS.map(({ light }) => light));
-const order = fc.integer();
+const order = fc.integer().map(orderAt);
 const device = fc.constantFrom('phone', 'tablet');
-const stamp = fc.oneof(
-  fc.constant(UNSTAMPED),
-  fc.record({ updatedAt: upTo(NOW), deviceId: device, seen: fc.dictionary(device, upTo(NOW)) }),
-);
+const stamp = fc.record({ at: upTo(NOW), by: device, seen: fc.dictionary(device, upTo(NOW)) });
+const stamps = fc.dictionary(fc.constantFrom('added', 'name', 'dates'), stamp);
 
 const settings = fc.record({
-  stamp,
+  stamps,
   name,
   colour,
   workingDaysOnly: fc.boolean(),
@@ -47,7 +47,7 @@ const reminderTiming = fc.oneof(
 
 const taskWithParts = fc.record({
   own: fc.record({
-    stamp,
+    stamps,
     name,
     colour,
     order,
@@ -60,15 +60,15 @@ const taskWithParts = fc.record({
   }),
   length: upTo(400),
   progress: upTo(100),
-  items: few(fc.record({ stamp, order, text: name, checked: fc.boolean() })),
+  items: few(fc.record({ stamps, order, text: name, checked: fc.boolean() })),
   reminders: few(
-    fc.record({ stamp, time: fc.constantFrom('00:00', '23:59'), timing: reminderTiming }),
+    fc.record({ stamps, time: fc.constantFrom('00:00', '23:59'), timing: reminderTiming }),
   ),
-  links: fc.uniqueArray(fc.record({ stamp, from: upTo(7), lagDays: upTo(30) }), {
+  links: fc.uniqueArray(fc.record({ stamps, from: upTo(7), lagDays: upTo(30) }), {
     selector: ({ from }) => from,
     maxLength: 3,
   }),
-  images: few(fc.record({ stamp, width: upTo(4000), height: upTo(4000), createdAt: upTo(NOW) })),
+  images: few(fc.record({ stamps, width: upTo(4000), height: upTo(4000), createdAt: upTo(NOW) })),
 });
 
 function withIds<T>(prefix: string, records: T[]) {
@@ -79,10 +79,16 @@ function withIds<T>(prefix: string, records: T[]) {
 export const arbitraryProject: fc.Arbitrary<Project> = fc
   .record({
     settings,
-    phases: few(fc.record({ stamp, name, order })),
+    phases: few(fc.record({ stamps, name, order })),
     tasks: fc.array(taskWithParts, { maxLength: 8 }),
-    baselines: fc.array(fc.record({ stamp, savedOn: day }), { maxLength: 1 }),
-    tombstones: few(fc.record({ stamp, kind: fc.constantFrom(...RECORD_KINDS) })),
+    baselines: fc.array(fc.record({ stamps, savedOn: day }), { maxLength: 1 }),
+    tombstones: few(
+      fc.record({
+        stamp,
+        kind: fc.constant('phases' as const),
+        record: fc.option(fc.record({ id: name, stamps, name, order })),
+      }),
+    ),
   })
   .map((drawn) => {
     const tasks = withIds('task', drawn.tasks);
@@ -100,7 +106,7 @@ export const arbitraryProject: fc.Arbitrary<Project> = fc
     );
     const plannedIds = ['deleted-task', ...tasks.slice(1).map(({ id }) => id)];
 
-    return tidy({
+    return withLatestEdits({
       ...blankProject('project', NOW - 1000, drawn.settings),
       updatedAt: NOW,
       phases: withIds('phase', drawn.phases),
@@ -123,7 +129,8 @@ export const arbitraryProject: fc.Arbitrary<Project> = fc
         ),
       })),
     });
-  });
+  })
+  .map(tidy);
 
 /** What an import would make of a project, with ids that depend only on each record's place. */
 export function asImported(project: Project): Project {

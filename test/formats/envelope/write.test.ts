@@ -7,11 +7,11 @@ import { aProject, aTask, anImage } from '@/test/support/builders';
 
 const RUNS = { seed: 5, numRuns: 150 };
 
-const stamp = { updatedAt: Date.UTC(2027, 4, 1), deviceId: 'my-phone', seen: { 'my-phone': 1 } };
+const stamp = { at: Date.UTC(2027, 4, 1), by: 'my-phone' };
 const sharedProject = aProject({
-  tasks: [aTask({ name: 'Tiling', end: '2027-05-05', stamp })],
+  tasks: [aTask({ name: 'Tiling', end: '2027-05-05', stamps: { name: stamp } })],
   images: [anImage('Tiling', { fileName: 'my-photo.jpg' })],
-  tombstones: [{ id: 'my-deletion', kind: 'tasks', stamp }],
+  tombstones: [{ id: 'my-deletion', kind: 'tasks', stamp, record: aTask({ name: 'my-secret' }) }],
   collapsedPhaseIds: ['local-phase'],
   drive: {
     fileId: 'local-file',
@@ -76,7 +76,13 @@ test.each(['link', 'file'] as const)('a %s has no image, tombstone or device id'
   expect(writeEnvelope(sharedProject, purpose)).not.toContain('my-');
 });
 
-test.each(['link', 'file', 'drive'] as const)(
+test('a backup has the images and nothing deleted', () => {
+  const { project } = readEnvelope(writeEnvelope(sharedProject, 'backup'));
+
+  expect(project).toMatchObject({ images: [{ fileName: 'my-photo.jpg' }], tombstones: [] });
+});
+
+test.each(['link', 'file', 'backup', 'drive'] as const)(
   'what belongs to this device is left out of the %s envelope',
   (purpose) => {
     expect(writeEnvelope(sharedProject, purpose)).not.toContain('local-');

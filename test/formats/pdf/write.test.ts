@@ -190,7 +190,7 @@ describe('the chart', () => {
     const start = day('2027-04-20');
     const baseline = {
       id: BASELINE_ID,
-      stamp: UNSTAMPED,
+      stamps: UNSTAMPED,
       savedOn: start,
       spans: { Tiling: { start, end: start } },
     };

@@ -1,3 +1,4 @@
+import { dismissConflicts, restoreConflict } from '@/planning/edits/conflicts';
 import { addDependency } from '@/planning/edits/links';
 import { updateSettings } from '@/planning/edits/settings';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
@@ -5,7 +6,7 @@ import { describeConflict } from '@/planning/merge/describeConflict';
 import { aReminder, anItem, day } from '@/test/support/builders';
 import { aDiskWith } from '@/test/support/projectStores';
 import { adding, changing } from '@/test/support/sync/edits';
-import { ID, XENA, aKitchen, aPhone, syncInTurn, twoPhones } from '@/test/support/sync/phones';
+import { XENA, aKitchen, aPhone, syncInTurn, twoPhones } from '@/test/support/sync/phones';
 import type { Edit } from '@/types/edit.types';
 import { createDateText } from '@/utils/dateText';
 
@@ -23,7 +24,7 @@ async function clash(earlier: Edit, later: Edit, project = aKitchen()) {
   );
   async function restore() {
     for (const phone of [x, y]) {
-      for (const { id } of phone.project().conflicts) phone.state().restoreConflict(ID, id);
+      for (const conflict of phone.project().conflicts) phone.edit(restoreConflict(conflict));
     }
     await syncInTurn(x, y, x);
   }
@@ -31,27 +32,24 @@ async function clash(earlier: Edit, later: Edit, project = aKitchen()) {
 }
 
 const rename = updateTask('B', { name: 'Tile' });
-const lengthen = updateTask('B', { end: day('2027-05-10') });
+const renameAndLengthen = updateTask('B', { name: 'Paint', end: day('2027-05-10') });
 
 test('an edit that was overwritten unseen is offered to its author beside the winner', async () => {
-  const { x, onX, onY } = await clash(rename, lengthen);
+  const { x, onX, onY } = await clash(rename, renameAndLengthen);
 
   expect(x.status()).toMatchObject({ state: 'conflict', remedies: ['review'] });
   expect(onY).toEqual([]);
   expect(onX).toEqual([
     {
-      title: 'Task "Tile"',
+      title: 'Task "Paint"',
       reason: 'Someone else changed this before they saw your change.',
-      differences: [
-        { label: 'Name', yours: 'Tile', now: 'B' },
-        { label: 'Dates', yours: '6 May 2027 – 7 May 2027', now: '6 May 2027 – 10 May 2027' },
-      ],
+      differences: [{ label: 'Name', yours: 'Tile', now: 'Paint' }],
     },
   ]);
 });
 
 test('a restored version reaches the other phone and starts no new conflict', async () => {
-  const { x, y, restore } = await clash(rename, lengthen);
+  const { x, y, restore } = await clash(rename, renameAndLengthen);
 
   await restore();
 
@@ -59,17 +57,46 @@ test('a restored version reaches the other phone and starts no new conflict', as
   expect([x.status().state, y.status().state]).toEqual(['synced', 'synced']);
 });
 
+test('restoring changes only the one thing in dispute', async () => {
+  const { y, restore } = await clash(rename, renameAndLengthen);
+
+  await restore();
+
+  expect(y.project().tasks[1].end).toBe(day('2027-05-10'));
+});
+
+test.each([
+  ['Restore mine', restoreConflict],
+  ['Keep as it is', (conflict) => dismissConflicts([conflict])],
+])('undoing "%s" offers the edit again', async (_name, answer) => {
+  const { x } = await clash(rename, renameAndLengthen);
+  x.edit(answer(x.project().conflicts[0]));
+
+  x.undo();
+
+  expect(x.project().conflicts).toMatchObject([{ mine: { name: 'Tile' } }]);
+});
+
+test('a task with a dependency can be restored after a drop to Free', async () => {
+  const { x } = await clash(rename, deleteTasks(['B']));
+  x.dials.tier = 'free';
+
+  x.edit(restoreConflict(x.project().conflicts[0]));
+
+  expect(x.project().dependencies).toMatchObject([{ toTaskId: 'B' }]);
+});
+
 test('dismissing a conflict keeps the winner', async () => {
-  const { x } = await clash(rename, lengthen);
+  const { x } = await clash(rename, renameAndLengthen);
 
-  x.state().dismissConflicts(ID, [x.project().conflicts[0].id]);
+  x.edit(dismissConflicts(x.project().conflicts));
 
-  expect(x.project().tasks[1].name).toBe('B');
+  expect(x.project().tasks[1].name).toBe('Paint');
   expect(x.status().state).toBe('synced');
 });
 
 test('a conflict and the tie to Drive survive a restart', async () => {
-  const { world, x } = await clash(rename, lengthen);
+  const { world, x } = await clash(rename, renameAndLengthen);
 
   const restarted = await aPhone(world, XENA, { keyValue: await aDiskWith([x.project()]) });
 
@@ -100,9 +127,7 @@ test('an item added to a task that the other deleted comes back with its task', 
     adding('checklist', anItem('C', 'Seal')),
     deleteTasks(['C']),
   );
-  expect(onX).toMatchObject([
-    { title: 'Checklist item "Seal" of "C"', reason: expect.stringMatching(/deleted its task/) },
-  ]);
+  expect(onX).toMatchObject([{ title: 'Task "C"', reason: expect.stringMatching(/deleted this/) }]);
 
   await restore();
 
@@ -110,7 +135,7 @@ test('an item added to a task that the other deleted comes back with its task', 
   expect(y.project().checklist).toMatchObject([{ text: 'Seal' }]);
 });
 
-test('an edit that was dropped and then overwritten by an Undo is still offered', async () => {
+test('an edit inside a task that the other deleted and brought back is kept', async () => {
   const { x, y } = await twoPhones(aKitchen({ checklist: [anItem('C', 'Seal')] }));
   x.edit(deleteTasks(['C']));
   y.edit(changing('checklist', 'C:Seal', { text: 'Seal twice' }));
@@ -119,7 +144,7 @@ test('an edit that was dropped and then overwritten by an Undo is still offered'
   x.undo();
   await syncInTurn(x, y);
 
-  expect(y.project().conflicts).toMatchObject([{ mine: { text: 'Seal twice' } }]);
+  expect(y.project()).toMatchObject({ checklist: [{ text: 'Seal twice' }], conflicts: [] });
 });
 
 test('the newest link of a loop is dropped and offered to its author', async () => {
@@ -142,7 +167,7 @@ test('restoring a dropped link opens its loop at the newest other link', async (
 
 test('of two links between the same tasks, the dropped one can take the place of the other', async () => {
   const { x, onY, restore } = await clash(addDependency('B', 'C'), addDependency('B', 'C', 2));
-  expect(onY[0].differences).toEqual([{ label: 'Lag', yours: '2 days', now: '0 days' }]);
+  expect(onY[0].differences).toEqual([{ label: 'Gap', yours: '2 days', now: '0 days' }]);
 
   await restore();
 
@@ -152,12 +177,11 @@ test('of two links between the same tasks, the dropped one can take the place of
 test('settings are compared in words', async () => {
   const { onX } = await clash(
     updateSettings({ weekendDays: [5, 6] }),
-    updateSettings({ workingDaysOnly: true }),
+    updateSettings({ weekendDays: [0] }),
   );
 
   expect(onX[0].differences).toEqual([
-    { label: 'Working days only', yours: 'No', now: 'Yes' },
-    { label: 'Weekend', yours: 'Friday, Saturday', now: 'Sunday, Saturday' },
+    { label: 'Weekend', yours: 'Friday, Saturday', now: 'Sunday' },
   ]);
 });
 

@@ -143,7 +143,9 @@ test('a phase, a fixed date and a baseline survive a merge', async () => {
   const spans = { A: { start: day('2027-05-03'), end: day('2027-05-05') } };
   x.edit(adding('phases', aPhase('Walls')));
   x.edit(updateTask('B', { phaseId: 'Walls', isFixed: true }));
-  x.edit(adding('baselines', { id: BASELINE_ID, stamp: UNSTAMPED, savedOn: spans.A.start, spans }));
+  x.edit(
+    adding('baselines', { id: BASELINE_ID, stamps: UNSTAMPED, savedOn: spans.A.start, spans }),
+  );
   y.edit(lengthenA);
 
   await syncInTurn(x, y, x);

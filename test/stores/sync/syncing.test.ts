@@ -161,7 +161,7 @@ test.each([
   ['cut short', 'Unreadable', '{"formatVersion":1,"proj'],
   ['empty', 'Unreadable', ''],
   ["another project's", 'Unreadable', writeEnvelope(aProject({ name: 'Shed' }), 'drive')],
-  ['of a newer format', 'Update needed', '{"formatVersion":2}'],
+  ['of a newer format', 'Update needed', '{"formatVersion":3}'],
 ])('a file that is %s is never overwritten', async (_kind, label, text) => {
   const { x, y, file } = await twoPhones();
   await y.drive.client.upload(file.id, text);

@@ -1,0 +1,88 @@
+import type { RecordKind, RecordsByKind, Stamped } from '@/types/records.types';
+import { isEqual } from '@/utils/isEqual';
+
+type EditableField<Kind extends RecordKind> = Exclude<
+  keyof RecordsByKind[Kind],
+  keyof Stamped | 'pushedAt'
+>;
+
+/**
+ * The aspect that each field belongs to. An aspect is what a person thinks of as one thing, such as
+ * a task's dates. It is stamped, merged and undone as a whole, and apart from the others.
+ */
+const ASPECTS = {
+  settings: {
+    name: 'name',
+    colour: 'colour',
+    workingDaysOnly: 'workingDays',
+    holidayCountry: 'holidays',
+    holidayRegion: 'holidays',
+    weekendDays: 'weekend',
+    extraDaysOff: 'daysOff',
+    weekStart: 'weekStart',
+  },
+  phases: { name: 'name', order: 'place' },
+  tasks: {
+    name: 'name',
+    start: 'dates',
+    end: 'dates',
+    isMilestone: 'dates',
+    isFixed: 'dates',
+    progress: 'progress',
+    done: 'progress',
+    colour: 'colour',
+    notes: 'notes',
+    phaseId: 'place',
+    order: 'place',
+  },
+  checklist: { text: 'text', checked: 'checked', taskId: 'place', order: 'place' },
+  dependencies: { fromTaskId: 'gap', toTaskId: 'gap', lagDays: 'gap' },
+  reminders: { taskId: 'time', kind: 'time', time: 'time', customOffsetDays: 'time' },
+  images: { taskId: 'file', fileName: 'file', width: 'file', height: 'file', createdAt: 'file' },
+  baselines: { savedOn: 'dates', spans: 'dates' },
+} as const satisfies { [Kind in RecordKind]: Record<EditableField<Kind>, string> };
+
+export type AspectOf<Kind extends RecordKind> = string &
+  (typeof ASPECTS)[Kind][keyof (typeof ASPECTS)[Kind]];
+
+type Values = Stamped & Record<string, unknown>;
+
+/** The aspects in which two versions of a record differ. */
+export function changedAspects(kind: RecordKind, before: Stamped, after: Stamped): string[] {
+  const aspects: Record<string, string> = ASPECTS[kind];
+  const changed: string[] = [];
+  if (before === after) return changed;
+  for (const field in aspects) {
+    const old = (before as Values)[field];
+    const current = (after as Values)[field];
+    if (old === current || changed.includes(aspects[field]) || isEqual(old, current)) continue;
+    changed.push(aspects[field]);
+  }
+  return changed;
+}
+
+/** Whether a person could not tell two records apart. */
+export function looksAlike(kind: RecordKind, a: Stamped, b: Stamped): boolean {
+  return changedAspects(kind, a, b).length === 0;
+}
+
+/** A record with some aspects taken from another version of it. Its stamps stay. */
+export function withAspects<T extends Stamped>(
+  kind: RecordKind,
+  record: T,
+  source: Stamped,
+  taken: readonly string[],
+): T {
+  const aspects: Record<string, string> = ASPECTS[kind];
+  const result = { ...record };
+  for (const field in aspects) {
+    if (taken.includes(aspects[field])) (result as Values)[field] = (source as Values)[field];
+  }
+  return result;
+}
+
+export function valuesOf(kind: RecordKind, record: Stamped, aspect: string): unknown[] {
+  return Object.entries(ASPECTS[kind])
+    .filter(([, owner]) => owner === aspect)
+    .map(([field]) => (record as Values)[field]);
+}

@@ -1,0 +1,53 @@
+import { diffProjects, replaceRecords } from '@/planning/changes';
+import { withoutRepeatsOrLoops } from '@/planning/loops';
+import {
+  RECORD_KINDS,
+  hasItsTasks,
+  recordsOf,
+  withRecords,
+  withoutOrphans,
+} from '@/planning/records';
+import { NOBODY, lastEditTime } from '@/planning/stamps';
+import type { Project } from '@/types/project.types';
+import type { Stamped, Tombstone } from '@/types/records.types';
+
+/**
+ * Makes records that came together in a merge, an Undo or an import fit each other. What belongs to
+ * a task comes and goes with it, and of repeated or looping dependencies the last in the list is
+ * dropped. All that is taken out is in the tombstones. No date moves.
+ *
+ * `sound` is the project before, if there was one: dependencies as they were there need no check.
+ */
+export function repair(project: Project, sound?: Project): Project {
+  const tombstones = new Map<string, Tombstone | undefined>();
+  const returning = project.tombstones.filter(
+    ({ stamp, record }) => !stamp && record && hasItsTasks(project, record),
+  );
+  let whole = project;
+  for (const kind of RECORD_KINDS) {
+    const records = new Map<string, Stamped>();
+    for (const { id, record } of returning.filter((tombstone) => tombstone.kind === kind)) {
+      records.set(id, record!);
+      tombstones.set(id, undefined);
+    }
+    // A version that is already back in the plan is the later one.
+    if (records.size > 0) for (const { id } of recordsOf(whole, kind)) records.delete(id);
+    whole = withRecords(whole, kind, replaceRecords(recordsOf(whole, kind), records));
+  }
+
+  const repaired = withoutOrphans(whole);
+  if (repaired.dependencies !== sound?.dependencies) {
+    repaired.dependencies = withoutRepeatsOrLoops(repaired.dependencies);
+  }
+
+  const removed = diffProjects(whole, repaired);
+  for (const kind of RECORD_KINDS) {
+    for (const { before } of removed[kind]) {
+      const record = before!;
+      // A drop takes the record's own time, so that every device makes the same tombstone.
+      const stamp = hasItsTasks(project, record) ? { at: lastEditTime(record), by: NOBODY } : null;
+      tombstones.set(record.id, { id: record.id, kind, stamp, record });
+    }
+  }
+  return { ...repaired, tombstones: replaceRecords(project.tombstones, tombstones) };
+}
