@@ -37,7 +37,7 @@ const WAITING: SyncStatus = {
 const SYNCED: SyncStatus = {
   state: 'synced',
   label: 'Synced',
-  sentence: 'All your changes are on Google Drive.',
+  sentence: 'This plan is up to date on Google Drive.',
   remedies: ['syncNow'],
 };
 
