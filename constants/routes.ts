@@ -65,4 +65,5 @@ export interface Answers {
   Confirm: true;
   Choose: Option;
   PickPredecessor: string;
+  Upgrade: true;
 }

@@ -22,7 +22,7 @@ export function useAsk() {
 /** For the sheet that asks: closes it and hands over the answer. */
 export function useAnswer<Name extends keyof Answers>(): (answer: Answers[Name]) => void {
   const { askers } = useRuntime();
-  const { askId } = useRoute().params as { askId: string };
+  const { askId = '' }: { askId?: string } = useRoute().params ?? {};
   const close = useClose();
   useEffect(() => () => askers.get(askId)?.(undefined), [askers, askId]);
   return (answer) => {

@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 
-import { TIER_NAMES } from '@/constants/features';
+import { TIERS, TIER_NAMES } from '@/constants/features';
 import { useServices, useStores } from '@/hooks/useApp';
-import { useClose } from '@/hooks/useAppNavigation';
+import { useAnswer } from '@/hooks/useAsk';
 import type { StoreAnswer } from '@/stores/entitlement.store';
 import type { Offer, PaidTier } from '@/types/billing.types';
 import { logError } from '@/utils/log';
 
-export type Setback = 'unreachable' | 'cancelled' | 'nothingToRestore';
+type Setback = 'unreachable' | 'cancelled' | 'nothingToRestore';
 
-/** The Upgrade sheet's talk with the store. It closes the sheet once a tier is unlocked. */
+/** The Upgrade sheet's talk with the store. It closes the sheet once the tier asked for is owned. */
 export function useCheckout() {
   const { billing, device } = useServices();
   const { entitlement, messages } = useStores();
-  const close = useClose();
+  const finish = useAnswer<'Upgrade'>();
   const [offers, setOffers] = useState<Offer[] | null>(null);
   const [setback, setSetback] = useState<Setback | null>(null);
   const [isBusy, setBusy] = useState(false);
@@ -27,15 +27,18 @@ export function useCheckout() {
     });
   }, [billing, isAwaitingOffers]);
 
-  async function follow(request: Promise<StoreAnswer>, whenNothing: Setback) {
+  async function follow(request: Promise<StoreAnswer>, wanted: PaidTier, whenNotOwned: Setback) {
     setBusy(true);
     setSetback(null);
     const answer = await request;
     setBusy(false);
-    if (answer !== 'unlocked') return setSetback(answer === 'nothing' ? whenNothing : answer);
+    if (answer === 'unreachable') return setSetback(answer);
+    const { tier } = entitlement.getState();
+    const isOwned = answer === 'unlocked' && TIERS.indexOf(tier) >= TIERS.indexOf(wanted);
+    if (!isOwned) return setSetback(whenNotOwned);
     device.haptic('success');
-    messages.getState().say(`${TIER_NAMES[entitlement.getState().tier]} is unlocked`);
-    close();
+    messages.getState().say(`${TIER_NAMES[tier]} is unlocked`);
+    finish(true);
   }
 
   return {
@@ -44,7 +47,7 @@ export function useCheckout() {
     isBusy,
     isAwaitingOffers,
     retry: () => setSetback(null),
-    buy: (tier: PaidTier) => follow(entitlement.getState().buy(tier), 'cancelled'),
-    restore: () => follow(entitlement.getState().restore(), 'nothingToRestore'),
+    buy: (tier: PaidTier) => follow(entitlement.getState().buy(tier), tier, 'cancelled'),
+    restore: (tier: PaidTier) => follow(entitlement.getState().restore(), tier, 'nothingToRestore'),
   };
 }

@@ -2,6 +2,7 @@ import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsk } from '@/hooks/useAsk';
 import { useEditing } from '@/hooks/useEditing';
+import { useUpgradeThen } from '@/hooks/useUpgrade';
 import { allowsTasks } from '@/planning/allowance';
 import { addDependency } from '@/planning/edits/links';
 import { deleteTasks } from '@/planning/edits/tasks';
@@ -15,6 +16,7 @@ export function useRowActions(projectId: string) {
   const navigation = useAppNavigation();
   const { projects, views, entitlement } = useStores();
   const { edit } = useEditing(projectId);
+  const upgradeThen = useUpgradeThen();
   const ask = useAsk();
   const current = () => projects.getState().loaded[projectId];
   const select = (selectedId: string | null) => views.getState().change(projectId, { selectedId });
@@ -22,7 +24,7 @@ export function useRowActions(projectId: string) {
   function addTask(span?: Span, phaseId?: string) {
     const hasRoom = allowsTasks(entitlement.getState().tier, current().tasks.length + 1);
     if (hasRoom) navigation.navigate('TaskEditor', { projectId, span, phaseId });
-    else navigation.navigate('Upgrade', { feature: 'moreTasks' });
+    else void upgradeThen('moreTasks', () => addTask(span, phaseId));
   }
 
   /** In the phase that the user is working in. */

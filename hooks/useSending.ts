@@ -6,13 +6,13 @@ import { fileNameFor } from '@/formats/fileName';
 import { offerLink } from '@/formats/link';
 import { copyMessage } from '@/formats/linkMessage';
 import { writePrintout } from '@/formats/pdf/write';
-import { useServices } from '@/hooks/useApp';
+import { useServices, useStores } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCalendar, useHolidays } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { useProject } from '@/hooks/useProject';
 import { useSay } from '@/hooks/useSay';
-import { useHasFeature } from '@/hooks/useTier';
+import { tierIncludes } from '@/planning/allowance';
 import { calendarWithDaysOff } from '@/planning/calendar';
 
 const MIME_TYPES = {
@@ -30,6 +30,7 @@ type Extension = keyof typeof MIME_TYPES;
 export function useSending() {
   const project = useProject();
   const { files, printer, links, device } = useServices();
+  const { entitlement } = useStores();
   const say = useSay();
   const attempt = useAttempt();
   const { settings } = project;
@@ -40,7 +41,6 @@ export function useSending() {
     dateText: useDateText(),
     country: device.country,
     calendar,
-    showsLateness: useHasFeature('lateWarnings'),
   };
 
   const writers: Record<Extension, () => string> = {
@@ -57,7 +57,9 @@ export function useSending() {
 
   function printout() {
     const shadingCalendar = calendarWithDaysOff(settings, holidays);
-    return writePrintout(project, { ...printOptions, shadingCalendar });
+    // Read now, since the tier may have been bought after the tap.
+    const showsLateness = tierIncludes(entitlement.getState().tier, 'lateWarnings');
+    return writePrintout(project, { ...printOptions, shadingCalendar, showsLateness });
   }
 
   function shareLink() {

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import type { Feature } from '@/constants/features';
 import { useStores } from '@/hooks/useApp';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUpgradeThen } from '@/hooks/useUpgrade';
 import { tierIncludes } from '@/planning/allowance';
 import type { Tier } from '@/types/billing.types';
 
@@ -14,12 +14,10 @@ export function useHasFeature(feature: Feature): boolean {
   return tierIncludes(useTier(), feature);
 }
 
-/** Does something if the feature that it needs is unlocked, and otherwise opens Upgrade. */
+/** Does something at once if the feature that it needs is unlocked, and otherwise after Upgrade. */
 export function useGate() {
-  const navigation = useAppNavigation();
+  const upgradeThen = useUpgradeThen();
   const tier = useTier();
   return (feature: Feature | undefined, action: () => unknown) =>
-    feature && !tierIncludes(tier, feature)
-      ? navigation.navigate('Upgrade', { feature })
-      : action();
+    feature && !tierIncludes(tier, feature) ? upgradeThen(feature, action) : action();
 }

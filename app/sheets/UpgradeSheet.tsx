@@ -9,19 +9,20 @@ import { FREE_LIMITS } from '@/constants/limits';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useTier } from '@/hooks/useTier';
+import type { PaidTier } from '@/types/billing.types';
 import { countText } from '@/utils/countText';
 
-const SETBACKS = {
+const setbackTexts = (toRestore: PaidTier) => ({
   unreachable: {
     title: 'Try again later',
     detail: "The store can't be reached. What you own stays unlocked.",
   },
   cancelled: { title: 'Purchase cancelled', detail: 'Nothing has changed.' },
   nothingToRestore: {
-    title: 'No purchase found',
+    title: toRestore === 'pro' ? 'No Pro purchase was found' : 'No purchase was found',
     detail: 'Check that this device uses the store account that you bought with.',
   },
-};
+});
 
 const FREE_PLAN = `The free plan holds ${countText(FREE_LIMITS.projects, 'project')} with ${countText(FREE_LIMITS.tasks, 'task')}.`;
 
@@ -29,9 +30,10 @@ export function UpgradeSheet({ route }: ScreenProps<'Upgrade'>) {
   const owned = useTier();
   const { offers, setback, isBusy, isAwaitingOffers, retry, buy, restore } = useCheckout();
   const wanted = route.params && FEATURES[route.params.feature];
+  const toRestore = wanted?.tier ?? (owned === 'free' ? 'premium' : 'pro');
 
   const status = setback ? (
-    <Notice {...SETBACKS[setback]}>
+    <Notice {...setbackTexts(toRestore)[setback]}>
       {!offers && <ActionButton look="link" label="Retry" onPress={retry} />}
     </Notice>
   ) : (
@@ -55,7 +57,12 @@ export function UpgradeSheet({ route }: ScreenProps<'Upgrade'>) {
           onBuy={() => buy(tier)}
         />
       ))}
-      <ActionButton look="link" label="Restore purchases" disabled={isBusy} onPress={restore} />
+      <ActionButton
+        look="link"
+        label="Restore purchases"
+        disabled={isBusy}
+        onPress={() => restore(toRestore)}
+      />
     </Sheet>
   );
 }

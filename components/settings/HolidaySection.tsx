@@ -6,6 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { useAsk } from '@/hooks/useAsk';
 import { useToday } from '@/hooks/useDateText';
 import { useSettings } from '@/hooks/useSettings';
+import { useGate } from '@/hooks/useTier';
 import { partsOf } from '@/planning/days';
 import {
   coveredYears,
@@ -21,9 +22,13 @@ const CREDIT = 'From Nager.Date and date-holidays (CC BY-SA 4.0).';
 
 const optionOf = ({ code, name }: HolidayRegion) => ({ value: code, label: name });
 
+/** Choosing none takes holidays away, which every tier may do. */
+const featureFor = (choice: string | null) => (choice ? 'workingDays' : undefined);
+
 export function HolidaySection() {
   const { settings, change } = useSettings();
   const ask = useAsk();
+  const gate = useGate();
   const today = useToday();
   const country = findHolidayCountry(settings.holidayCountry);
   const usualRegion = country && defaultRegion(country.code);
@@ -40,25 +45,25 @@ export function HolidaySection() {
       chosen: settings.holidayCountry,
     });
     if (!option || option.value === settings.holidayCountry) return;
-    change({
-      holidayCountry: option.value,
-      holidayRegion: option.value && defaultRegion(option.value),
-    });
+    const { value } = option;
+    gate(featureFor(value), () =>
+      change({ holidayCountry: value, holidayRegion: value && defaultRegion(value) }),
+    );
   }
 
   async function chooseRegion(regions: HolidayRegion[]) {
     const options = [...(usualRegion ? [] : [NO_REGION]), ...regions.map(optionOf)];
     const option = await ask('Choose', { title: 'Region', options, chosen: region?.code ?? null });
-    if (option) change({ holidayRegion: option.value });
+    if (option) gate(featureFor(option.value), () => change({ holidayRegion: option.value }));
   }
 
   return (
-    <Section title="Public holidays">
+    <Section title="Public holidays" feature={country ? 'workingDays' : undefined}>
       <Panel isFlush>
         <MenuRow
           label="Holiday country"
           detail={country?.name ?? NO_COUNTRY.label}
-          feature="workingDays"
+          feature={country ? undefined : 'workingDays'}
           leadsOn
           onPress={() => void chooseCountry()}
         />
@@ -66,7 +71,6 @@ export function HolidaySection() {
           <MenuRow
             label="Region"
             detail={region?.name ?? NO_REGION.label}
-            feature="workingDays"
             leadsOn
             onPress={() => void chooseRegion(country.regions)}
           />

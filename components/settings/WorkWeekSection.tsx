@@ -32,10 +32,10 @@ export function WorkWeekSection() {
 
   function toggle(weekday: Weekday) {
     const weekend = new Set(settings.weekendDays);
-    if (!weekend.delete(weekday)) weekend.add(weekday);
-    if (weekend.size === oneWeek.length) {
-      say('A week needs at least one working day.');
-    } else change({ weekendDays: [...weekend].sort() });
+    const isAdded = !weekend.delete(weekday);
+    if (isAdded) weekend.add(weekday);
+    if (weekend.size === oneWeek.length) return say('A week needs at least one working day.');
+    gate(isAdded ? 'workingDays' : undefined, () => change({ weekendDays: [...weekend].sort() }));
   }
 
   return (
@@ -62,7 +62,7 @@ export function WorkWeekSection() {
               isRound
               label={dates.weekdayShort(day)}
               isChosen={settings.weekendDays.includes(weekdayOf(day))}
-              onPress={() => gate('workingDays', () => toggle(weekdayOf(day)))}
+              onPress={() => toggle(weekdayOf(day))}
             />
           ))}
         </Line>

@@ -70,7 +70,15 @@ test('Restore says so when there is no purchase', async () => {
 
   await app.press('Restore purchases');
 
-  expect(app.getByText('No purchase found')).toBeOnTheScreen();
+  expect(app.getByText('No purchase was found')).toBeOnTheScreen();
+});
+
+test('Restore says so when Pro is wanted and only Premium was bought', async () => {
+  const app = await openProject(aProject({ tasks: [aTask()] }), { tier: 'premium' });
+
+  await app.press('Share', 'Export PDF', 'Restore purchases');
+
+  expect(app.getByText('No Pro purchase was found')).toBeOnTheScreen();
 });
 
 test('the release billing shows "Try again later" and sells nothing', async () => {
