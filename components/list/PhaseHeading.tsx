@@ -1,45 +1,52 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { ReorderGrip } from '@/components/ui/ReorderGrip';
 import { Tappable } from '@/components/ui/Tappable';
-import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
-import { SIZE, SPACE } from '@/constants/theme';
+import { SIZE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { useRowActions } from '@/hooks/useRowActions';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { stepPhase } from '@/planning/edits/phases';
 import { type PhaseRow } from '@/planning/rows';
 
 interface PhaseHeadingProps {
   projectId: string;
   row: PhaseRow;
+  style: StyleProp<ViewStyle>;
 }
 
-export function PhaseHeading({ projectId, row }: PhaseHeadingProps) {
+export function PhaseHeading({ projectId, row, style }: PhaseHeadingProps) {
   const dates = useDateText();
   const { edit } = useEditing(projectId);
   const { togglePhase, openPhaseMenu } = useRowActions(projectId);
+  const lineCount = useWindowLayout().hasLargeText ? 2 : 1;
   const { name } = row.phase;
 
   return (
-    <Line gap={0} style={styles.item}>
+    <Line gap={0} style={style}>
       <Tappable
         aria-label={name}
         aria-expanded={!row.isCollapsed}
         onPress={() => togglePhase(row.id)}
-        style={fill}
+        onLongPress={() => openPhaseMenu(row.id)}
+        style={[fill, styles.heading]}
       >
-        <Line style={styles.heading}>
+        <View style={styles.chevron}>
           <Glyph name={row.isCollapsed ? 'forward' : 'down'} ink="muted" />
-          <TitleAndDetail
-            kind="title"
-            title={name}
-            detail={row.span ? `${dates.span(row.span)} · ${row.progress}% done` : 'No tasks'}
-          />
-        </Line>
+        </View>
+        <View style={fill}>
+          <Label kind="title" ink="phase" numberOfLines={lineCount}>
+            {name}
+          </Label>
+          <Label kind="small" ink="muted" numberOfLines={lineCount} adjustsFontSizeToFit>
+            {row.span ? `${dates.span(row.span)} · ${row.progress}% done` : 'No tasks'}
+          </Label>
+        </View>
       </Tappable>
       <GlyphButton
         icon="more"
@@ -52,6 +59,6 @@ export function PhaseHeading({ projectId, row }: PhaseHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingBottom: SPACE.sm },
-  heading: { minHeight: SIZE.target },
+  heading: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
+  chevron: { width: SIZE.target, alignItems: 'center' },
 });

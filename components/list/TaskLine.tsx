@@ -1,24 +1,32 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import { Label } from '@/components/ui/Label';
-import { Line } from '@/components/ui/Line';
+import { Line, fill } from '@/components/ui/Line';
 import { Meter } from '@/components/ui/Meter';
-import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { TOUCH } from '@/constants/chart';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { LATENESS_WORDS, describeTask, overrunText, type TaskState } from '@/planning/taskState';
 import type { Task } from '@/types/records.types';
 import { shadeFor } from '@/utils/colours';
 
-interface TaskLineProps extends Partial<TaskState> {
+const NAME_HEIGHT = 19;
+const DETAIL_HEIGHT = 16;
+
+/** The most height that a `TaskLine` needs at the system's text size. */
+export function useTaskLineHeight(): number {
+  const { fontScale, hasLargeText } = useWindowLayout();
+  const textHeight = (NAME_HEIGHT + DETAIL_HEIGHT) * (hasLargeText ? 2 : 1) * fontScale;
+  return Math.max(SIZE.target, Math.ceil(textHeight) + SPACE.sm);
+}
+
+interface TaskLineProps extends Partial<TaskState>, Omit<PressableProps, 'style'> {
   task: Task;
-  /** Said before the dates, where tasks of several projects stand together. */
+  /** Said after the dates, where tasks of several projects stand together. */
   projectName?: string;
-  onPress(): void;
-  onLongPress?(): void;
 }
 
 /** A task in words, as the List view, Today and Find show it. */
@@ -27,49 +35,90 @@ export function TaskLine({
   lateness = null,
   overrun = 0,
   projectName,
-  onPress,
-  onLongPress,
+  ...pressable
 }: TaskLineProps) {
   const palette = usePalette();
   const dates = useDateText();
-  const facts = [
-    projectName,
-    dates.span(task),
-    task.isMilestone && 'Milestone',
-    task.isFixed && 'Fixed',
-  ];
+  const { hasLargeText } = useWindowLayout();
+  const warnings = [
+    lateness && LATENESS_WORDS[lateness],
+    overrun > 0 && overrunText(overrun),
+  ].filter(Boolean);
+
+  const warning = warnings.length > 0 && (
+    <Label kind="tag" ink="danger" numberOfLines={1} style={styles.detail}>
+      {warnings.join(' · ')}
+    </Label>
+  );
+  const progress = task.isMilestone ? (
+    <Label kind="small" ink="muted" isChrome>
+      Milestone
+    </Label>
+  ) : (
+    <Meter
+      isSmall
+      percent={task.progress}
+      colour={lateness ? palette.alert : shadeFor(palette, task.colour)}
+    />
+  );
 
   return (
     <Tappable
       aria-label={describeTask(task, { lateness, overrun }, false, dates)}
       accessibilityHint={projectName}
       delayLongPress={TOUCH.holdMs}
-      onPress={onPress}
-      onLongPress={onLongPress}
       style={styles.line}
+      {...pressable}
     >
-      <Label kind="title" ink={task.done ? 'muted' : 'text'} numberOfLines={2} style={styles.name}>
-        {task.name}
-      </Label>
-      <Line wraps>
-        <Label kind="caption" ink="muted" style={styles.facts}>
-          {facts.filter(Boolean).join(' · ')}
+      <Line>
+        <Label
+          kind="strong"
+          ink={task.done ? 'muted' : 'text'}
+          numberOfLines={hasLargeText ? 2 : 1}
+          style={[fill, styles.name]}
+        >
+          {task.name}
         </Label>
-        {lateness && <Tag label={LATENESS_WORDS[lateness]} tone="danger" />}
-        {overrun > 0 && <Tag label={overrunText(overrun)} tone="danger" />}
+        {!hasLargeText && warning}
       </Line>
-      {!task.isMilestone && (
-        <Meter
-          percent={task.progress}
-          colour={lateness ? palette.alert : shadeFor(palette, task.colour)}
-        />
+      <Line>
+        <View style={[fill, styles.facts]}>
+          <Label
+            kind="small"
+            ink="muted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.detail}
+          >
+            {task.isFixed ? `${dates.span(task)} · Fixed` : dates.span(task)}
+          </Label>
+          {projectName && (
+            <Label kind="small" ink="muted" numberOfLines={1} style={[fill, styles.detail]}>
+              {`\u00a0· ${projectName}`}
+            </Label>
+          )}
+        </View>
+        {!hasLargeText && progress}
+      </Line>
+      {hasLargeText && (
+        <Line>
+          {progress}
+          {warning}
+        </Line>
       )}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.cards, gap: 2 },
-  name: { textAlign: 'left' },
-  facts: { flexShrink: 1 },
+  line: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    minHeight: SIZE.target,
+    justifyContent: 'center',
+  },
+  name: { lineHeight: NAME_HEIGHT, textAlign: 'left' },
+  facts: { flexDirection: 'row' },
+  detail: { flexShrink: 1, lineHeight: DETAIL_HEIGHT, textAlign: 'left' },
 });

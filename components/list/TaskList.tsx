@@ -3,14 +3,17 @@ import { StyleSheet } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import { PhaseHeading } from '@/components/list/PhaseHeading';
-import { TaskCard } from '@/components/list/TaskCard';
+import { useTaskLineHeight } from '@/components/list/TaskLine';
+import { TaskRow } from '@/components/list/TaskRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ReorderGrip, useGripGesture } from '@/components/ui/ReorderGrip';
 import { SPACE } from '@/constants/theme';
 import { useEditing } from '@/hooks/useEditing';
-import { useRows } from '@/hooks/useProject';
+import { useListScroll } from '@/hooks/useListScroll';
+import { useRows, useView } from '@/hooks/useProject';
 import { useRowActions } from '@/hooks/useRowActions';
 import { useTaskStates } from '@/hooks/useTaskStates';
+import { themedStyles } from '@/hooks/useTheme';
 import { moveRow } from '@/planning/edits/reorder';
 import { isPhaseRow, type Row } from '@/planning/rows';
 import type { TaskState } from '@/planning/taskState';
@@ -22,11 +25,14 @@ interface TaskListProps {
 }
 
 export function TaskList({ project }: TaskListProps) {
+  const styles = useStyles();
   const rows = useRows(project);
   const stateOf = useTaskStates(project);
   const { edit } = useEditing(project.id);
   const { addTask } = useRowActions(project.id);
   const gripGesture = useGripGesture();
+  const height = useTaskLineHeight();
+  const scrolling = useListScroll(project.id, rows, height);
 
   const [dropCount, setDropCount] = useState(0);
 
@@ -37,25 +43,40 @@ export function TaskList({ project }: TaskListProps) {
   }
 
   function renderRow({ item }: { item: Row }) {
-    if (isPhaseRow(item)) return <PhaseHeading projectId={project.id} row={item} />;
-    return <TaskItem projectId={project.id} task={item} {...stateOf(item)} />;
+    const indent = SPACE.xs;
+    if (isPhaseRow(item)) {
+      return (
+        <PhaseHeading projectId={project.id} row={item} style={{ height, paddingLeft: indent }} />
+      );
+    }
+    return (
+      <TaskItem
+        projectId={project.id}
+        task={item}
+        height={height}
+        indent={indent}
+        {...stateOf(item)}
+      />
+    );
   }
 
   return (
     <ReorderableList
       testID="task-list"
+      {...scrolling}
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
       panGesture={gripGesture}
       onReorder={drop}
       extraData={dropCount}
-      initialNumToRender={8}
-      windowSize={5}
+      initialNumToRender={16}
+      windowSize={3}
       ListFooterComponent={
         <ActionButton look="dashed" icon="add" label="New task" onPress={() => addTask()} />
       }
-      contentContainerStyle={styles.content}
+      ListFooterComponentStyle={styles.footer}
+      style={styles.list}
     />
   );
 }
@@ -63,20 +84,24 @@ export function TaskList({ project }: TaskListProps) {
 interface TaskItemProps extends TaskState {
   projectId: string;
   task: Task;
+  height: number;
+  indent: number;
 }
 
-const TaskItem = memo(function TaskItem(props: TaskItemProps) {
-  const { edit } = useEditing(props.projectId);
+const TaskItem = memo(function TaskItem({ height, indent, ...row }: TaskItemProps) {
+  const { projectId, task } = row;
+  const styles = useStyles();
+  const { edit } = useEditing(projectId);
+  const isSelected = useView(projectId, (view) => view.selectedId === task.id);
   return (
-    <TaskCard {...props}>
-      <ReorderGrip
-        name={props.task.name}
-        onStep={(places) => edit(moveRow(props.task.id, places))}
-      />
-    </TaskCard>
+    <TaskRow {...row} style={[{ height, paddingLeft: indent }, isSelected && styles.selected]}>
+      <ReorderGrip name={task.name} onStep={(places) => edit(moveRow(task.id, places))} />
+    </TaskRow>
   );
 });
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
-});
+const useStyles = themedStyles((palette) => ({
+  list: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.border },
+  footer: { padding: SPACE.md },
+  selected: { backgroundColor: palette.actionTint },
+}));

@@ -1,11 +1,12 @@
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TaskCard } from '@/components/list/TaskCard';
+import { TaskRow } from '@/components/list/TaskRow';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
-import { SPACE } from '@/constants/theme';
+import { CORNER, SPACE } from '@/constants/theme';
 import { useTaskStates } from '@/hooks/useTaskStates';
+import { themedStyles } from '@/hooks/useTheme';
 import { mostPressingFirst, type Agenda, type AgendaEntry } from '@/planning/agenda';
 
 const GROUPS = [
@@ -21,6 +22,7 @@ interface AgendaListProps {
 }
 
 export function AgendaList({ agenda, onTick }: AgendaListProps) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const sections = GROUPS.map((group) => ({
     ...group,
@@ -49,19 +51,31 @@ export function AgendaList({ agenda, onTick }: AgendaListProps) {
           style={styles.heading}
         >{`${section.title} · ${section.data.length}`}</Label>
       )}
-      renderItem={({ item }) => <Entry {...item} onTick={onTick} />}
+      renderItem={({ item, index, section }) => (
+        <View
+          style={[
+            styles.cardSlice,
+            index === 0 && styles.cardTop,
+            index === section.data.length - 1 && styles.cardBottom,
+          ]}
+        >
+          <Entry {...item} onTick={onTick} />
+        </View>
+      )}
       stickySectionHeadersEnabled={false}
       initialNumToRender={14}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.md }]}
     />
   );
 }
 
 function Entry({ project, task, onTick }: AgendaEntry & Pick<AgendaListProps, 'onTick'>) {
+  const styles = useStyles();
   const stateOf = useTaskStates(project);
   return (
-    <TaskCard
+    <TaskRow
+      style={styles.row}
       projectId={project.id}
       projectName={project.settings.name}
       task={task}
@@ -71,7 +85,25 @@ function Entry({ project, task, onTick }: AgendaEntry & Pick<AgendaListProps, 'o
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   content: { paddingHorizontal: SPACE.md },
-  heading: { paddingVertical: SPACE.sm },
-});
+  heading: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  // The rows of a group are mounted one by one, and together look like one card.
+  cardSlice: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.border,
+  },
+  cardTop: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: CORNER.card,
+    borderTopRightRadius: CORNER.card,
+  },
+  cardBottom: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: CORNER.card,
+    borderBottomRightRadius: CORNER.card,
+  },
+  row: { paddingVertical: 3, paddingLeft: 2, paddingRight: SPACE.inset },
+}));

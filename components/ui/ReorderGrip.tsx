@@ -13,10 +13,12 @@ const ACTIONS = [
   { name: 'moveDown', label: 'Move down' },
 ];
 
-/** A reorderable list's pan, kept to the grips so that it leaves scrolls and swipes alone. */
+/** A reorderable list's pan: up or down from a grip, so that it leaves scrolls and swipes alone. */
 export function useGripGesture() {
   const [gesture] = useState(() =>
-    Gesture.Pan().hitSlop({ right: 0, width: SIZE.target + SPACE.lg }),
+    Gesture.Pan()
+      .hitSlop({ right: 0, width: SIZE.target })
+      .activeOffsetY([-SPACE.xs, SPACE.xs]),
   );
   return gesture;
 }
