@@ -6,11 +6,10 @@ import { useAsk } from '@/hooks/useAsk';
 import { useShowRefusal } from '@/hooks/useEditing';
 import { allowsProjects } from '@/planning/allowance';
 import { copyProject } from '@/planning/copyProject';
+import { nameForCopy } from '@/planning/names';
 import { blankProject } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import { afterPaint } from '@/utils/afterPaint';
-
-const COPY_SUFFIX = ' copy';
 
 const RESTORE_HINT = `You can restore it from Recently deleted for ${KEPT_DAYS.deletedProjects} days.`;
 
@@ -55,7 +54,8 @@ export function useProjectActions() {
   }
 
   function duplicate({ settings, ...project }: Project) {
-    const name = settings.name.slice(0, TEXT_LIMITS.projectName - COPY_SUFFIX.length) + COPY_SUFFIX;
+    const takenNames = projects.getState().summaries.map(({ name }) => name);
+    const name = nameForCopy(settings.name, takenNames, TEXT_LIMITS.projectName);
     return addCopy({ ...project, settings: { ...settings, name } });
   }
 

@@ -1,11 +1,35 @@
 const ACCENTS = /[\u0300-\u036f]/g;
 const BEYOND_ASCII = /[^\t-~]/;
 
-/** Text without case or accents, so that "cote" finds "Côte". */
+/** What people type for the letters and marks that Unicode does not reduce to plainer ones. */
+const TYPED_AS = new Map(
+  Object.entries({
+    "'": '‘’‚ʼ′',
+    '"': '“”„«»',
+    '-': '‐–—−',
+    ae: 'æ',
+    d: 'đð',
+    h: 'ħ',
+    i: 'ı',
+    l: 'ł',
+    o: 'ø',
+    oe: 'œ',
+    ss: 'ß',
+    th: 'þ',
+    σ: 'ς',
+  }).flatMap(([typed, forms]) => [...forms].map((form) => [form, typed] as const)),
+);
+const TYPED_OTHERWISE = new RegExp(`[${[...TYPED_AS.keys()].join('')}]`, 'g');
+
+/** Text without case, accents or curly quotes, so that "lodz" finds "Łódź". */
 export function foldText(text: string): string {
-  const lower = text.toLowerCase();
   // Normalising crosses into Java on Android, so plain text skips it.
-  return BEYOND_ASCII.test(lower) ? lower.normalize('NFD').replace(ACCENTS, '') : lower;
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(TYPED_OTHERWISE, (form) => TYPED_AS.get(form)!);
 }
 
 /** A test of whether folded text holds every word of a query. */

@@ -6,6 +6,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { useAsk } from '@/hooks/useAsk';
 import type { ColumnRole, ColumnRoles, SheetColumn } from '@/types/import.types';
+import { cutToLength } from '@/utils/characters';
 
 const ROLE_NAMES: Record<ColumnRole, string> = {
   name: 'Task name',
@@ -42,7 +43,7 @@ export function ColumnChoices({ columns, roles, onChange }: ColumnChoicesProps) 
   const options = columns.map(({ index, header, sample }) => ({
     value: String(index),
     label: header,
-    detail: sample.slice(0, LONGEST_SAMPLE),
+    detail: cutToLength(sample, LONGEST_SAMPLE),
   }));
   const optionFor = (role: ColumnRole) =>
     options.find(({ value }) => value === String(roles[role]));

@@ -57,9 +57,9 @@ export function TaskRow({ projectId, task, onTick, style, children, ...line }: T
           swipeable.close();
           void run();
         }}
-        style={[styles.action, { backgroundColor: palette[tone] }]}
+        style={[styles.action, { backgroundColor: palette[`${tone}Tint`] }]}
       >
-        <Label kind="control" ink="onAction" isChrome>
+        <Label kind="control" ink={tone} isChrome>
           {label}
         </Label>
       </Tappable>

@@ -16,9 +16,7 @@ const ACTIONS = [
 /** A reorderable list's pan: up or down from a grip, so that it leaves scrolls and swipes alone. */
 export function useGripGesture() {
   const [gesture] = useState(() =>
-    Gesture.Pan()
-      .hitSlop({ right: 0, width: SIZE.target })
-      .activeOffsetY([-SPACE.xs, SPACE.xs]),
+    Gesture.Pan().hitSlop({ right: 0, width: SIZE.target }).activeOffsetY([-SPACE.xs, SPACE.xs]),
   );
   return gesture;
 }

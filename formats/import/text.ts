@@ -1,3 +1,5 @@
+import { cutToLength } from '@/utils/characters';
+
 const QUOTED_LENGTH = 40;
 
 export function oneLine(text: string): string {
@@ -10,7 +12,7 @@ export function oneLine(text: string): string {
 /** Ends in an ellipsis when it is cut, and is never cut inside an emoji. */
 export function shorten(text: string, limit: number): string {
   if (text.length <= limit) return text;
-  return `${text.slice(0, limit - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  return `${cutToLength(text, limit - 1)}…`;
 }
 
 /** A piece of the user's file, fit to stand in a message. */

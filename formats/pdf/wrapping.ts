@@ -1,4 +1,5 @@
 import { TEXT_SIZE } from '@/formats/pdf/paper';
+import { charactersOf } from '@/utils/characters';
 
 // SVG does not wrap text, and nothing can measure it before the page is laid out. So widths are
 // estimates, in ems, a little over those of Helvetica and Roboto.
@@ -14,9 +15,6 @@ const WIDTHS: [RegExp, number][] = [
 ];
 const EMOJI_WIDTH = 1.3;
 const BOLD_FACTOR = 1.08;
-
-/** A character with the accents, skin tones and joined characters that must stay with it. */
-const CLUSTER = /.(?:\u200d.|[\p{M}\u{1f3fb}-\u{1f3ff}])*/gu;
 
 const knownWidths = new Map<string, number>();
 
@@ -43,7 +41,7 @@ export function wrapText(content: string, width: number, size = TEXT_SIZE): stri
     return [content];
   }
   const pieces = (content.match(/\S+\s?/g) ?? []).flatMap((word): string[] =>
-    textWidth(word.trimEnd(), size) > width ? (word.match(CLUSTER) ?? []) : [word],
+    textWidth(word.trimEnd(), size) > width ? charactersOf(word) : [word],
   );
   const lines = [''];
   let used = 0;

@@ -13,7 +13,7 @@ const WEDDING = aProject({
 
 const delayOnToday = async (app: RunningApp) => {
   await app.press(/^Today, /);
-  await app.fire(app.getByText('+1 day', { includeHiddenElements: true }), 'press');
+  await app.perform(/^Tiling, /, 'delay');
 };
 
 describe('the result of an action is in sight', () => {
