@@ -10,6 +10,7 @@ import { nameForCopy } from '@/planning/names';
 import { blankProject } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import { afterPaint } from '@/utils/afterPaint';
+import { deleteSharedDetail } from '@/utils/sharingQuestions';
 
 const RESTORE_HINT = `You can restore it from Recently deleted for ${KEPT_DAYS.deletedProjects} days.`;
 
@@ -19,7 +20,7 @@ const COLOUR_STRIDE = 5;
 export function useProjectActions() {
   const navigation = useAppNavigation();
   const { device } = useServices();
-  const { projects, recentlyDeleted, entitlement } = useStores();
+  const { projects, recentlyDeleted, entitlement, sync } = useStores();
   const showRefusal = useShowRefusal();
   const ask = useAsk();
   const projectCount = () => projects.getState().summaries.length;
@@ -60,10 +61,11 @@ export function useProjectActions() {
   }
 
   async function remove(project: Project) {
+    const risks = sync.getState().risksOfLeaving(project);
     const isSure = await ask('Confirm', {
       title: `Delete “${project.settings.name}”?`,
       detail: project.drive
-        ? `It is removed from this device only. The copy on Drive stays, and others keep theirs. ${RESTORE_HINT}`
+        ? `${deleteSharedDetail(project.drive, risks)} ${RESTORE_HINT}`
         : RESTORE_HINT,
       action: 'Delete',
     });

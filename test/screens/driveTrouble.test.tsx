@@ -67,3 +67,21 @@ test("an owner's Stop syncing asks, and then ends the others' access", async () 
 
   expect(await drives[0].client.participants(fileId)).toMatchObject([DRIVE_LOGINS[0]]);
 });
+
+test('deleting a shared project says first that an edit is unsent', async () => {
+  const { guest, setOffline } = await shareBetweenTwoPhones(KITCHEN);
+  setOffline(true);
+  await guest.perform('Tiling', 'moveLater');
+
+  await guest.press('Back', 'Actions for Kitchen', 'Delete');
+
+  expect(guest.getByText(/latest changes haven't been sent/)).toBeOnTheScreen();
+});
+
+test('an owner who deletes a synced project is told only that others keep access', async () => {
+  const { owner } = await shareBetweenTwoPhones(KITCHEN);
+
+  await owner.press('Back', 'Actions for Kitchen', 'Delete');
+
+  expect(owner.getByText(/^It is removed from this device.*keeps their access/)).toBeOnTheScreen();
+});
