@@ -7,6 +7,7 @@ export const TEXT_LIMITS = {
   projectName: 80,
   taskName: 120,
   phaseName: 120,
+  personName: 60,
   notes: 2000,
   checklistItem: 200,
 } as const;

@@ -28,6 +28,7 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
     phases: source.phases.map((phase, place) => ({
       ...phase,
       id: phaseIds.get(phase.id)!,
+      phaseId: phaseIds.get(phase.phaseId ?? '') ?? null,
       stamps,
       order: orderAt(place),
     })),
@@ -40,11 +41,11 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
       phaseId: phaseIds.get(task.phaseId ?? '') ?? null,
     })),
     dependencies: source.dependencies.map((link) => ({
+      ...link,
       id: newId(),
       stamps,
       fromTaskId: taskIds.get(link.fromTaskId)!,
       toTaskId: taskIds.get(link.toTaskId)!,
-      lagDays: link.lagDays,
     })),
     checklist: source.checklist.map((item, place) => ({
       ...copyOwned(item),

@@ -88,10 +88,12 @@ const WRITERS: { [Kind in RecordKind]: Record<AspectOf<Kind>, Writer<Kind>> } = 
       Dates: spanText(task, dates.withYear),
       Milestone: yesOrNo(task.isMilestone),
       'Fixed date': yesOrNo(task.isFixed),
+      'Runs on days off': yesOrNo(task.runsOnDaysOff),
     }),
     progress: ({ done, progress }) => ({ Progress: done ? 'Done' : `${progress}%` }),
     colour: ({ colour }) => ({ Colour: colourText(colour) }),
     notes: ({ notes }) => ({ Notes: notes || 'None' }),
+    people: ({ people }) => ({ Who: listText(people) }),
     place: (task, { phases, tasks }) => ({
       Phase: byId(phases).get(task.phaseId ?? '')?.name ?? 'None',
       Position: positionText(

@@ -1,8 +1,10 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
+import { orderAt } from '@/planning/ordering';
 import type { Span, Weekday } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type {
   Dependency,
+  Phase,
   ProjectSettings,
   RecordKind,
   RecordsByKind,
@@ -76,41 +78,25 @@ export function blankTask(
     stamps: UNSTAMPED,
     isMilestone: false,
     isFixed: false,
+    runsOnDaysOff: false,
     progress: 0,
     done: false,
     colour: DEFAULT_COLOUR,
     notes: '',
+    people: [],
     phaseId: null,
-    order: '',
+    order: orderAt(0),
     pushedAt: 0,
     ...fields,
   };
 }
 
-/** Spelled out, because one edit can move thousands of tasks and a spread takes several times as long. */
-export function movedTask(
-  task: Task,
-  { start, end }: Span,
-  pushedAt = task.pushedAt,
-): Required<Task> {
-  const { id, stamps, name, isMilestone, isFixed, progress, done, colour, notes, phaseId, order } =
-    task;
-  return {
-    id,
-    stamps,
-    name,
-    start,
-    end,
-    isMilestone,
-    isFixed,
-    progress,
-    done,
-    colour,
-    notes,
-    phaseId,
-    order,
-    pushedAt,
-  };
+export function blankPhase(fields: Pick<Phase, 'id' | 'name'> & Partial<Phase>): Phase {
+  return { stamps: UNSTAMPED, phaseId: null, order: orderAt(0), ...fields };
+}
+
+export function movedTask(task: Task, { start, end }: Span, pushedAt = task.pushedAt): Task {
+  return { ...task, start, end, pushedAt };
 }
 
 export function blankLink(
@@ -119,7 +105,7 @@ export function blankLink(
   toTaskId: string,
   lagDays = 0,
 ): Dependency {
-  return { id, stamps: UNSTAMPED, fromTaskId, toTaskId, lagDays };
+  return { id, stamps: UNSTAMPED, fromTaskId, toTaskId, lagDays, overlapDays: 0 };
 }
 
 /** Lets code that treats all kinds alike see the settings as a list of one. */

@@ -2,7 +2,7 @@ import { EVERY_DAY, spanFrom } from '@/planning/calendar';
 import { copyProject } from '@/planning/copyProject';
 import { overallSpan } from '@/planning/days';
 import { pushTasks } from '@/planning/pushing';
-import { UNSTAMPED, blankLink, blankTask } from '@/planning/records';
+import { UNSTAMPED, blankLink, blankPhase, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { NewId, Project } from '@/types/project.types';
 import type { ChecklistItem, Dependency, Task } from '@/types/records.types';
@@ -55,7 +55,7 @@ export function projectFromTemplate(
   const listed = template.phases.flatMap((phase) => phase.tasks);
   const draft: Project = {
     ...base,
-    phases: template.phases.map(({ name }) => ({ id: name, stamps: UNSTAMPED, name, order: '' })),
+    phases: template.phases.map(({ name }) => blankPhase({ id: name, name })),
     tasks: template.phases.flatMap(draftTasks),
     dependencies: listed.flatMap(draftLinks),
     checklist: listed.flatMap(draftChecklist),

@@ -42,6 +42,7 @@ export interface Fields {
   offsetDays: z.ZodType<number>;
   /** Milliseconds since 1970, or 0 for never. */
   moment: z.ZodType<number>;
+  people: z.ZodType<string[]>;
   spansByTask: z.ZodType<Record<string, Span>>;
   name(limit: TextLimit): z.ZodType<string>;
   text(limit: TextLimit): z.ZodType<string>;
@@ -78,6 +79,7 @@ export function recordSchemas(field: Fields) {
 
     phases: record(field.phaseId, {
       name: field.name('phaseName'),
+      phaseId: field.parentId,
       order: field.order,
     }),
 
@@ -88,11 +90,14 @@ export function recordSchemas(field: Fields) {
       isMilestone: field.flag,
       /** Dependencies never push a task whose date is fixed. */
       isFixed: field.flag,
+      /** Such a task counts calendar days and may start on any day. */
+      runsOnDaysOff: field.flag,
       /** Kept in step with the checklist when the task has one. */
       progress: field.optional(field.wholeNumber(0, 100), 0),
       done: field.flag,
       colour: field.colour,
       notes: field.optional(field.text('notes'), ''),
+      people: field.people,
       phaseId: field.parentId,
       order: field.order,
       /** When a dependency last moved the task. A push is nobody's edit, so it makes no stamp. */
@@ -111,6 +116,8 @@ export function recordSchemas(field: Fields) {
       fromTaskId: field.taskId,
       toTaskId: field.taskId,
       lagDays: field.gapDays,
+      /** How many days sooner the successor may start, so 1 is the predecessor's last day. */
+      overlapDays: field.gapDays,
     }),
 
     reminders: record(field.id, {

@@ -3,7 +3,7 @@ import { schedulingCalendar, workingDayAt, workingDayNumber } from '@/planning/c
 import { dayOf } from '@/planning/days';
 import { orderAt } from '@/planning/ordering';
 import { progressFields } from '@/planning/progress';
-import { UNSTAMPED, blankProject, blankTask } from '@/planning/records';
+import { blankLink, blankProject, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 
@@ -81,13 +81,9 @@ export function generatedPlan(size: number, options: PlanOptions = {}): Project 
     }),
   );
   const dependencies = slots.flatMap(({ after }, index) =>
-    after.map((before) => ({
-      id: idOf(`link-${before}-${index}`),
-      stamps: UNSTAMPED,
-      fromTaskId: tasks[before].id,
-      toTaskId: tasks[index].id,
-      lagDays: 0,
-    })),
+    after.map((before) =>
+      blankLink(idOf(`link-${before}-${index}`), tasks[before].id, tasks[index].id),
+    ),
   );
   return { ...project, tasks, dependencies };
 }

@@ -41,6 +41,8 @@ function text(limit: keyof typeof TEXT_LIMITS) {
   return z.string('must be text').max(most, `must have at most ${most} characters`);
 }
 
+const name = (limit: keyof typeof TEXT_LIMITS) => text(limit).regex(/\S/, 'must not be empty');
+
 function wholeNumber(least: number, most: number) {
   const rule = `must be a whole number from ${least} to ${most}`;
   return z.int(rule).min(least, rule).max(most, rule);
@@ -107,8 +109,9 @@ export const FIELDS: Fields = {
   gapDays: optional(wholeNumber(0, PLAN_LIMITS.lagDays), 0),
   offsetDays: optional(wholeNumber(-FURTHEST_OFFSET, FURTHEST_OFFSET), 0),
   moment: optional(moment, 0),
+  people: optional(list(name('personName')), []),
   spansByTask,
-  name: (limit) => text(limit).regex(/\S/, 'must not be empty'),
+  name,
   text,
   wholeNumber,
   matching,

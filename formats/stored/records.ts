@@ -31,6 +31,7 @@ export const RECORD_SCHEMAS = recordSchemas({
   gapDays: number.default(0),
   offsetDays: number.default(0),
   moment: number.default(0),
+  people: z.array(text).default([]),
   spansByTask: z.record(text, spanSchema),
   name: () => text,
   text: () => text,

@@ -1,6 +1,6 @@
 import { deleteTasks } from '@/planning/edits/tasks';
 import { insertInOrder, moveToIndex } from '@/planning/ordering';
-import { UNSTAMPED, patchRecord } from '@/planning/records';
+import { blankPhase, patchRecord } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 
 /**
@@ -13,7 +13,7 @@ export function savePhase(
   membership: ReadonlyMap<string, boolean>,
 ): Edit {
   return (project, { deviceId }) => {
-    const added = { id, stamps: UNSTAMPED, name: name.typed, order: '' };
+    const added = blankPhase({ id, name: name.typed });
     const phases = project.phases.some((phase) => phase.id === id)
       ? patchRecord(project.phases, id, name.typed === name.opened ? {} : { name: name.typed })
       : insertInOrder(project.phases, project.phases.length, [added], deviceId);

@@ -2,7 +2,7 @@ import { applyEdit } from '@/planning/applyEdit';
 import { calendarWithDaysOff, schedulingCalendar } from '@/planning/calendar';
 import { dayFromIso, isoFromDay } from '@/planning/days';
 import { orderAt } from '@/planning/ordering';
-import { UNSTAMPED, blankProject, blankTask } from '@/planning/records';
+import { UNSTAMPED, blankLink, blankPhase, blankProject, blankTask } from '@/planning/records';
 import { tidy } from '@/planning/settle';
 import type { Span } from '@/types/calendar.types';
 import type { Edit, EditContext } from '@/types/edit.types';
@@ -42,11 +42,11 @@ export function aTask({
 }
 
 export function aLink(fromTaskId: string, toTaskId: string, lagDays = 0): Dependency {
-  return { id: `${fromTaskId}>${toTaskId}`, stamps: UNSTAMPED, fromTaskId, toTaskId, lagDays };
+  return blankLink(`${fromTaskId}>${toTaskId}`, fromTaskId, toTaskId, lagDays);
 }
 
 export function aPhase(name: string): Phase {
-  return { id: name, stamps: UNSTAMPED, name, order: '' };
+  return blankPhase({ id: name, name });
 }
 
 export function anItem(taskId: string, text: string, checked = false): ChecklistItem {

@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { noteOn } from '@/formats/import/draft/rows';
 import { shorten } from '@/formats/import/text';
 import { orderAt } from '@/planning/ordering';
-import { UNSTAMPED } from '@/planning/records';
+import { blankPhase } from '@/planning/records';
 import type { DraftRow, ImportNote } from '@/types/import.types';
 import type { Phase } from '@/types/records.types';
 
@@ -79,6 +79,6 @@ export function phasesOf(outline: Outline, notes: ImportNote[]): Phase[] {
           noteOn(row, 'shortened', `has its phase name cut to ${TEXT_LIMITS.phaseName} characters`),
         );
       }
-      return { id: ids.get(row)!, stamps: UNSTAMPED, name, order: orderAt(place) };
+      return blankPhase({ id: ids.get(row)!, name, order: orderAt(place) });
     });
 }

@@ -55,6 +55,8 @@ const taskWithParts = fc.record({
     notes: words,
     isMilestone: fc.boolean(),
     isFixed: fc.boolean(),
+    runsOnDaysOff: fc.boolean(),
+    people: few(name),
     phaseId: fc.constantFrom(null, 'phase-0', 'phase-1', 'deleted-phase'),
     pushedAt: upTo(NOW),
   }),
@@ -64,10 +66,13 @@ const taskWithParts = fc.record({
   reminders: few(
     fc.record({ stamps, time: fc.constantFrom('00:00', '23:59'), timing: reminderTiming }),
   ),
-  links: fc.uniqueArray(fc.record({ stamps, from: upTo(7), lagDays: upTo(30) }), {
-    selector: ({ from }) => from,
-    maxLength: 3,
-  }),
+  links: fc.uniqueArray(
+    fc.record({ stamps, from: upTo(7), lagDays: upTo(30), overlapDays: upTo(3) }),
+    {
+      selector: ({ from }) => from,
+      maxLength: 3,
+    },
+  ),
   images: few(fc.record({ stamps, width: upTo(4000), height: upTo(4000), createdAt: upTo(NOW) })),
 });
 
@@ -79,14 +84,14 @@ function withIds<T>(prefix: string, records: T[]) {
 export const arbitraryProject: fc.Arbitrary<Project> = fc
   .record({
     settings,
-    phases: few(fc.record({ stamps, name, order })),
+    phases: few(fc.record({ stamps, name, order, phaseId: fc.constant(null) })),
     tasks: fc.array(taskWithParts, { maxLength: 8 }),
     baselines: fc.array(fc.record({ stamps, savedOn: day }), { maxLength: 1 }),
     tombstones: few(
       fc.record({
         stamp,
         kind: fc.constant('phases' as const),
-        record: fc.option(fc.record({ id: name, stamps, name, order })),
+        record: fc.option(fc.record({ id: name, stamps, name, order, phaseId: fc.constant(null) })),
       }),
     ),
   })
