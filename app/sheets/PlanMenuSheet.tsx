@@ -35,6 +35,12 @@ export function PlanMenuSheet({ route, navigation }: ScreenProps<'PlanMenu'>) {
           label="Rename"
           onPress={() => navigation.replace('RenameProject', route.params)}
         />
+        <MenuRow
+          icon="history"
+          label="Earlier versions"
+          detail="See what has changed, or go back"
+          onPress={() => navigation.replace('EarlierVersions', route.params)}
+        />
       </Panel>
       {project.tasks.length > 0 && (
         <Panel isFlush>

@@ -1,0 +1,80 @@
+import { ListSheet } from '@/components/layout/ListSheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Label } from '@/components/ui/Label';
+import { fill } from '@/components/ui/Line';
+import { DifferenceRow } from '@/components/versions/DifferenceRow';
+import { useStores } from '@/hooks/useApp';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useEditing } from '@/hooks/useEditing';
+import { useProject } from '@/hooks/useProject';
+import { comparePlans } from '@/planning/comparePlans';
+import { differencesToShow } from '@/planning/describeDifferences';
+import { restorePlan } from '@/planning/edits/restorePlan';
+import type { Project } from '@/types/project.types';
+import { countText } from '@/utils/countText';
+
+/** This sheet and the list of versions under it. */
+const OPEN_SHEETS = 2;
+
+interface VersionReviewProps {
+  /** The version's day, as the list of versions wrote it. */
+  day: string;
+  earlier: Project;
+}
+
+/** How an earlier version differs from the plan now, and the way back to it. */
+export function VersionReview({ day, earlier }: VersionReviewProps) {
+  const navigation = useAppNavigation();
+  const project = useProject();
+  const { saving, storage } = useStores();
+  const { edit } = useEditing(project.id);
+  const attempt = useAttempt();
+  const plans = { earlier, later: project };
+  const differences = differencesToShow(comparePlans(earlier, project), plans);
+  const differs = differences.length > 0;
+
+  async function restore() {
+    // Undo lasts only until the app closes, and today's work must outlast that.
+    await saving.getState().flush();
+    await storage.keepAsVersion(project.id);
+    if (!navigation.isFocused()) return;
+    if (edit(restorePlan(earlier), `Restored the plan of ${day}`)) navigation.pop(OPEN_SHEETS);
+  }
+
+  return (
+    <ListSheet
+      title={day}
+      subtitle={differs ? `${countText(differences.length, 'difference')} from now` : undefined}
+      items={differences}
+      keyOf={({ kind, id }) => `${kind}/${id}`}
+      renderItem={(difference) => <DifferenceRow difference={difference} plans={plans} />}
+      whenEmpty={
+        <BlankSlate
+          icon="check"
+          tone="success"
+          title="No differences"
+          detail="The plan is just as it was then."
+        />
+      }
+      footer={
+        differs && (
+          <ActionButton
+            label="Restore this version"
+            onPress={() => attempt(restore, 'Free some space on this device, then try again.')}
+            style={fill}
+          />
+        )
+      }
+    >
+      {differs && (
+        <Label kind="caption" ink="muted">
+          {project.drive
+            ? 'Restoring changes the plan for everyone who shares it. The plan as it is now is kept as a version.'
+            : 'If you restore it, the plan as it is now is kept as a version too.'}
+        </Label>
+      )}
+    </ListSheet>
+  );
+}
