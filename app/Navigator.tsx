@@ -9,11 +9,14 @@ import { ImageViewerScreen } from '@/app/screens/ImageViewerScreen';
 import { ProjectScreen } from '@/app/screens/ProjectScreen';
 import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
 import { TodayScreen } from '@/app/screens/TodayScreen';
+import { BackupSheet } from '@/app/sheets/BackupSheet';
 import { ChooseSheet } from '@/app/sheets/ChooseSheet';
 import { ConfirmSheet } from '@/app/sheets/ConfirmSheet';
 import { ConflictsSheet } from '@/app/sheets/ConflictsSheet';
 import { DeletePhaseSheet } from '@/app/sheets/DeletePhaseSheet';
 import { DriveSheet } from '@/app/sheets/DriveSheet';
+import { EarlierVersionSheet } from '@/app/sheets/EarlierVersionSheet';
+import { EarlierVersionsSheet } from '@/app/sheets/EarlierVersionsSheet';
 import { ExportSheet } from '@/app/sheets/ExportSheet';
 import { FindSheet } from '@/app/sheets/FindSheet';
 import { ImportPreviewSheet } from '@/app/sheets/ImportPreviewSheet';
@@ -77,11 +80,14 @@ export function Navigator() {
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="Today" component={TodayScreen} />
         <Stack.Group screenOptions={SHEET} screenLayout={sheetLayout}>
+          <Stack.Screen name="Backup" component={BackupSheet} />
           <Stack.Screen name="Choose" component={ChooseSheet} />
           <Stack.Screen name="Confirm" component={ConfirmSheet} />
           <Stack.Screen name="Conflicts" component={ConflictsSheet} />
           <Stack.Screen name="DeletePhase" component={DeletePhaseSheet} />
           <Stack.Screen name="Drive" component={DriveSheet} />
+          <Stack.Screen name="EarlierVersion" component={EarlierVersionSheet} />
+          <Stack.Screen name="EarlierVersions" component={EarlierVersionsSheet} />
           <Stack.Screen name="Export" component={ExportSheet} />
           <Stack.Screen name="Find" component={FindSheet} />
           <Stack.Screen name="Import" component={ImportSheet} />

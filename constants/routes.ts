@@ -53,7 +53,7 @@ export type Routes = {
   Share: InProject;
   Export: InProject;
   Import: undefined;
-  ImportPreview: { text: string; fileName?: string } | { fileUrl: string };
+  ImportPreview: { text: string } | { fileUrl: string; fileName?: string };
 
   Drive: InProject;
   Conflicts: InProject;

@@ -1,26 +1,27 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-
 import type { Routes } from '@/constants/routes';
+import { isBackup } from '@/formats/backup/contents';
+import { readBackup } from '@/formats/backup/read';
 import { readReceived, textOfFile, type Received } from '@/formats/received';
 import { useServices } from '@/hooks/useApp';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useProgress } from '@/hooks/useProgress';
+import type { Backup } from '@/types/storage.types';
 
-/** Reads what was received, once, after the sheet has had a chance to say that it is working. */
+/** Reads what was received. `percent` tells how much of a backup has been read. */
 export function useReceived(source: Routes['ImportPreview']) {
   const { files } = useServices();
-  const [received, setReceived] = useState<Received>();
-  const [problem, setProblem] = useState<string>();
-  const attempt = useAttempt(setProblem);
+  const { percent, track } = useProgress();
 
-  async function read() {
-    return readReceived(
-      'fileUrl' in source ? textOfFile(await files.open(source.fileUrl)) : source,
-    );
+  async function read(): Promise<Received | { backup: Backup }> {
+    if ('text' in source) return readReceived(source);
+    const { name, bytes } = await files.open(source.fileUrl);
+    if (isBackup(bytes)) return { backup: await track((report) => readBackup(bytes, report)) };
+    return readReceived(textOfFile({ name: source.fileName ?? name, bytes }));
   }
-  const start = useEffectEvent(() =>
-    attempt(read, 'Save it to this device, then choose it under Import.'),
+  const { loaded, problem } = useLoaded(
+    read,
+    'Save it to this device, then choose it under Import.',
   );
-  useEffect(() => void start().then(setReceived), []);
 
-  return { received, problem };
+  return { received: loaded, problem, percent };
 }

@@ -52,7 +52,7 @@ export function useSending() {
   const fileOf = (extension: Extension) => ({
     name: fileNameFor(settings.name, extension),
     mimeType: MIME_TYPES[extension],
-    text: writers[extension](),
+    content: writers[extension](),
   });
 
   function printout() {
@@ -71,7 +71,8 @@ export function useSending() {
 
   async function save() {
     const name = await files.save(fileOf('json'));
-    if (name) say(`Saved as “${name}”`);
+    if (!name) return;
+    say(project.images.length > 0 ? `Saved as “${name}”, without images` : `Saved as “${name}”`);
   }
 
   return {

@@ -1,9 +1,13 @@
 import { errorCodes, pick, saveDocuments } from '@react-native-documents/picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { IMPORT_LIMITS } from '@/constants/limits';
+import { BYTES_TO_RECOGNISE, isBackup, refuseLargeBackup } from '@/formats/backup/contents';
 import { refuseLargeFile } from '@/formats/envelope/size';
 import type { Files, OutgoingFile } from '@/types/sharing.types';
+
+const SLICE_BYTES = 4 * 2 ** 20;
 
 /** Null when a native dialog rejects with the code that means the user closed it. */
 export async function unlessCancelled<T>(dialog: Promise<T>, code: string): Promise<T | null> {
@@ -22,10 +26,10 @@ export function outgoingFile(name: string): File {
   return new File(folder, name);
 }
 
-function writeToCache({ name, text }: OutgoingFile): File {
+function writeToCache({ name, content }: OutgoingFile): File {
   const file = outgoingFile(name);
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(content);
   return file;
 }
 
@@ -34,10 +38,32 @@ function isInboxCopy(file: File): boolean {
   return file.uri.includes(`${Paths.document.uri.replace('file://', '')}Inbox/`);
 }
 
+/**
+ * Only a backup may be larger than other files. Android would run out of memory reading it in one
+ * go, and cannot read another app's file in slices, so it is copied first.
+ */
+async function readLargeBackup(file: File): Promise<Uint8Array> {
+  refuseLargeBackup(file.size);
+  const copy = new File(Paths.cache, 'incoming.zip');
+  await file.copy(copy, { overwrite: true });
+  const handle = copy.open(FileMode.ReadOnly);
+  try {
+    if (!isBackup(handle.readBytes(BYTES_TO_RECOGNISE))) refuseLargeFile(file.size);
+    const bytes = new Uint8Array(file.size);
+    handle.offset = 0;
+    for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+      bytes.set(handle.readBytes(SLICE_BYTES), start);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+    copy.delete();
+  }
+}
+
 async function readBytes(file: File): Promise<Uint8Array> {
   try {
-    refuseLargeFile(file.size);
-    return await file.bytes();
+    return await (file.size > IMPORT_LIMITS.fileBytes ? readLargeBackup(file) : file.bytes());
   } finally {
     if (isInboxCopy(file) && file.exists) file.delete();
   }
@@ -71,7 +97,7 @@ export const phoneFiles: Files = {
     // Any type, because Android filters on whatever type the file's provider claims.
     const [picked] = (await unlessCancelled(pick(), errorCodes.OPERATION_CANCELED)) ?? [];
     if (!picked) return null;
-    return { name: picked.name ?? '', bytes: await readBytes(new File(picked.uri)) };
+    return { name: picked.name ?? '', url: picked.uri };
   },
 
   async open(url) {

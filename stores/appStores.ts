@@ -1,4 +1,5 @@
 import { schedulingCalendar } from '@/planning/calendar';
+import { createBackups } from '@/stores/backups';
 import { createEntitlementStore } from '@/stores/entitlement.store';
 import { createHolidaysStore, holidaysFor } from '@/stores/holidays.store';
 import { clearUnusedImages } from '@/stores/imageCleanup';
@@ -30,6 +31,7 @@ export function createStores(services: Services) {
 
   return {
     ...projectStores,
+    backups: createBackups({ ...projectStores, imageFiles, device, ...rules }),
     entitlement,
     holidays,
     reminders: createRemindersStore({ notifier, projects, loading, device }),

@@ -13,7 +13,7 @@ export type LinkOffer = { fit: 'fine' | 'long'; link: string } | { fit: 'tooLong
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  text: string;
+  content: string | Uint8Array;
 }
 
 export interface IncomingFile {
@@ -34,9 +34,12 @@ export interface Files {
   share(file: OutgoingFile): Promise<void>;
   /** Opens the system's save dialog. Gives the name that was used, or null when cancelled. */
   save(file: OutgoingFile): Promise<string | null>;
-  /** Null when cancelled. A file over the size limit is refused unread, with a `PlanError`. */
-  pick(): Promise<IncomingFile | null>;
-  /** Reads the `file:` or `content:` URL of "Open with", once, within the same limit. */
+  /** Null when cancelled. */
+  pick(): Promise<{ name: string; url: string } | null>;
+  /**
+   * Reads a picked file or that of "Open with", once. One over its size limit is refused unread,
+   * with a `PlanError`.
+   */
   open(url: string): Promise<IncomingFile>;
 }
 

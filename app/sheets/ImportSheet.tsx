@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
-import { FILE_REFUSAL, textOfFile } from '@/formats/received';
+import { FILE_REFUSAL } from '@/formats/received';
 import { useServices } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -31,7 +31,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   async function pickFile() {
     setFileProblem(null);
     const file = await files.pick();
-    if (file) navigation.navigate('ImportPreview', textOfFile(file));
+    if (file) navigation.navigate('ImportPreview', { fileUrl: file.url, fileName: file.name });
   }
 
   async function paste() {
@@ -52,7 +52,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
         <MenuRow
           icon="folder"
           label="Choose a file"
-          detail="Spanwise, CSV, Microsoft Project XML or GanttProject"
+          detail="A backup, Spanwise, CSV, Microsoft Project XML or GanttProject"
           onPress={() => attempt(pickFile, 'Save it to this device and try again.')}
         />
         <DriveProjectsRow />

@@ -9,12 +9,21 @@ import { countText } from '@/utils/countText';
 /** The ways to keep and get back projects, each shown once there is something for it. */
 export function RecoveryRows() {
   const navigation = useAppNavigation();
-  const { recentlyDeleted } = useStores();
+  const { projects, recentlyDeleted } = useStores();
+  const hasProjects = useStore(projects, ({ summaries }) => summaries.length > 0);
   const deletedCount = useStore(recentlyDeleted, ({ deleted }) => deleted.length);
-  if (deletedCount === 0) return null;
+  if (!hasProjects && deletedCount === 0) return null;
 
   return (
     <Panel isFlush>
+      {hasProjects && (
+        <MenuRow
+          icon="backup"
+          label="Back up everything"
+          leadsOn
+          onPress={() => navigation.navigate('Backup')}
+        />
+      )}
       {deletedCount > 0 && (
         <MenuRow
           icon="delete"

@@ -4,6 +4,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { offerLink } from '@/formats/link';
 import { useProject } from '@/hooks/useProject';
 import { useSending } from '@/hooks/useSending';
+import { countText } from '@/utils/countText';
 
 const LINK_DETAILS = {
   fine: 'They open it in Spanwise and get their own copy',
@@ -29,11 +30,16 @@ export function LinkRow() {
 
 export function SaveRow() {
   const { saveToFiles } = useSending();
+  const { images } = useProject();
   return (
     <MenuRow
       icon="folder"
       label="Save to Files"
-      detail="A .json copy that Spanwise can import again"
+      detail={
+        images.length > 0
+          ? `Leaves out ${countText(images.length, 'image')}. Back up everything, under Projects, keeps images`
+          : 'A .json copy that Spanwise can import again'
+      }
       onPress={saveToFiles}
     />
   );

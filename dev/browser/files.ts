@@ -1,10 +1,8 @@
-import { refuseLargeFile } from '@/formats/envelope/size';
-import { PlanError } from '@/planning/planError';
 import type { Files, OutgoingFile } from '@/types/sharing.types';
 
-function download({ name, mimeType, text }: OutgoingFile): void {
+function download({ name, mimeType, content }: OutgoingFile): void {
   const anchor = document.createElement('a');
-  anchor.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  anchor.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
   anchor.download = name;
   anchor.click();
   URL.revokeObjectURL(anchor.href);
@@ -31,12 +29,11 @@ export const browserFiles: Files = {
 
   async pick() {
     const file = await chooseFile();
-    if (!file) return null;
-    refuseLargeFile(file.size);
-    return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    return file ? { name: file.name, url: URL.createObjectURL(file) } : null;
   },
 
-  async open() {
-    throw new PlanError('A browser cannot open a file by its address. Pick it under Import.');
+  async open(url) {
+    const response = await fetch(url);
+    return { name: '', bytes: new Uint8Array(await response.arrayBuffer()) };
   },
 };

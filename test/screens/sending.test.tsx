@@ -21,7 +21,7 @@ test.each([
   await app.press(tool, row);
 
   expect(app.services.files.shared).toMatchObject([
-    { name, text: expect.stringContaining('Tiling') },
+    { name, content: expect.stringContaining('Tiling') },
   ]);
 });
 

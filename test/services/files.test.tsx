@@ -1,6 +1,9 @@
+import { randomBytes } from 'node:crypto';
+
 import { pick, saveDocuments } from '@react-native-documents/picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { zipSync } from 'fflate';
 
 import { phoneFiles } from '@/services/files.service';
 import { newId } from '@/test/support/builders';
@@ -13,7 +16,7 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const plan = { name: 'Flat #2.json', mimeType: 'application/json', text: '{"name":"基礎"}' };
+const plan = { name: 'Flat #2.json', mimeType: 'application/json', content: '{"name":"基礎"}' };
 const CANCELLED = { code: 'OPERATION_CANCELED' };
 const DOWNLOAD_URL =
   'content://com.android.providers.downloads.documents/document/msf%3A1000012345';
@@ -31,7 +34,7 @@ function aFile(folder: Directory, name: string, text: string): File {
 }
 
 test('the share sheet gets the latest text under a readable name', async () => {
-  await phoneFiles.share({ ...plan, text: 'an earlier and longer export' });
+  await phoneFiles.share({ ...plan, content: 'an earlier and longer export' });
   await phoneFiles.share(plan);
 
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
@@ -53,7 +56,7 @@ describe('Save to Files', () => {
     await phoneFiles.save(plan);
 
     const [{ sourceUris, ...options }] = jest.mocked(saveDocuments).mock.lastCall!;
-    expect(await new File(sourceUris[0]).text()).toBe(plan.text);
+    expect(await new File(sourceUris[0]).text()).toBe(plan.content);
     expect(options).toEqual({ fileName: plan.name, mimeType: plan.mimeType, copy: true });
   });
 
@@ -83,14 +86,11 @@ describe('Save to Files', () => {
 });
 
 describe('receiving', () => {
-  test('a picked file gives its shown name and its bytes', async () => {
+  test('a picked file gives its shown name and its URL', async () => {
     const { uri } = aFile(aFolder(), '1042', 'abc');
     jest.mocked(pick).mockResolvedValue([{ name: 'Kitchen.json', uri }]);
 
-    expect(await phoneFiles.pick()).toEqual({
-      name: 'Kitchen.json',
-      bytes: Uint8Array.of(97, 98, 99),
-    });
+    expect(await phoneFiles.pick()).toEqual({ name: 'Kitchen.json', url: uri });
   });
 
   test('closing the picker gives nothing', async () => {
@@ -130,5 +130,18 @@ describe('receiving', () => {
 
     await expect(phoneFiles.open(large.uri)).rejects.toThrow('Files can be up to 25 MB');
     expect(read).not.toHaveBeenCalled();
+  });
+
+  test('a backup over 25 MB is read whole', async () => {
+    const zip = zipSync(
+      { 'Spanwise backup/images/a.jpg': randomBytes(26 * 2 ** 20) },
+      { level: 0 },
+    );
+    const large = new File(aFolder(), 'Backup.zip');
+    large.write(zip);
+
+    const { bytes } = await phoneFiles.open(large.uri);
+
+    expect(Buffer.compare(bytes, zip)).toBe(0);
   });
 });

@@ -1,0 +1,60 @@
+import { ActionButton } from '@/components/ui/ActionButton';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { countText } from '@/utils/countText';
+
+const MOST_WITHOUT_SHORTCUT = 3;
+
+export interface ProjectChoice {
+  id: string;
+  name: string;
+  taskCount: number;
+  imageCount: number;
+  note?: string;
+}
+
+interface ProjectChoicesProps {
+  choices: ProjectChoice[];
+  untickedIds: string[];
+  onChange(untickedIds: string[]): void;
+}
+
+function detailOf({ taskCount, imageCount, note }: ProjectChoice): string {
+  const facts = [
+    countText(taskCount, 'task'),
+    imageCount > 0 && countText(imageCount, 'image'),
+    note,
+  ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** The projects that go into a backup, or come out of one. */
+export function ProjectChoices({ choices, untickedIds, onChange }: ProjectChoicesProps) {
+  const areAllTicked = untickedIds.length === 0;
+  const toggle = (id: string) =>
+    onChange(
+      untickedIds.includes(id) ? untickedIds.filter((other) => other !== id) : [...untickedIds, id],
+    );
+
+  return (
+    <Panel isFlush>
+      {choices.map((choice) => (
+        <MenuRow
+          key={choice.id}
+          role="checkbox"
+          label={choice.name}
+          detail={detailOf(choice)}
+          isChosen={!untickedIds.includes(choice.id)}
+          onPress={() => toggle(choice.id)}
+        />
+      ))}
+      {choices.length > MOST_WITHOUT_SHORTCUT && (
+        <ActionButton
+          look="link"
+          label={areAllTicked ? 'Untick all' : 'Tick all'}
+          onPress={() => onChange(areAllTicked ? choices.map(({ id }) => id) : [])}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,52 @@
+import { ZipPassThrough } from 'fflate';
+import { z } from 'zod';
+
+import { BACKUP_LIMITS } from '@/constants/limits';
+import { megabytesText } from '@/formats/envelope/size';
+import { PlanError } from '@/planning/planError';
+import { countText } from '@/utils/countText';
+
+/** Of the zip's layout. Each project file names the version of its own format. */
+export const BACKUP_VERSION = 1;
+
+const FOLDER = 'Spanwise backup/';
+export const INDEX_PATH = `${FOLDER}index.json`;
+export const PROJECTS_FOLDER = `${FOLDER}projects/`;
+export const IMAGES_FOLDER = `${FOLDER}images/`;
+
+export const LIMITS_MESSAGE = `A backup can hold up to ${megabytesText(BACKUP_LIMITS.bytes)} in ${countText(BACKUP_LIMITS.files, 'file')}.`;
+
+export const indexSchema = z.object({
+  formatVersion: z.number(),
+  madeAt: z.iso.datetime(),
+  /** The CRC-32 of every other file by its path, since fflate does not check the zip's own. */
+  checksums: z.record(z.string(), z.number()),
+});
+
+export type BackupIndex = z.infer<typeof indexSchema>;
+
+/** A zip begins with `PK` and has its first path this many bytes in. */
+const FIRST_PATH_AT = 30;
+export const BYTES_TO_RECOGNISE = FIRST_PATH_AT + FOLDER.length;
+
+/** Goes by the first bytes alone, so a backup that was cut short is still reported as one. */
+export function isBackup(bytes: Uint8Array): boolean {
+  const start = String.fromCharCode(...bytes.subarray(0, BYTES_TO_RECOGNISE));
+  return start.startsWith('PK') && start.slice(FIRST_PATH_AT) === FOLDER;
+}
+
+export function isWithinLimits(bytes: number, files = 1): boolean {
+  return bytes <= BACKUP_LIMITS.bytes && files <= BACKUP_LIMITS.files;
+}
+
+export function refuseLargeBackup(bytes: number, files?: number): void {
+  if (!isWithinLimits(bytes, files)) throw new PlanError(`It is too large. ${LIMITS_MESSAGE}`);
+}
+
+/** fflate offers its CRC-32 only as part of an entry that is being written. */
+export function checksumOf(bytes: Uint8Array): number {
+  const entry = new ZipPassThrough('');
+  entry.ondata = () => {};
+  entry.push(bytes, true);
+  return entry.crc >>> 0;
+}

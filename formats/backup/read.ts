@@ -1,0 +1,53 @@
+import { strFromU8 } from 'fflate';
+
+import {
+  BACKUP_VERSION,
+  IMAGES_FOLDER,
+  INDEX_PATH,
+  PROJECTS_FOLDER,
+  checksumOf,
+  indexSchema,
+} from '@/formats/backup/contents';
+import { unzipWithinLimits } from '@/formats/backup/unzip';
+import { readEnvelope } from '@/formats/envelope/read';
+import { PlanError } from '@/planning/planError';
+import type { Project } from '@/types/project.types';
+import type { Backup, ReportProgress } from '@/types/storage.types';
+
+const DAMAGED = 'This backup is damaged or was cut short. Copy it again, or choose another.';
+const NEWER = 'This backup was made by a newer version of Spanwise. Update the app to restore it.';
+
+function readIndex(bytes: Uint8Array | undefined) {
+  if (!bytes) throw new Error('The index is missing');
+  const json = JSON.parse(strFromU8(bytes));
+  if (json.formatVersion > BACKUP_VERSION) throw new PlanError(NEWER);
+  return indexSchema.parse(json);
+}
+
+async function unpack(zip: Uint8Array, report: ReportProgress): Promise<Backup> {
+  const files = await unzipWithinLimits(zip, (share) => report(share / 2));
+  const { madeAt, checksums } = readIndex(files.get(INDEX_PATH));
+
+  const projects: Project[] = [];
+  const images = new Map<string, Uint8Array>();
+  for (const [path, checksum] of Object.entries(checksums)) {
+    const bytes = files.get(path);
+    if (!bytes || checksumOf(bytes) !== checksum) throw new Error(`${path} is missing or changed`);
+    if (path.startsWith(PROJECTS_FOLDER)) projects.push(readEnvelope(strFromU8(bytes)).project);
+    else images.set(path.slice(IMAGES_FOLDER.length), bytes);
+    await report((1 + (projects.length + images.size) / files.size) / 2);
+  }
+
+  if (projects.length === 0) throw new Error('There is no project');
+  for (const { fileName } of projects.flatMap((project) => project.images)) {
+    if (!images.has(fileName)) throw new Error(`${fileName} is missing`);
+  }
+  return { madeAt: Date.parse(madeAt), projects, images };
+}
+
+/** Reads and checks all of a backup. Throws a `PlanError` that says why it cannot be restored. */
+export function readBackup(zip: Uint8Array, report: ReportProgress): Promise<Backup> {
+  return unpack(zip, report).catch((cause: unknown) => {
+    throw cause instanceof PlanError ? cause : new PlanError(DAMAGED, { cause });
+  });
+}

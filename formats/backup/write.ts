@@ -1,0 +1,89 @@
+import { strToU8, zipSync, type Zippable } from 'fflate';
+import { toUint8Array } from 'js-base64';
+
+import {
+  BACKUP_VERSION,
+  IMAGES_FOLDER,
+  INDEX_PATH,
+  LIMITS_MESSAGE,
+  PROJECTS_FOLDER,
+  checksumOf,
+  isWithinLimits,
+  type BackupIndex,
+} from '@/formats/backup/contents';
+import { readEnvelope } from '@/formats/envelope/read';
+import { writeEnvelope } from '@/formats/envelope/write';
+import { fileNameFor } from '@/formats/fileName';
+import { PlanError } from '@/planning/planError';
+import type { ImageFiles } from '@/types/photos.types';
+import type { Project } from '@/types/project.types';
+import type { ReportProgress } from '@/types/storage.types';
+
+interface BackupTools {
+  imageFiles: Pick<ImageFiles, 'exists' | 'readBase64'>;
+  now: number;
+  report: ReportProgress;
+}
+
+function refuseOverLimits(bytes: number, files?: number) {
+  if (isWithinLimits(bytes, files)) return;
+  throw new PlanError(`${LIMITS_MESSAGE} Untick some projects, and back them up separately.`);
+}
+
+/** Reads it back at once, since the day that a backup is needed is too late to find a fault. */
+function projectFile(project: Project): Uint8Array {
+  const text = writeEnvelope(project, 'backup');
+  try {
+    readEnvelope(text);
+  } catch (cause) {
+    if (!(cause instanceof PlanError)) throw cause;
+    throw new PlanError(
+      `“${project.settings.name}” couldn't be restored from it. ${cause.message} Untick it to back up the rest.`,
+      { cause },
+    );
+  }
+  return strToU8(text);
+}
+
+/** One zip of the projects and their images. An image that has not arrived from Drive is left out. */
+export async function writeBackup(
+  projects: Project[],
+  { imageFiles, now, report }: BackupTools,
+): Promise<Uint8Array> {
+  const imageNames = new Set(
+    projects
+      .flatMap(({ images }) => images.map(({ fileName }) => fileName))
+      .filter((fileName) => imageFiles.exists(fileName)),
+  );
+  const index: BackupIndex = {
+    formatVersion: BACKUP_VERSION,
+    madeAt: new Date(now).toISOString(),
+    checksums: {},
+  };
+  const files: Zippable = {};
+  const total = { bytes: 0, files: 0 };
+
+  async function add(path: string, bytes: Uint8Array, level: 0 | 1) {
+    refuseOverLimits((total.bytes += bytes.length), ++total.files);
+    files[path] = [bytes, { level }];
+    index.checksums[path] = checksumOf(bytes);
+    await report(total.files / (projects.length + imageNames.size + 1));
+  }
+
+  for (const [place, project] of projects.entries()) {
+    const name = fileNameFor(`${place + 1} ${project.settings.name}`, 'json');
+    const images = project.images.filter(({ fileName }) => imageNames.has(fileName));
+    await add(PROJECTS_FOLDER + name, projectFile({ ...project, images }), 1);
+  }
+  // A JPEG is compressed already.
+  for (const name of imageNames) {
+    await add(IMAGES_FOLDER + name, toUint8Array(await imageFiles.readBase64(name)), 0);
+  }
+  await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)), 1);
+
+  // Not fflate's streaming `Zip`: it leaves out each file's length, and a streaming reader then has
+  // to guess where an image ends.
+  const zip = zipSync(files, { mtime: now });
+  refuseOverLimits(zip.length);
+  return zip;
+}

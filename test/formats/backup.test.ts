@@ -1,0 +1,135 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { isBackup } from '@/formats/backup/contents';
+import { readBackup } from '@/formats/backup/read';
+import { writeBackup } from '@/formats/backup/write';
+import { readReceived } from '@/formats/received';
+import { createFakeImageFiles } from '@/test/fakes/photos';
+import { NOW, aProject, aTask, anImage } from '@/test/support/builders';
+
+const INDEX = 'Spanwise backup/index.json';
+const report = async () => {};
+
+const kitchen = aProject({
+  tasks: [aTask()],
+  images: [anImage('Task', { fileName: 'tiles.jpg' })],
+});
+
+function backupOf(
+  projects = [kitchen],
+  images: Record<string, string> = { 'tiles.jpg': btoa('grey tiles') },
+) {
+  const imageFiles = createFakeImageFiles(new Map(Object.entries(images)));
+  return writeBackup(projects, { imageFiles, now: NOW, report });
+}
+
+/** A zip of 20 MB of zeros whose directory states another size. */
+function zipStating(size: number, level: 0 | 1 = 1) {
+  const zip = Buffer.from(zipSync({ [INDEX]: new Uint8Array(20 * 2 ** 20) }, { level }));
+  zip.writeUInt32LE(size, zip.lastIndexOf('PK\x01\x02') + 24);
+  return zip;
+}
+
+test('a backup is a folder of files with plain names, whatever the projects are called', async () => {
+  const zip = await backupOf([kitchen, aProject({ name: '../Łódź: 2/3' }), aProject()]);
+
+  expect(Object.keys(unzipSync(zip))).toEqual([
+    'Spanwise backup/projects/1 Kitchen.json',
+    'Spanwise backup/projects/2 .. Łódź 2 3.json',
+    'Spanwise backup/projects/3 Kitchen.json',
+    'Spanwise backup/images/tiles.jpg',
+    INDEX,
+  ]);
+});
+
+test('a project file taken out of a backup can be imported by itself', async () => {
+  const text = strFromU8(unzipSync(await backupOf())['Spanwise backup/projects/1 Kitchen.json']);
+
+  expect(readReceived({ text })).toMatchObject({ own: { project: { tasks: [{ name: 'Task' }] } } });
+});
+
+test("an image that holds a zip's own markers comes back byte for byte", async () => {
+  const image = '\xff\xd8PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06\x00\xd9';
+
+  const { images } = await readBackup(
+    await backupOf([kitchen], { 'tiles.jpg': btoa(image) }),
+    report,
+  );
+
+  expect(strFromU8(images.get('tiles.jpg')!, true)).toBe(image);
+});
+
+test('an image that has not arrived from Drive is left out, and the backup still reads', async () => {
+  const { projects } = await readBackup(await backupOf([kitchen], {}), report);
+
+  expect(projects).toMatchObject([{ tasks: [{ name: 'Task' }], images: [] }]);
+});
+
+test('a backup that was unpacked and zipped again still reads', async () => {
+  const zip = zipSync({ ...unzipSync(await backupOf()), 'Spanwise backup/.DS_Store': strToU8('') });
+
+  expect((await readBackup(zip, report)).projects).toHaveLength(1);
+});
+
+test('another zip file is not taken for a backup', () => {
+  expect(isBackup(zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }))).toBe(false);
+});
+
+describe('reading refuses a backup', () => {
+  test('that was cut short at any point', async () => {
+    const zip = await backupOf();
+
+    for (let length = 0; length < zip.length; length += 7) {
+      await expect(readBackup(zip.subarray(0, length), report)).rejects.toThrow('cut short');
+    }
+  });
+
+  test('with one byte of an image changed', async () => {
+    const zip = Buffer.from(await backupOf());
+    zip.write('p', zip.indexOf('grey tiles'));
+
+    await expect(readBackup(zip, report)).rejects.toThrow('damaged');
+  });
+
+  test.each([INDEX, 'Spanwise backup/images/tiles.jpg', 'Spanwise backup/projects/1 Kitchen.json'])(
+    'that lacks %s',
+    async (path) => {
+      const { [path]: _lost, ...rest } = unzipSync(await backupOf());
+
+      await expect(readBackup(zipSync(rest), report)).rejects.toThrow('damaged');
+    },
+  );
+
+  test('of a newer format', async () => {
+    const zip = zipSync({ [INDEX]: strToU8('{"formatVersion":2}') });
+
+    await expect(readBackup(zip, report)).rejects.toThrow('Update the app');
+  });
+
+  test('that would unpack to over 200 MB', async () => {
+    await expect(readBackup(zipStating(201 * 2 ** 20, 0), report)).rejects.toThrow('up to 200 MB');
+  });
+
+  test('that unpacks to more than it states, within its first slice', async () => {
+    const onSlice = jest.fn(report);
+
+    await expect(readBackup(zipStating(100), onSlice)).rejects.toThrow('damaged');
+    expect(onSlice).not.toHaveBeenCalled();
+  });
+});
+
+describe('writing refuses a backup that could not be restored', () => {
+  test('because one project is too big, and names it', async () => {
+    const tasks = Array.from({ length: 14_000 }, (_, place) =>
+      aTask({ name: `T${place}`, notes: 'n'.repeat(2000) }),
+    );
+
+    await expect(backupOf([aProject({ name: 'Tower', tasks })])).rejects.toThrow(/“Tower”.*25 MB/);
+  });
+
+  test('because it would be over 200 MB', async () => {
+    const huge = Buffer.alloc(200 * 2 ** 20).toString('base64');
+
+    await expect(backupOf([kitchen], { 'tiles.jpg': huge })).rejects.toThrow('up to 200 MB');
+  });
+});
