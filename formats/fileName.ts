@@ -1,4 +1,6 @@
-/** In characters of up to four bytes, which leaves room in the 255 bytes that a name can have. */
+import { cutToLength } from '@/utils/characters';
+
+/** In code points of up to four bytes, which leaves room in the 255 bytes that a name can have. */
 const LONGEST_TITLE = 60;
 
 /** What a file system or a file's URL refuses, and marks that would disguise the extension. */
@@ -10,10 +12,8 @@ export function fileNameFor(title: string, extension: string): string {
     .replace(UNSAFE, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');
-  const shortened = [...words]
-    .slice(0, LONGEST_TITLE)
-    .join('')
-    .replace(/[. ]+$/, '');
+  const longestLength = [...words].slice(0, LONGEST_TITLE).join('').length;
+  const shortened = cutToLength(words, longestLength).replace(/[. ]+$/, '');
   return `${shortened || 'Project'}.${extension}`;
 }
 

@@ -1,3 +1,5 @@
+import { cutToLength } from '@/utils/characters';
+
 import type { z } from 'zod';
 
 const LONGEST_QUOTE = 40;
@@ -21,7 +23,7 @@ export function valueAt(json: unknown, ...path: PropertyKey[]): unknown {
 
 function quoted(value: unknown): string | null {
   if (typeof value !== 'string' || !value.trim()) return null;
-  return value.length > LONGEST_QUOTE ? `"${value.slice(0, LONGEST_QUOTE)}…"` : `"${value}"`;
+  return value.length > LONGEST_QUOTE ? `"${cutToLength(value, LONGEST_QUOTE)}…"` : `"${value}"`;
 }
 
 /** Such as `Task "Tiling"` or `Reminder 2 of "Tiling"`. */
