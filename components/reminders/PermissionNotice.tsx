@@ -10,8 +10,8 @@ const OFF = {
   detail: 'Your reminders are saved, and will ring once you allow them.',
 };
 const LATE = {
-  title: 'Reminders may be an hour late',
-  detail: 'Allow “Alarms & reminders” and they will ring on time.',
+  title: 'Reminders may ring late',
+  detail: 'Allow alarms to keep them on time.',
 };
 
 /** `asksToRingOnTime` is for where reminders are set. Elsewhere a late one is not worth a banner. */

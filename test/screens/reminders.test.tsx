@@ -70,7 +70,7 @@ describe('with permission denied', () => {
 });
 
 describe('where the system may hold reminders back', () => {
-  const WARNING = 'Reminders may be an hour late';
+  const WARNING = 'Reminders may ring late';
 
   test('the first reminder asks to ring on time, until that is allowed', async () => {
     const app = await addReminder();
