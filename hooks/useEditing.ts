@@ -1,7 +1,6 @@
 import { useStores } from '@/hooks/useApp';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReveal } from '@/hooks/useProject';
-import type { Refusal } from '@/planning/allowance';
+import { useShowRefusal } from '@/hooks/useUpgrade';
 import { countChanges } from '@/planning/changes';
 import { describePushes } from '@/planning/describePushes';
 import { rowsOf } from '@/planning/rows';
@@ -9,16 +8,6 @@ import { addedRowId, changedRowId, describeUnseen } from '@/planning/showChanges
 import type { EditResult } from '@/stores/projects.store';
 import { viewOf } from '@/stores/views.store';
 import type { Edit, EditOutcome } from '@/types/edit.types';
-
-/** Opens Upgrade for a locked feature, and says why for anything else. */
-export function useShowRefusal(projectId?: string): (refusal: Refusal) => void {
-  const navigation = useAppNavigation();
-  const { messages } = useStores();
-  return (refusal) =>
-    'feature' in refusal
-      ? navigation.navigate('Upgrade', refusal)
-      : messages.getState().say(refusal.message, { projectId });
-}
 
 /** How screens change a project. `edit` tells whether it went through, and shows why not. */
 export function useEditing(projectId: string) {
@@ -28,10 +17,10 @@ export function useEditing(projectId: string) {
   const tell = (text: string, undo?: () => void) =>
     messages.getState().say(text, { projectId, isAboutEdit: true, undo });
 
-  function wentThrough(result: EditResult): result is EditOutcome {
+  function wentThrough(result: EditResult, tryAgain: () => void): result is EditOutcome {
     // What a toast says of one edit, and its Undo, must not outlast the next edit.
     if (messages.getState().toast?.isAboutEdit) messages.getState().dismiss();
-    if ('refusal' in result) showRefusal(result.refusal);
+    if ('refusal' in result) void showRefusal(result.refusal, tryAgain);
     return !('refusal' in result);
   }
 
@@ -45,8 +34,9 @@ export function useEditing(projectId: string) {
     if (rowId) reveal(projectId, rowId);
   }
 
-  function step(result: EditResult) {
-    if (!wentThrough(result)) return;
+  function step(direction: 'undo' | 'redo') {
+    const result = projects.getState()[direction](projectId);
+    if (!wentThrough(result, () => step(direction))) return;
     goToResult(result, true);
     const text = result.isPartial
       ? 'What someone else has changed since stays as it is.'
@@ -54,17 +44,21 @@ export function useEditing(projectId: string) {
     if (text) tell(text);
   }
 
-  const undo = () => step(projects.getState().undo(projectId));
-  const redo = () => step(projects.getState().redo(projectId));
+  const undo = () => step('undo');
+  const redo = () => step('redo');
 
-  /** `announcement` is for an edit whose result may be out of sight. The view then goes there. */
-  function edit(change: Edit, announcement?: string): boolean {
+  /**
+   * `announcement` is for an edit whose result may be out of sight. The view then goes there.
+   * `onDone` also runs when the edit goes through later, after a purchase.
+   */
+  function edit(change: Edit, announcement?: string, onDone?: () => void): boolean {
     const result = projects.getState().edit(projectId, change);
-    if (!wentThrough(result)) return false;
+    if (!wentThrough(result, () => edit(change, announcement, onDone))) return false;
     goToResult(result, announcement !== undefined);
     const hasChanged = countChanges(result.changes) > 0;
     const text = describePushes(result) ?? (hasChanged && announcement);
     if (text) tell(text, hasChanged ? undo : undefined);
+    onDone?.();
     return true;
   }
 

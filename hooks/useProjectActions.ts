@@ -3,7 +3,7 @@ import { TASK_COLOURS } from '@/constants/taskColours';
 import { useServices, useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsk } from '@/hooks/useAsk';
-import { useShowRefusal } from '@/hooks/useEditing';
+import { useShowRefusal } from '@/hooks/useUpgrade';
 import { allowsProjects } from '@/planning/allowance';
 import { copyProject } from '@/planning/copyProject';
 import { nameForCopy } from '@/planning/names';
@@ -17,6 +17,8 @@ const RESTORE_HINT = `You can restore it from Recently deleted for ${KEPT_DAYS.d
 /** Steps through the colours in strides, so that neighbouring cards look unlike. */
 const COLOUR_STRIDE = 5;
 
+type OnAdded = (projectId: string) => void;
+
 export function useProjectActions() {
   const navigation = useAppNavigation();
   const { device } = useServices();
@@ -28,7 +30,7 @@ export function useProjectActions() {
   function startNew() {
     if (allowsProjects(entitlement.getState().tier, projectCount() + 1)) {
       navigation.navigate('NewProject');
-    } else showRefusal({ feature: 'moreProjects' });
+    } else void showRefusal({ feature: 'moreProjects' }, startNew);
   }
 
   function blank(name: string): Project {
@@ -40,18 +42,19 @@ export function useProjectActions() {
     });
   }
 
-  /** Tells whether the project was added, and shows why not. */
-  function add(project: Project): boolean {
+  /** Tells whether it was added, and shows why not. `onAdded` also runs after a purchase. */
+  function add(project: Project, onAdded?: OnAdded): boolean {
     const refusal = projects.getState().add(project);
-    if (refusal) showRefusal(refusal);
+    if (refusal) void showRefusal(refusal, () => add(project, onAdded));
+    else onAdded?.(project.id);
     return !refusal;
   }
 
-  /** Adds the same plan under fresh ids. Gives null when that is refused. */
-  async function addCopy(source: Project): Promise<Project | null> {
+  /** Adds the same plan under fresh ids. */
+  async function addCopy(source: Project, onAdded?: OnAdded) {
     await afterPaint();
     const copy = copyProject(source, device.newId, device.now());
-    return add(copy) ? copy : null;
+    add(copy, onAdded);
   }
 
   function duplicate({ settings, ...project }: Project) {

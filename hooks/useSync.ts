@@ -5,8 +5,8 @@ import { useStores } from '@/hooks/useApp';
 import { useOpenProject } from '@/hooks/useAppNavigation';
 import { useAsk } from '@/hooks/useAsk';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useShowRefusal } from '@/hooks/useEditing';
 import { useTier } from '@/hooks/useTier';
+import { useShowRefusal } from '@/hooks/useUpgrade';
 import type { Stores } from '@/stores/appStores';
 import { driveStatusOf, reviewStatusOf, syncStatusOf } from '@/stores/sync/status';
 import type { SharedFiles } from '@/types/drive.types';
@@ -49,7 +49,7 @@ export function useJoin(report: (message: string) => void): (files: SharedFiles)
   const showRefusal = useShowRefusal();
   const ask = useAsk();
 
-  return async (files) => {
+  return async function joinProject(files): Promise<void> {
     let result = await onDrive(({ join }) => join(files));
     if (result?.outcome === 'askToCombine') {
       const isSure = await ask('Confirm', {
@@ -59,7 +59,7 @@ export function useJoin(report: (message: string) => void): (files: SharedFiles)
       });
       if (isSure) result = await onDrive(({ join }) => join(files, { combine: true }));
     }
-    if (result?.outcome === 'refused') showRefusal(result.refusal);
+    if (result?.outcome === 'refused') await showRefusal(result.refusal, () => joinProject(files));
     if (result?.outcome === 'joined') openProject(result.projectId);
   };
 }

@@ -47,13 +47,18 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
   const problems = problemsOf(draft);
   useHolidayRequest(project.settings, draft.task);
 
-  function save(announcement?: string): 'saved' | 'invalid' | 'refused' {
+  /** Tells whether the draft is valid. */
+  function save(onSaved: () => void, announcement?: string): boolean {
     setTriedToSave(true);
-    if (Object.values(problems).some(Boolean)) return 'invalid';
-    if (!edit(saveDraft(opened, draft), announcement)) return 'refused';
-    const { id, start, phaseId: savedPhaseId } = draft.task;
-    if (start !== opened.task.start || savedPhaseId !== opened.task.phaseId) reveal(project.id, id);
-    return 'saved';
+    if (Object.values(problems).some(Boolean)) return false;
+    edit(saveDraft(opened, draft), announcement, () => {
+      const { id, start, phaseId: savedPhaseId } = draft.task;
+      if (start !== opened.task.start || savedPhaseId !== opened.task.phaseId) {
+        reveal(project.id, id);
+      }
+      onSaved();
+    });
+    return true;
   }
 
   function startNext() {

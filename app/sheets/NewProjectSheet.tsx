@@ -17,8 +17,7 @@ export function NewProjectSheet({ navigation }: ScreenProps<'NewProject'>) {
   const leave = useDiscardGuard(!isUnderTemplates && name.trim() !== '');
 
   function create(typed: string) {
-    const project = blank(typed);
-    if (add(project)) leave(() => openProject(project.id));
+    add(blank(typed), (projectId) => leave(() => openProject(projectId)));
   }
 
   return (

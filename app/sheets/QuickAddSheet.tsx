@@ -37,7 +37,7 @@ export function QuickAddSheet({ route }: ScreenProps<'QuickAdd'>) {
 
   async function add() {
     await afterPaint();
-    if (edit(quickAdd(names, { placement, duration, isLinked }), `Added ${count}`)) leave();
+    edit(quickAdd(names, { placement, duration, isLinked }), `Added ${count}`, leave);
   }
 
   return (

@@ -53,11 +53,6 @@ export function PlanReview({
     project.dependencies.length > 0 && countText(project.dependencies.length, 'link'),
   ];
 
-  async function add() {
-    const copy = await addCopy(project);
-    if (copy) openProject(copy.id);
-  }
-
   return (
     <Sheet
       title="Import"
@@ -73,7 +68,7 @@ export function PlanReview({
         <ActionButton
           label="Add project"
           disabled={!!problem || isUpdating}
-          onPress={add}
+          onPress={() => addCopy(project, openProject)}
           style={fill}
         />
       }

@@ -8,7 +8,7 @@ import { useAsk } from '@/hooks/useAsk';
 import { useClose } from '@/hooks/useAppNavigation';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useDateText } from '@/hooks/useDateText';
-import { useShowRefusal } from '@/hooks/useEditing';
+import { useShowRefusal } from '@/hooks/useUpgrade';
 import { lastDayKept } from '@/stores/recentlyDeleted.store';
 import type { DeletedProject } from '@/types/storage.types';
 import { countText } from '@/utils/countText';
@@ -26,9 +26,9 @@ export function DeletedProjectCard({ deleted }: DeletedProjectCardProps) {
   const dates = useDateText();
   const { id, name, taskCount } = deleted.summary;
 
-  async function restore() {
+  async function restore(): Promise<void> {
     const refusal = await recentlyDeleted.getState().restore(id);
-    if (refusal) return showRefusal(refusal);
+    if (refusal) return showRefusal(refusal, restore);
     void sync.getState().syncNow(id);
     close();
     messages.getState().say(`Restored “${name}”`);

@@ -38,23 +38,20 @@ export function TaskForm({ project, params }: TaskFormProps) {
   const sectionProps = { project, draft, onChange: setDraft };
   const setFields = (fields: Partial<Task>) => setDraft((current) => withFields(current, fields));
 
-  function trySave(announcement?: string): boolean {
-    const outcome = save(announcement);
-    if (outcome === 'invalid' && problems.notes) scrollRef.current?.scrollToEnd();
-    else if (outcome === 'invalid') scrollRef.current?.scrollTo({ y: 0 });
-    return outcome === 'saved';
+  function trySave(onSaved: () => void, announcement?: string) {
+    if (save(onSaved, announcement)) return;
+    if (problems.notes) scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  function saveAndClose() {
-    if (trySave()) leave();
-  }
-
-  function saveAndAddAnother() {
-    if (!trySave(`Added “${task.name.trim()}”`)) return;
+  function startAnother() {
     startNext();
     scrollRef.current?.scrollTo({ y: 0 });
     nameRef.current?.focus();
   }
+
+  const saveAndClose = () => trySave(leave);
+  const saveAndAddAnother = () => trySave(startAnother, `Added “${task.name.trim()}”`);
 
   async function deleteAndClose() {
     if (await deleteTask(task)) leave();

@@ -40,7 +40,7 @@ export function VersionReview({ day, earlier }: VersionReviewProps) {
     await saving.getState().flush();
     await storage.keepAsVersion(project.id);
     if (!navigation.isFocused()) return;
-    if (edit(restorePlan(earlier), `Restored the plan of ${day}`)) navigation.pop(OPEN_SHEETS);
+    edit(restorePlan(earlier), `Restored the plan of ${day}`, () => navigation.pop(OPEN_SHEETS));
   }
 
   return (

@@ -4,6 +4,7 @@ import { createFakeFiles } from '@/test/fakes/files';
 import { createFakeLinks } from '@/test/fakes/links';
 import { launchApp, openProject } from '@/test/support/app';
 import { aProject, aTask } from '@/test/support/builders';
+import { shareBetweenTwoPhones } from '@/test/support/twoPhones';
 
 const KITCHEN = aProject({
   tasks: [aTask({ name: 'Tiling', start: '2027-05-06', end: '2027-05-07' })],
@@ -68,4 +69,12 @@ test('a link goes out under a line that names the project and says how to open i
     'To open “Kitchen” in Spanwise, tap the link or paste this message under Import.',
     expect.stringMatching(/^spanwise:\/\/import#[\w-]+$/),
   ]);
+});
+
+test('a join link goes out under such a line too', async () => {
+  const { owner } = await shareBetweenTwoPhones(KITCHEN);
+
+  expect(owner.services.links.shared[0]).toMatch(
+    /^To join “Kitchen” .* Import\.\nspanwise:\/\/join#/,
+  );
 });
