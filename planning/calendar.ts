@@ -1,7 +1,7 @@
 import { weekdayOf } from '@/planning/days';
 import { countBelow, tallyOf } from '@/planning/tally';
 import type { Day, Holiday, Span, WorkCalendar } from '@/types/calendar.types';
-import type { ProjectSettings } from '@/types/records.types';
+import type { ProjectSettings, Task } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
 // Working days are numbered in sequence. A day and its number convert both ways without walking
@@ -38,6 +38,14 @@ export function schedulingCalendar(
   holidays: readonly Holiday[],
 ): WorkCalendar {
   return settings.workingDaysOnly ? calendarsOf(settings)(holidays) : EVERY_DAY;
+}
+
+/** The calendar in which one task counts its duration and finds a day to start on. */
+export function taskCalendar(
+  calendar: WorkCalendar,
+  task: Pick<Task, 'runsOnDaysOff'>,
+): WorkCalendar {
+  return task.runsOnDaysOff ? EVERY_DAY : calendar;
 }
 
 /** A day off has the number of the next working day. */

@@ -1,3 +1,4 @@
+import { gapOf } from '@/planning/gaps';
 import type { Dependency } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
@@ -13,9 +14,9 @@ export interface GraphEdge {
   link: Dependency;
   from: GraphNode;
   to: GraphNode;
-  /** Copies of `to.index` and `link.lagDays`, which a push reads for every edge. */
+  /** `to.index` and the dependency's gap, kept at hand because a push reads them for every edge. */
   toIndex: number;
-  lagDays: number;
+  gap: number;
 }
 
 export interface Graph {
@@ -38,7 +39,7 @@ export const graphOf = memoize((links: readonly Dependency[]): Graph => {
   const edges = links.map((link) => {
     const from = nodes.get(link.fromTaskId) ?? addNode(link.fromTaskId);
     const to = nodes.get(link.toTaskId) ?? addNode(link.toTaskId);
-    const edge = { link, from, to, toIndex: to.index, lagDays: link.lagDays };
+    const edge = { link, from, to, toIndex: to.index, gap: gapOf(link) };
     from.outgoing.push(edge);
     to.incoming.push(edge);
     return edge;

@@ -1,6 +1,6 @@
-import { workingDayOnOrAfter } from '@/planning/calendar';
+import { taskCalendar, workingDayOnOrAfter } from '@/planning/calendar';
 import { replaceRecords } from '@/planning/changes';
-import { decidingPredecessor, pushTasks } from '@/planning/pushing';
+import { decidingPredecessor, isPushable, pushTasks } from '@/planning/pushing';
 import { byId, movedTask } from '@/planning/records';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Change } from '@/types/edit.types';
@@ -22,10 +22,11 @@ function withStartsStopped(project: Project, moves: Move[], calendar: WorkCalend
   for (const { before, after } of moves) {
     const holder =
       after.end === before.end &&
-      !after.isFixed &&
+      isPushable(after) &&
       decidingPredecessor(project, after.id, calendar);
     if (!holder || holder.earliest <= after.start) continue;
-    const start = Math.min(workingDayOnOrAfter(calendar, holder.earliest), before.start);
+    const first = workingDayOnOrAfter(taskCalendar(calendar, after), holder.earliest);
+    const start = Math.min(first, before.start);
     stopped.set(after.id, movedTask(after, { start, end: after.end }));
   }
   return { ...project, tasks: replaceRecords(project.tasks, stopped) };

@@ -1,5 +1,6 @@
-import { addWorkingDays, countWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
+import { durationOf, spanFrom, taskCalendar } from '@/planning/calendar';
 import { ALLOWED_DAYS } from '@/planning/days';
+import { earliestStart } from '@/planning/gaps';
 import { graphOf, taskPositions } from '@/planning/graph';
 import { byId, movedTask } from '@/planning/records';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
@@ -8,21 +9,21 @@ import type { Task } from '@/types/records.types';
 
 type Schedule = Pick<Project, 'tasks' | 'dependencies' | 'updatedAt'>;
 
-/** The first date after a predecessor's end and the lag. It may be a day off. */
-export function earliestStart(calendar: WorkCalendar, end: Day, lagDays: number): Day {
-  if (lagDays === 0) return end + 1;
-  return addWorkingDays(calendar, end, lagDays) + 1;
+export { overrunDays } from '@/planning/gaps';
+
+/** A fixed date is on its day on purpose, and a finished task's dates record what happened. */
+export function isPushable(task: Task): boolean {
+  return !task.isFixed && !task.done;
 }
 
-/** By how many days a link is broken, as when its successor's date is fixed. */
-export function overrunDays(calendar: WorkCalendar, from: Span, to: Span, lagDays: number): number {
-  const earliest = earliestStart(calendar, from.end, lagDays);
-  if (earliest <= to.start) return 0;
-  return countWorkingDays(calendar, to.start, earliest - 1) || earliest - to.start;
+/** Where a task lands, with its duration, when it may start on a given day. */
+export function landingFrom(calendar: WorkCalendar, task: Task, earliest: Day): Span {
+  const own = taskCalendar(calendar, task);
+  return spanFrom(own, earliest, durationOf(own, task));
 }
 
 /**
- * Moves tasks later until the links around the changed tasks hold, in one pass. Links elsewhere are
+ * Moves tasks later until the dependencies around the changed tasks hold, in one pass. Others are
  * left alone, so that a change of calendar never surfaces as a jump after an unrelated edit.
  */
 export function pushTasks(
@@ -42,8 +43,8 @@ export function pushTasks(
 
   for (const { index, incoming } of changedNodes) {
     hasChanged[index] = 1;
-    for (const { from, lagDays } of incoming) {
-      const allowed = earliestStart(calendar, tasks[positions[from.index]].end, lagDays);
+    for (const { from, gap } of incoming) {
+      const allowed = earliestStart(calendar, tasks[positions[from.index]].end, gap);
       earliest[index] = Math.max(earliest[index], allowed);
     }
   }
@@ -56,15 +57,15 @@ export function pushTasks(
     const position = positions[index];
     const start = earliest[index];
     let task = tasks[position];
-    if (start > task.start && !task.isFixed) {
-      task = movedTask(task, spanFrom(calendar, start, durationOf(calendar, task)), updatedAt);
+    if (start > task.start && isPushable(task)) {
+      task = movedTask(task, landingFrom(calendar, task, start), updatedAt);
       tasks[position] = task;
     } else if (!hasChanged[index]) {
       continue;
     }
     for (let edge = 0; edge < outgoing.length; edge++) {
-      const { toIndex, lagDays } = outgoing[edge];
-      const allowed = earliestStart(calendar, task.end, lagDays);
+      const { toIndex, gap } = outgoing[edge];
+      const allowed = earliestStart(calendar, task.end, gap);
       if (allowed > earliest[toIndex]) earliest[toIndex] = allowed;
     }
   }
@@ -76,13 +77,13 @@ export function decidingPredecessor(
   project: Project,
   taskId: string,
   calendar: WorkCalendar,
-): { task: Task; lagDays: number; earliest: Day } | null {
+): { task: Task; gap: number; earliest: Day } | null {
   let deciding = null;
-  for (const { link } of graphOf(project.dependencies).nodes.get(taskId)?.incoming ?? []) {
-    const task = byId(project.tasks).get(link.fromTaskId)!;
-    const earliest = earliestStart(calendar, task.end, link.lagDays);
+  for (const { from, gap } of graphOf(project.dependencies).nodes.get(taskId)?.incoming ?? []) {
+    const task = byId(project.tasks).get(from.taskId)!;
+    const earliest = earliestStart(calendar, task.end, gap);
     if (!deciding || earliest > deciding.earliest) {
-      deciding = { task, lagDays: link.lagDays, earliest };
+      deciding = { task, gap, earliest };
     }
   }
   return deciding;

@@ -1,38 +1,49 @@
-import { durationOf, workingDayNumber } from '@/planning/calendar';
+import { durationOf, taskCalendar, workingDayAt, workingDayNumber } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
+import { latestEnd, widestGap } from '@/planning/gaps';
 import { graphOf, taskPositions } from '@/planning/graph';
-import type { Span, WorkCalendar } from '@/types/calendar.types';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
 /** The days that a predecessor can slip before it reaches its successor. */
-export function linkGap(calendar: WorkCalendar, from: Span, to: Span, lagDays: number): number {
-  const gap = workingDayNumber(calendar, to.start) - workingDayNumber(calendar, from.end + 1);
-  return Math.max(0, gap - lagDays);
+export function linkGap(calendar: WorkCalendar, from: Span, to: Span, gap: number): number {
+  return Math.max(0, widestGap(calendar, from.end, to.start) - gap);
 }
 
 /**
- * By task id, how many days of the calendar each task can slip before the project's end moves or a
- * fixed date is overrun. Tasks with none are the critical path.
+ * By task id, how many days of its own calendar each task can slip before the project's end moves
+ * or a fixed date is overrun. Tasks with none are the critical path.
  */
 export function slackByTask(
   { tasks, dependencies }: Pick<Project, 'tasks' | 'dependencies'>,
   calendar: WorkCalendar,
 ): Map<string, number> {
-  const afterEnd = workingDayNumber(calendar, (overallSpan(tasks)?.end ?? 0) + 1);
-  const starts = tasks.map((task) => workingDayNumber(calendar, task.start));
-  const durations = tasks.map((task) => durationOf(calendar, task));
-  const roomBefore = (limit: number, position: number) =>
-    Math.max(0, limit - starts[position] - durations[position]);
-  const slack = tasks.map((_, position) => roomBefore(afterEnd, position));
+  function slackUntil(task: Task, lastDay: Day): number {
+    const own = taskCalendar(calendar, task);
+    const days = workingDayNumber(own, lastDay + 1) - workingDayNumber(own, task.start);
+    return Math.max(0, days - durationOf(own, task));
+  }
+
+  function latestStart(task: Task, days: number): Day {
+    if (task.isFixed || days === 0) return task.start;
+    const own = taskCalendar(calendar, task);
+    return workingDayAt(own, workingDayNumber(own, task.start) + days);
+  }
+
+  const projectEnd = overallSpan(tasks)?.end ?? 0;
+  const slack = tasks.map((task) => slackUntil(task, projectEnd));
 
   const graph = graphOf(dependencies);
   const positions = taskPositions(graph, tasks);
   for (const node of graph.sorted.slice().reverse()) {
     const position = positions[node.index];
-    for (const { to, link } of node.outgoing) {
-      const next = positions[to.index];
-      const latestStart = starts[next] + (tasks[next].isFixed ? 0 : slack[next]);
-      slack[position] = Math.min(slack[position], roomBefore(latestStart - link.lagDays, position));
+    for (const { toIndex, gap } of node.outgoing) {
+      const next = positions[toIndex];
+      // A finished task is never pushed, so no delay passes through it.
+      if (tasks[next].done) continue;
+      const lastDay = latestEnd(calendar, latestStart(tasks[next], slack[next]), gap);
+      slack[position] = Math.min(slack[position], slackUntil(tasks[position], lastDay));
     }
   }
 

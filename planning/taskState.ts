@@ -1,5 +1,6 @@
+import { overrunDays } from '@/planning/gaps';
 import { latenessOf, type Lateness } from '@/planning/progress';
-import { decidingPredecessor, overrunDays } from '@/planning/pushing';
+import { decidingPredecessor } from '@/planning/pushing';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
@@ -25,7 +26,7 @@ export function taskStateOf(
   const holder = task.isFixed ? decidingPredecessor(project, task.id, calendar) : null;
   return {
     lateness: today === null ? null : latenessOf(task, today, calendar),
-    overrun: holder ? overrunDays(calendar, holder.task, task, holder.lagDays) : 0,
+    overrun: holder ? overrunDays(calendar, holder.task, task, holder.gap) : 0,
   };
 }
 

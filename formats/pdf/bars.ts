@@ -5,10 +5,10 @@ import type { PlacedRow } from '@/formats/pdf/pagination';
 import { LINE_HEIGHT } from '@/formats/pdf/paper';
 import { rectangle, text } from '@/formats/pdf/svg';
 import { textWidth } from '@/formats/pdf/wrapping';
+import { overrunDays } from '@/planning/gaps';
 import { barBox, type Box, type Scale } from '@/planning/geometry/bars';
 import { graphOf } from '@/planning/graph';
 import { latenessOf, type Lateness } from '@/planning/progress';
-import { overrunDays } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { isPhaseRow } from '@/planning/rows';
 import { LATENESS_WORDS, overrunText } from '@/planning/taskState';
@@ -45,8 +45,8 @@ export function remarksOn(project: Project, options: PrintOptions): Remarks {
     const lateness = options.showsLateness && latenessOf(task, options.today, options.calendar);
     if (lateness) remarks.lateness.set(task.id, lateness);
     if (!task.isFixed) continue;
-    for (const { link } of graphOf(project.dependencies).nodes.get(task.id)?.incoming ?? []) {
-      const days = overrunDays(options.calendar, tasks.get(link.fromTaskId)!, task, link.lagDays);
+    for (const { link, gap } of graphOf(project.dependencies).nodes.get(task.id)?.incoming ?? []) {
+      const days = overrunDays(options.calendar, tasks.get(link.fromTaskId)!, task, gap);
       if (days === 0) continue;
       remarks.overrunLinks.add(link);
       remarks.overruns.set(task.id, Math.max(days, remarks.overruns.get(task.id) ?? 0));

@@ -1,6 +1,7 @@
+import { gapOf, overrunDays } from '@/planning/gaps';
 import { conflictsAfterMerge } from '@/planning/merge/findConflicts';
 import { newestOfEach } from '@/planning/merge/newest';
-import { overrunDays, pushTasks } from '@/planning/pushing';
+import { isPushable, pushTasks } from '@/planning/pushing';
 import { RECORD_KINDS, byId, recordsOf } from '@/planning/records';
 import { repair } from '@/planning/repair';
 import { tidy } from '@/planning/settle';
@@ -70,8 +71,8 @@ function withPushes(
     if (!dependency) return 0;
     const tasks = byId(project.tasks);
     const to = tasks.get(dependency.toTaskId)!;
-    if (to.isFixed) return 0;
-    return overrunDays(calendar, tasks.get(dependency.fromTaskId)!, to, dependency.lagDays);
+    if (!isPushable(to)) return 0;
+    return overrunDays(calendar, tasks.get(dependency.fromTaskId)!, to, gapOf(dependency));
   }
 
   const broken = merged.dependencies.filter((dependency) => {

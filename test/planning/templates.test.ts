@@ -4,7 +4,7 @@ import { WEBSITE } from '@/constants/templates/website';
 import { EVERY_DAY } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
 import { updateTask } from '@/planning/edits/tasks';
-import { overrunDays } from '@/planning/pushing';
+import { overrunDays } from '@/planning/gaps';
 import { byId } from '@/planning/records';
 import { projectFromTemplate } from '@/planning/templates';
 import { aProject, datesOf, day, edited, newId, taskNamed } from '@/test/support/builders';

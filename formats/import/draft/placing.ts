@@ -3,7 +3,7 @@ import type { Outline } from '@/formats/import/draft/outline';
 import { isUndated, noteOn } from '@/formats/import/draft/rows';
 import { durationOf, spanFrom, workingDayAt, workingDayNumber } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
-import { earliestStart } from '@/planning/pushing';
+import { earliestStart } from '@/planning/gaps';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { DraftLink, DraftRow, ImportChoices, ImportNote } from '@/types/import.types';
 
