@@ -42,6 +42,8 @@ export function createDateText(locale: string, uses24HourClock: boolean | null =
     short: style({ day: 'numeric', month: 'short' }),
     /** 6 Sept 2027 */
     withYear: style({ day: 'numeric', month: 'short', year: 'numeric' }),
+    /** 06/09/2027 */
+    numeric: style({ day: 'numeric', month: 'numeric', year: 'numeric' }),
     /** 6 September 2027 */
     spoken: style({ day: 'numeric', month: 'long', year: 'numeric' }),
     /** Thu 6 May */
