@@ -20,6 +20,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+jest.mock('expo-intent-launcher', () => ({}));
+
 const expo = jest.mocked(Notifications);
 const TARGET = { projectId: 'Kitchen', taskId: 'Paint' };
 const FIRE_AT = Date.parse('2027-05-09T09:00Z');
