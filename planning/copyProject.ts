@@ -1,4 +1,5 @@
 import { orderAt } from '@/planning/ordering';
+import { itemsInOrder, numberedOutline } from '@/planning/outline';
 import { UNSTAMPED, blankProject } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
 import type { NewId, Project } from '@/types/project.types';
@@ -12,6 +13,7 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
   const freshIds = (records: Stamped[]) => new Map(records.map(({ id }) => [id, newId()]));
   const phaseIds = freshIds(source.phases);
   const taskIds = freshIds(source.tasks);
+  const { tasks, phases } = numberedOutline(itemsInOrder(source));
   const stamps = UNSTAMPED;
 
   function copyOwned<T extends Stamped & { taskId: string }>(record: T): T {
@@ -25,18 +27,16 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
 
   return {
     ...blankProject(newId(), now, { ...source.settings, stamps }),
-    phases: source.phases.map((phase, place) => ({
+    phases: phases.map((phase) => ({
       ...phase,
       id: phaseIds.get(phase.id)!,
       phaseId: phaseIds.get(phase.phaseId ?? '') ?? null,
       stamps,
-      order: orderAt(place),
     })),
-    tasks: source.tasks.map((task, place) => ({
+    tasks: tasks.map((task) => ({
       ...task,
       id: taskIds.get(task.id)!,
       stamps,
-      order: orderAt(place),
       pushedAt: 0,
       phaseId: phaseIds.get(task.phaseId ?? '') ?? null,
     })),

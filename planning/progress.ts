@@ -22,16 +22,30 @@ export function checklistProgress(items: readonly Pick<ChecklistItem, 'checked'>
   return roundPercent((items.filter((item) => item.checked).length / items.length) * 100);
 }
 
-/** Weighted by calendar days, of which a milestone has one. */
-export function overallProgress(tasks: readonly Task[]): number {
+/** What the progress of several tasks is weighted by: calendar days, of which a milestone has one. */
+export interface Work {
+  days: number;
+  /** The sum of each task's days times its percentage. */
+  percentDays: number;
+}
+
+export function workOf(tasks: readonly Task[]): Work {
   let days = 0;
-  let weighted = 0;
+  let percentDays = 0;
   for (const task of tasks) {
     const length = task.end - task.start + 1;
     days += length;
-    weighted += task.progress * length;
+    percentDays += task.progress * length;
   }
-  return days === 0 ? 0 : roundPercent(weighted / days);
+  return { days, percentDays };
+}
+
+export function percentOf({ days, percentDays }: Work): number {
+  return days === 0 ? 0 : roundPercent(percentDays / days);
+}
+
+export function overallProgress(tasks: readonly Task[]): number {
+  return percentOf(workOf(tasks));
 }
 
 export function latenessOf(task: Task, today: Day, calendar: WorkCalendar): Lateness {

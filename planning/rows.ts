@@ -1,13 +1,28 @@
 import { overallSpan } from '@/planning/days';
-import { overallProgress } from '@/planning/progress';
+import {
+  ancestorsOf,
+  childrenOf,
+  isTask,
+  itemById,
+  itemsInOrder,
+  perOutline,
+  withContents,
+  type Outline,
+} from '@/planning/outline';
+import { percentOf, workOf, type Work } from '@/planning/progress';
+import { byId, keepWhere } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Phase, Task } from '@/types/records.types';
+import { isEqual } from '@/utils/isEqual';
 
+/** Its figures take in the phase's tasks at any depth. */
 export interface PhaseRow {
   id: string;
+  /** The phase that it stands in. */
+  phaseId: string | null;
   phase: Phase;
-  tasks: Task[];
+  taskCount: number;
   /** Null while the phase has no tasks. */
   span: Span | null;
   progress: number;
@@ -21,55 +36,59 @@ export function isPhaseRow(row: Row): row is PhaseRow {
   return 'phase' in row;
 }
 
+type Totals = Work & Pick<PhaseRow, 'taskCount' | 'span'>;
+
+/** Inner phases are added up first, so that each task is counted once however deep it stands. */
+const totalsByPhase = perOutline((outline) => {
+  const totals = new Map<string, Totals>();
+  for (const item of itemsInOrder(outline).slice().reverse()) {
+    if (isTask(item)) continue;
+    const children = childrenOf(outline, item.id);
+    const tasks = children.filter(isTask);
+    const sum = { ...workOf(tasks), taskCount: tasks.length, span: overallSpan(tasks) };
+    for (const child of children) {
+      const inner = isTask(child) ? undefined : totals.get(child.id);
+      if (!inner?.span) continue;
+      sum.days += inner.days;
+      sum.percentDays += inner.percentDays;
+      sum.taskCount += inner.taskCount;
+      sum.span = overallSpan([inner.span, sum.span ?? inner.span]);
+    }
+    totals.set(item.id, sum);
+  }
+  return totals;
+});
+
 const latestRows = new WeakMap<Phase, PhaseRow>();
 
-/** The same object for as long as nothing in the phase changes, so that its row does not render. */
-function phaseRow(phase: Phase, tasks: Task[], isCollapsed: boolean): PhaseRow {
-  const latest = latestRows.get(phase);
-  const hasSameTasks =
-    latest?.tasks.length === tasks.length &&
-    latest.tasks.every((task, index) => task === tasks[index]);
-  if (hasSameTasks && latest.isCollapsed === isCollapsed) return latest;
-
-  const row = {
-    id: phase.id,
-    phase,
-    tasks,
-    span: overallSpan(tasks),
-    progress: overallProgress(tasks),
-    isCollapsed,
-  };
-  latestRows.set(phase, row);
-  return row;
+/** The same object for as long as it says the same, so that its row does not render. */
+function phaseRow(phase: Phase, totals: Totals, isCollapsed: boolean): PhaseRow {
+  const { id, phaseId } = phase;
+  const { taskCount, span } = totals;
+  const row = { id, phaseId, phase, taskCount, span, progress: percentOf(totals), isCollapsed };
+  if (!isEqual(row, latestRows.get(phase))) latestRows.set(phase, row);
+  return latestRows.get(phase)!;
 }
 
-/** Tasks outside any phase come first, as do those whose phase another device has deleted. */
-export function rowsOf(
-  { tasks, phases }: Pick<Project, 'tasks' | 'phases'>,
-  collapsedPhaseIds: readonly string[] = [],
-): Row[] {
-  if (phases.length === 0) return tasks;
-
-  const rows: Row[] = [];
-  const members = new Map<string | null, Task[]>(phases.map((phase) => [phase.id, []]));
-  for (const task of tasks) (members.get(task.phaseId) ?? rows).push(task);
+/** The outline from top to bottom, less what collapsed phases hide. */
+export function rowsOf(outline: Outline, collapsedPhaseIds: readonly string[] = []): Row[] {
+  if (outline.phases.length === 0) return outline.tasks;
 
   const collapsed = new Set(collapsedPhaseIds);
-  for (const phase of phases) {
-    const own = members.get(phase.id)!;
-    const isCollapsed = collapsed.has(phase.id);
-    rows.push(phaseRow(phase, own, isCollapsed));
-    if (!isCollapsed) for (const task of own) rows.push(task);
-  }
-  return rows;
+  const totals = totalsByPhase(outline);
+  return withContents(outline, childrenOf(outline, null), ({ id }) => !collapsed.has(id)).map(
+    (item) => (isTask(item) ? item : phaseRow(item, totals.get(item.id)!, collapsed.has(item.id))),
+  );
 }
 
-/** Opens the phase that hides a task, if one does. */
-export function withTaskInSight(project: Project, taskId: string): Project {
-  const phaseId = project.tasks.find((task) => task.id === taskId)?.phaseId;
-  return phaseId && project.collapsedPhaseIds.includes(phaseId)
-    ? togglePhase(project, phaseId)
-    : project;
+/** Opens every phase that hides a row. */
+export function withTaskInSight(project: Project, rowId: string): Project {
+  const item = itemById(project, rowId);
+  const around = byId(item ? ancestorsOf(project, item) : []);
+  const collapsedPhaseIds = keepWhere(project.collapsedPhaseIds, (id) => !around.has(id));
+  return collapsedPhaseIds === project.collapsedPhaseIds
+    ? project
+    : { ...project, collapsedPhaseIds };
 }
 
 export function togglePhase(project: Project, phaseId: string): Project {

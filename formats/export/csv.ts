@@ -28,7 +28,7 @@ function separatorIn(locale: string): string {
 }
 
 export function writeCsv(project: Project, calendar: WorkCalendar, locale: string): string {
-  const rows = rowsOf(project).filter((row) => !isPhaseRow(row) || row.tasks.length === 0);
+  const rows = rowsOf(project).filter((row) => !isPhaseRow(row) || row.taskCount === 0);
   const numbers = new Map(
     rows.filter((row) => !isPhaseRow(row)).map(({ id }, place) => [id, place + 1]),
   );

@@ -42,7 +42,7 @@ export function paginate(table: Table, rowHeight: number, pageHeight: number): P
     let needed = heightOf(entry);
     if (isPhaseRow(entry.row)) {
       phase = entry;
-      if (entry.row.tasks.length > 0) needed += heightOf(table.rows[index + 1]);
+      if (entry.row.taskCount > 0) needed += heightOf(table.rows[index + 1]);
     }
     if (page.height + needed > pageHeight) {
       page = { rows: [], top: page.top + page.height, height: 0 };

@@ -1,5 +1,6 @@
 import { deleteTasks } from '@/planning/edits/tasks';
-import { insertInOrder, moveToIndex } from '@/planning/ordering';
+import { moveToIndex } from '@/planning/ordering';
+import { placeAtEnd, putAt } from '@/planning/placing';
 import { blankPhase, patchRecord } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 
@@ -16,7 +17,7 @@ export function savePhase(
     const added = blankPhase({ id, name: name.typed });
     const phases = project.phases.some((phase) => phase.id === id)
       ? patchRecord(project.phases, id, name.typed === name.opened ? {} : { name: name.typed })
-      : insertInOrder(project.phases, project.phases.length, [added], deviceId);
+      : putAt(project, placeAtEnd(project, null), [added], deviceId).phases;
     const tasks = project.tasks.map((task) => {
       const isMember = task.phaseId === id;
       if ((membership.get(task.id) ?? isMember) === isMember) return task;

@@ -1,14 +1,12 @@
-import { insertInOrder } from '@/planning/ordering';
+import { placeAfter, placeAtEnd, putAt } from '@/planning/placing';
 import { keepWhere, patchRecord, withoutOrphans } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 import type { Stamped, Task } from '@/types/records.types';
 
-/** Adds tasks at the end of their phase. */
+/** Adds tasks of one phase at its end. */
 export function addTasks(tasks: Task[]): Edit {
-  return (project, { deviceId }) => ({
-    ...project,
-    tasks: insertInOrder(project.tasks, project.tasks.length, tasks, deviceId),
-  });
+  return (project, { deviceId }) =>
+    putAt(project, placeAtEnd(project, tasks.at(0)?.phaseId ?? null), tasks, deviceId);
 }
 
 export function updateTask(taskId: string, fields: Partial<Task>): Edit {
@@ -18,9 +16,9 @@ export function updateTask(taskId: string, fields: Partial<Task>): Edit {
 /** The copy goes under the original, with its checklist and reminders but no links or images. */
 export function duplicateTask(taskId: string): Edit {
   return (project, { newId, deviceId }) => {
-    const index = project.tasks.findIndex((task) => task.id === taskId);
-    if (index < 0) return project;
-    const copy = { ...project.tasks[index], id: newId() };
+    const original = project.tasks.find((task) => task.id === taskId);
+    if (!original) return project;
+    const copy = { ...original, id: newId() };
 
     function withCopies<T extends Stamped & { taskId: string }>(records: T[]): T[] {
       const owned = records.filter((record) => record.taskId === taskId);
@@ -28,8 +26,7 @@ export function duplicateTask(taskId: string): Edit {
     }
 
     return {
-      ...project,
-      tasks: insertInOrder(project.tasks, index + 1, [copy], deviceId),
+      ...putAt(project, placeAfter(project, original), [copy], deviceId),
       checklist: withCopies(project.checklist),
       reminders: withCopies(project.reminders),
     };

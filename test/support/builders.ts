@@ -2,6 +2,13 @@ import { applyEdit } from '@/planning/applyEdit';
 import { calendarWithDaysOff, schedulingCalendar } from '@/planning/calendar';
 import { dayFromIso, isoFromDay } from '@/planning/days';
 import { orderAt } from '@/planning/ordering';
+import {
+  depthOf,
+  isTask,
+  itemsInOrder,
+  numberedOutline,
+  type OutlineItem,
+} from '@/planning/outline';
 import { UNSTAMPED, blankLink, blankPhase, blankProject, blankTask } from '@/planning/records';
 import { tidy } from '@/planning/settle';
 import type { Span } from '@/types/calendar.types';
@@ -45,8 +52,8 @@ export function aLink(fromTaskId: string, toTaskId: string, lagDays = 0): Depend
   return blankLink(`${fromTaskId}>${toTaskId}`, fromTaskId, toTaskId, lagDays);
 }
 
-export function aPhase(name: string): Phase {
-  return blankPhase({ id: name, name });
+export function aPhase(name: string, phaseId: string | null = null): Phase {
+  return blankPhase({ id: name, name, phaseId });
 }
 
 export function anItem(taskId: string, text: string, checked = false): ChecklistItem {
@@ -82,19 +89,49 @@ export function anImage(taskId: string, fields: Partial<ImageAttachment> = {}): 
 type ProjectFields = Partial<Omit<Project, 'settings'>> & {
   name?: string;
   settings?: Partial<ProjectSettings>;
+  /** Tasks and phases together, in place of `tasks` and `phases`. */
+  outline?: OutlineItem[];
 };
 
-/** Rows keep the order in which they are given. */
-export function aProject({ name = 'Kitchen', settings, ...rest }: ProjectFields = {}): Project {
-  const numbered = <T>(records: T[] = []) =>
-    records.map((record, place) => ({ ...record, order: orderAt(place) }));
+/** Rows keep the order in which they are given, with `tasks` above the `phases` beside them. */
+export function aProject({
+  name = 'Kitchen',
+  settings,
+  outline,
+  ...rest
+}: ProjectFields = {}): Project {
+  const { tasks = [], phases = [], checklist = [] } = rest;
   return tidy({
     ...blankProject(name, NOW, { name, ...settings }),
     ...rest,
-    phases: numbered(rest.phases),
-    tasks: numbered(rest.tasks),
-    checklist: numbered(rest.checklist),
+    ...numberedOutline(outline ?? [...tasks, ...phases]),
+    checklist: checklist.map((item, place) => ({ ...item, order: orderAt(place) })),
   });
+}
+
+/** Reads `A Build(B Roof(C)) D`, where a name before brackets is a phase that holds what is in them. */
+export function anOutline(text: string): OutlineItem[] {
+  const items: OutlineItem[] = [];
+  const open: string[] = [];
+  for (const [, name, bracket] of text.matchAll(/(\w+)(\()?|\)/g)) {
+    const phaseId = open.at(-1) ?? null;
+    if (!name) open.pop();
+    else items.push(bracket ? aPhase(name, phaseId) : aTask({ name, phaseId }));
+    if (bracket) open.push(name);
+  }
+  return items;
+}
+
+/** Writes what `anOutline` reads. */
+export function outlineText(project: Project): string {
+  let text = '';
+  let open = 0;
+  for (const item of itemsInOrder(project)) {
+    const depth = depthOf(project, item);
+    text += `${')'.repeat(open - depth)} ${item.name}${isTask(item) ? '' : '('}`;
+    open = isTask(item) ? depth : depth + 1;
+  }
+  return (text + ')'.repeat(open)).replaceAll('( ', '(').trim();
 }
 
 export function aContext(project: Project, fields: Partial<EditContext> = {}): EditContext {

@@ -1,0 +1,115 @@
+import { inOrder, orderAt } from '@/planning/ordering';
+import { byId } from '@/planning/records';
+import type { Project } from '@/types/project.types';
+import type { Phase, Task } from '@/types/records.types';
+import { groupBy } from '@/utils/groupBy';
+import { memoize } from '@/utils/memoize';
+
+// Phases nest without limit, so nothing here recurses.
+
+/** Tasks and phases share one outline, in which those of the same phase sort by `order`. */
+export type Outline = Pick<Project, 'tasks' | 'phases'>;
+
+export type OutlineItem = Task | Phase;
+
+export function isTask(item: OutlineItem): item is Task {
+  return 'start' in item;
+}
+
+export function isPhase(item: OutlineItem): item is Phase {
+  return !isTask(item);
+}
+
+export function itemById({ tasks, phases }: Outline, id: string): OutlineItem | undefined {
+  return byId(phases).get(id) ?? byId(tasks).get(id);
+}
+
+/** An item whose phase is missing stands at the top level. */
+export function phaseOf({ phases }: Pick<Outline, 'phases'>, item: OutlineItem): Phase | undefined {
+  return item.phaseId === null ? undefined : byId(phases).get(item.phaseId);
+}
+
+/** The phases around an item, from the nearest outwards. */
+export function ancestorsOf(outline: Pick<Outline, 'phases'>, item: OutlineItem): Phase[] {
+  const ancestors: Phase[] = [];
+  for (let phase = phaseOf(outline, item); phase; phase = phaseOf(outline, phase)) {
+    ancestors.push(phase);
+  }
+  return ancestors;
+}
+
+/** Computes once for each pair of lists. */
+export function perOutline<Value>(compute: (outline: Outline) => Value) {
+  const answers = memoize((phases: Phase[]) =>
+    memoize((tasks: Task[]) => compute({ tasks, phases })),
+  );
+  return ({ tasks, phases }: Outline) => answers(phases)(tasks);
+}
+
+const childrenByPhase = perOutline((outline) => {
+  const items: OutlineItem[] = [...outline.tasks, ...outline.phases];
+  const children = groupBy(items, (item) => phaseOf(outline, item)?.id ?? null);
+  for (const [phaseId, siblings] of children) {
+    // Each of the two lists is in order already.
+    const isMixed = isTask(siblings[0]) && isPhase(siblings.at(-1)!);
+    if (isMixed) children.set(phaseId, inOrder(siblings));
+  }
+  return children;
+});
+
+/** What stands directly in a phase, or at the top level for `null`. */
+export function childrenOf(outline: Outline, phaseId: string | null): OutlineItem[] {
+  return childrenByPhase(outline).get(phaseId) ?? [];
+}
+
+/** The given items, each followed by all that is inside it at any depth. */
+export function withContents(
+  outline: Outline,
+  items: readonly OutlineItem[],
+  isEntered: (phase: Phase) => boolean = () => true,
+): OutlineItem[] {
+  const listed: OutlineItem[] = [];
+  const waiting = items.slice().reverse();
+  for (let item = waiting.pop(); item; item = waiting.pop()) {
+    listed.push(item);
+    if (isTask(item) || !isEntered(item)) continue;
+    const children = childrenOf(outline, item.id);
+    for (let index = children.length - 1; index >= 0; index--) waiting.push(children[index]);
+  }
+  return listed;
+}
+
+/** Every task and phase, from the top of the plan to its bottom. */
+export const itemsInOrder = perOutline((outline) =>
+  withContents(outline, childrenOf(outline, null)),
+);
+
+export const tasksInOrder = perOutline((outline) =>
+  outline.phases.length === 0 ? outline.tasks : itemsInOrder(outline).filter(isTask),
+);
+
+/** A phase's tasks at any depth. */
+export function tasksIn(outline: Outline, phaseId: string): Task[] {
+  return withContents(outline, childrenOf(outline, phaseId)).filter(isTask);
+}
+
+const NO_TASKS: Task[] = [];
+
+const depthsByPhase = memoize((phases: Phase[]) => {
+  const depths = new Map<string | null, number>();
+  for (const { id, phaseId } of itemsInOrder({ phases, tasks: NO_TASKS })) {
+    depths.set(id, (depths.get(phaseId) ?? 0) + 1);
+  }
+  return depths;
+});
+
+/** How many phases are around an item. */
+export function depthOf({ phases }: Pick<Outline, 'phases'>, item: Pick<Task, 'phaseId'>): number {
+  return depthsByPhase(phases).get(item.phaseId) ?? 0;
+}
+
+/** The two lists of a new plan whose rows stand as given. */
+export function numberedOutline(items: readonly OutlineItem[]): Outline {
+  const numbered = items.map((item, place) => ({ ...item, order: orderAt(place) }));
+  return { tasks: numbered.filter(isTask), phases: numbered.filter(isPhase) };
+}
