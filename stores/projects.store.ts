@@ -41,6 +41,8 @@ export interface ProjectsState {
   add(project: Project): Refusal | null;
   remove(projectId: string): void;
   edit(projectId: string, edit: Edit): EditResult;
+  /** What an edit would do, without making it. */
+  preview(project: Project, edit: Edit): EditOutcome;
   undo(projectId: string): EditResult;
   redo(projectId: string): EditResult;
   /** Takes a project as read from storage, or with a change to its device-only fields. */
@@ -143,6 +145,7 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
         return outcome;
       },
 
+      preview: (project, edit) => applyEdit(project, edit, contextFor(project)),
       undo: (projectId) => moveStep(projectId, 'undo', 'redo'),
       redo: (projectId) => moveStep(projectId, 'redo', 'undo'),
       put: (project) => commit(project, historyOf(project.id)),
