@@ -8,13 +8,18 @@ import type { KeyValueStore } from '@/types/storage.types';
 
 const VIEWS_KEY = 'views';
 const VERSION_1_KEY = 'zooms';
+/** A pinch changes the view many times a second. */
+const WRITE_DELAY_MS = 200;
 
 const zoomSchema = z.enum(ZOOMS.map(({ value }) => value));
 
 /** The part of a view that outlasts a run of the app. */
 const rememberedSchema = z.object({
   mode: z.enum(VIEW_MODES.map(({ value }) => value)),
-  zoom: zoomSchema,
+  /** Null until the chart has been shown. */
+  zoom: zoomSchema.nullable(),
+  /** The width of a day, when a pinch has left it between two zooms. */
+  pinchedWidth: z.number().positive().nullable(),
   /** The date in the middle of the chart. Null until the chart has been shown. */
   middleDay: z.number().nullable(),
   /** How many rows the chart or the List has scrolled past. Null until one has been shown. */
@@ -39,7 +44,8 @@ export interface View extends Remembered {
 
 const FIRST_VIEW: View = {
   mode: 'gantt',
-  zoom: 'day',
+  zoom: null,
+  pinchedWidth: null,
   middleDay: null,
   topRow: null,
   showsCriticalPath: false,
@@ -51,7 +57,6 @@ const FIRST_VIEW: View = {
 interface ViewsState {
   byProject: Record<string, View>;
   readCache(): Promise<void>;
-  /** A change to the mode, zoom or place is written to storage, so report a scroll once it rests. */
   change(projectId: string, fields: Partial<View>): void;
 }
 
@@ -60,6 +65,8 @@ export function viewOf(state: ViewsState, projectId: string): View {
 }
 
 export function createViewsStore(keyValue: KeyValueStore) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
   return createStore<ViewsState>((set, get) => ({
     byProject: {},
 
@@ -73,14 +80,14 @@ export function createViewsStore(keyValue: KeyValueStore) {
     },
 
     change(projectId, fields) {
-      const byProject = {
-        ...get().byProject,
-        [projectId]: { ...viewOf(get(), projectId), ...fields },
-      };
-      set({ byProject });
+      const view = { ...viewOf(get(), projectId), ...fields };
+      set({ byProject: { ...get().byProject, [projectId]: view } });
       if (!Object.keys(fields).some((field) => field in rememberedSchema.shape)) return;
-      // Parsing leaves out the fields that are not remembered.
-      void writeCached(keyValue, VIEWS_KEY, viewsSchema.parse(Object.entries(byProject)));
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        // Parsing leaves out the fields that are not remembered.
+        void writeCached(keyValue, VIEWS_KEY, viewsSchema.parse(Object.entries(get().byProject)));
+      }, WRITE_DELAY_MS);
     },
   }));
 }

@@ -26,6 +26,11 @@ export function ProjectsScreen({ route, navigation }: ScreenProps<'Projects'>) {
   // This screen is always mounted, under whatever else is open.
   useIncoming();
 
+  // The project that two panes show by default counts as chosen.
+  useEffect(() => {
+    if (openId && openId !== chosenId && isFocused) navigation.setParams({ projectId: openId });
+  }, [openId, chosenId, isFocused, navigation]);
+
   // When the window narrows to one pane, the chosen project stays open.
   useEffect(() => {
     if (hasTwoPanes || !chosenId || !isFocused) return;

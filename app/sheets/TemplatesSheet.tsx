@@ -10,7 +10,7 @@ import { PillToggle } from '@/components/ui/PillToggle';
 import { Section } from '@/components/ui/Section';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { TEMPLATES } from '@/constants/templates';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useServices } from '@/hooks/useApp';
 import { useOpenProject, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { useProjectActions } from '@/hooks/useProjectActions';
@@ -20,7 +20,6 @@ import type { Template, TemplateAnchor } from '@/types/template.types';
 
 export function TemplatesSheet({ route }: ScreenProps<'Templates'>) {
   const { newId } = useServices().device;
-  const { views } = useStores();
   const { blank, add } = useProjectActions();
   const openProject = useOpenProject();
   const dates = useDateText();
@@ -40,9 +39,7 @@ export function TemplatesSheet({ route }: ScreenProps<'Templates'>) {
   ] as const;
 
   function create() {
-    if (!add(project)) return;
-    views.getState().change(project.id, { zoom: 'week' });
-    openProject(project.id);
+    if (add(project)) openProject(project.id);
   }
 
   return (

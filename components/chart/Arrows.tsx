@@ -3,18 +3,14 @@ import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/useTheme';
 import type { Drag, DragPreview } from '@/planning/drag';
-import {
-  arrowBands,
-  arrowsAcross,
-  type Arrow,
-  type ArrowBand,
-  type ArrowTone,
-} from '@/planning/geometry/arrowBands';
-import type { Layout, MountedWindow } from '@/planning/geometry/viewport';
+import { arrowBandsAt, type ArrowBand, type ArrowTone } from '@/planning/geometry/arrowBands';
+import { arrowsInBand, bandsAcross, type Arrow } from '@/planning/geometry/arrowIndex';
+import type { Layout } from '@/planning/geometry/layout';
+import type { MountedWindow } from '@/planning/geometry/viewport';
 import { overrunDays } from '@/planning/pushing';
 import type { Row } from '@/planning/rows';
 import { linkGap } from '@/planning/slack';
-import type { WorkCalendar } from '@/types/calendar.types';
+import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Dependency, Task } from '@/types/records.types';
 
 const STROKES = {
@@ -25,7 +21,9 @@ const STROKES = {
 
 interface ArrowsProps {
   rows: Row[];
-  links: Dependency[];
+  dependencies: Dependency[];
+  /** The task whose arrows are drawn, or null for those of all tasks. */
+  onlyOf: string | null;
   window: MountedWindow;
   layout: Layout;
   calendar: WorkCalendar;
@@ -34,17 +32,23 @@ interface ArrowsProps {
   preview: DragPreview | null;
 }
 
-export function Arrows({
-  rows,
-  links,
-  window,
-  layout,
-  calendar,
-  slack,
-  drag,
-  preview,
-}: ArrowsProps) {
-  const atRest = arrowsAcross(rows, links, window.firstRow, window.endRow);
+export function Arrows({ window: { firstRow, endRow, days }, ...shared }: ArrowsProps) {
+  return bandsAcross(firstRow, endRow).map((row) => (
+    <Band key={row} firstRow={row} firstDay={days.start} lastDay={days.end} {...shared} />
+  ));
+}
+
+interface BandProps extends Omit<ArrowsProps, 'window'> {
+  firstRow: number;
+  firstDay: Day;
+  lastDay: Day;
+}
+
+const Band = memo(function Band(props: BandProps) {
+  const { rows, dependencies, onlyOf, layout, calendar, slack, drag, preview, firstRow } = props;
+  const atRest = arrowsInBand(rows, dependencies, firstRow).filter(
+    ({ from, to }) => onlyOf === null || from.id === onlyOf || to.id === onlyOf,
+  );
 
   function whileDragging(task: Task): Task {
     return task.id === drag?.id
@@ -52,7 +56,7 @@ export function Arrows({
       : (preview?.landings.get(task.id) ?? task);
   }
 
-  function toneOf({ from, to, lagDays }: Arrow): ArrowTone {
+  function toneOf({ from, to, dependency: { lagDays } }: Arrow): ArrowTone {
     if (to.isFixed && overrunDays(calendar, from, to, lagDays) > 0) return 'overrun';
     const joinsCriticalTasks = slack?.get(from.id) === 0 && slack.get(to.id) === 0;
     return joinsCriticalTasks && linkGap(calendar, from, to, lagDays) === 0 ? 'critical' : 'plain';
@@ -65,12 +69,13 @@ export function Arrows({
         to: whileDragging(arrow.to),
       }))
     : atRest;
-  return arrowBands(layout, arrows, window, toneOf).map((band) => (
-    <Band key={`${band.top} ${band.tone}`} {...band} />
+  const days = { start: props.firstDay, end: props.lastDay };
+  return arrowBandsAt(layout, arrows, firstRow, days, toneOf).map((band) => (
+    <Drawing key={band.tone} {...band} />
   ));
-}
+});
 
-const Band = memo(function Band({ left, top, width, height, tone, lines, heads }: ArrowBand) {
+const Drawing = memo(function Drawing({ left, top, width, height, tone, lines, heads }: ArrowBand) {
   const stroke = STROKES[tone];
   const colour = usePalette()[stroke.ink];
   return (

@@ -1,73 +1,63 @@
 import { View } from 'react-native';
 
-import { Arrows } from '@/components/chart/Arrows';
+import { cornerOf } from '@/components/chart/BarShape';
 import { PhaseBar } from '@/components/chart/PhaseBar';
 import { TaskBar } from '@/components/chart/TaskBar';
 import { CORNER } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useToday } from '@/hooks/useDateText';
-import { useSlack, useTaskStates } from '@/hooks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
-import type { Drag, DragPreview } from '@/planning/drag';
+import type { DragPreview } from '@/planning/drag';
 import { barBox, middleOf } from '@/planning/geometry/bars';
-import { within, type Layout, type MountedWindow, type Range } from '@/planning/geometry/viewport';
+import type { Layout, Plan } from '@/planning/geometry/layout';
+import { drawnPart, slotOf, type MountedWindow } from '@/planning/geometry/viewport';
 import { isPhaseRow, type Row } from '@/planning/rows';
+import type { TaskState } from '@/planning/taskState';
 import type { Span } from '@/types/calendar.types';
-import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 
-/** How far outside the window a bar is cut off: further than its marks and handles reach. */
-const CUT_MARGIN = 144;
+const BASELINE_TO_BAR = 1 / 7;
 
 interface BarLayerProps {
-  project: Project;
-  rows: Row[];
+  plan: Plan;
+  /** The dates that were planned, by task id. */
+  baseline?: Record<string, Span>;
   window: MountedWindow;
   layout: Layout;
   selectedId: string | null;
-  drag: Drag | null;
-  preview: DragPreview | null;
-  showsArrows: boolean;
+  liftedId?: string;
+  landings?: DragPreview['landings'];
+  slack: ReadonlyMap<string, number> | null;
+  stateOf(task: Task): TaskState;
   actions: ChartActions;
 }
 
-/** All that has both a date and a row. */
+/** The today line, and each row's bar with its baseline and where a drag would land it. */
 export function BarLayer({
-  project,
-  rows,
-  window,
+  plan: { rows, today },
+  baseline,
+  window: { firstRow, endRow, days },
   layout,
   selectedId,
-  drag,
-  preview,
-  showsArrows,
+  liftedId,
+  landings,
+  slack,
+  stateOf,
   actions,
 }: BarLayerProps) {
   const styles = useStyles();
-  const today = useToday();
-  const calendar = useCalendar(project.settings);
-  const stateOf = useTaskStates(project);
-  const slack = useSlack(project);
-  const { firstRow, endRow, days } = window;
   const mounted = rows.slice(firstRow, endRow);
-
-  // No view may be as wide as the plan, but each row keeps its bar for screen readers to find.
-  const margin = Math.ceil(CUT_MARGIN / layout.dayWidth);
-  const drawable: Range = [days.start - margin, days.end + margin];
-  const cut = (span: Span) => ({
-    start: within(span.start, drawable),
-    end: within(span.end, drawable),
-  });
+  const cut = (span: Span) => drawnPart(layout, days, span);
 
   function drawBar(row: Row, index: number) {
-    const shared = { index, layout, actions, isLifted: row.id === drag?.id };
+    const key = slotOf(layout, index);
+    const shared = { index, layout, actions, isLifted: row.id === liftedId };
     if (isPhaseRow(row)) {
-      return row.span && <PhaseBar key={row.id} row={row} {...cut(row.span)} {...shared} />;
+      return row.span && <PhaseBar key={key} row={row} {...cut(row.span)} {...shared} />;
     }
     const isCritical = slack && slack.get(row.id) === 0;
     return (
       <TaskBar
-        key={row.id}
+        key={key}
         task={row}
         isSelected={row.id === selectedId}
         isCritical={isCritical}
@@ -79,27 +69,36 @@ export function BarLayer({
   }
 
   function drawBaseline({ id }: Row, index: number) {
-    const planned = project.baselines.at(0)?.spans[id];
+    const planned = baseline?.[id];
     if (!planned) return null;
     const { left, width, top, height } = barBox(layout, cut(planned), index, false);
+    const thickness = Math.round(height * BASELINE_TO_BAR);
     return (
       <View
         key={id}
         testID="baseline"
-        style={[styles.baseline, { left, width, top: top + height + 3 }]}
+        style={[
+          styles.baseline,
+          { left, width, top: top + height + thickness / 2, height: thickness },
+        ]}
       />
     );
   }
 
   function drawLanding({ id }: Row, index: number) {
-    const landing = preview?.landings.get(id);
+    const landing = landings?.get(id);
     if (!landing) return null;
     const box = barBox(layout, cut(landing), index, landing.isMilestone);
     return (
       <View
         key={id}
         testID="landing"
-        style={[styles.landing, landing.isMilestone && styles.diamond, box]}
+        style={[
+          styles.landing,
+          { borderRadius: cornerOf(box.height) },
+          landing.isMilestone && styles.diamond,
+          box,
+        ]}
       />
     );
   }
@@ -114,18 +113,6 @@ export function BarLayer({
       {today >= days.start && today <= days.end && (
         <View testID="today" style={[styles.today, todayLine]} />
       )}
-      {showsArrows && (
-        <Arrows
-          rows={rows}
-          links={project.dependencies}
-          window={window}
-          layout={layout}
-          calendar={calendar}
-          slack={slack}
-          drag={drag}
-          preview={preview}
-        />
-      )}
       {mounted.map((row, offset) => drawBaseline(row, firstRow + offset))}
       {mounted.map((row, offset) => drawBar(row, firstRow + offset))}
       {mounted.map((row, offset) => drawLanding(row, firstRow + offset))}
@@ -137,16 +124,14 @@ const useStyles = themedStyles((palette) => ({
   today: { position: 'absolute', width: 2, backgroundColor: palette.alert },
   baseline: {
     position: 'absolute',
-    height: 4,
     borderRadius: CORNER.pill,
     backgroundColor: palette.muted,
   },
   landing: {
     position: 'absolute',
-    borderRadius: CORNER.bar,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: palette.action,
   },
-  diamond: { borderRadius: 4, transform: [{ rotate: '45deg' }, { scale: Math.SQRT1_2 }] },
+  diamond: { borderRadius: 3, transform: [{ rotate: '45deg' }, { scale: Math.SQRT1_2 }] },
 }));

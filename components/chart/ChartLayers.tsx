@@ -1,27 +1,31 @@
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
 
+import { Arrows } from '@/components/chart/Arrows';
 import { BarLayer } from '@/components/chart/BarLayer';
+import { ChartHeader } from '@/components/chart/ChartHeader';
 import { DateColumns } from '@/components/chart/DateColumns';
 import { DragLabel } from '@/components/chart/DragLabel';
 import { LiftedBar } from '@/components/chart/LiftedBar';
-import { MonthInSight } from '@/components/chart/MonthInSight';
 import { NameLayer } from '@/components/chart/NameLayer';
-import { ScrollThumb } from '@/components/chart/ScrollThumb';
+import { ScrollThumbs } from '@/components/chart/ScrollThumbs';
+import { StretchingLayer } from '@/components/chart/StretchingLayer';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
+import type { ChartMoves } from '@/hooks/chart/useChartMoves';
+import { useDragPreview } from '@/hooks/chart/useDragPreview';
 import { useFollowPlan } from '@/hooks/chart/useFollowPlan';
 import { useMountedWindow } from '@/hooks/chart/useMountedWindow';
 import type { Viewport } from '@/hooks/chart/useViewport';
-import { useServices } from '@/hooks/useApp';
-import { useCalendar, useHolidayRequest } from '@/hooks/useCalendar';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useToday } from '@/hooks/useDateText';
-import { useProject, useRows, useView } from '@/hooks/useProject';
+import { useProject, useView } from '@/hooks/useProject';
+import { useSlack, useTaskStates } from '@/hooks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
-import { previewDrop, type Drag } from '@/planning/drag';
-import { NEW_ROW, targetOf, type Scene } from '@/planning/geometry/hitTest';
-import { scrollBounds } from '@/planning/geometry/viewport';
-import { summarize } from '@/planning/summary';
+import type { Drag } from '@/planning/drag';
+import { sceneOf, type Scene } from '@/planning/geometry/hitTest';
+import { isFitted, layoutOf, planOf } from '@/planning/geometry/layout';
 
 interface ChartLayersProps {
   viewport: Viewport;
@@ -29,84 +33,102 @@ interface ChartLayersProps {
   drag: Drag | null;
   liveDrag: SharedValue<Drag | null>;
   actions: ChartActions;
+  moves: ChartMoves;
 }
 
 /** Three layers follow one scroll: the dates move sideways, the names up and down, the bars both. */
-export function ChartLayers({ viewport, scene, drag, liveDrag, actions }: ChartLayersProps) {
+export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }: ChartLayersProps) {
   const styles = useStyles();
-  const { layout, scroll } = viewport;
   const project = useProject();
-  const rows = useRows(project);
-  const bounds = scrollBounds(layout, summarize(project).span, rows.length, useToday());
-  const { newId } = useServices().device;
-  const calendar = useCalendar(project.settings);
-  const selectedId = useView(project.id, (view) => view.selectedId);
-  const { window, isComplete, shownX, shownY } = useMountedWindow(layout, scroll);
+  const { id, settings } = project;
+  const calendar = useCalendar(settings);
+  const stateOf = useTaskStates(project);
+  const slack = useSlack(project);
+  const preview = useDragPreview(project, drag);
+  const selectedId = useView(id, (view) => view.selectedId);
+  const plan = planOf(project, useToday());
+  const layout = useView(
+    id,
+    useShallow((view) => layoutOf(viewport.frame, view, plan)),
+  );
+  const { window, isComplete, shownDates, shownY } = useMountedWindow(id, layout, viewport);
   const { firstRow, endRow } = window;
   const { start: firstDay, end: lastDay } = window.days;
-  useHolidayRequest(project.settings, window.days);
-  useFollowPlan(project.id, viewport, rows, bounds);
 
+  useFollowPlan(id, viewport, moves, layout, plan);
   useLayoutEffect(() => {
-    const targets = rows.slice(firstRow, endRow).map(targetOf);
-    if (firstRow <= rows.length && rows.length < endRow) targets.push(NEW_ROW);
-    scene.set({ firstRow, targets, bounds, selectedId });
-  }, [scene, rows, firstRow, endRow, bounds, selectedId]);
+    scene.set(sceneOf(layout, plan, firstRow, endRow, selectedId));
+  }, [scene, layout, plan, firstRow, endRow, selectedId]);
 
-  const sideways = useAnimatedStyle(() => ({ transform: [{ translateX: -shownX.get() }] }));
   const upAndDown = useAnimatedStyle(() => ({ transform: [{ translateY: -shownY.get() }] }));
-  const bothWays = useAnimatedStyle(() => ({
-    transform: [{ translateX: -shownX.get() }, { translateY: -shownY.get() }],
-  }));
-
-  const preview = drag && previewDrop(project, drag, { calendar, newId });
+  const mountedRows = {
+    top: firstRow * layout.rowHeight,
+    height: (endRow - firstRow) * layout.rowHeight,
+  };
+  const { rows } = plan;
   const dragRow =
-    !drag || drag.shape === 'new' ? rows.length : rows.findIndex(({ id }) => id === drag.id);
+    !drag || drag.shape === 'new' ? rows.length : rows.findIndex((row) => row.id === drag.id);
+  // On Fit's low rows, every arrow at once would be a tangle through the names.
+  const showsAllArrows = layout.zoom !== 'fit';
 
   return (
     <>
-      <View style={[styles.clip, { left: layout.nameWidth }]}>
-        <Animated.View aria-hidden style={[styles.layer, sideways]}>
-          <DateColumns
-            settings={project.settings}
-            layout={layout}
-            firstDay={firstDay}
-            lastDay={lastDay}
-          />
-        </Animated.View>
+      <View aria-hidden style={[styles.clip, { left: layout.nameWidth }]}>
+        <StretchingLayer drawn={layout} shownDates={shownDates}>
+          <DateColumns settings={settings} layout={layout} firstDay={firstDay} lastDay={lastDay} />
+        </StretchingLayer>
       </View>
+      <ChartHeader
+        projectId={id}
+        layout={layout}
+        weekStart={settings.weekStart}
+        firstDay={firstDay}
+        lastDay={lastDay}
+        shownDates={shownDates}
+      />
       <View style={[styles.clip, styles.overBars, { top: layout.headerHeight }]}>
-        <Animated.View
-          testID="names"
-          style={[
-            styles.names,
-            { top: firstRow * layout.rowHeight, width: layout.nameWidth },
-            upAndDown,
-          ]}
-        >
-          <NameLayer
-            project={project}
-            rows={rows}
-            firstRow={firstRow}
-            endRow={endRow}
-            layout={layout}
-            selectedId={selectedId}
-            shownX={isComplete ? shownX : null}
-            actions={actions}
-          />
+        {/* TalkBack finds a name under a finger only if it lies inside its parent's bounds. */}
+        <Animated.View testID="names" pointerEvents="box-none" style={[mountedRows, upAndDown]}>
+          <View style={{ top: -mountedRows.top }}>
+            <NameLayer
+              plan={plan}
+              firstRow={firstRow}
+              endRow={endRow}
+              layout={layout}
+              selectedId={selectedId}
+              showsMarkers={isComplete && !isFitted(layout)}
+              shownDates={shownDates}
+              stateOf={stateOf}
+              actions={actions}
+            />
+          </View>
         </Animated.View>
       </View>
       <View style={[styles.clip, { left: layout.nameWidth, top: layout.headerHeight }]}>
-        <Animated.View testID="bars" style={[styles.layer, bothWays]}>
+        <StretchingLayer testID="bars" drawn={layout} shownDates={shownDates} shownY={shownY}>
+          {isComplete && (showsAllArrows || selectedId !== null) && (
+            <Arrows
+              rows={rows}
+              dependencies={project.dependencies}
+              onlyOf={showsAllArrows ? null : selectedId}
+              window={window}
+              layout={layout}
+              calendar={calendar}
+              slack={slack}
+              drag={drag}
+              preview={preview}
+            />
+          )}
           <BarLayer
-            project={project}
-            rows={rows}
+            plan={plan}
+            baseline={project.baselines.at(0)?.spans}
             window={window}
             layout={layout}
             selectedId={selectedId}
-            drag={drag}
-            preview={preview}
-            showsArrows={isComplete}
+            liftedId={drag?.id}
+            landings={preview?.landings}
+            slack={slack}
+            stateOf={stateOf}
             actions={actions}
           />
           {drag && (
@@ -116,29 +138,18 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions }: ChartL
               row={rows[dragRow]}
               index={dragRow}
               layout={layout}
+              days={window.days}
             />
           )}
-        </Animated.View>
+        </StretchingLayer>
       </View>
-      <View style={[styles.headerRules, { height: layout.headerHeight }]} />
-      <View style={[styles.nameRule, { left: layout.nameWidth - 1 }]} />
-      <MonthInSight layout={layout} firstDay={firstDay} lastDay={lastDay} shownX={shownX} />
-      {isComplete && (
-        <ScrollThumb axis="topRow" viewport={viewport} max={bounds.topRow[1]} min={0} />
-      )}
-      {isComplete && (
-        <ScrollThumb
-          axis="middleDay"
-          viewport={viewport}
-          min={bounds.middleDay[0]}
-          max={bounds.middleDay[1]}
-        />
-      )}
+      {layout.nameWidth > 0 && <View style={[styles.nameRule, { left: layout.nameWidth - 1 }]} />}
+      {isComplete && <ScrollThumbs layout={layout} plan={plan} scroll={viewport.scroll} />}
       {drag && preview && (
         <DragLabel
           drag={drag}
           preview={preview}
-          settings={project.settings}
+          settings={settings}
           index={dragRow}
           layout={layout}
           shownY={shownY}
@@ -150,18 +161,7 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions }: ChartL
 
 const useStyles = themedStyles((palette) => ({
   clip: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, overflow: 'hidden' },
-  layer: { flex: 1 },
   overBars: { zIndex: 1, pointerEvents: 'box-none' },
-  names: { position: 'absolute' },
-  headerRules: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: palette.border,
-    pointerEvents: 'none',
-  },
   nameRule: {
     position: 'absolute',
     zIndex: 1,

@@ -2,16 +2,19 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Label } from '@/components/ui/Label';
+import { CHART } from '@/constants/chart';
 import { CORNER, SHADOW, SPACE } from '@/constants/theme';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { durationOf } from '@/planning/calendar';
 import type { Drag, DragPreview } from '@/planning/drag';
-import type { Layout } from '@/planning/geometry/viewport';
+import type { Layout } from '@/planning/geometry/layout';
 import type { ProjectSettings } from '@/types/records.types';
 import { durationText, shiftText } from '@/utils/countText';
 import { spanText } from '@/utils/dateText';
+
+const HEIGHT = 56;
 
 interface DragLabelProps {
   drag: Drag;
@@ -31,13 +34,13 @@ export function DragLabel({ drag, preview, settings, index, layout, shownY }: Dr
   const length = durationText(durationOf(calendar, landing), settings.workingDaysOnly);
   const landingText = spanText(landing, dates.withWeekday);
 
-  const rowTop = index * layout.rowHeight;
+  const top = layout.headerHeight + (index + 0.5) * layout.rowHeight - CHART.rowHeight / 2 - HEIGHT;
   const aboveRow = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(0, rowTop - shownY.get()) }],
+    transform: [{ translateY: Math.max(-SPACE.sm, top - shownY.get()) }],
   }));
 
   return (
-    <Animated.View style={[styles.place, { height: layout.headerHeight }, aboveRow]}>
+    <Animated.View style={[styles.place, aboveRow]}>
       <View style={styles.label}>
         <Label kind="tag" ink="onNavy" isChrome>
           {drag.shape === 'milestone' ? landingText : `${landingText} · ${length}`}
@@ -56,6 +59,7 @@ const useStyles = themedStyles((palette) => ({
   place: {
     position: 'absolute',
     zIndex: 2,
+    height: HEIGHT,
     left: SPACE.sm,
     right: SPACE.sm,
     alignItems: 'center',

@@ -1,36 +1,44 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
-  type SharedValue,
+  type DerivedValue,
 } from 'react-native-reanimated';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { CHART } from '@/constants/chart';
-import { CORNER } from '@/constants/theme';
+import { CORNER, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
-import { barBox } from '@/planning/geometry/bars';
+import { barBox, type DateScale } from '@/planning/geometry/bars';
 import { offScreenSide, targetOf } from '@/planning/geometry/hitTest';
-import type { Layout } from '@/planning/geometry/viewport';
 import { isPhaseRow, type Row } from '@/planning/rows';
 import { blend, shadeFor } from '@/utils/colours';
 
 interface EdgeMarkerProps {
   row: Row;
-  layout: Layout;
-  shownX: SharedValue<number>;
+  index: number;
+  // Not the whole layout, which changes all through a pinch.
+  rowHeight: number;
+  barHeight: number;
+  gridWidth: number;
+  shownDates: DerivedValue<DateScale>;
 }
 
 /** A chevron at the side of the grid beyond which a row's bar lies. */
-export function EdgeMarker({ row, layout, shownX }: EdgeMarkerProps) {
+export const EdgeMarker = memo(function EdgeMarker(props: EdgeMarkerProps) {
+  const { row, index, rowHeight, barHeight, gridWidth, shownDates } = props;
   const palette = usePalette();
-  const { gridWidth } = layout;
   const { span, shape } = targetOf(row);
-  const bar = span && barBox(layout, span, 0, shape === 'milestone');
   const colour = isPhaseRow(row) ? palette.muted : shadeFor(palette, row.colour);
 
   // Derived first, so that the view is touched when the side changes and not on every frame.
-  const side = useDerivedValue(() => (bar ? offScreenSide(bar, shownX.get(), gridWidth) : 0));
+  const side = useDerivedValue(() => {
+    if (!span) return 0;
+    const { origin, dayWidth } = shownDates.get();
+    const bar = barBox({ origin, dayWidth, rowHeight, barHeight }, span, 0, shape === 'milestone');
+    return offScreenSide(bar, 0, gridWidth);
+  });
   const placed = useAnimatedStyle(() => ({
     opacity: Math.abs(side.get()),
     transform: [
@@ -39,8 +47,12 @@ export function EdgeMarker({ row, layout, shownX }: EdgeMarkerProps) {
     ],
   }));
 
+  const size = Math.min(CHART.markerSize, rowHeight - SPACE.xs);
   const look = {
-    right: (gridWidth - CHART.markerSize) / 2,
+    top: index * rowHeight + (rowHeight - size) / 2,
+    right: (gridWidth - size) / 2,
+    width: size,
+    height: size,
     backgroundColor: blend(colour, palette.card, 0.18),
   };
   return (
@@ -48,13 +60,11 @@ export function EdgeMarker({ row, layout, shownX }: EdgeMarkerProps) {
       <Glyph name="forward" size={16} colour={colour} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    width: CHART.markerSize,
-    height: CHART.markerSize,
     borderRadius: CORNER.pill,
     alignItems: 'center',
     justifyContent: 'center',

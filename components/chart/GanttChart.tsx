@@ -1,14 +1,16 @@
+import { useImperativeHandle, type Ref } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ChartLayers } from '@/components/chart/ChartLayers';
+import { CHART } from '@/constants/chart';
 import { useChartActions } from '@/hooks/chart/useChartActions';
 import { useChartGesture } from '@/hooks/chart/useChartGesture';
-import { glide, type Viewport } from '@/hooks/chart/useViewport';
+import { useChartMoves } from '@/hooks/chart/useChartMoves';
+import { useViewport, type Viewport } from '@/hooks/chart/useViewport';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useProject } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
-import { daysInSight, rowsInSight, within } from '@/planning/geometry/viewport';
 
 /** Screen readers page through the rows as they adjust a slider, and through the dates by name. */
 const PAGE_TURNS = [
@@ -18,50 +20,52 @@ const PAGE_TURNS = [
   { name: 'earlier', label: 'Show earlier dates', axis: 'middleDay', pages: -1 },
 ] as const;
 
-interface GanttChartProps {
+export interface ChartHandle {
   viewport: Viewport;
+  showToday(): void;
+}
+
+interface GanttChartProps {
+  width: number;
+  /** Serves until the chart is measured, so that it can be drawn at once. */
+  expectedHeight: number;
+  ref?: Ref<ChartHandle>;
 }
 
 /** The gesture surface. It passes no tasks down, since each render makes the detector reconfigure. */
-export function GanttChart({ viewport }: GanttChartProps) {
+export function GanttChart({ width, expectedHeight, ref }: GanttChartProps) {
   const styles = useStyles();
-  const { layout, scroll, onLayout } = viewport;
-  const { id, settings } = useProject();
-  const calendar = useCalendar(settings);
-  const actions = useChartActions(id, viewport);
-  const { gesture, scene, drag, liveDrag } = useChartGesture(viewport, calendar, actions);
+  const project = useProject();
+  const calendar = useCalendar(project.settings);
+  const viewport = useViewport(project, width, expectedHeight);
+  const moves = useChartMoves(project.id, viewport);
+  const actions = useChartActions(project.id, viewport.scroll, moves);
+  const { gesture, scene, drag, liveDrag } = useChartGesture(viewport, calendar, actions, moves);
+  useImperativeHandle(ref, () => ({ viewport, showToday: moves.showToday }));
 
   function turnPage({ nativeEvent }: AccessibilityActionEvent) {
     const turn = PAGE_TURNS.find(({ name }) => name === nativeEvent.actionName);
-    if (!turn) return;
-    const page = Math.floor(turn.axis === 'topRow' ? rowsInSight(layout) : daysInSight(layout));
-    glide(
-      scroll[turn.axis],
-      within(scroll[turn.axis].get() + turn.pages * page, scene.get().bounds[turn.axis]),
-    );
+    if (turn) moves.turnPage(turn.axis, turn.pages);
   }
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="chart" collapsable={false} onLayout={onLayout} style={styles.chart}>
+      <View testID="chart" collapsable={false} onLayout={viewport.onLayout} style={styles.chart}>
         <View
           accessible
           accessibilityRole="adjustable"
           aria-label="Scroll the chart"
           accessibilityActions={PAGE_TURNS}
           onAccessibilityAction={turnPage}
-          style={{ width: layout.nameWidth, height: layout.headerHeight }}
+          style={styles.pager}
         />
-        {/* A new zoom mounts afresh, so that its offsets and its bars arrive in the same frame. */}
         <ChartLayers
-          key={layout.dayWidth}
-
           viewport={viewport}
-
           scene={scene}
           drag={drag}
           liveDrag={liveDrag}
           actions={actions}
+          moves={moves}
         />
       </View>
     </GestureDetector>
@@ -70,4 +74,5 @@ export function GanttChart({ viewport }: GanttChartProps) {
 
 const useStyles = themedStyles((palette) => ({
   chart: { flex: 1, overflow: 'hidden', backgroundColor: palette.card },
+  pager: { width: CHART.nameWidth, height: CHART.headerHeight },
 }));

@@ -3,20 +3,22 @@ import { View } from 'react-native';
 import { CHART } from '@/constants/chart';
 import { CORNER } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import type { Box } from '@/planning/geometry/bars';
 import { endInset } from '@/planning/geometry/hitTest';
 
 interface HandlesProps {
-  barWidth: number;
+  bar: Box;
 }
 
-/** They straddle a bar's ends, and stand clear of a bar too narrow for that. */
-export function Handles({ barWidth }: HandlesProps) {
+/** They straddle the ends of their parent, and stand clear of a bar too narrow for that. */
+export function Handles({ bar }: HandlesProps) {
   const styles = useStyles();
-  const offset = Math.min(endInset({ width: barWidth }), CHART.handleWidth / 2) - CHART.handleWidth;
+  const width = Math.min(CHART.handleWidth, bar.height / 2);
+  const offset = Math.min(endInset(bar), width / 2) - width;
   return (
     <>
-      <View testID="start-handle" style={[styles.handle, { left: offset }]} />
-      <View testID="end-handle" style={[styles.handle, { right: offset }]} />
+      <View testID="start-handle" style={[styles.handle, { width, left: offset }]} />
+      <View testID="end-handle" style={[styles.handle, { width, right: offset }]} />
     </>
   );
 }
@@ -24,9 +26,8 @@ export function Handles({ barWidth }: HandlesProps) {
 const useStyles = themedStyles((palette) => ({
   handle: {
     position: 'absolute',
-    top: 3,
-    bottom: 3,
-    width: CHART.handleWidth,
+    top: '10%',
+    bottom: '10%',
     borderRadius: CORNER.pill,
     borderWidth: 2,
     borderColor: palette.action,

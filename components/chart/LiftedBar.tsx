@@ -1,14 +1,21 @@
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 
-import { BarFill } from '@/components/chart/BarFill';
+import { BarShape, cornerOf } from '@/components/chart/BarShape';
 import { Handles } from '@/components/chart/Handles';
-import { CORNER, SHADOW } from '@/constants/theme';
+import { SHADOW } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import type { Drag } from '@/planning/drag';
 import { barBox } from '@/planning/geometry/bars';
-import type { Layout } from '@/planning/geometry/viewport';
+import type { Layout } from '@/planning/geometry/layout';
+import { drawnPart } from '@/planning/geometry/viewport';
 import { isPhaseRow, type Row } from '@/planning/rows';
+import type { Span } from '@/types/calendar.types';
 import { shadeFor } from '@/utils/colours';
 
 const SNAP = { duration: 70 };
@@ -20,19 +27,26 @@ interface LiftedBarProps {
   row: Row | undefined;
   index: number;
   layout: Layout;
+  /** The mounted days. */
+  days: Span;
 }
 
 /** The bar under the finger. The UI thread moves it, however busy React is with the preview. */
-export function LiftedBar({ drag, liveDrag, row, index, layout }: LiftedBarProps) {
+export function LiftedBar({ drag, liveDrag, row, index, layout, days }: LiftedBarProps) {
   const palette = usePalette();
-  const { shape, to } = drag;
+  const { shape, grip, from, to } = drag;
   const isMilestone = shape === 'milestone';
   const isBar = shape === 'bar' || shape === 'new';
   const box = barBox(layout, to, index, isMilestone);
 
-  const following = useAnimatedStyle(() => {
-    const { left, width } = barBox(layout, liveDrag.get()?.to ?? to, index, isMilestone);
-    return { left: withTiming(left, SNAP), width: withTiming(width, SNAP) };
+  const liveBox = useDerivedValue(() =>
+    barBox(layout, drawnPart(layout, days, liveDrag.get()?.to ?? from), index, isMilestone),
+  );
+  // A new width needs a layout pass, so it changes once for each day and is never eased.
+  const sized = useAnimatedStyle(() => ({ width: liveBox.get().width }));
+  const placed = useAnimatedStyle(() => {
+    const { left } = liveBox.get();
+    return { transform: [{ translateX: grip === 'body' ? withTiming(left, SNAP) : left }] };
   });
 
   let colour = palette.action;
@@ -43,18 +57,23 @@ export function LiftedBar({ drag, liveDrag, row, index, layout }: LiftedBarProps
       testID="lifted"
       style={[
         styles.lifted,
-        isBar && styles.shadow,
+        isBar && { borderRadius: cornerOf(box.height), boxShadow: SHADOW.floating },
         { top: box.top, height: box.height },
-        following,
+        sized,
+        placed,
       ]}
     >
-      <BarFill shape={shape} colour={colour} progress={row?.progress ?? 0} />
-      {isBar && <Handles barWidth={box.width} />}
+      <BarShape
+        shape={shape}
+        box={{ left: 0, top: 0, width: '100%', height: box.height }}
+        colour={colour}
+        progress={row?.progress ?? 0}
+      />
+      {isBar && <Handles bar={box} />}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  lifted: { position: 'absolute' },
-  shadow: { borderRadius: CORNER.bar, boxShadow: SHADOW.floating },
+  lifted: { position: 'absolute', left: 0 },
 });

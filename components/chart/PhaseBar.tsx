@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
-import { BarFill } from '@/components/chart/BarFill';
+import { BarShape } from '@/components/chart/BarShape';
 import type { BarProps } from '@/components/chart/TaskBar';
 import { rowAccess } from '@/components/chart/rowAccess';
 import { useDateText } from '@/hooks/useDateText';
@@ -29,15 +28,12 @@ export const PhaseBar = memo(function PhaseBar({
   const drawn = { start, end };
   const label = describeProgress(`${row.phase.name} phase`, row.span ?? drawn, row.progress, dates);
   return (
-    <View
+    <BarShape
       {...rowAccess(label, targetOf(row), actions)}
-      style={{ position: 'absolute', ...barBox(layout, drawn, index, false) }}
-    >
-      <BarFill
-        shape="phase"
-        colour={isLifted ? palette.outline : palette.phase}
-        progress={row.progress}
-      />
-    </View>
+      shape="phase"
+      box={barBox(layout, drawn, index, false)}
+      colour={isLifted ? palette.outline : palette.phase}
+      progress={row.progress}
+    />
   );
 });

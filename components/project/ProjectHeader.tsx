@@ -26,7 +26,7 @@ interface ProjectHeaderProps {
 }
 
 export function ProjectHeader({ project, children }: ProjectHeaderProps) {
-  const { isShort, hasTwoPanes } = useWindowLayout();
+  const { isShort, isCramped, hasTwoPanes } = useWindowLayout();
   const dates = useDateText();
   const close = useClose();
   const { name, span, progress } = summarize(project);
@@ -52,7 +52,9 @@ export function ProjectHeader({ project, children }: ProjectHeaderProps) {
           >{`${span ? spanText(span, writeDate) : 'No tasks'} · ${progress}% done`}</Label>
         </View>
 
-        {isShort && <View style={styles.controlsBeside}>{children}</View>}
+        {isShort && (
+          <View style={isCramped ? styles.controlsCramped : styles.controlsBeside}>{children}</View>
+        )}
         <HeaderButtons projectId={project.id} />
       </Line>
       {!isShort && <View style={styles.controlsUnder}>{children}</View>}
@@ -84,7 +86,8 @@ const styles = StyleSheet.create({
   bar: { padding: SPACE.xs },
   name: { flexShrink: 1 },
   besideList: { paddingLeft: SPACE.md, paddingTop: SPACE.md },
-  controlsBeside: { width: 340, paddingHorizontal: SPACE.sm },
+  controlsBeside: { width: 364, paddingHorizontal: SPACE.sm },
+  controlsCramped: { width: 292, paddingLeft: SPACE.xs },
   controlsUnder: {
     maxWidth: 480,
     paddingHorizontal: SPACE.md,

@@ -1,7 +1,8 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GanttChart } from '@/components/chart/GanttChart';
+import { GanttChart, type ChartHandle } from '@/components/chart/GanttChart';
 import { ImageGrid } from '@/components/images/ImageGrid';
 import { ToastHost } from '@/components/layout/ToastHost';
 import { TaskList } from '@/components/list/TaskList';
@@ -12,38 +13,46 @@ import { ProjectToolbar, RAIL_WIDTH } from '@/components/project/ProjectToolbar'
 import { ViewControls } from '@/components/project/ViewControls';
 import { fill } from '@/components/ui/Line';
 import { SIZE, SPACE } from '@/constants/theme';
-import { useViewport } from '@/hooks/chart/useViewport';
 import { useProject, useView } from '@/hooks/useProject';
 import { useSyncWhileOpen } from '@/hooks/useSync';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
+/** What the header and the toolbar take from the chart, at the usual text size. */
+const BARS_HEIGHT = 171;
+const SHORT_BARS_HEIGHT = 52;
+
 export function ProjectPane() {
   const project = useProject();
-  const { left, right, bottom } = useSafeAreaInsets();
-  const { width, isShort, hasTwoPanes } = useWindowLayout();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const { width, height, isShort, hasTwoPanes } = useWindowLayout();
   const mode = useView(project.id, (view) => view.mode);
   const contentWidth =
     width - left - right - (hasTwoPanes ? SIZE.listPane : 0) - (isShort ? RAIL_WIDTH : 0);
-  const viewport = useViewport(project, contentWidth);
+  const chartHeight = height - top - bottom - (isShort ? SHORT_BARS_HEIGHT : BARS_HEIGHT);
+  const chart = useRef<ChartHandle>(null);
   const isEmpty = project.tasks.length === 0 && project.phases.length === 0;
   useSyncWhileOpen(project.id);
 
   return (
-    <View style={[fill, isShort && styles.sideways]}>
-      <View style={[fill, isShort && { paddingBottom: bottom }]}>
-        <ProjectHeader project={project}>
-          <ViewControls projectId={project.id} scroll={viewport.scroll} />
-        </ProjectHeader>
-        <View style={fill}>
-          {mode === 'gantt' && <GanttChart viewport={viewport} />}
-          {mode === 'list' && !isEmpty && <TaskList project={project} />}
-          {mode === 'images' && <ImageGrid project={project} width={contentWidth} />}
-          {mode !== 'images' && isEmpty && <FirstTaskPrompt projectId={project.id} />}
-          <ToastHost place={{ bottom: SPACE.md }} />
+    <View style={fill}>
+      <ProjectHeader project={project}>
+        <ViewControls projectId={project.id} onToday={() => chart.current?.showToday()} />
+      </ProjectHeader>
+      <View style={[fill, isShort && styles.sideways]}>
+        <View style={[fill, isShort && { paddingBottom: bottom }]}>
+          <View style={fill}>
+            {mode === 'gantt' && (
+              <GanttChart ref={chart} width={contentWidth} expectedHeight={chartHeight} />
+            )}
+            {mode === 'list' && !isEmpty && <TaskList project={project} />}
+            {mode === 'images' && <ImageGrid project={project} width={contentWidth} />}
+            {mode !== 'images' && isEmpty && <FirstTaskPrompt projectId={project.id} />}
+            <ToastHost place={{ bottom: SPACE.md }} />
+          </View>
+          <ProjectNotices project={project} />
         </View>
-        <ProjectNotices project={project} />
+        <ProjectToolbar projectId={project.id} />
       </View>
-      <ProjectToolbar projectId={project.id} />
     </View>
   );
 }

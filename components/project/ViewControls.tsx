@@ -7,53 +7,57 @@ import { Tappable } from '@/components/ui/Tappable';
 import { ZOOMS } from '@/constants/chart';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { VIEW_MODES } from '@/constants/viewModes';
-import { glide, type Scroll } from '@/hooks/chart/useViewport';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useToday } from '@/hooks/useDateText';
 import { useView } from '@/hooks/useProject';
 import { bordered, themedStyles } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 interface ViewControlsProps {
   projectId: string;
-  scroll: Scroll;
+  onToday(): void;
 }
 
-export function ViewControls({ projectId, scroll }: ViewControlsProps) {
+export function ViewControls({ projectId, onToday }: ViewControlsProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { views } = useStores();
-  const today = useToday();
+  const { isCramped } = useWindowLayout();
   const mode = useView(projectId, (view) => view.mode);
-  const zoom = useView(projectId, (view) => view.zoom);
-  const label = VIEW_MODES.find(({ value }) => value === mode)?.label;
+  const zoom = useView(projectId, (view) => (view.pinchedWidth === null ? view.zoom : null));
+  const { label, icon } = VIEW_MODES.find(({ value }) => value === mode)!;
+  const isIconOnly = isCramped && mode === 'gantt';
 
   return (
-    <Line>
+    <Line gap={isCramped ? SPACE.xs : SPACE.sm}>
       <Tappable
         aria-label={`View: ${label}`}
         onPress={() => navigation.navigate('ViewMenu', { projectId })}
-        style={styles.viewButton}
+        style={[styles.viewButton, !isIconOnly && styles.withLabel]}
       >
-        <Label kind="control" isChrome>
-          {label}
-        </Label>
-        <Glyph name="down" />
+        {isIconOnly ? (
+          <Glyph name={icon} />
+        ) : (
+          <>
+            <Label kind="control" isChrome>
+              {label}
+            </Label>
+            <Glyph name="down" />
+          </>
+        )}
       </Tappable>
       {mode === 'gantt' && (
         <>
           <PillToggle
             label="Zoom"
             options={ZOOMS}
-            value={zoom}
-            onChange={(value) => views.getState().change(projectId, { zoom: value })}
+            value={zoom ?? undefined}
+            onChange={(value) =>
+              views.getState().change(projectId, { zoom: value, pinchedWidth: null })
+            }
             style={fill}
           />
-          <ActionButton
-            look="small"
-            label="Today"
-            onPress={() => glide(scroll.middleDay, today + 0.5)}
-          />
+          <ActionButton look="small" label="Today" onPress={onToday} />
         </>
       )}
     </Line>
@@ -63,10 +67,11 @@ export function ViewControls({ projectId, scroll }: ViewControlsProps) {
 const useStyles = themedStyles((palette) => ({
   viewButton: {
     ...bordered(palette, CORNER.field),
+    minWidth: SIZE.target,
     minHeight: SIZE.target,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACE.cards,
-    paddingRight: SPACE.xs,
+    justifyContent: 'center',
   },
+  withLabel: { paddingLeft: SPACE.cards, paddingRight: SPACE.xs },
 }));

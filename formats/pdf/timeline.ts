@@ -3,27 +3,28 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_LINE } from '@/formats/pdf/paper';
 import { rectangle, text, uprightLine } from '@/formats/pdf/svg';
 import { textWidth } from '@/formats/pdf/wrapping';
-import { overallSpan, partsOf } from '@/planning/days';
+import { overallSpan, startOfMonth } from '@/planning/days';
 import { widthOf, xOf, type Scale } from '@/planning/geometry/bars';
-import { daysOffIn, periodsIn } from '@/planning/geometry/columns';
+import {
+  dateLabel,
+  daysOffIn,
+  headerUnits,
+  periodsIn,
+  quarterLabel,
+  yearLabel,
+  type Unit,
+} from '@/planning/geometry/columns';
 import type { Day, Span, Weekday } from '@/types/calendar.types';
 import { spanText, type DateText } from '@/utils/dateText';
 
 const FEWEST_DAYS = 7;
 /** The share of the plan's length that is left clear at each end. */
 const CLEAR_SHARE = 0.025;
-const YEAR_STEPS = [1, 2, 5, 10, 20, 50];
-const YEAR_LABEL_WIDTH = 24;
+const NARROWEST_SHADED_DAY = 1;
 
-/** The narrowest day at which each of these can still be read. */
-const DAY_WIDTH_FOR = {
-  weekdays: 34,
-  days: 11,
-  weekRanges: 4.5,
-  weeks: 1.55,
-  shading: 1,
-  quarters: 0.15,
-};
+/** The narrowest cell in which each kind of label can still be read. */
+const CELL_WIDTH_FOR = { date: 11, weekday: 34, twoDates: 31.5, quarter: 13.5, year: 24 };
+const MONTHS_OF_A_YEAR = Array.from({ length: 12 }, (_, month) => startOfMonth(0, month));
 
 interface Cell extends Span {
   /** Ways to label it, fullest first. */
@@ -46,52 +47,47 @@ export function chartedSpan(spans: Span[]): Span {
   return { start: start - clear, end: Math.max(end + clear, start - clear + FEWEST_DAYS - 1) };
 }
 
-/** Runs of months that begin at multiples of the count: quarters, years or decades. */
-function monthRuns(span: Span, count: number): Span[] {
-  const runs: Span[] = [];
-  for (const period of periodsIn(span, 'month', 0)) {
-    const { year, month } = partsOf(period.start);
-    const last = runs.at(-1);
-    if (last && (year * 12 + month - 1) % count > 0) last.end = period.end;
-    else runs.push(period);
+function labelWidth(unit: Unit, dateText: DateText): number {
+  switch (unit) {
+    case 'day':
+    case 'week':
+      return CELL_WIDTH_FOR.date;
+    case 'month':
+      return Math.max(...MONTHS_OF_A_YEAR.map((day) => textWidth(dateText.month(day))));
+    case 'quarter':
+      return CELL_WIDTH_FOR.quarter;
+    default:
+      return CELL_WIDTH_FOR.year;
   }
-  return runs;
 }
 
-const dateLabel = ({ start }: Span) => String(partsOf(start).date);
-const datesLabel = (days: Span) => spanText(days, (day) => String(partsOf(day).date));
-const quarterLabel = ({ start }: Span) => `Q${Math.ceil(partsOf(start).month / 3)}`;
-const yearLabel = ({ start }: Span) => String(partsOf(start).year);
+function upperLabels(unit: Unit, { start }: Span, dateText: DateText): string[] {
+  if (unit === 'month') return [dateText.monthAndYear(start), dateText.month(start)];
+  return [yearLabel(start)];
+}
 
-/** The finest pair of units whose labels fit. */
-function headerLines(span: Span, dayWidth: number, weekStart: Weekday, dateText: DateText) {
-  const cells = (periods: Span[], ...labellers: ((days: Span) => string)[]): Cell[] =>
-    periods.map(({ start, end }) => {
-      const shown = { start: Math.max(start, span.start), end: Math.min(end, span.end) };
-      return { ...shown, labels: labellers.map((label) => label(shown)) };
-    });
-  const weekdayLabel = (day: Span) => `${dateText.weekdayShort(day.start)} ${dateLabel(day)}`;
-  const monthLabel = ({ start }: Span) => dateText.month(start);
-
-  if (dayWidth >= DAY_WIDTH_FOR.weeks) {
-    const upper = cells(
-      monthRuns(span, 1),
-      ({ start }) => dateText.monthAndYear(start),
-      monthLabel,
-    );
-    const periods = periodsIn(span, dayWidth >= DAY_WIDTH_FOR.days ? 'day' : 'week', weekStart);
-    const fullLabel = dayWidth >= DAY_WIDTH_FOR.weekdays ? weekdayLabel : datesLabel;
-    // Where only some weeks have room for both their dates, all show just the first.
-    const labellers = dayWidth >= DAY_WIDTH_FOR.weekRanges ? [fullLabel, dateLabel] : [dateLabel];
-    return { upper, lower: cells(periods, ...labellers) };
+function lowerLabels(unit: Unit, days: Span, dayWidth: number, dateText: DateText): string[] {
+  if (unit === 'quarter') return [quarterLabel(days.start)];
+  if (unit === 'month') return [dateText.month(days.start)];
+  const date = dateLabel(days.start);
+  if (dayWidth >= CELL_WIDTH_FOR.weekday) {
+    return [`${dateText.weekdayShort(days.start)} ${date}`, date];
   }
+  // Where only some weeks have room for both their dates, all show just the first.
+  return dayWidth * 7 >= CELL_WIDTH_FOR.twoDates ? [spanText(days, dateLabel), date] : [date];
+}
 
-  const step = YEAR_STEPS.find((years) => years * 365 * dayWidth >= YEAR_LABEL_WIDTH) ?? 100;
-  const upper = cells(monthRuns(span, step * 12), yearLabel);
-  if (dayWidth < DAY_WIDTH_FOR.quarters) return { upper, lower: [] };
-  const months = cells(monthRuns(span, 1), monthLabel);
-  const doMonthsFit = months.every(({ labels }) => textWidth(labels[0]) < dayWidth * 28);
-  return { upper, lower: doMonthsFit ? months : cells(monthRuns(span, 3), quarterLabel) };
+function headerLines(span: Span, dayWidth: number, weekStart: Weekday, dateText: DateText) {
+  const cells = (unit: Unit, labelsOf: (days: Span) => string[]): Cell[] =>
+    periodsIn(span, unit, weekStart).map(({ start, end }) => {
+      const shown = { start: Math.max(start, span.start), end: Math.min(end, span.end) };
+      return { ...shown, labels: labelsOf(shown) };
+    });
+  const { upper, lower } = headerUnits(dayWidth, (unit) => labelWidth(unit, dateText));
+  return {
+    upper: cells(upper, (days) => upperLabels(upper, days, dateText)),
+    lower: lower ? cells(lower, (days) => lowerLabels(lower, days, dayWidth, dateText)) : [],
+  };
 }
 
 export function layOutTimeline(
@@ -103,7 +99,7 @@ export function layOutTimeline(
   return {
     today: today >= span.start && today <= span.end ? today : null,
     ...headerLines(span, dayWidth, weekStart, dateText),
-    daysOff: dayWidth >= DAY_WIDTH_FOR.shading ? daysOffIn(span, shadingCalendar) : [],
+    daysOff: dayWidth >= NARROWEST_SHADED_DAY ? daysOffIn(span, shadingCalendar) : [],
   };
 }
 

@@ -3,39 +3,40 @@ import { Gesture, MouseButton, PointerType } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { TOUCH } from '@/constants/chart';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
+import type { ChartMoves } from '@/hooks/chart/useChartMoves';
 import { useDragging } from '@/hooks/chart/useDragging';
 import { useOneFinger } from '@/hooks/chart/useOneFinger';
 import { useScrolling } from '@/hooks/chart/useScrolling';
+import { useTwoFingers } from '@/hooks/chart/useTwoFingers';
 import { positionOf, type Viewport } from '@/hooks/chart/useViewport';
 import { hitTest, type Scene } from '@/planning/geometry/hitTest';
 import type { WorkCalendar } from '@/types/calendar.types';
 
-const EMPTY_SCENE: Scene = {
-  firstRow: 0,
-  targets: [],
-  bounds: { middleDay: [0, 0], topRow: [0, 0] },
-  selectedId: null,
-};
-
 /** The one gesture that covers the whole chart. Whoever mounts the rows keeps `scene` true. */
 export function useChartGesture(
-  { layout, scroll }: Viewport,
+  { scroll, opening }: Viewport,
   calendar: WorkCalendar,
   actions: ChartActions,
+  moves: ChartMoves,
 ) {
-  const { onTap, onMenu, onZoom } = actions;
-  const scene = useSharedValue(EMPTY_SCENE);
-  const scaleAtLastStep = useSharedValue(1);
+  const { onTap, onMenu } = actions;
+  const scene = useSharedValue<Scene>({
+    layout: opening.layout,
+    firstRow: 0,
+    targets: [],
+    bounds: { middleDay: [0, 0], topRow: [0, 0] },
+    narrowestDay: opening.layout.dayWidth,
+    selectedId: null,
+  });
 
   const hitAt = (x: number, y: number) => {
     'worklet';
-    return hitTest(layout, scene.get(), positionOf(scroll), x, y);
+    return hitTest(scene.get(), positionOf(scroll), x, y);
   };
 
-  const scrolling = useScrolling(layout, scroll, scene);
-  const { drag, liveDrag, dragging } = useDragging(layout, scroll, calendar, actions);
+  const scrolling = useScrolling(scroll, scene, moves.onRest);
+  const { drag, liveDrag, dragging } = useDragging(scroll, scene, calendar, actions);
   const { gestures, interrupt } = useOneFinger({
     scene,
     hitAt,
@@ -44,38 +45,7 @@ export function useChartGesture(
     onTap,
     onMenu,
   });
-
-  const twoFingerScroll = Gesture.Pan()
-    .minPointers(2)
-    .averageTouches(true)
-    .enableTrackpadTwoFingerGesture(true)
-    .onStart(() => {
-      'worklet';
-      interrupt();
-    })
-    .onChange(({ changeX, changeY }) => {
-      'worklet';
-      scrolling.pull(changeX, changeY);
-    })
-    .onEnd(({ velocityX, velocityY }) => {
-      'worklet';
-      scrolling.fling(velocityX, velocityY);
-    });
-
-  const pinch = Gesture.Pinch()
-    .withTestId('chart-pinch')
-    .onStart(() => {
-      'worklet';
-      interrupt();
-      scaleAtLastStep.set(1);
-    })
-    .onUpdate(({ scale }) => {
-      'worklet';
-      const growth = scale / scaleAtLastStep.get();
-      if (Math.max(growth, 1 / growth) < TOUCH.pinchStep) return;
-      scaleAtLastStep.set(scale);
-      scheduleOnRN(onZoom, growth > 1 ? -1 : 1);
-    });
+  const twoFingers = useTwoFingers({ scroll, scene, scrolling, moves, interrupt });
 
   // Gesture Handler cannot tell mouse buttons apart on iOS, where a held click opens the menu.
   const rightClick = Gesture.Tap()
@@ -86,10 +56,6 @@ export function useChartGesture(
       if (isFinished && pointerType === PointerType.MOUSE) scheduleOnRN(onMenu, hitAt(x, y));
     });
 
-  const gesture = Gesture.Simultaneous(
-    ...gestures,
-    rightClick,
-    Gesture.Race(pinch, twoFingerScroll),
-  );
+  const gesture = Gesture.Simultaneous(...gestures, ...twoFingers, rightClick);
   return { gesture, scene, drag, liveDrag };
 }

@@ -1,19 +1,24 @@
 import { useEffect, useState } from 'react';
-import { useFrameCallback, useSharedValue, type FrameInfo } from 'react-native-reanimated';
+import {
+  useFrameCallback,
+  useSharedValue,
+  type FrameInfo,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Scroll } from '@/hooks/chart/useViewport';
 import { useServices } from '@/hooks/useApp';
 import { isSameSpan } from '@/planning/days';
 import type { Drag } from '@/planning/drag';
-import type { Target } from '@/planning/geometry/hitTest';
-import { within, type Layout } from '@/planning/geometry/viewport';
+import type { Scene, Target } from '@/planning/geometry/hitTest';
+import { within } from '@/planning/geometry/viewport';
 import { dragSpan, type Grip } from '@/planning/snapping';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
 
 /** Within this many points of the grid's side, a drag scrolls the chart, faster the nearer it is. */
 const EDGE_REACH = 36;
-const EDGE_DAYS_A_SECOND = { day: 10, week: 20, month: 45 };
+const EDGE_POINTS_A_SECOND = 280;
 
 interface DragListeners {
   onLift(drag: Drag): void;
@@ -27,8 +32,8 @@ export type Dragging = ReturnType<typeof useDragging>['dragging'];
  * another day, and the store only when it is dropped.
  */
 export function useDragging(
-  layout: Layout,
   scroll: Scroll,
+  scene: SharedValue<Scene>,
   calendar: WorkCalendar,
   { onLift, onDrop }: DragListeners,
 ) {
@@ -67,7 +72,7 @@ export function useDragging(
     const { firstX, firstMiddleDay } = finger.get();
     finger.set({ x, firstX, firstMiddleDay });
     const days = Math.round(
-      (x - firstX) / layout.dayWidth + scroll.middleDay.get() - firstMiddleDay,
+      (x - firstX) / scroll.dayWidth.get() + scroll.middleDay.get() - firstMiddleDay,
     );
     const grip = held.shape === 'new' && days < 0 ? 'start' : held.grip;
     const moved = { ...held, to: dragSpan(held.from, grip, days, calendar) };
@@ -89,13 +94,15 @@ export function useDragging(
   const scrollAtEdge = ({ timeSincePreviousFrame }: FrameInfo) => {
     'worklet';
     const { x, firstX } = finger.get();
+    const { layout } = scene.get();
     // A bar that is lifted near an edge stays put until the finger heads for that edge.
     const left = Math.min(layout.nameWidth + EDGE_REACH, firstX - 4);
     const right = Math.max(layout.nameWidth + layout.gridWidth - EDGE_REACH, firstX + 4);
-    const urge = within((x - within(x, [left, right])) / EDGE_REACH, [-1, 1]);
-    if (urge === 0 || !liveDrag.get()) return;
+    const depth = within((x - within(x, [left, right])) / EDGE_REACH, [-1, 1]);
+    if (depth === 0 || !liveDrag.get()) return;
     const seconds = (timeSincePreviousFrame ?? 0) / 1000;
-    scroll.middleDay.set(scroll.middleDay.get() + urge * EDGE_DAYS_A_SECOND[layout.zoom] * seconds);
+    const points = depth * EDGE_POINTS_A_SECOND * seconds;
+    scroll.middleDay.set(scroll.middleDay.get() + points / layout.dayWidth);
     follow(x);
   };
   const eachFrame = useFrameCallback(scrollAtEdge, false);

@@ -2,52 +2,71 @@ import { useDeferredValue, useLayoutEffect, useState } from 'react';
 import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { positionOf, type Scroll } from '@/hooks/chart/useViewport';
-import { xOf } from '@/planning/geometry/bars';
+import { positionOf, type Viewport } from '@/hooks/chart/useViewport';
+import { useView } from '@/hooks/useProject';
+import type { DateScale } from '@/planning/geometry/bars';
+import type { Layout } from '@/planning/geometry/layout';
 import {
   anchorOf,
-  leftEdge,
   windowAround,
   windowInSight,
   within,
-  type Layout,
+  type Position,
 } from '@/planning/geometry/viewport';
+import type { View } from '@/stores/views.store';
 
-/** Which rows and days have views, and how far those views are moved to follow the scroll. */
-export function useMountedWindow(layout: Layout, scroll: Scroll) {
-  const [opening] = useState(() => positionOf(scroll));
-  const [anchorDay, setAnchorDay] = useState(anchorOf(layout, opening).middleDay);
-  const [anchorRow, setAnchorRow] = useState(anchorOf(layout, opening).topRow);
-  // The first frame holds only the names and bars in sight. The rest follows in the background.
-  const isComplete = useDeferredValue(true, false);
-  const window = isComplete
-    ? windowAround(layout, { middleDay: anchorDay, topRow: anchorRow })
-    : windowInSight(layout, opening);
-
+/** The step of the scroll that the chart is in, as the UI thread last reported it. */
+function useAnchor(projectId: string, layout: Layout, { scroll, opening }: Viewport): Position {
+  const { dayWidth } = layout;
+  const [reported, setReported] = useState({ ...anchorOf(layout, opening.position), dayWidth });
   useAnimatedReaction(
-    () => anchorOf(layout, positionOf(scroll)),
-    (anchor, previous) => {
-      if (anchor.middleDay !== previous?.middleDay) scheduleOnRN(setAnchorDay, anchor.middleDay);
-      if (anchor.topRow !== previous?.topRow) scheduleOnRN(setAnchorRow, anchor.topRow);
+    () => ({ ...anchorOf(layout, positionOf(scroll)), dayWidth }),
+    (now, before) => {
+      const isSame =
+        now.middleDay === before?.middleDay &&
+        now.topRow === before.topRow &&
+        now.dayWidth === before.dayWidth;
+      if (!isSame) scheduleOnRN(setReported, now);
     },
   );
 
+  // A step at one scale can be months out at another, so a new scale starts from the stored place.
+  function anchorFor({ middleDay, topRow }: View): Position {
+    if (reported.dayWidth === dayWidth || middleDay === null || topRow === null) return reported;
+    return anchorOf(layout, { middleDay, topRow });
+  }
+  const middleDay = useView(projectId, (view) => anchorFor(view).middleDay);
+  const topRow = useView(projectId, (view) => anchorFor(view).topRow);
+  return { middleDay, topRow };
+}
+
+/** Which rows and days have views, and which of them the UI thread is showing. */
+export function useMountedWindow(projectId: string, layout: Layout, viewport: Viewport) {
+  const { scroll, opening } = viewport;
+  const anchor = useAnchor(projectId, layout, viewport);
+  // The first frame holds only the names and bars in sight. The rest follows in the background.
+  const isComplete = useDeferredValue(true, false);
+  const window = isComplete
+    ? windowAround(layout, anchor)
+    : windowInSight(layout, opening.position);
+
   // What is shown never leaves what is mounted: a fling that outruns React waits, and is not blank.
-  const mounted = useSharedValue(window);
-  useLayoutEffect(() => mounted.set(window), [mounted, window]);
-  const shownX = useDerivedValue(() => {
-    const { start, end } = mounted.get().days;
-    const furthest = xOf(layout, end + 1) - layout.gridWidth;
-    return within(leftEdge(layout, scroll.middleDay.get()), [xOf(layout, start), furthest]);
+  const mounted = useSharedValue({ ...layout, ...window });
+  useLayoutEffect(() => mounted.set({ ...layout, ...window }), [mounted, layout, window]);
+  const shownDates = useDerivedValue((): DateScale => {
+    const { days, gridWidth, dayWidth: drawnWidth } = mounted.get();
+    const half = gridWidth / 2 / drawnWidth;
+    const middleDay = within(scroll.middleDay.get(), [days.start + half, days.end + 1 - half]);
+    const dayWidth = scroll.dayWidth.get();
+    return { origin: middleDay - gridWidth / 2 / dayWidth, dayWidth };
   });
   const shownY = useDerivedValue(() => {
-    const { firstRow, endRow } = mounted.get();
-    const { rowHeight, gridHeight } = layout;
+    const { firstRow, endRow, rowHeight, gridHeight } = mounted.get();
     return within(scroll.topRow.get() * rowHeight, [
       firstRow * rowHeight,
       endRow * rowHeight - gridHeight,
     ]);
   });
 
-  return { window, isComplete, shownX, shownY };
+  return { window, isComplete, shownDates, shownY };
 }

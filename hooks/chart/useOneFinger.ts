@@ -7,8 +7,15 @@ import { TOUCH } from '@/constants/chart';
 import { SPACE } from '@/constants/theme';
 import type { Dragging } from '@/hooks/chart/useDragging';
 import type { Scrolling } from '@/hooks/chart/useScrolling';
+import type { Point } from '@/planning/geometry/arrows';
 import type { Hit, Scene } from '@/planning/geometry/hitTest';
-import { gripOnHold, intentOnMove, isOnlyWobbling, type Touch } from '@/planning/geometry/touch';
+import {
+  gripOnHold,
+  intentOnMove,
+  isOnlyWobbling,
+  isScrollingAfterAll,
+  type Touch,
+} from '@/planning/geometry/touch';
 
 /** The screen's edge is left to the swipe that goes back on iOS. */
 const SURFACE = { left: Platform.OS === 'ios' ? -SPACE.md : 0 };
@@ -38,9 +45,9 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
     if (current) touch.set({ ...current, ...facts });
   };
 
-  const setOff = (current: Touch, x: number, y: number) => {
+  const setOff = (current: Touch, to: Point) => {
     'worklet';
-    const intent = intentOnMove(current, Math.hypot(x - current.x, y - current.y), eventTime());
+    const intent = intentOnMove(current, to, eventTime());
     const { target } = current.hit;
     if (intent === 'wait') return;
     if (intent !== 'scroll' && target?.span) {
@@ -48,6 +55,16 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
       note({ mode: 'dragging' });
     } else {
       note({ mode: 'scrolling', hasMoved: true });
+    }
+  };
+
+  const carry = (current: Touch, to: Point) => {
+    'worklet';
+    if (isScrollingAfterAll(current, to)) {
+      dragging.release(false);
+      note({ mode: 'scrolling', hasMoved: true });
+    } else if (!isOnlyWobbling(current, to) && dragging.follow(to.x)) {
+      note({ hasMoved: true });
     }
   };
 
@@ -76,26 +93,24 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
     .onChange(({ x, y, changeX, changeY }) => {
       'worklet';
       let current = touch.get();
-      if (current?.mode === 'undecided') setOff(current, x, y);
+      if (current?.mode === 'undecided') setOff(current, { x, y });
       current = touch.get();
-      const isCarrying = current?.mode === 'dragging' && !isOnlyWobbling(current, x);
-      if (isCarrying && dragging.follow(x)) note({ hasMoved: true });
+      if (current?.mode === 'dragging') carry(current, { x, y });
+      current = touch.get();
       if (current?.mode !== 'scrolling') return;
       if (current.hit.zone === 'rowThumb') scrolling.pullThumb('topRow', changeY);
       else if (current.hit.zone === 'dayThumb') scrolling.pullThumb('middleDay', changeX);
       else scrolling.pull(changeX, changeY);
     })
-    .onEnd(({ velocityX, velocityY }, isFinished) => {
+    .onFinalize(({ velocityX, velocityY }, isFinished) => {
       'worklet';
       const current = touch.get();
-      if (!isFinished || !current?.hasMoved) return;
+      dragging.release(isFinished && current?.hasMoved === true);
+      if (!current || current.mode === 'spent') return;
       const isOnThumb = current.hit.zone === 'rowThumb' || current.hit.zone === 'dayThumb';
-      if (current.mode === 'dragging') dragging.release(true);
-      if (current.mode === 'scrolling' && !isOnThumb) scrolling.fling(velocityX, velocityY);
-    })
-    .onFinalize(() => {
-      'worklet';
-      dragging.release(false);
+      const isThrown = isFinished && current.mode === 'scrolling' && !isOnThumb;
+      if (isThrown) scrolling.release(velocityX, velocityY);
+      else if (current.hasMoved || current.stoppedFling) scrolling.release(0, 0);
     });
 
   const hold = Gesture.LongPress()

@@ -5,16 +5,11 @@ import {
   withDecay,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Scroll } from '@/hooks/chart/useViewport';
+import { positionOf, type Scroll } from '@/hooks/chart/useViewport';
 import type { Scene } from '@/planning/geometry/hitTest';
-import {
-  thumbOf,
-  within,
-  type Layout,
-  type Position,
-  type Range,
-} from '@/planning/geometry/viewport';
+import { thumbOf, within, type Position, type Range } from '@/planning/geometry/viewport';
 
 type Axis = keyof Position;
 
@@ -25,7 +20,11 @@ const RESTING_SPEED = 10;
 export type Scrolling = ReturnType<typeof useScrolling>;
 
 /** What a ScrollView would do, in both directions at once. Every function is a worklet. */
-export function useScrolling(layout: Layout, scroll: Scroll, scene: SharedValue<Scene>) {
+export function useScrolling(
+  scroll: Scroll,
+  scene: SharedValue<Scene>,
+  onRest: (position: Position) => void,
+) {
   const coastingAxes = useSharedValue(0);
 
   /** A drag can carry the chart past its bounds, and it must not jump back from there. */
@@ -40,44 +39,55 @@ export function useScrolling(layout: Layout, scroll: Scroll, scene: SharedValue<
     scroll[axis].set(within(scroll[axis].get() + amount, rangeOf(axis)));
   };
 
+  const reportIfResting = () => {
+    'worklet';
+    if (coastingAxes.get() === 0) scheduleOnRN(onRest, positionOf(scroll));
+  };
+
   const coast = (axis: Axis, speed: number, unit: number) => {
     'worklet';
     if (Math.abs(speed) < SLOWEST_FLING) return;
     coastingAxes.set(coastingAxes.get() + 1);
-    const onRest = () => coastingAxes.set(Math.max(0, coastingAxes.get() - 1));
+    const onEnd = (isFinished?: boolean) => {
+      coastingAxes.set(Math.max(0, coastingAxes.get() - 1));
+      if (isFinished) reportIfResting();
+    };
     // A decay ends at a velocity of 1, so it is given one in multiples of the speed to end at.
     const momentum = { velocity: -speed / RESTING_SPEED, velocityFactor: RESTING_SPEED / unit };
     scroll[axis].set(
-      withDecay({ ...momentum, clamp: rangeOf(axis), reduceMotion: ReduceMotion.Never }, onRest),
+      withDecay({ ...momentum, clamp: rangeOf(axis), reduceMotion: ReduceMotion.Never }, onEnd),
     );
   };
 
-  /** Tells whether the chart was still moving. */
+  /** Stops a fling, and tells whether there was one. A glide goes on unless the finger moves. */
   const halt = () => {
     'worklet';
-    const wasCoasting = coastingAxes.get() > 0;
+    if (coastingAxes.get() === 0) return false;
     cancelAnimation(scroll.middleDay);
     cancelAnimation(scroll.topRow);
     coastingAxes.set(0);
-    return wasCoasting;
+    return true;
   };
 
   const pull = (byX: number, byY: number) => {
     'worklet';
-    advance('middleDay', -byX / layout.dayWidth);
-    advance('topRow', -byY / layout.rowHeight);
+    advance('middleDay', -byX / scroll.dayWidth.get());
+    advance('topRow', -byY / scene.get().layout.rowHeight);
   };
 
   const pullThumb = (axis: Axis, points: number) => {
     'worklet';
-    advance(axis, points * thumbOf(layout, axis, 0, scene.get().bounds[axis]).scrollPerPoint);
+    const { layout, bounds } = scene.get();
+    advance(axis, points * thumbOf(layout, axis, 0, bounds[axis]).scrollPerPoint);
   };
 
-  const fling = (speedX: number, speedY: number) => {
+  /** Lets go of the chart, which coasts on if it has the speed. */
+  const release = (speedX: number, speedY: number) => {
     'worklet';
-    coast('middleDay', speedX, layout.dayWidth);
-    coast('topRow', speedY, layout.rowHeight);
+    coast('middleDay', speedX, scroll.dayWidth.get());
+    coast('topRow', speedY, scene.get().layout.rowHeight);
+    reportIfResting();
   };
 
-  return { halt, pull, pullThumb, fling };
+  return { halt, pull, pullThumb, release };
 }

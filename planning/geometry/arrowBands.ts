@@ -1,52 +1,16 @@
+import { BAND_ROWS, type Arrow } from '@/planning/geometry/arrowIndex';
 import { arrowHeadPath, arrowLinePath, arrowRoute, type Point } from '@/planning/geometry/arrows';
 import { barBox, xOf, type Box, type Scale } from '@/planning/geometry/bars';
-import { BAND_ROWS, within, type MountedWindow, type Range } from '@/planning/geometry/viewport';
-import { graphOf, taskPositions } from '@/planning/graph';
-import type { Row } from '@/planning/rows';
-import type { Dependency, Task } from '@/types/records.types';
+import { within, type Range } from '@/planning/geometry/viewport';
+import type { Span } from '@/types/calendar.types';
 
 export type ArrowTone = 'plain' | 'critical' | 'overrun';
-
-export interface Arrow {
-  from: Task;
-  to: Task;
-  fromRow: number;
-  toRow: number;
-  lagDays: number;
-}
 
 /** The arrows of one tone that cross a few rows, in a box no larger than they need. */
 export interface ArrowBand extends Box {
   tone: ArrowTone;
   lines: string;
   heads: string;
-}
-
-/** The links that start in, end in or pass through some rows, unless a collapsed phase hides an end. */
-export function arrowsAcross(
-  rows: Row[],
-  links: Dependency[],
-  firstRow: number,
-  endRow: number,
-): Arrow[] {
-  if (links.length === 0) return [];
-  const graph = graphOf(links);
-  const positions = taskPositions(graph, rows);
-  const arrows: Arrow[] = [];
-  for (const { from, to, link } of graph.edges) {
-    const fromRow = positions[from.index];
-    const toRow = positions[to.index];
-    const isOutside = fromRow < firstRow ? toRow < firstRow : fromRow >= endRow && toRow >= endRow;
-    if (isOutside || fromRow < 0 || toRow < 0) continue;
-    arrows.push({
-      from: rows[fromRow] as Task,
-      to: rows[toRow] as Task,
-      fromRow,
-      toRow,
-      lagDays: link.lagDays,
-    });
-  }
-  return arrows;
 }
 
 /** The leftmost and rightmost x of a route between two heights, with room for its head. */
@@ -61,9 +25,18 @@ function reachOf(scale: Scale, route: Point[], top: number, bottom: number): Ran
   return [Math.min(...xs) - margin, Math.max(...xs) + margin];
 }
 
-type ToneOf = (arrow: Arrow) => ArrowTone;
-
-function bandsAt(scale: Scale, arrows: Arrow[], firstRow: number, xRange: Range, toneOf: ToneOf) {
+/**
+ * On Android an SVG is a bitmap. Cutting the arrows into bands keeps each one small, and a scroll
+ * or an edit redraws only the bands that it changes.
+ */
+export function arrowBandsAt(
+  scale: Scale,
+  arrows: Arrow[],
+  firstRow: number,
+  days: Span,
+  toneOf: (arrow: Arrow) => ArrowTone,
+): ArrowBand[] {
+  const xRange: Range = [xOf(scale, days.start), xOf(scale, days.end + 1)];
   const top = firstRow * scale.rowHeight;
   const height = BAND_ROWS * scale.rowHeight;
   const bands = new Map<ArrowTone, ArrowBand>();
@@ -99,23 +72,5 @@ function bandsAt(scale: Scale, arrows: Arrow[], firstRow: number, xRange: Range,
     band.heads += arrowHeadPath(scale, route);
     bands.set(tone, band);
   }
-  return bands.values();
-}
-
-/**
- * On Android an SVG is a bitmap. Cutting the arrows into bands keeps each one small, and a scroll
- * or an edit redraws only the bands that it changes.
- */
-export function arrowBands(
-  scale: Scale,
-  arrows: Arrow[],
-  window: MountedWindow,
-  toneOf: ToneOf,
-): ArrowBand[] {
-  const xRange: Range = [xOf(scale, window.days.start), xOf(scale, window.days.end + 1)];
-  const bands: ArrowBand[] = [];
-  for (let row = window.firstRow; row < window.endRow; row += BAND_ROWS) {
-    bands.push(...bandsAt(scale, arrows, row, xRange, toneOf));
-  }
-  return bands;
+  return [...bands.values()];
 }

@@ -1,12 +1,17 @@
 import type { Day, Span } from '@/types/calendar.types';
 
-/** How dates and rows become points, on the screen or on a page. */
-export interface Scale {
+export interface DateScale {
   /** The day whose left edge is at x = 0. */
   origin: Day;
   dayWidth: number;
+}
+
+/** How dates and rows become points, on the screen or on a page. */
+export interface Scale extends DateScale {
   rowHeight: number;
   barHeight: number;
+  /** Keeps a short task in a long plan from vanishing. */
+  narrowestBar?: number;
 }
 
 export interface Box {
@@ -19,18 +24,18 @@ export interface Box {
 const DIAMOND_TO_BAR = 6 / 7;
 
 /** The left edge of a day's column. */
-export function xOf(scale: Scale, day: Day): number {
+export function xOf(scale: DateScale, day: Day): number {
   'worklet';
   return (day - scale.origin) * scale.dayWidth;
 }
 
 /** Where the today line and a milestone stand. */
-export function middleOf(scale: Scale, day: Day): number {
+export function middleOf(scale: DateScale, day: Day): number {
   'worklet';
   return xOf(scale, day + 0.5);
 }
 
-export function widthOf(scale: Scale, span: Span): number {
+export function widthOf(scale: DateScale, span: Span): number {
   'worklet';
   return (span.end - span.start + 1) * scale.dayWidth;
 }
@@ -43,5 +48,6 @@ export function barBox(scale: Scale, span: Span, row: number, isMilestone: boole
   if (isMilestone) {
     return { left: middleOf(scale, span.start) - height / 2, top, width: height, height };
   }
-  return { left: xOf(scale, span.start), top, width: widthOf(scale, span), height };
+  const width = Math.max(widthOf(scale, span), scale.narrowestBar ?? 0);
+  return { left: xOf(scale, span.start), top, width, height };
 }

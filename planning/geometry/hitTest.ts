@@ -1,9 +1,10 @@
 import { CHART } from '@/constants/chart';
 import { barBox, type Box } from '@/planning/geometry/bars';
+import { narrowestDay, type Layout, type Plan } from '@/planning/geometry/layout';
 import {
   leftEdge,
+  scrollBounds,
   thumbOf,
-  type Layout,
   type Position,
   type ScrollBounds,
 } from '@/planning/geometry/viewport';
@@ -19,13 +20,17 @@ export interface Target {
 
 /** What the UI thread knows of the chart: the mounted rows only. */
 export interface Scene {
+  layout: Layout;
   firstRow: number;
   targets: Target[];
   bounds: ScrollBounds;
+  /** The width of a day at which a pinch stops. */
+  narrowestDay: number;
   selectedId: string | null;
 }
 
-type RowZone = 'name' | 'body' | 'start' | 'end' | 'marker' | 'grid';
+/** In Fit a bar can be too small to aim at, so the rest of its `row` stands for it. */
+type RowZone = 'name' | 'body' | 'start' | 'end' | 'marker' | 'row' | 'grid';
 
 export interface Hit {
   zone: RowZone | 'header' | 'rowThumb' | 'dayThumb';
@@ -38,6 +43,8 @@ export const NEW_ROW: Target = { id: '', shape: 'new', span: null };
 const NARROWEST_BODY = 16;
 const END_REACH_INWARD = 14;
 const END_REACH_OUTWARD = 30;
+/** Shorter, so that a hold on the name beside a bar moves the bar and does not resize it. */
+const END_REACH_BESIDE_NAME = 18;
 const MILESTONE_REACH = 10;
 const THUMB_REACH = 12;
 
@@ -47,6 +54,26 @@ export function targetOf(row: Row): Target {
     id: row.id,
     shape: row.isMilestone ? 'milestone' : 'bar',
     span: { start: row.start, end: row.end },
+  };
+}
+
+export function sceneOf(
+  layout: Layout,
+  plan: Plan,
+  firstRow: number,
+  endRow: number,
+  selectedId: string | null,
+): Scene {
+  const { rows, span } = plan;
+  const targets = rows.slice(firstRow, endRow).map(targetOf);
+  if (firstRow <= rows.length && rows.length < endRow) targets.push(NEW_ROW);
+  return {
+    layout,
+    firstRow,
+    targets,
+    bounds: scrollBounds(layout, plan),
+    narrowestDay: narrowestDay(layout, span),
+    selectedId,
   };
 }
 
@@ -66,37 +93,36 @@ export function offScreenSide(bar: Box, gridLeft: number, gridWidth: number): -1
 function zoneInRow(layout: Layout, target: Target, gridLeft: number, gridX: number): RowZone {
   'worklet';
   if (gridX < 0) return 'name';
-  if (!target.span) return 'grid';
+  const elsewhere = layout.zoom === 'fit' ? 'row' : 'grid';
+  if (!target.span) return gridX + layout.nameWidth < CHART.nameWidth ? 'name' : 'grid';
 
   const bar = barBox(layout, target.span, 0, target.shape === 'milestone');
   const side = offScreenSide(bar, gridLeft, layout.gridWidth);
   if (side !== 0) {
     const fromEdge = side < 0 ? gridX : layout.gridWidth - gridX;
-    return fromEdge <= CHART.markerInset * 2 ? 'marker' : 'grid';
+    return fromEdge <= CHART.markerInset * 2 ? 'marker' : elsewhere;
   }
 
   const fromMiddle = gridLeft + gridX - (bar.left + bar.width / 2);
   const pastEnd = Math.abs(fromMiddle) - bar.width / 2;
-  if (target.shape !== 'bar') return pastEnd <= MILESTONE_REACH ? 'body' : 'grid';
+  if (target.shape !== 'bar') return pastEnd <= MILESTONE_REACH ? 'body' : elsewhere;
   if (pastEnd <= -endInset(bar)) return 'body';
-  if (pastEnd > END_REACH_OUTWARD) return 'grid';
+  const reach = layout.nameWidth > 0 ? END_REACH_OUTWARD : END_REACH_BESIDE_NAME;
+  if (pastEnd > reach) return elsewhere;
   return fromMiddle < 0 ? 'start' : 'end';
 }
 
 /** Finds by arithmetic what lies under a point of the chart. */
-export function hitTest(
-  layout: Layout,
-  scene: Scene,
-  position: Position,
-  x: number,
-  y: number,
-): Hit {
+export function hitTest(scene: Scene, position: Position, x: number, y: number): Hit {
   'worklet';
+  const { layout } = scene;
   const gridX = x - layout.nameWidth;
   const gridY = y - layout.headerHeight;
   const gridLeft = leftEdge(layout, position.middleDay);
   const day = layout.origin + Math.floor((gridLeft + gridX) / layout.dayWidth);
-  if (gridY < 0) return { zone: gridX < 0 ? 'grid' : 'header', day, target: null };
+  if (gridY < 0) {
+    return { zone: gridX >= 0 && layout.shadesDaysOff ? 'header' : 'grid', day, target: null };
+  }
 
   const isOnThumb = (axis: keyof Position, along: number, fromEdge: number) => {
     const { offset, length } = thumbOf(layout, axis, position[axis], scene.bounds[axis]);

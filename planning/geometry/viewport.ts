@@ -1,21 +1,14 @@
-import type { Zoom } from '@/constants/chart';
-import { xOf, type Scale } from '@/planning/geometry/bars';
-import type { Day, Span } from '@/types/calendar.types';
-
-/** The chart's measures. The grid is what the name column and the date header leave. */
-export interface Layout extends Scale {
-  zoom: Zoom;
-  nameWidth: number;
-  headerHeight: number;
-  gridWidth: number;
-  gridHeight: number;
-}
+import { xOf } from '@/planning/geometry/bars';
+import { isFitted, middleDayOf, type Layout, type Plan } from '@/planning/geometry/layout';
+import type { Span } from '@/types/calendar.types';
 
 /** In days and rows and not in points, so that zooming and rotating keep the middle date. */
 export interface Position {
   middleDay: number;
   topRow: number;
 }
+
+export const AXES = ['middleDay', 'topRow'] as const;
 
 export type Range = [min: number, max: number];
 
@@ -28,9 +21,12 @@ export interface MountedWindow {
   days: Span;
 }
 
-/** The window moves in steps of this many rows and points, with at least a step to spare. */
-export const BAND_ROWS = 6;
-const BLOCK_WIDTH = 252;
+/** In points: the window moves in steps, and reaches past what is in sight by at least the spare. */
+const WINDOW_STEP = 144;
+const WINDOW_SPARE = 200;
+
+/** How far outside the window a bar is cut off: further than its marks and handles reach. */
+const CUT_MARGIN = 144;
 
 const DAYS_PAST_PLAN = 45;
 
@@ -45,13 +41,18 @@ export function leftEdge(layout: Layout, middleDay: number): number {
   return xOf(layout, middleDay) - layout.gridWidth / 2;
 }
 
+function rowsInStep(layout: Layout): number {
+  'worklet';
+  return Math.ceil(WINDOW_STEP / layout.rowHeight);
+}
+
 /** The step of the scroll that a position is in. The mounted window changes only with this. */
 export function anchorOf(layout: Layout, { middleDay, topRow }: Position): Position {
   'worklet';
-  const blockDays = BLOCK_WIDTH / layout.dayWidth;
+  const daysInStep = WINDOW_STEP / layout.dayWidth;
   return {
-    middleDay: Math.round(middleDay / blockDays) * blockDays,
-    topRow: Math.floor(topRow / BAND_ROWS) * BAND_ROWS,
+    middleDay: Math.round(middleDay / daysInStep) * daysInStep,
+    topRow: Math.floor(topRow / rowsInStep(layout)) * rowsInStep(layout),
   };
 }
 
@@ -71,46 +72,44 @@ export function windowInSight(layout: Layout, { middleDay, topRow }: Position): 
   };
 }
 
-export function windowAround(layout: Layout, anchor: Position): MountedWindow {
-  const bands = Math.ceil(rowsInSight(layout) / BAND_ROWS) + 2;
+const spareRows = (layout: Layout) => Math.round(WINDOW_SPARE / layout.rowHeight);
+
+function mostMountedRows(layout: Layout): number {
+  return Math.floor(rowsInSight(layout)) + rowsInStep(layout) + 2 * spareRows(layout);
+}
+
+/** As a key, this hands the views of a row that leaves the window to the row that enters it. */
+export const slotOf = (layout: Layout, row: number) => row % mostMountedRows(layout);
+
+export function windowAround(layout: Layout, { middleDay, topRow }: Position): MountedWindow {
+  const reach = (layout.gridWidth + WINDOW_STEP) / 2 + WINDOW_SPARE;
   return {
-    firstRow: Math.max(0, anchor.topRow - BAND_ROWS),
-    endRow: anchor.topRow + bands * BAND_ROWS,
-    days: daysAround(
-      anchor.middleDay,
-      (layout.gridWidth / 2 + 1.5 * BLOCK_WIDTH) / layout.dayWidth,
-    ),
+    firstRow: Math.max(0, topRow - spareRows(layout)),
+    endRow: topRow - spareRows(layout) + mostMountedRows(layout),
+    days: daysAround(middleDay, reach / layout.dayWidth),
   };
+}
+
+/** No view may be as wide as the plan, but each row keeps its bar for screen readers to find. */
+export function drawnPart(layout: Layout, mountedDays: Span, span: Span): Span {
+  'worklet';
+  const margin = Math.ceil(CUT_MARGIN / layout.dayWidth);
+  const drawable: Range = [mountedDays.start - margin, mountedDays.end + margin];
+  return { start: within(span.start, drawable), end: within(span.end, drawable) };
 }
 
 /** Reaches today, both ends of the plan, and the empty row under the last one. */
-export function scrollBounds(
-  layout: Layout,
-  plan: Span | null,
-  rowCount: number,
-  today: Day,
-): ScrollBounds {
+export function scrollBounds(layout: Layout, { span, rows, today }: Plan): ScrollBounds {
   return {
-    middleDay: [
-      Math.min(today, plan?.start ?? today) - DAYS_PAST_PLAN,
-      Math.max(today, plan?.end ?? today) + DAYS_PAST_PLAN,
-    ],
-    topRow: [0, Math.max(0, rowCount + 1.25 - rowsInSight(layout))],
+    middleDay: isFitted(layout)
+      ? [middleDayOf(span), middleDayOf(span)]
+      : [Math.min(today, span.start) - DAYS_PAST_PLAN, Math.max(today, span.end) + DAYS_PAST_PLAN],
+    topRow: [0, Math.max(0, rows.length + 1 - rowsInSight(layout))],
   };
 }
 
-/** On today or the plan's nearer end, with most of the room on the side where the work is. */
-export function openingDay(layout: Layout, plan: Span | null, today: Day): number {
-  const day = plan ? within(today, [plan.start, plan.end]) : today;
-  let shareBefore = 0.25;
-  if (plan && today > plan.start) shareBefore = today > plan.end ? 0.75 : 0.45;
-  const firstDay = day - Math.floor(daysInSight(layout) * shareBefore);
-  return firstDay + daysInSight(layout) / 2;
-}
-
-/** The middle day that shows all of a bar, or the start of one too long for that. */
-export function middleDayShowing(layout: Layout, span: Span): number {
-  return Math.min((span.start + span.end + 1) / 2, span.start + daysInSight(layout) * 0.35);
+export function withinBounds({ middleDay, topRow }: Position, bounds: ScrollBounds): Position {
+  return { middleDay: within(middleDay, bounds.middleDay), topRow: within(topRow, bounds.topRow) };
 }
 
 const SHORTEST_THUMB = 44;

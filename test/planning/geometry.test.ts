@@ -1,6 +1,7 @@
 import { DAY_WIDTHS } from '@/constants/chart';
 import { generatedPlan } from '@/dev/samples/generatedPlan';
-import { arrowBands, arrowsAcross } from '@/planning/geometry/arrowBands';
+import { arrowBandsAt } from '@/planning/geometry/arrowBands';
+import { arrowsInBand } from '@/planning/geometry/arrowIndex';
 import { arrowRoute } from '@/planning/geometry/arrows';
 import { barBox, xOf } from '@/planning/geometry/bars';
 import { periodsIn } from '@/planning/geometry/columns';
@@ -60,16 +61,13 @@ describe('an arrow', () => {
 
   test('is drawn once for 2,000 successors that lie beyond the rows in sight', () => {
     const { tasks, dependencies } = generatedPlan(2000, { shape: 'fan' });
-    const window = {
-      firstRow: 6,
-      endRow: 12,
-      days: aTask({ start: '2027-05-01', end: '2027-05-31' }),
-    };
+    const may = aTask({ start: '2027-05-01', end: '2027-05-31' });
 
-    const [band] = arrowBands(
+    const [band] = arrowBandsAt(
       dayView,
-      arrowsAcross(tasks, dependencies, 6, 12),
-      window,
+      arrowsInBand(tasks, dependencies, 6),
+      6,
+      may,
       () => 'plain',
     );
 

@@ -1,6 +1,6 @@
 import { openProject, wait, type RunningApp } from '@/test/support/app';
 import { aLink, aProject, aTask } from '@/test/support/builders';
-import { barAt } from '@/test/support/finger';
+import { isBarInSight } from '@/test/support/finger';
 
 const PLAN = aProject({
   tasks: [
@@ -137,15 +137,12 @@ describe('Find', () => {
     const app = await openProject(
       aProject({ tasks: [...others, aTask({ name: 'Handover', start: '2028-01-10' })] }),
     );
-    await app.press('Find');
+    await app.press('Day', 'Find');
     await app.type('Search names and notes', 'hand');
 
     await app.press(/^Handover, /);
     await wait();
 
-    expect(barAt(app, 'Handover').middle).toEqual({
-      x: expect.closeTo(261),
-      y: expect.closeTo(753),
-    });
+    expect(isBarInSight(app, 'Handover')).toBe(true);
   });
 });

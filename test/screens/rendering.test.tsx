@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { withoutOrphans } from '@/planning/records';
-import { openProject, type RunningApp } from '@/test/support/app';
+import { openProject, wait, type RunningApp } from '@/test/support/app';
 import { aPhase, aProject, aTask } from '@/test/support/builders';
-import { scrollOf, swipe } from '@/test/support/finger';
+import { pinch, scrollOf, swipe } from '@/test/support/finger';
+import type { Project } from '@/types/project.types';
 
 const viewsIn = (app: RunningApp, testID: string) =>
   app.getByTestId(testID).findAll(({ type }) => typeof type === 'string');
@@ -35,28 +36,39 @@ const ROWS = ['First', 'A', 'B', 'Second', 'C'];
 const LARGE = generatedPlan(5000, { years: 10 });
 const SMALL = withoutOrphans({ ...LARGE, tasks: LARGE.tasks.slice(0, 100) });
 
-test.each([
-  ['Gantt', 'chart'],
-  ['List', 'task-list'],
-])(
-  'the %s view mounts no more views for 5,000 tasks over ten years than for 100',
-  async (view, testID) => {
-    const counts = [];
-    for (const plan of [SMALL, LARGE]) {
-      const app = await openProject(plan);
-      await app.press(/^View/, view);
-      counts.push(viewsIn(app, testID).length);
-      await app.quit();
-    }
+async function countViews(plan: Project, taps: (string | RegExp)[], testID: string) {
+  const app = await openProject(plan);
+  await app.press(...taps);
+  const count = viewsIn(app, testID).length;
+  await app.quit();
+  return count;
+}
 
-    expect(counts[1]).toBeLessThanOrEqual(counts[0]);
+test.each([
+  ['Day', ['Day'], 'chart'],
+  ['the List', [/^View/, 'List'], 'task-list'],
+])(
+  '%s mounts no more views for 5,000 tasks over ten years than for 100',
+  async (_, taps, testID) => {
+    expect(await countViews(LARGE, taps, testID)).toBeLessThanOrEqual(
+      await countViews(SMALL, taps, testID),
+    );
   },
 );
+
+test('Fit mounts no more views for 5,000 tasks than for 100 over the same ten years', async () => {
+  const small = { ...SMALL, tasks: [...SMALL.tasks, LARGE.tasks.at(-1)!] };
+
+  expect(await countViews(LARGE, ['Fit'], 'chart')).toBeLessThanOrEqual(
+    await countViews(small, ['Fit'], 'chart'),
+  );
+});
 
 test('no view is as wide as a ten-year task', async () => {
   const app = await openProject(
     aProject({ tasks: [aTask({ start: '2022-01-01', end: '2031-12-31' })] }),
   );
+  await app.press('Day');
 
   const widths = viewsIn(app, 'chart').map((view) => StyleSheet.flatten(view.props.style)?.width);
 
@@ -64,13 +76,35 @@ test('no view is as wide as a ten-year task', async () => {
 });
 
 test('scrolling inside the mounted window commits nothing', async () => {
-  const app = await openProject(generatedPlan(100));
+  const app = await openProject(generatedPlan(100, { shape: 'oneDay' }));
+  await app.press('Day');
+  await wait();
   app.onCommit.mockClear();
 
-  await swipe({ x: 60, y: 400 }, -30, { y: -200 });
+  await swipe({ x: 60, y: 400 }, -10, { y: -140 });
 
-  expect(scrollOf(app).y).toBeCloseTo(200);
+  expect(scrollOf(app).y).toBeCloseTo(140);
   expect(app.onCommit).not.toHaveBeenCalled();
+});
+
+test('a scroll hands the views of the rows that leave to the rows that enter', async () => {
+  const app = await openProject(generatedPlan(100));
+  await app.press('Day');
+  await swipe({ x: 60, y: 400 }, 0, { y: -500 });
+  const before = new Set(app.getAllByTestId('name-row'));
+
+  await swipe({ x: 60, y: 400 }, 0, { y: -2000 });
+
+  expect(app.getAllByTestId('name-row').filter((row) => !before.has(row))).toHaveLength(0);
+});
+
+test('a pinch mounts no bar afresh', async () => {
+  const app = await openProject(PLAN);
+  const before = app.bar('B');
+
+  await pinch(200, 0.6);
+
+  expect(app.bar('B') === before).toBe(true);
 });
 
 test('an edit renders only the rows that it changed', async () => {

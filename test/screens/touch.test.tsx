@@ -70,6 +70,43 @@ test("a selected bar's handle resizes at once", async () => {
   expect(app.datesOf('Tiling')).toEqual(['2027-05-04', '2027-05-05']);
 });
 
+describe('a flick up that drifts sideways', () => {
+  async function flickBesideEnd({ isSelected = false, restMs = 0, zoom = 'Day' }) {
+    const others = Array.from({ length: 60 }, (_, index) => aTask({ name: `Task ${index}` }));
+    const app = await openProject(aProject({ tasks: [TILING, ...others] }));
+    await app.press(zoom, ...(isSelected ? ['Tiling', 'Cancel'] : []));
+    const { x, y } = barAt(app, 'Tiling').end;
+
+    await swipe({ x: x + 8, y }, 25, { y: -170, restMs });
+
+    return { scrolled: scrollOf(app).y, dates: app.datesOf('Tiling') };
+  }
+  const ONLY_SCROLLED = { scrolled: expect.closeTo(170), dates: UNCHANGED };
+
+  test("scrolls from beside a selected bar's handle", async () => {
+    expect(await flickBesideEnd({ isSelected: true })).toEqual(ONLY_SCROLLED);
+  });
+
+  test("scrolls after a rest beside an unselected bar's end", async () => {
+    expect(await flickBesideEnd({ restMs: 130 })).toEqual(ONLY_SCROLLED);
+  });
+
+  test('scrolls in Fit too', async () => {
+    expect(await flickBesideEnd({ isSelected: true, zoom: 'Fit' })).toEqual(ONLY_SCROLLED);
+  });
+
+  test('puts back a bar that the resting thumb had lifted', async () => {
+    const app = await openTiling();
+    const finger = touchDown(barAt(app, 'Tiling').middle);
+    await finger.hold();
+
+    await finger.moveBy(25, -170);
+    await finger.lift();
+
+    expect(app.datesOf('Tiling')).toEqual(UNCHANGED);
+  });
+});
+
 test('a mouse moves a bar without holding it', async () => {
   const app = await openTiling();
 

@@ -1,7 +1,10 @@
 import { createViewsStore, viewOf } from '@/stores/views.store';
 import { createFakeKeyValue } from '@/test/fakes/keyValue';
 
+jest.useFakeTimers();
+
 async function viewAfterRestart(keyValue, projectId: string) {
+  await jest.runAllTimersAsync();
   const views = createViewsStore(keyValue);
   await views.getState().readCache();
   return viewOf(views.getState(), projectId);

@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { CHART, DAY_WIDTHS, TOUCH } from '@/constants/chart';
+import { DAY_WIDTHS, TOUCH } from '@/constants/chart';
 import { wait, type RunningApp } from '@/test/support/app';
 
 type Point = { x: number; y: number };
@@ -15,16 +15,45 @@ export function scrollOf(app: RunningApp): Point {
   return { x: 0 - translateX, y: 0 - translateY };
 }
 
+/** What the name column and the header take, which depends on the zoom. */
+function gridCorner(app: RunningApp): Point {
+  let clip = app.getByTestId('bars').parent!;
+  while (typeof clip.type !== 'string') clip = clip.parent!;
+  const { left, top } = StyleSheet.flatten(clip.props.style);
+  return { x: left, y: top };
+}
+
 /** Where something that is drawn among the bars lies on the chart. */
 export function placeOf(app: RunningApp, element: ReturnType<RunningApp['bar']>) {
   const { left, top, width, height } = StyleSheet.flatten(element.props.style);
   const scroll = scrollOf(app);
-  const x = CHART.nameWidth + left - scroll.x;
-  const y = CHART.headerHeight + top + height / 2 - scroll.y;
+  const x = gridCorner(app).x + left - scroll.x;
+  const y = gridCorner(app).y + top + height / 2 - scroll.y;
   return { start: { x, y }, middle: { x: x + width / 2, y }, end: { x: x + width, y }, width };
 }
 
 export const barAt = (app: RunningApp, name: string) => placeOf(app, app.bar(name));
+
+/** The chart on the tests' phone, where nothing is measured. */
+const CHART_SIZE = { width: 390, height: 673 };
+
+export function isBarInSight(app: RunningApp, name: string): boolean {
+  const { start, end } = barAt(app, name);
+  const corner = gridCorner(app);
+  return (
+    end.x > corner.x &&
+    start.x < CHART_SIZE.width &&
+    start.y > corner.y &&
+    start.y < CHART_SIZE.height
+  );
+}
+
+/** As a trackpad reports it. The browser tests pinch with fingers. */
+export async function pinch(focalX: number, scale: number) {
+  const events = [1, 1, scale].map((each) => ({ focalX, scale: each }));
+  act(() => fireGestureHandler(getByGestureTestId('chart-pinch'), events));
+  await wait(800);
+}
 
 /**
  * A finger on the chart, as the events that the native recognisers would send. The library's own

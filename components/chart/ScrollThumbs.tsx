@@ -1,20 +1,42 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { CORNER } from '@/constants/theme';
-import type { Viewport } from '@/hooks/chart/useViewport';
+import type { Scroll } from '@/hooks/chart/useViewport';
 import { themedStyles } from '@/hooks/useTheme';
-import { thumbOf, type Position } from '@/planning/geometry/viewport';
+import type { Layout, Plan } from '@/planning/geometry/layout';
+import { AXES, scrollBounds, thumbOf, type Position } from '@/planning/geometry/viewport';
 
 const THICKNESS = 4;
 
-interface ScrollThumbProps {
+interface ScrollThumbsProps {
+  layout: Layout;
+  plan: Plan;
+  scroll: Scroll;
+}
+
+export function ScrollThumbs({ layout, plan, scroll }: ScrollThumbsProps) {
+  const bounds = scrollBounds(layout, plan);
+  return AXES.map((axis) => (
+    <Thumb
+      key={axis}
+      axis={axis}
+      layout={layout}
+      scroll={scroll}
+      min={bounds[axis][0]}
+      max={bounds[axis][1]}
+    />
+  ));
+}
+
+interface ThumbProps {
   axis: keyof Position;
-  viewport: Viewport;
+  layout: Layout;
+  scroll: Scroll;
   min: number;
   max: number;
 }
 
-export function ScrollThumb({ axis, viewport: { layout, scroll }, min, max }: ScrollThumbProps) {
+function Thumb({ axis, layout, scroll, min, max }: ThumbProps) {
   const styles = useStyles();
   const value = scroll[axis];
   const sliding = useAnimatedStyle(() => {

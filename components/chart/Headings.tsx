@@ -1,0 +1,134 @@
+import { memo } from 'react';
+import { Text } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+
+import { CHROME_TEXT_SCALE, CORNER, TYPE } from '@/constants/theme';
+import { useMeasuredWidth } from '@/hooks/chart/useMeasuredWidth';
+import { useDateText, useToday } from '@/hooks/useDateText';
+import { themedStyles } from '@/hooks/useTheme';
+import type { DateScale } from '@/planning/geometry/bars';
+import { periodsIn, type Unit } from '@/planning/geometry/columns';
+import {
+  headerLinesOf,
+  headingLeft,
+  headingText,
+  namesItsYear,
+} from '@/planning/geometry/headings';
+import type { Layout } from '@/planning/geometry/layout';
+import type { Day, Span, Weekday } from '@/types/calendar.types';
+
+interface HeadingsProps {
+  layout: Layout;
+  weekStart: Weekday;
+  firstDay: Day;
+  lastDay: Day;
+  /** Where the chart rests. Null when the year is named over the name column. */
+  firstDayInSight: Day | null;
+  shownDates: DerivedValue<DateScale>;
+}
+
+/** One or two lines of days, weeks, months, quarters or years. */
+export function Headings({
+  layout,
+  weekStart,
+  firstDay,
+  lastDay,
+  firstDayInSight,
+  shownDates,
+}: HeadingsProps) {
+  const dates = useDateText();
+  const today = useToday();
+  const { main, above } = headerLinesOf(layout, dates);
+  const units = above ? [above, main] : [main];
+  const height = layout.headerHeight / units.length;
+
+  function textOf(unit: Unit, period: Span) {
+    const hasYear = above
+      ? unit === above
+      : firstDayInSight !== null && namesItsYear(period, firstDayInSight, layout, dates);
+    if (unit === 'month' && hasYear) return dates.monthAndYear(period.start);
+    return headingText(unit, period.start, dates);
+  }
+
+  return units.flatMap((unit, line) =>
+    periodsIn({ start: firstDay, end: lastDay }, unit, weekStart).map((period) => (
+      <Heading
+        key={`${unit} ${period.start}`}
+        {...period}
+        unit={unit}
+        text={textOf(unit, period)}
+        // Any day with the same weekday has the same letter, so seven texts serve the whole chart.
+        letter={unit === 'day' && !above ? dates.weekdayLetter(period.start % 7) : null}
+        isLower={line > 0}
+        isToday={unit === 'day' && period.start === today}
+        height={height}
+        gridWidth={layout.gridWidth}
+        shownDates={shownDates}
+      />
+    )),
+  );
+}
+
+interface HeadingProps extends Span {
+  unit: Unit;
+  text: string;
+  letter: string | null;
+  isLower: boolean;
+  isToday: boolean;
+  height: number;
+  gridWidth: number;
+  shownDates: DerivedValue<DateScale>;
+}
+
+/** The UI thread places each heading, so that a pinch does not stretch it and no edge cuts it. */
+const Heading = memo(function Heading(props: HeadingProps) {
+  const { start, end, unit, text, letter, isLower, isToday, height, gridWidth, shownDates } = props;
+  const styles = useStyles();
+  const { width, onLayout } = useMeasuredWidth();
+  const placed = useAnimatedStyle(() => {
+    const left = headingLeft(shownDates.get(), unit, { start, end }, width.get(), gridWidth);
+    if (left === null || width.get() === 0) return { opacity: 0 };
+    return { opacity: 1, transform: [{ translateX: left }] };
+  });
+
+  return (
+    <Animated.View
+      testID="heading"
+      onLayout={onLayout}
+      style={[styles.heading, { top: isLower ? height - 1 : 1, height }, placed]}
+    >
+      {letter !== null && (
+        <Text maxFontSizeMultiplier={CHROME_TEXT_SCALE} style={styles.letter}>
+          {letter}
+        </Text>
+      )}
+      <Text
+        maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+        style={[
+          styles.text,
+          unit === 'day' && styles.date,
+          letter !== null && styles.underLetter,
+          isLower && styles.lower,
+          isToday && styles.today,
+        ]}
+      >
+        {text}
+      </Text>
+    </Animated.View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  heading: { position: 'absolute', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  text: { ...TYPE.tag, color: palette.text },
+  lower: { fontSize: 11, fontWeight: '500', color: palette.muted },
+  letter: { fontSize: 11, color: palette.muted },
+  date: { minWidth: 22, textAlign: 'center' },
+  underLetter: { lineHeight: 22 },
+  today: {
+    color: palette.onAction,
+    backgroundColor: palette.danger,
+    borderRadius: CORNER.pill,
+    overflow: 'hidden',
+  },
+}));

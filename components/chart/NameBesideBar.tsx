@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { Text } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+
+import type { NameProps } from '@/components/chart/NameCell';
+import { TaskMarks } from '@/components/chart/TaskMarks';
+import { rowAccess } from '@/components/chart/rowAccess';
+import { Glyph } from '@/components/ui/Glyph';
+import { CHART } from '@/constants/chart';
+import { SPACE, TYPE } from '@/constants/theme';
+import { useMeasuredWidth } from '@/hooks/chart/useMeasuredWidth';
+import { themedStyles } from '@/hooks/useTheme';
+import { barBox, type DateScale } from '@/planning/geometry/bars';
+import { targetOf } from '@/planning/geometry/hitTest';
+import { nameLeft } from '@/planning/geometry/names';
+import { isPhaseRow } from '@/planning/rows';
+
+interface NameBesideBarProps extends NameProps {
+  maxWidth: number;
+  isSelected: boolean;
+  shownDates: DerivedValue<DateScale>;
+}
+
+/** A row's name where there is no name column. The UI thread keeps it by its bar and in sight. */
+export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarProps) {
+  const { row, index, layout, lateness, maxWidth, isSelected, shownDates, actions } = props;
+  const styles = useStyles();
+  const { width, onLayout } = useMeasuredWidth();
+  const { rowHeight, barHeight, narrowestBar, gridWidth, textScale } = layout;
+  const target = targetOf(row);
+  const { span, shape } = target;
+  const isPhase = isPhaseRow(row);
+  const name = isPhase ? row.phase.name : row.name;
+
+  const placed = useAnimatedStyle(() => {
+    const scale = { ...shownDates.get(), rowHeight, barHeight, narrowestBar };
+    const bar = span && barBox(scale, span, 0, shape === 'milestone');
+    return {
+      opacity: width.get() > 0 ? 1 : 0,
+      transform: [{ translateX: nameLeft(bar, width.get(), gridWidth, isSelected) }],
+    };
+  });
+
+  return (
+    <Animated.View
+      {...rowAccess(name, target, actions)}
+      aria-expanded={isPhase ? !row.isCollapsed : undefined}
+      onLayout={onLayout}
+      style={[styles.place, { top: index * rowHeight, height: rowHeight, maxWidth }, placed]}
+    >
+      {!isPhase && <TaskMarks {...props} task={row} />}
+      <Text
+        numberOfLines={rowHeight > 2.4 * CHART.nameLineHeight * textScale ? 2 : 1}
+        style={[
+          styles.name,
+          isPhase ? styles.phaseName : row.done && styles.doneName,
+          lateness && styles.lateName,
+        ]}
+      >
+        {lateness === 'late' ? `${name} · late` : name}
+      </Text>
+      {isPhase && row.isCollapsed && <Glyph name="forward" size={16} ink="muted" />}
+    </Animated.View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  place: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
+  name: {
+    ...TYPE.small,
+    flexShrink: 1,
+    fontWeight: '500',
+    lineHeight: CHART.nameLineHeight,
+    color: palette.text,
+    textAlign: 'left',
+    paddingHorizontal: 3,
+    borderRadius: SPACE.xs,
+    // Nearly opaque, so that the today line does not strike through the letters.
+    backgroundColor: `${palette.card}D0`,
+  },
+  phaseName: { fontWeight: '800' },
+  doneName: { color: palette.muted },
+  lateName: { color: palette.danger },
+}));

@@ -1,0 +1,89 @@
+import { CHROME_TEXT_SCALE } from '@/constants/theme';
+import { dayOf, partsOf } from '@/planning/days';
+import { xOf, type DateScale } from '@/planning/geometry/bars';
+import {
+  dateLabel,
+  headerUnits,
+  quarterLabel,
+  yearLabel,
+  type Unit,
+} from '@/planning/geometry/columns';
+import type { Layout } from '@/planning/geometry/layout';
+import type { Day, Span } from '@/types/calendar.types';
+import type { DateText } from '@/utils/dateText';
+
+const HEADING_INSET = 5;
+/** An estimate, since the units are chosen before any heading is measured. */
+const CHARACTER_WIDTH = 7;
+/** In most languages no date is longer to write. */
+const LONGEST_DATE = dayOf(2000, 9, 28);
+
+/** The units of the chart's header. */
+export interface HeaderLines {
+  main: Unit;
+  /** Null where the month and year can be told without a second line. */
+  above: Unit | null;
+}
+
+export function headingText(unit: Unit, day: Day, dates: DateText): string {
+  switch (unit) {
+    case 'day':
+      return dateLabel(day);
+    case 'week':
+      return dates.short(day);
+    case 'month':
+      return dates.month(day);
+    case 'quarter':
+      return quarterLabel(day);
+    default:
+      return yearLabel(day);
+  }
+}
+
+function roomFor(text: string, { textScale }: Layout): number {
+  return text.length * CHARACTER_WIDTH * Math.min(textScale, CHROME_TEXT_SCALE) + 2 * HEADING_INSET;
+}
+
+/** How many days it takes to hold a heading such as "Sept 2027". */
+function daysForMonthAndYear(layout: Layout, dates: DateText): number {
+  return roomFor(dates.monthAndYear(LONGEST_DATE), layout) / layout.dayWidth;
+}
+
+export function headerLinesOf(layout: Layout, dates: DateText): HeaderLines {
+  const { upper, lower } = headerUnits(layout.dayWidth, (unit) =>
+    roomFor(headingText(unit, LONGEST_DATE, dates), layout),
+  );
+  if (!lower) return { main: upper, above: null };
+  // The month is named over the name column, and a year within the heading of a wide month.
+  const isUpperNamed =
+    upper === 'month' ? layout.nameWidth > 0 : daysForMonthAndYear(layout, dates) <= 28;
+  return { main: lower, above: isUpperNamed ? null : upper };
+}
+
+/** In a line of months, January names its year, and so does the first one with the room in sight. */
+export function namesItsYear(month: Span, firstDayInSight: Day, layout: Layout, dates: DateText) {
+  const day = Math.floor(firstDayInSight + daysForMonthAndYear(layout, dates));
+  if (month.end < day) return false;
+  return month.start <= day || partsOf(month.start).month === 1;
+}
+
+/**
+ * Null when the heading would be cut, since "25 Jan" would then read as "5 Jan". The name of a
+ * month or a year waits at the edge for as long as its cell has room.
+ */
+export function headingLeft(
+  dates: DateScale,
+  unit: Unit,
+  period: Span,
+  width: number,
+  gridWidth: number,
+): number | null {
+  'worklet';
+  const start = xOf(dates, period.start);
+  const end = xOf(dates, period.end + 1);
+  let left = unit === 'day' ? (start + end - width) / 2 : start + HEADING_INSET;
+  if (start < 0 && unit !== 'day' && unit !== 'week') {
+    left = Math.min(HEADING_INSET, end - HEADING_INSET - width);
+  }
+  return left >= 0 && left + width <= gridWidth ? left : null;
+}

@@ -1,0 +1,52 @@
+import { CHART } from '@/constants/chart';
+import { barBox, type Box } from '@/planning/geometry/bars';
+import { offScreenSide, targetOf } from '@/planning/geometry/hitTest';
+import { fittedDates, type Layout } from '@/planning/geometry/layout';
+import { within } from '@/planning/geometry/viewport';
+import type { Row } from '@/planning/rows';
+import type { Span } from '@/types/calendar.types';
+
+// Where a name stands when there is no name column. Every x counts from the grid's left edge.
+
+const NAME_GAP = 3;
+/** Clears the handle of a selected bar. */
+const HANDLE_GAP = 16;
+const EDGE_GAP = 4;
+
+/** The widest that a name can be: the most room that Fit leaves before, inside or after its bar. */
+export function roomForName(layout: Layout, planSpan: Span, row: Row, hasHandles: boolean): number {
+  const { gridWidth } = layout;
+  const { span, shape } = targetOf(row);
+  if (!span) return gridWidth - 2 * CHART.planMargin;
+  const bar = barBox(
+    { ...layout, ...fittedDates(planSpan, gridWidth) },
+    span,
+    0,
+    shape === 'milestone',
+  );
+  const gap = hasHandles ? HANDLE_GAP : NAME_GAP;
+  const beside = Math.max(bar.left, gridWidth - bar.left - bar.width) - gap - EDGE_GAP;
+  // A point less, since a measured width is rounded.
+  return Math.floor(Math.max(beside, bar.width - 2 * HANDLE_GAP)) - 1;
+}
+
+/** After its bar, or else before it, or else inside it, and always wholly in the grid. */
+export function nameLeft(
+  bar: Box | null,
+  width: number,
+  gridWidth: number,
+  hasHandles: boolean,
+): number {
+  'worklet';
+  if (!bar) return CHART.planMargin;
+  const gap = hasHandles ? HANDLE_GAP : NAME_GAP;
+  const hasMarker = offScreenSide(bar, 0, gridWidth) !== 0;
+  const first = hasMarker ? CHART.markerInset + CHART.markerSize / 2 : EDGE_GAP;
+  const last = gridWidth - first - width;
+
+  const after = Math.max(first, bar.left + bar.width + gap);
+  if (after <= last) return after;
+  const before = Math.min(last, bar.left - gap - width);
+  if (before >= first) return before;
+  return within(bar.left + (bar.width - width) / 2, [EDGE_GAP, gridWidth - EDGE_GAP - width]);
+}
