@@ -1,5 +1,3 @@
-import { fromUint8Array } from 'js-base64';
-
 import { writeBackup } from '@/formats/backup/write';
 import { refuseProject, type Refusal } from '@/planning/allowance';
 import { copyProject } from '@/planning/copyProject';
@@ -51,7 +49,7 @@ export function createBackups(needs: BackupNeeds) {
     const copies: Project[] = [];
     try {
       for (const [oldName, newName] of newNames) {
-        await imageFiles.writeBase64(newName, fromUint8Array(backup.images.get(oldName)!));
+        await imageFiles.writeBytes(newName, backup.images.get(oldName)!);
         written.push(newName);
         await report(written.length / steps);
       }

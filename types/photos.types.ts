@@ -4,6 +4,8 @@ export interface ImageFiles {
   exists(fileName: string): boolean;
   readBase64(fileName: string): Promise<string>;
   writeBase64(fileName: string, data: string): Promise<void>;
+  readBytes(fileName: string): Promise<Uint8Array>;
+  writeBytes(fileName: string, bytes: Uint8Array): Promise<void>;
   list(): string[];
   remove(fileName: string): void;
 }

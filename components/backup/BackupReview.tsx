@@ -54,8 +54,11 @@ export function BackupReview({ backup }: BackupReviewProps) {
     setProblem(null);
     const refusal = await track((report) => backups.restore({ ...backup, projects }, report));
     if (refusal) return showRefusal(refusal, restore);
-    if (navigation.isFocused()) navigation.popToTop();
     messages.getState().say(`Restored ${amount}`);
+    if (!navigation.isFocused()) return;
+    // This sheet closes by itself first, since a form under it may refuse to.
+    navigation.goBack();
+    navigation.popTo('Projects', undefined, { merge: true });
   }
 
   const button = (

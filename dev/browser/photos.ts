@@ -1,3 +1,5 @@
+import { fromUint8Array, toUint8Array } from 'js-base64';
+
 import { shrinkPhoto, type PixelSize } from '@/services/photoShrinking.service';
 import type { ImageFiles, PhotoPicker } from '@/types/photos.types';
 
@@ -8,7 +10,7 @@ const JPEG_URI_PREFIX = 'data:image/jpeg;base64,';
 export function createBrowserImageFiles(): ImageFiles {
   const read = (fileName: string) => localStorage.getItem(KEY_PREFIX + fileName);
 
-  return {
+  const imageFiles: ImageFiles = {
     uriOf: (fileName) => JPEG_URI_PREFIX + (read(fileName) ?? ''),
     exists: (fileName) => read(fileName) !== null,
     async readBase64(fileName) {
@@ -17,12 +19,15 @@ export function createBrowserImageFiles(): ImageFiles {
       return data;
     },
     writeBase64: async (fileName, data) => localStorage.setItem(KEY_PREFIX + fileName, data),
+    readBytes: async (fileName) => toUint8Array(await imageFiles.readBase64(fileName)),
+    writeBytes: (fileName, bytes) => imageFiles.writeBase64(fileName, fromUint8Array(bytes)),
     list: () =>
       Object.keys(localStorage)
         .filter((key) => key.startsWith(KEY_PREFIX))
         .map((key) => key.slice(KEY_PREFIX.length)),
     remove: (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
   };
+  return imageFiles;
 }
 
 function chooseImages(): Promise<File[]> {

@@ -4,7 +4,7 @@ import { refuseLargeBackup } from '@/formats/backup/contents';
 import type { ReportProgress } from '@/types/storage.types';
 
 /** A slice can unpack to a thousand times its size before anything can stop it. */
-const SLICE_BYTES = 16 * 1024;
+const SLICE_BYTES = 4 * 1024;
 
 /** By path, the sizes that the zip's directory states. Nothing is unpacked for this. */
 function statedSizes(zip: Uint8Array): Map<string, number> {

@@ -1,5 +1,4 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
-import { toUint8Array } from 'js-base64';
 
 import {
   BACKUP_VERSION,
@@ -20,7 +19,7 @@ import type { Project } from '@/types/project.types';
 import type { ReportProgress } from '@/types/storage.types';
 
 interface BackupTools {
-  imageFiles: Pick<ImageFiles, 'exists' | 'readBase64'>;
+  imageFiles: Pick<ImageFiles, 'exists' | 'readBytes'>;
   now: number;
   report: ReportProgress;
 }
@@ -38,7 +37,7 @@ function projectFile(project: Project): Uint8Array {
   } catch (cause) {
     if (!(cause instanceof PlanError)) throw cause;
     throw new PlanError(
-      `“${project.settings.name}” couldn't be restored from it. ${cause.message} Untick it to back up the rest.`,
+      `“${project.settings.name}” can't go into a backup. ${cause.message} Untick it to back up the rest.`,
       { cause },
     );
   }
@@ -77,7 +76,7 @@ export async function writeBackup(
   }
   // A JPEG is compressed already.
   for (const name of imageNames) {
-    await add(IMAGES_FOLDER + name, toUint8Array(await imageFiles.readBase64(name)), 0);
+    await add(IMAGES_FOLDER + name, await imageFiles.readBytes(name), 0);
   }
   await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)), 1);
 

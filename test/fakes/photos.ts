@@ -10,6 +10,9 @@ export function createFakeImageFiles(files = new Map<string, string>()) {
       return data;
     },
     writeBase64: async (fileName, data) => void files.set(fileName, data),
+    readBytes: async (fileName) => Buffer.from(await imageFiles.readBase64(fileName), 'base64'),
+    writeBytes: (fileName, bytes) =>
+      imageFiles.writeBase64(fileName, Buffer.from(bytes).toString('base64')),
     list: () => [...files.keys()],
     remove: (fileName) => void files.delete(fileName),
   };

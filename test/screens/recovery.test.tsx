@@ -114,9 +114,23 @@ describe('a backup', () => {
     expect(namesIn(app)).toEqual(['Kitchen', 'Shed']);
   });
 
+  test('that arrives while the editor is open is restored once, without losing the draft', async () => {
+    const { content } = await backedUp();
+    const app = await openProject(KITCHEN);
+    await app.press(/^Tiling, /);
+    await app.type('Notes', 'White');
+    act(() => app.services.links.open(app.services.files.offer(content)));
+    await wait();
+
+    await app.press('Restore 1 project', 'Keep editing');
+
+    expect(namesIn(app)).toEqual(['Kitchen', 'Shed']);
+    expect(app.getByLabelText('Notes')).toHaveDisplayValue('White');
+  });
+
   test('shows its progress while it is restored', async () => {
     const app = await importing((await backedUp()).content);
-    jest.spyOn(app.services.imageFiles, 'writeBase64').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(app.services.imageFiles, 'writeBytes').mockReturnValue(new Promise(() => {}));
 
     await app.press('Restore 2 projects');
 
