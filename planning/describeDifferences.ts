@@ -10,12 +10,20 @@ export interface ComparedPlans {
   later: Project;
 }
 
-/** Leaves out what only came or went with its task, such as a deleted task's checklist. */
+/**
+ * Leaves out what only came or went with its task, such as a deleted task's checklist. Deletions and
+ * additions come first, or they would be lost among the many tasks that one edit can push.
+ */
 export function differencesToShow(differences: Difference[], { earlier, later }: ComparedPlans) {
-  return differences.filter(({ before, after }) => {
+  const shown = differences.filter(({ before, after }) => {
     const record = (before ?? after)!;
     return hasItsTasks(earlier, record) && hasItsTasks(later, record);
   });
+  return [
+    ...shown.filter(({ after }) => !after),
+    ...shown.filter(({ before }) => !before),
+    ...shown.filter(({ before, after }) => before && after),
+  ];
 }
 
 /** A difference in words. A record that was added or deleted has no `values`. */

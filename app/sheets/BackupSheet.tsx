@@ -18,7 +18,7 @@ import { isoFromDay } from '@/planning/days';
 const FAILURE = 'Check that there is free space, or try another place.';
 
 export function BackupSheet({ navigation }: ScreenProps<'Backup'>) {
-  const { files } = useServices();
+  const { files, imageFiles } = useServices();
   const { projects, backups, messages } = useStores();
   const { summaries, loaded } = useStore(projects);
   const today = useToday();
@@ -30,7 +30,8 @@ export function BackupSheet({ navigation }: ScreenProps<'Backup'>) {
   const chosenIds = summaries.map(({ id }) => id).filter((id) => !untickedIds.includes(id));
   const choices = summaries.map((summary) => ({
     ...summary,
-    imageCount: loaded[summary.id]?.images.length ?? 0,
+    imageCount:
+      loaded[summary.id]?.images.filter(({ fileName }) => imageFiles.exists(fileName)).length ?? 0,
   }));
 
   async function backUp(way: 'save' | 'share') {
@@ -66,7 +67,7 @@ export function BackupSheet({ navigation }: ScreenProps<'Backup'>) {
   return (
     <Sheet
       title="Back up everything"
-      subtitle="Your projects and their images, in one zip file"
+      subtitle="Projects and images in one zip file"
       status={problem && <Notice tone="danger" title="No backup was made" detail={problem} />}
       footer={
         percent === null ? buttons : <ProgressBar label="Making the backup…" percent={percent} />

@@ -63,7 +63,7 @@ export function EarlierVersionsSheet({ route, navigation }: ScreenProps<'Earlier
   return (
     <Sheet
       title="Earlier versions"
-      subtitle={`From the last ${KEPT_DAYS.versions} days on which the plan changed`}
+      subtitle={`From the last ${KEPT_DAYS.versions} days with edits`}
     >
       {content()}
     </Sheet>

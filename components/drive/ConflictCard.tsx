@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
-import { Line, fill } from '@/components/ui/Line';
 import { Pair } from '@/components/ui/Pair';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { SPACE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
@@ -21,15 +21,6 @@ export function ConflictCard({ conflict }: ConflictCardProps) {
   const { edit } = useEditing(project.id);
   const { title, reason, differences } = describeConflict(conflict, project, useDateText());
 
-  const version = (heading: string, text: string) => (
-    <View style={fill}>
-      <Label kind="section" ink="muted">
-        {heading}
-      </Label>
-      <Label>{text}</Label>
-    </View>
-  );
-
   return (
     <View style={styles.card}>
       <View>
@@ -41,10 +32,7 @@ export function ConflictCard({ conflict }: ConflictCardProps) {
         </Label>
       </View>
       {differences.map(({ label, yours, now }) => (
-        <Line key={label} gap={SPACE.cards} style={styles.versions}>
-          {version(`${label} · yours`, yours)}
-          {version(`${label} · now`, now)}
-        </Line>
+        <SideBySide key={label} label={label} versions={{ yours, now }} />
       ))}
       <Pair>
         <ActionButton
@@ -64,5 +52,4 @@ export function ConflictCard({ conflict }: ConflictCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.inset, paddingVertical: SPACE.md, gap: SPACE.inset },
-  versions: { alignItems: 'flex-start' },
 });

@@ -8,6 +8,7 @@ import { SPACE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
 import type { Difference } from '@/planning/comparePlans';
 import { describeDifference, type ComparedPlans } from '@/planning/describeDifferences';
+import type { Day } from '@/types/calendar.types';
 
 interface DifferenceRowProps {
   difference: Difference;
@@ -15,7 +16,10 @@ interface DifferenceRowProps {
 }
 
 export function DifferenceRow({ difference, plans }: DifferenceRowProps) {
-  const { title, values } = describeDifference(difference, plans, useDateText());
+  const dates = useDateText();
+  // Two spans fit side by side on a phone only when the current year is left out.
+  const withYear = (day: Day) => dates.span({ start: day, end: day });
+  const { title, values } = describeDifference(difference, plans, { ...dates, withYear });
   return (
     <View style={styles.row}>
       <Line accessible>

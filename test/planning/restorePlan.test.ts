@@ -59,6 +59,14 @@ describe('comparing', () => {
     ]);
   });
 
+  test('a deleted task stands before a changed one', () => {
+    const shown = shownAfter((plan, tools) =>
+      deleteTasks(['B'])(updateTask('A', { notes: 'Grey' })(plan, tools), tools),
+    );
+
+    expect(shown).toMatchObject([{ title: 'Task "B"' }, { title: 'Task "A"' }]);
+  });
+
   test('a deleted task is one difference, however much went with it', () => {
     expect(shownAfter(deleteTasks(['A']))).toEqual([{ title: 'Task "A"', values: [] }]);
   });
