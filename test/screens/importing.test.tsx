@@ -44,10 +44,10 @@ test('a cut link is refused and creates nothing', async () => {
   expect(projectCount(app)).toBe(0);
 });
 
-test('an import past the free limit waits through the purchase', async () => {
+test('an import past the free limit goes ahead after the purchase', async () => {
   const app = await paste(LINK, { tier: 'free' });
 
-  await app.press('Add project', 'Buy Premium', 'Add project');
+  await app.press('Add project', 'Buy Premium');
 
   expect(app.project().tasks).toHaveLength(6);
 });
