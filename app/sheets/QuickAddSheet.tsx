@@ -1,67 +1,119 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from '@/components/layout/Sheet';
+import { ListPreview } from '@/components/quickAdd/ListPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ChoicePill } from '@/components/ui/ChoicePill';
 import { DayField } from '@/components/ui/DayField';
-import { fill } from '@/components/ui/Line';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { PLAN_LIMITS } from '@/constants/limits';
+import { TierTag } from '@/components/ui/TierTag';
+import { FREE_LIMITS, PLAN_LIMITS } from '@/constants/limits';
+import { SPACE } from '@/constants/theme';
+import { readList } from '@/formats/quickAdd/readList';
+import { useRuntime } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
-import { listProblem, namesIn, quickAdd } from '@/planning/edits/quickAdd';
+import { useGate, useTier } from '@/hooks/useTier';
+import { allowsTasks } from '@/planning/allowance';
+import { countTasks, firstTasksOf, listProblem, quickAdd } from '@/planning/edits/quickAdd';
+import type { Listed } from '@/planning/listedPlan';
 import { placementAtEnd } from '@/planning/newTasks';
 import { afterPaint } from '@/utils/afterPaint';
 import { countText } from '@/utils/countText';
 
-export function QuickAddSheet({ route }: ScreenProps<'QuickAdd'>) {
+export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const project = useProject();
   const { edit } = useEditing(project.id);
   const today = useToday();
+  const tier = useTier();
+  const gate = useGate();
+  const reader = { dates: useRuntime().dateText, today };
   const [text, setText] = useState('');
-  const [placement, setPlacement] = useState(() =>
-    placementAtEnd(project, today, route.params.phaseId),
-  );
+  const [placement, setPlacement] = useState(() => placementAtEnd(project, today, params.phaseId));
   const [duration, setDuration] = useState(1);
   const [isLinked, setLinked] = useState(false);
-  const names = namesIn(text);
-  const problem = listProblem(names);
-  const leave = useDiscardGuard(names.length > 0);
-  const phase = project.phases.find(({ id }) => id === placement.phaseId);
-  const count = names.length > 0 ? countText(names.length, 'task') : 'tasks';
+  const options = { placement, parentId: params.phaseId ?? null, duration };
 
-  async function add() {
+  // The preview may trail the typing, so adding reads the text afresh.
+  const lines = readList(useDeferredValue(text), reader);
+  const count = countTasks(lines);
+  const problem = listProblem(lines);
+  const leave = useDiscardGuard(lines.length > 0);
+  const room = FREE_LIMITS.tasks - project.tasks.length;
+  const onlySomeFit = room > 0 && !problem && !allowsTasks(tier, project.tasks.length + count);
+
+  async function add(added: Listed[]) {
     await afterPaint();
-    edit(quickAdd(names, { placement, duration, isLinked }), `Added ${count}`, leave);
+    edit(
+      quickAdd(added, options, isLinked),
+      `Added ${countText(countTasks(added), 'task')}`,
+      leave,
+    );
   }
 
+  const status = onlySomeFit && (
+    <Notice icon="quickAdd" tone="action" title={`Free has room for ${room} of these`}>
+      <ActionButton
+        look="link"
+        label={`Add the first ${room === 1 ? 'one' : room}`}
+        onPress={() => add(firstTasksOf(readList(text, reader), room))}
+      />
+    </Notice>
+  );
+
+  const footer = (
+    <Line wraps gap={SPACE.cards} style={fill}>
+      <ChoicePill
+        label="Link in order"
+        isChosen={isLinked}
+        onPress={() => gate(isLinked ? undefined : 'dependencies', () => setLinked(!isLinked))}
+      >
+        <TierTag feature="dependencies" />
+      </ChoicePill>
+      <ActionButton
+        label={`Add ${count > 0 ? countText(count, 'task') : 'tasks'}`}
+        disabled={count === 0 || problem !== null}
+        onPress={() => add(readList(text, reader))}
+        style={styles.add}
+      />
+    </Line>
+  );
+
+  const phase = project.phases.find(
+    ({ id }) => id === (lines[0]?.kind === 'phase' ? params.phaseId : placement.phaseId),
+  );
   return (
     <Sheet
       title="Quick add"
       subtitle={phase && `To ${phase.name}`}
-      footer={
-        <ActionButton
-          label={`Add ${count}`}
-          disabled={names.length === 0 || problem !== null}
-          onPress={add}
-          style={fill}
-        />
-      }
+      isTall
+      status={status}
+      footer={footer}
     >
-      <TextField
-        label="Task names"
-        placeholder="Task names, one a line"
-        multiline
-        autoFocus
-        value={text}
-        error={problem}
-        onChangeText={setText}
-      />
+      <View style={styles.field}>
+        <TextField
+          label="Task names"
+          placeholder={`Bathroom:\nPipes 3d\nTiles 1w\nSign-off 0d`}
+          multiline
+          autoFocus
+          value={text}
+          error={problem}
+          onChangeText={setText}
+        />
+        <Label kind="caption" ink="muted">
+          One task a line. Add 3d or 2w, or a date. A colon makes a phase.
+        </Label>
+      </View>
+      <ListPreview project={project} lines={lines} options={options} />
       <Section title="The first starts">
         <DayField
           label="Start"
@@ -69,7 +121,7 @@ export function QuickAddSheet({ route }: ScreenProps<'QuickAdd'>) {
           onChange={(start) => setPlacement({ ...placement, start })}
         />
       </Section>
-      <Section title="Days each">
+      <Section title="Days each, unless a line says">
         <Stepper
           label="Days each"
           min={1}
@@ -78,13 +130,11 @@ export function QuickAddSheet({ route }: ScreenProps<'QuickAdd'>) {
           onChange={setDuration}
         />
       </Section>
-      <SwitchRow
-        label="Link in order"
-        detail="A delay in one pushes the rest"
-        feature="dependencies"
-        value={isLinked}
-        onChange={setLinked}
-      />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
+  add: { flexGrow: 1 },
+});

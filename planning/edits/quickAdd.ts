@@ -1,45 +1,53 @@
 import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
 import { TASK_LIMIT_MESSAGE } from '@/planning/allowance';
-import { addTasks } from '@/planning/edits/tasks';
+import { listedPlan, type ListOptions, type Listed } from '@/planning/listedPlan';
 import { lengthProblem } from '@/planning/names';
-import { lastTaskIn, tasksInSequence, type Placement } from '@/planning/newTasks';
-import { blankLink } from '@/planning/records';
+import { placeAtEnd, putAt } from '@/planning/placing';
+import { PlanError } from '@/planning/planError';
+import { byId } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
+import { groupBy } from '@/utils/groupBy';
 
-const LIST_MARKER = /^([-*•–]|\d{1,3}[.)])\s+/;
-
-interface Sequence {
-  placement: Placement;
-  duration: number;
-  isLinked: boolean;
+export function listProblem(lines: Listed[]): string | null {
+  if (lines.length > PLAN_LIMITS.tasks) return TASK_LIMIT_MESSAGE;
+  for (const { kind, name, lineNumber } of lines) {
+    const problem = lengthProblem(name, TEXT_LIMITS[`${kind}Name`]);
+    if (problem) return `Line ${lineNumber}: ${problem}`;
+  }
+  return null;
 }
 
-/** One name a line, without the bullets or numbers of a pasted list. */
-export function namesIn(text: string): string[] {
-  return text
-    .split(/[\r\n]+/)
-    .map((line) => line.trim().replace(LIST_MARKER, ''))
-    .filter(Boolean);
+export function countTasks(lines: Listed[]): number {
+  return lines.filter(({ kind }) => kind === 'task').length;
 }
 
-export function listProblem(names: string[]): string | null {
-  if (names.length > PLAN_LIMITS.tasks) return TASK_LIMIT_MESSAGE;
-  const index = names.findIndex((name) => name.length > TEXT_LIMITS.taskName);
-  return index < 0
-    ? null
-    : `Name ${index + 1}: ${lengthProblem(names[index], TEXT_LIMITS.taskName)}`;
+/** The first tasks of a list, with the headings above them. */
+export function firstTasksOf(lines: Listed[], count: number): Listed[] {
+  const last = lines
+    .filter(({ kind }) => kind === 'task')
+    .slice(0, count)
+    .at(-1)!;
+  return lines.slice(0, lines.indexOf(last) + 1);
 }
 
-export function quickAdd(names: string[], { placement, duration, isLinked }: Sequence): Edit {
-  return (project, tools) => {
-    const tasks = tasksInSequence(names, placement, duration, tools);
-    const added = addTasks(tasks)(project, tools);
-    if (!isLinked) return added;
-    const previous = lastTaskIn(project, placement.phaseId);
-    const chain = previous && previous.end < placement.start ? [previous, ...tasks] : tasks;
-    const links = chain
-      .slice(1)
-      .map((task, index) => blankLink(tools.newId(), chain[index].id, task.id));
-    return { ...added, dependencies: project.dependencies.concat(links) };
+export function quickAdd(lines: Listed[], options: ListOptions, isLinked: boolean): Edit {
+  return (project, context) => {
+    const problem = listProblem(lines);
+    if (problem) throw new PlanError(problem);
+    const { items, dependencies } = listedPlan(project, lines, options, context);
+    const added = items.filter(({ id }) => !byId(project.phases).has(id));
+
+    // Each new row goes to the end of the nearest phase around it that the plan already has.
+    const homeIds = new Map<string | null, string | null>();
+    for (const { id, phaseId } of added) {
+      homeIds.set(id, homeIds.has(phaseId) ? homeIds.get(phaseId)! : phaseId);
+    }
+    let result = project;
+    for (const [homeId, rows] of groupBy(added, ({ id }) => homeIds.get(id) ?? null)) {
+      result = putAt(result, placeAtEnd(result, homeId), rows, context.deviceId);
+    }
+    return isLinked
+      ? { ...result, dependencies: result.dependencies.concat(dependencies) }
+      : result;
   };
 }

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { BarShape } from '@/components/chart/BarShape';
+import { Label } from '@/components/ui/Label';
+import { Line, fill } from '@/components/ui/Line';
+import { SPACE } from '@/constants/theme';
+import { useDateText } from '@/hooks/useDateText';
+import { usePalette } from '@/hooks/useTheme';
+import type { Span } from '@/types/calendar.types';
+import type { Task } from '@/types/records.types';
+import { shadeFor } from '@/utils/colours';
+import { spanText } from '@/utils/dateText';
+
+const BAR_HEIGHT = 14;
+const NARROWEST_BAR = 5;
+const BAR = { left: 0, top: 0, width: '100%', height: BAR_HEIGHT } as const;
+const DIAMOND = { left: -BAR_HEIGHT / 2, top: 0, width: BAR_HEIGHT, height: BAR_HEIGHT };
+
+interface PreviewRowProps {
+  task: Task;
+  /** The span of the whole list, which the room for bars stands for. */
+  whole: Span;
+}
+
+export function PreviewRow({ task, whole }: PreviewRowProps) {
+  const dates = useDateText();
+  const colour = shadeFor(usePalette(), task.colour);
+  const { name, start, end, isMilestone } = task;
+  const spoken = [name, spanText(task, dates.spoken), isMilestone && 'milestone', ...task.people];
+
+  return (
+    <Line accessible aria-label={spoken.filter(Boolean).join(', ')} style={styles.row}>
+      <View style={fill}>
+        <Label kind="control">{name}</Label>
+        <Label kind="small" ink="muted">
+          {dates.span(task)}
+        </Label>
+      </View>
+      <View style={[fill, styles.track]}>
+        <View style={{ flex: (isMilestone ? end + 1 : start) - whole.start }} />
+        <View style={!isMilestone && { flex: end - start + 1, minWidth: NARROWEST_BAR }}>
+          <BarShape
+            shape={isMilestone ? 'milestone' : 'bar'}
+            box={isMilestone ? DIAMOND : BAR}
+            colour={colour}
+            progress={0}
+          />
+        </View>
+        <View style={{ flex: whole.end - end }} />
+      </View>
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.inset, paddingVertical: 6 },
+  track: { flexDirection: 'row', height: BAR_HEIGHT, paddingRight: BAR_HEIGHT / 2 },
+});

@@ -1,0 +1,55 @@
+import { folded } from '@/formats/import/text';
+import { dayOf } from '@/planning/days';
+import type { DateOrder } from '@/types/import.types';
+import { createDateText, type DateText } from '@/utils/dateText';
+import { memoize } from '@/utils/memoize';
+
+export const WORD = /[^\d\s.,/-]+/g;
+
+/** How dates are written in a locale. */
+export interface DateHabits {
+  order: DateOrder;
+  /** What stands between the numbers of a date. */
+  separator: string;
+  /** The folded names of the months, each with its English abbreviation. */
+  months: ReadonlyMap<string, string>;
+  weekdays: ReadonlySet<string>;
+}
+
+const ENGLISH = createDateText('en-US');
+
+/** Its three numbers cannot be mistaken for each other. */
+const SAMPLE_DAY = dayOf(2033, 11, 22);
+
+const wordsIn = (text: string): string[] => folded(text).match(WORD) ?? [];
+
+function orderOf(sample: string): DateOrder {
+  if (sample.indexOf('33') < sample.indexOf('22')) return 'yearFirst';
+  return sample.indexOf('11') < sample.indexOf('22') ? 'monthFirst' : 'dayFirst';
+}
+
+function monthNames({ short, spoken }: DateText): [string, string][] {
+  const days = Array.from({ length: 12 }, (_, month) => dayOf(2033, month + 1, 22));
+  const words = days.map((day) => wordsIn(`${short(day)} ${spoken(day)}`));
+  // A word that several months share is no name, like the "de" in "22 de junio".
+  const isName = (word: string) => words.filter((ofMonth) => ofMonth.includes(word)).length === 1;
+  return days.flatMap((day, month) =>
+    words[month].filter(isName).map((word): [string, string] => [word, folded(ENGLISH.month(day))]),
+  );
+}
+
+/**
+ * Learnt from how the device writes dates. English names count too, but no other language's, or
+ * "Order set 2" would be a day in an Italian September.
+ */
+export const dateHabitsOf = memoize((dates: DateText): DateHabits => {
+  const sample = dates.numeric(SAMPLE_DAY);
+  const week = Array.from({ length: 7 }, (_, days) => SAMPLE_DAY + days);
+  const weekdayStyles = [dates.weekday, dates.weekdayShort, ENGLISH.weekday, ENGLISH.weekdayShort];
+  return {
+    order: orderOf(sample),
+    separator: /[./-]/.exec(sample)?.[0] ?? '/',
+    months: new Map([['sept', 'sep'], ...monthNames(ENGLISH), ...monthNames(dates)]),
+    weekdays: new Set(weekdayStyles.flatMap((write) => week.map(write).flatMap(wordsIn))),
+  };
+});
