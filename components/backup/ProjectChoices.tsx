@@ -5,7 +5,7 @@ import { countText } from '@/utils/countText';
 
 const MOST_WITHOUT_SHORTCUT = 3;
 
-export interface ProjectChoice {
+interface ProjectChoice {
   id: string;
   name: string;
   taskCount: number;

@@ -37,7 +37,7 @@ export function SaveRow() {
       label="Save to Files"
       detail={
         images.length > 0
-          ? `Leaves out ${countText(images.length, 'image')}. Back up everything, under Projects, keeps images`
+          ? `Leaves out ${countText(images.length, 'image')}. To keep images, use “Back up everything” under Projects`
           : 'A .json copy that Spanwise can import again'
       }
       onPress={saveToFiles}

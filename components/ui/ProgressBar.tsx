@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Label } from '@/components/ui/Label';
+import { Line } from '@/components/ui/Line';
 import { Meter } from '@/components/ui/Meter';
 import { SIZE, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
@@ -23,9 +24,13 @@ export function ProgressBar({ label, percent }: ProgressBarProps) {
       aria-valuenow={percent}
       style={styles.progress}
     >
-      <Label kind="caption" ink="muted">
-        {label}
-      </Label>
+      <Line>
+        {/* It keeps turning while one long step holds the bar still. */}
+        <ActivityIndicator aria-hidden color={palette.action} />
+        <Label kind="caption" ink="muted">
+          {label}
+        </Label>
+      </Line>
       <Meter percent={percent} colour={palette.action} />
     </View>
   );
