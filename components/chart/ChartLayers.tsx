@@ -96,6 +96,8 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
               endRow={endRow}
               layout={layout}
               selectedId={selectedId}
+              drag={drag}
+              landings={preview?.landings}
               showsMarkers={isComplete && !isFitted(layout)}
               shownDates={shownDates}
               stateOf={stateOf}

@@ -6,7 +6,7 @@ import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { calendarWithDaysOff } from '@/planning/calendar';
 import { widthOf, xOf } from '@/planning/geometry/bars';
-import { daysOffIn, periodsIn } from '@/planning/geometry/columns';
+import { daysOffIn, periodsIn, type Unit } from '@/planning/geometry/columns';
 import { headerLinesOf } from '@/planning/geometry/headings';
 import type { Layout } from '@/planning/geometry/layout';
 import type { Day } from '@/types/calendar.types';
@@ -24,25 +24,26 @@ export function DateColumns(props: DateColumnsProps) {
   const { settings, layout, firstDay, lastDay } = props;
   const { main, above } = headerLinesOf(layout, useDateText());
   const days = { start: firstDay, end: lastDay };
-  const top = above ? layout.headerHeight / 2 : 0;
+  const half = layout.headerHeight / 2;
+  const drawRules = (unit: Unit, top: number, height?: number) =>
+    periodsIn(days, unit, settings.weekStart).map(({ start }) => (
+      <Stripe
+        key={start}
+        look="rule"
+        top={top}
+        left={xOf(layout, start)}
+        width={1}
+        height={height}
+      />
+    ));
+  // Of two lines, only one is ruled down the grid: weeks, or else years.
+  const rulesYears = above === 'year';
 
   return (
     <>
       {layout.shadesDaysOff && <DaysOff {...props} />}
-      {periodsIn(days, main === 'day' ? 'week' : main, settings.weekStart).map(({ start }) => (
-        <Stripe key={start} look="rule" top={top} left={xOf(layout, start)} width={1} />
-      ))}
-      {above &&
-        periodsIn(days, above, settings.weekStart).map(({ start }) => (
-          <Stripe
-            key={start}
-            look="rule"
-            top={0}
-            left={xOf(layout, start)}
-            width={1}
-            height={top}
-          />
-        ))}
+      {above && drawRules(above, 0, rulesYears ? undefined : half)}
+      {drawRules(main === 'day' ? 'week' : main, above ? half : 0, rulesYears ? half : undefined)}
     </>
   );
 }

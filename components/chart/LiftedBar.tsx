@@ -34,13 +34,13 @@ interface LiftedBarProps {
 /** The bar under the finger. The UI thread moves it, however busy React is with the preview. */
 export function LiftedBar({ drag, liveDrag, row, index, layout, days }: LiftedBarProps) {
   const palette = usePalette();
-  const { shape, grip, from, to } = drag;
+  const { shape, grip, to } = drag;
   const isMilestone = shape === 'milestone';
   const isBar = shape === 'bar' || shape === 'new';
   const box = barBox(layout, to, index, isMilestone);
 
   const liveBox = useDerivedValue(() =>
-    barBox(layout, drawnPart(layout, days, liveDrag.get()?.to ?? from), index, isMilestone),
+    barBox(layout, drawnPart(layout, days, liveDrag.get()?.to ?? to), index, isMilestone),
   );
   // A new width needs a layout pass, so it changes once for each day and is never eased.
   const sized = useAnimatedStyle(() => ({ width: liveBox.get().width }));

@@ -14,8 +14,11 @@ import { barBox, type DateScale } from '@/planning/geometry/bars';
 import { targetOf } from '@/planning/geometry/hitTest';
 import { nameLeft } from '@/planning/geometry/names';
 import { isPhaseRow } from '@/planning/rows';
+import type { Span } from '@/types/calendar.types';
 
 interface NameBesideBarProps extends NameProps {
+  /** Where a drag would take the bar. The name goes along, so that it does not hide the place. */
+  landing?: Span;
   maxWidth: number;
   isSelected: boolean;
   shownDates: DerivedValue<DateScale>;
@@ -23,18 +26,20 @@ interface NameBesideBarProps extends NameProps {
 
 /** A row's name where there is no name column. The UI thread keeps it by its bar and in sight. */
 export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarProps) {
-  const { row, index, layout, lateness, maxWidth, isSelected, shownDates, actions } = props;
+  const { row, index, layout, lateness, landing, maxWidth, isSelected, shownDates, actions } =
+    props;
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
   const { rowHeight, barHeight, narrowestBar, gridWidth, textScale } = layout;
   const target = targetOf(row);
-  const { span, shape } = target;
+  const span = landing ? { start: landing.start, end: landing.end } : target.span;
+  const isMilestone = target.shape === 'milestone';
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
 
   const placed = useAnimatedStyle(() => {
     const scale = { ...shownDates.get(), rowHeight, barHeight, narrowestBar };
-    const bar = span && barBox(scale, span, 0, shape === 'milestone');
+    const bar = span && barBox(scale, span, 0, isMilestone);
     return {
       opacity: width.get() > 0 ? 1 : 0,
       transform: [{ translateX: nameLeft(bar, width.get(), gridWidth, isSelected) }],

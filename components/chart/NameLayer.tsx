@@ -11,6 +11,7 @@ import { CHART } from '@/constants/chart';
 import { SPACE } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { themedStyles } from '@/hooks/useTheme';
+import type { Drag, DragPreview } from '@/planning/drag';
 import type { DateScale } from '@/planning/geometry/bars';
 import { NEW_ROW } from '@/planning/geometry/hitTest';
 import type { Layout, Plan } from '@/planning/geometry/layout';
@@ -30,6 +31,8 @@ interface NameLayerProps {
   endRow: number;
   layout: Layout;
   selectedId: string | null;
+  drag: Drag | null;
+  landings?: DragPreview['landings'];
   showsMarkers: boolean;
   shownDates: DerivedValue<DateScale>;
   stateOf(task: Task): TaskState;
@@ -43,6 +46,8 @@ export function NameLayer({
   endRow,
   layout,
   selectedId,
+  drag,
+  landings,
   showsMarkers,
   shownDates,
   stateOf,
@@ -66,6 +71,7 @@ export function NameLayer({
       <NameBesideBar
         key={row.id}
         {...shared}
+        landing={row.id === drag?.id ? drag.to : landings?.get(row.id)}
         maxWidth={roomForName(layout, span, row, row.id === selectedId)}
         isSelected={row.id === selectedId}
         shownDates={shownDates}

@@ -13,7 +13,6 @@ import {
   type Layout,
 } from '@/planning/geometry/layout';
 import {
-  isUpOrDown,
   positionLeavingFit,
   positionShowingBars,
   positionShowingRow,
@@ -81,21 +80,22 @@ export function useChartMoves(projectId: string, { frame, scroll, opening }: Vie
   }
 
   /** A scroll sideways may be meant to reach empty dates, and one up or down never is. */
-  function restAt(position: Position) {
-    const { layout, plan, place } = current();
-    return isUpOrDown(layout, place, position)
+  function restAt(position: Position, wasUpOrDown: boolean) {
+    const { layout, plan } = current();
+    return wasUpOrDown
       ? positionShowingBars(layout, plan, position)
       : withinBounds(position, scrollBounds(layout, plan));
   }
 
-  function onRest(position: Position) {
-    move(position, restAt(position));
+  function onRest(position: Position, wasUpOrDown: boolean) {
+    move(position, restAt(position, wasUpOrDown));
   }
 
   function turnPage(axis: keyof Position, pages: number) {
     const { layout, place } = current();
     const page = Math.floor(axis === 'topRow' ? rowsInSight(layout) : daysInSight(layout));
-    move(place, restAt({ ...place, [axis]: place[axis] + pages * Math.max(1, page) }));
+    const turned = { ...place, [axis]: place[axis] + pages * Math.max(1, page) };
+    move(place, restAt(turned, axis === 'topRow'));
   }
 
   function onPinch(dayWidth: number, position: Position) {

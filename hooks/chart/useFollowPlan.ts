@@ -17,7 +17,7 @@ export function useFollowPlan(
   const { views } = useStores();
   const revealId = useView(projectId, (view) => view.revealId);
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     views.getState().change(projectId, { zoom: opening.layout.zoom, ...opening.position });
   }, [views, projectId, opening]);
 

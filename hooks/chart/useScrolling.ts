@@ -23,9 +23,12 @@ export type Scrolling = ReturnType<typeof useScrolling>;
 export function useScrolling(
   scroll: Scroll,
   scene: SharedValue<Scene>,
-  onRest: (position: Position) => void,
+  onRest: (position: Position, wasUpOrDown: boolean) => void,
 ) {
   const coastingAxes = useSharedValue(0);
+  /** By how many points the present pull has gone further up or down than sideways. */
+  const upOrDownLead = useSharedValue(0);
+  const wasUpOrDown = useSharedValue(false);
 
   /** A drag can carry the chart past its bounds, and it must not jump back from there. */
   const rangeOf = (axis: Axis): Range => {
@@ -41,7 +44,9 @@ export function useScrolling(
 
   const reportIfResting = () => {
     'worklet';
-    if (coastingAxes.get() === 0) scheduleOnRN(onRest, positionOf(scroll));
+    if (coastingAxes.get() > 0) return;
+    scheduleOnRN(onRest, positionOf(scroll), wasUpOrDown.get());
+    wasUpOrDown.set(false);
   };
 
   const coast = (axis: Axis, speed: number, unit: number) => {
@@ -71,6 +76,7 @@ export function useScrolling(
 
   const pull = (byX: number, byY: number) => {
     'worklet';
+    upOrDownLead.set(upOrDownLead.get() + Math.abs(byY) - Math.abs(byX));
     advance('middleDay', -byX / scroll.dayWidth.get());
     advance('topRow', -byY / scene.get().layout.rowHeight);
   };
@@ -78,12 +84,15 @@ export function useScrolling(
   const pullThumb = (axis: Axis, points: number) => {
     'worklet';
     const { layout, bounds } = scene.get();
+    wasUpOrDown.set(axis === 'topRow');
     advance(axis, points * thumbOf(layout, axis, 0, bounds[axis]).scrollPerPoint);
   };
 
   /** Lets go of the chart, which coasts on if it has the speed. */
   const release = (speedX: number, speedY: number) => {
     'worklet';
+    if (upOrDownLead.get() !== 0) wasUpOrDown.set(upOrDownLead.get() > 0);
+    upOrDownLead.set(0);
     coast('middleDay', speedX, scroll.dayWidth.get());
     coast('topRow', speedY, scene.get().layout.rowHeight);
     reportIfResting();

@@ -148,11 +148,3 @@ export function positionLeavingFit(
   const opening = openingPosition(layout, plan);
   return positionShowingBars(layout, plan, wasInSight(opening.topRow) ? opening : from);
 }
-
-/** Whether the way from one position to another is more up or down than sideways. */
-export function isUpOrDown(layout: Layout, from: Position, to: Position): boolean {
-  return (
-    Math.abs(to.topRow - from.topRow) * layout.rowHeight >
-    Math.abs(to.middleDay - from.middleDay) * layout.dayWidth
-  );
-}

@@ -58,15 +58,12 @@ async function drive(page: Page) {
       await touch('touchEnd');
     },
 
-    async pinch({ x, y }: Point, fromGap: number, toGap: number) {
-      const fingers = (gap: number) => [
-        { id: 0, x: x - gap / 2, y },
-        { id: 1, x: x + gap / 2, y },
-      ];
-      await touch('touchStart', ...fingers(fromGap));
-      for (let step = 1; step <= STEPS; step++) {
-        await touch('touchMove', ...fingers(fromGap + ((toGap - fromGap) * step) / STEPS));
-      }
+    /** Takes the x of each finger, before and after. */
+    async pinch(from: number[], to: number[]) {
+      const fingers = (share: number) =>
+        from.map((x, id) => ({ id, x: x + (to[id] - x) * share, y: 600 }));
+      await touch('touchStart', ...fingers(0));
+      for (let step = 1; step <= STEPS; step++) await touch('touchMove', ...fingers(step / STEPS));
       await touch('touchEnd');
     },
   };

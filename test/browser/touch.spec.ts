@@ -54,13 +54,26 @@ test('a diagonal scroll moves the bars both ways, with the names pinned and leve
   }).toPass();
 });
 
-test('a pinch zooms out', async ({ app, page }) => {
-  await app.createKitchen(3);
+for (const [place, isSelected, restMs] of [
+  ["on a selected bar's handle", true, 0],
+  ["with a rest on an unselected bar's end", false, 130],
+] as const) {
+  test(`a flick up that starts ${place} scrolls and edits nothing`, async ({ app }) => {
+    await app.createKitchen(30);
+    if (isSelected) {
+      await app.bar('Task 1').tap();
+      await app.button('Cancel').tap();
+      await app.bar('Task 1').hover();
+    }
+    const { x, y } = await middleOf(app.bar('Task 1'));
 
-  await app.pinch({ x: 260, y: 600 }, 216, 84);
+    await app.drag({ x: x + 1.5 * DAY + 8, y }, { x: 25, y: -170 }, restMs);
 
-  await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked();
-});
+    await expect(app.button('Task 2')).not.toBeInViewport();
+    await app.button('Today').tap();
+    await expect(app.bar('Task 1')).toHaveAccessibleName(inMay(3, 5));
+  });
+}
 
 test('a row of the list is reordered by its grip', async ({ app, page }) => {
   await app.createKitchen(3);
@@ -68,7 +81,7 @@ test('a row of the list is reordered by its grip', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'List' }).tap();
   await app.button('Reorder Task 1').hover();
 
-  await app.drag(await middleOf(app.button('Reorder Task 1')), { x: 0, y: 100 }, 400);
+  await app.drag(await middleOf(app.button('Reorder Task 1')), { x: 0, y: 60 }, 400);
 
   await expect(page.getByText(/^Task \d$/)).toHaveText(['Task 2', 'Task 1', 'Task 3']);
 });

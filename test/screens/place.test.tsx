@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { isoFromDay } from '@/planning/days';
 import { launchApp, openProject, resizeWindow, wait } from '@/test/support/app';
 import { aPhase, aProject, aTask, day } from '@/test/support/builders';
-import { barAt, isBarInSight, pinch, scrollOf, swipe } from '@/test/support/finger';
+import { barAt, isBarInSight, pinch, scrollOf, swipe, touchDown } from '@/test/support/finger';
 
 const ROW = 52;
 const TASKS = Array.from({ length: 100 }, (_, index) =>
@@ -27,6 +27,17 @@ test('after a scroll down, the dates glide to the bars of the rows in sight', as
   const app = await openAtRow(41);
 
   expect(isBarInSight(app, 'Task 42')).toBe(true);
+});
+
+test('a second scroll down that cuts the glide short still ends on bars', async () => {
+  const app = await openAtRow(3);
+  const first = touchDown({ x: 60, y: 400 });
+  await first.moveBy(0, -60 * ROW);
+  await first.lift(40);
+
+  await scrollDown(1);
+
+  expect(isBarInSight(app, 'Task 65')).toBe(true);
 });
 
 test('a scroll sideways to empty dates stays there', async () => {

@@ -107,13 +107,13 @@ export function touchDown(at: Point, pointerType = PointerType.TOUCH) {
       await wait(16);
     },
 
-    async lift() {
+    async lift(waitMs?: number) {
       for (const gesture of ['pan', 'hold'] as const) {
         send(gesture, states.get(gesture) === State.ACTIVE ? State.END : State.FAILED);
       }
       send('tap', State.ACTIVE);
       send('tap', State.END);
-      await wait();
+      await wait(waitMs);
     },
 
     async interrupt() {
