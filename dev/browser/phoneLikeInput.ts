@@ -1,3 +1,5 @@
+import { TOUCH } from '@/constants/chart';
+
 let swipes = 0;
 
 function swipeEvent(deltaX: number, deltaY: number): WheelEvent {
@@ -13,8 +15,30 @@ function chartUnder({ target }: Event) {
   return target instanceof Element ? target.closest('[data-testid="chart"]') : null;
 }
 
-/** Makes a browser's input reach the chart as a phone's or an iPad's does. */
+/** On a phone, a swipe cancels the press under it. A browser still ends it with a click. */
+function dropClicksAfterSwipes() {
+  let start = { x: 0, y: 0 };
+  let wasSwipe = false;
+  addEventListener('pointerdown', ({ x, y }) => (start = { x, y }), true);
+  addEventListener(
+    'pointerup',
+    ({ x, y }) => (wasSwipe = Math.hypot(x - start.x, y - start.y) > TOUCH.slop),
+    true,
+  );
+  addEventListener(
+    'click',
+    (event) => {
+      const isFromKeyboard = event.detail === 0;
+      if (wasSwipe && !isFromKeyboard) event.stopPropagation();
+    },
+    true,
+  );
+}
+
+/** Makes a browser's input reach the app as a phone's or an iPad's does. */
 export function makeInputPhoneLike() {
+  dropClicksAfterSwipes();
+
   // A browser follows a touch with a click, which would land on the sheet that the touch opened.
   addEventListener('touchend', (event) => {
     if (event.cancelable && chartUnder(event)) event.preventDefault();

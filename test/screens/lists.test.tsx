@@ -47,6 +47,15 @@ describe('the List view', () => {
   });
 });
 
+test('a task in the List can be delayed a day without swiping', async () => {
+  const app = await openProject(GARDEN);
+  await app.press(/^View/, 'List');
+
+  await app.perform(/^Sow, /, 'delay');
+
+  expect(app.datesOf('Sow')).toEqual(['2027-05-09', '2027-05-09']);
+});
+
 describe('Today', () => {
   async function openToday() {
     const app = await launchApp({ projects: [KITCHEN, GARDEN] });
