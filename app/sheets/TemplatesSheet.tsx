@@ -17,6 +17,7 @@ import { useProjectActions } from '@/hooks/useProjectActions';
 import { summarize } from '@/planning/summary';
 import { dayAtEdge, projectFromTemplate } from '@/planning/templates';
 import type { Template, TemplateAnchor } from '@/types/template.types';
+import { cutToLength } from '@/utils/characters';
 
 export function TemplatesSheet({ route }: ScreenProps<'Templates'>) {
   const { newId } = useServices().device;
@@ -27,7 +28,7 @@ export function TemplatesSheet({ route }: ScreenProps<'Templates'>) {
   const [chosen, setChosen] = useState(TEMPLATES[0]);
   const [anchor, setAnchor] = useState<TemplateAnchor>({ edge: 'start', day: today });
 
-  const typedName = route.params.name.slice(0, TEXT_LIMITS.projectName);
+  const typedName = cutToLength(route.params.name, TEXT_LIMITS.projectName).trimEnd();
   const build = (template: Template) =>
     projectFromTemplate(template, anchor, blank(typedName || template.name), newId);
   const [samples] = useState(() => TEMPLATES.map(build));

@@ -25,6 +25,11 @@
         background-color: white !important;
       }
     </style>
+    <script>
+      // A list draws its next rows on a timer on a phone. Here it would wait for an idle callback,
+      // which may not come while a finger is down. Without that function it uses a timer too.
+      window.requestIdleCallback = undefined;
+    </script>
   </head>
   <body>
     <div id="root"></div>

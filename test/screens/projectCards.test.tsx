@@ -39,3 +39,13 @@ test('duplicating a project twice gives two names', async () => {
   const names = app.stores.projects.getState().summaries.map(({ name }) => name);
   expect(names).toEqual(['Kitchen copy 2', 'Kitchen copy', 'Kitchen']);
 });
+
+test('a name that is too long reaches a template without half an emoji', async () => {
+  const app = await launchApp();
+  await app.press('New project');
+  await app.type('Name', `${'a'.repeat(79)}🏠`);
+
+  await app.press(/^Start from a template/, 'Create project');
+
+  expect(app.project().settings.name).toBe('a'.repeat(79));
+});
