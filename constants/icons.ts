@@ -32,6 +32,7 @@ export const ICONS = {
   more: ['ellipsis', 'more-vert'],
   people: ['person.2', 'people-outline'],
   print: ['printer', 'print'],
+  pullIn: ['arrow.left.to.line', 'first-page'],
   quickAdd: ['text.badge.plus', 'playlist-add'],
   redo: ['arrow.uturn.forward', 'redo'],
   search: ['magnifyingglass', 'search'],

@@ -3,19 +3,22 @@ import { useReveal } from '@/hooks/useProject';
 import { useShowRefusal } from '@/hooks/useUpgrade';
 import { countChanges } from '@/planning/changes';
 import { describePushes } from '@/planning/describePushes';
+import { countPulledIn, idsEndingSooner, pullIn } from '@/planning/edits/pullIn';
 import { rowsOf } from '@/planning/rows';
 import { addedRowId, changedRowId, describeUnseen } from '@/planning/showChanges';
+import type { Toast } from '@/stores/messages.store';
 import type { EditResult } from '@/stores/projects.store';
 import { viewOf } from '@/stores/views.store';
 import type { Edit, EditOutcome } from '@/types/edit.types';
+import { countText } from '@/utils/countText';
 
 /** How screens change a project. `edit` tells whether it went through, and shows why not. */
 export function useEditing(projectId: string) {
-  const { projects, messages, views } = useStores();
+  const { projects, messages, views, today } = useStores();
   const showRefusal = useShowRefusal(projectId);
   const reveal = useReveal();
-  const tell = (text: string, undo?: () => void) =>
-    messages.getState().say(text, { projectId, isAboutEdit: true, undo });
+  const tell = (text: string, actions?: Pick<Toast, 'undo' | 'offer'>) =>
+    messages.getState().say(text, { projectId, isAboutEdit: true, ...actions });
 
   function wentThrough(result: EditResult, tryAgain: () => void): result is EditOutcome {
     // What a toast says of one edit, and its Undo, must not outlast the next edit.
@@ -47,6 +50,20 @@ export function useEditing(projectId: string) {
   const undo = () => step('undo');
   const redo = () => step('redo');
 
+  /** Null unless the edit has made room for later tasks. */
+  function pullInAfter({ project, changes }: EditOutcome) {
+    const day = today.getState().today;
+    const taskIds = idsEndingSooner(changes, day);
+    if (taskIds.length === 0) return null;
+    const pull = pullIn(taskIds, day);
+    const count = countPulledIn(projects.getState().preview(project, pull));
+    if (count === 0) return null;
+    return {
+      text: `${countText(count, 'task')} can start sooner`,
+      offer: { label: 'Pull in', accept: () => edit(pull) },
+    };
+  }
+
   /**
    * `announcement` is for an edit whose result may be out of sight. The view then goes there.
    * `onDone` also runs when the edit goes through later, after a purchase.
@@ -57,7 +74,9 @@ export function useEditing(projectId: string) {
     goToResult(result, announcement !== undefined);
     const hasChanged = countChanges(result.changes) > 0;
     const text = describePushes(result) ?? (hasChanged && announcement);
-    if (text) tell(text, hasChanged ? undo : undefined);
+    const room = pullInAfter(result);
+    if (text) tell(text, { undo: hasChanged ? undo : undefined, offer: room?.offer });
+    else if (room) tell(room.text, { offer: room.offer });
     onDone?.();
     return true;
   }

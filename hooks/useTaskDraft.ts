@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import type { Routes } from '@/constants/routes';
 import { useServices, useStores } from '@/hooks/useApp';
-import { useCalendar, useHolidayRequest } from '@/hooks/useCalendar';
+import { useCalendar } from '@/hooks/useCalendar';
 import { useToday } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { useReveal } from '@/hooks/useProject';
+import { withSavedDates } from '@/planning/draftLanding';
 import { hasDraftChanged, saveDraft } from '@/planning/edits/saveDraft';
 import {
   placementAfter,
@@ -13,6 +14,7 @@ import {
   tasksInSequence,
   type Placement,
 } from '@/planning/newTasks';
+import { decidingPredecessor } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { draftOf, problemsOf, type TaskDraft } from '@/planning/taskDraft';
 import type { Project } from '@/types/project.types';
@@ -42,16 +44,20 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
       existing ?? { ...taskAt(placementAtEnd(project, today, phaseId)), ...span },
     );
   });
-  const [draft, setDraft] = useState(opened);
+  // The entered dates are kept, so that they are back when a dependency is removed again.
+  const [entered, setDraft] = useState(opened);
+  const draft = withSavedDates(project, opened, entered, projects.getState().preview);
+  const isHeld = draft.task.start !== entered.task.start;
+  const [durationProblem, setDurationProblem] = useState<string | null>(null);
+  const [gapProblem, setGapProblem] = useState<string | null>(null);
   const [hasTriedToSave, setTriedToSave] = useState(false);
-  const problems = problemsOf(draft);
-  useHolidayRequest(project.settings, draft.task);
+  const problems = { ...problemsOf(draft), duration: durationProblem, gap: gapProblem };
 
   /** Tells whether the draft is valid. */
   function save(onSaved: () => void, announcement?: string): boolean {
     setTriedToSave(true);
     if (Object.values(problems).some(Boolean)) return false;
-    edit(saveDraft(opened, draft), announcement, () => {
+    edit(saveDraft(opened, entered), announcement, () => {
       const { id, start, phaseId: savedPhaseId } = draft.task;
       if (start !== opened.task.start || savedPhaseId !== opened.task.phaseId) {
         reveal(project.id, id);
@@ -74,6 +80,16 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
     draft,
     setDraft,
     hasChanges: hasDraftChanged(opened, draft),
+    /** The predecessor that makes the task start later than was entered. */
+    heldBy: isHeld
+      ? decidingPredecessor(
+          { ...project, dependencies: draft.dependencies },
+          draft.task.id,
+          calendar,
+        )?.task
+      : undefined,
+    setDurationProblem,
+    setGapProblem,
     // An empty name is no mistake until the user tries to save it.
     problems: {
       ...problems,

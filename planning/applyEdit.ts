@@ -24,10 +24,11 @@ export function applyEdit(project: Project, edit: Edit, context: EditContext): E
   const { project: edited, heldBy } = holdBack(requested, requests.tasks, calendar);
   const own = heldBy ? diffProjects(project, edited) : requests;
   // Conflicts stay on this device, so discarding one leaves nothing to upload.
-  const isPlanEdited = countChanges(own) > own.conflicts.length;
+  const isPlanEdited = countChanges(own) > own.conflicts.length || !!edit.moveAfterwards;
   const updatedAt = isPlanEdited ? nextEditTime(project, context.now) : project.updatedAt;
   const stamped = stampChanges(project, { ...edited, updatedAt }, own, context.deviceId);
   const settled = settle(stamped, own, calendar);
+  if (edit.moveAfterwards) settled.tasks = edit.moveAfterwards(settled, calendar);
   const changes = diffProjects(project, settled);
   return { project: countChanges(changes) > 0 ? settled : project, changes, heldBy };
 }

@@ -1,7 +1,8 @@
 import { overallSpan } from '@/planning/days';
 import { BASELINE_ID, UNSTAMPED } from '@/planning/records';
-import { summarize } from '@/planning/summary';
-import type { Day } from '@/types/calendar.types';
+import { describeOverdue, summarize } from '@/planning/summary';
+import { firstOverrun } from '@/planning/taskState';
+import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { Baseline } from '@/types/records.types';
@@ -25,12 +26,19 @@ export const removeBaseline: Edit = (project) => ({ ...project, baselines: [] })
 const plannedSpan = memoize((baseline: Baseline) => overallSpan(Object.values(baseline.spans)));
 
 /** "Ends 6 days later than planned", or null when there is no baseline. */
-export function describeSlip(project: Project): string | null {
+export function describeSlip(project: Project, today: Day, calendar: WorkCalendar): string | null {
   const baseline = project.baselines.at(0);
   const planned = baseline && plannedSpan(baseline);
-  const { span } = summarize(project);
+  const summary = summarize(project);
+  const { span } = summary;
   if (!planned || !span) return null;
-  return span.end === planned.end
-    ? 'Ends as planned'
-    : `Ends ${shiftText(span.end - planned.end)} than planned`;
+
+  const slip = span.end - planned.end;
+  // The last date stands still while work is overdue or runs into a fixed date, so it is no comfort.
+  if (slip <= 0) {
+    const overdue = describeOverdue(summary, today);
+    if (overdue) return `Behind plan: ${overdue}`;
+    if (firstOverrun(project, calendar)) return 'Behind plan: a fixed date is overrun';
+  }
+  return slip === 0 ? 'Ends as planned' : `Ends ${shiftText(slip)} than planned`;
 }

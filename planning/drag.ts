@@ -1,7 +1,7 @@
 import { applyEdit } from '@/planning/applyEdit';
-import { addWorkingDays, workingDaysUntil } from '@/planning/calendar';
+import { addWorkingDays, taskCalendar } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
-import { shiftTasks } from '@/planning/edits/shift';
+import { shiftBetween, shiftTasksBy } from '@/planning/edits/shift';
 import { updateTask } from '@/planning/edits/tasks';
 import type { Target } from '@/planning/geometry/hitTest';
 import { dragSpan, type Grip } from '@/planning/snapping';
@@ -30,8 +30,8 @@ export interface DragPreview {
 export function dropEdit({ id, shape, from, to }: Drag): Edit {
   return (project, tools) => {
     if (shape === 'phase') {
-      const days = workingDaysUntil(tools.calendar, from.start, to.start);
-      return shiftTasks((task) => task.phaseId === id, days)(project, tools);
+      const shift = shiftBetween(tools.calendar, from.start, to.start);
+      return shiftTasksBy((task) => task.phaseId === id, shift)(project, tools);
     }
     // Asked again, because a sync may have made the task a milestone while it was in the hand.
     const end = project.tasks.find((task) => task.id === id)?.isMilestone ? to.start : to.end;
@@ -43,7 +43,8 @@ export function dropEdit({ id, shape, from, to }: Drag): Edit {
 export function nudgeEdit({ id, shape, span }: Target, grip: Grip, direction: -1 | 1): Edit {
   return (project, tools) => {
     if (!span) return project;
-    const { calendar } = tools;
+    const task = project.tasks.find((each) => each.id === id);
+    const calendar = task ? taskCalendar(tools.calendar, task) : tools.calendar;
     const day = grip === 'end' ? span.end : span.start;
     const days = addWorkingDays(calendar, day, direction) - day;
     const to = dragSpan(span, grip, days, calendar);

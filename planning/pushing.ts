@@ -80,7 +80,9 @@ export function decidingPredecessor(
 ): { task: Task; gap: number; earliest: Day } | null {
   let deciding = null;
   for (const { from, gap } of graphOf(project.dependencies).nodes.get(taskId)?.incoming ?? []) {
-    const task = byId(project.tasks).get(from.taskId)!;
+    const task = byId(project.tasks).get(from.taskId);
+    // The dependencies of an open editor can name a task that someone else has since deleted.
+    if (!task) continue;
     const earliest = earliestStart(calendar, task.end, gap);
     if (!deciding || earliest > deciding.earliest) {
       deciding = { task, gap, earliest };

@@ -1,10 +1,11 @@
 import { TASK_COLOURS } from '@/constants/taskColours';
 import type { AspectOf } from '@/planning/aspects';
 import { overallSpan, startOfWeek } from '@/planning/days';
+import { gapOf } from '@/planning/gaps';
 import { byId, latestVersion, taskIdsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, RecordsByKind, Reminder, ReminderKind } from '@/types/records.types';
-import { countText, durationText } from '@/utils/countText';
+import { countText, gapText } from '@/utils/countText';
 import { spanText, type DateText } from '@/utils/dateText';
 
 /** Values as users read them, by label. */
@@ -117,7 +118,9 @@ const WRITERS: { [Kind in RecordKind]: Record<AspectOf<Kind>, Writer<Kind>> } = 
     }),
   },
   dependencies: {
-    gap: ({ lagDays }, { settings }) => ({ Gap: durationText(lagDays, settings.workingDaysOnly) }),
+    gap: (dependency, { settings }) => ({
+      Gap: gapText(gapOf(dependency), settings.workingDaysOnly),
+    }),
   },
   reminders: { time: (reminder) => ({ Day: reminderDayText(reminder), Time: reminder.time }) },
   images: { file: () => ({}) },

@@ -1,18 +1,19 @@
 import { looksAlike } from '@/planning/aspects';
+import { diffRecords } from '@/planning/changes';
 import { isSameSpan } from '@/planning/days';
 import { inOrder } from '@/planning/ordering';
 import { withChecklistProgress } from '@/planning/progress';
-import { pushTasks } from '@/planning/pushing';
+import { isPushable, pushTasks } from '@/planning/pushing';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Changes } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
-/** The tasks whose links these changes may have broken. */
+/** The tasks whose dependencies these changes may have broken. */
 function rescheduledIds(changes: Changes): string[] {
   const ids: string[] = [];
   for (const { before, after } of changes.tasks) {
     if (!after) continue;
-    if (!before || !isSameSpan(before, after) || before.isFixed !== after.isFixed) {
+    if (!before || !isSameSpan(before, after) || (isPushable(after) && !isPushable(before))) {
       ids.push(after.id);
     }
   }
@@ -35,5 +36,8 @@ export function tidy(project: Project): Project {
 /** Brings about all that follows from changes that the project already holds. */
 export function settle(project: Project, changes: Changes, calendar: WorkCalendar): Project {
   const tidied = tidy(project);
-  return { ...tidied, tasks: pushTasks(tidied, rescheduledIds(changes), calendar) };
+  // A checklist can reopen a finished task, which must then wait for its predecessors again.
+  const byChecklist = changes.checklist.length > 0 ? diffRecords(project.tasks, tidied.tasks) : [];
+  const ids = rescheduledIds({ ...changes, tasks: changes.tasks.concat(byChecklist) });
+  return { ...tidied, tasks: pushTasks(tidied, ids, calendar) };
 }

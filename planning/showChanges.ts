@@ -33,6 +33,10 @@ export function changedRowId(changes: Changes, rows: Row[], topRow: number): str
     ),
     ...touched(changes.dependencies).map(({ toTaskId }) => toTaskId),
   ]);
+  // Pull in moves tasks and edits none.
+  if (ids.size === 0 && changes.settings.length === 0) {
+    for (const { id } of touched(changes.tasks)) ids.add(id);
+  }
   return rows.find(({ id }, index) => index >= topRow && ids.has(id))?.id ?? [...ids].at(0);
 }
 

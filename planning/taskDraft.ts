@@ -1,5 +1,11 @@
 import { TEXT_LIMITS } from '@/constants/limits';
-import { durationOf, spanFrom } from '@/planning/calendar';
+import {
+  durationOf,
+  isWorkingDay,
+  spanFrom,
+  taskCalendar,
+  workingDayOnOrAfter,
+} from '@/planning/calendar';
 import { lengthProblem, nameProblem } from '@/planning/names';
 import { checklistProgress, progressFields } from '@/planning/progress';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
@@ -30,12 +36,28 @@ export function withFields(draft: TaskDraft, fields: Partial<Task>): TaskDraft {
   return { ...draft, task: { ...draft.task, ...fields } };
 }
 
-/** The start stays as typed, even on a day off, and the end follows to keep the duration. */
+/** The end follows to keep the duration. A task that starts on a day off runs on days off. */
 export function withStart(draft: TaskDraft, start: Day, calendar: WorkCalendar): TaskDraft {
-  if (draft.task.isMilestone) return withFields(draft, { start, end: start });
+  const runsOnDaysOff = draft.task.runsOnDaysOff || !isWorkingDay(calendar, start);
+  return keepingDuration(draft, { start, runsOnDaysOff }, calendar);
+}
+
+/** The end follows to keep the duration. Turning it off moves the start to a working day. */
+export function withRunsOnDaysOff(
+  draft: TaskDraft,
+  runsOnDaysOff: boolean,
+  calendar: WorkCalendar,
+): TaskDraft {
+  const start = workingDayOnOrAfter(taskCalendar(calendar, { runsOnDaysOff }), draft.task.start);
+  return keepingDuration(draft, { start, runsOnDaysOff }, calendar);
+}
+
+function keepingDuration(draft: TaskDraft, fields: Partial<Task>, calendar: WorkCalendar) {
+  const { task } = draft;
+  const changed = withFields(draft, fields);
   // While the end is before the start there is no duration to keep, and this may be the fix.
-  if (draft.task.end < draft.task.start) return withFields(draft, { start });
-  return withDuration(withFields(draft, { start }), durationOf(calendar, draft.task), calendar);
+  if (task.end < task.start) return changed;
+  return withDuration(changed, durationOf(taskCalendar(calendar, task), task), calendar);
 }
 
 export function withDuration(
@@ -43,7 +65,10 @@ export function withDuration(
   duration: number,
   calendar: WorkCalendar,
 ): TaskDraft {
-  return withFields(draft, { end: spanFrom(calendar, draft.task.start, duration).end });
+  const { task } = draft;
+  return withFields(draft, {
+    end: spanFrom(taskCalendar(calendar, task), task.start, duration).end,
+  });
 }
 
 /** A row that was added and left empty is no item. */

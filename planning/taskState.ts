@@ -12,7 +12,7 @@ export const LATENESS_WORDS = { late: 'Late', overdue: 'Overdue' };
 /** What is amiss with a task. */
 export interface TaskState {
   lateness: Lateness;
-  /** By how many days its predecessors run past its fixed date. */
+  /** By how many calendar days its predecessors run past its fixed date. */
   overrun: number;
 }
 
@@ -28,6 +28,19 @@ export function taskStateOf(
     lateness: today === null ? null : latenessOf(task, today, calendar),
     overrun: holder ? overrunDays(calendar, holder.task, task, holder.gap) : 0,
   };
+}
+
+/** The first unfinished task whose fixed date is overrun. */
+export function firstOverrun(
+  project: Project,
+  calendar: WorkCalendar,
+): { task: Task; days: number } | null {
+  for (const task of project.tasks) {
+    if (!task.isFixed || task.done) continue;
+    const days = taskStateOf(project, task, null, calendar).overrun;
+    if (days > 0) return { task, days };
+  }
+  return null;
 }
 
 export function overrunText(days: number): string {

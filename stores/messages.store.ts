@@ -1,13 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 const TOAST_MS = 5000;
+const OFFER_MS = 10_000;
 
-interface Toast {
+export interface Toast {
   text: string;
   /** The project that it is about. It is not shown over any other. */
   projectId?: string;
   isAboutEdit?: boolean;
   undo?(): void;
+  /** A next step to take or leave, for which the toast stays longer. */
+  offer?: { label: string; accept(): void };
 }
 
 interface MessagesState {
@@ -24,7 +27,7 @@ export function createMessagesStore() {
 
     say(text, details) {
       clearTimeout(timer);
-      timer = setTimeout(get().dismiss, TOAST_MS);
+      timer = setTimeout(get().dismiss, details?.offer ? OFFER_MS : TOAST_MS);
       set({ toast: { text, ...details } });
     },
 

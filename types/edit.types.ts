@@ -13,6 +13,8 @@ export interface Edit {
   (project: Project, context: EditContext): Project;
   /** Whether it brings lost work back, which is free at any tier. */
   isRestoring?: boolean;
+  /** Moves tasks once the edit is stamped. Like pushes, those moves are nobody's edit. */
+  moveAfterwards?(project: Project, calendar: WorkCalendar): Task[];
 }
 
 export interface EditContext extends EditTools {

@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DayField } from '@/components/ui/DayField';
+import { FieldError } from '@/components/ui/FieldError';
 import { fill } from '@/components/ui/Line';
+import { Notice } from '@/components/ui/Notice';
 import { Pair } from '@/components/ui/Pair';
 import { PillToggle } from '@/components/ui/PillToggle';
 import { Section } from '@/components/ui/Section';
@@ -11,14 +13,22 @@ import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { PLAN_LIMITS } from '@/constants/limits';
 import { SIZE } from '@/constants/theme';
+import { useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
-import { useCalendar, useHolidayRequest } from '@/hooks/useCalendar';
-import { useToday } from '@/hooks/useDateText';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useDateText, useToday } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
-import { addWorkingDays, workingDaysUntil } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
-import { shiftTasks } from '@/planning/edits/shift';
+import {
+  shiftBetween,
+  shiftOfDays,
+  shiftTasksBy,
+  shiftedSpan,
+  type Shift,
+} from '@/planning/edits/shift';
+import { forecastShift } from '@/planning/shiftForecast';
+import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 import { afterPaint } from '@/utils/afterPaint';
 import { countText } from '@/utils/countText';
@@ -33,40 +43,80 @@ const DIRECTIONS = [
   { value: 1, label: 'Later' },
 ];
 
+interface Choices {
+  shift: Shift;
+  movesDone: boolean;
+  movesFixed: boolean;
+}
+
+function isChosenBy({ movesDone, movesFixed }: Choices) {
+  return (task: Task) => (movesDone || !task.done) && (movesFixed || !task.isFixed);
+}
+
+function useForecast(project: Project, latestChoices: Choices) {
+  const { projects } = useStores();
+  const calendar = useCalendar(project.settings);
+  // Trying a shift of thousands of tasks must not hold up typing.
+  const choices = useDeferredValue(latestChoices);
+  return useMemo(() => {
+    const isChosen = isChosenBy(choices);
+    const outcome = projects.getState().preview(project, shiftTasksBy(isChosen, choices.shift));
+    return {
+      ...forecastShift(project.tasks.filter(isChosen), choices.shift, outcome, calendar),
+      span: overallSpan(outcome.project.tasks),
+    };
+  }, [projects, project, choices, calendar]);
+}
+
 export function ShiftPlanSheet() {
-  const { id, tasks, settings } = useProject();
+  const project = useProject();
+  const { id, tasks, settings } = project;
   const { edit } = useEditing(id);
   const calendar = useCalendar(settings);
+  const dates = useDateText();
   const today = useToday();
   const close = useClose();
-  const [movesDone, setMovesDone] = useState(false);
-  const [movesFixed, setMovesFixed] = useState(false);
-  const [days, setDays] = useState(calendar.workedPlaces.length);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [choices, setChoices] = useState<Choices>({
+    shift: shiftOfDays(calendar, calendar.workedPlaces.length),
+    movesDone: false,
+    movesFixed: false,
+  });
+  const { movedCount, warnings, span } = useForecast(project, choices);
 
-  const isChosen = (task: Task) => (movesDone || !task.done) && (movesFixed || !task.isFixed);
-  const chosen = tasks.filter(isChosen);
-  const span = overallSpan(chosen) ?? { start: today, end: today };
-  const shifted = {
-    start: addWorkingDays(calendar, span.start, days),
-    end: addWorkingDays(calendar, span.end, days),
-  };
-  const direction = days < 0 ? -1 : 1;
-  const count = countText(chosen.length, 'task');
-  useHolidayRequest(settings, shifted);
+  const { shift } = choices;
+  const chosen = tasks.filter(isChosenBy(choices));
+  const start = overallSpan(chosen)?.start ?? today;
+  const first = chosen.find((task) => task.start === start);
+  const days = Math.abs(shift.workingDays);
+  const direction = shift.calendarDays < 0 ? -1 : 1;
+  const count = countText(movedCount, 'task');
+  const choose = (changed: Partial<Choices>) => setChoices({ ...choices, ...changed });
 
-  async function shift() {
+  async function move() {
     await afterPaint();
-    if (edit(shiftTasks(isChosen, days), `Moved ${count}`)) close();
+    if (edit(shiftTasksBy(isChosenBy(choices), shift), `Moved ${count}`)) close();
   }
 
   return (
     <Sheet
       title="Shift the plan"
+      status={
+        span &&
+        !problem && (
+          <Notice
+            icon={warnings.length > 0 ? 'warning' : 'calendar'}
+            tone={warnings.length > 0 ? 'warning' : 'action'}
+            title={`It will end on ${dates.day(span.end)}`}
+            detail={warnings.join(' ') || undefined}
+          />
+        )
+      }
       footer={
         <ActionButton
           label={`Move ${count}`}
-          disabled={chosen.length === 0 || days === 0}
-          onPress={shift}
+          disabled={movedCount === 0 || problem !== null}
+          onPress={move}
           style={fill}
         />
       }
@@ -74,8 +124,8 @@ export function ShiftPlanSheet() {
       <PillToggle
         label="Tasks to move"
         options={SCOPES}
-        value={movesDone}
-        onChange={setMovesDone}
+        value={choices.movesDone}
+        onChange={(movesDone) => choose({ movesDone })}
       />
       <Section title={settings.workingDaysOnly ? 'By working days' : 'By days'}>
         <Pair>
@@ -83,27 +133,33 @@ export function ShiftPlanSheet() {
             label="Days"
             min={1}
             max={PLAN_LIMITS.typedDays}
-            value={Math.abs(days)}
-            onChange={(size) => setDays(size * direction)}
+            value={days}
+            onChange={(size) => choose({ shift: shiftOfDays(calendar, size * direction) })}
+            onProblem={setProblem}
           />
           <PillToggle
             label="Direction"
             options={DIRECTIONS}
             value={direction}
-            onChange={(sign) => setDays(Math.abs(days) * sign)}
+            onChange={(sign) => choose({ shift: shiftOfDays(calendar, days * sign) })}
             style={{ minHeight: SIZE.field }}
           />
         </Pair>
+        <FieldError message={problem} />
       </Section>
       <Section title="Or to a new start">
         <DayField
           label="New start"
-          value={shifted.start}
-          onChange={(day) => setDays(workingDaysUntil(calendar, span.start, day))}
+          value={first ? shiftedSpan(calendar, first, shift).start : today}
+          onChange={(day) => choose({ shift: shiftBetween(calendar, start, day) })}
         />
       </Section>
       {tasks.some((task) => task.isFixed) && (
-        <SwitchRow label="Move fixed dates too" value={movesFixed} onChange={setMovesFixed} />
+        <SwitchRow
+          label="Move fixed dates too"
+          value={choices.movesFixed}
+          onChange={(movesFixed) => choose({ movesFixed })}
+        />
       )}
     </Sheet>
   );

@@ -1,29 +1,38 @@
+import { useMemo } from 'react';
+
 import { Sheet } from '@/components/layout/Sheet';
 import { Gone } from '@/components/project/WithProject';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { useStores } from '@/hooks/useApp';
 import { useClose, useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDateText } from '@/hooks/useDateText';
+import { useDateText, useToday } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { usePickImages } from '@/hooks/usePickImages';
 import { useProject } from '@/hooks/useProject';
 import { useRowActions } from '@/hooks/useRowActions';
 import { addImages } from '@/planning/edits/images';
+import { countPulledIn, isDoneEarly, pullIn } from '@/planning/edits/pullIn';
 import { setDone } from '@/planning/edits/saveDraft';
 import { duplicateTask } from '@/planning/edits/tasks';
+import { countText } from '@/utils/countText';
 
 export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
   const { projectId, taskId } = route.params;
   const project = useProject();
-  const { views } = useStores();
+  const { projects, views } = useStores();
   const { edit } = useEditing(projectId);
   const { deleteTask } = useRowActions(projectId);
   const pickImages = usePickImages();
   const dates = useDateText();
+  const today = useToday();
   const close = useClose();
   const closeThen = useCloseThen();
   const task = project.tasks.find(({ id }) => id === taskId);
+  const pullCount = useMemo(
+    () => countPulledIn(projects.getState().preview(project, pullIn([taskId], today))),
+    [projects, project, taskId, today],
+  );
 
   // The sheet stays open under the picker: iOS presents nothing while a sheet is closing.
   async function attach() {
@@ -32,6 +41,7 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
   }
 
   if (!task) return <Gone />;
+  const pullVerb = isDoneEarly(task, today) ? 'Ends this today and starts' : 'Starts';
   return (
     <Sheet title={task.name} subtitle={dates.span(task)}>
       <Panel isFlush>
@@ -40,6 +50,14 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
           label={task.done ? 'Mark not done' : 'Mark done'}
           onPress={closeThen(() => edit(setDone(taskId, !task.done)))}
         />
+        {pullCount > 0 && (
+          <MenuRow
+            icon="pullIn"
+            label="Pull in"
+            detail={`${pullVerb} ${countText(pullCount, 'later task')} sooner`}
+            onPress={closeThen(() => edit(pullIn([taskId], today)))}
+          />
+        )}
         <MenuRow
           icon="copy"
           label="Duplicate"

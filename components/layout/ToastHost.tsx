@@ -49,18 +49,30 @@ export function ToastHost({ place, onlyNew }: ToastHostProps) {
             {toast.text}
           </Label>
         </View>
-        {toast.undo && (
-          <Tappable aria-label="Undo this change" onPress={toast.undo} style={styles.undo}>
-            <Label kind="title" ink="onNavy" isChrome>
-              {' · '}
-              <Label kind="title" ink="onNavy" style={styles.underlined}>
-                Undo
-              </Label>
-            </Label>
-          </Tappable>
-        )}
+        {toast.offer && <ToastAction text={toast.offer.label} onPress={toast.offer.accept} />}
+        {toast.undo && <ToastAction text="Undo" label="Undo this change" onPress={toast.undo} />}
       </Animated.View>
     </View>
+  );
+}
+
+interface ToastActionProps {
+  text: string;
+  label?: string;
+  onPress(): void;
+}
+
+function ToastAction({ text, label = text, onPress }: ToastActionProps) {
+  const styles = useStyles();
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.action}>
+      <Label kind="title" ink="onNavy" isChrome>
+        {' · '}
+        <Label kind="title" ink="onNavy" style={styles.underlined}>
+          {text}
+        </Label>
+      </Label>
+    </Tappable>
   );
 }
 
@@ -81,6 +93,6 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: SHADOW.floating,
   },
   message: { flexShrink: 1, paddingVertical: SPACE.inset, justifyContent: 'center' },
-  undo: { minHeight: SIZE.target, justifyContent: 'center' },
+  action: { minHeight: SIZE.target, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 }));

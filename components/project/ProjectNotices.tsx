@@ -12,6 +12,8 @@ import { Label } from '@/components/ui/Label';
 import { Notice, NoticeDock } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useToday } from '@/hooks/useDateText';
 import { useView } from '@/hooks/useProject';
 import { useSlack } from '@/hooks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
@@ -30,10 +32,12 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
   const { views } = useStores();
   const linkFromId = useView(project.id, (view) => view.linkFromId);
   const linkFrom = linkFromId ? byId(project.tasks).get(linkFromId) : undefined;
+  const today = useToday();
+  const calendar = useCalendar(project.settings);
   const slack = useSlack(project);
   const criticalCount = [...(slack?.values() ?? [])].filter((days) => days === 0).length;
   const verdicts = [
-    describeSlip(project),
+    describeSlip(project, today, calendar),
     slack && countText(criticalCount, 'critical task'),
   ].filter(Boolean);
   const stopLinking = useCallback(

@@ -1,7 +1,10 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
+import { DateOptions } from '@/components/task/DateOptions';
 import { DayPicker } from '@/components/ui/DayPicker';
 import { FieldError } from '@/components/ui/FieldError';
+import { Label } from '@/components/ui/Label';
 import { Pair } from '@/components/ui/Pair';
 import { PickerField } from '@/components/ui/PickerField';
 import { Section } from '@/components/ui/Section';
@@ -11,41 +14,87 @@ import { PLAN_LIMITS } from '@/constants/limits';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import type { DraftProps } from '@/hooks/useTaskDraft';
-import { durationOf } from '@/planning/calendar';
-import { withDuration, withFields, withStart } from '@/planning/taskDraft';
+import { durationOf, taskCalendar } from '@/planning/calendar';
+import { daysIn, readDuration } from '@/planning/durations';
+import {
+  withDuration,
+  withFields,
+  withRunsOnDaysOff,
+  withStart,
+  type TaskDraft,
+} from '@/planning/taskDraft';
 import type { Day } from '@/types/calendar.types';
+import type { Task } from '@/types/records.types';
 
 const LABELS = { start: 'Start', end: 'End' };
 
 /** "Milestone" beside the widest switch, which is iOS's. */
 const SWITCH_ROW_WIDTH = 170;
 
+/** Android has no such keyboard by name, but the one for visible passwords has a row of digits. */
+const DIGITS_AND_LETTERS = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'visible-password',
+} as const);
+
+const DURATION_ADVICE = 'For weeks or months, type 2w or 3m.';
+
 type Edge = keyof typeof LABELS;
 
 interface DateSectionProps extends DraftProps {
-  endProblem: string | null;
+  heldBy: Task | undefined;
+  problems: Record<'end' | 'duration', string | null>;
+  onDurationProblem(problem: string | null): void;
 }
 
-export function DateSection({ project, draft: { task }, onChange, endProblem }: DateSectionProps) {
+export function DateSection({
+  project,
+  draft: { task },
+  onChange,
+  heldBy,
+  problems,
+  onDurationProblem,
+}: DateSectionProps) {
   const dates = useDateText();
   const calendar = useCalendar(project.settings);
   const [openEdge, setOpenEdge] = useState<Edge | null>(null);
   const [durationAsBar, setDurationAsBar] = useState(1);
-  const duration = Math.max(1, durationOf(calendar, task));
+  // As the switch was last set by hand, so that a day off picked by mistake does not leave it on.
+  const [choseDaysOff, setChoseDaysOff] = useState(task.runsOnDaysOff);
+  const { workingDaysOnly } = project.settings;
+  const ownCalendar = taskCalendar(calendar, task);
+  const duration = Math.max(1, durationOf(ownCalendar, task));
+
+  /** Goes on from the dates that are shown, which a predecessor may have made later. */
+  function changeDates(change: (draft: TaskDraft) => TaskDraft) {
+    onChange((draft) => change(withFields(draft, { start: task.start, end: task.end })));
+  }
 
   function pick(day: Day) {
-    onChange((draft) =>
-      openEdge === 'start' ? withStart(draft, day, calendar) : withFields(draft, { end: day }),
+    changeDates((draft) =>
+      openEdge === 'start'
+        ? withStart(withRunsOnDaysOff(draft, choseDaysOff, calendar), day, calendar)
+        : withFields(draft, { end: day }),
     );
   }
 
   function setMilestone(isMilestone: boolean) {
     setOpenEdge(null);
     if (isMilestone) setDurationAsBar(duration);
-    onChange((draft) => {
+    changeDates((draft) => {
       const switched = withFields(draft, { isMilestone, end: draft.task.start });
       return isMilestone ? switched : withDuration(switched, durationAsBar, calendar);
     });
+  }
+
+  function setRunsOnDaysOff(runsOnDaysOff: boolean) {
+    setChoseDaysOff(runsOnDaysOff);
+    onChange((draft) => withRunsOnDaysOff(draft, runsOnDaysOff, calendar));
+  }
+
+  function readDays(text: string) {
+    const typed = readDuration(text);
+    return typed && daysIn(typed, ownCalendar, task.start);
   }
 
   const field = (edge: Edge) => (
@@ -54,7 +103,7 @@ export function DateSection({ project, draft: { task }, onChange, endProblem }: 
         label={LABELS[edge]}
         text={dates.day(task[edge])}
         isOpen={openEdge === edge}
-        isInvalid={edge === 'end' && endProblem !== null}
+        isInvalid={edge === 'end' && problems.end !== null}
         onPress={() => setOpenEdge(openEdge === edge ? null : edge)}
       />
     </Section>
@@ -66,7 +115,12 @@ export function DateSection({ project, draft: { task }, onChange, endProblem }: 
         {field('start')}
         {!task.isMilestone && field('end')}
       </Pair>
-      <FieldError message={endProblem} />
+      <FieldError message={problems.end} />
+      {heldBy && (
+        <Label aria-live="polite" kind="caption" ink="muted">
+          {`It cannot start sooner, because it waits for “${heldBy.name}”.`}
+        </Label>
+      )}
       {openEdge && (
         <DayPicker
           key={openEdge}
@@ -79,17 +133,26 @@ export function DateSection({ project, draft: { task }, onChange, endProblem }: 
       <Pair narrowest={SWITCH_ROW_WIDTH}>
         <SwitchRow label="Milestone" value={task.isMilestone} onChange={setMilestone} />
         {!task.isMilestone && (
-          <Section title={project.settings.workingDaysOnly ? 'Working days' : 'Days'}>
+          <Section title={workingDaysOnly && !task.runsOnDaysOff ? 'Working days' : 'Days'}>
             <Stepper
               label="Duration"
               min={1}
               max={PLAN_LIMITS.typedDays}
               value={duration}
-              onChange={(days) => onChange((draft) => withDuration(draft, days, calendar))}
+              notation={{ read: readDays, keyboard: DIGITS_AND_LETTERS, advice: DURATION_ADVICE }}
+              onChange={(days) => changeDates((draft) => withDuration(draft, days, calendar))}
+              onProblem={onDurationProblem}
             />
           </Section>
         )}
       </Pair>
+      <FieldError message={problems.duration} />
+      <DateOptions
+        task={task}
+        hasDaysOff={workingDaysOnly}
+        onFix={(isFixed) => onChange((draft) => withFields(draft, { isFixed }))}
+        onRunOnDaysOff={setRunsOnDaysOff}
+      />
     </>
   );
 }

@@ -1,27 +1,63 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { ScheduleNote } from '@/components/task/ScheduleNote';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { AddRow } from '@/components/ui/AddRow';
+import { FieldError } from '@/components/ui/FieldError';
+import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { UnfoldingRow } from '@/components/ui/UnfoldingRow';
 import { PLAN_LIMITS } from '@/constants/limits';
 import { useServices } from '@/hooks/useApp';
 import { useAsk } from '@/hooks/useAsk';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useDateText, useToday } from '@/hooks/useDateText';
 import type { DraftProps } from '@/hooks/useTaskDraft';
+import { gapFields, gapOf } from '@/planning/gaps';
+import { decidingPredecessor, isPushable, landingFrom } from '@/planning/pushing';
 import { blankLink, byId, patchRecord } from '@/planning/records';
-import { withFields } from '@/planning/taskDraft';
+import { withStart } from '@/planning/taskDraft';
 import type { Dependency } from '@/types/records.types';
-import { durationText } from '@/utils/countText';
+import { gapText } from '@/utils/countText';
 
-export function PredecessorSection({ project, draft, onChange }: DraftProps) {
+const SIGNED_DAYS = {
+  read: (text: string) => (/^[+-]?\d+$/.test(text) ? Number(text) : null),
+  // The number pads of iOS have no minus sign.
+  keyboard: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  advice: 'For an overlap of 2 days, type -2.',
+} as const;
+
+interface PredecessorSectionProps extends DraftProps {
+  /** Whether a predecessor makes the task start later than was entered. */
+  isHeld: boolean;
+  gapProblem: string | null;
+  onGapProblem(problem: string | null): void;
+}
+
+export function PredecessorSection({
+  project,
+  draft,
+  onChange,
+  isHeld,
+  gapProblem,
+  onGapProblem,
+}: PredecessorSectionProps) {
   const { newId } = useServices().device;
   const ask = useAsk();
+  const calendar = useCalendar(project.settings);
+  const dates = useDateText();
+  const today = useToday();
   const [openId, setOpenId] = useState<string | null>(null);
   const { task, dependencies } = draft;
-  const { workingDaysOnly } = project.settings;
+  const describeGap = (gap: number) => gapText(gap, project.settings.workingDaysOnly);
+
+  // A dependency never pulls by itself, so an overlap that was just set would seem to do nothing.
+  const allowed = decidingPredecessor({ ...project, dependencies }, task.id, calendar)?.earliest;
+  const earliest = landingFrom(calendar, task, Math.max(allowed ?? task.start, today)).start;
+  const canStartSooner = openId !== null && isPushable(task) && earliest < task.start;
 
   function change(rewrite: (links: Dependency[]) => Dependency[]) {
     onChange((current) => ({ ...current, dependencies: rewrite(current.dependencies) }));
@@ -42,36 +78,44 @@ export function PredecessorSection({ project, draft, onChange }: DraftProps) {
   return (
     <Section title="Starts after">
       <Panel isFlush>
-        {dependencies.map(({ id, fromTaskId, lagDays }) => (
+        {dependencies.map(({ id, fromTaskId, ...dependency }) => (
           <UnfoldingRow
             key={id}
             icon="link"
             title={byId(project.tasks).get(fromTaskId)?.name ?? 'A deleted task'}
-            detail={lagDays === 0 ? 'No gap' : `Gap of ${durationText(lagDays, workingDaysOnly)}`}
+            detail={describeGap(gapOf(dependency))}
             isOpen={openId === id}
             onToggle={() => setOpenId(openId === id ? null : id)}
-            onRemove={() => change((links) => links.filter((link) => link.id !== id))}
+            onRemove={() => change((list) => list.filter((each) => each.id !== id))}
           >
-            <Section title={workingDaysOnly ? 'Gap in working days' : 'Gap in days'}>
-              <Stepper
-                label="Gap"
-                min={0}
-                max={PLAN_LIMITS.lagDays}
-                value={lagDays}
-                onChange={(days) => change((links) => patchRecord(links, id, { lagDays: days }))}
-              />
-            </Section>
+            <Stepper
+              label="Gap"
+              min={-PLAN_LIMITS.lagDays}
+              max={PLAN_LIMITS.lagDays}
+              value={gapOf(dependency)}
+              describe={describeGap}
+              notation={SIGNED_DAYS}
+              onChange={(gap) =>
+                change((list) => patchRecord<Dependency>(list, id, gapFields(gap)))
+              }
+              onProblem={onGapProblem}
+            />
+            <FieldError message={gapProblem} />
           </UnfoldingRow>
         ))}
         <AddRow label="Add dependency" feature="dependencies" onPress={() => void add()} />
       </Panel>
-      <SwitchRow
-        label="Fixed date"
-        detail="Dependencies never move it"
-        feature="fixedDates"
-        value={task.isFixed}
-        onChange={(isFixed) => onChange((current) => withFields(current, { isFixed }))}
-      />
+      {isHeld && (
+        <Label kind="control" ink="muted">{`Now starts on ${dates.day(task.start)}`}</Label>
+      )}
+      {canStartSooner && (
+        <ActionButton
+          look="small"
+          icon="pullIn"
+          label={`Start sooner, on ${dates.day(earliest)}`}
+          onPress={() => onChange((current) => withStart(current, earliest, calendar))}
+        />
+      )}
       <ScheduleNote project={project} task={task} />
     </Section>
   );

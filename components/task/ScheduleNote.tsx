@@ -2,7 +2,7 @@ import { Label } from '@/components/ui/Label';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useHasFeature } from '@/hooks/useTier';
 import { isSameSpan } from '@/planning/days';
-import { decidingPredecessor } from '@/planning/pushing';
+import { decidingPredecessor, isPushable } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { slackByTask } from '@/planning/slack';
 import { overrunText, taskStateOf } from '@/planning/taskState';
@@ -36,12 +36,12 @@ function SavedNote({ project, task }: ScheduleNoteProps) {
       >{`“${holder?.task.name}” runs ${overrunText(overrun)}`}</Label>
     );
   }
-  if (!knowsSlack || task.isFixed) return null;
+  if (!knowsSlack || !isPushable(task)) return null;
   const slack = slackByTask(project, calendar).get(task.id);
   return (
     <Label kind="control" ink="muted">
       {slack
-        ? `Can slip ${durationText(slack, project.settings.workingDaysOnly)}`
+        ? `Can slip ${durationText(slack, project.settings.workingDaysOnly && !task.runsOnDaysOff)}`
         : 'On the critical path: it has no days to spare'}
     </Label>
   );

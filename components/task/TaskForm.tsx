@@ -27,7 +27,8 @@ interface TaskFormProps {
 }
 
 export function TaskForm({ project, params }: TaskFormProps) {
-  const { draft, setDraft, hasChanges, problems, save, startNext } = useTaskDraft(project, params);
+  const form = useTaskDraft(project, params);
+  const { draft, setDraft, hasChanges, problems, save, startNext } = form;
   const { deleteTask } = useRowActions(project.id);
   const leave = useDiscardGuard(hasChanges);
   const close = useClose();
@@ -85,13 +86,24 @@ export function TaskForm({ project, params }: TaskFormProps) {
         error={problems.name}
         onChangeText={(name) => setFields({ name })}
       />
-      <DateSection {...sectionProps} endProblem={problems.end} />
+      <DateSection
+        key={task.id}
+        {...sectionProps}
+        heldBy={form.heldBy}
+        problems={problems}
+        onDurationProblem={form.setDurationProblem}
+      />
       <Section title="Colour">
         <ColourChoice value={task.colour} onChange={(colour) => setFields({ colour })} />
       </Section>
       <ProgressSection {...sectionProps} />
       {project.phases.length > 0 && <PhaseSection {...sectionProps} />}
-      <PredecessorSection {...sectionProps} />
+      <PredecessorSection
+        {...sectionProps}
+        isHeld={form.heldBy !== undefined}
+        gapProblem={problems.gap}
+        onGapProblem={form.setGapProblem}
+      />
       <ReminderSection {...sectionProps} />
       <ImageSection {...sectionProps} />
       <Section title="Notes">

@@ -1,9 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, TextInput, View, type KeyboardTypeOptions } from 'react-native';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { useFieldStyles } from '@/components/ui/fieldStyles';
 import { TYPE } from '@/constants/theme';
+import { numberText } from '@/utils/countText';
 
 interface StepperProps {
   label: string;
@@ -11,48 +12,81 @@ interface StepperProps {
   min: number;
   max: number;
   onChange(value: number): void;
+  /**
+   * Told why the field's text cannot be used, and null once it can. The form shows that, and does
+   * not go ahead meanwhile. Pass a state setter, or another function that keeps its identity.
+   */
+  onProblem?(problem: string | null): void;
+  /** For a field that takes more than digits. `advice` is a sentence that says what else. */
+  notation?: { read(text: string): number | null; keyboard?: KeyboardTypeOptions; advice: string };
+  describe?(value: number): string;
+}
+
+function readDigits(text: string): number | null {
+  return /^\d+$/.test(text) ? Number(text) : null;
 }
 
 /** A whole number that can be typed or stepped. */
-export function Stepper({ label, value, min, max, onChange }: StepperProps) {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  onProblem,
+  notation,
+  describe = String,
+}: StepperProps) {
   const field = useFieldStyles();
-  // On the way to a number, the field may be empty or below the minimum.
-  const [unfinished, setUnfinished] = useState<string | null>(null);
+  // What was typed stays in the field until the value changes in some other way.
+  const [typed, setTyped] = useState<{ text: string; value: number; isValid: boolean } | null>(
+    null,
+  );
+  if (typed && typed.value !== value) setTyped(null);
 
-  function choose(number: number) {
-    setUnfinished(null);
-    onChange(Math.min(number, max));
+  const rule = `Enter a whole number from ${numberText(min)} to ${numberText(max)}.`;
+  const problem = typed && !typed.isValid ? `${rule} ${notation?.advice ?? ''}`.trim() : null;
+  useEffect(() => {
+    onProblem?.(problem);
+    return () => onProblem?.(null);
+  }, [problem, onProblem]);
+
+  function step(by: number) {
+    setTyped(null);
+    onChange(value + by);
   }
 
   function type(text: string) {
-    const digits = text.replace(/\D/g, '');
-    if (digits !== '' && Number(digits) >= min) choose(Number(digits));
-    else setUnfinished(digits);
+    const number = (notation?.read ?? readDigits)(text.trim());
+    const isValid = number !== null && number >= min && number <= max;
+    setTyped({ text, isValid, value: isValid ? number : value });
+    if (isValid) onChange(number);
   }
 
   return (
-    <View style={[field.box, styles.box]}>
+    <View style={[field.box, styles.box, problem !== null && field.invalid]}>
       <GlyphButton
         icon="subtract"
         label={`${label}, one less`}
         disabled={value <= min}
-        onPress={() => choose(value - 1)}
+        onPress={() => step(-1)}
       />
       <TextInput
         aria-label={label}
-        inputMode="numeric"
+        keyboardType={notation ? notation.keyboard : 'number-pad'}
+        autoCapitalize="none"
+        autoCorrect={false}
         selectTextOnFocus
-
-        value={unfinished ?? String(value)}
+        value={typed?.text ?? describe(value)}
         onChangeText={type}
-        onBlur={() => setUnfinished(null)}
+        onBlur={() => typed?.isValid && setTyped(null)}
         style={[field.input, styles.number]}
       />
       <GlyphButton
         icon="add"
         label={`${label}, one more`}
         disabled={value >= max}
-        onPress={() => choose(value + 1)}
+        onPress={() => step(1)}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_LINE, LINE_HEIGHT, TEXT_SIZE } from '@/formats/pdf/paper';
 import { text } from '@/formats/pdf/svg';
 import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
-import { durationOf } from '@/planning/calendar';
+import { durationOf, taskCalendar } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
 import { graphOf } from '@/planning/graph';
 import { isPhaseRow, rowsOf, type Row } from '@/planning/rows';
@@ -63,7 +63,8 @@ function cellTexts(project: Project, rows: Row[], { dateText, calendar }: PrintO
   return rows.map((row): string[] => {
     const span = isPhaseRow(row) ? row.span : row;
     const isMilestone = !isPhaseRow(row) && row.isMilestone;
-    const days = span && !isMilestone ? String(durationOf(calendar, span)) : '–';
+    const own = isPhaseRow(row) ? calendar : taskCalendar(calendar, row);
+    const days = span && !isMilestone ? String(durationOf(own, span)) : '–';
     const figures = span
       ? [writeDay(span.start), writeDay(span.end), days, `${row.progress}%`]
       : [];

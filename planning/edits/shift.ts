@@ -1,17 +1,52 @@
-import { addWorkingDays, durationOf, spanFrom } from '@/planning/calendar';
+import { addWorkingDays, durationOf, isWorkingDay, workingDaysUntil } from '@/planning/calendar';
+import { landingFrom } from '@/planning/pushing';
 import { movedTask } from '@/planning/records';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/records.types';
 
-/** Moves each chosen task by the same number of days of the project's calendar. */
-export function shiftTasks(isChosen: (task: Task) => boolean, days: number): Edit {
+/** One signed distance in both units, since a task that runs on days off counts calendar days. */
+export interface Shift {
+  workingDays: number;
+  calendarDays: number;
+}
+
+/** As many working days as a week has make a whole week. */
+export function shiftOfDays(calendar: WorkCalendar, workingDays: number): Shift {
+  const perWeek = calendar.workedPlaces.length;
+  const calendarDays = Math.trunc(workingDays / perWeek) * 7 + (workingDays % perWeek);
+  return { workingDays, calendarDays };
+}
+
+export function shiftBetween(calendar: WorkCalendar, from: Day, to: Day): Shift {
+  return { workingDays: workingDaysUntil(calendar, from, to), calendarDays: to - from };
+}
+
+/** Whole weeks keep a task's weekday, unless that day is then a holiday. */
+export function shiftedSpan(calendar: WorkCalendar, task: Task, shift: Shift): Span {
+  const moved = { start: task.start + shift.calendarDays, end: task.end + shift.calendarDays };
+  if (task.runsOnDaysOff) return moved;
+  if (shift.calendarDays % 7 !== 0) {
+    return landingFrom(calendar, task, addWorkingDays(calendar, task.start, shift.workingDays));
+  }
+  const wasOnDayOff = !isWorkingDay(calendar, task.start) || !isWorkingDay(calendar, task.end);
+  return wasOnDayOff && durationOf(calendar, moved) === durationOf(calendar, task)
+    ? moved
+    : landingFrom(calendar, task, moved.start);
+}
+
+export function shiftTasksBy(isChosen: (task: Task) => boolean, shift: Shift): Edit {
   return (project, { calendar }) => {
-    if (days === 0) return project;
-    const tasks = project.tasks.map((task) => {
-      if (!isChosen(task)) return task;
-      const first = addWorkingDays(calendar, task.start, days);
-      return movedTask(task, spanFrom(calendar, first, durationOf(calendar, task)));
-    });
+    if (shift.calendarDays === 0) return project;
+    const tasks = project.tasks.map((task) =>
+      isChosen(task) ? movedTask(task, shiftedSpan(calendar, task, shift)) : task,
+    );
     return { ...project, tasks };
   };
+}
+
+/** Moves each chosen task by a number of days of the project's calendar. */
+export function shiftTasks(isChosen: (task: Task) => boolean, days: number): Edit {
+  return (project, context) =>
+    shiftTasksBy(isChosen, shiftOfDays(context.calendar, days))(project, context);
 }

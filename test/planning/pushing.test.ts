@@ -1,26 +1,36 @@
 import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { EVERY_DAY } from '@/planning/calendar';
 import { addDependency } from '@/planning/edits/links';
+import { setDone } from '@/planning/edits/saveDraft';
 import { updateSettings } from '@/planning/edits/settings';
 import { shiftTasks } from '@/planning/edits/shift';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { slackByTask } from '@/planning/slack';
 import { taskStateOf } from '@/planning/taskState';
-import { aLink, aProject, aTask, datesOf, day, edited, taskNamed } from '@/test/support/builders';
+import {
+  aLink,
+  aProject,
+  aTask,
+  anItem,
+  datesOf,
+  day,
+  edited,
+  taskNamed,
+  weekdaysOnly,
+} from '@/test/support/builders';
+import { datesIn, inMay, withGap } from '@/test/support/schedules';
 
-const may = (name: string, first: number, last: number) => {
-  const iso = (date: number) => `2027-05-${String(date).padStart(2, '0')}`;
-  return aTask({ name, start: iso(first), end: iso(last) });
-};
-
-const pair = aProject({ tasks: [may('A', 3, 5), may('B', 8, 9)], dependencies: [aLink('A', 'B')] });
+const pair = aProject({
+  tasks: [inMay('A', 3, 5), inMay('B', 8, 9)],
+  dependencies: [aLink('A', 'B')],
+});
 const diamondLinks = [aLink('A', 'B'), aLink('A', 'C'), aLink('B', 'D'), aLink('C', 'D')];
 
 test.each([
   ['as made', diamondLinks],
   ['reversed', [...diamondLinks].reverse()],
 ])('a task reached by two paths is shifted once, with the links %s', (_, dependencies) => {
-  const tasks = [may('A', 3, 4), may('B', 5, 6), may('C', 5, 8), may('D', 9, 10)];
+  const tasks = [inMay('A', 3, 4), inMay('B', 5, 6), inMay('C', 5, 8), inMay('D', 9, 10)];
 
   const after = edited(
     aProject({ tasks, dependencies }),
@@ -70,7 +80,7 @@ test.each([
 
 test('deleting a task removes its links and does not join its neighbours', () => {
   const chain = aProject({
-    tasks: [may('A', 3, 3), may('B', 4, 4), may('C', 5, 5)],
+    tasks: [inMay('A', 3, 3), inMay('B', 4, 4), inMay('C', 5, 5)],
     dependencies: [aLink('A', 'B'), aLink('B', 'C')],
   });
 
@@ -87,7 +97,7 @@ test('a chain of 20,000 tasks is pushed without overflowing the stack', () => {
 
 test('turning working days on moves nothing, then or at the next edit', () => {
   const lagged = aProject({
-    tasks: [may('A', 6, 7), may('B', 10, 10)],
+    tasks: [inMay('A', 6, 7), inMay('B', 10, 10)],
     dependencies: [aLink('A', 'B', 2)],
   });
 
@@ -146,7 +156,7 @@ describe('a successor put too early', () => {
 
   test('is no edit when it lands back where it was', () => {
     const tight = aProject({
-      tasks: [may('A', 3, 5), may('B', 6, 6)],
+      tasks: [inMay('A', 3, 5), inMay('B', 6, 6)],
       dependencies: [aLink('A', 'B')],
     });
 
@@ -157,7 +167,7 @@ describe('a successor put too early', () => {
 });
 
 test('in working days, a task on a Saturday that is shifted a day lands on Monday', () => {
-  const plan = aProject({ tasks: [may('A', 8, 8)], settings: { workingDaysOnly: true } });
+  const plan = aProject({ tasks: [inMay('A', 8, 8)], settings: { workingDaysOnly: true } });
 
   expect(
     datesOf(
@@ -168,4 +178,70 @@ test('in working days, a task on a Saturday that is shifted a day lands on Monda
       'A',
     ),
   ).toEqual(['2027-05-10', '2027-05-10']);
+});
+
+describe('a finished task', () => {
+  const plan = aProject({
+    tasks: [inMay('A', 3, 7), inMay('B', 8, 10, { done: true })],
+    dependencies: [aLink('A', 'B')],
+  });
+  const lengthened = edited(plan, updateTask('A', { end: day('2027-05-12') }));
+
+  test('stays when its predecessor grows over it', () => {
+    expect(datesIn(lengthened)).toEqual(['A 3–12', 'B 8–10']);
+  });
+
+  test.each([
+    ['by hand', []],
+    ['through its checklist', [anItem('B', 'Sweep', true)]],
+  ])('waits for its predecessor again once it is reopened %s', (_, checklist) => {
+    const after = edited({ ...lengthened, checklist }, setDone('B', false));
+
+    expect(datesIn(after)).toEqual(['A 3–12', 'B 13–15']);
+  });
+});
+
+test('a task that runs on days off starts on a Saturday and counts the weekend', () => {
+  const plan = aProject({
+    tasks: [inMay('Pour', 3, 7), inMay('Cure', 3, 5, { runsOnDaysOff: true }), inMay('Tile', 6, 7)],
+    dependencies: [aLink('Cure', 'Tile')],
+    settings: { workingDaysOnly: true },
+  });
+
+  const after = edited(plan, addDependency('Pour', 'Cure'));
+
+  expect(datesIn(after)).toEqual(['Pour 3–7', 'Cure 8–10', 'Tile 11–12']);
+});
+
+describe('an overlap of 2 days', () => {
+  const overlapping = {
+    tasks: [inMay('A', 3, 7), inMay('B', 6, 9)],
+    dependencies: [withGap('A', 'B', -2)],
+  };
+  const lengthen = updateTask('A', { end: day('2027-05-10') });
+
+  test('is kept when the predecessor grows', () => {
+    expect(datesIn(edited(aProject(overlapping), lengthen))).toEqual(['A 3–10', 'B 9–12']);
+  });
+
+  test('reaches back over a weekend in working days', () => {
+    const plan = aProject({ ...overlapping, settings: { workingDaysOnly: true } });
+
+    expect(datesIn(edited(plan, lengthen))).toEqual(['A 3–10', 'B 7–10']);
+  });
+});
+
+test.each([
+  ['2027-06-12', 1],
+  ['2027-06-13', 2],
+  ['2027-06-14', 3],
+  ['2027-06-15', 4],
+])('in working days, work until %s overruns Saturday 12 June by %i calendar days', (end, days) => {
+  const event = aTask({ name: 'Event', start: '2027-06-12', isFixed: true });
+  const plan = aProject({
+    tasks: [aTask({ name: 'Prepare', end }), event],
+    dependencies: [aLink('Prepare', 'Event')],
+  });
+
+  expect(taskStateOf(plan, event, null, weekdaysOnly).overrun).toBe(days);
 });

@@ -220,7 +220,7 @@ describe('dependencies', () => {
 
   test('a fixed date that is overrun says so on the link and in words', async () => {
     const app = await openProject(aProject(linked));
-    await app.press('Grout', 'Fixed date', 'Save', 'Tiling');
+    await app.press('Grout', 'More date options', 'Fixed date', 'Save', 'Tiling');
 
     await app.type('Duration', '6');
     await app.press('Save');

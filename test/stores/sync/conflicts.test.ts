@@ -167,7 +167,7 @@ test('restoring a dropped link opens its loop at the newest other link', async (
 
 test('of two links between the same tasks, the dropped one can take the place of the other', async () => {
   const { x, onY, restore } = await clash(addDependency('B', 'C'), addDependency('B', 'C', 2));
-  expect(onY[0].differences).toEqual([{ label: 'Gap', yours: '2 days', now: '0 days' }]);
+  expect(onY[0].differences).toEqual([{ label: 'Gap', yours: '2 days’ gap', now: 'No gap' }]);
 
   await restore();
 
