@@ -1,7 +1,15 @@
 import { changedAspects, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
-import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
-import { NOBODY, stampOf } from '@/planning/stamps';
+import { withConflicts } from '@/planning/merge/findConflicts';
+import {
+  RECORD_KINDS,
+  byId,
+  hasItsTasks,
+  recordsOf,
+  taskIdsOf,
+  withRecords,
+} from '@/planning/records';
+import { NOBODY, authorsOf, seenUpTo, stampOf, stampsOf } from '@/planning/stamps';
 import type { Changes, Edit } from '@/types/edit.types';
 import type { Project, Seen } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
@@ -14,6 +22,32 @@ import { memoize } from '@/utils/memoize';
 export function havingSeen(seen: Seen, edit: Edit): Edit {
   return (project, context) => ({ ...edit(project, context), seen });
 }
+
+const ENTERED: Stamp = { at: 0, by: NOBODY };
+
+/** Has aspects stamped even where the very same value has synced in behind a form. */
+export function asEntered<T extends Stamped>(record: T, aspects: string[]): T {
+  const marks = Object.fromEntries(aspects.map((aspect) => [aspect, ENTERED]));
+  return { ...record, stamps: { ...record.stamps, ...marks } };
+}
+
+/**
+ * By task id, the edits of its dependencies that have arrived but were never on screen, because the
+ * other task had been deleted by then.
+ */
+const hiddenEdits = memoize((tombstones: Tombstone[]) => {
+  const edits = new Map<string, [device: string, at: number][]>();
+  for (const { kind, stamp, record } of tombstones) {
+    if (kind !== 'dependencies' || stamp || !record) continue;
+    const taskIds = taskIdsOf(record);
+    const deletions = taskIds.flatMap((id) => byId(tombstones).get(id)?.stamp ?? []);
+    const unseen = stampsOf(record)
+      .flatMap((edit) => Object.entries(authorsOf(edit)))
+      .filter(([device, at]) => deletions.every((deletion) => seenUpTo(deletion, device) < at));
+    for (const id of taskIds) edits.set(id, unseen.concat(edits.get(id) ?? []));
+  }
+  return edits;
+});
 
 /**
  * Marks what differs between two projects as this device's edit, made at the later one's
@@ -33,12 +67,15 @@ export function stampChanges(
       .map(([device, at]) => [device, Math.min(at, edited.seen[device] ?? 0)]);
     return seen.length > 0 ? { ...stamp, seen: Object.fromEntries(seen) } : stamp;
   }
-  const stampOver = memoize(({ at, by, seen }: Stamp) => stampReplacing({ ...seen, [by]: at }));
+  const stampOver = memoize((old: Stamp) => stampReplacing({ ...old.seen, ...authorsOf(old) }));
   const stampOverAll = stampReplacing(project.seen);
   const tombstones = new Map<string, Tombstone | undefined>();
 
   function stampChanged(kind: RecordKind, before: Stamped, after: Stamped): Stamped {
     const aspects = changedAspects(kind, before, after);
+    if (after.stamps !== before.stamps) {
+      aspects.push(...Object.keys(after.stamps).filter((name) => after.stamps[name] === ENTERED));
+    }
     if (aspects.length === 0) return before;
     const record = withAspects(kind, before, after, aspects);
     record.stamps = { ...before.stamps };
@@ -55,8 +92,16 @@ export function stampChanges(
     return { ...record, stamps: { ...record.stamps, restored: stampOver(tombstone.stamp) } };
   }
 
+  function stampOverShown({ id }: Stamped): Stamp {
+    const seen = { ...project.seen };
+    for (const [device, at] of hiddenEdits(project.tombstones).get(id) ?? []) {
+      seen[device] = Math.min(seen[device] ?? 0, at - 1);
+    }
+    return stampReplacing(seen);
+  }
+
   function stampDeleted(kind: RecordKind, deleted: Stamped) {
-    const stamp = hasItsTasks(edited, deleted) ? stampOverAll : null;
+    const stamp = hasItsTasks(edited, deleted) ? stampOverShown(deleted) : null;
     // What was deleted in private must not reach Drive if the project is shared later.
     const record = project.drive ? deleted : null;
     if (stamp || record) tombstones.set(deleted.id, { id: deleted.id, kind, stamp, record });
@@ -73,16 +118,23 @@ export function stampChanges(
     stamped = withRecords(stamped, kind, replaceRecords(recordsOf(stamped, kind), records));
   }
 
-  // An edit that brings a task back without something that went with it has deleted that thing.
+  // An edit that brings a task back without something that went with it has deleted that thing,
+  // unless it was the repair that dropped it. Then its author is told, as after a merge.
+  const dropped = new Map<string, Tombstone>();
   if (changes.tasks.some(({ before }) => !before)) {
     for (const { id, kind, stamp, record } of project.tombstones) {
-      const isLeftBehind = !stamp && record && !tombstones.has(id) && hasItsTasks(edited, record);
-      if (isLeftBehind) stampDeleted(kind, record);
+      if (stamp || !record || tombstones.has(id) || !hasItsTasks(edited, record)) continue;
+      const drop = byId(edited.tombstones).get(id);
+      if (drop?.stamp) dropped.set(id, drop);
+      else stampDeleted(kind, record);
     }
   }
-  return {
+  stamped = {
     ...stamped,
     seen: project.seen,
     tombstones: replaceRecords(project.tombstones, tombstones),
   };
+  if (dropped.size === 0) return stamped;
+  const withDrops = { ...stamped, tombstones: replaceRecords(stamped.tombstones, dropped) };
+  return withConflicts(stamped, withDrops, deviceId);
 }

@@ -1,6 +1,6 @@
 import { RECORD_KINDS, recordsOf } from '@/planning/records';
 import type { Change } from '@/types/edit.types';
-import type { Project } from '@/types/project.types';
+import type { Project, Seen } from '@/types/project.types';
 import type { Stamp, Stamped, Task } from '@/types/records.types';
 
 /** Stands for the device in a stamp that no person's edit made. */
@@ -25,6 +25,35 @@ export function compareStamps(a: Stamp, b: Stamp): number {
 /** The first when they are equal. */
 export function newerStamp(a = NEVER_EDITED, b = NEVER_EDITED): Stamp {
   return compareStamps(a, b) < 0 ? b : a;
+}
+
+/** Every device that made a change, with when it did. */
+export function authorsOf({ at, by, alsoBy }: Stamp): Seen {
+  return { ...alsoBy, [by]: at };
+}
+
+/** When a device made a change, or 0 if it did not. */
+export function timeBy(deviceId: string, stamp: Stamp): number {
+  return stamp.by === deviceId ? stamp.at : (stamp.alsoBy?.[deviceId] ?? 0);
+}
+
+/** The time of a device's latest edit that whoever made a change knew of. */
+export function seenUpTo(stamp: Stamp, deviceId: string): number {
+  return Math.max(timeBy(deviceId, stamp), stamp.seen?.[deviceId] ?? 0);
+}
+
+/**
+ * The newer of two stamps of the very same change, naming the authors of both. Each of them is then
+ * told if the change is set aside.
+ */
+export function sharedStamp(a = NEVER_EDITED, b = NEVER_EDITED): Stamp {
+  if (!b.alsoBy && compareStamps(a, b) === 0) return a;
+  let shared = newerStamp(a, b);
+  for (const [device, at] of Object.entries(authorsOf(shared === a ? b : a))) {
+    if (device === NOBODY || timeBy(device, shared) >= at) continue;
+    shared = { ...shared, alsoBy: { ...shared.alsoBy, [device]: at } };
+  }
+  return shared;
 }
 
 /** The edit that gave an aspect its value. Adding a record sets all of its aspects. */
@@ -59,6 +88,7 @@ export function withLatestEdits(read: Omit<Project, 'seen'>): Project {
     if (!stamp) return;
     project.updatedAt = Math.max(project.updatedAt, stamp.at);
     project.seen[stamp.by] = Math.max(project.seen[stamp.by] ?? 0, stamp.at);
+    for (const by in stamp.alsoBy) note({ at: stamp.alsoBy[by], by });
   }
   function noteRecord({ stamps }: Stamped) {
     for (const name in stamps) note(stamps[name]);

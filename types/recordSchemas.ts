@@ -9,6 +9,8 @@ export const stampSchema = z.object({
   by: z.string(),
   /** By other device, the time of its latest edit that this one knowingly replaced. */
   seen: z.record(z.string(), z.number()).optional(),
+  /** By other device, the time of an older edit that made the very same change. */
+  alsoBy: z.record(z.string(), z.number()).optional(),
 });
 
 /** The last edit of each aspect that has had one, and when the record was `added` and `restored`. */

@@ -1,10 +1,12 @@
-import { withAspects } from '@/planning/aspects';
+import { looksAlike, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
 import { setDone } from '@/planning/edits/saveDraft';
+import { isBackInPlan } from '@/planning/merge/findConflicts';
 import { PlanError } from '@/planning/planError';
 import { hasChecklist } from '@/planning/progress';
 import {
   byId,
+  hasItsTasks,
   keepWhere,
   latestVersion,
   recordsOf,
@@ -26,33 +28,50 @@ export function dismissConflicts(conflicts: Conflict[]): Edit {
   });
 }
 
-/** Makes the set-aside edit again, and brings back whole any task that it needs. */
+/**
+ * Makes the set-aside edit again, and brings back whole any task that it needs. If what comes back
+ * holds an edit that this would replace unseen, the conflict stays open to show that edit first.
+ */
 export function restoreConflict(conflict: Conflict): Edit {
   return asRestoring((project, context) => {
-    const reviewed = dismissConflicts([conflict])(project, context);
-    const restored = repair(withMyVersion(reviewed, conflict), project);
     const { kind, recordId, aspect, mine } = conflict;
+    const finish = (restored: Project, answered: Conflict[]) => {
+      const whole = repair(restored, project);
+      const granted = whole.conflicts.filter((each) => isBackInPlan(each, whole));
+      return dismissConflicts([...answered, ...granted])(whole, context);
+    };
+    if (!mine) return finish(withVersion(project, conflict, undefined), [conflict]);
+
+    const latest = latestVersion(project, kind, recordId) ?? mine;
+    const withTasks = withTasksOf(latest, project);
+    const deleterId = byId(project.tombstones).get(recordId)?.stamp?.by;
+    if (deleterId && !hasItsTasks(project, latest)) return finish(withTasks, []);
+
+    const version = aspect ? withAspects(kind, latest, mine, [aspect]) : latest;
+    if (!byId(recordsOf(project, kind)).has(recordId) && !looksAlike(kind, version, latest)) {
+      return finish(withVersion(withTasks, conflict, latest), []);
+    }
+
+    const placed = aspect === 'place' ? withPhaseOf(version, withTasks) : withTasks;
+    const restored = finish(withVersion(placed, conflict, version), [conflict]);
     if (kind !== 'tasks' || aspect !== 'progress' || !hasChecklist(restored, recordId)) {
       return restored;
     }
-    if (mine?.done) return setDone(recordId, true)(restored, context);
+    if (!byId(project.tasks).has(recordId))
+      return finish(withVersion(project, conflict, latest), []);
+    if (mine.done) return setDone(recordId, true)(restored, context);
     throw new PlanError('Its checklist sets its progress now. Remove the items to restore yours.');
   });
 }
 
-function withMyVersion(project: Project, { kind, recordId, aspect, mine }: Conflict): Project {
+function withVersion(project: Project, { kind, recordId }: Conflict, version?: Stamped): Project {
   const records = recordsOf(project, kind);
-  if (!mine) {
-    const others = keepWhere(records, ({ id }) => id !== recordId);
-    return withRecords(project, kind, others);
-  }
-  const latest = latestVersion(project, kind, recordId) ?? mine;
-  const version = aspect ? withAspects(kind, latest, mine, [aspect]) : latest;
   // A dependency that is first in the list stays when the repair finds a loop.
-  const restored = byId(records).has(recordId)
-    ? replaceRecords(records, new Map([[recordId, version]]))
-    : [version, ...records];
-  return withTasksOf(version, withRecords(project, kind, restored));
+  const changed =
+    version && !byId(records).has(recordId)
+      ? [version, ...records]
+      : replaceRecords(records, new Map([[recordId, version]]));
+  return withRecords(project, kind, changed);
 }
 
 function withTasksOf(record: Stamped, project: Project): Project {
@@ -63,4 +82,13 @@ function withTasksOf(record: Stamped, project: Project): Project {
     return task;
   });
   return { ...project, tasks: project.tasks.concat(missing) };
+}
+
+function withPhaseOf(
+  { phaseId }: Stamped & { phaseId?: string | null },
+  project: Project,
+): Project {
+  const phase = phaseId && latestVersion(project, 'phases', phaseId);
+  if (!phase || project.phases.includes(phase)) return project;
+  return { ...project, phases: project.phases.concat(phase) };
 }

@@ -1,13 +1,22 @@
 import { changedAspects, looksAlike, withAspects } from '@/planning/aspects';
 import { diffRecords, idOf, replaceRecords } from '@/planning/changes';
 import { addTasks } from '@/planning/edits/tasks';
-import { byId, latestVersion, recordsOf, withRecords, withoutOrphans } from '@/planning/records';
+import { hasChecklist } from '@/planning/progress';
+import {
+  byId,
+  hasItsTasks,
+  latestVersion,
+  recordsOf,
+  withRecords,
+  withoutOrphans,
+} from '@/planning/records';
 import { repair } from '@/planning/repair';
-import { havingSeen } from '@/planning/stamping';
+import { asEntered, havingSeen } from '@/planning/stamping';
 import { draftOf, withDone, writtenItems, type TaskDraft } from '@/planning/taskDraft';
 import type { Change, Edit } from '@/types/edit.types';
-import type { Project } from '@/types/project.types';
+import type { NewId, Project } from '@/types/project.types';
 import type { Stamped } from '@/types/records.types';
+import type { Conflict } from '@/types/sync.types';
 
 const DRAFT_KINDS = ['tasks', 'checklist', 'dependencies', 'reminders', 'images'] as const;
 
@@ -38,10 +47,9 @@ function carryOver(project: Project, kind: DraftKind, changes: Change<Stamped>[]
   for (const change of changes) {
     const { before, after } = change;
     const current = before && after && latestVersion(project, kind, after.id);
-    saved.set(
-      idOf(change),
-      current ? withAspects(kind, current, after, changedAspects(kind, before, after)) : after,
-    );
+    const aspects = current ? changedAspects(kind, before, after) : [];
+    const record = current ? asEntered(withAspects(kind, current, after, aspects), aspects) : after;
+    saved.set(idOf(change), record);
   }
   return withRecords(project, kind, replaceRecords(recordsOf(project, kind), saved));
 }
@@ -64,6 +72,23 @@ function withAllChecked(project: Project, taskId: string): Project {
     item.taskId === taskId && !item.checked ? { ...item, checked: true } : item,
   );
   return { ...project, checklist };
+}
+
+/** What was entered but no longer fits the plan goes to Review, as it would after a merge. */
+function withMisfitsSetAside(project: Project, opened: TaskDraft, draft: TaskDraft, newId: NewId) {
+  const misfits: Conflict[] = [];
+  const { task } = draft;
+  if (task.progress !== opened.task.progress && !task.done && hasChecklist(project, task.id)) {
+    misfits.push({ id: newId(), kind: 'tasks', recordId: task.id, aspect: 'progress', mine: task });
+  }
+  for (const change of changesIn('dependencies', opened, draft)) {
+    const mine = byId(draft.dependencies).get(idOf(change));
+    if (!mine || hasItsTasks(project, mine)) continue;
+    misfits.push({ id: newId(), kind: 'dependencies', recordId: mine.id, aspect: 'gap', mine });
+  }
+  return misfits.length === 0
+    ? project
+    : { ...project, conflicts: project.conflicts.concat(misfits) };
 }
 
 /**
@@ -93,6 +118,7 @@ export function saveDraft(openedDraft: TaskDraft, currentDraft: TaskDraft): Edit
     saved = withoutRivals(saved, changesIn('dependencies', known, draft), draft);
     for (const kind of DRAFT_KINDS) saved = carryOver(saved, kind, changesIn(kind, known, draft));
     if (currentDraft.task.done && !opened.task.done) saved = withAllChecked(saved, draft.task.id);
+    saved = withMisfitsSetAside(saved, known, draft, context.newId);
     return saved.dependencies === project.dependencies ? saved : withoutOrphans(saved);
   });
 }

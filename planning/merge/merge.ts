@@ -1,5 +1,5 @@
 import { gapOf, overrunDays } from '@/planning/gaps';
-import { conflictsAfterMerge } from '@/planning/merge/findConflicts';
+import { withConflicts } from '@/planning/merge/findConflicts';
 import { newestOfEach } from '@/planning/merge/newest';
 import { isPushable, pushTasks } from '@/planning/pushing';
 import { RECORD_KINDS, byId, recordsOf } from '@/planning/records';
@@ -28,9 +28,8 @@ export function mergeProjects(local: Project, remote: Project, context: MergeCon
     seen: seenByEither(local.seen, remote.seen),
     dependencies: dependencies === local.dependencies ? dependencies : oldestFirst(dependencies),
   };
-  const merged = tidy(repair(united, local));
-  const conflicts = conflictsAfterMerge(local, merged, context.deviceId);
-  return withPushes({ ...merged, conflicts }, [local, remote], context);
+  const merged = withConflicts(local, tidy(repair(united, local)), context.deviceId);
+  return withPushes(merged, [local, remote], context);
 }
 
 /** Whether a copy has every record and deletion exactly as the project has it. */

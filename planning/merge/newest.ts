@@ -2,18 +2,26 @@ import { changedAspects, valuesOf, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
 import { hasChecklist } from '@/planning/progress';
 import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
-import { compareStamps, compareText, lastEditTime, newerStamp, stampOf } from '@/planning/stamps';
+import {
+  compareStamps,
+  compareText,
+  lastEditTime,
+  newerStamp,
+  sharedStamp,
+  stampOf,
+} from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped, Stamps, Tombstone } from '@/types/records.types';
 
 type Version = Stamped & { pushedAt?: number };
 
-/** Gives back `ours` when they have nothing newer. */
-function newerStamps(ours: Stamps, theirs: Stamps): Stamps {
+/** Gives back `ours` when they have nothing to add. The two versions differ in `changed`. */
+function mergeStamps(ours: Stamps, theirs: Stamps, changed: string[]): Stamps {
   let stamps = ours;
   for (const name in theirs) {
-    const newer = newerStamp(ours[name], theirs[name]);
-    if (newer === theirs[name] && newer !== ours[name]) stamps = { ...stamps, [name]: newer };
+    const isSameChange = name === 'added' ? changed.length === 0 : !changed.includes(name);
+    const stamp = (isSameChange ? sharedStamp : newerStamp)(ours[name], theirs[name]);
+    if (theirs[name] && stamp !== ours[name]) stamps = { ...stamps, [name]: stamp };
   }
   return stamps;
 }
@@ -42,8 +50,9 @@ export function newestOfEach(local: Project, remote: Project): Project {
   }
 
   function mergeRecord(kind: RecordKind, ours: Version, theirs: Version): Version {
-    const stamps = newerStamps(ours.stamps, theirs.stamps);
-    const won = changedAspects(kind, ours, theirs).filter((aspect) => {
+    const changed = changedAspects(kind, ours, theirs);
+    const stamps = mergeStamps(ours.stamps, theirs.stamps, changed);
+    const won = changed.filter((aspect) => {
       const lead = leadOf(theirs, ours, aspect);
       return lead === 0 ? winsTie(kind, theirs, ours, aspect) : lead > 0;
     });
@@ -91,6 +100,6 @@ export function newestOfEach(local: Project, remote: Project): Project {
 
 /** The newer of two deletions, unless the record has been edited since. */
 function standingDeletion(record: Stamped | null, ours: Stamp | null, theirs: Stamp | null) {
-  const deletion = ours && theirs ? newerStamp(ours, theirs) : (ours ?? theirs);
+  const deletion = ours && theirs ? sharedStamp(ours, theirs) : (ours ?? theirs);
   return deletion && record && lastEditTime(record) > deletion.at ? null : deletion;
 }
