@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { headerLinesOf, headingLeft } from '@/planning/geometry/headings';
 import { layoutOf, planOf } from '@/planning/geometry/layout';
