@@ -10,6 +10,7 @@ import { ProjectScreen } from '@/app/screens/ProjectScreen';
 import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
 import { TodayScreen } from '@/app/screens/TodayScreen';
 import { BackupSheet } from '@/app/sheets/BackupSheet';
+import { CalendarChangeSheet } from '@/app/sheets/CalendarChangeSheet';
 import { ChooseSheet } from '@/app/sheets/ChooseSheet';
 import { ConfirmSheet } from '@/app/sheets/ConfirmSheet';
 import { ConflictsSheet } from '@/app/sheets/ConflictsSheet';
@@ -81,6 +82,7 @@ export function Navigator() {
         <Stack.Screen name="Today" component={TodayScreen} />
         <Stack.Group screenOptions={SHEET} screenLayout={sheetLayout}>
           <Stack.Screen name="Backup" component={BackupSheet} />
+          <Stack.Screen name="CalendarChange" component={CalendarChangeSheet} />
           <Stack.Screen name="Choose" component={ChooseSheet} />
           <Stack.Screen name="Confirm" component={ConfirmSheet} />
           <Stack.Screen name="Conflicts" component={ConflictsSheet} />

@@ -1,5 +1,5 @@
 import type { Feature } from '@/constants/features';
-import type { Span } from '@/types/calendar.types';
+import type { CalendarEffect, Span } from '@/types/calendar.types';
 
 interface InProject {
   projectId: string;
@@ -9,6 +9,8 @@ interface Option {
   value: string | null;
   label: string;
   detail?: string;
+  /** Other words that a search finds it by. */
+  aliases?: string;
 }
 
 /** Every screen and sheet, with what it is opened with. */
@@ -27,6 +29,7 @@ export type Routes = {
   RenameProject: InProject;
   ProjectMenu: InProject;
   ProjectSettings: InProject;
+  CalendarChange: CalendarEffect;
   RecentlyDeleted: undefined;
   Backup: undefined;
 
@@ -64,6 +67,7 @@ export type Routes = {
 export interface Answers {
   Confirm: true;
   Choose: Option;
+  CalendarChange: 'durations' | 'dates';
   PickPredecessor: string;
   Upgrade: true;
 }

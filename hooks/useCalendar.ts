@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useApp';
 import { schedulingCalendar } from '@/planning/calendar';
 import { holidaysFor } from '@/stores/holidays.store';
-import type { Holiday, Span, WorkCalendar } from '@/types/calendar.types';
+import type { Holiday, WorkCalendar } from '@/types/calendar.types';
 import type { ProjectSettings } from '@/types/records.types';
 
 export function useHolidays(settings: ProjectSettings): Holiday[] {
@@ -14,13 +13,4 @@ export function useHolidays(settings: ProjectSettings): Holiday[] {
 /** The calendar in which a project counts, with the holidays that have arrived so far. */
 export function useCalendar(settings: ProjectSettings): WorkCalendar {
   return schedulingCalendar(settings, useHolidays(settings));
-}
-
-/** Asks for the holidays of dates that are on screen, which may lie outside the plan. */
-export function useHolidayRequest(settings: ProjectSettings, { start, end }: Span) {
-  const { holidays } = useStores();
-  useEffect(
-    () => void holidays.getState().request(settings, { start, end }),
-    [holidays, settings, start, end],
-  );
 }

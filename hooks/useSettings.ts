@@ -1,11 +1,38 @@
+import { useStores } from '@/hooks/useApp';
+import { useAsk } from '@/hooks/useAsk';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
+import { changeCalendar, effectOf } from '@/planning/edits/calendarChange';
 import { updateSettings } from '@/planning/edits/settings';
+import { calendarOf } from '@/stores/holidays.store';
 import type { ProjectSettings } from '@/types/records.types';
+import { countText } from '@/utils/countText';
 
-/** The settings of the route's project. Each change is saved at once, as one Undo step. */
+/** The settings of the route's project. Each change is one Undo step, with the tasks it moves. */
 export function useSettings() {
   const { id, settings } = useProject();
+  const { projects, holidays } = useStores();
   const { edit } = useEditing(id);
-  return { settings, change: (fields: Partial<ProjectSettings>) => edit(updateSettings(fields)) };
+  const ask = useAsk();
+
+  // Read afresh, since a sync or the holidays can arrive while the question is open.
+  const current = () => projects.getState().loaded[id];
+  const keepingDurations = (fields: Partial<ProjectSettings>) =>
+    changeCalendar(fields, calendarOf(holidays.getState(), current().settings));
+
+  /** Asks first when the change would make work shorter or longer. */
+  async function change(fields: Partial<ProjectSettings>) {
+    if (fields.holidayCountry) await holidays.getState().requestBriefly(fields.holidayCountry);
+    const effect = effectOf(
+      current(),
+      projects.getState().preview(current(), keepingDurations(fields)),
+    );
+    const choice = effect ? await ask('CalendarChange', effect) : 'dates';
+    if (choice === 'dates') edit(updateSettings(fields));
+    if (choice === 'durations') {
+      edit(keepingDurations(fields), `Moved ${countText(effect!.taskCount, 'task')}`);
+    }
+  }
+
+  return { settings, change };
 }

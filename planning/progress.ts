@@ -1,4 +1,4 @@
-import { countWorkingDays, durationOf } from '@/planning/calendar';
+import { countWorkingDays, durationOf, taskCalendar } from '@/planning/calendar';
 import { replaceRecords } from '@/planning/changes';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
@@ -48,11 +48,17 @@ export function overallProgress(tasks: readonly Task[]): number {
   return percentOf(workOf(tasks));
 }
 
+/** Rounded as actual progress is, or one item of three would be late after one day of three. */
+export function expectedProgress(task: Task, today: Day, calendar: WorkCalendar): number {
+  const own = taskCalendar(calendar, task);
+  const elapsed = Math.max(0, countWorkingDays(own, task.start, today - 1));
+  return roundPercent((elapsed / durationOf(own, task)) * 100);
+}
+
 export function latenessOf(task: Task, today: Day, calendar: WorkCalendar): Lateness {
   if (task.done || today <= task.start) return null;
   if (today > task.end) return 'overdue';
-  const elapsed = countWorkingDays(calendar, task.start, today - 1);
-  return task.progress * durationOf(calendar, task) < elapsed * 100 ? 'late' : null;
+  return task.progress < expectedProgress(task, today, calendar) ? 'late' : null;
 }
 
 /** By task id. */

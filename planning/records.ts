@@ -66,6 +66,7 @@ export function blankProject(
     baselines: [],
     tombstones: [],
     collapsedPhaseIds: [],
+    awaitedHolidays: null,
     drive: null,
     conflicts: [],
   };

@@ -1,10 +1,9 @@
-import { schedulingCalendar } from '@/planning/calendar';
 import { createBackups } from '@/stores/backups';
+import { watchAwaitedHolidays } from '@/stores/awaitedHolidays';
 import { createEntitlementStore } from '@/stores/entitlement.store';
-import { createHolidaysStore, holidaysFor } from '@/stores/holidays.store';
+import { calendarOf, createHolidaysStore } from '@/stores/holidays.store';
 import { clearUnusedImages } from '@/stores/imageCleanup';
 import { createMessagesStore } from '@/stores/messages.store';
-import { watchPlanYears } from '@/stores/planYears';
 import { createProjectStores } from '@/stores/projectStores';
 import { createRemindersStore } from '@/stores/reminders.store';
 import { createSyncStore } from '@/stores/sync/sync.store';
@@ -23,8 +22,7 @@ export function createStores(services: Services) {
   const holidays = createHolidaysStore({ source: services.holidays, keyValue, device });
   const rules = {
     currentTier: () => entitlement.getState().tier,
-    calendarFor: (settings: ProjectSettings) =>
-      schedulingCalendar(settings, holidaysFor(holidays.getState(), settings)),
+    calendarFor: (settings: ProjectSettings) => calendarOf(holidays.getState(), settings),
   };
   const projectStores = createProjectStores({ device, keyValue, giveWay: afterPaint, ...rules });
   const { projects, loading } = projectStores;
@@ -60,7 +58,7 @@ export function startBackgroundWork(stores: Stores, { imageFiles }: Services): (
     sync.getState().watch(),
     // Sync is paused below Premium, so a purchase resumes it.
     entitlement.subscribe(({ tier }, before) => tier !== before.tier && sync.getState().syncAll()),
-    watchPlanYears(projects, holidays.getState().request),
+    watchAwaitedHolidays(projects, holidays),
   ];
   void entitlement.getState().verify();
   void clearUnusedImages({ ...stores, imageFiles });

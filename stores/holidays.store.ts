@@ -2,18 +2,25 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { MS_PER_DAY } from '@/constants/time';
-import { partsOf } from '@/planning/days';
+import { schedulingCalendar } from '@/planning/calendar';
+import { localDay, partsOf } from '@/planning/days';
+import { summarize } from '@/planning/summary';
 import { readCached, writeCached } from '@/services/cache.service';
-import { defaultRegion } from '@/services/holidayCountries.service';
-import type { Day, Holiday, Span } from '@/types/calendar.types';
+import { coveredYears, defaultRegion } from '@/services/holidayCountries.service';
+import type { Day, Holiday, WorkCalendar } from '@/types/calendar.types';
 import type { Device } from '@/types/device.types';
-import type { HolidayRow, HolidaySettings, HolidaySource } from '@/types/holidays.types';
+import type { HolidayRow, HolidaySettings, HolidaySource, YearRange } from '@/types/holidays.types';
+import type { Project } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 import type { KeyValueStore } from '@/types/storage.types';
 import { logError } from '@/utils/log';
 import { memoize } from '@/utils/memoize';
 
 /** Governments add and move holidays, so an older list is used and also fetched again. */
 const FRESH_FOR_MS = 30 * MS_PER_DAY;
+
+/** How long a person is kept waiting. Holidays that take longer raise a notice when they arrive. */
+const BRIEF_WAIT_MS = 2000;
 
 const NO_HOLIDAYS: Holiday[] = [];
 
@@ -34,14 +41,24 @@ type RowsByYear = Record<number, HolidayRow[]>;
 
 interface HolidaysState {
   rowsByCountry: Record<string, RowsByYear>;
+  /** The years that have been asked for. */
+  yearsByCountry: Record<string, number[] | undefined>;
   /** Years that are neither cached nor reachable. */
   failures: { country: string; year: number }[];
-  /** Loads every year that the span touches, each once. Never rejects. */
-  request(settings: HolidaySettings, span: Span): Promise<void>;
+  /** Loads every year that is covered, once, so that no edit has to wait for one. Never rejects. */
+  request(country: string | null): Promise<void>;
+  /** The same, but gives up waiting after a moment. */
+  requestBriefly(country: string): Promise<void>;
   /** Tries the failed years again. */
   retry(): Promise<void>;
   /** Retries on each return to the app until the returned function is called. */
   watch(): () => void;
+}
+
+export type HolidaysStore = ReturnType<typeof createHolidaysStore>;
+
+function yearsIn({ first, last }: YearRange): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
 export function createHolidaysStore({ source, keyValue, device }: HolidaysNeeds) {
@@ -81,25 +98,34 @@ export function createHolidaysStore({ source, keyValue, device }: HolidaysNeeds)
       await writeCached(keyValue, key, { fetchedAt: device.now(), rows });
     }
 
-    function loadOnce(country: string, year: number): Promise<void> {
-      const key = keyOf(country, year);
-      const loading = loads.get(key) ?? load(country, year);
-      loads.set(key, loading);
-      return loading;
+    async function loadCountry(country: string) {
+      const covered = coveredYears(country, partsOf(localDay(new Date(device.now()))).year);
+      const years = covered ? yearsIn(covered) : [];
+      set({ yearsByCountry: { ...get().yearsByCountry, [country]: years } });
+      await Promise.all(years.map((year) => load(country, year)));
     }
 
     return {
       rowsByCountry: {},
+      yearsByCountry: {},
       failures: [],
 
-      async request({ holidayCountry }, { start, end }) {
-        if (!holidayCountry) return;
-        const first = partsOf(start).year;
-        const length = partsOf(end).year - first + 1;
-        await Promise.all(
-          Array.from({ length }, (_, index) => loadOnce(holidayCountry, first + index)),
-        );
+      async request(country) {
+        if (!country) return;
+        if (!loads.has(country)) loads.set(country, loadCountry(country));
+        await loads.get(country);
       },
+
+      requestBriefly: (country) =>
+        new Promise((resolve) => {
+          const timer = setTimeout(resolve, BRIEF_WAIT_MS);
+          void get()
+            .request(country)
+            .then(() => {
+              clearTimeout(timer);
+              resolve();
+            });
+        }),
 
       async retry() {
         retrying ??= Promise.all(get().failures.map(({ country, year }) => load(country, year)));
@@ -139,6 +165,24 @@ export function holidaysFor(state: HolidaysState, settings: HolidaySettings): Ho
   return holidays;
 }
 
-export function areHolidaysUnavailable(state: HolidaysState, settings: HolidaySettings): boolean {
-  return state.failures.some(({ country }) => country === settings.holidayCountry);
+/** The calendar in which a project counts, with the holidays that have arrived so far. */
+export function calendarOf(state: HolidaysState, settings: ProjectSettings): WorkCalendar {
+  return schedulingCalendar(settings, holidaysFor(state, settings));
+}
+
+/** The years of a plan whose holidays are expected and have not arrived. */
+export function missingYears(state: HolidaysState, project: Project): number[] {
+  const country = project.settings.holidayCountry ?? '';
+  const { span } = summarize(project);
+  const isInPlan = (year: number) =>
+    !span || (year >= partsOf(span.start).year && year <= partsOf(span.end).year);
+  const expected = state.yearsByCountry[country] ?? [];
+  return expected.filter((year) => !state.rowsByCountry[country]?.[year] && isInPlan(year));
+}
+
+export function areHolidaysUnavailable(state: HolidaysState, project: Project): boolean {
+  const failed = state.failures.filter(
+    ({ country }) => country === project.settings.holidayCountry,
+  );
+  return failed.some(({ year }) => missingYears(state, project).includes(year));
 }

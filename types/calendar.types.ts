@@ -37,3 +37,10 @@ export interface WorkCalendar {
   /** For each of those, the number of the next working day. */
   daysOffNumbers: Tally;
 }
+
+/** What keeping durations through a change of calendar does to a plan. */
+export interface CalendarEffect {
+  taskCount: number;
+  oldEnd: Day;
+  newEnd: Day;
+}

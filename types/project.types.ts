@@ -15,6 +15,13 @@ import type { Conflict, DriveState } from '@/types/sync.types';
 /** By device id, the time of an edit. */
 export type Seen = Record<string, number>;
 
+/** Tasks placed between these two times were counted without the holidays of these years. */
+export interface AwaitedHolidays {
+  years: number[];
+  from: number;
+  to: number;
+}
+
 /** Lists hold live records only. Those with an `order` are kept sorted by it. */
 export interface Project {
   id: string;
@@ -36,6 +43,7 @@ export interface Project {
 
   // The rest belongs to this device: it is never sent or merged.
   collapsedPhaseIds: string[];
+  awaitedHolidays: AwaitedHolidays | null;
   drive: DriveState | null;
   conflicts: Conflict[];
 }

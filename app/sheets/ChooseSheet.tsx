@@ -38,7 +38,7 @@ export function ChooseSheet({ route }: ScreenProps<'Choose'>) {
   return (
     <ListSheet
       title={title}
-      items={options.filter(({ label }) => matches(foldText(label)))}
+      items={options.filter(({ label, aliases = '' }) => matches(foldText(`${label} ${aliases}`)))}
       keyOf={({ value }) => String(value)}
       renderItem={rowFor}
       whenEmpty={<NoMatches />}

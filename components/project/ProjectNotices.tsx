@@ -7,6 +7,7 @@ import { OverrunNotice } from '@/components/project/OverrunNotice';
 import { SaveNotice } from '@/components/project/StorageNotices';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { HolidayNotice } from '@/components/settings/HolidayNotice';
+import { LateHolidaysNotice } from '@/components/settings/LateHolidaysNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { Notice, NoticeDock } from '@/components/ui/Notice';
@@ -62,7 +63,10 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       <OverrunNotice project={project} />
       <SyncNotice project={project} onlyWhenStuck />
       {project.reminders.length > 0 && <PermissionNotice asksToRingOnTime={false} />}
-      <HolidayNotice settings={project.settings} />
+      <HolidayNotice project={project} />
+      {project.awaitedHolidays && (
+        <LateHolidaysNotice project={project} awaited={project.awaitedHolidays} />
+      )}
       {verdicts.length > 0 && (
         <View style={styles.verdicts}>
           <Label kind="tag" ink="muted" isChrome>

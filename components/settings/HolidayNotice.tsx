@@ -4,15 +4,15 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useStores } from '@/hooks/useApp';
 import { areHolidaysUnavailable } from '@/stores/holidays.store';
-import type { ProjectSettings } from '@/types/records.types';
+import type { Project } from '@/types/project.types';
 
 interface HolidayNoticeProps {
-  settings: ProjectSettings;
+  project: Project;
 }
 
-export function HolidayNotice({ settings }: HolidayNoticeProps) {
+export function HolidayNotice({ project }: HolidayNoticeProps) {
   const { holidays } = useStores();
-  const isUnavailable = useStore(holidays, (state) => areHolidaysUnavailable(state, settings));
+  const isUnavailable = useStore(holidays, (state) => areHolidaysUnavailable(state, project));
   if (!isUnavailable) return null;
   return (
     <Notice icon="globe" title="Holidays unavailable." detail="Only weekends are skipped.">

@@ -3,8 +3,10 @@ import { Label } from '@/components/ui/Label';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { COUNTRY_ALIASES } from '@/constants/countryAliases';
 import { useAsk } from '@/hooks/useAsk';
 import { useToday } from '@/hooks/useDateText';
+import { useProject } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import { useGate } from '@/hooks/useTier';
 import { partsOf } from '@/planning/days';
@@ -20,13 +22,18 @@ const NO_COUNTRY = { value: null, label: 'No holidays' };
 const NO_REGION = { value: null, label: 'National holidays only' };
 const CREDIT = 'From Nager.Date and date-holidays (CC BY-SA 4.0).';
 
-const optionOf = ({ code, name }: HolidayRegion) => ({ value: code, label: name });
+const optionOf = ({ code, name }: HolidayRegion) => ({
+  value: code,
+  label: name,
+  aliases: `${code} ${COUNTRY_ALIASES[code] ?? ''}`,
+});
 
 /** Choosing none takes holidays away, which every tier may do. */
 const featureFor = (choice: string | null) => (choice ? 'workingDays' : undefined);
 
 export function HolidaySection() {
   const { settings, change } = useSettings();
+  const project = useProject();
   const ask = useAsk();
   const gate = useGate();
   const today = useToday();
@@ -46,7 +53,7 @@ export function HolidaySection() {
     });
     if (!option || option.value === settings.holidayCountry) return;
     const { value } = option;
-    gate(featureFor(value), () =>
+    await gate(featureFor(value), () =>
       change({ holidayCountry: value, holidayRegion: value && defaultRegion(value) }),
     );
   }
@@ -65,7 +72,7 @@ export function HolidaySection() {
           detail={country?.name ?? NO_COUNTRY.label}
           feature={country ? undefined : 'workingDays'}
           leadsOn
-          onPress={() => void chooseCountry()}
+          onPress={chooseCountry}
         />
         {country && country.regions.length > 0 && (
           <MenuRow
@@ -76,7 +83,7 @@ export function HolidaySection() {
           />
         )}
       </Panel>
-      <HolidayNotice settings={settings} />
+      <HolidayNotice project={project} />
       {years && (
         <Label
           kind="caption"

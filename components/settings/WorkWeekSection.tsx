@@ -12,7 +12,7 @@ import { useSay } from '@/hooks/useSay';
 import { useSettings } from '@/hooks/useSettings';
 import { useGate } from '@/hooks/useTier';
 import { startOfWeek, weekdayOf } from '@/planning/days';
-import { isOffWorkingDays, moveOntoWorkingDays } from '@/planning/edits/workingDays';
+import { isOffWorkingDays, moveOntoWorkingDays } from '@/planning/edits/calendarChange';
 import type { Weekday } from '@/types/calendar.types';
 import { countText } from '@/utils/countText';
 

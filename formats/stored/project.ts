@@ -48,6 +48,10 @@ const headSchema = z.object({
     /** Checked with the other records, in `readProject`. */
     settings: z.unknown(),
     collapsedPhaseIds: z.array(z.string()),
+    awaitedHolidays: z
+      .object({ years: z.array(z.number()), from: z.number(), to: z.number() })
+      .nullable()
+      .default(null),
     drive: driveStateSchema.nullable(),
   }),
   parts: z.array(z.object({ list: z.enum(LIST_NAMES), number: z.number() })),
@@ -103,12 +107,12 @@ export function splitIntoParts(
 }
 
 export function writeHead(project: Project, parts: Part[], editedAt: number): string {
-  const { id, createdAt, updatedAt, settings, collapsedPhaseIds, drive } = project;
+  const { id, createdAt, updatedAt, settings, collapsedPhaseIds, awaitedHolidays, drive } = project;
   const head: Head = {
     formatVersion: STORAGE_VERSION,
     editedAt,
     summary: summarize(project),
-    fields: { id, createdAt, updatedAt, settings, collapsedPhaseIds, drive },
+    fields: { id, createdAt, updatedAt, settings, collapsedPhaseIds, awaitedHolidays, drive },
     parts: parts.map(({ list, number }) => ({ list, number })),
   };
   return JSON.stringify(head);

@@ -37,6 +37,23 @@ describe('lateness', () => {
     expect(latenessOf(fridayToMonday, day('2027-05-10'), weekdaysOnly)).toBeNull();
   });
 
+  test('a third done after one day of three is not late', () => {
+    const task = aTask({ start: '2027-05-03', end: '2027-05-05', progress: 33 });
+
+    expect(latenessOf(task, day('2027-05-04'), EVERY_DAY)).toBeNull();
+  });
+
+  test('a weekend counts as elapsed for a task that runs on days off', () => {
+    const task = aTask({
+      start: '2027-05-07',
+      end: '2027-05-10',
+      progress: 50,
+      runsOnDaysOff: true,
+    });
+
+    expect(latenessOf(task, day('2027-05-10'), weekdaysOnly)).toBe('late');
+  });
+
   test('a finished task is never overdue', () => {
     expect(latenessOf(aTask({ done: true }), day('2027-06-01'), EVERY_DAY)).toBeNull();
   });

@@ -52,12 +52,12 @@ test('an unreachable holiday source is reported', async () => {
   expect(app.getByText('Holidays unavailable.')).toBeOnTheScreen();
 });
 
-test('turning working days on offers to move the tasks that lie on days off', async () => {
+test('tasks whose dates were kept on days off can be moved onto working days later', async () => {
   const app = await openProject(
     aProject({ tasks: [aTask({ name: 'Tiling', start: '2027-05-08' })] }),
   );
 
-  await app.press('Settings', 'Working days only', 'Move 1 task onto working days');
+  await app.press('Settings', 'Working days only', 'Keep dates', 'Move 1 task onto working days');
 
   expect(app.datesOf('Tiling')).toEqual(['2027-05-10', '2027-05-10']);
 });
@@ -88,4 +88,95 @@ test('extra days off are skipped', async () => {
   await app.perform('Tiling', 'moveLater');
 
   expect(app.datesOf('Tiling')).toEqual(['2027-05-10', '2027-05-10']);
+});
+
+test.each([
+  ['USA', 'United States'],
+  ['UK', 'United Kingdom'],
+  ['England', 'United Kingdom'],
+  ['UAE', 'United Arab Emirates'],
+  ['Holland', 'Netherlands'],
+  ['Turkey', 'Türkiye'],
+])('a search for %s finds %s', async (typed, country) => {
+  const app = await openProject(WORKING_DAYS);
+  await app.press('Settings', 'Holiday country');
+
+  await app.type('Search', typed);
+
+  expect(app.getByText(country)).toBeOnTheScreen();
+});
+
+describe('a holiday inside a task', () => {
+  const WEEK = aProject({
+    tasks: [aTask({ name: 'Tiling', start: '2027-05-03', end: '2027-05-07' })],
+    settings: { workingDaysOnly: true },
+  });
+
+  async function chooseGermany(holidays = germanHolidays()) {
+    const app = await openProject(WEEK, { holidays });
+    await app.press('Settings', 'Holiday country');
+    await app.type('Search', 'germ');
+    await app.press('Germany');
+    return app;
+  }
+
+  async function arriveLate() {
+    const holidays = germanHolidays();
+    holidays.setFailing(true);
+    const app = await chooseGermany(holidays);
+    holidays.setFailing(false);
+    await app.press('Close', 'Try again');
+    return app;
+  }
+
+  test('is asked about, with the new end', async () => {
+    const app = await chooseGermany();
+
+    expect(app.getByText(/The plan ends Mon 10 May, 3 days later/)).toBeOnTheScreen();
+  });
+
+  test('moves its end with Keep durations', async () => {
+    const app = await chooseGermany();
+
+    await app.press('Keep durations');
+
+    expect(app.datesOf('Tiling')).toEqual(['2027-05-03', '2027-05-10']);
+  });
+
+  test('is undone in one step with the move', async () => {
+    const app = await chooseGermany();
+
+    await app.press('Keep durations', 'Undo');
+
+    expect(app.project()).toMatchObject({ tasks: WEEK.tasks, settings: { holidayCountry: null } });
+  });
+
+  test('that arrives late raises a notice that can keep durations', async () => {
+    const app = await arriveLate();
+
+    await app.press('Keep durations');
+
+    expect(app.datesOf('Tiling')).toEqual(['2027-05-03', '2027-05-10']);
+  });
+
+  test('that arrives late is not asked about again after Keep dates', async () => {
+    const app = await arriveLate();
+
+    await app.press('Keep dates');
+
+    expect(app.queryByText(/holidays have arrived/)).toBeNull();
+  });
+});
+
+test('a task typed across New Year in an empty project skips the bank holiday', async () => {
+  const holidays = createFakeHolidaySource({ GB: [{ date: '2028-01-03', name: 'New Year' }] });
+  const empty = aProject({ settings: { workingDaysOnly: true, holidayCountry: 'GB' } });
+  const app = await openProject(empty, { holidays });
+  await app.press('Add task');
+  await app.type('Name', 'Stocktake');
+  await app.pick('Start', '2027-12-31');
+
+  await app.press(/, one more$/, 'Save');
+
+  expect(app.datesOf('Stocktake')).toEqual(['2027-12-31', '2028-01-04']);
 });

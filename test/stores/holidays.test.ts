@@ -4,7 +4,7 @@ import { areHolidaysUnavailable, createHolidaysStore, holidaysFor } from '@/stor
 import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeHolidaySource } from '@/test/fakes/holidays';
 import { createFakeKeyValue } from '@/test/fakes/keyValue';
-import { NOW, day, isoDates } from '@/test/support/builders';
+import { NOW, aProject, aTask, day, isoDates } from '@/test/support/builders';
 import type { HolidaySettings } from '@/types/holidays.types';
 
 const PORTUGAL: HolidaySettings = { holidayCountry: 'PT', holidayRegion: null };
@@ -36,12 +36,13 @@ function open({ keyValue = createFakeKeyValue(), now = NOW } = {}) {
     store,
     keyValue,
     holidays,
-    request: (settings = PORTUGAL, start = '2027-05-03', end = start) =>
-      store.getState().request(settings, { start: day(start), end: day(end) }),
+    request: (settings = PORTUGAL) => store.getState().request(settings.holidayCountry),
+    callsFor2027: () => source.calls.filter((call) => call.endsWith('2027')),
     names: (settings = PORTUGAL) => holidays(settings).map(({ name }) => name),
     calendar: (settings = PORTUGAL) =>
       calendarWithDaysOff({ weekendDays: [0, 6], extraDaysOff: [] }, holidays(settings)),
-    isUnavailable: (settings = PORTUGAL) => areHolidaysUnavailable(store.getState(), settings),
+    isUnavailable: (settings = PORTUGAL, start = '2027-05-03') =>
+      areHolidaysUnavailable(store.getState(), aProject({ settings, tasks: [aTask({ start })] })),
   };
 }
 
@@ -77,12 +78,27 @@ test('two rows for one date are one day off', async () => {
   expect(countWorkingDays(app.calendar(SPAIN), day('2027-01-04'), day('2027-01-08'))).toBe(4);
 });
 
-test('a task over the turn of the year fetches both years', async () => {
+test('a task over the turn of the year skips the holidays of both', async () => {
   const app = open();
-  await app.request(PORTUGAL, '2026-12-31', '2027-01-01');
+  await app.request();
 
-  expect(app.source.calls).toEqual(['PT 2026', 'PT 2027']);
   expect(isoDates(spanFrom(app.calendar(), day('2026-12-31'), 2))[1]).toBe('2027-01-04');
+});
+
+test('choosing a country loads every year that is covered', async () => {
+  const app = open();
+  await app.request();
+
+  expect([app.source.calls[0], app.source.calls.at(-1)]).toEqual(['PT 2026', 'PT 2036']);
+});
+
+test('offline, only a plan that reaches into a year which is not cached gets the warning', async () => {
+  const app = await reopenAfterDays(1);
+  app.keyValue.values.delete('holidays:PT:2028');
+  app.source.setFailing(true);
+  await app.request();
+
+  expect([app.isUnavailable(), app.isUnavailable(PORTUGAL, '2028-02-01')]).toEqual([false, true]);
 });
 
 test('Britain with no region means England', async () => {
@@ -106,7 +122,7 @@ test('a year is fetched once, whatever the region and however often it is asked 
   await Promise.all([app.request(), app.request(MADEIRA)]);
   await app.request();
 
-  expect(app.source.calls).toEqual(['PT 2027']);
+  expect(app.callsFor2027()).toEqual(['PT 2027']);
 });
 
 test('the list stays the same object when another country arrives', async () => {
@@ -145,7 +161,7 @@ test('an old cached year is fetched again, and still serves when that fails', as
   app.source.setFailing(true);
   await app.request();
 
-  expect(app.source.calls).toEqual(['PT 2027']);
+  expect(app.callsFor2027()).toEqual(['PT 2027']);
   expect([app.names(), app.isUnavailable()]).toEqual([['New Year'], false]);
 });
 
@@ -155,18 +171,18 @@ test('a failure makes only its own country unavailable', async () => {
   expect([app.isUnavailable(PORTUGAL), app.isUnavailable(SPAIN)]).toEqual([true, false]);
 });
 
-test('scrolling does not repeat a failed call', async () => {
+test('asking again does not repeat a failed call', async () => {
   const app = await openAfterFailure();
   await app.request();
 
-  expect(app.source.calls).toEqual(['PT 2027']);
+  expect(app.callsFor2027()).toEqual(['PT 2027']);
 });
 
 test('two taps on retry make one call, which clears the warning', async () => {
   const app = await openAfterFailure();
   await Promise.all([app.store.getState().retry(), app.store.getState().retry()]);
 
-  expect(app.source.calls).toEqual(['PT 2027', 'PT 2027']);
+  expect(app.callsFor2027()).toEqual(['PT 2027', 'PT 2027']);
   expect([app.names(), app.isUnavailable()]).toEqual([['New Year'], false]);
 });
 

@@ -1,0 +1,52 @@
+import { useStore } from 'zustand';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { useStores } from '@/hooks/useApp';
+import { useHolidays } from '@/hooks/useCalendar';
+import { useDateText } from '@/hooks/useDateText';
+import { useEditing } from '@/hooks/useEditing';
+import { effectOf } from '@/planning/edits/calendarChange';
+import { makeRoomForHolidays } from '@/planning/lateHolidays';
+import { missingYears } from '@/stores/holidays.store';
+import type { AwaitedHolidays, Project } from '@/types/project.types';
+import { countText } from '@/utils/countText';
+
+interface LateHolidaysNoticeProps {
+  project: Project;
+  awaited: AwaitedHolidays;
+}
+
+export function LateHolidaysNotice({ project, awaited }: LateHolidaysNoticeProps) {
+  const { projects, holidays } = useStores();
+  const { edit } = useEditing(project.id);
+  const dates = useDateText();
+  const preview = useStore(projects, (state) => state.preview);
+  const makeRoom = makeRoomForHolidays(awaited, useHolidays(project.settings));
+  const effect = effectOf(project, preview(project, makeRoom));
+  if (!effect) return null;
+  const tasksText = countText(effect.taskCount, 'task');
+
+  /** Any year that is still missing is asked about when it arrives. */
+  function stopAsking() {
+    const { loaded, put } = projects.getState();
+    const answered = loaded[project.id];
+    const years = missingYears(holidays.getState(), answered);
+    put({ ...answered, awaitedHolidays: years.length > 0 ? { ...awaited, years } : null });
+  }
+
+  return (
+    <Notice
+      icon="globe"
+      title={`The holidays have arrived, and touch ${tasksText}.`}
+      detail={`With durations kept, the plan ends ${dates.day(effect.newEnd)}.`}
+    >
+      <ActionButton look="link" label="Keep dates" onPress={stopAsking} />
+      <ActionButton
+        look="link"
+        label="Keep durations"
+        onPress={() => edit(makeRoom, `Moved ${tasksText}`, stopAsking)}
+      />
+    </Notice>
+  );
+}

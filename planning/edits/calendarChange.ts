@@ -1,0 +1,83 @@
+import { durationOf, isWorkingDay, spanFrom } from '@/planning/calendar';
+import { isSameSpan } from '@/planning/days';
+import { updateSettings } from '@/planning/edits/settings';
+import { gapOf, overrunDays } from '@/planning/gaps';
+import { isPushable, landingFrom, pushTasks } from '@/planning/pushing';
+import { byId, movedTask } from '@/planning/records';
+import { summarize } from '@/planning/summary';
+import type { CalendarEffect, WorkCalendar } from '@/types/calendar.types';
+import type { Edit, EditOutcome } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
+import type { ProjectSettings, Task } from '@/types/records.types';
+
+function followsCalendar(task: Task): boolean {
+  return isPushable(task) && !task.runsOnDaysOff;
+}
+
+/** The tasks once each has, in a new calendar, the duration and the gaps that it had in the old. */
+export function keepDurations(
+  project: Project,
+  before: WorkCalendar,
+  after: WorkCalendar,
+  isChosen: (task: Task) => boolean = () => true,
+): Task[] {
+  if (before === after) return project.tasks;
+  const changedIds: string[] = [];
+  const tasks = project.tasks.map((task) => {
+    if (!followsCalendar(task) || !isChosen(task)) return task;
+    const duration = durationOf(before, task);
+    const span = spanFrom(after, task.start, duration);
+    if (isSameSpan(span, task)) return task;
+    // Dates that were typed onto a day off stay as given, unless this change is what touches them.
+    const isUntouched =
+      durationOf(after, task) === duration &&
+      isSameSpan(span, spanFrom(before, task.start, duration));
+    if (isUntouched) return task;
+    changedIds.push(task.id);
+    return movedTask(task, span, project.updatedAt);
+  });
+
+  for (const dependency of project.dependencies) {
+    const gap = gapOf(dependency);
+    if (gap === 0) continue;
+    const from = byId(project.tasks).get(dependency.fromTaskId)!;
+    const to = byId(project.tasks).get(dependency.toTaskId)!;
+    const isNewlyBroken = overrunDays(after, from, to, gap) > overrunDays(before, from, to, gap);
+    if (isNewlyBroken) changedIds.push(to.id);
+  }
+  return pushTasks({ ...project, tasks }, changedIds, after);
+}
+
+/** Changes the settings and keeps every duration. `before` is the calendar until now. */
+export function changeCalendar(fields: Partial<ProjectSettings>, before: WorkCalendar): Edit {
+  const edit = updateSettings(fields);
+  edit.moveAfterwards = (project, after) => keepDurations(project, before, after);
+  return edit;
+}
+
+/** Null when keeping the durations moves nothing, so that there is nothing to ask. */
+export function effectOf(
+  before: Project,
+  { project, changes }: EditOutcome,
+): CalendarEffect | null {
+  if (changes.tasks.length === 0) return null;
+  return {
+    taskCount: changes.tasks.length,
+    oldEnd: summarize(before).span!.end,
+    newEnd: summarize(project).span!.end,
+  };
+}
+
+export function isOffWorkingDays(task: Task, calendar: WorkCalendar): boolean {
+  const isOff = !isWorkingDay(calendar, task.start) || !isWorkingDay(calendar, task.end);
+  return isOff && followsCalendar(task);
+}
+
+export const moveOntoWorkingDays: Edit = (project, { calendar }) => ({
+  ...project,
+  tasks: project.tasks.map((task) =>
+    isOffWorkingDays(task, calendar)
+      ? movedTask(task, landingFrom(calendar, task, task.start))
+      : task,
+  ),
+});
