@@ -6,6 +6,7 @@ import { ListPreview } from '@/components/quickAdd/ListPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoicePill } from '@/components/ui/ChoicePill';
 import { DayField } from '@/components/ui/DayField';
+import { FieldError } from '@/components/ui/FieldError';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
@@ -40,6 +41,7 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const [text, setText] = useState('');
   const [placement, setPlacement] = useState(() => placementAtEnd(project, today, params.phaseId));
   const [duration, setDuration] = useState(1);
+  const [durationProblem, setDurationProblem] = useState<string | null>(null);
   const [isLinked, setLinked] = useState(false);
   const options = { placement, parentId: params.phaseId ?? null, duration };
 
@@ -81,7 +83,7 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
       </ChoicePill>
       <ActionButton
         label={`Add ${count > 0 ? countText(count, 'task') : 'tasks'}`}
-        disabled={count === 0 || problem !== null}
+        disabled={count === 0 || problem !== null || durationProblem !== null}
         onPress={() => add(readList(text, reader))}
         style={styles.add}
       />
@@ -128,7 +130,9 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
           max={PLAN_LIMITS.typedDays}
           value={duration}
           onChange={setDuration}
+          onProblem={setDurationProblem}
         />
+        <FieldError message={durationProblem} />
       </Section>
     </Sheet>
   );
