@@ -32,22 +32,25 @@ export function slackByTask(
   }
 
   const projectEnd = overallSpan(tasks)?.end ?? 0;
-  const slack = tasks.map((task) => slackUntil(task, projectEnd));
-
   const graph = graphOf(dependencies);
   const positions = taskPositions(graph, tasks);
-  for (const node of graph.sorted.slice().reverse()) {
-    const position = positions[node.index];
-    for (const { toIndex, gap } of node.outgoing) {
-      const next = positions[toIndex];
-      // A finished task is never pushed, so no delay passes through it.
-      if (tasks[next].done) continue;
-      const lastDay = latestEnd(calendar, latestStart(tasks[next], slack[next]), gap);
-      slack[position] = Math.min(slack[position], slackUntil(tasks[position], lastDay));
+  const lastDays = new Int32Array(graph.nodes.size).fill(projectEnd);
+  const slack = new Map<string, number>();
+
+  for (const { index, incoming } of graph.sorted.slice().reverse()) {
+    const task = tasks[positions[index]];
+    const days = slackUntil(task, lastDays[index]);
+    slack.set(task.id, days);
+    // A finished task is never pushed, so no delay passes through it.
+    if (task.done) continue;
+    const start = latestStart(task, days);
+    for (const { from, gap } of incoming) {
+      lastDays[from.index] = Math.min(lastDays[from.index], latestEnd(calendar, start, gap));
     }
   }
 
-  const byTask = new Map<string, number>();
-  tasks.forEach((task, position) => byTask.set(task.id, slack[position]));
-  return byTask;
+  for (const task of tasks) {
+    if (!slack.has(task.id)) slack.set(task.id, slackUntil(task, projectEnd));
+  }
+  return slack;
 }
