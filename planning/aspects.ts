@@ -31,13 +31,20 @@ const ASPECTS = {
     runsOnDaysOff: 'dates',
     progress: 'progress',
     done: 'progress',
+    progressBeforeDone: 'progress',
     colour: 'colour',
     notes: 'notes',
     people: 'people',
     phaseId: 'place',
     order: 'place',
   },
-  checklist: { text: 'text', checked: 'checked', taskId: 'place', order: 'place' },
+  checklist: {
+    text: 'text',
+    checked: 'checked',
+    isCheckedByDone: 'checked',
+    taskId: 'place',
+    order: 'place',
+  },
   dependencies: { fromTaskId: 'gap', toTaskId: 'gap', lagDays: 'gap', overlapDays: 'gap' },
   reminders: { taskId: 'time', kind: 'time', time: 'time', customOffsetDays: 'time' },
   images: { taskId: 'file', fileName: 'file', width: 'file', height: 'file', createdAt: 'file' },
@@ -61,6 +68,15 @@ export function changedAspects(kind: RecordKind, before: Stamped, after: Stamped
     changed.push(aspects[field]);
   }
   return changed;
+}
+
+/** The same, leaving out the fields that only remember how to clear Done, which nobody sees. */
+export function visiblyChangedAspects(kind: RecordKind, before: Stamped, after: Stamped): string[] {
+  const changed = changedAspects(kind, before, after);
+  const [old, current] = [before, after] as Values[];
+  return changed.filter(
+    (aspect) => (aspect !== 'progress' && aspect !== 'checked') || old[aspect] !== current[aspect],
+  );
 }
 
 /** Whether a person could not tell two records apart. */

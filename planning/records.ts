@@ -3,6 +3,7 @@ import { orderAt } from '@/planning/ordering';
 import type { Span, Weekday } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type {
+  ChecklistItem,
   Dependency,
   Phase,
   ProjectSettings,
@@ -82,6 +83,7 @@ export function blankTask(
     runsOnDaysOff: false,
     progress: 0,
     done: false,
+    progressBeforeDone: 0,
     colour: DEFAULT_COLOUR,
     notes: '',
     people: [],
@@ -94,6 +96,16 @@ export function blankTask(
 
 export function blankPhase(fields: Pick<Phase, 'id' | 'name'> & Partial<Phase>): Phase {
   return { stamps: UNSTAMPED, phaseId: null, order: orderAt(0), ...fields };
+}
+
+export function blankItem(fields: Pick<ChecklistItem, 'id' | 'taskId' | 'text'>): ChecklistItem {
+  return {
+    stamps: UNSTAMPED,
+    checked: false,
+    isCheckedByDone: false,
+    order: orderAt(0),
+    ...fields,
+  };
 }
 
 export function movedTask(task: Task, { start, end }: Span, pushedAt = task.pushedAt): Task {

@@ -18,6 +18,8 @@ export interface TaskDraft extends Pick<
   'checklist' | 'dependencies' | 'reminders' | 'images' | 'seen'
 > {
   task: Task;
+  /** The progress from before a first checklist item was typed, in case that is erased again. */
+  progressBeforeChecklist?: number;
 }
 
 export function draftOf(project: Project, task: Task): TaskDraft {
@@ -78,15 +80,39 @@ export function writtenItems(checklist: ChecklistItem[]): ChecklistItem[] {
 
 export function withChecklist(draft: TaskDraft, checklist: ChecklistItem[]): TaskDraft {
   const items = writtenItems(checklist);
-  const changed = { ...draft, checklist };
-  return items.length === 0
-    ? changed
-    : withFields(changed, progressFields(checklistProgress(items)));
+  const hadNone = writtenItems(draft.checklist).length === 0;
+  const progressBeforeChecklist = hadNone ? draft.task.progress : draft.progressBeforeChecklist;
+  const progress =
+    items.length > 0 ? checklistProgress(items) : (progressBeforeChecklist ?? draft.task.progress);
+  return withFields({ ...draft, checklist, progressBeforeChecklist }, progressFields(progress));
 }
 
+/** Clearing Done brings back the progress and the ticks from before it was ticked. */
 export function withDone(draft: TaskDraft, done: boolean): TaskDraft {
-  const checklist = draft.checklist.map((item) => ({ ...item, checked: done }));
-  return withFields({ ...draft, checklist }, progressFields(done ? 100 : 0));
+  if (done === draft.task.done) return draft;
+  return done ? finished(draft) : reopened(draft);
+}
+
+function finished(draft: TaskDraft): TaskDraft {
+  const checklist = draft.checklist.map((item) => ({
+    ...item,
+    checked: true,
+    isCheckedByDone: !item.checked,
+  }));
+  const progressBeforeDone = draft.task.progress;
+  return withFields({ ...draft, checklist }, { ...progressFields(100), progressBeforeDone });
+}
+
+function reopened(draft: TaskDraft): TaskDraft {
+  const items = writtenItems(draft.checklist);
+  const byDone = items.filter((item) => item.isCheckedByDone);
+  // When every item was checked by hand, the last one stands for the work that remains.
+  const toUncheck = byDone.length > 0 ? byDone : items.slice(-1);
+  const checklist = draft.checklist.map((item) =>
+    toUncheck.includes(item) ? { ...item, checked: false, isCheckedByDone: false } : item,
+  );
+  const fields = { ...progressFields(draft.task.progressBeforeDone), progressBeforeDone: 0 };
+  return withChecklist(withFields(draft, fields), checklist);
 }
 
 /** By field, what must be put right before the draft can be saved. */

@@ -97,6 +97,8 @@ export function recordSchemas(field: Fields) {
       /** Kept in step with the checklist when the task has one. */
       progress: field.optional(field.wholeNumber(0, 100), 0),
       done: field.flag,
+      /** What clearing Done goes back to. */
+      progressBeforeDone: field.optional(field.wholeNumber(0, 99), 0),
       colour: field.colour,
       notes: field.optional(field.text('notes'), ''),
       people: field.people,
@@ -110,6 +112,8 @@ export function recordSchemas(field: Fields) {
       taskId: field.taskId,
       text: field.name('checklistItem'),
       checked: field.flag,
+      /** Whether ticking its task done checked it, so that clearing Done unchecks it. */
+      isCheckedByDone: field.flag,
       order: field.order,
     }),
 

@@ -13,7 +13,7 @@ import { useServices, useStores } from '@/hooks/useApp';
 import type { DraftProps } from '@/hooks/useTaskDraft';
 import { useHasFeature } from '@/hooks/useTier';
 import { insertInOrder, moveToIndex } from '@/planning/ordering';
-import { UNSTAMPED, patchRecord } from '@/planning/records';
+import { blankItem, patchRecord } from '@/planning/records';
 import { withChecklist, writtenItems } from '@/planning/taskDraft';
 import type { ChecklistItem } from '@/types/records.types';
 
@@ -29,14 +29,7 @@ export function Checklist({ draft, onChange }: DraftProps) {
   }
 
   function add() {
-    const item = {
-      id: newId(),
-      stamps: UNSTAMPED,
-      taskId: draft.task.id,
-      text: '',
-      checked: false,
-      order: '',
-    };
+    const item = blankItem({ id: newId(), taskId: draft.task.id, text: '' });
     change((items) => {
       const written = writtenItems(items);
       return insertInOrder(written, written.length, [item], deviceId);

@@ -1,4 +1,4 @@
-import { changedAspects, looksAlike } from '@/planning/aspects';
+import { visiblyChangedAspects, looksAlike } from '@/planning/aspects';
 import { diffProjects, diffRecords, idOf, replaceRecords } from '@/planning/changes';
 import { dependencyBetween } from '@/planning/graph';
 import { checklistsOf } from '@/planning/progress';
@@ -96,7 +96,7 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
       conflicts.push({ id, kind, recordId, aspect, mine: version } as Conflict);
     }
 
-    const changed = new Set(mine && changedAspects(kind, mine, current));
+    const changed = new Set(mine && visiblyChangedAspects(kind, mine, current));
     if (mine && itemsOf(merged, recordId).length > 0) changed.add('progress');
     for (const aspect of changed) {
       if (isOverwritten(mine!, current, aspect)) report(stampOf(mine!, aspect), aspect, mine!);

@@ -1,7 +1,7 @@
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { dayOf, isoFromDay } from '@/planning/days';
+import { isoFromDay } from '@/planning/days';
 import {
   coveredYears,
   findHolidayCountry,
@@ -11,7 +11,7 @@ import { createHolidaySource } from '@/services/holidays.service';
 import { areHolidaysUnavailable, createHolidaysStore, holidaysFor } from '@/stores/holidays.store';
 import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeKeyValue } from '@/test/fakes/keyValue';
-import { NOW } from '@/test/support/builders';
+import { NOW, aProject } from '@/test/support/builders';
 
 let paths: (string | undefined)[];
 let answer: (response: ServerResponse) => void;
@@ -38,17 +38,21 @@ function nagerLists(...rows: { date: string; [field: string]: unknown }[]) {
 /** What a project in a country or region ends up with for one year. */
 async function load(place: string, year = 2027, timeoutMs = 30_000) {
   const address = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const source = createHolidaySource({ address, timeoutMs, now: () => NOW });
+  const everyYear = createHolidaySource({ address, timeoutMs, now: () => NOW });
+  const source = {
+    fetchYear: async (country: string, asked: number) =>
+      asked === year ? everyYear.fetchYear(country, year) : null,
+  };
   const keyValue = createFakeKeyValue();
   const store = createHolidaysStore({ source, keyValue, device: createFakeDevice() });
   const settings = {
     holidayCountry: place.slice(0, 2),
     holidayRegion: place.includes('-') ? place : null,
   };
-  await store.getState().request(settings, { start: dayOf(year, 1, 1), end: dayOf(year, 1, 1) });
+  await store.getState().request(settings.holidayCountry);
   return {
     dates: holidaysFor(store.getState(), settings).map(({ day }) => isoFromDay(day)),
-    isUnavailable: areHolidaysUnavailable(store.getState(), settings),
+    isUnavailable: areHolidaysUnavailable(store.getState(), aProject({ settings })),
     isCached: keyValue.values.size > 0,
   };
 }

@@ -9,7 +9,14 @@ import {
   numberedOutline,
   type OutlineItem,
 } from '@/planning/outline';
-import { UNSTAMPED, blankLink, blankPhase, blankProject, blankTask } from '@/planning/records';
+import {
+  UNSTAMPED,
+  blankItem,
+  blankLink,
+  blankPhase,
+  blankProject,
+  blankTask,
+} from '@/planning/records';
 import { tidy } from '@/planning/settle';
 import type { Span } from '@/types/calendar.types';
 import type { Edit, EditContext } from '@/types/edit.types';
@@ -57,7 +64,7 @@ export function aPhase(name: string, phaseId: string | null = null): Phase {
 }
 
 export function anItem(taskId: string, text: string, checked = false): ChecklistItem {
-  return { id: `${taskId}:${text}`, stamps: UNSTAMPED, taskId, text, checked, order: '' };
+  return { ...blankItem({ id: `${taskId}:${text}`, taskId, text }), checked };
 }
 
 export function aReminder(taskId: string, fields: Partial<Reminder> = {}): Reminder {

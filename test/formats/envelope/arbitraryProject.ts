@@ -55,6 +55,7 @@ const taskWithParts = fc.record({
     notes: words,
     isMilestone: fc.boolean(),
     isFixed: fc.boolean(),
+    progressBeforeDone: upTo(99),
     runsOnDaysOff: fc.boolean(),
     people: few(name),
     phaseId: fc.constantFrom(null, 'phase-0', 'phase-1', 'deleted-phase'),
@@ -62,7 +63,9 @@ const taskWithParts = fc.record({
   }),
   length: upTo(400),
   progress: upTo(100),
-  items: few(fc.record({ stamps, order, text: name, checked: fc.boolean() })),
+  items: few(
+    fc.record({ stamps, order, text: name, checked: fc.boolean(), isCheckedByDone: fc.boolean() }),
+  ),
   reminders: few(
     fc.record({ stamps, time: fc.constantFrom('00:00', '23:59'), timing: reminderTiming }),
   ),

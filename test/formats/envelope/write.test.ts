@@ -56,6 +56,7 @@ test('a file spells out every field of a task', () => {
       runsOnDaysOff: false,
       progress: 0,
       done: false,
+      progressBeforeDone: 0,
       colour: '#3B82F6',
       notes: '',
       people: [],
