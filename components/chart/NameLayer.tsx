@@ -31,7 +31,7 @@ interface NameLayerProps {
   endRow: number;
   layout: Layout;
   selectedId: string | null;
-  drag: Drag | null;
+  drag?: Drag | null;
   landings?: DragPreview['landings'];
   showsMarkers: boolean;
   shownDates: DerivedValue<DateScale>;
