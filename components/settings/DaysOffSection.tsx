@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AddRow } from '@/components/ui/AddRow';
 import { DayField } from '@/components/ui/DayField';
+import { FieldError } from '@/components/ui/FieldError';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
@@ -26,6 +27,7 @@ export function DaysOffSection() {
   const today = useToday();
   const [first, setFirst] = useState<Day | null>(null);
   const [length, setLength] = useState(1);
+  const [problem, setProblem] = useState<string | null>(null);
 
   function add(start: Day) {
     const added = Array.from({ length }, (_, offset) => Math.min(start + offset, ALLOWED_DAYS.end));
@@ -65,11 +67,14 @@ export function DaysOffSection() {
               max={LONGEST_BREAK}
               value={length}
               onChange={setLength}
+              onProblem={setProblem}
             />
+            <FieldError message={problem} />
             <Line>
               <ActionButton look="plain" label="Cancel" onPress={() => setFirst(null)} />
               <ActionButton
                 label={`Add ${countText(length, 'day')} off`}
+                disabled={problem !== null}
                 onPress={() => add(first)}
                 style={fill}
               />

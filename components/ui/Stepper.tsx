@@ -16,7 +16,7 @@ interface StepperProps {
    * Told why the field's text cannot be used, and null once it can. The form shows that, and does
    * not go ahead meanwhile. Pass a state setter, or another function that keeps its identity.
    */
-  onProblem?(problem: string | null): void;
+  onProblem(problem: string | null): void;
   /** For a field that takes more than digits. `advice` is a sentence that says what else. */
   notation?: { read(text: string): number | null; keyboard?: KeyboardTypeOptions; advice: string };
   describe?(value: number): string;
@@ -47,8 +47,8 @@ export function Stepper({
   const rule = `Enter a whole number from ${numberText(min)} to ${numberText(max)}.`;
   const problem = typed && !typed.isValid ? `${rule} ${notation?.advice ?? ''}`.trim() : null;
   useEffect(() => {
-    onProblem?.(problem);
-    return () => onProblem?.(null);
+    onProblem(problem);
+    return () => onProblem(null);
   }, [problem, onProblem]);
 
   function step(by: number) {
