@@ -7,6 +7,7 @@ export const FEATURES = {
   checklists: { tier: 'premium', name: 'Checklists' },
   reminders: { tier: 'premium', name: 'Reminders' },
   images: { tier: 'premium', name: 'Images' },
+  people: { tier: 'premium', name: 'People' },
   lateWarnings: { tier: 'premium', name: 'Late warnings' },
   workingDays: { tier: 'premium', name: 'Working days and holidays' },
   sendCopy: { tier: 'premium', name: 'Sending a link or file' },

@@ -5,6 +5,7 @@ import { summarize } from '@/planning/summary';
 import type { Tier } from '@/types/billing.types';
 import type { Change, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 /** Why something was not done: it needs a higher tier, or it breaks a rule. */
@@ -43,6 +44,10 @@ export function refuseProject(tier: Tier, projectCount: number, project: Project
   return refuseTaskCount(tier, project) ?? refuseDates(project);
 }
 
+function addsPerson({ before, after }: Change<Task>): boolean {
+  return (after?.people.length ?? 0) > (before?.people.length ?? 0);
+}
+
 /** Judges only what an edit adds, so that all that exists stays editable after a drop in tier. */
 export function refuseEdit(tier: Tier, { project, changes }: EditOutcome): Refusal | null {
   const adds = (list: Change<unknown>[]) => list.some((change) => !change.before);
@@ -51,6 +56,7 @@ export function refuseEdit(tier: Tier, { project, changes }: EditOutcome): Refus
     ['reminders', () => adds(changes.reminders)],
     ['images', () => adds(changes.images)],
     ['dependencies', () => adds(changes.dependencies)],
+    ['people', () => changes.tasks.some(addsPerson)],
     ['baseline', () => changes.baselines.some(({ after }) => after)],
     [
       'fixedDates',

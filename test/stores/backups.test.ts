@@ -6,7 +6,7 @@ import { createFakeKeyValue } from '@/test/fakes/keyValue';
 import { createFakeImageFiles } from '@/test/fakes/photos';
 import IMAGES from '@/test/fixtures/version1/imageFiles.json';
 import STORAGE from '@/test/fixtures/version1/storage.json';
-import { NOW, newId } from '@/test/support/builders';
+import { NOW, aProject, aTask, newId } from '@/test/support/builders';
 import { openProjectStores } from '@/test/support/projectStores';
 
 const report = async () => {};
@@ -53,6 +53,15 @@ test('a new phone gets every project and picture, in the same order', async () =
 
   expect(fresh.shown()).toEqual(phone.shown());
   expect(fresh.imageFiles.list()).toHaveLength(3);
+});
+
+test('a task keeps its people', async () => {
+  const [phone, fresh] = [await aPhone(), await aPhone()];
+  phone.projects.getState().add(aProject({ tasks: [aTask({ people: ['Tiler', '田中'] })] }));
+
+  await fresh.restore(await readBackup(await phone.make(['Kitchen'], report), report), report);
+
+  expect(fresh.all()[0].tasks[0].people).toEqual(['Tiler', '田中']);
 });
 
 test('a restored project is not tied to Drive', async () => {

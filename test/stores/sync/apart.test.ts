@@ -34,6 +34,7 @@ const restoreOn = (phone: Phone) => phone.edit(restoreConflict(phone.project().c
 describe('two people who change different things', () => {
   test.each([
     ['ticks it done', setDone('A', true), { done: true }],
+    ['says who does it', updateTask('A', { people: ['Tiler'] }), { people: ['Tiler'] }],
     ['shifts the plan', shiftAWeek, { start: day('2027-05-10') }],
   ])('keep both a note and the edit of one who %s', async (_name, edit, fields) => {
     const { x, y } = await twoPhones();

@@ -1,0 +1,62 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { TASK_COLOURS } from '@/constants/taskColours';
+import { CORNER } from '@/constants/theme';
+import { useInitials } from '@/hooks/usePeople';
+import { usePalette } from '@/hooks/useTheme';
+import { personKey } from '@/planning/people/names';
+import { blend, shadeFor } from '@/utils/colours';
+
+const SIZES = {
+  small: { width: 19, fontSize: 9 },
+  medium: { width: 26, fontSize: 11 },
+  large: { width: 32, fontSize: 12 },
+};
+
+type Size = keyof typeof SIZES;
+
+/** It follows from the name alone, so a person has one colour on every device. */
+function colourOf(name: string): string {
+  const sum = [...personKey(name)].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return TASK_COLOURS[sum % TASK_COLOURS.length].light;
+}
+
+function Disc({ text, colour, size }: { text: string; colour: string; size: Size }) {
+  const palette = usePalette();
+  const { width, fontSize } = SIZES[size];
+  const backgroundColor = blend(colour, palette.card, 0.24);
+  return (
+    <View aria-hidden style={[styles.disc, { minWidth: width, height: width, backgroundColor }]}>
+      <Text allowFontScaling={false} style={[styles.text, { fontSize, color: palette.text }]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** A screen reader skips it, so the name belongs in the label of whatever holds it. */
+export function Avatar({ name, size = 'medium' }: { name: string; size?: Size }) {
+  const colour = shadeFor(usePalette(), colourOf(name));
+  return <Disc text={useInitials(name)} colour={colour} size={size} />;
+}
+
+/** A task's people in the room of two avatars: both of them, or the first and a count. */
+export function Avatars({ names, size = 'medium' }: { names: readonly string[]; size?: Size }) {
+  const palette = usePalette();
+  if (names.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      <Avatar name={names[0]} size={size} />
+      {names.length === 2 && <Avatar name={names[1]} size={size} />}
+      {names.length > 2 && (
+        <Disc text={`+${names.length - 1}`} colour={palette.muted} size={size} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
+  text: { fontWeight: '700' },
+  row: { flexDirection: 'row', gap: 2 },
+});
