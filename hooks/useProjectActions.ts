@@ -9,6 +9,7 @@ import { copyProject } from '@/planning/copyProject';
 import { nameForCopy } from '@/planning/names';
 import { blankProject } from '@/planning/records';
 import type { Project } from '@/types/project.types';
+import type { ProjectSettings } from '@/types/records.types';
 import { afterPaint } from '@/utils/afterPaint';
 import { deleteSharedDetail } from '@/utils/sharingQuestions';
 
@@ -33,12 +34,13 @@ export function useProjectActions() {
     } else void showRefusal({ feature: 'moreProjects' }, startNew);
   }
 
-  function blank(name: string): Project {
+  function blank(name: string, settings?: Partial<ProjectSettings>): Project {
     const colour = TASK_COLOURS[(projectCount() * COLOUR_STRIDE) % TASK_COLOURS.length].light;
     return blankProject(device.newId(), device.now(), {
       name,
       colour,
       weekStart: device.weekStart,
+      ...settings,
     });
   }
 

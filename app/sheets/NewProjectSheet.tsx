@@ -11,7 +11,9 @@ import { useProjectActions } from '@/hooks/useProjectActions';
 export function NewProjectSheet({ navigation }: ScreenProps<'NewProject'>) {
   const { blank, add } = useProjectActions();
   const openProject = useOpenProject();
-  const isUnderTemplates = useNavigationState(({ routes }) => routes.at(-1)?.name === 'Templates');
+  const isUnderTemplates = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'Templates'),
+  );
   const [name, setName] = useState('');
   // The Template Picker takes the name along, so it may close this sheet without a question.
   const leave = useDiscardGuard(!isUnderTemplates && name.trim() !== '');
@@ -33,7 +35,6 @@ export function NewProjectSheet({ navigation }: ScreenProps<'NewProject'>) {
           icon="template"
           label="Start from a template"
           detail="Renovation, website, event, moving or exam prep"
-          feature="templates"
           leadsOn
           onPress={() => navigation.navigate('Templates', { name: name.trim() })}
         />

@@ -2,39 +2,50 @@ import { COLOURS } from '@/constants/templates/colours';
 import type { Template } from '@/types/template.types';
 
 export const MOVING: Template = {
-  id: 'moving',
   name: 'Moving',
-  description: 'Eight weeks of booking, paperwork and packing, then settling in.',
-  bigDay: 'Moving day',
+  description: 'Booking, paperwork and packing, then settling in.',
+  workingDaysOnly: false,
+  bigDay: { name: 'Moving day', usualDays: 56, fewestDays: 14 },
   phases: [
     {
       name: 'Arrange',
       colour: COLOURS.Blue,
       tasks: [
-        { name: 'Set a moving budget', days: 3 },
-        { name: 'Give notice on the old home', days: 2 },
-        { name: 'List and measure furniture', days: 4, after: ['Set a moving budget'] },
+        { name: 'Set a moving budget', days: [3, 7] },
+        {
+          name: 'Give notice on the old home',
+          days: 2,
+          daysToSpare: [54, 90],
+          notes: 'Your contract says how much notice it needs. Move this to suit.',
+        },
+        { name: 'List and measure furniture', days: [4, 10], after: ['Set a moving budget'] },
         {
           name: 'Get quotes from movers',
-          days: 10,
+          days: [10, 28],
           after: ['List and measure furniture'],
           notes: 'Ask whether their insurance covers boxes that you pack yourself.',
         },
-        { name: 'Movers booked', after: ['Get quotes from movers', 'Give notice on the old home'] },
+        { name: 'Movers booked', after: ['Get quotes from movers'] },
       ],
     },
     {
       name: 'Paperwork',
       colour: COLOURS.Violet,
       tasks: [
-        { name: 'Arrange school and doctor', days: 14, after: ['Movers booked'] },
-        { name: 'Move utilities and internet', days: 5, after: ['Movers booked'], notBefore: 28 },
-        { name: 'Reserve parking for the van', days: 3, after: ['Movers booked'], notBefore: 35 },
+        { name: 'Arrange school and doctor', days: [14, 60], after: ['Movers booked'] },
+        {
+          name: 'Move utilities and internet',
+          days: 5,
+          after: ['Give notice on the old home'],
+          daysToSpare: [23, 28],
+          notes: 'A new internet line can take weeks, so book that first.',
+        },
+        { name: 'Reserve parking for the van', days: 3, after: ['Movers booked'], daysToSpare: 18 },
         {
           name: 'Change your address',
           days: 7,
           after: ['Move utilities and internet'],
-          notBefore: 42,
+          daysToSpare: 7,
           checklist: [
             'Mail forwarding',
             'Bank and cards',
@@ -49,14 +60,31 @@ export const MOVING: Template = {
       name: 'Pack',
       colour: COLOURS.Gold,
       tasks: [
-        { name: 'Sort room by room', days: 16, after: ['List and measure furniture'] },
-        { name: 'Sell, donate and recycle', days: 14, after: ['Sort room by room'] },
-        { name: 'Get boxes and tape', days: 3, after: ['Sort room by room'] },
-        { name: 'Pack what you rarely use', days: 16, after: ['Get boxes and tape'] },
+        { name: 'Sort room by room', days: [18, Infinity], after: ['List and measure furniture'] },
+        {
+          name: 'Sell, donate and recycle',
+          days: [21, Infinity],
+          after: ['Sort room by room'],
+          overlap: 7,
+        },
+        {
+          name: 'Get boxes and tape',
+          days: 2,
+          after: ['List and measure furniture'],
+          daysToSpare: [28, 42],
+        },
+        {
+          name: 'Pack what you rarely use',
+          days: [14, 28],
+          after: ['Get boxes and tape', 'Sort room by room'],
+          daysToSpare: 14,
+        },
         {
           name: 'Pack the main rooms',
           days: 9,
           after: ['Pack what you rarely use', 'Sell, donate and recycle'],
+          daysToSpare: 4,
+          notes: 'Write the new room on the side of each box, where it shows in a stack.',
         },
       ],
     },
@@ -64,14 +92,14 @@ export const MOVING: Template = {
       name: 'Moving week',
       colour: COLOURS.Sky,
       tasks: [
-        { name: 'Pack the kitchen', days: 3, after: ['Pack the main rooms'] },
-        { name: 'Take furniture apart', days: 2, after: ['Pack the main rooms'], notBefore: 53 },
-        { name: 'Defrost the freezer', days: 1, after: ['Pack the kitchen'] },
+        { name: 'Pack the kitchen', days: 3, after: ['Pack the main rooms'], daysToSpare: 1 },
+        { name: 'Take furniture apart', days: 2, after: ['Pack the main rooms'], daysToSpare: 1 },
+        { name: 'Defrost the freezer', days: 1, after: ['Pack the kitchen'], daysToSpare: 0 },
         {
           name: 'Pack a first-night box',
           days: 1,
           after: ['Pack the kitchen'],
-          notBefore: 55,
+          daysToSpare: 0,
           checklist: [
             'Documents and medicines',
             'Chargers',
@@ -88,6 +116,7 @@ export const MOVING: Template = {
             'Pack a first-night box',
             'Reserve parking for the van',
           ],
+          runsOnDaysOff: true,
           checklist: [
             'Photograph the meters in both homes',
             'Look in every cupboard',

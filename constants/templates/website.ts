@@ -2,18 +2,18 @@ import { COLOURS } from '@/constants/templates/colours';
 import type { Template } from '@/types/template.types';
 
 export const WEBSITE: Template = {
-  id: 'website',
   name: 'Website project',
   description: 'Design, content and build side by side, through to launch.',
+  workingDaysOnly: true,
   bigDay: null,
   phases: [
     {
       name: 'Discover',
       colour: COLOURS.Blue,
       tasks: [
-        { name: 'Agree goals and audience', days: 3 },
-        { name: 'Audit the current site', days: 4, after: ['Agree goals and audience'] },
-        { name: 'Study users and competitors', days: 7, after: ['Agree goals and audience'] },
+        { name: 'Agree goals and audience', days: 2 },
+        { name: 'Audit the current site', days: 3, after: ['Agree goals and audience'] },
+        { name: 'Study users and competitors', days: 5, after: ['Agree goals and audience'] },
         {
           name: 'Draw the site map',
           days: 3,
@@ -26,14 +26,15 @@ export const WEBSITE: Template = {
       name: 'Design',
       colour: COLOURS.Violet,
       tasks: [
-        { name: 'Wireframes', days: 7, after: ['Scope approved'] },
+        { name: 'Wireframes', days: 5, after: ['Scope approved'] },
         {
           name: 'Visual design',
-          days: 10,
+          days: 8,
           after: ['Wireframes'],
+          overlap: 2,
           checklist: ['Colours and type', 'Home page', 'Inner pages', 'Phone layouts'],
         },
-        { name: 'Review and revise', days: 5, after: ['Visual design'] },
+        { name: 'Review and revise', days: 4, after: ['Visual design'] },
         { name: 'Design approved', after: ['Review and revise'] },
       ],
     },
@@ -43,12 +44,13 @@ export const WEBSITE: Template = {
       tasks: [
         {
           name: 'Write the copy',
-          days: 21,
+          days: 15,
           after: ['Wireframes'],
+          overlap: 2,
           notes: 'Give each page one owner. Late copy holds up everything after it.',
         },
-        { name: 'Gather photos and graphics', days: 14, after: ['Visual design'] },
-        { name: 'Privacy and legal pages', days: 4, after: ['Write the copy'] },
+        { name: 'Gather photos and graphics', days: 10, after: ['Visual design'] },
+        { name: 'Privacy and legal pages', days: 3, after: ['Write the copy'] },
       ],
     },
     {
@@ -58,16 +60,22 @@ export const WEBSITE: Template = {
         { name: 'Set up hosting and CMS', days: 3, after: ['Wireframes'] },
         {
           name: 'Build page templates',
-          days: 14,
+          days: 10,
           after: ['Design approved', 'Set up hosting and CMS'],
         },
-        { name: 'Forms and integrations', days: 7, after: ['Build page templates'] },
+        { name: 'Forms and integrations', days: 5, after: ['Build page templates'], overlap: 2 },
         {
           name: 'Load the content',
-          days: 5,
+          days: 4,
           after: ['Build page templates', 'Gather photos and graphics', 'Privacy and legal pages'],
         },
-        { name: 'Redirects and analytics', days: 3, after: ['Load the content'] },
+        {
+          name: 'Redirects and analytics',
+          days: 2,
+          after: ['Load the content'],
+          overlap: 2,
+          notes: 'Lead every old address to its new page, or its place in search results is lost.',
+        },
       ],
     },
     {
@@ -76,8 +84,8 @@ export const WEBSITE: Template = {
       tasks: [
         {
           name: 'Test the site',
-          days: 5,
-          after: ['Forms and integrations', 'Load the content'],
+          days: 4,
+          after: ['Forms and integrations', 'Load the content', 'Redirects and analytics'],
           checklist: [
             'Phones and browsers',
             'Keyboard and screen reader',
@@ -86,14 +94,16 @@ export const WEBSITE: Template = {
             'Broken links',
           ],
         },
-        { name: 'Client review', days: 4, after: ['Test the site'] },
-        { name: 'Final fixes', days: 4, after: ['Client review'] },
+        { name: 'Client review', days: 3, after: ['Test the site'] },
+        { name: 'Final fixes', days: 3, after: ['Client review'], overlap: 1 },
         { name: 'Train the editors', days: 1, after: ['Client review'] },
         {
           name: 'Go live',
-          after: ['Final fixes', 'Redirects and analytics', 'Train the editors'],
+          after: ['Final fixes', 'Train the editors'],
+          notes: 'Avoid the day before a weekend, when nobody is there to mend a fault.',
           checklist: ['Back up the old site', 'Switch DNS', 'Check HTTPS', 'Let search engines in'],
         },
+        { name: 'Watch errors and traffic', days: 5, after: ['Go live'] },
       ],
     },
   ],

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+
+import { useServices, useStores } from '@/hooks/useApp';
+import { useOpenProject } from '@/hooks/useAppNavigation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { copyProject } from '@/planning/copyProject';
+import { layOutTemplate } from '@/planning/templates/layOut';
+import { defaultRegion, findHolidayCountry } from '@/services/holidayCountries.service';
+import { calendarOf, missingYears } from '@/stores/holidays.store';
+import type { Template, TemplateDates } from '@/types/template.types';
+
+export interface TemplateChoice extends TemplateDates {
+  template: Template;
+  workingDaysOnly: boolean;
+}
+
+/** The plan that a template would make, with the holidays of the device's country. */
+export function useTemplatePlan(name: string, choice: TemplateChoice) {
+  const { template, workingDaysOnly } = choice;
+  const { device } = useServices();
+  const { holidays } = useStores();
+  const { blank, add } = useProjectActions();
+  const openProject = useOpenProject();
+
+  const country = findHolidayCountry(device.country);
+  const holidayCountry = workingDaysOnly && country ? country.code : null;
+  const holidayRegion = holidayCountry && defaultRegion(holidayCountry);
+  const base = blank(name, { workingDaysOnly, holidayCountry, holidayRegion });
+  const calendar = useCalendar(base.settings);
+  useEffect(() => void holidays.getState().request(holidayCountry), [holidays, holidayCountry]);
+
+  function create() {
+    // Laid out afresh, since holidays can arrive while Upgrade is open.
+    const known = holidays.getState();
+    const { draft } = layOutTemplate(template, base, calendarOf(known, base.settings), choice);
+    const project = copyProject(draft, device.newId, device.now());
+    const years = missingYears(known, project);
+    const awaitedHolidays = years.length > 0 ? { years, from: 0, to: project.updatedAt } : null;
+    add({ ...project, awaitedHolidays }, openProject);
+  }
+
+  return { plan: layOutTemplate(template, base, calendar, choice), country, create };
+}

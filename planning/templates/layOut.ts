@@ -1,0 +1,42 @@
+import { EVERY_DAY } from '@/planning/calendar';
+import { overallSpan } from '@/planning/days';
+import { countdownOf, shortfallOf, type Shortfall } from '@/planning/templates/countdown';
+import { draftOf, withAllPushed } from '@/planning/templates/draft';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
+import type { Project } from '@/types/project.types';
+import type { Template, TemplateDates } from '@/types/template.types';
+
+/** Its `end` is the big day where there is one, even when tasks follow that. */
+interface TemplatePlan extends Span {
+  draft: Project;
+  /** With one, the draft is the shortest plan there is, and misses the big day. */
+  shortfall: Shortfall | null;
+}
+
+/** Gives a template's tasks their dates, in a blank project. */
+export function layOutTemplate(
+  template: Template,
+  base: Project,
+  calendar: WorkCalendar,
+  dates: TemplateDates,
+): TemplatePlan {
+  const { bigDay } = template;
+  if (bigDay) {
+    const span = { start: dates.start, end: dates.end ?? dates.start + bigDay.usualDays };
+    const shortfall = shortfallOf(bigDay, calendar, span);
+    const fitted = { ...span, end: shortfall?.earliestEnd ?? span.end };
+    return { ...span, shortfall, draft: countdownOf(template, bigDay, base, calendar, fitted) };
+  }
+
+  function startingOn(start: Day, countedIn = calendar): TemplatePlan {
+    const draft = withAllPushed(draftOf(template, base, countedIn, start), countedIn);
+    return { ...overallSpan(draft.tasks)!, shortfall: null, draft };
+  }
+  if (dates.end === null) return startingOn(dates.start);
+
+  // Days off only make a plan longer, so the search goes back from its length without them.
+  for (let start = dates.end - startingOn(0, EVERY_DAY).end; ; start--) {
+    const plan = startingOn(start);
+    if (plan.end <= dates.end) return plan;
+  }
+}
