@@ -81,10 +81,10 @@ function datesOf(line: ListedTask, at: Position, usualDays: number, calendar: Wo
   return { start, end, ...kind };
 }
 
-/** The colours in turn, without the grey at their end. */
+/** Every second colour, since neighbours look alike, and never the grey at their end. */
 function colourAfter(colour: string): string {
   const index = TASK_COLOURS.findIndex(({ light }) => light === colour);
-  return TASK_COLOURS[(index + 1) % (TASK_COLOURS.length - 1)].light;
+  return TASK_COLOURS[(index + 2) % (TASK_COLOURS.length - 1)].light;
 }
 
 /** None where it would push a typed date. A milestone takes no day, so it overlaps by one. */

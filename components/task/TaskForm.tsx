@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, type ScrollView, type TextInput } from 'react-native';
+import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
 
 import { ImageSection } from '@/components/images/ImageSection';
 import { Sheet } from '@/components/layout/Sheet';
@@ -13,7 +13,8 @@ import { ColourChoice } from '@/components/ui/ColourChoice';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import type { Routes } from '@/constants/routes';
-import { useClose } from '@/hooks/useAppNavigation';
+import { SPACE } from '@/constants/theme';
+import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRowActions } from '@/hooks/useRowActions';
 import { useTaskDraft } from '@/hooks/useTaskDraft';
@@ -31,6 +32,7 @@ export function TaskForm({ project, params }: TaskFormProps) {
   const { draft, setDraft, hasChanges, problems, save, startNext } = form;
   const { deleteTask } = useRowActions(project.id);
   const leave = useDiscardGuard(hasChanges);
+  const navigation = useAppNavigation();
   const close = useClose();
   const scrollRef = useRef<ScrollView>(null);
   const nameRef = useRef<TextInput>(null);
@@ -76,16 +78,29 @@ export function TaskForm({ project, params }: TaskFormProps) {
 
   return (
     <Sheet title={isNew ? 'New task' : 'Edit task'} isTall footer={footer} scrollRef={scrollRef}>
-      <TextField
-        ref={nameRef}
-        label="Name"
-        placeholder="Task name"
-        autoFocus={isNew}
-        enterKeyHint="done"
-        value={task.name}
-        error={problems.name}
-        onChangeText={(name) => setFields({ name })}
-      />
+      <View>
+        <TextField
+          ref={nameRef}
+          label="Name"
+          placeholder="Task name"
+          autoFocus={isNew}
+          enterKeyHint="done"
+          value={task.name}
+          error={problems.name}
+          onChangeText={(name) => setFields({ name })}
+        />
+        {isNew && (
+          <ActionButton
+            look="link"
+            icon="quickAdd"
+            label="Add several at once"
+            onPress={() =>
+              navigation.replace('QuickAdd', { projectId: project.id, phaseId: params.phaseId })
+            }
+            style={styles.several}
+          />
+        )}
+      </View>
       <DateSection
         key={task.id}
         {...sectionProps}
@@ -128,6 +143,7 @@ export function TaskForm({ project, params }: TaskFormProps) {
 }
 
 const styles = StyleSheet.create({
+  several: { alignSelf: 'flex-end', marginBottom: -SPACE.md },
   second: { flexShrink: 1 },
   save: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Glyph } from '@/components/ui/Glyph';
 import { useFieldStyles } from '@/components/ui/fieldStyles';
 import type { IconName } from '@/constants/icons';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TYPE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -40,5 +40,10 @@ export function TextField({ label, icon, error, ...input }: TextFieldProps) {
 
 const styles = StyleSheet.create({
   withError: { gap: SPACE.xs },
-  multiline: { minHeight: 104, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 130,
+    maxHeight: 180,
+    lineHeight: TYPE.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 });

@@ -61,3 +61,11 @@ test('past the free limit, the whole list is added after a purchase', async () =
 
   expect(outlineText(app.project())).toBe('A B C D E F');
 });
+
+test("it is one tap from a new task's editor", async () => {
+  const app = await openProject(THREE_TASKS);
+
+  await app.press('Add task', 'Add several at once');
+
+  expect(app.getByLabelText('Task names')).toBeOnTheScreen();
+});
