@@ -11,6 +11,7 @@ import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
 import { TodayScreen } from '@/app/screens/TodayScreen';
 import { BackupSheet } from '@/app/sheets/BackupSheet';
 import { CalendarChangeSheet } from '@/app/sheets/CalendarChangeSheet';
+import { CatchUpSheet } from '@/app/sheets/CatchUpSheet';
 import { ChooseSheet } from '@/app/sheets/ChooseSheet';
 import { ConfirmSheet } from '@/app/sheets/ConfirmSheet';
 import { ConflictsSheet } from '@/app/sheets/ConflictsSheet';
@@ -83,6 +84,7 @@ export function Navigator() {
         <Stack.Group screenOptions={SHEET} screenLayout={sheetLayout}>
           <Stack.Screen name="Backup" component={BackupSheet} />
           <Stack.Screen name="CalendarChange" component={CalendarChangeSheet} />
+          <Stack.Screen name="CatchUp" component={CatchUpSheet} />
           <Stack.Screen name="Choose" component={ChooseSheet} />
           <Stack.Screen name="Confirm" component={ConfirmSheet} />
           <Stack.Screen name="Conflicts" component={ConflictsSheet} />

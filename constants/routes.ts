@@ -19,6 +19,8 @@ export type Routes = {
   Projects: Partial<InProject> | undefined;
   Project: InProject;
   Today: undefined;
+  /** Without a `projectId` it covers every project. */
+  CatchUp: InProject | undefined;
 
   Confirm: { title: string; detail: string; action: string; cancel?: string };
   Choose: { title: string; options: Option[]; chosen: Option['value'] };

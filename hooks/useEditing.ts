@@ -6,6 +6,7 @@ import { describePushes } from '@/planning/describePushes';
 import { countPulledIn, idsEndingSooner, pullIn } from '@/planning/edits/pullIn';
 import { rowsOf } from '@/planning/rows';
 import { addedRowId, changedRowId, describeUnseen } from '@/planning/showChanges';
+import type { Stores } from '@/stores/appStores';
 import type { Toast } from '@/stores/messages.store';
 import type { EditResult } from '@/stores/projects.store';
 import { viewOf } from '@/stores/views.store';
@@ -14,16 +15,31 @@ import { countText } from '@/utils/countText';
 
 /** How screens change a project. `edit` tells whether it went through, and shows why not. */
 export function useEditing(projectId: string) {
-  const { projects, messages, views, today } = useStores();
-  const showRefusal = useShowRefusal(projectId);
+  const editingOf = useEditingOfAny();
+  return editingOf(projectId);
+}
+
+/** The same, for a caller that learns which project only later. */
+export function useEditingOfAny() {
+  const stores = useStores();
+  const showRefusal = useShowRefusal();
   const reveal = useReveal();
+  return (projectId: string) => createEditing(projectId, stores, showRefusal, reveal);
+}
+
+function createEditing(
+  projectId: string,
+  { projects, messages, views, today }: Stores,
+  showRefusal: ReturnType<typeof useShowRefusal>,
+  reveal: ReturnType<typeof useReveal>,
+) {
   const tell = (text: string, actions?: Pick<Toast, 'undo' | 'offer'>) =>
     messages.getState().say(text, { projectId, isAboutEdit: true, ...actions });
 
   function wentThrough(result: EditResult, tryAgain: () => void): result is EditOutcome {
     // What a toast says of one edit, and its Undo, must not outlast the next edit.
     if (messages.getState().toast?.isAboutEdit) messages.getState().dismiss();
-    if ('refusal' in result) void showRefusal(result.refusal, tryAgain);
+    if ('refusal' in result) void showRefusal(result.refusal, tryAgain, projectId);
     return !('refusal' in result);
   }
 

@@ -18,10 +18,14 @@ export function useUpgradeThen() {
 }
 
 /** Says why something was refused. A locked feature opens Upgrade, and is tried again if bought. */
-export function useShowRefusal(projectId?: string) {
+export function useShowRefusal() {
   const upgradeThen = useUpgradeThen();
   const { messages } = useStores();
-  return async function showRefusal<Result>(refusal: Refusal, tryAgain: () => Result) {
+  return async function showRefusal<Result>(
+    refusal: Refusal,
+    tryAgain: () => Result,
+    projectId?: string,
+  ) {
     if ('feature' in refusal) return upgradeThen(refusal.feature, tryAgain);
     messages.getState().say(refusal.message, { projectId });
     return undefined;

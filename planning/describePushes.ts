@@ -1,20 +1,19 @@
 import { isSameSpan } from '@/planning/days';
 import { isPush } from '@/planning/stamps';
-import type { EditOutcome } from '@/types/edit.types';
+import type { Changes, EditOutcome } from '@/types/edit.types';
 import { countText } from '@/utils/countText';
+
+/** The changes that gave a task other dates. */
+export function movesIn({ tasks }: Changes): Changes['tasks'] {
+  return tasks.filter(({ before, after }) => before && after && !isSameSpan(before, after));
+}
 
 /** What dependencies did to an edit, in words, or null when they did nothing. */
 export function describePushes({ changes, heldBy }: EditOutcome): string | null {
-  let moved = 0;
-  let hasPushed = false;
-  for (const change of changes.tasks) {
-    if (!change.before || !change.after || isSameSpan(change.before, change.after)) continue;
-    moved++;
-    hasPushed ||= isPush(change);
-  }
+  const moves = movesIn(changes);
   const facts = [
     heldBy && `Has to wait for “${heldBy.name}”`,
-    hasPushed && `Moved ${countText(moved, 'task')}`,
+    moves.some(isPush) && `Moved ${countText(moves.length, 'task')}`,
   ];
   return facts.filter(Boolean).join(' · ') || null;
 }

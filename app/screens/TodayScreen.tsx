@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CatchUpPill } from '@/components/catchUp/CatchUpPill';
 import { Page } from '@/components/layout/Page';
 import { AgendaList } from '@/components/today/AgendaList';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
-import { Line } from '@/components/ui/Line';
+import { Line, fill } from '@/components/ui/Line';
 import { Working } from '@/components/ui/Working';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useAgenda } from '@/hooks/useAgenda';
@@ -25,7 +26,7 @@ export function TodayScreen() {
       <View style={styles.column}>
         <Line gap={0} style={styles.header}>
           <GlyphButton icon="back" label="Back" onPress={close} />
-          <View>
+          <View style={fill}>
             <Label role="heading" kind="page" isChrome>
               Today
             </Label>
@@ -33,6 +34,7 @@ export function TodayScreen() {
               {dates.headline(today)}
             </Label>
           </View>
+          {agenda && <CatchUpPill style={styles.pill} />}
         </Line>
         {agenda ? (
           <AgendaList agenda={agenda} onTick={(id) => setTickedIds([...tickedIds, id])} />
@@ -46,5 +48,6 @@ export function TodayScreen() {
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
+  pill: { marginRight: SPACE.inset },
   header: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
 });

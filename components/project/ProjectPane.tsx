@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CatchUpPill } from '@/components/catchUp/CatchUpPill';
 import { GanttChart, type ChartHandle } from '@/components/chart/GanttChart';
 import { ImageGrid } from '@/components/images/ImageGrid';
 import { ToastHost } from '@/components/layout/ToastHost';
@@ -47,7 +48,12 @@ export function ProjectPane() {
             {mode === 'list' && !isEmpty && <TaskList project={project} />}
             {mode === 'images' && <ImageGrid project={project} width={contentWidth} />}
             {mode !== 'images' && isEmpty && <FirstTaskPrompt projectId={project.id} />}
-            <ToastHost place={{ bottom: SPACE.md }} />
+            <View style={styles.overlay}>
+              <View style={styles.abovePill}>
+                <ToastHost place={{ bottom: SPACE.md }} />
+              </View>
+              {mode === 'gantt' && <CatchUpPill projectId={project.id} style={styles.pill} />}
+            </View>
           </View>
           <ProjectNotices project={project} />
         </View>
@@ -59,4 +65,8 @@ export function ProjectPane() {
 
 const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  abovePill: { flex: 1, pointerEvents: 'box-none' },
+  // A plan runs from top left to bottom right, which leaves this corner free.
+  pill: { alignSelf: 'flex-start', marginLeft: SPACE.sm, marginBottom: SPACE.xs },
 });

@@ -1,0 +1,89 @@
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { BehindCard } from '@/components/catchUp/BehindCard';
+import { EffectNote } from '@/components/catchUp/EffectNote';
+import { SheetFrame } from '@/components/layout/SheetFrame';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Label } from '@/components/ui/Label';
+import { fill } from '@/components/ui/Line';
+import { NoticeDock } from '@/components/ui/Notice';
+import { SPACE } from '@/constants/theme';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useCatchUp } from '@/hooks/useCatchUp';
+import { useDateText } from '@/hooks/useDateText';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { describeCatchUp } from '@/planning/describeCatchUp';
+import { byId } from '@/planning/records';
+
+export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
+  const projectId = route.params?.projectId;
+  const { plans, hasAnswers, answer, update } = useCatchUp(projectId);
+  const leave = useDiscardGuard(hasAnswers);
+  const dates = useDateText();
+
+  const effects = plans.map(({ project, outcome, calendar }) => {
+    if (!outcome) return null;
+    const { text, tone } = describeCatchUp(project, outcome, calendar, dates.day);
+    const named = projectId ? text : `${project.settings.name}: ${text}`;
+    return <EffectNote key={project.id} text={named} tone={tone} />;
+  });
+
+  return (
+    <SheetFrame
+      title="Catch up"
+      isTall
+      footer={
+        <ActionButton
+          label="Update the plan"
+          disabled={!hasAnswers}
+          onPress={() => update() && leave()}
+          style={fill}
+        />
+      }
+    >
+      {plans.length === 0 ? (
+        <BlankSlate icon="check" tone="success" title="All caught up" detail="Nothing is behind." />
+      ) : (
+        <SectionList
+          sections={plans.map((plan) => ({ ...plan, key: plan.project.id, data: plan.tasks }))}
+          renderSectionHeader={({ section }) =>
+            projectId ? null : (
+              <Label role="heading" kind="section" ink="muted" style={styles.heading}>
+                {section.project.settings.name}
+              </Label>
+            )
+          }
+          renderItem={({ item: task, section: { project, calendar, answers, outcome } }) => (
+            <View style={styles.card}>
+              <BehindCard
+                project={project}
+                calendar={calendar}
+                task={task}
+                result={(outcome && byId(outcome.project.tasks).get(task.id)) ?? task}
+                answer={answers[task.id]}
+                onAnswer={(given) => answer(project.id, task.id, given)}
+              />
+            </View>
+          )}
+          stickySectionHeadersEnabled={false}
+          initialNumToRender={8}
+          windowSize={5}
+          contentContainerStyle={styles.content}
+        />
+      )}
+      {hasAnswers && (
+        <NoticeDock>
+          <View style={styles.effects}>{effects}</View>
+        </NoticeDock>
+      )}
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.xs },
+  heading: { paddingVertical: SPACE.sm },
+  card: { paddingBottom: SPACE.cards },
+  effects: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.cards, gap: SPACE.sm },
+});

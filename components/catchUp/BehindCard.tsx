@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+
+import { UntilField } from '@/components/catchUp/UntilField';
+import { ChoicePill } from '@/components/ui/ChoicePill';
+import { Label } from '@/components/ui/Label';
+import { Line } from '@/components/ui/Line';
+import { Panel } from '@/components/ui/Panel';
+import { SPACE } from '@/constants/theme';
+import { useDateText, useToday } from '@/hooks/useDateText';
+import { taskCalendar } from '@/planning/calendar';
+import {
+  answerKindsFor,
+  firstAnswer,
+  soonestLaterEnd,
+  type Answer,
+  type AnswerKind,
+} from '@/planning/catchUp';
+import type { Day, WorkCalendar } from '@/types/calendar.types';
+import type { Project } from '@/types/project.types';
+import type { Task } from '@/types/records.types';
+
+const ANSWER_NAMES: Record<AnswerKind, string> = {
+  done: 'Done',
+  onTrack: 'On track',
+  longer: 'Needs longer',
+  notStarted: 'Not started',
+};
+
+interface BehindCardProps {
+  project: Project;
+  calendar: WorkCalendar;
+  task: Task;
+  /** The task as all the answers so far would leave it. */
+  result: Task;
+  answer: Answer | undefined;
+  onAnswer(answer: Answer | undefined): void;
+}
+
+function standingText({ start, end, progress }: Task, today: Day, write: (day: Day) => string) {
+  const done = progress > 0 ? ` · ${progress}% done` : '';
+  if (end < today) return `Was due ${end === today - 1 ? 'yesterday' : write(end)}${done}`;
+  if (progress === 0) {
+    return `Should have started ${start === today - 1 ? 'yesterday' : write(start)}`;
+  }
+  return `Due ${['today', 'tomorrow'][end - today] ?? write(end)}${done}`;
+}
+
+export function BehindCard({ project, calendar, task, result, answer, onAnswer }: BehindCardProps) {
+  const dates = useDateText();
+  const today = useToday();
+  const consequences = [
+    result.start !== task.start && `Moves to ${dates.span(result)}`,
+    result.progress !== task.progress && !result.done && `Counts as ${result.progress}% done`,
+  ].filter(Boolean);
+
+  /** A second tap takes an answer back. */
+  function choose(kind: AnswerKind) {
+    onAnswer(kind === answer?.kind ? undefined : firstAnswer(kind, task, today, calendar));
+  }
+
+  return (
+    <Panel style={styles.card}>
+      <View accessible>
+        <Label kind="title">{task.name}</Label>
+        <Label kind="caption" ink="muted">
+          {standingText(task, today, dates.day)}
+        </Label>
+      </View>
+      <Line wraps gap={6} role="radiogroup" aria-label={task.name}>
+        {answerKindsFor(project, task, today).map((kind) => (
+          <View key={kind} style={styles.choice}>
+            <ChoicePill
+              isRound
+              role="radio"
+              label={ANSWER_NAMES[kind]}
+              isChosen={kind === answer?.kind}
+              onPress={() => choose(kind)}
+            />
+          </View>
+        ))}
+      </Line>
+      {answer?.kind === 'longer' && (
+        <UntilField
+          taskName={task.name}
+          calendar={taskCalendar(calendar, task)}
+          value={result.end}
+          // An end that a predecessor has pushed past the answer cannot come any sooner.
+          min={result.end > answer.until ? result.end : soonestLaterEnd(task, today, calendar)}
+          onChange={(until) => onAnswer({ kind: 'longer', until })}
+        />
+      )}
+      {consequences.length > 0 && (
+        <Label kind="caption" ink="muted">
+          {consequences.join(' · ')}
+        </Label>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.inset, gap: SPACE.sm },
+  choice: { flexGrow: 1 },
+});

@@ -1,0 +1,49 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Glyph } from '@/components/ui/Glyph';
+import { Label } from '@/components/ui/Label';
+import { Line } from '@/components/ui/Line';
+import { Tappable } from '@/components/ui/Tappable';
+import { CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTasksBehind } from '@/hooks/useTasksBehind';
+import { themedStyles } from '@/hooks/useTheme';
+import { countText, numberText } from '@/utils/countText';
+
+interface CatchUpPillProps {
+  /** Without one, it speaks for every project. */
+  projectId?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** There only while something is behind. */
+export function CatchUpPill({ projectId, style }: CatchUpPillProps) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const count = useTasksBehind(projectId).reduce((sum, { tasks }) => sum + tasks.length, 0);
+
+  if (count === 0) return null;
+  return (
+    <Tappable
+      aria-label={`Catch up, ${countText(count, 'task')} behind`}
+      onPress={() => navigation.navigate('CatchUp', projectId ? { projectId } : undefined)}
+      style={[styles.target, style]}
+    >
+      <Line gap={6} style={styles.pill}>
+        <Glyph name="clock" size={16} ink="warning" />
+        <Label kind="control" ink="warning" isChrome>{`Catch up · ${numberText(count)}`}</Label>
+      </Line>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { minHeight: SIZE.target, justifyContent: 'center' },
+  pill: {
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.cards,
+    borderRadius: CORNER.pill,
+    backgroundColor: palette.warningTint,
+    boxShadow: SHADOW.resting,
+  },
+}));
