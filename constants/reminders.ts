@@ -1,3 +1,4 @@
+import type { ReminderAnswer } from '@/types/notifications.types';
 import type { ReminderKind } from '@/types/records.types';
 
 export const REMINDER_NAMES: Record<ReminderKind, string> = {
@@ -9,5 +10,11 @@ export const REMINDER_NAMES: Record<ReminderKind, string> = {
 };
 
 export const REMINDER_KINDS = Object.keys(REMINDER_NAMES) as ReminderKind[];
+
+/** The buttons of a reminder that rings at its task's end. */
+export const REMINDER_BUTTONS: { answer: ReminderAnswer; title: string }[] = [
+  { answer: 'done', title: 'Done' },
+  { answer: 'oneMoreDay', title: 'One more day' },
+];
 
 export const DEFAULT_REMINDER_TIME = '09:00';

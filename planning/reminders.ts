@@ -52,10 +52,13 @@ function daysAwayText(days: number): string {
   return days > 0 ? `in ${countText(days, 'day')}` : `${countText(-days, 'day')} ago`;
 }
 
-function occasionText({ task, reminder: { kind }, day }: DatedReminder): string {
-  const isAboutEnd =
-    task.isMilestone || kind === 'end' || kind === 'dayBeforeEnd' || day > task.start;
-  return isAboutEnd
+function isAboutEnd({ task, reminder: { kind }, day }: DatedReminder): boolean {
+  return task.isMilestone || kind === 'end' || kind === 'dayBeforeEnd' || day > task.start;
+}
+
+function occasionText(dated: DatedReminder): string {
+  const { task, day } = dated;
+  return isAboutEnd(dated)
     ? `Due ${daysAwayText(task.end - day)}`
     : `Starts ${daysAwayText(task.start - day)}`;
 }
@@ -67,6 +70,7 @@ function notificationFor(dated: DatedReminder): ReminderNotification {
     fireAt: fireTime(task, reminder),
     title: task.name,
     body: `${occasionText(dated)} · ${project.settings.name}`,
+    isAnswerable: isAboutEnd(dated) && dated.day >= task.end,
     projectId: project.id,
     taskId: task.id,
   };

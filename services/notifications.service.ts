@@ -2,10 +2,13 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 
+import { REMINDER_BUTTONS } from '@/constants/reminders';
 import { exactAlarms } from '@/services/exactAlarms.service';
 import type { Notifier } from '@/types/notifications.types';
+import { logError } from '@/utils/log';
 
 const CHANNEL_ID = 'reminders';
+const ANSWERABLE_CATEGORY = 'taskDue';
 
 const targetSchema = z.object({ projectId: z.string(), taskId: z.string() });
 
@@ -15,6 +18,16 @@ async function makeChannel() {
     name: 'Task reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+async function makeButtons() {
+  const actions = REMINDER_BUTTONS.map(({ answer, title }) => ({
+    identifier: answer,
+    buttonTitle: title,
+    // The types call this the default, but iOS opens the app only when it is given.
+    options: { opensAppToForeground: true },
+  }));
+  await Notifications.setNotificationCategoryAsync(ANSWERABLE_CATEGORY, actions);
 }
 
 export function createNotifier(): Notifier {
@@ -31,6 +44,7 @@ export function createNotifier(): Notifier {
         }),
       });
       await makeChannel();
+      await makeButtons();
     },
 
     async permission() {
@@ -57,11 +71,17 @@ export function createNotifier(): Notifier {
       }));
     },
 
-    async schedule({ id, fireAt, title, body, projectId, taskId }) {
+    async schedule({ id, fireAt, title, body, isAnswerable, projectId, taskId }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         // iOS keeps a date as an interval, so only the data can say later when it fires.
-        content: { title, body, sound: true, data: { projectId, taskId, fireAt } },
+        content: {
+          title,
+          body,
+          sound: true,
+          data: { projectId, taskId, fireAt },
+          ...(isAnswerable && { categoryIdentifier: ANSWERABLE_CATEGORY }),
+        },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: fireAt,
@@ -75,8 +95,22 @@ export function createNotifier(): Notifier {
     watchTaps(listener) {
       function report(response: Notifications.NotificationResponse) {
         Notifications.clearLastNotificationResponse();
-        const target = targetSchema.safeParse(response.notification.request.content.data);
-        if (target.success) listener(target.data);
+        const { identifier, content } = response.notification.request;
+        const target = targetSchema.safeParse(content.data);
+        if (!target.success) return;
+        const answer = REMINDER_BUTTONS.find(
+          (each) => each.answer === response.actionIdentifier,
+        )?.answer;
+        if (!answer) return listener(target.data);
+
+        // Android takes a notification away after a tap on it, but not after a tap on its button.
+        Notifications.dismissNotificationAsync(identifier).catch((error) =>
+          logError('reminder dismissal', error),
+        );
+        listener({
+          ...target.data,
+          button: { answer, ringId: `${identifier}@${content.data?.fireAt}` },
+        });
       }
 
       const subscription = Notifications.addNotificationResponseReceivedListener(report);

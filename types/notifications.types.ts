@@ -7,6 +7,13 @@ export interface NotificationTarget {
   taskId: string;
 }
 
+export type ReminderAnswer = 'done' | 'oneMoreDay';
+
+export interface NotificationTap extends NotificationTarget {
+  /** There when one of the notification's buttons was tapped. The same tap can be reported twice. */
+  button?: { answer: ReminderAnswer; ringId: string };
+}
+
 export interface PendingNotification {
   id: string;
   /** Milliseconds since 1970. */
@@ -16,10 +23,12 @@ export interface PendingNotification {
 export interface ReminderNotification extends PendingNotification, NotificationTarget {
   title: string;
   body: string;
+  /** Whether it has a button for each answer. */
+  isAnswerable: boolean;
 }
 
 export interface Notifier {
-  /** Makes the Android channel, and lets notifications show while the app is open. */
+  /** Makes the Android channel and the buttons, and lets notifications show while the app is open. */
   prepare(): Promise<void>;
   permission(): Promise<NotificationPermission>;
   /** Resolves once the user has answered, or at once when the system will not ask. */
@@ -34,5 +43,5 @@ export interface Notifier {
   schedule(notification: ReminderNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Reports the tap that launched the app, then each later one. Returns a way to stop. */
-  watchTaps(listener: (target: NotificationTarget) => void): () => void;
+  watchTaps(listener: (tap: NotificationTap) => void): () => void;
 }

@@ -4,6 +4,7 @@ import type { Notifier } from '@/types/notifications.types';
 /**
  * A browser cannot schedule notifications, so they are only held. With `?notifications=denied` the
  * prompt is refused, and the banner's link stands in for allowing them in system settings.
+ * In the console, `ringReminder().press('done')` answers the soonest, as does `'oneMoreDay'`.
  */
 export function createBrowserNotifier(): Notifier {
   const isDenied = new URLSearchParams(location.search).get('notifications') === 'denied';
@@ -12,6 +13,7 @@ export function createBrowserNotifier(): Notifier {
     answer: 'denied',
     ringsOnTime: !isDenied,
   });
+  Object.assign(globalThis, { ringReminder: notifier.ring });
 
   return {
     ...notifier,

@@ -1,7 +1,9 @@
 import type {
   NotificationPermission,
+  NotificationTap,
   NotificationTarget,
   Notifier,
+  ReminderAnswer,
   ReminderNotification,
 } from '@/types/notifications.types';
 
@@ -20,15 +22,24 @@ export function createFakeNotifier({
 }: Options = {}) {
   const held = new Map<string, ReminderNotification>();
   const calls: ('request' | 'openSettings' | 'pending' | 'schedule' | 'cancel')[] = [];
-  const listeners = new Set<(target: NotificationTarget) => void>();
-  const unheardTaps: NotificationTarget[] = [];
+  const listeners = new Set<(tap: NotificationTap) => void>();
+  let unheardTaps: NotificationTap[] = [];
   const lateIds = new Set<string>();
   let promptsLeft = 2;
   let failuresLeft = 0;
 
+  /** What is pending, soonest first. */
+  const scheduled = () => [...held.values()].sort((a, b) => a.fireAt - b.fireAt);
+
   function callScheduler(call: 'pending' | 'schedule' | 'cancel') {
     calls.push(call);
     if (failuresLeft-- > 0) throw new Error('The scheduler failed');
+  }
+
+  /** Of the taps before anything listens, the system keeps only the last. */
+  function deliver(...reports: NotificationTap[]) {
+    if (listeners.size === 0) unheardTaps = reports;
+    for (const tap of reports) listeners.forEach((listener) => listener(tap));
   }
 
   const notifier: Notifier = {
@@ -58,7 +69,7 @@ export function createFakeNotifier({
     },
     watchTaps(listener) {
       listeners.add(listener);
-      for (const target of unheardTaps.splice(0)) listener(target);
+      for (const tap of unheardTaps.splice(0)) listener(tap);
       return () => listeners.delete(listener);
     },
   };
@@ -66,8 +77,7 @@ export function createFakeNotifier({
   return {
     ...notifier,
     calls,
-    /** What is pending, soonest first. */
-    scheduled: () => [...held.values()].sort((a, b) => a.fireAt - b.fireAt),
+    scheduled,
     /** What is pending and was scheduled before ringing on time was allowed. */
     late: () => [...held.values()].filter(({ id }) => lateIds.has(id)),
     /** As the user would in system settings. */
@@ -78,9 +88,21 @@ export function createFakeNotifier({
       failuresLeft = count;
     },
     /** A tap before anything listens is the one that launches the app. */
-    tap({ projectId, taskId }: NotificationTarget) {
-      if (listeners.size === 0) unheardTaps.push({ projectId, taskId });
-      listeners.forEach((listener) => listener({ projectId, taskId }));
+    tap: ({ projectId, taskId }: NotificationTarget) => deliver({ projectId, taskId }),
+    /**
+     * Rings the soonest notification. Its buttons can be pressed again and again, as on Android
+     * until it is dismissed, and each press is reported twice, as one can be during a launch.
+     */
+    ring() {
+      const [{ id, fireAt, isAnswerable, projectId, taskId }] = scheduled();
+      held.delete(id);
+      return {
+        press(answer: ReminderAnswer) {
+          if (!isAnswerable) throw new Error('This notification has no buttons');
+          const tap = { projectId, taskId, button: { answer, ringId: `${id}@${fireAt}` } };
+          deliver(tap, { ...tap });
+        },
+      };
     },
   };
 }

@@ -60,3 +60,11 @@ test('the soonest come first across projects', () => {
 
   expect(wanted.map(({ id }) => id)).toEqual(['Shed:same', 'Loft:same']);
 });
+
+test.each([
+  ['end', true],
+  ['dayBeforeEnd', false],
+  ['start', false],
+] as const)('whether a reminder of the kind "%s" can be answered is %s', (kind, isAnswerable) => {
+  expect(wantedFor({ kind }, tiling)).toMatchObject([{ isAnswerable }]);
+});

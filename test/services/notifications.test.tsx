@@ -11,11 +11,13 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(async () => {}),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -28,15 +30,24 @@ const FIRE_AT = Date.parse('2027-05-09T09:00Z');
 
 const aRequest = (data: object) =>
   ({ identifier: 'Kitchen:1', content: { data } }) as Notifications.NotificationRequest;
-const aTap = (data: object) =>
-  ({ notification: { request: aRequest(data) } }) as Notifications.NotificationResponse;
+const aTap = (data: object, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') =>
+  ({
+    actionIdentifier,
+    notification: { request: aRequest(data) },
+  }) as Notifications.NotificationResponse;
 
 beforeEach(() => void jest.clearAllMocks());
 
 test('a reminder is scheduled for a date on the channel, under its own id', async () => {
   const text = { title: 'Paint', body: 'Starts tomorrow · Kitchen' };
 
-  await createNotifier().schedule({ id: 'Kitchen:1', fireAt: FIRE_AT, ...text, ...TARGET });
+  await createNotifier().schedule({
+    id: 'Kitchen:1',
+    fireAt: FIRE_AT,
+    isAnswerable: false,
+    ...text,
+    ...TARGET,
+  });
 
   expect(expo.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'Kitchen:1',
@@ -117,4 +128,37 @@ test('a later tap is reported when it names a task', () => {
   deliver(aTap(TARGET));
 
   expect(open.mock.calls).toEqual([[TARGET]]);
+});
+
+test('an answerable reminder gets two buttons that open the app', async () => {
+  const notifier = createNotifier();
+  await notifier.prepare();
+
+  await notifier.schedule({
+    id: '1',
+    fireAt: FIRE_AT,
+    title: '',
+    body: '',
+    isAnswerable: true,
+    ...TARGET,
+  });
+
+  const [[{ content }]] = expo.scheduleNotificationAsync.mock.calls;
+  const options = { opensAppToForeground: true };
+  expect(expo.setNotificationCategoryAsync).toHaveBeenCalledWith(content.categoryIdentifier, [
+    { identifier: 'done', buttonTitle: 'Done', options },
+    { identifier: 'oneMoreDay', buttonTitle: 'One more day', options },
+  ]);
+});
+
+test('a button is reported with its ring, and its notification is taken away', () => {
+  expo.getLastNotificationResponse.mockReturnValueOnce(aTap({ ...TARGET, fireAt: 7 }, 'done'));
+  const hear = jest.fn();
+
+  createNotifier().watchTaps(hear);
+
+  expect(hear.mock.calls).toEqual([
+    [{ ...TARGET, button: { answer: 'done', ringId: 'Kitchen:1@7' } }],
+  ]);
+  expect(expo.dismissNotificationAsync).toHaveBeenCalledWith('Kitchen:1');
 });
