@@ -54,6 +54,16 @@ const ASPECTS = {
 export type AspectOf<Kind extends RecordKind> = string &
   (typeof ASPECTS)[Kind][keyof (typeof ASPECTS)[Kind]];
 
+function fieldsByAspect(aspects: Record<string, string>): Record<string, string[]> {
+  const fields: Record<string, string[]> = {};
+  for (const [field, aspect] of Object.entries(aspects)) (fields[aspect] ??= []).push(field);
+  return fields;
+}
+
+const FIELDS = Object.fromEntries(
+  Object.entries(ASPECTS).map(([kind, aspects]) => [kind, fieldsByAspect(aspects)]),
+);
+
 type Values = Stamped & Record<string, unknown>;
 
 /** The aspects in which two versions of a record differ. */
@@ -61,11 +71,12 @@ export function changedAspects(kind: RecordKind, before: Stamped, after: Stamped
   const aspects: Record<string, string> = ASPECTS[kind];
   const changed: string[] = [];
   if (before === after) return changed;
-  for (const field in aspects) {
+  for (const field in after) {
     const old = (before as Values)[field];
     const current = (after as Values)[field];
-    if (old === current || changed.includes(aspects[field]) || isEqual(old, current)) continue;
-    changed.push(aspects[field]);
+    if (old === current) continue;
+    const aspect = aspects[field];
+    if (aspect && !changed.includes(aspect) && !isEqual(old, current)) changed.push(aspect);
   }
   return changed;
 }
@@ -91,16 +102,13 @@ export function withAspects<T extends Stamped>(
   source: Stamped,
   taken: readonly string[],
 ): T {
-  const aspects: Record<string, string> = ASPECTS[kind];
   const result = { ...record };
-  for (const field in aspects) {
-    if (taken.includes(aspects[field])) (result as Values)[field] = (source as Values)[field];
+  for (const aspect of taken) {
+    for (const field of FIELDS[kind][aspect]) (result as Values)[field] = (source as Values)[field];
   }
   return result;
 }
 
 export function valuesOf(kind: RecordKind, record: Stamped, aspect: string): unknown[] {
-  return Object.entries(ASPECTS[kind])
-    .filter(([, owner]) => owner === aspect)
-    .map(([field]) => (record as Values)[field]);
+  return FIELDS[kind][aspect].map((field) => (record as Values)[field]);
 }

@@ -60,16 +60,13 @@ export function replaceRecords<T extends Identified>(
 ): T[] {
   if (replacements.size === 0) return records;
   const waiting = new Map(replacements);
-  const result: T[] = [];
-  let index = 0;
-  while (index < records.length && waiting.size > 0) {
-    const record = records[index++];
-    const replacement = waiting.get(record.id);
-    if (!waiting.delete(record.id)) result.push(record);
-    else if (replacement) result.push(replacement);
+  const result: (T | undefined)[] = records.slice();
+  for (let index = 0; index < records.length && waiting.size > 0; index++) {
+    const { id } = records[index];
+    if (waiting.delete(id)) result[index] = replacements.get(id);
   }
-  const added = [...waiting.values()].filter((record) => record !== undefined);
-  return result.concat(records.slice(index), added);
+  for (const added of waiting.values()) result.push(added);
+  return result.includes(undefined) ? result.filter((record) => !!record) : (result as T[]);
 }
 
 /** Puts records back exactly as they were before some changes. */
