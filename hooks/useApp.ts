@@ -1,6 +1,8 @@
 import { createContext, useContext } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createStores, type Stores } from '@/stores/appStores';
+import type { Sample } from '@/stores/sample';
 import type { Services } from '@/types/services.types';
 import { createDateText, type DateText } from '@/utils/dateText';
 
@@ -8,6 +10,8 @@ import { createDateText, type DateText } from '@/utils/dateText';
 export interface Runtime {
   services: Services;
   stores: Stores;
+  /** Null until the sample plan has been opened. */
+  sample: StoreApi<Sample | null>;
   dateText: DateText;
   /** For each sheet that is asking something, who is waiting for the answer. */
   askers: Map<string, (answer: unknown) => void>;
@@ -18,6 +22,7 @@ export function createRuntime(services: Services): Runtime {
   return {
     services,
     stores: createStores(services),
+    sample: createStore<Sample | null>(() => null),
     dateText: createDateText(locale, uses24HourClock),
     askers: new Map(),
   };

@@ -25,6 +25,8 @@ export interface ProjectsNeeds {
   device: Pick<Device, 'now' | 'newId'>;
   currentTier(): Tier;
   calendarFor(settings: ProjectSettings): WorkCalendar;
+  /** A rule for edits besides those of the tier. */
+  refuseAlso?(outcome: EditOutcome): Refusal | null;
 }
 
 export type EditResult = EditOutcome | { refusal: Refusal };
@@ -61,7 +63,12 @@ export function newestFirst(a: ProjectSummary, b: ProjectSummary): number {
   return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 }
 
-export function createProjectsStore({ device, currentTier, calendarFor }: ProjectsNeeds) {
+export function createProjectsStore({
+  device,
+  currentTier,
+  calendarFor,
+  refuseAlso,
+}: ProjectsNeeds) {
   return createStore<ProjectsState>((set, get) => {
     const historyOf = (projectId: string) => get().histories[projectId] ?? NO_HISTORY;
     const othersThan = (projectId: string) => get().summaries.filter(({ id }) => id !== projectId);
@@ -134,7 +141,8 @@ export function createProjectsStore({ device, currentTier, calendarFor }: Projec
         }
         if (outcome.project === project) return outcome;
 
-        const refusal = (edit.isRestoring ? refuseRestoring : refuseEdit)(currentTier(), outcome);
+        const refuse = edit.isRestoring ? refuseRestoring : refuseEdit;
+        const refusal = refuse(currentTier(), outcome) ?? refuseAlso?.(outcome);
         if (refusal) return { refusal };
         const history = historyOf(projectId);
         commit(outcome.project, {

@@ -6,6 +6,7 @@ import { Page } from '@/components/layout/Page';
 import { ProjectList } from '@/components/project/ProjectList';
 import { ProjectPane } from '@/components/project/ProjectPane';
 import { WithProject } from '@/components/project/WithProject';
+import { SAMPLE_ID } from '@/constants/samplePlan';
 import { SIZE } from '@/constants/theme';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useIncoming } from '@/hooks/useIncoming';
@@ -21,7 +22,8 @@ export function ProjectsScreen({ route, navigation }: ScreenProps<'Projects'>) {
     routes.some(({ name }) => name === 'Project'),
   );
   const summaries = useSummaries();
-  const chosenId = summaries.find(({ id }) => id === route.params?.projectId)?.id;
+  const openableIds = summaries.length > 0 ? summaries.map(({ id }) => id) : [SAMPLE_ID];
+  const chosenId = openableIds.find((id) => id === route.params?.projectId);
   const openId = hasTwoPanes && !isUnderProject ? (chosenId ?? summaries.at(0)?.id) : undefined;
   // This screen is always mounted, under whatever else is open.
   useIncoming();

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProjectCard } from '@/components/project/ProjectCard';
 import { RecoveryRows } from '@/components/project/RecoveryRows';
 import { UnreadableNotices } from '@/components/project/StorageNotices';
+import { TrySampleButton } from '@/components/sample/TrySampleButton';
 import { TodayCard } from '@/components/today/TodayCard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BlankSlate } from '@/components/ui/BlankSlate';
@@ -45,6 +46,7 @@ export function ProjectList({ openId }: ProjectListProps) {
       detail="A renovation, an event or a launch: lay out the tasks, then drag them into shape."
     >
       <ActionButton label="Create your first project" onPress={startNew} />
+      <TrySampleButton />
     </BlankSlate>
   );
   const footer = (

@@ -6,11 +6,13 @@ import { SyncNotice } from '@/components/drive/SyncNotice';
 import { OverrunNotice } from '@/components/project/OverrunNotice';
 import { SaveNotice } from '@/components/project/StorageNotices';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
+import { SampleHint } from '@/components/sample/SampleHint';
 import { HolidayNotice } from '@/components/settings/HolidayNotice';
 import { LateHolidaysNotice } from '@/components/settings/LateHolidaysNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { Notice, NoticeDock } from '@/components/ui/Notice';
+import { SAMPLE_ID } from '@/constants/samplePlan';
 import { SPACE } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -59,6 +61,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
           <ActionButton look="link" label="Cancel" onPress={stopLinking} />
         </Notice>
       )}
+      {project.id === SAMPLE_ID && <SampleHint />}
       <SaveNotice />
       <OverrunNotice project={project} />
       <SyncNotice project={project} onlyWhenStuck />

@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { SampleScope } from '@/components/sample/SampleScope';
 import { Working } from '@/components/ui/Working';
+import { SAMPLE_ID } from '@/constants/samplePlan';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { ProjectContext } from '@/hooks/useProject';
@@ -13,7 +15,12 @@ interface WithProjectProps {
 }
 
 /** Shows its children once their project has been read, and closes the route if it is gone. */
-export function WithProject({ projectId, children }: WithProjectProps) {
+export function WithProject(props: WithProjectProps) {
+  const loaded = <LoadedProject {...props} />;
+  return props.projectId === SAMPLE_ID ? <SampleScope>{loaded}</SampleScope> : loaded;
+}
+
+function LoadedProject({ projectId, children }: WithProjectProps) {
   const { projects, loading } = useStores();
   const project = useStore(projects, (state) => state.loaded[projectId]);
   const isListed = useStore(projects, (state) =>

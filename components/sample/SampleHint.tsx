@@ -1,0 +1,92 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import type { IconName } from '@/constants/icons';
+import { useRuntime } from '@/hooks/useApp';
+import { useToday } from '@/hooks/useDateText';
+import { useEditing } from '@/hooks/useEditing';
+import { useProject } from '@/hooks/useProject';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { countPulledIn, pullIn } from '@/planning/edits/pullIn';
+import { shiftTasks } from '@/planning/edits/shift';
+import { byId } from '@/planning/records';
+import { triedIn } from '@/planning/sample';
+
+const DELAY_DAYS = 5;
+
+interface Hint {
+  icon: IconName;
+  title: string;
+  detail: string;
+  /** The button does what the hint asks for, so that nothing needs dragging. */
+  action: string;
+  onPress(): unknown;
+}
+
+function useHint(): Hint {
+  const project = useProject();
+  const { sample, stores } = useRuntime();
+  const { edit } = useEditing(project.id);
+  const { startNew } = useProjectActions();
+  const today = useToday();
+  const deliveryId = useStore(sample, (state) => state?.deliveryId ?? '');
+  const steps = useStore(stores.projects, (state) => state.histories[project.id].undo);
+  const { hasPushed, hasPulledIn } = triedIn(steps);
+  const delivery = byId(project.tasks).get(deliveryId);
+  const shiftDelivery = (days: number) => edit(shiftTasks(({ id }) => id === deliveryId, days));
+
+  if (hasPulledIn || !delivery) {
+    return {
+      icon: 'check',
+      title: 'Now plan your own',
+      detail: 'It is free to start. Tasks that move each other come with Pro.',
+      action: 'New project',
+      onPress: startNew,
+    };
+  }
+  if (!hasPushed) {
+    return {
+      icon: 'shift',
+      title: 'The delivery is delayed',
+      detail: `Hold the diamond of “${delivery.name}”, then drag it to the right.`,
+      action: 'Show me',
+      onPress: () => shiftDelivery(DELAY_DAYS),
+    };
+  }
+  const pull = pullIn([deliveryId], today);
+  if (countPulledIn(stores.projects.getState().preview(project, pull)) === 0) {
+    return {
+      icon: 'undo',
+      title: 'The rest moved with it',
+      detail: 'Good news: it can come sooner after all. Drag the delivery back.',
+      action: 'Show me',
+      onPress: () => shiftDelivery(-DELAY_DAYS),
+    };
+  }
+  return {
+    icon: 'pullIn',
+    title: 'Win the time back',
+    detail: 'Tap Pull in, just above or in the menu of the delivery.',
+    action: 'Show me',
+    onPress: () => edit(pull),
+  };
+}
+
+/** Leads through a delay and back, one hint at a time, and then to a project of one's own. */
+export function SampleHint() {
+  const { icon, title, detail, action, onPress } = useHint();
+  useEffect(() => {
+    // Android reads a notice out by itself.
+    if (Platform.OS !== 'ios') return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(`${title}. ${detail}`, { queue: true });
+  }, [title, detail]);
+
+  return (
+    <Notice icon={icon} tone="action" title={title} detail={detail}>
+      <ActionButton look="link" label={action} onPress={onPress} />
+    </Notice>
+  );
+}
