@@ -52,6 +52,7 @@ export function writeCsv(project: Project, calendar: WorkCalendar, locale: strin
       // The space keeps a spreadsheet from taking "1,234" for one number.
       predecessors.join(', '),
       task.notes,
+      task.people.join(', '),
     ].map((cell) => printable(String(cell)));
   }
 
@@ -67,6 +68,7 @@ export function writeCsv(project: Project, calendar: WorkCalendar, locale: strin
     'Milestone',
     'Predecessors',
     'Notes',
+    'People',
   ];
   const data = rows.map((row) =>
     isPhaseRow(row) ? ['', '', printable(row.phase.name)] : cellsOf(row),

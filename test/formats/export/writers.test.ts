@@ -11,13 +11,18 @@ describe('CSV', () => {
     expect(
       writeCsv(projectWith({ name: 'Dig', end: '2027-05-04', progress: 40 }), EVERY_DAY, 'en-GB'),
     ).toBe(
-      '\ufeffTask ID,Task name,Phase,Start,End,Duration (days),Progress,Milestone,Predecessors,Notes\r\n' +
-        '1,Dig,,2027-05-03,2027-05-04,2,40%,No,,\r\n',
+      '\ufeffTask ID,Task name,Phase,Start,End,Duration (days),Progress,Milestone,Predecessors,Notes,People\r\n' +
+        '1,Dig,,2027-05-03,2027-05-04,2,40%,No,,,\r\n',
     );
   });
 
   test('uses semicolons where the comma is the decimal mark', () => {
     expect(writeCsv(projectWith({ name: 'Dig' }), EVERY_DAY, 'de-DE')).toContain('1;Dig;');
+  });
+
+  test('lists a task’s people in one cell, as text', () => {
+    const project = projectWith({ people: ['=Jo', '田中'] });
+    expect(writeCsv(project, EVERY_DAY, 'en')).toContain(`,"'=Jo, 田中"\r\n`);
   });
 
   test.each(['=SUM(A1)', '+1', '-2', '@Jo', '=A1\nmore'])('keeps %j as text', (notes) => {
