@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { ImageViewerScreen } from '@/app/screens/ImageViewerScreen';
+import { PeopleScreen } from '@/app/screens/PeopleScreen';
 import { ProjectScreen } from '@/app/screens/ProjectScreen';
 import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
 import { TodayScreen } from '@/app/screens/TodayScreen';
@@ -25,6 +26,7 @@ import { ImportPreviewSheet } from '@/app/sheets/ImportPreviewSheet';
 import { ImportSheet } from '@/app/sheets/ImportSheet';
 import { JoinSheet } from '@/app/sheets/JoinSheet';
 import { NewProjectSheet } from '@/app/sheets/NewProjectSheet';
+import { PersonSheet } from '@/app/sheets/PersonSheet';
 import { PhaseEditorSheet } from '@/app/sheets/PhaseEditorSheet';
 import { PhaseMenuSheet } from '@/app/sheets/PhaseMenuSheet';
 import { PickPredecessorSheet } from '@/app/sheets/PickPredecessorSheet';
@@ -33,6 +35,7 @@ import { ProjectMenuSheet } from '@/app/sheets/ProjectMenuSheet';
 import { ProjectSettingsSheet } from '@/app/sheets/ProjectSettingsSheet';
 import { QuickAddSheet } from '@/app/sheets/QuickAddSheet';
 import { RecentlyDeletedSheet } from '@/app/sheets/RecentlyDeletedSheet';
+import { RenamePersonSheet } from '@/app/sheets/RenamePersonSheet';
 import { RenameProjectSheet } from '@/app/sheets/RenameProjectSheet';
 import { ShareSheet } from '@/app/sheets/ShareSheet';
 import { ShiftPlanSheet } from '@/app/sheets/ShiftPlanSheet';
@@ -41,6 +44,7 @@ import { TaskMenuSheet } from '@/app/sheets/TaskMenuSheet';
 import { TemplatesSheet } from '@/app/sheets/TemplatesSheet';
 import { UpgradeSheet } from '@/app/sheets/UpgradeSheet';
 import { ViewMenuSheet } from '@/app/sheets/ViewMenuSheet';
+import { WhoSheet } from '@/app/sheets/WhoSheet';
 import { WithProject } from '@/components/project/WithProject';
 import type { Routes } from '@/constants/routes';
 import { usePalette } from '@/hooks/useTheme';
@@ -81,6 +85,7 @@ export function Navigator() {
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="Today" component={TodayScreen} />
+        <Stack.Screen name="People" component={PeopleScreen} />
         <Stack.Group screenOptions={SHEET} screenLayout={sheetLayout}>
           <Stack.Screen name="Backup" component={BackupSheet} />
           <Stack.Screen name="CalendarChange" component={CalendarChangeSheet} />
@@ -98,6 +103,7 @@ export function Navigator() {
           <Stack.Screen name="ImportPreview" component={ImportPreviewSheet} />
           <Stack.Screen name="Join" component={JoinSheet} />
           <Stack.Screen name="NewProject" component={NewProjectSheet} />
+          <Stack.Screen name="Person" component={PersonSheet} />
           <Stack.Screen name="PhaseEditor" component={PhaseEditorSheet} />
           <Stack.Screen name="PhaseMenu" component={PhaseMenuSheet} />
           <Stack.Screen name="PickPredecessor" component={PickPredecessorSheet} />
@@ -106,6 +112,7 @@ export function Navigator() {
           <Stack.Screen name="ProjectSettings" component={ProjectSettingsSheet} />
           <Stack.Screen name="QuickAdd" component={QuickAddSheet} />
           <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedSheet} />
+          <Stack.Screen name="RenamePerson" component={RenamePersonSheet} />
           <Stack.Screen name="RenameProject" component={RenameProjectSheet} />
           <Stack.Screen name="Share" component={ShareSheet} />
           <Stack.Screen name="ShiftPlan" component={ShiftPlanSheet} />
@@ -114,6 +121,7 @@ export function Navigator() {
           <Stack.Screen name="Templates" component={TemplatesSheet} />
           <Stack.Screen name="Upgrade" component={UpgradeSheet} />
           <Stack.Screen name="ViewMenu" component={ViewMenuSheet} />
+          <Stack.Screen name="Who" component={WhoSheet} />
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
         </Stack.Group>
       </Stack.Navigator>

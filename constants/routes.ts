@@ -1,5 +1,6 @@
 import type { Feature } from '@/constants/features';
 import type { CalendarEffect, Span } from '@/types/calendar.types';
+import type { PeopleChange } from '@/types/people.types';
 
 interface InProject {
   projectId: string;
@@ -19,6 +20,7 @@ export type Routes = {
   Projects: Partial<InProject> | undefined;
   Project: InProject;
   Today: undefined;
+  People: undefined;
   /** Without a `projectId` it covers every project. */
   CatchUp: InProject | undefined;
 
@@ -53,6 +55,11 @@ export type Routes = {
   PhaseMenu: InProject & { phaseId: string };
   DeletePhase: InProject & { phaseId: string };
 
+  /** The people who are on all of the tasks in question, and those who are on only some. */
+  Who: { onAll: string[]; onSome: string[] };
+  Person: { person: string };
+  RenamePerson: { person: string };
+
   ImageViewer: InProject & { imageId: string };
 
   Share: InProject;
@@ -72,4 +79,5 @@ export interface Answers {
   CalendarChange: 'durations' | 'dates';
   PickPredecessor: string;
   Upgrade: true;
+  Who: PeopleChange;
 }

@@ -1,3 +1,4 @@
+import { useClashWarning } from '@/hooks/people/useSchedules';
 import { useStores } from '@/hooks/useApp';
 import { useReveal } from '@/hooks/useProject';
 import { useShowRefusal } from '@/hooks/useUpgrade';
@@ -24,7 +25,8 @@ export function useEditingOfAny() {
   const stores = useStores();
   const showRefusal = useShowRefusal();
   const reveal = useReveal();
-  return (projectId: string) => createEditing(projectId, stores, showRefusal, reveal);
+  const clashWarning = useClashWarning();
+  return (projectId: string) => createEditing(projectId, stores, showRefusal, reveal, clashWarning);
 }
 
 function createEditing(
@@ -32,6 +34,7 @@ function createEditing(
   { projects, messages, views, today }: Stores,
   showRefusal: ReturnType<typeof useShowRefusal>,
   reveal: ReturnType<typeof useReveal>,
+  clashWarning: ReturnType<typeof useClashWarning>,
 ) {
   const tell = (text: string, actions?: Pick<Toast, 'undo' | 'offer'>) =>
     messages.getState().say(text, { projectId, isAboutEdit: true, ...actions });
@@ -53,13 +56,18 @@ function createEditing(
     if (rowId) reveal(projectId, rowId);
   }
 
+  function withClash(news: string | null | undefined, outcome: EditOutcome): string {
+    return [news, clashWarning(outcome)].filter(Boolean).join('\n');
+  }
+
   function step(direction: 'undo' | 'redo') {
     const result = projects.getState()[direction](projectId);
     if (!wentThrough(result, () => step(direction))) return;
     goToResult(result, true);
-    const text = result.isPartial
+    const news = result.isPartial
       ? 'What someone else has changed since stays as it is.'
       : describeUnseen(result);
+    const text = withClash(news, result);
     if (text) tell(text);
   }
 
@@ -89,7 +97,7 @@ function createEditing(
     if (!wentThrough(result, () => edit(change, announcement, onDone))) return false;
     goToResult(result, announcement !== undefined);
     const hasChanged = countChanges(result.changes) > 0;
-    const text = describePushes(result) ?? (hasChanged && announcement);
+    const text = withClash(describePushes(result) ?? (hasChanged ? announcement : null), result);
     const room = pullInAfter(result);
     if (text) tell(text, { undo: hasChanged ? undo : undefined, offer: room?.offer });
     else if (room) tell(room.text, { offer: room.offer });

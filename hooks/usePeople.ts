@@ -3,14 +3,21 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useStores } from '@/hooks/useApp';
 import { initialsAmong, initialsOf } from '@/planning/people/initials';
+import { booksPeople } from '@/planning/people/jobs';
 import { alphabetical, distinctPeople, peopleOn, personKey } from '@/planning/people/names';
 import type { ProjectsState } from '@/stores/projects.store';
+import type { Project } from '@/types/project.types';
 import { memoize } from '@/utils/memoize';
 
 type Loaded = ProjectsState['loaded'];
 
-const namesIn = memoize((loaded: Loaded) =>
-  alphabetical(distinctPeople(Object.values(loaded).flatMap(({ tasks }) => peopleOn(tasks)))),
+function peopleIn(projects: Project[]): string[] {
+  return alphabetical(distinctPeople(projects.flatMap(({ tasks }) => peopleOn(tasks))));
+}
+
+const namesIn = memoize((loaded: Loaded) => peopleIn(Object.values(loaded)));
+const activeNamesIn = memoize((loaded: Loaded) =>
+  peopleIn(Object.values(loaded).filter(booksPeople)),
 );
 const initialsIn = memoize((loaded: Loaded) => initialsAmong(namesIn(loaded)));
 
@@ -19,6 +26,14 @@ export function useKnownPeople(): string[] {
   return useStore(
     useStores().projects,
     useShallow((state) => namesIn(state.loaded)),
+  );
+}
+
+/** The same, less those who are only in archived projects. */
+export function useActivePeople(): string[] {
+  return useStore(
+    useStores().projects,
+    useShallow((state) => activeNamesIn(state.loaded)),
   );
 }
 

@@ -75,6 +75,10 @@ export function isSameSpan(a: Span, b: Span): boolean {
   return a.start === b.start && a.end === b.end;
 }
 
+export function overlaps(a: Span, b: Span): boolean {
+  return a.start <= b.end && b.start <= a.end;
+}
+
 /** Joins neighbouring days into spans. */
 export function runsOf(days: readonly Day[]): Span[] {
   const runs: Span[] = [];

@@ -71,6 +71,7 @@ export function describeTask(
     task.isFixed && 'fixed date',
     overrun > 0 && overrunText(overrun),
     isCritical && 'critical',
+    ...task.people,
   ];
   return facts.filter(Boolean).join(', ');
 }

@@ -1,4 +1,5 @@
 import type { Day, Span } from '@/types/calendar.types';
+import type { PersonFilter } from '@/types/people.types';
 import type {
   Baseline,
   ChecklistItem,
@@ -43,6 +44,8 @@ export interface Project {
 
   // The rest belongs to this device: it is never sent or merged.
   collapsedPhaseIds: string[];
+  /** It is not stored, so a launch always shows every task. */
+  personFilter?: PersonFilter;
   awaitedHolidays: AwaitedHolidays | null;
   drive: DriveState | null;
   conflicts: Conflict[];

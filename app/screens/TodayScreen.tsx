@@ -3,15 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { CatchUpPill } from '@/components/catchUp/CatchUpPill';
 import { Page } from '@/components/layout/Page';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { PersonChips } from '@/components/people/PersonChips';
 import { AgendaList } from '@/components/today/AgendaList';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Label } from '@/components/ui/Label';
-import { Line, fill } from '@/components/ui/Line';
 import { Working } from '@/components/ui/Working';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useAgenda } from '@/hooks/useAgenda';
-import { useClose } from '@/hooks/useAppNavigation';
+import { useStores } from '@/hooks/useApp';
 import { useDateText, useToday } from '@/hooks/useDateText';
+import { useActivePeople } from '@/hooks/usePeople';
+import { filterFor } from '@/planning/people/filter';
+import { distinctPeople } from '@/planning/people/names';
+import type { PersonFilter } from '@/types/people.types';
 
 export function TodayScreen() {
   // A ticked task keeps its place, so that the next row does not slide under the finger.
@@ -19,25 +22,32 @@ export function TodayScreen() {
   const agenda = useAgenda(tickedIds);
   const dates = useDateText();
   const today = useToday();
-  const close = useClose();
+  const { projects } = useStores();
+  const [filter, setFilter] = useState<PersonFilter>();
+  // The chosen person keeps a chip when their last task is handed on.
+  const people = distinctPeople([...useActivePeople(), filter?.person ?? '']);
+
+  function showTasksOf(person: string | undefined) {
+    setFilter(person ? filterFor(person, Object.values(projects.getState().loaded)) : undefined);
+  }
 
   return (
     <Page>
       <View style={styles.column}>
-        <Line gap={0} style={styles.header}>
-          <GlyphButton icon="back" label="Back" onPress={close} />
-          <View style={fill}>
-            <Label role="heading" kind="page" isChrome>
-              Today
-            </Label>
-            <Label kind="control" ink="muted" isChrome>
-              {dates.headline(today)}
-            </Label>
-          </View>
+        <PageHeader title="Today" subtitle={dates.headline(today)}>
           {agenda && <CatchUpPill style={styles.pill} />}
-        </Line>
+        </PageHeader>
+        {people.length > 0 && (
+          <View style={styles.chips}>
+            <PersonChips people={people} chosen={filter?.person} onChoose={showTasksOf} />
+          </View>
+        )}
         {agenda ? (
-          <AgendaList agenda={agenda} onTick={(id) => setTickedIds([...tickedIds, id])} />
+          <AgendaList
+            agenda={agenda}
+            filter={filter}
+            onTick={(id) => setTickedIds([...tickedIds, id])}
+          />
         ) : (
           <Working label="Reading your projects…" />
         )}
@@ -49,5 +59,5 @@ export function TodayScreen() {
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   pill: { marginRight: SPACE.inset },
-  header: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+  chips: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 });

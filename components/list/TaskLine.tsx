@@ -1,5 +1,6 @@
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
+import { Avatars } from '@/components/people/Avatar';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { Meter } from '@/components/ui/Meter';
@@ -80,6 +81,7 @@ export function TaskLine({
           {task.name}
         </Label>
         {!hasLargeText && warning}
+        <Avatars names={task.people} size="small" />
       </Line>
       <Line>
         <View style={[fill, styles.facts]}>

@@ -8,6 +8,8 @@ import { CORNER, SPACE } from '@/constants/theme';
 import { useTaskStates } from '@/hooks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
 import { mostPressingFirst, type Agenda, type AgendaEntry } from '@/planning/agenda';
+import { showsTask } from '@/planning/people/filter';
+import type { PersonFilter } from '@/types/people.types';
 
 const GROUPS = [
   { key: 'overdue', title: 'Overdue' },
@@ -18,15 +20,17 @@ const GROUPS = [
 
 interface AgendaListProps {
   agenda: Agenda;
+  filter: PersonFilter | undefined;
   onTick(taskId: string): void;
 }
 
-export function AgendaList({ agenda, onTick }: AgendaListProps) {
+export function AgendaList({ agenda, filter, onTick }: AgendaListProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isShown = ({ task }: AgendaEntry) => !filter || showsTask(filter, task);
   const sections = GROUPS.map((group) => ({
     ...group,
-    data: mostPressingFirst(agenda[group.key], group.key),
+    data: mostPressingFirst(agenda[group.key].filter(isShown), group.key),
   })).filter(({ data }) => data.length > 0);
 
   if (sections.length === 0) {
