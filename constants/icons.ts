@@ -4,6 +4,7 @@ import type { SFSymbol } from 'expo-symbols';
 /** Each icon as an SF Symbol for iOS and as a Material icon for Android. */
 export const ICONS = {
   add: ['plus', 'add'],
+  addFolder: ['folder.badge.plus', 'create-new-folder'],
   back: ['chevron.left', 'chevron-left'],
   backup: ['archivebox', 'inventory-2'],
   baseline: ['flag', 'outlined-flag'],
@@ -12,6 +13,7 @@ export const ICONS = {
   check: ['checkmark', 'check'],
   clock: ['clock', 'schedule'],
   close: ['xmark', 'close'],
+  colour: ['paintpalette', 'palette'],
   copy: ['doc.on.doc', 'content-copy'],
   critical: ['bolt', 'bolt'],
   delete: ['trash', 'delete-outline'],
@@ -36,6 +38,7 @@ export const ICONS = {
   quickAdd: ['text.badge.plus', 'playlist-add'],
   redo: ['arrow.uturn.forward', 'redo'],
   search: ['magnifyingglass', 'search'],
+  select: ['checkmark.circle', 'check-circle-outline'],
   settings: ['slider.horizontal.3', 'tune'],
   share: ['square.and.arrow.up', 'share'],
   shift: ['arrow.left.and.right', 'swap-horiz'],

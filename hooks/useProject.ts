@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useApp';
 import { byId } from '@/planning/records';
-import { rowsOf, withTaskInSight, type Row } from '@/planning/rows';
+import { rowsOf, withRowInSight, type Row } from '@/planning/rows';
 import { viewOf, type View } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
 
@@ -36,7 +36,7 @@ export function useReveal() {
   const { projects, views } = useStores();
   return (projectId: string, rowId: string, view?: Partial<View>) => {
     const project = projects.getState().loaded[projectId];
-    const opened = withTaskInSight(project, rowId);
+    const opened = withRowInSight(project, rowId);
     if (opened !== project) projects.getState().put(opened);
     const showsNoRows = viewOf(views.getState(), projectId).mode === 'images';
     views.getState().change(projectId, {

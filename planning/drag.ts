@@ -4,6 +4,7 @@ import { overallSpan } from '@/planning/days';
 import { shiftBetween, shiftTasksBy } from '@/planning/edits/shift';
 import { updateTask } from '@/planning/edits/tasks';
 import type { Target } from '@/planning/geometry/hitTest';
+import { tasksIn } from '@/planning/outline';
 import { dragSpan, type Grip } from '@/planning/snapping';
 import { summarize } from '@/planning/summary';
 import type { Span } from '@/types/calendar.types';
@@ -31,7 +32,8 @@ export function dropEdit({ id, shape, from, to }: Drag): Edit {
   return (project, tools) => {
     if (shape === 'phase') {
       const shift = shiftBetween(tools.calendar, from.start, to.start);
-      return shiftTasksBy((task) => task.phaseId === id, shift)(project, tools);
+      const carried = new Set(tasksIn(project, id));
+      return shiftTasksBy((task) => carried.has(task), shift)(project, tools);
     }
     // Asked again, because a sync may have made the task a milestone while it was in the hand.
     const end = project.tasks.find((task) => task.id === id)?.isMilestone ? to.start : to.end;
@@ -57,9 +59,10 @@ export function previewDrop(project: Project, drag: Drag, tools: EditTools): Dra
   const dropped = applyEdit(project, dropEdit(drag), context);
   const landings = new Map<string, Task>();
   for (const { after } of dropped.changes.tasks) if (after) landings.set(after.id, after);
-  const carried = dropped.project.tasks.filter(
-    ({ id, phaseId }) => id === drag.id || phaseId === drag.id,
-  );
+  const carried =
+    drag.shape === 'phase'
+      ? tasksIn(dropped.project, drag.id)
+      : dropped.project.tasks.filter(({ id }) => id === drag.id);
   const endOf = (version: Project) => summarize(version).span?.end ?? 0;
   return {
     landing: overallSpan(carried) ?? drag.to,

@@ -1,6 +1,7 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import { spanFrom } from '@/planning/calendar';
-import { blankTask } from '@/planning/records';
+import { isTask, itemsInOrder, withContents } from '@/planning/outline';
+import { blankTask, byId } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { EditTools } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
@@ -13,14 +14,18 @@ export function placementAfter(task: Task): Placement {
   return { start: task.end + 1, phaseId: task.phaseId, colour: task.colour };
 }
 
-/** The task that a new one follows: its phase's last, or the plan's last while the phase is empty. */
-export function lastTaskIn({ tasks }: Project, phaseId: string | null): Task | undefined {
-  return tasks.findLast((task) => task.phaseId === phaseId) ?? tasks.at(-1);
+/** The task that a new one follows: the last at or above the end of its phase, or of the plan. */
+export function lastTaskIn(project: Project, phaseId: string | null): Task | undefined {
+  const items = itemsInOrder(project);
+  const phase = byId(project.phases).get(phaseId ?? '');
+  const end = phase ? items.indexOf(phase) + withContents(project, [phase]).length : items.length;
+  return items.slice(0, end).findLast(isTask);
 }
 
 /** At the end of a phase, or of the whole plan, and not in the past. */
 export function placementAtEnd(project: Project, today: Day, givenPhaseId?: string): Placement {
-  const phaseId = givenPhaseId ?? project.phases.at(-1)?.id ?? null;
+  const bottom = itemsInOrder(project).at(-1);
+  const phaseId = givenPhaseId ?? (bottom && isTask(bottom) ? bottom.phaseId : bottom?.id) ?? null;
   const last = lastTaskIn(project, phaseId);
   if (!last) return { start: today, phaseId, colour: DEFAULT_COLOUR };
   return { start: Math.max(today, last.end + 1), phaseId, colour: last.colour };

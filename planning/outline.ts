@@ -2,6 +2,7 @@ import { inOrder, orderAt } from '@/planning/ordering';
 import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { Phase, Task } from '@/types/records.types';
+import { countText } from '@/utils/countText';
 import { groupBy } from '@/utils/groupBy';
 import { memoize } from '@/utils/memoize';
 
@@ -11,6 +12,9 @@ import { memoize } from '@/utils/memoize';
 export type Outline = Pick<Project, 'tasks' | 'phases'>;
 
 export type OutlineItem = Task | Phase;
+
+/** As much of a task, a phase or a row as tells where it stands. */
+export type Member = Pick<OutlineItem, 'id' | 'phaseId'>;
 
 export function isTask(item: OutlineItem): item is Task {
   return 'start' in item;
@@ -25,12 +29,12 @@ export function itemById({ tasks, phases }: Outline, id: string): OutlineItem | 
 }
 
 /** An item whose phase is missing stands at the top level. */
-export function phaseOf({ phases }: Pick<Outline, 'phases'>, item: OutlineItem): Phase | undefined {
+export function phaseOf({ phases }: Pick<Outline, 'phases'>, item: Member): Phase | undefined {
   return item.phaseId === null ? undefined : byId(phases).get(item.phaseId);
 }
 
 /** The phases around an item, from the nearest outwards. */
-export function ancestorsOf(outline: Pick<Outline, 'phases'>, item: OutlineItem): Phase[] {
+export function ancestorsOf(outline: Pick<Outline, 'phases'>, item: Member): Phase[] {
   const ancestors: Phase[] = [];
   for (let phase = phaseOf(outline, item); phase; phase = phaseOf(outline, phase)) {
     ancestors.push(phase);
@@ -88,9 +92,20 @@ export const tasksInOrder = perOutline((outline) =>
   outline.phases.length === 0 ? outline.tasks : itemsInOrder(outline).filter(isTask),
 );
 
-/** A phase's tasks at any depth. */
+/** All that is inside a phase, at any depth. */
+export function contentsOf(outline: Outline, phaseId: string): OutlineItem[] {
+  return withContents(outline, childrenOf(outline, phaseId));
+}
+
 export function tasksIn(outline: Outline, phaseId: string): Task[] {
-  return withContents(outline, childrenOf(outline, phaseId)).filter(isTask);
+  return contentsOf(outline, phaseId).filter(isTask);
+}
+
+/** The items with some ids from top to bottom, less any that stands inside another of them. */
+export function outermostOf(outline: Outline, ids: Iterable<string>): OutlineItem[] {
+  const wanted = new Set(ids);
+  const reached = withContents(outline, childrenOf(outline, null), ({ id }) => !wanted.has(id));
+  return reached.filter(({ id }) => wanted.has(id));
 }
 
 const NO_TASKS: Task[] = [];
@@ -104,7 +119,7 @@ const depthsByPhase = memoize((phases: Phase[]) => {
 });
 
 /** How many phases are around an item. */
-export function depthOf({ phases }: Pick<Outline, 'phases'>, item: Pick<Task, 'phaseId'>): number {
+export function depthOf({ phases }: Pick<Outline, 'phases'>, item: Member): number {
   return depthsByPhase(phases).get(item.phaseId) ?? 0;
 }
 
@@ -112,4 +127,19 @@ export function depthOf({ phases }: Pick<Outline, 'phases'>, item: Pick<Task, 'p
 export function numberedOutline(items: readonly OutlineItem[]): Outline {
   const numbered = items.map((item, place) => ({ ...item, order: orderAt(place) }));
   return { tasks: numbered.filter(isTask), phases: numbered.filter(isPhase) };
+}
+
+/** The two nearest phases around an item, such as "Upstairs › Snagging". */
+export function pathText(outline: Pick<Outline, 'phases'>, item: Member): string | undefined {
+  const phase = phaseOf(outline, item);
+  const outer = phase && phaseOf(outline, phase);
+  return outer ? `${outer.name} › ${phase.name}` : phase?.name;
+}
+
+/** Such as "5 tasks and 2 phases". */
+export function itemsText(items: readonly OutlineItem[]): string {
+  const phases = items.filter(isPhase).length;
+  const tasks = items.length - phases;
+  const counts = [tasks > 0 && countText(tasks, 'task'), phases > 0 && countText(phases, 'phase')];
+  return counts.filter(Boolean).join(' and ');
 }

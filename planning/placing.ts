@@ -5,6 +5,7 @@ import {
   isPhase,
   isTask,
   phaseOf,
+  type Member,
   type Outline,
   type OutlineItem,
 } from '@/planning/outline';
@@ -18,13 +19,13 @@ export interface Place {
   index: number;
 }
 
-export function placeBefore(outline: Outline, item: OutlineItem): Place {
+export function placeBefore(outline: Outline, item: Member): Place {
   const phaseId = phaseOf(outline, item)?.id ?? null;
   return { phaseId, index: childrenOf(outline, phaseId).findIndex(({ id }) => id === item.id) };
 }
 
 /** For a phase, that is after all that is inside it. */
-export function placeAfter(outline: Outline, item: OutlineItem): Place {
+export function placeAfter(outline: Outline, item: Member): Place {
   const { phaseId, index } = placeBefore(outline, item);
   return { phaseId, index: index + 1 };
 }
@@ -44,28 +45,37 @@ export function withItems(project: Project, items: OutlineItem[]): Project {
   };
 }
 
+/** The records that `putAt` stores, for an edit that puts items at several places at once. */
+export function placedAt(
+  outline: Outline,
+  { phaseId, index }: Place,
+  items: OutlineItem[],
+  deviceId: string,
+): OutlineItem[] {
+  const given = byId(items);
+  const isStaying = ({ id }: OutlineItem) => !given.has(id);
+  const siblings = childrenOf(outline, phaseId);
+  const staying = siblings.filter(isStaying);
+  const gap = siblings.slice(0, index).filter(isStaying).length;
+
+  const groups = groupBy(items, (item) => (given.has(item.phaseId ?? '') ? item.phaseId : phaseId));
+  return [...groups].flatMap(([parentId, group]) => {
+    const members = group.map((item) => ({ ...item, phaseId: parentId }));
+    return parentId === phaseId
+      ? insertInOrder(staying, gap, members, deviceId)
+      : insertInOrder([], 0, members, deviceId);
+  });
+}
+
 /**
  * Puts tasks and phases, new or already in the plan, at a place in the order given. One whose
  * `phaseId` names another of them goes inside that one.
  */
 export function putAt(
   project: Project,
-  { phaseId, index }: Place,
+  place: Place,
   items: OutlineItem[],
   deviceId: string,
 ): Project {
-  const given = byId(items);
-  const isStaying = ({ id }: OutlineItem) => !given.has(id);
-  const siblings = childrenOf(project, phaseId);
-  const staying = siblings.filter(isStaying);
-  const gap = siblings.slice(0, index).filter(isStaying).length;
-
-  const groups = groupBy(items, (item) => (given.has(item.phaseId ?? '') ? item.phaseId : phaseId));
-  const placed = [...groups].flatMap(([parentId, group]) => {
-    const members = group.map((item) => ({ ...item, phaseId: parentId }));
-    return parentId === phaseId
-      ? insertInOrder(staying, gap, members, deviceId)
-      : insertInOrder([], 0, members, deviceId);
-  });
-  return withItems(project, placed);
+  return withItems(project, placedAt(project, place, items, deviceId));
 }

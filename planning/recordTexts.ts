@@ -2,7 +2,8 @@ import { TASK_COLOURS } from '@/constants/taskColours';
 import type { AspectOf } from '@/planning/aspects';
 import { overallSpan, startOfWeek } from '@/planning/days';
 import { gapOf } from '@/planning/gaps';
-import { byId, latestVersion, taskIdsOf } from '@/planning/records';
+import { childrenOf, phaseOf, type OutlineItem } from '@/planning/outline';
+import { latestVersion, taskIdsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, RecordsByKind, Reminder, ReminderKind } from '@/types/records.types';
 import { countText, gapText } from '@/utils/countText';
@@ -35,14 +36,19 @@ const colourText = (hex: string) => TASK_COLOURS.find(({ light }) => light === h
 
 function positionText<Row extends { id: string; order: string }>(
   row: Row,
-  rows: Row[],
-  isSibling: (other: Row) => boolean,
+  siblings: Row[],
   nameOf: (other: Row) => string,
 ): string {
-  const above = rows.findLast(
-    (other) => other.order < row.order && other.id !== row.id && isSibling(other),
-  );
+  const above = siblings.findLast((other) => other.order < row.order && other.id !== row.id);
   return above ? `After "${nameOf(above)}"` : 'First';
+}
+
+function placeTexts(item: OutlineItem, project: Project): Texts {
+  const siblings = childrenOf(project, phaseOf(project, item)?.id ?? null);
+  return {
+    Phase: phaseOf(project, item)?.name ?? 'None',
+    Position: positionText(item, siblings, ({ name }) => name),
+  };
 }
 
 function reminderDayText({ kind, customOffsetDays: days }: Reminder): string {
@@ -79,9 +85,7 @@ const WRITERS: { [Kind in RecordKind]: Record<AspectOf<Kind>, Writer<Kind>> } = 
   },
   phases: {
     name: ({ name }) => ({ Name: name }),
-    place: (phase, { phases }) => ({
-      Position: positionText(phase, phases, Boolean, ({ name }) => name),
-    }),
+    place: placeTexts,
   },
   tasks: {
     name: ({ name }) => ({ Name: name }),
@@ -95,15 +99,7 @@ const WRITERS: { [Kind in RecordKind]: Record<AspectOf<Kind>, Writer<Kind>> } = 
     colour: ({ colour }) => ({ Colour: colourText(colour) }),
     notes: ({ notes }) => ({ Notes: notes || 'None' }),
     people: ({ people }) => ({ Who: listText(people) }),
-    place: (task, { phases, tasks }) => ({
-      Phase: byId(phases).get(task.phaseId ?? '')?.name ?? 'None',
-      Position: positionText(
-        task,
-        tasks,
-        ({ phaseId }) => phaseId === task.phaseId,
-        ({ name }) => name,
-      ),
-    }),
+    place: placeTexts,
   },
   checklist: {
     text: ({ text }) => ({ Text: text }),
@@ -111,8 +107,7 @@ const WRITERS: { [Kind in RecordKind]: Record<AspectOf<Kind>, Writer<Kind>> } = 
     place: (item, { checklist }) => ({
       Position: positionText(
         item,
-        checklist,
-        ({ taskId }) => taskId === item.taskId,
+        checklist.filter(({ taskId }) => taskId === item.taskId),
         ({ text }) => text,
       ),
     }),

@@ -1,5 +1,6 @@
 import { diffProjects, replaceRecords } from '@/planning/changes';
 import { withoutRepeatsOrLoops } from '@/planning/loops';
+import { withoutPhaseLoops } from '@/planning/phaseLoops';
 import {
   RECORD_KINDS,
   hasItsTasks,
@@ -7,14 +8,16 @@ import {
   withRecords,
   withoutOrphans,
 } from '@/planning/records';
+import { withContentsInPlace } from '@/planning/removedPhases';
 import { NOBODY, lastEditTime } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
-import type { Stamped, Tombstone } from '@/types/records.types';
+import type { Phase, Stamped, Tombstone } from '@/types/records.types';
 
 /**
  * Makes records that came together in a merge, an Undo or an import fit each other. What belongs to
  * a task comes and goes with it, and of repeated or looping dependencies the last in the list is
- * dropped. All that is taken out is in the tombstones. No date moves.
+ * dropped. All that is taken out is in the tombstones. The contents of a removed phase stay where
+ * it stood, and no phase is left inside itself. No date moves.
  *
  * `sound` is the project before, if there was one: dependencies as they were there need no check.
  */
@@ -34,6 +37,13 @@ export function repair(project: Project, sound?: Project): Project {
     if (records.size > 0) for (const { id } of recordsOf(whole, kind)) records.delete(id);
     whole = withRecords(whole, kind, replaceRecords(recordsOf(whole, kind), records));
   }
+
+  const formerPhases = project.tombstones.flatMap(({ kind, record }) =>
+    kind === 'phases' && record ? (record as Phase) : [],
+  );
+  whole = withoutPhaseLoops(
+    withContentsInPlace(whole, [...(sound?.phases ?? []), ...formerPhases]),
+  );
 
   const repaired = withoutOrphans(whole);
   if (repaired.dependencies !== sound?.dependencies) {

@@ -7,6 +7,7 @@ import {
   itemsInOrder,
   perOutline,
   withContents,
+  type Member,
   type Outline,
 } from '@/planning/outline';
 import { percentOf, workOf, type Work } from '@/planning/progress';
@@ -82,7 +83,7 @@ export function rowsOf(outline: Outline, collapsedPhaseIds: readonly string[] = 
 }
 
 /** Opens every phase that hides a row. */
-export function withTaskInSight(project: Project, rowId: string): Project {
+export function withRowInSight(project: Project, rowId: string): Project {
   const item = itemById(project, rowId);
   const around = byId(item ? ancestorsOf(project, item) : []);
   const collapsedPhaseIds = keepWhere(project.collapsedPhaseIds, (id) => !around.has(id));
@@ -95,4 +96,11 @@ export function togglePhase(project: Project, phaseId: string): Project {
   const collapsed = new Set(project.collapsedPhaseIds);
   if (!collapsed.delete(phaseId)) collapsed.add(phaseId);
   return { ...project, collapsedPhaseIds: [...collapsed] };
+}
+
+/** The row at an index, or the phase that hides it once other phases are collapsed. */
+export function rowInPlaceOf(before: Project, index: number, after: Project): Member | undefined {
+  const row = rowsOf(before, before.collapsedPhaseIds).at(index);
+  const collapsed = new Set(after.collapsedPhaseIds);
+  return (row && ancestorsOf(after, row).findLast(({ id }) => collapsed.has(id))) ?? row;
 }

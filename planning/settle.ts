@@ -4,6 +4,7 @@ import { isSameSpan } from '@/planning/days';
 import { inOrder } from '@/planning/ordering';
 import { withChecklistProgress } from '@/planning/progress';
 import { isPushable, pushTasks } from '@/planning/pushing';
+import { withContentsInPlace } from '@/planning/removedPhases';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Changes } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
@@ -33,9 +34,15 @@ export function tidy(project: Project): Project {
   });
 }
 
+/** Rows leave a phase that the changes removed, and return to one that they brought back. */
+export function withPhasesFollowed(project: Project, { phases }: Changes): Project {
+  const formerPhases = phases.flatMap(({ before }) => before ?? []);
+  return phases.length > 0 ? withContentsInPlace(project, formerPhases) : project;
+}
+
 /** Brings about all that follows from changes that the project already holds. */
 export function settle(project: Project, changes: Changes, calendar: WorkCalendar): Project {
-  const tidied = tidy(project);
+  const tidied = tidy(withPhasesFollowed(project, changes));
   // A checklist can reopen a finished task, which must then wait for its predecessors again.
   const byChecklist = changes.checklist.length > 0 ? diffRecords(project.tasks, tidied.tasks) : [];
   const ids = rescheduledIds({ ...changes, tasks: changes.tasks.concat(byChecklist) });

@@ -1,4 +1,5 @@
 import { overallSpan } from '@/planning/days';
+import { tasksInOrder } from '@/planning/outline';
 import { overallProgress } from '@/planning/progress';
 import type { Day } from '@/types/calendar.types';
 import type { MiniatureBar, Project, ProjectSummary } from '@/types/project.types';
@@ -10,7 +11,7 @@ const MINIATURE_BARS = 16;
 const MOST_OVERDUE_COUNTED = 99;
 
 export const summarize = memoize((project: Project): ProjectSummary => {
-  const miniature = miniatureOf(project.tasks);
+  const miniature = miniatureOf(tasksInOrder(project));
   return {
     id: project.id,
     name: project.settings.name,

@@ -5,31 +5,40 @@ import { Label } from '@/components/ui/Label';
 import { useClose, useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
-import { deletePhase } from '@/planning/edits/phases';
-import { countText } from '@/utils/countText';
+import { deleteRows, removePhase } from '@/planning/edits/phases';
+import { contentsOf, isTask, itemsText } from '@/planning/outline';
+import { byId } from '@/planning/records';
+import type { Edit } from '@/types/edit.types';
 
 export function DeletePhaseSheet({ route }: ScreenProps<'DeletePhase'>) {
   const { projectId, phaseId } = route.params;
-  const { phases, tasks } = useProject();
+  const project = useProject();
   const { edit } = useEditing(projectId);
   const close = useClose();
   const closeThen = useCloseThen();
-  const phase = phases.find(({ id }) => id === phaseId);
-  const count = tasks.filter((task) => task.phaseId === phaseId).length;
-  const remove = (fate: 'keep' | 'delete') =>
-    closeThen(() => edit(deletePhase(phaseId, fate), 'Phase deleted'));
+  const phase = byId(project.phases).get(phaseId);
+  const contents = contentsOf(project, phaseId);
+  const isEmpty = contents.length === 0;
+  const kind = contents.some(isTask) ? 'tasks' : 'phases';
+  const deleteBy = (change: Edit) => closeThen(() => edit(change, 'Phase deleted'));
 
   if (!phase) return <Gone />;
   return (
     <Sheet title={`Delete “${phase.name}”?`}>
       <Label ink="muted">
-        {count > 0 ? `Should its ${countText(count, 'task')} go too?` : 'It has no tasks.'}
+        {isEmpty ? 'It has no tasks.' : `Should its ${itemsText(contents)} go too?`}
       </Label>
-      {count > 0 && <ActionButton look="plain" label="Keep the tasks" onPress={remove('keep')} />}
+      {!isEmpty && (
+        <ActionButton
+          look="plain"
+          label={`Keep the ${kind}`}
+          onPress={deleteBy(removePhase(phaseId))}
+        />
+      )}
       <ActionButton
         look="danger"
-        label={count > 0 ? 'Delete the tasks too' : 'Delete'}
-        onPress={remove('delete')}
+        label={isEmpty ? 'Delete' : `Delete the ${kind} too`}
+        onPress={deleteBy(deleteRows([phaseId]))}
       />
       <ActionButton look="link" label="Cancel" onPress={close} />
     </Sheet>

@@ -9,10 +9,13 @@ import { NoMatches, SearchField } from '@/components/ui/SearchField';
 import { TierTag } from '@/components/ui/TierTag';
 import { SPACE } from '@/constants/theme';
 import { useClose } from '@/hooks/useAppNavigation';
+import { NO_PHASE } from '@/hooks/useChoosePhase';
 import { useProject, useReveal } from '@/hooks/useProject';
 import { useTaskStates } from '@/hooks/useTaskStates';
 import { useGate } from '@/hooks/useTier';
 import { findTasks, type Search } from '@/planning/find';
+import { pathText, phaseOf, tasksInOrder } from '@/planning/outline';
+import type { Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 const EVERYTHING: Search = { query: '', notDone: false, late: false, milestones: false };
@@ -25,13 +28,22 @@ export function FindSheet() {
   const close = useClose();
   const [search, setSearch] = useState(EVERYTHING);
   const shownSearch = useDeferredValue(search);
-  const found = findTasks(project.tasks, shownSearch, (task) => stateOf(task).lateness !== null);
+  const found = findTasks(
+    tasksInOrder(project),
+    shownSearch,
+    (task) => stateOf(task).lateness !== null,
+  );
   const toggle = (filter: Exclude<keyof Search, 'query'>) =>
     setSearch({ ...search, [filter]: !search[filter] });
 
   function show(taskId: string) {
     reveal(project.id, taskId, { mode: 'gantt' });
     close();
+  }
+
+  function headingOf(task: Task, previous: Task | undefined) {
+    const isSamePhase = phaseOf(project, task) === (previous && phaseOf(project, previous));
+    return isSamePhase ? undefined : (pathText(project, task) ?? NO_PHASE.label);
   }
 
   return (
@@ -45,6 +57,7 @@ export function FindSheet() {
           <TaskLine task={task} {...stateOf(task)} onPress={() => show(task.id)} />
         </View>
       )}
+      headingOf={headingOf}
       whenEmpty={<NoMatches />}
     >
       <SearchField

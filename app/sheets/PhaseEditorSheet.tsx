@@ -7,45 +7,47 @@ import { fill } from '@/components/ui/Line';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { TextField } from '@/components/ui/TextField';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { useServices } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
-import { savePhase } from '@/planning/edits/phases';
+import { addPhase, savePhase } from '@/planning/edits/phases';
 import { nameProblem } from '@/planning/names';
+import { pathText, tasksInOrder } from '@/planning/outline';
 import { byId } from '@/planning/records';
 import { havingSeen } from '@/planning/stamping';
 import type { Task } from '@/types/records.types';
 
 export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
+  const { phaseId } = route.params;
   const project = useProject();
-  const { newId } = useServices().device;
   const { edit } = useEditing(project.id);
-  const phases = byId(project.phases);
-  const [id] = useState(() => route.params.phaseId ?? newId());
-  const [opened] = useState(phases.get(id)?.name ?? '');
+  const [opened] = useState(byId(project.phases).get(phaseId ?? ''));
   const [seen] = useState(project.seen);
-  const [name, setName] = useState(opened);
+  const [name, setName] = useState(opened?.name ?? '');
   const [membership, setMembership] = useState<ReadonlyMap<string, boolean>>(new Map());
   const [hasTried, setTried] = useState(false);
   const problem = nameProblem(name, TEXT_LIMITS.phaseName);
-  const leave = useDiscardGuard(name.trim() !== opened || membership.size > 0);
+  const leave = useDiscardGuard(name.trim() !== (opened?.name ?? '') || membership.size > 0);
 
   function save() {
     setTried(true);
-    const change = savePhase(id, { opened, typed: name.trim() }, membership);
+    const memberIds = [...membership.keys()].filter((id) => membership.get(id));
+    const change = opened
+      ? savePhase(opened, name.trim(), membership)
+      : addPhase(name.trim(), memberIds);
     if (!problem && edit(havingSeen(seen, change))) leave();
   }
 
   function rowFor(task: Task) {
-    const isMember = membership.get(task.id) ?? task.phaseId === id;
-    const other = isMember || task.phaseId === id ? undefined : phases.get(task.phaseId ?? '');
+    const wasMember = task.phaseId === phaseId;
+    const isMember = membership.get(task.id) ?? wasMember;
+    const other = isMember || wasMember ? undefined : pathText(project, task);
     return (
       <MenuRow
         role="checkbox"
         label={task.name}
-        detail={other && `In ${other.name}`}
+        detail={other && `In ${other}`}
         isChosen={isMember}
         onPress={() => setMembership(new Map(membership).set(task.id, !isMember))}
       />
@@ -54,9 +56,9 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
 
   return (
     <ListSheet
-      title={route.params.phaseId ? 'Edit phase' : 'New phase'}
+      title={opened ? 'Edit phase' : 'New phase'}
       subtitle="Name it, and tap the tasks that belong to it"
-      items={project.tasks}
+      items={tasksInOrder(project)}
       keyOf={(task) => task.id}
       renderItem={rowFor}
       whenEmpty={
@@ -71,7 +73,7 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
       <TextField
         label="Name"
         placeholder="Phase name"
-        autoFocus={!route.params.phaseId}
+        autoFocus={!opened}
         enterKeyHint="done"
         value={name}
         error={hasTried ? problem : null}

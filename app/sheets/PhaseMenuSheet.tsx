@@ -1,4 +1,5 @@
 import { Sheet } from '@/components/layout/Sheet';
+import { MoveToPhaseRow } from '@/components/project/MoveToPhaseRow';
 import { Gone } from '@/components/project/WithProject';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
@@ -6,19 +7,27 @@ import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
 import { useRowActions } from '@/hooks/useRowActions';
-import { stepPhase } from '@/planning/edits/phases';
+import { duplicateRows } from '@/planning/edits/duplicate';
+import { stepPhase } from '@/planning/edits/reorder';
+import { childrenOf, pathText, phaseOf } from '@/planning/outline';
+import { byId } from '@/planning/records';
 
 export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) {
   const { projectId, phaseId } = route.params;
-  const { phases } = useProject();
+  const project = useProject();
   const { edit } = useEditing(projectId);
   const { addTask } = useRowActions(projectId);
   const closeThen = useCloseThen();
-  const index = phases.findIndex(({ id }) => id === phaseId);
+  const phase = byId(project.phases).get(phaseId);
 
-  if (index < 0) return <Gone />;
+  if (!phase) return <Gone />;
+  const siblings = childrenOf(project, phaseOf(project, phase)?.id ?? null);
+  const path = pathText(project, phase);
+  const step = (direction: -1 | 1) =>
+    closeThen(() => edit(stepPhase(phaseId, direction), `Moved “${phase.name}”`));
+
   return (
-    <Sheet title={phases[index].name}>
+    <Sheet title={phase.name} subtitle={path && `In ${path}`}>
       <Panel isFlush>
         <MenuRow
           icon="add"
@@ -30,26 +39,22 @@ export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) 
           label="Quick add"
           onPress={() => navigation.replace('QuickAdd', route.params)}
         />
+      </Panel>
+      <Panel isFlush>
         <MenuRow
           icon="edit"
           label="Edit phase"
           detail="Its name and its tasks"
           onPress={() => navigation.replace('PhaseEditor', route.params)}
         />
-        {index > 0 && (
-          <MenuRow
-            icon="up"
-            label="Move up"
-            onPress={closeThen(() => edit(stepPhase(phaseId, -1)))}
-          />
-        )}
-        {index < phases.length - 1 && (
-          <MenuRow
-            icon="down"
-            label="Move down"
-            onPress={closeThen(() => edit(stepPhase(phaseId, 1)))}
-          />
-        )}
+        <MenuRow
+          icon="copy"
+          label="Duplicate"
+          onPress={closeThen(() => edit(duplicateRows([phaseId]), 'Phase duplicated'))}
+        />
+        {siblings[0] !== phase && <MenuRow icon="up" label="Move up" onPress={step(-1)} />}
+        {siblings.at(-1) !== phase && <MenuRow icon="down" label="Move down" onPress={step(1)} />}
+        <MoveToPhaseRow item={phase} />
         <MenuRow
           icon="delete"
           label="Delete"

@@ -12,19 +12,20 @@ import { useSay } from '@/hooks/useSay';
 import { likelyPredecessors, matchingTasks } from '@/planning/find';
 import { downstreamIds } from '@/planning/graph';
 import { LOOP_MESSAGE } from '@/planning/loops';
+import { pathText, tasksInOrder } from '@/planning/outline';
 
 export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) {
   const { taskId, linkedIds } = route.params;
-  const { tasks, dependencies } = useProject();
+  const project = useProject();
   const say = useSay();
   const answer = useAnswer<'PickPredecessor'>();
   const dates = useDateText();
   const [query, setQuery] = useState('');
-  const candidates = likelyPredecessors(tasks, taskId, linkedIds);
+  const candidates = likelyPredecessors(tasksInOrder(project), taskId, linkedIds);
   const found = matchingTasks(candidates, useDeferredValue(query));
 
   function choose(id: string) {
-    if (downstreamIds(dependencies, taskId).has(id)) say(LOOP_MESSAGE);
+    if (downstreamIds(project.dependencies, taskId).has(id)) say(LOOP_MESSAGE);
     else answer(id);
   }
 
@@ -34,7 +35,11 @@ export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) 
       items={found}
       keyOf={({ id }) => id}
       renderItem={(task) => (
-        <MenuRow label={task.name} detail={dates.span(task)} onPress={() => choose(task.id)} />
+        <MenuRow
+          label={task.name}
+          detail={[dates.span(task), pathText(project, task)].filter(Boolean).join(' · ')}
+          onPress={() => choose(task.id)}
+        />
       )}
       whenEmpty={
         candidates.length > 0 ? (

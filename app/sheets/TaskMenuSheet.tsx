@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
+import { MoveToPhaseRow } from '@/components/project/MoveToPhaseRow';
 import { Gone } from '@/components/project/WithProject';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
@@ -11,10 +12,10 @@ import { useEditing } from '@/hooks/useEditing';
 import { usePickImages } from '@/hooks/usePickImages';
 import { useProject } from '@/hooks/useProject';
 import { useRowActions } from '@/hooks/useRowActions';
+import { duplicateRows } from '@/planning/edits/duplicate';
 import { addImages } from '@/planning/edits/images';
 import { countPulledIn, isDoneEarly, pullIn } from '@/planning/edits/pullIn';
 import { setDone } from '@/planning/edits/saveDraft';
-import { duplicateTask } from '@/planning/edits/tasks';
 import { countText } from '@/utils/countText';
 
 export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
@@ -61,8 +62,9 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
         <MenuRow
           icon="copy"
           label="Duplicate"
-          onPress={closeThen(() => edit(duplicateTask(taskId)))}
+          onPress={closeThen(() => edit(duplicateRows([taskId])))}
         />
+        <MoveToPhaseRow item={task} />
         <MenuRow
           icon="link"
           label="Add dependency"

@@ -1,22 +1,33 @@
 import { Sheet } from '@/components/layout/Sheet';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { Pair } from '@/components/ui/Pair';
 import { Panel } from '@/components/ui/Panel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { VIEW_MODES } from '@/constants/viewModes';
 import { useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import { useProject, useView } from '@/hooks/useProject';
-import type { View } from '@/stores/views.store';
+import { rowInPlaceOf } from '@/planning/rows';
+import { viewOf, type View } from '@/stores/views.store';
 
 export function ViewMenuSheet() {
-  const { id } = useProject();
-  const { views } = useStores();
+  const project = useProject();
+  const { id, phases } = project;
+  const { projects, views } = useStores();
   const close = useClose();
   const { mode, showsCriticalPath } = useView(id, (view) => view);
 
   function choose(fields: Partial<View>) {
     views.getState().change(id, fields);
     close();
+  }
+
+  function collapseOnly(collapsedPhaseIds: string[]) {
+    const { topRow } = viewOf(views.getState(), id);
+    const changed = { ...project, collapsedPhaseIds };
+    projects.getState().put(changed);
+    choose({ revealId: rowInPlaceOf(project, Math.round(topRow ?? 0), changed)?.id ?? null });
   }
 
   return (
@@ -32,6 +43,16 @@ export function ViewMenuSheet() {
           />
         ))}
       </Panel>
+      {phases.length > 0 && mode !== 'images' && (
+        <Pair>
+          <ActionButton
+            look="plain"
+            label="Collapse all"
+            onPress={() => collapseOnly(phases.map((phase) => phase.id))}
+          />
+          <ActionButton look="plain" label="Expand all" onPress={() => collapseOnly([])} />
+        </Pair>
+      )}
       <SwitchRow
         label="Critical path"
         detail="Highlight the tasks that decide the end date"

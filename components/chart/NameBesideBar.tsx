@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import type { NameProps } from '@/components/chart/NameCell';
 import { TaskMarks } from '@/components/chart/TaskMarks';
 import { rowAccess } from '@/components/chart/rowAccess';
 import { Glyph } from '@/components/ui/Glyph';
+import { IndentGuides } from '@/components/ui/IndentGuides';
 import { CHART } from '@/constants/chart';
 import { SPACE, TYPE } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/chart/useMeasuredWidth';
@@ -26,8 +27,8 @@ interface NameBesideBarProps extends NameProps {
 
 /** A row's name where there is no name column. The UI thread keeps it by its bar and in sight. */
 export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarProps) {
-  const { row, index, layout, lateness, landing, maxWidth, isSelected, shownDates, actions } =
-    props;
+  const { row, index, depth, phaseName, layout, lateness, actions } = props;
+  const { landing, maxWidth, isSelected, shownDates } = props;
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
   const { rowHeight, barHeight, narrowestBar, gridWidth, textScale } = layout;
@@ -46,30 +47,40 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
     };
   });
 
+  const place = { top: index * rowHeight, height: rowHeight };
   return (
-    <Animated.View
-      {...rowAccess(name, target, actions)}
-      aria-expanded={isPhase ? !row.isCollapsed : undefined}
-      onLayout={onLayout}
-      style={[styles.place, { top: index * rowHeight, height: rowHeight, maxWidth }, placed]}
-    >
-      {!isPhase && <TaskMarks {...props} task={row} />}
-      <Text
-        numberOfLines={rowHeight > 2.4 * CHART.nameLineHeight * textScale ? 2 : 1}
-        style={[
-          styles.name,
-          isPhase ? styles.phaseName : row.done && styles.doneName,
-          lateness && styles.lateName,
-        ]}
+    <>
+      {depth > 0 && (
+        <View style={[styles.guides, place]}>
+          <IndentGuides depth={depth} left={2} step={3} />
+        </View>
+      )}
+      <Animated.View
+        {...rowAccess(name, target, actions)}
+        aria-expanded={isPhase ? !row.isCollapsed : undefined}
+        accessibilityHint={phaseName && `In ${phaseName}`}
+        onLayout={onLayout}
+        style={[styles.place, place, { maxWidth }, placed]}
       >
-        {lateness === 'late' ? `${name} · late` : name}
-      </Text>
-      {isPhase && row.isCollapsed && <Glyph name="forward" size={16} ink="muted" />}
-    </Animated.View>
+        {!isPhase && <TaskMarks {...props} task={row} />}
+        <Text
+          numberOfLines={rowHeight > 2.4 * CHART.nameLineHeight * textScale ? 2 : 1}
+          style={[
+            styles.name,
+            isPhase ? styles.phaseName : row.done && styles.doneName,
+            lateness && styles.lateName,
+          ]}
+        >
+          {lateness === 'late' ? `${name} · late` : name}
+        </Text>
+        {isPhase && row.isCollapsed && <Glyph name="forward" size={16} ink="muted" />}
+      </Animated.View>
+    </>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
+  guides: { position: 'absolute', width: CHART.nameWidth, pointerEvents: 'none' },
   place: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
   name: {
     ...TYPE.small,

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 
 import { rowAccess } from '@/components/chart/rowAccess';
 import { Glyph } from '@/components/ui/Glyph';
+import { IndentGuides } from '@/components/ui/IndentGuides';
 import { CHART } from '@/constants/chart';
 import { CHROME_TEXT_SCALE, SPACE, TYPE } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
@@ -10,15 +11,21 @@ import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { targetOf } from '@/planning/geometry/hitTest';
 import type { Layout } from '@/planning/geometry/layout';
+import { indentOf } from '@/planning/indent';
 import { isPhaseRow, type Row } from '@/planning/rows';
 import type { TaskState } from '@/planning/taskState';
 import { spanText } from '@/utils/dateText';
 
 const DATES_HEIGHT = 20;
+const CHEVRON_SIZE = 18;
+const INDENT = 10;
 
 export interface NameProps extends TaskState {
   row: Row;
   index: number;
+  depth: number;
+  /** For screen readers, which cannot see the indent. */
+  phaseName: string | undefined;
   layout: Layout;
   actions: ChartActions;
 }
@@ -27,6 +34,8 @@ export interface NameProps extends TaskState {
 export const NameCell = memo(function NameCell({
   row,
   index,
+  depth,
+  phaseName,
   layout,
   lateness,
   actions,
@@ -37,6 +46,8 @@ export const NameCell = memo(function NameCell({
   const target = targetOf(row);
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
+  const indent = indentOf(depth, INDENT);
+  const paddingLeft = indent + (isPhase ? CHEVRON_SIZE : SPACE.inset);
   const linesOverDates = Math.floor(
     (rowHeight - DATES_HEIGHT) / (CHART.nameLineHeight * textScale),
   );
@@ -46,11 +57,13 @@ export const NameCell = memo(function NameCell({
       <View
         {...rowAccess(name, target, actions)}
         aria-expanded={isPhase ? !row.isCollapsed : undefined}
-        style={[styles.cell, isPhase && styles.phaseCell, { width: nameWidth }]}
+        accessibilityHint={phaseName && `In ${phaseName}`}
+        style={[styles.cell, isPhase && styles.phaseCell, { width: nameWidth, paddingLeft }]}
       >
+        {depth > 0 && <IndentGuides depth={depth} left={CHEVRON_SIZE / 2} step={INDENT} />}
         {isPhase && (
-          <View style={styles.disclosure}>
-            <Glyph name={row.isCollapsed ? 'forward' : 'down'} size={18} ink="muted" />
+          <View style={[styles.disclosure, { left: indent }]}>
+            <Glyph name={row.isCollapsed ? 'forward' : 'down'} size={CHEVRON_SIZE} ink="muted" />
           </View>
         )}
         <Text
@@ -86,11 +99,10 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     justifyContent: 'center',
     gap: 2,
-    paddingLeft: SPACE.md,
     paddingRight: SPACE.xs,
   },
-  phaseCell: { paddingLeft: SPACE.lg, backgroundColor: palette.page },
-  disclosure: { position: 'absolute', left: SPACE.xs },
+  phaseCell: { backgroundColor: palette.page },
+  disclosure: { position: 'absolute' },
   name: {
     ...TYPE.control,
     fontWeight: '600',

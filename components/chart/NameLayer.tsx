@@ -17,6 +17,7 @@ import { NEW_ROW } from '@/planning/geometry/hitTest';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import { roomForName } from '@/planning/geometry/names';
 import { slotOf } from '@/planning/geometry/viewport';
+import { depthOf, phaseOf } from '@/planning/outline';
 import { isPhaseRow, type Row } from '@/planning/rows';
 import type { TaskState } from '@/planning/taskState';
 import type { Task } from '@/types/records.types';
@@ -41,7 +42,7 @@ interface NameLayerProps {
 
 /** What stays in sight in each row, however the dates scroll: its name and its edge marker. */
 export function NameLayer({
-  plan: { rows, span },
+  plan: { rows, span, phases },
   firstRow,
   endRow,
   layout,
@@ -62,6 +63,8 @@ export function NameLayer({
     const shared = {
       row,
       index,
+      depth: depthOf({ phases }, row),
+      phaseName: phaseOf({ phases }, row)?.name,
       layout,
       actions,
       ...(isPhaseRow(row) ? NOTHING_AMISS : stateOf(row)),

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 
 import { SheetFrame, type SheetFrameProps } from '@/components/layout/SheetFrame';
+import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -11,6 +12,8 @@ interface ListSheetProps<Item> extends Pick<SheetFrameProps, 'title' | 'subtitle
   items: readonly Item[];
   keyOf(item: Item): string;
   renderItem(item: Item): ReactElement;
+  /** What stands above an item that begins a new group. */
+  headingOf?(item: Item, previous: Item | undefined): string | undefined;
   whenEmpty: ReactElement;
 }
 
@@ -20,10 +23,26 @@ export function ListSheet<Item>({
   items,
   keyOf,
   renderItem,
+  headingOf,
   whenEmpty,
   ...frame
 }: ListSheetProps<Item>) {
   const styles = useStyles();
+
+  function renderRow({ item, index }: ListRenderItemInfo<Item>) {
+    const heading = headingOf?.(item, items[index - 1]);
+    return (
+      <>
+        {heading && (
+          <Label role="heading" kind="tag" ink="muted" numberOfLines={1} style={styles.heading}>
+            {heading}
+          </Label>
+        )}
+        <View style={styles.item}>{renderItem(item)}</View>
+      </>
+    );
+  }
+
   return (
     <SheetFrame {...frame} isTall>
       {children && <View style={styles.controls}>{children}</View>}
@@ -33,7 +52,7 @@ export function ListSheet<Item>({
         <FlatList
           data={items}
           keyExtractor={keyOf}
-          renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+          renderItem={renderRow}
           initialNumToRender={14}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
@@ -53,6 +72,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.cards,
   },
   list: { borderTopWidth: 1, borderTopColor: palette.border },
+  heading: { paddingHorizontal: SPACE.md, paddingTop: SPACE.cards, paddingBottom: SPACE.xs },
   item: {
     paddingHorizontal: SPACE.xs,
     backgroundColor: palette.card,

@@ -11,16 +11,17 @@ import { useDateText } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { useRowActions } from '@/hooks/useRowActions';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { stepPhase } from '@/planning/edits/phases';
+import { stepPhase } from '@/planning/edits/reorder';
 import { type PhaseRow } from '@/planning/rows';
 
 interface PhaseHeadingProps {
   projectId: string;
   row: PhaseRow;
+  accessibilityHint?: string;
   style: StyleProp<ViewStyle>;
 }
 
-export function PhaseHeading({ projectId, row, style }: PhaseHeadingProps) {
+export function PhaseHeading({ projectId, row, accessibilityHint, style }: PhaseHeadingProps) {
   const dates = useDateText();
   const { edit } = useEditing(projectId);
   const { togglePhase, openPhaseMenu } = useRowActions(projectId);
@@ -31,6 +32,7 @@ export function PhaseHeading({ projectId, row, style }: PhaseHeadingProps) {
     <Line gap={0} style={style}>
       <Tappable
         aria-label={name}
+        accessibilityHint={accessibilityHint}
         aria-expanded={!row.isCollapsed}
         onPress={() => togglePhase(row.id)}
         onLongPress={() => openPhaseMenu(row.id)}

@@ -1,11 +1,12 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import { PhaseHeading } from '@/components/list/PhaseHeading';
 import { useTaskLineHeight } from '@/components/list/TaskLine';
 import { TaskRow } from '@/components/list/TaskRow';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { IndentGuides } from '@/components/ui/IndentGuides';
 import { ReorderGrip, useGripGesture } from '@/components/ui/ReorderGrip';
 import { SPACE } from '@/constants/theme';
 import { useEditing } from '@/hooks/useEditing';
@@ -15,10 +16,14 @@ import { useRowActions } from '@/hooks/useRowActions';
 import { useTaskStates } from '@/hooks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
 import { moveRow } from '@/planning/edits/reorder';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { indentOf } from '@/planning/indent';
+import { depthOf, phaseOf } from '@/planning/outline';
+import { isPhaseRow, type PhaseRow, type Row } from '@/planning/rows';
 import type { TaskState } from '@/planning/taskState';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
+
+const INDENT = SPACE.md;
 
 interface TaskListProps {
   project: Project;
@@ -43,20 +48,21 @@ export function TaskList({ project }: TaskListProps) {
   }
 
   function renderRow({ item }: { item: Row }) {
-    const indent = SPACE.xs;
-    if (isPhaseRow(item)) {
-      return (
-        <PhaseHeading projectId={project.id} row={item} style={{ height, paddingLeft: indent }} />
-      );
-    }
+    const shared = {
+      projectId: project.id,
+      height,
+      depth: depthOf(project, item),
+      phaseName: phaseOf(project, item)?.name,
+    };
     return (
-      <TaskItem
-        projectId={project.id}
-        task={item}
-        height={height}
-        indent={indent}
-        {...stateOf(item)}
-      />
+      <View>
+        {isPhaseRow(item) ? (
+          <PhaseItem row={item} {...shared} />
+        ) : (
+          <TaskItem task={item} {...shared} {...stateOf(item)} />
+        )}
+        <IndentGuides depth={shared.depth} left={INDENT} step={INDENT} />
+      </View>
     );
   }
 
@@ -71,7 +77,7 @@ export function TaskList({ project }: TaskListProps) {
       onReorder={drop}
       extraData={dropCount}
       initialNumToRender={16}
-      windowSize={3}
+      windowSize={5}
       ListFooterComponent={
         <ActionButton look="dashed" icon="add" label="New task" onPress={() => addTask()} />
       }
@@ -81,20 +87,40 @@ export function TaskList({ project }: TaskListProps) {
   );
 }
 
-interface TaskItemProps extends TaskState {
+interface ItemProps {
   projectId: string;
-  task: Task;
   height: number;
-  indent: number;
+  depth: number;
+  phaseName: string | undefined;
 }
 
-const TaskItem = memo(function TaskItem({ height, indent, ...row }: TaskItemProps) {
-  const { projectId, task } = row;
+/** A row's indent, and the words that stand for it with a screen reader. */
+function nestingOf({ height, depth, phaseName }: ItemProps) {
+  return {
+    style: { height, paddingLeft: SPACE.xs + indentOf(depth, INDENT) },
+    accessibilityHint: phaseName && `In ${phaseName}`,
+  };
+}
+
+const PhaseItem = memo(function PhaseItem({ row, ...item }: ItemProps & { row: PhaseRow }) {
+  return <PhaseHeading projectId={item.projectId} row={row} {...nestingOf(item)} />;
+});
+
+const TaskItem = memo(function TaskItem(item: ItemProps & TaskState & { task: Task }) {
+  const { projectId, task, lateness, overrun } = item;
+  const { style, accessibilityHint } = nestingOf(item);
   const styles = useStyles();
   const { edit } = useEditing(projectId);
   const isSelected = useView(projectId, (view) => view.selectedId === task.id);
   return (
-    <TaskRow {...row} style={[{ height, paddingLeft: indent }, isSelected && styles.selected]}>
+    <TaskRow
+      projectId={projectId}
+      task={task}
+      lateness={lateness}
+      overrun={overrun}
+      accessibilityHint={accessibilityHint}
+      style={[style, isSelected && styles.selected]}
+    >
       <ReorderGrip name={task.name} onStep={(places) => edit(moveRow(task.id, places))} />
     </TaskRow>
   );

@@ -18,6 +18,7 @@ interface TaskRowProps extends Partial<TaskState> {
   projectId: string;
   projectName?: string;
   task: Task;
+  accessibilityHint?: string;
   onTick?(taskId: string): void;
   style?: StyleProp<ViewStyle>;
   /** Stands at the row's right edge. */

@@ -32,6 +32,9 @@ export function repairNotes(written: Project, repaired: Project): string[] {
       ({ time }) => `Left out a reminder at ${time}: its task is missing.`,
     ),
     ...leftOut(changes.images).map(() => 'Left out an image: its task is missing.'),
+    ...changes.phases.map(
+      ({ after }) => `Moved the phase "${after!.name}" to the top level: it stood inside itself.`,
+    ),
     ...changes.tasks.map(
       ({ after }) => `Set "${after!.name}" to ${after!.progress}% to match its checklist.`,
     ),

@@ -5,6 +5,7 @@ import { isPhaseRow } from '@/planning/rows';
 // Heights run on from page to page, as down one long chart of which each page shows a slice.
 
 const ROW_HEIGHTS = { tight: 15, roomy: 24 };
+const MOST_KEPT_TOGETHER = 5;
 
 export interface PlacedRow {
   entry: TableRow;
@@ -26,11 +27,18 @@ export function rowHeightFor({ rows }: Table, pageHeight: number): number {
   return Math.max(ROW_HEIGHTS.tight, Math.min(ROW_HEIGHTS.roomy, Math.floor(room / rows.length)));
 }
 
+/** A row, and after a phase's the rows down to its first task. */
+function keptTogether(rows: TableRow[], index: number): TableRow[] {
+  let end = index + 1;
+  while (end < index + MOST_KEPT_TOGETHER && rows[end]?.row.phaseId === rows[end - 1].row.id) end++;
+  return rows.slice(index, end);
+}
+
 /** Never splits a row, or parts a phase from its first task. There is always a first page. */
 export function paginate(table: Table, rowHeight: number, pageHeight: number): Page[] {
   let page: Page = { rows: [], top: 0, height: 0 };
   const pages = [page];
-  let phase: TableRow | undefined;
+  const phases = new Map<string | null, TableRow>();
 
   const heightOf = (entry: TableRow) => rowHeight + extraHeight(entry);
   function place(entry: TableRow) {
@@ -39,15 +47,13 @@ export function paginate(table: Table, rowHeight: number, pageHeight: number): P
   }
 
   table.rows.forEach((entry, index) => {
-    let needed = heightOf(entry);
-    if (isPhaseRow(entry.row)) {
-      phase = entry;
-      if (entry.row.taskCount > 0) needed += heightOf(table.rows[index + 1]);
-    }
+    if (isPhaseRow(entry.row)) phases.set(entry.row.id, entry);
+    const needed = keptTogether(table.rows, index).reduce((sum, kept) => sum + heightOf(kept), 0);
     if (page.height + needed > pageHeight) {
       page = { rows: [], top: page.top + page.height, height: 0 };
       pages.push(page);
-      if (phase && phase !== entry) place(continuedRow(table, phase));
+      const phase = phases.get(entry.row.phaseId);
+      if (phase) place(continuedRow(table, phase));
     }
     place(entry);
   });

@@ -5,10 +5,14 @@ import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
 import { durationOf, taskCalendar } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
 import { graphOf } from '@/planning/graph';
+import { indentOf } from '@/planning/indent';
+import { depthOf } from '@/planning/outline';
 import { isPhaseRow, rowsOf, type Row } from '@/planning/rows';
 import type { Project } from '@/types/project.types';
 
 const PADDING = 4;
+const INDENT = 8;
+const NAME_COLUMN = 1;
 const MOST_PREDECESSORS = 6;
 
 /** Each column is as wide as its widest cell, within these bounds. Wider text wraps. */
@@ -32,6 +36,7 @@ interface Column {
 
 export interface TableRow {
   row: Row;
+  depth: number;
   /** For each column, the lines of its text. */
   cells: string[][];
   lineCount: number;
@@ -44,6 +49,8 @@ export interface Table {
   width: number;
 }
 
+const indentIn = (column: number, depth: number) =>
+  column === NAME_COLUMN ? indentOf(depth, INDENT) : 0;
 const sizeOf = (row: Row) => (isPhaseRow(row) ? boldSize() : TEXT_SIZE);
 
 function predecessorsText(numbers: number[]): string {
@@ -75,20 +82,22 @@ function cellTexts(project: Project, rows: Row[], { dateText, calendar }: PrintO
   });
 }
 
-function tableRow(columns: Column[], row: Row, texts: string[]): TableRow {
+function tableRow(columns: Column[], row: Row, depth: number, texts: string[]): TableRow {
   const size = sizeOf(row);
   let lineCount = 1;
   const cells = columns.map(({ textRoom }, index) => {
-    const lines = texts[index] ? wrapText(texts[index], textRoom, size) : [];
+    const room = textRoom - indentIn(index, depth);
+    const lines = texts[index] ? wrapText(texts[index], room, size) : [];
     lineCount = Math.max(lineCount, lines.length);
     return lines;
   });
-  return { row, cells, lineCount };
+  return { row, depth, cells, lineCount };
 }
 
 /** Lists every task, also those of a phase that is collapsed on screen. */
 export function layOutTable(project: Project, options: PrintOptions): Table {
   const rows = rowsOf(project);
+  const depths = rows.map((row) => depthOf(project, row));
   const texts = cellTexts(project, rows, options);
   const shown = project.dependencies.length > 0 ? COLUMNS : COLUMNS.slice(0, -1);
 
@@ -96,20 +105,25 @@ export function layOutTable(project: Project, options: PrintOptions): Table {
   const columns = shown.map(({ title, least, most, classes }, index): Column => {
     let widest = least;
     for (let place = 0; place < rows.length && widest < most; place++) {
-      widest = Math.max(widest, textWidth(texts[place][index] ?? '', sizeOf(rows[place])));
+      const needed = textWidth(texts[place][index] ?? '', sizeOf(rows[place]));
+      widest = Math.max(widest, indentIn(index, depths[place]) + needed);
     }
     const textRoom = Math.ceil(Math.min(widest, most));
     const x = width + PADDING + (classes.includes('right') ? textRoom : 0);
     width += textRoom + PADDING * 2;
     return { title, classes, x, textRoom };
   });
-  return { columns, width, rows: rows.map((row, place) => tableRow(columns, row, texts[place])) };
+  return {
+    columns,
+    width,
+    rows: rows.map((row, place) => tableRow(columns, row, depths[place], texts[place])),
+  };
 }
 
 /** A phase's row as it is repeated at the top of a later page. */
-export function continuedRow({ columns }: Table, { row, cells }: TableRow): TableRow {
+export function continuedRow({ columns }: Table, { row, depth, cells }: TableRow): TableRow {
   const [number, name, ...figures] = cells.map((lines) => lines.join(' '));
-  return tableRow(columns, row, [number, `${name} (continued)`, ...figures]);
+  return tableRow(columns, row, depth, [number, `${name} (continued)`, ...figures]);
 }
 
 export function drawColumnTitles({ columns }: Table): string {
@@ -118,14 +132,18 @@ export function drawColumnTitles({ columns }: Table): string {
     .join('');
 }
 
-export function drawCells({ columns }: Table, { row, cells }: TableRow, middle: number): string {
+export function drawCells(
+  { columns }: Table,
+  { row, depth, cells }: TableRow,
+  middle: number,
+): string {
   const weight = isPhaseRow(row) ? ' bold' : '';
   let shapes = '';
   columns.forEach(({ x, classes }, index) => {
     const lines = cells[index];
     for (let line = 0; line < lines.length; line++) {
       const y = middle + (line - (lines.length - 1) / 2) * LINE_HEIGHT;
-      shapes += text(x, y, lines[line], classes + weight);
+      shapes += text(x + indentIn(index, depth), y, lines[line], classes + weight);
     }
   });
   return shapes;

@@ -2,6 +2,7 @@ import { looksAlike, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
 import { setDone } from '@/planning/edits/saveDraft';
 import { isBackInPlan } from '@/planning/merge/findConflicts';
+import { withRoomForMove } from '@/planning/phaseLoops';
 import { PlanError } from '@/planning/planError';
 import { hasChecklist } from '@/planning/progress';
 import {
@@ -53,12 +54,14 @@ export function restoreConflict(conflict: Conflict): Edit {
     }
 
     const placed = aspect === 'place' ? withPhaseOf(version, withTasks) : withTasks;
-    const restored = finish(withVersion(placed, conflict, version), [conflict]);
+    const wanted = withRoomForMove(withVersion(placed, conflict, version), project, recordId);
+    const restored = finish(wanted, [conflict]);
     if (kind !== 'tasks' || aspect !== 'progress' || !hasChecklist(restored, recordId)) {
       return restored;
     }
-    if (!byId(project.tasks).has(recordId))
+    if (!byId(project.tasks).has(recordId)) {
       return finish(withVersion(project, conflict, latest), []);
+    }
     if (mine.done) return setDone(recordId, true)(restored, context);
     throw new PlanError('Its checklist sets its progress now. Remove the items to restore yours.');
   });

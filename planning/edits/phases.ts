@@ -1,48 +1,67 @@
 import { deleteTasks } from '@/planning/edits/tasks';
-import { moveToIndex } from '@/planning/ordering';
-import { placeAtEnd, putAt } from '@/planning/placing';
-import { blankPhase, patchRecord } from '@/planning/records';
+import { itemsInOrder, outermostOf, withContents } from '@/planning/outline';
+import { placeAfter, placeAtEnd, placeBefore, putAt } from '@/planning/placing';
+import { blankPhase, byId, keepWhere, latestVersion, patchRecord } from '@/planning/records';
+import { repair } from '@/planning/repair';
 import type { Edit } from '@/types/edit.types';
+import type { Phase } from '@/types/records.types';
+
+/** The phase stands where the first of its members stood, and with none at the end of its parent. */
+export function addPhase(name: string, memberIds: readonly string[], parentId?: string): Edit {
+  return (project, { newId, deviceId }) => {
+    const phase = blankPhase({ id: newId(), name });
+    const members = outermostOf(project, memberIds);
+    const place =
+      members.length > 0 ? placeBefore(project, members[0]) : placeAtEnd(project, parentId ?? null);
+    const contents = members.map((member) => ({ ...member, phaseId: phase.id }));
+    return putAt(project, place, [phase, ...contents], deviceId);
+  };
+}
 
 /**
- * Saves what was changed of a phase, adding it at the end if it is new.
- * `membership` says, by task id, which tasks join it and which leave it.
+ * Saves what was changed of a phase since it was `opened`, bringing it back if someone has removed
+ * it meanwhile. `membership` says, by task id, which tasks join it and which leave it.
  */
 export function savePhase(
-  id: string,
-  name: { opened: string; typed: string },
+  opened: Phase,
+  name: string,
   membership: ReadonlyMap<string, boolean>,
 ): Edit {
+  const { id } = opened;
   return (project, { deviceId }) => {
-    const added = blankPhase({ id, name: name.typed });
-    const phases = project.phases.some((phase) => phase.id === id)
-      ? patchRecord(project.phases, id, name.typed === name.opened ? {} : { name: name.typed })
-      : putAt(project, placeAtEnd(project, null), [added], deviceId).phases;
-    const tasks = project.tasks.map((task) => {
-      const isMember = task.phaseId === id;
-      if ((membership.get(task.id) ?? isMember) === isMember) return task;
-      return { ...task, phaseId: isMember ? null : id };
-    });
-    return { ...project, phases, tasks };
+    let saved = project;
+    if (!byId(project.phases).has(id)) {
+      const removed = latestVersion(project, 'phases', id) ?? opened;
+      saved = repair({ ...project, phases: project.phases.concat(removed) }, project);
+    }
+    const phase = byId(saved.phases).get(id)!;
+    const items = itemsInOrder(saved);
+    const joiningFrom = (start: number, end?: number) =>
+      items.slice(start, end).filter((item) => membership.get(item.id) && item.phaseId !== id);
+    const leaving = items.filter(
+      (item) => membership.get(item.id) === false && item.phaseId === id,
+    );
+
+    saved = putAt(saved, { phaseId: id, index: 0 }, joiningFrom(0, items.indexOf(phase)), deviceId);
+    saved = putAt(saved, placeAtEnd(saved, id), joiningFrom(items.indexOf(phase)), deviceId);
+    saved = putAt(saved, placeAfter(saved, phase), leaving, deviceId);
+    return {
+      ...saved,
+      phases: patchRecord(saved.phases, id, name === opened.name ? {} : { name }),
+    };
   };
 }
 
-export function stepPhase(phaseId: string, places: -1 | 1): Edit {
-  return (project) => {
-    const to = project.phases.findIndex((phase) => phase.id === phaseId) + places;
-    return { ...project, phases: moveToIndex(project.phases, phaseId, to) };
-  };
+/** Its contents stay where they are. */
+export function removePhase(phaseId: string): Edit {
+  return (project) => ({ ...project, phases: project.phases.filter(({ id }) => id !== phaseId) });
 }
 
-/**
- * Tasks that are kept are not rewritten, since that would replace other people's edits of them. A
- * task whose phase is gone stands outside any phase.
- */
-export function deletePhase(phaseId: string, tasks: 'keep' | 'delete'): Edit {
-  return (project, tools) => {
-    const without = { ...project, phases: project.phases.filter((phase) => phase.id !== phaseId) };
-    if (tasks === 'keep') return without;
-    const members = project.tasks.filter((task) => task.phaseId === phaseId);
-    return deleteTasks(members.map((task) => task.id))(without, tools);
+/** Deletes tasks, and phases with all that is inside them. */
+export function deleteRows(ids: readonly string[]): Edit {
+  return (project, context) => {
+    const doomed = byId(withContents(project, outermostOf(project, ids)));
+    const phases = keepWhere(project.phases, ({ id }) => !doomed.has(id));
+    return deleteTasks([...doomed.keys()])({ ...project, phases }, context);
   };
 }

@@ -1,43 +1,77 @@
-import { ancestorsOf, depthOf, itemById } from '@/planning/outline';
+import {
+  ancestorsOf,
+  childrenOf,
+  depthOf,
+  itemById,
+  outermostOf,
+  phaseOf,
+} from '@/planning/outline';
 import { placeAfter, placeAtEnd, placeBefore, putAt, type Place } from '@/planning/placing';
+import { PlanError } from '@/planning/planError';
+import { byId } from '@/planning/records';
 import { isPhaseRow, rowsOf } from '@/planning/rows';
 import type { Edit } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
-import { isEqual } from '@/utils/isEqual';
 
-/**
- * Where a row lands when it is dragged by some rows and, sideways, by some levels. Below the last
- * row of a phase it can stand inside or outside, and keeps as near to the level asked for as it can.
- */
-function landingOf(project: Project, rowId: string, places: number, levels: number): Place | null {
+/** Where a row lands when it is dragged by some rows, or null when it goes nowhere. */
+function landingOf(project: Project, rowId: string, places: number): Place | null {
   const rows = rowsOf(project, project.collapsedPhaseIds);
   const from = rows.findIndex((row) => row.id === rowId);
   const to = from + places;
   if (from < 0 || to < 0 || to >= rows.length) return null;
-
   const ownDepth = depthOf(project, rows[from]);
-  let end = from + 1;
-  while (rows[end] && depthOf(project, rows[end]) > ownDepth) end++;
-  const above = rows[to < end ? Math.min(to, from) - 1 : to];
-  const below = rows[to < from ? to : Math.max(to + 1, end)];
+  const passed = rows.slice(from + 1, to + 1);
+  if (places >= 0 && passed.every((row) => depthOf(project, row) > ownDepth)) return null;
 
-  const deepest = above ? depthOf(project, above) + Number(isPhaseRow(above)) : 0;
-  const depth = Math.max(0, Math.min(ownDepth + levels, deepest));
-  if (below && depth <= depthOf(project, below)) {
-    return placeBefore(project, itemById(project, below.id)!);
-  }
-  const last = above && itemById(project, above.id);
-  const path = last ? [last, ...ancestorsOf(project, last)].reverse() : [];
-  return placeAtEnd(project, path[depth - 1]?.id ?? null);
+  const gap = places < 0 ? to : to + 1;
+  const [above, below] = [rows[gap - 1], rows[gap]];
+  if (!above) return { phaseId: null, index: 0 };
+  const around = ancestorsOf(project, above).reverse();
+  if (isPhaseRow(above)) around.push(above.phase);
+
+  // Under the last row of a phase there is a place inside it and one outside, so the row keeps its
+  // depth if it can. A task always enters the phase straight above, which may be empty or collapsed.
+  const entersPhase = isPhaseRow(above) && !isPhaseRow(rows[from]);
+  const depth = entersPhase ? around.length : Math.min(ownDepth, around.length);
+  return below && depth <= depthOf(project, below)
+    ? placeBefore(project, below)
+    : placeAtEnd(project, around[depth - 1]?.id ?? null);
 }
 
-/** Moves a row among the rows in sight. A phase takes its contents along. */
-export function moveRow(rowId: string, places: number, levels = 0): Edit {
+/** Moves a row up or down among the rows in sight. A phase takes its contents along. */
+export function moveRow(rowId: string, places: number): Edit {
   return (project, { deviceId }) => {
-    const item = itemById(project, rowId);
-    const place = landingOf(project, rowId, places, levels);
-    if (!item || !place) return project;
-    const isThere = [placeBefore, placeAfter].some((side) => isEqual(side(project, item), place));
-    return isThere ? project : putAt(project, place, [item], deviceId);
+    const place = landingOf(project, rowId, places);
+    return place ? putAt(project, place, [itemById(project, rowId)!], deviceId) : project;
+  };
+}
+
+/** Moves a phase past its neighbour at the same level. */
+export function stepPhase(id: string, direction: -1 | 1): Edit {
+  return (project, { deviceId }) => {
+    const phase = byId(project.phases).get(id);
+    if (!phase) return project;
+    const { phaseId, index } = placeBefore(project, phase);
+    const neighbour = childrenOf(project, phaseId)[index + direction];
+    const side = direction < 0 ? placeBefore : placeAfter;
+    return neighbour ? putAt(project, side(project, neighbour), [phase], deviceId) : project;
+  };
+}
+
+/**
+ * Moves rows to the end of a phase, or to the top level for `null`. Rows that come out of a phase
+ * inside it stay nearby instead, straight under the phase that they left.
+ */
+export function moveToPhase(ids: readonly string[], phaseId: string | null): Edit {
+  return (project, { deviceId }) => {
+    const target = byId(project.phases).get(phaseId ?? '');
+    const moved = outermostOf(project, ids).filter((item) => phaseOf(project, item) !== target);
+    if (moved.length === 0) return project;
+    if (target && [target, ...ancestorsOf(project, target)].some(({ id }) => byId(moved).has(id))) {
+      throw new PlanError('A phase cannot go inside itself.');
+    }
+    const left = ancestorsOf(project, moved[0]).find((phase) => phaseOf(project, phase) === target);
+    const place = left ? placeAfter(project, left) : placeAtEnd(project, phaseId);
+    return putAt(project, place, moved, deviceId);
   };
 }

@@ -1,5 +1,6 @@
 import { changedAspects, looksAlike, withAspects } from '@/planning/aspects';
 import { diffRecords, idOf, replaceRecords } from '@/planning/changes';
+import { moveToPhase } from '@/planning/edits/reorder';
 import { addTasks } from '@/planning/edits/tasks';
 import { hasChecklist } from '@/planning/progress';
 import {
@@ -114,6 +115,10 @@ export function saveDraft(openedDraft: TaskDraft, currentDraft: TaskDraft): Edit
         saved = addTasks([draft.task])(project, context);
         known = draftOf(project, draft.task);
       }
+    }
+    if (draft.task.phaseId !== known.task.phaseId) {
+      saved = moveToPhase([draft.task.id], draft.task.phaseId)(saved, context);
+      known = { ...known, task: { ...known.task, phaseId: draft.task.phaseId } };
     }
     saved = withoutRivals(saved, changesIn('dependencies', known, draft), draft);
     for (const kind of DRAFT_KINDS) saved = carryOver(saved, kind, changesIn(kind, known, draft));

@@ -5,6 +5,7 @@ import { rowsOf, type Row } from '@/planning/rows';
 import { summarize } from '@/planning/summary';
 import type { Day, Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
+import type { Phase } from '@/types/records.types';
 
 /** What stays the same at every zoom. */
 export interface Frame {
@@ -19,6 +20,7 @@ export interface Frame {
 /** As much of a project as decides the chart's measures. With no tasks, the span is today. */
 export interface Plan {
   rows: Row[];
+  phases: Phase[];
   span: Span;
   today: Day;
 }
@@ -54,6 +56,7 @@ const SNAP_SHARE = 0.04;
 export function planOf(project: Project, today: Day): Plan {
   return {
     rows: rowsOf(project, project.collapsedPhaseIds),
+    phases: project.phases,
     span: summarize(project).span ?? { start: today, end: today },
     today,
   };

@@ -1,5 +1,6 @@
 import { changedAspects } from '@/planning/aspects';
 import { dependencyBetween, downstreamIds } from '@/planning/graph';
+import { ancestorsOf } from '@/planning/outline';
 import { hasChecklist } from '@/planning/progress';
 import { aspectTexts, recordTitle, type Texts } from '@/planning/recordTexts';
 import { byId, hasItsTasks, latestVersion, recordsOf } from '@/planning/records';
@@ -32,6 +33,9 @@ function reasonFor(conflict: Conflict, rival: AnyRecord | undefined, project: Pr
   if (rival && rival.id !== recordId) return 'Someone else added the same dependency first.';
   if (aspect === 'progress' && hasChecklist(project, recordId)) {
     return 'Someone else gave it a checklist, which now sets its progress.';
+  }
+  if (kind === 'phases' && aspect === 'place' && byId(ancestorsOf(project, mine)).has(recordId)) {
+    return "With someone else's move, it would stand inside itself. Restoring yours takes their phase out of it.";
   }
   if (rival) return 'Someone else changed this before they saw your change.';
   const closesLoop =

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { addTasks, duplicateTask } from '@/planning/edits/tasks';
+import { duplicateRows } from '@/planning/edits/duplicate';
+import { addTasks } from '@/planning/edits/tasks';
 import { inOrder, insertInOrder, isOrder, orderAt } from '@/planning/ordering';
 import { aProject, aTask, edited } from '@/test/support/builders';
 
@@ -8,7 +9,7 @@ test('duplicating a task 16 times changes no other task', () => {
   const before = aProject({ tasks: [aTask({ name: 'A' }), aTask({ name: 'B' })] });
   let after = before;
 
-  for (let copy = 0; copy < 16; copy++) after = edited(after, duplicateTask('A'));
+  for (let copy = 0; copy < 16; copy++) after = edited(after, duplicateRows(['A']));
 
   expect([after.tasks[0], after.tasks[17]]).toEqual(before.tasks);
 });

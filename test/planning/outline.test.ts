@@ -1,8 +1,9 @@
 import { copyProject } from '@/planning/copyProject';
-import { addTasks, duplicateTask } from '@/planning/edits/tasks';
+import { duplicateRows } from '@/planning/edits/duplicate';
+import { addTasks } from '@/planning/edits/tasks';
 import { depthOf, tasksIn, tasksInOrder } from '@/planning/outline';
 import { placeAfter, putAt } from '@/planning/placing';
-import { isPhaseRow, rowsOf, withTaskInSight } from '@/planning/rows';
+import { isPhaseRow, rowsOf, withRowInSight } from '@/planning/rows';
 import {
   NOW,
   aPhase,
@@ -57,7 +58,7 @@ test('revealing a row opens every phase around it, and no other', () => {
   const outline = anOutline('Build(Roof(A)) Finish(B)');
   const project = aProject({ outline, collapsedPhaseIds: ['Build', 'Roof', 'Finish'] });
 
-  expect(withTaskInSight(project, 'A').collapsedPhaseIds).toEqual(['Finish']);
+  expect(withRowInSight(project, 'A').collapsedPhaseIds).toEqual(['Finish']);
 });
 
 test('a task added to a phase comes before the tasks that follow the phase', () => {
@@ -75,7 +76,7 @@ test('tasks and phases are added together at a place', () => {
 });
 
 test("a task's copy stands between it and the phase below", () => {
-  expect(outlineText(edited(nested, duplicateTask('A')))).toBe(`A ${NESTED}`);
+  expect(outlineText(edited(nested, duplicateRows(['A'])))).toBe(`A ${NESTED}`);
 });
 
 test('a copy of a project has the same outline', () => {

@@ -1,7 +1,8 @@
 import { generatedPlan } from '@/dev/samples/generatedPlan';
+import { duplicateRows } from '@/planning/edits/duplicate';
 import { addDependency } from '@/planning/edits/links';
 import { setDone } from '@/planning/edits/saveDraft';
-import { addTasks, deleteTasks, duplicateTask, updateTask } from '@/planning/edits/tasks';
+import { addTasks, deleteTasks, updateTask } from '@/planning/edits/tasks';
 import {
   aLink,
   aProject,
@@ -118,7 +119,7 @@ describe('the free limits', () => {
 
   test.each([
     ['a new task', addTasks([aTask({ name: 'F' })])],
-    ['a duplicate', duplicateTask('A')],
+    ['a duplicate', duplicateRows(['A'])],
   ])('refuse %s as the sixth', async (_, change) => {
     const store = await storeWith(aProject({ tasks: tasksNamed('ABCDE') }), 'free');
 
@@ -127,7 +128,7 @@ describe('the free limits', () => {
 
   test('refuse a sixth task by Redo', async () => {
     const store = await storeWith(aProject({ tasks: tasksNamed('ABCDE') }));
-    store.edit(duplicateTask('A'));
+    store.edit(duplicateRows(['A']));
     store.undo();
     store.dropToFree();
 
@@ -138,7 +139,7 @@ describe('the free limits', () => {
     const store = await storeWith(aProject({ tasks: tasksNamed('ABCDE') }), 'free');
     store.edit(deleteTasks(['E']));
 
-    store.edit(duplicateTask('A'));
+    store.edit(duplicateRows(['A']));
 
     expect(store.project().tasks).toHaveLength(5);
   });

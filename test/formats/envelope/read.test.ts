@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { NewerFormatError, readEnvelope } from '@/formats/envelope/read';
 import { PlanError } from '@/planning/planError';
 import { asImported } from '@/test/formats/envelope/arbitraryProject';
-import { datesOf, day } from '@/test/support/builders';
+import { datesOf, day, outlineText } from '@/test/support/builders';
 
 const task = (id: string, fields = {}) => ({
   id,
@@ -32,6 +32,22 @@ describe('reading', () => {
 
     expect(datesOf(project, 'Tiling')).toEqual(['2027-05-03', '2027-05-05']);
     expect(notes).toEqual([]);
+  });
+
+  test('phases that stand inside each other are opened out, with a note', () => {
+    const phases = [
+      { id: 'P', name: 'P', phaseId: 'Q' },
+      { id: 'Q', name: 'Q', phaseId: 'P' },
+    ];
+
+    const { project, notes } = read({
+      formatVersion: 2,
+      phases,
+      tasks: [task('A', { phaseId: 'P' })],
+    });
+
+    expect(outlineText(project)).toBe('Q(P(A))');
+    expect(notes).toEqual(['Moved the phase "Q" to the top level: it stood inside itself.']);
   });
 
   test('Drive ids and sync state in a file are dropped', () => {

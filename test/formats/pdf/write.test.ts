@@ -3,7 +3,15 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { writePrintout } from '@/formats/pdf/write';
 import { EVERY_DAY } from '@/planning/calendar';
 import { BASELINE_ID, UNSTAMPED } from '@/planning/records';
-import { aLink, aPhase, aProject, aTask, day, weekdaysOnly } from '@/test/support/builders';
+import {
+  aLink,
+  aPhase,
+  aProject,
+  aTask,
+  anOutline,
+  day,
+  weekdaysOnly,
+} from '@/test/support/builders';
 import type { Project } from '@/types/project.types';
 import { createDateText } from '@/utils/dateText';
 
@@ -93,6 +101,21 @@ describe('pages', () => {
     expect(textsOn(pagesOf(project)[1])).toEqual(
       expect.arrayContaining(['Fit (continued)', 'Fit 40']),
     );
+  });
+
+  test('a page of tasks that follow a phase does not repeat that phase', () => {
+    const project = aProject({ outline: [...anOutline('Fit(A)'), ...numberedTasks(60)] });
+
+    expect(textsOn(pagesOf(project)[1])).not.toContain('Fit (continued)');
+  });
+
+  test('a name is set in further for each phase around it', () => {
+    const [page] = pagesOf(aProject({ outline: anOutline('Build(Roof(Tiles)) Party') }));
+    const leftOf = (name: string) =>
+      Number(new RegExp(` x="([\\d.]+)"[^>]*>${name}<`).exec(page)![1]);
+
+    expect(leftOf('Tiles')).toBeGreaterThan(leftOf('Roof'));
+    expect(leftOf('Roof')).toBeGreaterThan(leftOf('Party'));
   });
 
   test('an arrow runs through every page between its tasks, and no further', () => {
