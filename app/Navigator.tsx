@@ -13,6 +13,7 @@ import { TodayScreen } from '@/app/screens/TodayScreen';
 import { BackupSheet } from '@/app/sheets/BackupSheet';
 import { CalendarChangeSheet } from '@/app/sheets/CalendarChangeSheet';
 import { CatchUpSheet } from '@/app/sheets/CatchUpSheet';
+import { ChooseColourSheet } from '@/app/sheets/ChooseColourSheet';
 import { ChooseSheet } from '@/app/sheets/ChooseSheet';
 import { ConfirmSheet } from '@/app/sheets/ConfirmSheet';
 import { ConflictsSheet } from '@/app/sheets/ConflictsSheet';
@@ -91,6 +92,7 @@ export function Navigator() {
           <Stack.Screen name="CalendarChange" component={CalendarChangeSheet} />
           <Stack.Screen name="CatchUp" component={CatchUpSheet} />
           <Stack.Screen name="Choose" component={ChooseSheet} />
+          <Stack.Screen name="ChooseColour" component={ChooseColourSheet} />
           <Stack.Screen name="Confirm" component={ConfirmSheet} />
           <Stack.Screen name="Conflicts" component={ConflictsSheet} />
           <Stack.Screen name="DeletePhase" component={DeletePhaseSheet} />

@@ -25,7 +25,8 @@ export type Routes = {
   CatchUp: InProject | undefined;
 
   Confirm: { title: string; detail: string; action: string; cancel?: string };
-  Choose: { title: string; options: Option[]; chosen: Option['value'] };
+  Choose: { title: string; options: Option[]; chosen?: Option['value'] };
+  ChooseColour: { chosen?: string };
   Upgrade: { feature: Feature } | undefined;
 
   NewProject: undefined;
@@ -40,7 +41,8 @@ export type Routes = {
   ViewMenu: InProject;
   PlanMenu: InProject;
   QuickAdd: InProject & { phaseId?: string };
-  ShiftPlan: InProject;
+  /** With `taskIds` it moves only those. */
+  ShiftPlan: InProject & { taskIds?: string[] };
   Find: InProject;
   EarlierVersions: InProject;
   EarlierVersion: InProject & { editedAt: number };
@@ -50,8 +52,8 @@ export type Routes = {
   TaskMenu: InProject & { taskId: string };
   PickPredecessor: InProject & { taskId: string; linkedIds: string[] };
 
-  /** Without a `phaseId` it makes a new phase. */
-  PhaseEditor: InProject & { phaseId?: string };
+  /** Without a `phaseId` it makes a new phase: of `memberIds`, or inside `parentId`, if given. */
+  PhaseEditor: InProject & { phaseId?: string; parentId?: string; memberIds?: string[] };
   PhaseMenu: InProject & { phaseId: string };
   DeletePhase: InProject & { phaseId: string };
 
@@ -76,6 +78,7 @@ export type Routes = {
 export interface Answers {
   Confirm: true;
   Choose: Option;
+  ChooseColour: string;
   CalendarChange: 'durations' | 'dates';
   PickPredecessor: string;
   Upgrade: true;

@@ -13,13 +13,13 @@ import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
 import { addPhase, savePhase } from '@/planning/edits/phases';
 import { nameProblem } from '@/planning/names';
-import { pathText, tasksInOrder } from '@/planning/outline';
+import { pathText, tasksIn, tasksInOrder } from '@/planning/outline';
 import { byId } from '@/planning/records';
 import { havingSeen } from '@/planning/stamping';
 import type { Task } from '@/types/records.types';
 
 export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
-  const { phaseId } = route.params;
+  const { phaseId, parentId } = route.params;
   const project = useProject();
   const { edit } = useEditing(project.id);
   const [opened] = useState(byId(project.phases).get(phaseId ?? ''));
@@ -35,7 +35,7 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
     const memberIds = [...membership.keys()].filter((id) => membership.get(id));
     const change = opened
       ? savePhase(opened, name.trim(), membership)
-      : addPhase(name.trim(), memberIds);
+      : addPhase(name.trim(), memberIds, parentId);
     if (!problem && edit(havingSeen(seen, change))) leave();
   }
 
@@ -58,7 +58,7 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
     <ListSheet
       title={opened ? 'Edit phase' : 'New phase'}
       subtitle="Name it, and tap the tasks that belong to it"
-      items={tasksInOrder(project)}
+      items={parentId ? tasksIn(project, parentId) : tasksInOrder(project)}
       keyOf={(task) => task.id}
       renderItem={rowFor}
       whenEmpty={

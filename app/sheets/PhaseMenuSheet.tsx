@@ -39,6 +39,11 @@ export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) 
           label="Quick add"
           onPress={() => navigation.replace('QuickAdd', route.params)}
         />
+        <MenuRow
+          icon="addFolder"
+          label="Add phase inside"
+          onPress={() => navigation.replace('PhaseEditor', { projectId, parentId: phaseId })}
+        />
       </Panel>
       <Panel isFlush>
         <MenuRow

@@ -98,6 +98,17 @@ describe('in a plan with a phase inside another', () => {
     ]);
   });
 
+  test("a phase's menu adds a phase inside it", async () => {
+    const app = await openProject(NESTED, { tier: 'free' });
+
+    await app.perform('Build', 'longpress');
+    await app.press('Add phase inside');
+    await app.type('Name', 'Walls');
+    await app.press('Save');
+
+    expect(outlineText(app.project())).toBe('A Build(B Roof(C) Walls()) D');
+  });
+
   test.each([
     ['A', 'Roof', 'Build(B Roof(C A)) D'],
     ['Roof', 'No phase', 'A Build(B) Roof(C) D'],
