@@ -1,7 +1,8 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from '@/components/layout/Sheet';
+import { FreePartNotice } from '@/components/quickAdd/FreePartNotice';
 import { ListPreview } from '@/components/quickAdd/ListPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoicePill } from '@/components/ui/ChoicePill';
@@ -9,12 +10,11 @@ import { DayField } from '@/components/ui/DayField';
 import { FieldError } from '@/components/ui/FieldError';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
 import { TierTag } from '@/components/ui/TierTag';
-import { FREE_LIMITS, PLAN_LIMITS } from '@/constants/limits';
+import { PLAN_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { readList } from '@/formats/quickAdd/readList';
 import { useRuntime } from '@/hooks/useApp';
@@ -22,10 +22,10 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useEditing } from '@/hooks/useEditing';
+import { useKnownPeople } from '@/hooks/usePeople';
 import { useProject } from '@/hooks/useProject';
-import { useGate, useTier } from '@/hooks/useTier';
-import { allowsTasks } from '@/planning/allowance';
-import { countTasks, firstTasksOf, listProblem, quickAdd } from '@/planning/edits/quickAdd';
+import { useGate } from '@/hooks/useTier';
+import { countTasks, freePartOf, listProblem, quickAdd } from '@/planning/edits/quickAdd';
 import type { Listed } from '@/planning/listedPlan';
 import { placementAtEnd } from '@/planning/newTasks';
 import { afterPaint } from '@/utils/afterPaint';
@@ -35,9 +35,13 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const project = useProject();
   const { edit } = useEditing(project.id);
   const today = useToday();
-  const tier = useTier();
   const gate = useGate();
-  const reader = { dates: useRuntime().dateText, today };
+  const { dateText } = useRuntime();
+  const knownPeople = useKnownPeople();
+  const reader = useMemo(
+    () => ({ dates: dateText, today, knownPeople }),
+    [dateText, today, knownPeople],
+  );
   const [text, setText] = useState('');
   const [placement, setPlacement] = useState(() => placementAtEnd(project, today, params.phaseId));
   const [duration, setDuration] = useState(1);
@@ -50,8 +54,6 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const count = countTasks(lines);
   const problem = listProblem(lines);
   const leave = useDiscardGuard(lines.length > 0);
-  const room = FREE_LIMITS.tasks - project.tasks.length;
-  const onlySomeFit = room > 0 && !problem && !allowsTasks(tier, project.tasks.length + count);
 
   async function add(added: Listed[]) {
     await afterPaint();
@@ -62,14 +64,12 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
     );
   }
 
-  const status = onlySomeFit && (
-    <Notice icon="quickAdd" tone="action" title={`Free has room for ${room} of these`}>
-      <ActionButton
-        look="link"
-        label={`Add the first ${room === 1 ? 'one' : room}`}
-        onPress={() => add(firstTasksOf(readList(text, reader), room))}
-      />
-    </Notice>
+  const status = !problem && (
+    <FreePartNotice
+      project={project}
+      lines={lines}
+      onAdd={(room) => add(freePartOf(readList(text, reader), room))}
+    />
   );
 
   const footer = (
@@ -111,8 +111,8 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
           error={problem}
           onChangeText={setText}
         />
-        <Label kind="caption" ink="muted">
-          One task a line. Add 3d or 2w, or a date. A colon makes a phase.
+        <Label kind="small" ink="muted">
+          One task a line. Add 3d or 2w, a date, or @someone.
         </Label>
       </View>
       <ListPreview project={project} lines={lines} options={options} />

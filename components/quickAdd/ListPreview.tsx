@@ -51,6 +51,7 @@ export function ListPreview({ project, lines, options }: ListPreviewProps) {
   const tools = { calendar, newId: previewIds() };
   const { items } = listedPlan(project, lines.slice(0, MOST_LINES), options, tools);
   const whole = overallSpan(items.filter(isTask));
+  const showsPeople = items.some((item) => isTask(item) && item.people.length > 0);
 
   return (
     <>
@@ -62,7 +63,7 @@ export function ListPreview({ project, lines, options }: ListPreviewProps) {
           {whole && tasks.length > 0 && (
             <Panel isFlush style={styles.card}>
               {tasks.map((task) => (
-                <PreviewRow key={task.id} task={task} whole={whole} />
+                <PreviewRow key={task.id} task={task} whole={whole} showsPeople={showsPeople} />
               ))}
             </Panel>
           )}

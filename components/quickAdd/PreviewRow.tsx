@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BarShape } from '@/components/chart/BarShape';
+import { Avatars } from '@/components/people/Avatar';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { SPACE } from '@/constants/theme';
@@ -20,9 +21,11 @@ interface PreviewRowProps {
   task: Task;
   /** The span of the whole list, which the room for bars stands for. */
   whole: Span;
+  /** Every row keeps the room for them if one does, so that the bars stay in line. */
+  showsPeople: boolean;
 }
 
-export function PreviewRow({ task, whole }: PreviewRowProps) {
+export function PreviewRow({ task, whole, showsPeople }: PreviewRowProps) {
   const dates = useDateText();
   const colour = shadeFor(usePalette(), task.colour);
   const { name, start, end, isMilestone } = task;
@@ -48,11 +51,17 @@ export function PreviewRow({ task, whole }: PreviewRowProps) {
         </View>
         <View style={{ flex: whole.end - end }} />
       </View>
+      {showsPeople && (
+        <View style={styles.people}>
+          <Avatars names={task.people} />
+        </View>
+      )}
     </Line>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.inset, paddingVertical: 6 },
+  people: { width: 56, alignItems: 'flex-end' },
   track: { flexDirection: 'row', height: BAR_HEIGHT, paddingRight: BAR_HEIGHT / 2 },
 });

@@ -21,13 +21,19 @@ export function countTasks(lines: Listed[]): number {
   return lines.filter(({ kind }) => kind === 'task').length;
 }
 
-/** The first tasks of a list, with the headings above them. */
-export function firstTasksOf(lines: Listed[], count: number): Listed[] {
+/** What the free tier can take of a list: its first tasks, with any people left in their names. */
+export function freePartOf(lines: Listed[], room: number): Listed[] {
   const last = lines
     .filter(({ kind }) => kind === 'task')
-    .slice(0, count)
+    .slice(0, room)
     .at(-1)!;
-  return lines.slice(0, lines.indexOf(last) + 1);
+  return lines
+    .slice(0, lines.indexOf(last) + 1)
+    .map((line) =>
+      line.kind === 'task'
+        ? { ...line, name: [line.name, ...line.people].join(' @'), people: [] }
+        : line,
+    );
 }
 
 export function quickAdd(lines: Listed[], options: ListOptions, isLinked: boolean): Edit {

@@ -18,7 +18,7 @@ const TODAY = day('2027-05-03');
 const WORKING_DAYS = aProject({ settings: { workingDaysOnly: true } });
 
 function added(list: string, project = WORKING_DAYS, phaseId?: string) {
-  const lines = readList(list, { dates: createDateText('en-GB'), today: TODAY });
+  const lines = readList(list, { dates: createDateText('en-GB'), today: TODAY, knownPeople: [] });
   const placement = placementAtEnd(project, TODAY, phaseId);
   return edited(
     project,

@@ -69,3 +69,19 @@ test("it is one tap from a new task's editor", async () => {
 
   expect(app.getByLabelText('Task names')).toBeOnTheScreen();
 });
+
+test('an @name becomes a person', async () => {
+  const app = await typeList('Pipes 3d @Plumber', aProject(), { tier: 'premium' });
+
+  await app.press('Add 1 task');
+
+  expect(app.project().tasks).toMatchObject([{ name: 'Pipes', people: ['Plumber'] }]);
+});
+
+test('on the free tier an @name can stay in the name', async () => {
+  const app = await typeList('Pipes 3d @Plumber', aProject(), { tier: 'free' });
+
+  await app.press('Add as text');
+
+  expect(app.project().tasks).toMatchObject([{ name: 'Pipes @Plumber', people: [] }]);
+});

@@ -5,7 +5,11 @@ import { day } from '@/test/support/builders';
 import { createDateText } from '@/utils/dateText';
 
 const read = (list: string, locale = 'en-GB') =>
-  readList(list, { dates: createDateText(locale), today: day('2027-05-03') }) as ListedTask[];
+  readList(list, {
+    dates: createDateText(locale),
+    today: day('2027-05-03'),
+    knownPeople: ['The tiler'],
+  }) as ListedTask[];
 
 const namesIn = (list: string) => read(list).map(({ name }) => name);
 
@@ -140,3 +144,20 @@ test('empty items and rules are dropped', () => {
 test('a line that ends in a colon is a phase', () => {
   expect(read('1. First fix:')).toMatchObject([{ kind: 'phase', name: 'First fix' }]);
 });
+
+test.each([
+  ['Pipes 3d @plumber', ['plumber']],
+  ['Pipes @Sam Smith, @Zoë 3d', ['Sam Smith', 'Zoë']],
+  ['Pipes 3d @the TILER', ['The tiler']],
+  ['Pipes 3d @Sam @sam', ['Sam']],
+  ['Pipes 3d @May', ['May']],
+])('"%s" has people', (line, people) => {
+  expect(read(line)).toMatchObject([{ name: 'Pipes', duration: { count: 3 }, people }]);
+});
+
+test.each(['Ask @Sam about tiles', 'Mail sam@example.com', 'Meet @5pm', 'Meet @ home'])(
+  '"%s" has no people',
+  (line) => {
+    expect(read(line)).toMatchObject([{ name: line, people: [] }]);
+  },
+);
