@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   abovePill: { flex: 1, pointerEvents: 'box-none' },
-  // A plan runs from top left to bottom right, which leaves this corner free.
-  pill: { alignSelf: 'flex-start', marginLeft: SPACE.sm, marginBottom: SPACE.xs },
+  // The last row has "New task" at its left, and a plan ends at the right.
+  pill: { alignSelf: 'center' },
 });

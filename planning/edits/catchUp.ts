@@ -1,11 +1,13 @@
-import { soonestLaterEnd, tasksBehind, type Answer, type Answers } from '@/planning/catchUp';
+import { soonestLaterEnd, tasksBehind, type AnswerKind, type Answers } from '@/planning/catchUp';
+import { replaceRecords } from '@/planning/changes';
 import { setDone } from '@/planning/edits/saveDraft';
 import { updateTask } from '@/planning/edits/tasks';
 import { expectedProgress, hasChecklist } from '@/planning/progress';
 import { landingFrom, pushTasks } from '@/planning/pushing';
-import { byId } from '@/planning/records';
-import type { Day, Span } from '@/types/calendar.types';
+import { byId, movedTask, patchRecord } from '@/planning/records';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 
 /** A milestone has no length, so it moves instead. */
@@ -14,35 +16,67 @@ function spanUntil(task: Task, until: Day): Span {
   return { start: task.isMilestone ? end : task.start, end };
 }
 
-/** `task` is where the answers before this one leave it. */
-function answerTask(task: Task, answer: Answer, today: Day): Edit {
-  if (answer.kind === 'done') return setDone(task.id, true);
-  return (project, context) => {
-    const { calendar } = context;
-    const update = (fields: Partial<Task>) => updateTask(task.id, fields)(project, context);
-    if (answer.kind === 'notStarted') return update(landingFrom(calendar, task, today));
-
-    // Work that will end when its owner says is on track, and must not be asked about again today.
-    const span = answer.kind === 'longer' ? spanUntil(task, answer.until) : {};
-    if (hasChecklist(project, task.id)) return update(span);
-    const expected = expectedProgress({ ...task, ...span }, today, calendar);
-    return update({ ...span, progress: Math.max(task.progress, Math.min(expected, 99)) });
-  };
+/** Never 100%, which would call the task done. */
+function onTrack(project: Project, task: Task, today: Day, calendar: WorkCalendar): Task {
+  if (hasChecklist(project, task.id)) return task;
+  const expected = Math.min(expectedProgress(task, today, calendar), 99);
+  return { ...task, progress: Math.max(task.progress, expected) };
 }
 
-/** Applies the answers from the earliest task on, since each can push the tasks of later ones. */
+/**
+ * A task that needs longer ends when it was said to, even if an answer about its predecessor
+ * delays its start. So these answers are tried from the earliest on, each with its pushes.
+ */
+function spansOfLonger(
+  project: Project,
+  answered: Task[],
+  answers: Answers,
+  calendar: WorkCalendar,
+) {
+  const spans = new Map<string, Span>();
+  let { tasks } = project;
+  let changedIds = answered.map(({ id }) => id);
+  for (const { id } of answered.slice().sort((a, b) => a.start - b.start)) {
+    const answer = answers[id];
+    if (answer?.kind !== 'longer') continue;
+    tasks = pushTasks({ ...project, tasks }, changedIds, calendar);
+    const span = spanUntil(
+      tasks.find((task) => task.id === id)!,
+      answer.until,
+    );
+    spans.set(id, span);
+    tasks = patchRecord(tasks, id, span);
+    changedIds = [id];
+  }
+  return spans;
+}
+
 export function catchUp(answers: Answers, today: Day): Edit {
   return (project, context) => {
+    const { calendar } = context;
     // Someone else may have dealt with a task since it was answered.
-    const answered = tasksBehind(project, today, context.calendar).filter(({ id }) => answers[id]);
-    const ids = answered.sort((a, b) => a.start - b.start).map(({ id }) => id);
+    const answered = tasksBehind(project, today, calendar).filter(({ id }) => answers[id]);
+    const answeredWith = (kind: AnswerKind) =>
+      answered.filter(({ id }) => answers[id]?.kind === kind);
+
     let updated = project;
-    for (const [turn, id] of ids.entries()) {
-      const pushed = pushTasks(updated, ids.slice(0, turn), context.calendar);
-      const task = pushed.find((each) => each.id === id)!;
-      updated = answerTask(task, answers[id]!, today)(updated, context);
-    }
-    return updated;
+    const put = (tasks: Task[]) => ({
+      ...updated,
+      tasks: replaceRecords(updated.tasks, byId(tasks)),
+    });
+    for (const { id } of answeredWith('done')) updated = setDone(id, true)(updated, context);
+    updated = put(
+      answeredWith('notStarted').map((task) => movedTask(task, landingFrom(calendar, task, today))),
+    );
+
+    // Work that will end when its owner says is on track too, or it would be asked about again.
+    const spans = spansOfLonger(updated, answered, answers, calendar);
+    const longer = answeredWith('longer').map((task) => movedTask(task, spans.get(task.id)!));
+    return put(
+      [...longer, ...answeredWith('onTrack')].map((task) =>
+        onTrack(project, task, today, calendar),
+      ),
+    );
   };
 }
 
