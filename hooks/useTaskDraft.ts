@@ -8,12 +8,7 @@ import { useEditing } from '@/hooks/useEditing';
 import { useReveal } from '@/hooks/useProject';
 import { withSavedDates } from '@/planning/draftLanding';
 import { hasDraftChanged, saveDraft } from '@/planning/edits/saveDraft';
-import {
-  placementAfter,
-  placementAtEnd,
-  tasksInSequence,
-  type Placement,
-} from '@/planning/newTasks';
+import { placementAfter, placementAtEnd, newTaskAt, type Placement } from '@/planning/newTasks';
 import { decidingPredecessor } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { draftOf, problemsOf, type TaskDraft } from '@/planning/taskDraft';
@@ -34,8 +29,7 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
   const { projects } = useStores();
   const { edit } = useEditing(project.id);
   const reveal = useReveal();
-  const taskAt = (placement: Placement) =>
-    tasksInSequence([''], placement, 1, { calendar, newId })[0];
+  const taskAt = (placement: Placement) => newTaskAt(placement, { calendar, newId });
 
   const [opened, setOpened] = useState(() => {
     const existing = project.tasks.find(({ id }) => id === taskId);

@@ -31,17 +31,12 @@ export function placementAtEnd(project: Project, today: Day, givenPhaseId?: stri
   return { start: Math.max(today, last.end + 1), phaseId, colour: last.colour };
 }
 
-/** Each starts on the working day after the one before it ends. */
-export function tasksInSequence(
-  names: string[],
-  placement: Placement,
-  duration: number,
-  { calendar, newId }: EditTools,
-): Task[] {
-  let { start } = placement;
-  return names.map((name) => {
-    const span = spanFrom(calendar, start, duration);
-    start = span.end + 1;
-    return blankTask({ id: newId(), name, ...placement, ...span });
+/** One working day long, and yet to be named. */
+export function newTaskAt(placement: Placement, { calendar, newId }: EditTools): Task {
+  return blankTask({
+    id: newId(),
+    name: '',
+    ...placement,
+    ...spanFrom(calendar, placement.start, 1),
   });
 }
