@@ -5,7 +5,7 @@ import { useShowRefusal } from '@/hooks/useUpgrade';
 import { countChanges } from '@/planning/changes';
 import { describePushes } from '@/planning/describePushes';
 import { countPulledIn, idsEndingSooner, pullIn } from '@/planning/edits/pullIn';
-import { rowsOf } from '@/planning/rows';
+import { rowsInSight } from '@/planning/rows';
 import { addedRowId, changedRowId, describeUnseen } from '@/planning/showChanges';
 import type { Stores } from '@/stores/appStores';
 import type { Toast } from '@/stores/messages.store';
@@ -51,8 +51,7 @@ function createEditing(
     if (mode === 'images' && changes.images.length > 0) return;
     const rowId =
       addedRowId(changes) ??
-      (mayBeOutOfSight &&
-        changedRowId(changes, rowsOf(project, project.collapsedPhaseIds), topRow ?? 0));
+      (mayBeOutOfSight && changedRowId(changes, rowsInSight(project), topRow ?? 0));
     if (rowId) reveal(projectId, rowId);
   }
 

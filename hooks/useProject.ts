@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useApp';
 import { byId } from '@/planning/records';
-import { rowsOf, withRowInSight, type Row } from '@/planning/rows';
+import { rowsInSight, withRowInSight, type Row } from '@/planning/rows';
 import { viewOf, type View } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
 
@@ -24,10 +24,10 @@ export function useView<Part>(projectId: string, select: (view: View) => Part): 
   return useStore(useStores().views, (state) => select(viewOf(state, projectId)));
 }
 
-export function useRows({ tasks, phases, collapsedPhaseIds }: Project): Row[] {
+export function useRows({ tasks, phases, collapsedPhaseIds, personFilter }: Project): Row[] {
   return useMemo(
-    () => rowsOf({ tasks, phases }, collapsedPhaseIds),
-    [tasks, phases, collapsedPhaseIds],
+    () => rowsInSight({ tasks, phases, collapsedPhaseIds, personFilter }),
+    [tasks, phases, collapsedPhaseIds, personFilter],
   );
 }
 

@@ -10,6 +10,7 @@ import {
   type Member,
   type Outline,
 } from '@/planning/outline';
+import { alsoShowing, shownIds } from '@/planning/people/filter';
 import { percentOf, workOf, type Work } from '@/planning/progress';
 import { byId, keepWhere } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
@@ -82,14 +83,25 @@ export function rowsOf(outline: Outline, collapsedPhaseIds: readonly string[] = 
   );
 }
 
-/** Opens every phase that hides a row. */
+type Sight = Outline & Pick<Project, 'collapsedPhaseIds' | 'personFilter'>;
+
+/** The rows of the chart and the List. A phase's figures take in the tasks that a filter hides. */
+export function rowsInSight(sight: Sight): Row[] {
+  const rows = rowsOf(sight, sight.collapsedPhaseIds);
+  if (!sight.personFilter) return rows;
+  const shown = shownIds(sight, sight.personFilter);
+  return rows.filter(({ id }) => shown.has(id));
+}
+
+/** Opens every phase that hides a row, and lets it through the filter. */
 export function withRowInSight(project: Project, rowId: string): Project {
   const item = itemById(project, rowId);
   const around = byId(item ? ancestorsOf(project, item) : []);
   const collapsedPhaseIds = keepWhere(project.collapsedPhaseIds, (id) => !around.has(id));
-  return collapsedPhaseIds === project.collapsedPhaseIds
+  const personFilter = project.personFilter && alsoShowing(project.personFilter, rowId);
+  return collapsedPhaseIds === project.collapsedPhaseIds && personFilter === project.personFilter
     ? project
-    : { ...project, collapsedPhaseIds };
+    : { ...project, collapsedPhaseIds, personFilter };
 }
 
 export function togglePhase(project: Project, phaseId: string): Project {
@@ -100,7 +112,7 @@ export function togglePhase(project: Project, phaseId: string): Project {
 
 /** The row at an index, or the phase that hides it once other phases are collapsed. */
 export function rowInPlaceOf(before: Project, index: number, after: Project): Member | undefined {
-  const row = rowsOf(before, before.collapsedPhaseIds).at(index);
+  const row = rowsInSight(before).at(index);
   const collapsed = new Set(after.collapsedPhaseIds);
   return (row && ancestorsOf(after, row).findLast(({ id }) => collapsed.has(id))) ?? row;
 }

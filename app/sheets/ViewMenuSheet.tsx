@@ -1,4 +1,5 @@
 import { Sheet } from '@/components/layout/Sheet';
+import { FilterChoice } from '@/components/people/ProjectFilter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Pair } from '@/components/ui/Pair';
@@ -43,6 +44,7 @@ export function ViewMenuSheet() {
           />
         ))}
       </Panel>
+      {mode !== 'images' && <FilterChoice project={project} />}
       {phases.length > 0 && mode !== 'images' && (
         <Pair>
           <ActionButton

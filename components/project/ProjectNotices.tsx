@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { SyncNotice } from '@/components/drive/SyncNotice';
+import { FilterNotice } from '@/components/people/ProjectFilter';
 import { OverrunNotice } from '@/components/project/OverrunNotice';
 import { SaveNotice } from '@/components/project/StorageNotices';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -63,6 +64,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       )}
       {project.id === SAMPLE_ID && <SampleHint />}
       <SaveNotice />
+      <FilterNotice project={project} />
       <OverrunNotice project={project} />
       <SyncNotice project={project} onlyWhenStuck />
       {project.reminders.length > 0 && <PermissionNotice asksToRingOnTime={false} />}

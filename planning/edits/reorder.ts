@@ -9,13 +9,13 @@ import {
 import { placeAfter, placeAtEnd, placeBefore, putAt, type Place } from '@/planning/placing';
 import { PlanError } from '@/planning/planError';
 import { byId } from '@/planning/records';
-import { isPhaseRow, rowsOf } from '@/planning/rows';
+import { isPhaseRow, rowsInSight } from '@/planning/rows';
 import type { Edit } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
 /** Where a row lands when it is dragged by some rows, or null when it goes nowhere. */
 function landingOf(project: Project, rowId: string, places: number): Place | null {
-  const rows = rowsOf(project, project.collapsedPhaseIds);
+  const rows = rowsInSight(project);
   const from = rows.findIndex((row) => row.id === rowId);
   const to = from + places;
   if (from < 0 || to < 0 || to >= rows.length) return null;

@@ -1,7 +1,7 @@
 import { CHART, DAY_WIDTHS, type Zoom } from '@/constants/chart';
 import { CHROME_TEXT_SCALE } from '@/constants/theme';
 import type { DateScale, Scale } from '@/planning/geometry/bars';
-import { rowsOf, type Row } from '@/planning/rows';
+import { rowsInSight, type Row } from '@/planning/rows';
 import { summarize } from '@/planning/summary';
 import type { Day, Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
@@ -55,7 +55,7 @@ const SNAP_SHARE = 0.04;
 
 export function planOf(project: Project, today: Day): Plan {
   return {
-    rows: rowsOf(project, project.collapsedPhaseIds),
+    rows: rowsInSight(project),
     phases: project.phases,
     span: summarize(project).span ?? { start: today, end: today },
     today,
