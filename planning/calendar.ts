@@ -40,14 +40,6 @@ export function schedulingCalendar(
   return settings.workingDaysOnly ? calendarsOf(settings)(holidays) : EVERY_DAY;
 }
 
-/** The calendar in which one task counts its duration and finds a day to start on. */
-export function taskCalendar(
-  calendar: WorkCalendar,
-  task: Pick<Task, 'runsOnDaysOff'>,
-): WorkCalendar {
-  return task.runsOnDaysOff ? EVERY_DAY : calendar;
-}
-
 /** A day off has the number of the next working day. */
 export function workingDayNumber(calendar: WorkCalendar, day: Day): number {
   'worklet';
@@ -110,3 +102,12 @@ export function spanFrom(calendar: WorkCalendar, earliest: Day, duration: number
 }
 
 export const EVERY_DAY = calendarWithDaysOff({ weekendDays: [], extraDaysOff: [] }, []);
+
+/** The calendar in which one task counts its duration and finds a day to start on. */
+export function taskCalendar(
+  calendar: WorkCalendar,
+  task: Partial<Pick<Task, 'runsOnDaysOff'>>,
+): WorkCalendar {
+  'worklet';
+  return task.runsOnDaysOff ? EVERY_DAY : calendar;
+}

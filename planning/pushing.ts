@@ -9,8 +9,6 @@ import type { Task } from '@/types/records.types';
 
 type Schedule = Pick<Project, 'tasks' | 'dependencies' | 'updatedAt'>;
 
-export { overrunDays } from '@/planning/gaps';
-
 /** A fixed date is on its day on purpose, and a finished task's dates record what happened. */
 export function isPushable(task: Task): boolean {
   return !task.isFixed && !task.done;

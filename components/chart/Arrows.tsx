@@ -3,11 +3,11 @@ import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/useTheme';
 import type { Drag, DragPreview } from '@/planning/drag';
+import { gapOf, overrunDays } from '@/planning/gaps';
 import { arrowBandsAt, type ArrowBand, type ArrowTone } from '@/planning/geometry/arrowBands';
 import { arrowsInBand, bandsAcross, type Arrow } from '@/planning/geometry/arrowIndex';
 import type { Layout } from '@/planning/geometry/layout';
 import type { MountedWindow } from '@/planning/geometry/viewport';
-import { overrunDays } from '@/planning/pushing';
 import type { Row } from '@/planning/rows';
 import { linkGap } from '@/planning/slack';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
@@ -56,10 +56,11 @@ const Band = memo(function Band(props: BandProps) {
       : (preview?.landings.get(task.id) ?? task);
   }
 
-  function toneOf({ from, to, dependency: { lagDays } }: Arrow): ArrowTone {
-    if (to.isFixed && overrunDays(calendar, from, to, lagDays) > 0) return 'overrun';
+  function toneOf({ from, to, dependency }: Arrow): ArrowTone {
+    const gap = gapOf(dependency);
+    if (to.isFixed && overrunDays(calendar, from, to, gap) > 0) return 'overrun';
     const joinsCriticalTasks = slack?.get(from.id) === 0 && slack.get(to.id) === 0;
-    return joinsCriticalTasks && linkGap(calendar, from, to, lagDays) === 0 ? 'critical' : 'plain';
+    return joinsCriticalTasks && linkGap(calendar, from, to, gap) === 0 ? 'critical' : 'plain';
   }
 
   const arrows = drag

@@ -7,7 +7,7 @@ import { CORNER, SHADOW, SPACE } from '@/constants/theme';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
-import { durationOf } from '@/planning/calendar';
+import { durationOf, taskCalendar } from '@/planning/calendar';
 import type { Drag, DragPreview } from '@/planning/drag';
 import type { Layout } from '@/planning/geometry/layout';
 import type { ProjectSettings } from '@/types/records.types';
@@ -31,7 +31,8 @@ export function DragLabel({ drag, preview, settings, index, layout, shownY }: Dr
   const dates = useDateText();
   const calendar = useCalendar(settings);
   const { landing, landings, endShift } = preview;
-  const length = durationText(durationOf(calendar, landing), settings.workingDaysOnly);
+  const duration = durationOf(taskCalendar(calendar, drag), landing);
+  const length = durationText(duration, settings.workingDaysOnly && !drag.runsOnDaysOff);
   const landingText = spanText(landing, dates.withWeekday);
 
   const top = layout.headerHeight + (index + 0.5) * layout.rowHeight - CHART.rowHeight / 2 - HEIGHT;

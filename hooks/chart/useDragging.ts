@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Scroll } from '@/hooks/chart/useViewport';
 import { useServices } from '@/hooks/useApp';
+import { taskCalendar } from '@/planning/calendar';
 import { isSameSpan } from '@/planning/days';
 import type { Drag } from '@/planning/drag';
 import type { Scene, Target } from '@/planning/geometry/hitTest';
@@ -56,9 +57,9 @@ export function useDragging(
     if (dropped) onDrop(dropped);
   };
 
-  const lift = ({ id, shape }: Target, from: Span, grip: Grip, x: number) => {
+  const lift = ({ id, shape, runsOnDaysOff }: Target, from: Span, grip: Grip, x: number) => {
     'worklet';
-    const lifted = { id, shape, grip, from, to: from };
+    const lifted = { id, shape, runsOnDaysOff, grip, from, to: from };
     finger.set({ x, firstX: x, firstMiddleDay: scroll.middleDay.get() });
     liveDrag.set(lifted);
     scheduleOnRN(showLift, lifted);
@@ -75,7 +76,7 @@ export function useDragging(
       (x - firstX) / scroll.dayWidth.get() + scroll.middleDay.get() - firstMiddleDay,
     );
     const grip = held.shape === 'new' && days < 0 ? 'start' : held.grip;
-    const moved = { ...held, to: dragSpan(held.from, grip, days, calendar) };
+    const moved = { ...held, to: dragSpan(held.from, grip, days, taskCalendar(calendar, held)) };
     if (!isSameSpan(moved.to, held.to)) {
       liveDrag.set(moved);
       scheduleOnRN(showStep, moved);

@@ -12,7 +12,8 @@ function unitOf(scale: Scale): number {
 
 /**
  * The corners of an arrow that leaves the end of one bar and comes down onto, or up under, the
- * start of another. When that start lies further left, it doubles back between the rows.
+ * start of another. Where the two overlap, it runs straight from bar to bar. When that start lies
+ * further left still, it doubles back between the rows.
  */
 export function arrowRoute(scale: Scale, from: Box, to: Box, toMilestone: boolean): Point[] {
   const unit = unitOf(scale);
@@ -25,6 +26,7 @@ export function arrowRoute(scale: Scale, from: Box, to: Box, toMilestone: boolea
   if (tip.x > exit.x) return [exit, { x: tip.x, y: exit.y }, tip];
   // A diamond can be wider than its day, and so overhang a successor that starts in good time.
   if (tip.x > Math.max(from.left, exit.x - from.height / 2)) return [{ x: tip.x, y: exit.y }, tip];
+  if (tip.x > from.left) return [{ x: tip.x, y: exit.y + (direction * from.height) / 2 }, tip];
   const turn = exit.x + unit * 2;
   const lane = middle - (direction * scale.rowHeight) / 2;
   return [exit, { x: turn, y: exit.y }, { x: turn, y: lane }, { x: tip.x, y: lane }, tip];

@@ -16,6 +16,7 @@ export interface Target {
   id: string;
   shape: 'bar' | 'milestone' | 'phase' | 'new';
   span: Span | null;
+  runsOnDaysOff?: boolean;
 }
 
 /** What the UI thread knows of the chart: the mounted rows only. */
@@ -54,6 +55,7 @@ export function targetOf(row: Row): Target {
     id: row.id,
     shape: row.isMilestone ? 'milestone' : 'bar',
     span: { start: row.start, end: row.end },
+    runsOnDaysOff: row.runsOnDaysOff,
   };
 }
 

@@ -50,6 +50,15 @@ describe('an arrow', () => {
     ]);
   });
 
+  test('drops straight from a bar onto a successor that overlaps it', () => {
+    const week = barBox(dayView, aTask({ end: '2027-05-07' }), 0, false);
+
+    expect(arrowRoute(dayView, week, boxOn('2027-05-06', 1), false)).toEqual([
+      { x: 118, y: 40 },
+      { x: 118, y: 64 },
+    ]);
+  });
+
   test('doubles back between the rows to a successor that starts too early', () => {
     const route = arrowRoute(dayView, boxOn('2027-05-05', 0), boxOn('2027-05-03', 1), false);
 

@@ -1,6 +1,7 @@
 import { REMINDER_NAMES } from '@/constants/reminders';
 import { openProject } from '@/test/support/app';
 import { aLink, aProject, aTask, day } from '@/test/support/builders';
+import { barAt, days, holdAndDrag } from '@/test/support/finger';
 import { datesIn, inMay } from '@/test/support/schedules';
 
 const PLAN = aProject({
@@ -185,6 +186,15 @@ describe('in working days', () => {
 
     expect(datesIn(app.project())).toEqual(['Cure 3–14']);
   });
+});
+
+test('a task that runs on days off can be dragged onto a weekend', async () => {
+  const tasks = [inMay('Cure', 3, 5, { runsOnDaysOff: true })];
+  const app = await openProject(aProject({ tasks, settings: { workingDaysOnly: true } }));
+
+  await holdAndDrag(barAt(app, 'Cure').middle, days(3));
+
+  expect(datesIn(app.project())).toEqual(['Cure 6–8']);
 });
 
 describe.each(['0', '', '1.5', '-3'])('"%s" in a number field', (text) => {
