@@ -37,7 +37,7 @@ export function forecastShift(
   }
   if (overrun) {
     const days = countText(overrun.days, 'day');
-    warnings.push(`The plan will run ${days} past the fixed date of “${overrun.task.name}”.`);
+    warnings.push(`It will run ${days} past the fixed date of “${overrun.task.name}”.`);
   }
   return { movedCount, warnings };
 }

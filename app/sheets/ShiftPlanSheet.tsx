@@ -107,7 +107,7 @@ export function ShiftPlanSheet() {
           <Notice
             icon={warnings.length > 0 ? 'warning' : 'calendar'}
             tone={warnings.length > 0 ? 'warning' : 'action'}
-            title={`It will end on ${dates.day(span.end)}`}
+            title={`The plan will end on ${dates.day(span.end)}`}
             detail={warnings.join(' ') || undefined}
           />
         )

@@ -67,7 +67,7 @@ function ToastAction({ text, label = text, onPress }: ToastActionProps) {
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.action}>
       <Label kind="title" ink="onNavy" isChrome>
-        {' · '}
+        {'· '}
         <Label kind="title" ink="onNavy" style={styles.underlined}>
           {text}
         </Label>
@@ -93,6 +93,6 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: SHADOW.floating,
   },
   message: { flexShrink: 1, paddingVertical: SPACE.inset, justifyContent: 'center' },
-  action: { minHeight: SIZE.target, justifyContent: 'center' },
+  action: { minHeight: SIZE.target, paddingLeft: SPACE.xs, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 }));

@@ -116,7 +116,7 @@ export function PredecessorSection({
           onPress={() => onChange((current) => withStart(current, earliest, calendar))}
         />
       )}
-      <ScheduleNote project={project} task={task} />
+      <ScheduleNote project={project} draft={draft} />
     </Section>
   );
 }

@@ -1,28 +1,33 @@
 import { Label } from '@/components/ui/Label';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useHasFeature } from '@/hooks/useTier';
-import { isSameSpan } from '@/planning/days';
+import { changedAspects } from '@/planning/aspects';
 import { decidingPredecessor, isPushable } from '@/planning/pushing';
 import { byId } from '@/planning/records';
 import { slackByTask } from '@/planning/slack';
+import { draftOf, type TaskDraft } from '@/planning/taskDraft';
 import { overrunText, taskStateOf } from '@/planning/taskState';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 import { durationText } from '@/utils/countText';
+import { isEqual } from '@/utils/isEqual';
 
 interface ScheduleNoteProps {
   project: Project;
-  task: Task;
+  draft: TaskDraft;
 }
 
-/** Speaks of the task as it is saved, and so falls silent while its dates are being changed. */
-export function ScheduleNote({ project, task }: ScheduleNoteProps) {
+/** Speaks of the task as it is saved, and so falls silent once its dates or dependencies change. */
+export function ScheduleNote({ project, draft: { task, dependencies } }: ScheduleNoteProps) {
   const saved = byId(project.tasks).get(task.id);
-  const isAsSaved = saved && isSameSpan(saved, task) && saved.isFixed === task.isFixed;
+  const isAsSaved =
+    saved &&
+    !changedAspects('tasks', saved, task).includes('dates') &&
+    isEqual(draftOf(project, saved).dependencies, dependencies);
   return isAsSaved ? <SavedNote project={project} task={saved} /> : null;
 }
 
-function SavedNote({ project, task }: ScheduleNoteProps) {
+function SavedNote({ project, task }: { project: Project; task: Task }) {
   const calendar = useCalendar(project.settings);
   const knowsSlack = useHasFeature('criticalPath');
   const { overrun } = taskStateOf(project, task, null, calendar);

@@ -17,6 +17,7 @@ import { SPACE } from '@/constants/theme';
 import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRowActions } from '@/hooks/useRowActions';
+import { useSay } from '@/hooks/useSay';
 import { useTaskDraft } from '@/hooks/useTaskDraft';
 import { withFields } from '@/planning/taskDraft';
 import type { Project } from '@/types/project.types';
@@ -34,6 +35,7 @@ export function TaskForm({ project, params }: TaskFormProps) {
   const leave = useDiscardGuard(hasChanges);
   const navigation = useAppNavigation();
   const close = useClose();
+  const say = useSay();
   const scrollRef = useRef<ScrollView>(null);
   const nameRef = useRef<TextInput>(null);
   const { task } = draft;
@@ -43,7 +45,8 @@ export function TaskForm({ project, params }: TaskFormProps) {
 
   function trySave(onSaved: () => void, announcement?: string) {
     if (save(onSaved, announcement)) return;
-    if (problems.notes) scrollRef.current?.scrollToEnd();
+    if (problems.gap) say(`The gap cannot be read. ${problems.gap}`);
+    else if (problems.notes) scrollRef.current?.scrollToEnd();
     else scrollRef.current?.scrollTo({ y: 0 });
   }
 

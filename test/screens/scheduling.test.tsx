@@ -88,6 +88,15 @@ describe('the gap control', () => {
     expect(app.project().dependencies[0]).toMatchObject({ lagDays: 0, overlapDays: 2 });
   });
 
+  test('keeps a gap that it cannot read from being saved', async () => {
+    const app = await openGap();
+
+    await app.type('Gap', '1.5');
+    await app.press('Save');
+
+    expect(app.getByText(/^The gap cannot be read\./)).toBeOnTheScreen();
+  });
+
   test('offers the sooner start that an overlap allows', async () => {
     const app = await openGap();
 
