@@ -13,7 +13,7 @@ import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 
 /** A bar in the hand: where it was taken from, and where the finger has it now. */
-export interface Drag extends Pick<Target, 'id' | 'shape'> {
+export interface Drag extends Pick<Target, 'id' | 'shape' | 'runsOnDaysOff'> {
   grip: Grip;
   from: Span;
   to: Span;
@@ -42,11 +42,11 @@ export function dropEdit({ id, shape, from, to }: Drag): Edit {
 }
 
 /** The smallest drag there is, for those who cannot drag: to the next or previous working day. */
-export function nudgeEdit({ id, shape, span }: Target, grip: Grip, direction: -1 | 1): Edit {
+export function nudgeEdit(target: Target, grip: Grip, direction: -1 | 1): Edit {
+  const { id, shape, span } = target;
   return (project, tools) => {
     if (!span) return project;
-    const task = project.tasks.find((each) => each.id === id);
-    const calendar = task ? taskCalendar(tools.calendar, task) : tools.calendar;
+    const calendar = taskCalendar(tools.calendar, target);
     const day = grip === 'end' ? span.end : span.start;
     const days = addWorkingDays(calendar, day, direction) - day;
     const to = dragSpan(span, grip, days, calendar);
