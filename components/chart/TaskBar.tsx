@@ -5,6 +5,7 @@ import { BarShape } from '@/components/chart/BarShape';
 import { Handles } from '@/components/chart/Handles';
 import { TaskMarks, hasCheckInBar, hasMarks, markSizeOf } from '@/components/chart/TaskMarks';
 import { rowAccess } from '@/components/chart/rowAccess';
+import { smallAvatarsWidth } from '@/components/people/Avatar';
 import { Glyph } from '@/components/ui/Glyph';
 import { CORNER, SPACE } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
@@ -42,7 +43,8 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const box = barBox(layout, { start, end }, index, task.isMilestone);
   const label = describeTask(task, props, isCritical === true, dates);
   const faintness = (isLifted || isCritical === false) && styles.faint;
-  const afterBar = { left: box.left + box.width, top: box.top, height: box.height };
+  const avatarsRoom = task.people.length > 0 ? smallAvatarsWidth(task.people) + SPACE.xs : 0;
+  const afterBar = { left: box.left + box.width + avatarsRoom, top: box.top, height: box.height };
 
   return (
     <>

@@ -15,6 +15,13 @@ const SIZES = {
 
 type Size = keyof typeof SIZES;
 
+const GAP = 2;
+
+/** The room that small `Avatars` take, with a gap after them. */
+export function smallAvatarsWidth(names: readonly string[]): number {
+  return Math.min(names.length, 2) * (SIZES.small.width + GAP);
+}
+
 /** It follows from the name alone, so a person has one colour on every device. */
 function colourOf(name: string): string {
   const sum = [...personKey(name)].reduce((total, letter) => total + letter.charCodeAt(0), 0);
@@ -58,5 +65,5 @@ export function Avatars({ names, size = 'medium' }: { names: readonly string[]; 
 const styles = StyleSheet.create({
   disc: { borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
   text: { fontWeight: '700' },
-  row: { flexDirection: 'row', gap: 2 },
+  row: { flexDirection: 'row', gap: GAP },
 });

@@ -50,3 +50,28 @@ export function nameLeft(
   if (before >= first) return before;
   return within(bar.left + (bar.width - width) / 2, [EDGE_GAP, gridWidth - EDGE_GAP - width]);
 }
+
+/**
+ * After the bar and any name beside it, or else before them, or else at the bar's end. They take
+ * no room from the name, so it is null where that leaves none, or the bar is out of sight.
+ */
+export function avatarsLeft(
+  bar: Box,
+  nameWidth: number,
+  width: number,
+  gridWidth: number,
+  hasHandles: boolean,
+): number | null {
+  'worklet';
+  if (offScreenSide(bar, 0, gridWidth) !== 0) return null;
+  const gap = hasHandles ? HANDLE_GAP : NAME_GAP;
+  const name = nameWidth > 0 ? nameLeft(bar, nameWidth, gridWidth, hasHandles) : bar.left;
+
+  const after = Math.max(bar.left + bar.width + gap, name + nameWidth);
+  if (after + width <= gridWidth - EDGE_GAP) return after;
+  const before = Math.min(bar.left - gap, name) - width;
+  if (before >= EDGE_GAP) return before;
+  const atEnd = Math.min(bar.left + bar.width, gridWidth) - gap - width;
+  const coversName = atEnd < name + nameWidth && atEnd + width > name;
+  return coversName ? null : atEnd;
+}
