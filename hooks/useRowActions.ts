@@ -21,11 +21,12 @@ export function useRowActions(projectId: string) {
   const current = () => projects.getState().loaded[projectId];
   const select = (selectedId: string | null) => views.getState().change(projectId, { selectedId });
 
-  function addTask(span?: Span, phaseId?: string) {
+  // An arrow, because the React Compiler skips a hook in which a declared function calls itself.
+  const addTask = (span?: Span, phaseId?: string) => {
     const hasRoom = allowsTasks(entitlement.getState().tier, current().tasks.length + 1);
     if (hasRoom) navigation.navigate('TaskEditor', { projectId, span, phaseId });
     else void upgradeThen('moreTasks', () => addTask(span, phaseId));
-  }
+  };
 
   /** In the phase that the user is working in. */
   function addTaskNearSelection() {

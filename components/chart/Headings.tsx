@@ -1,12 +1,16 @@
 import { memo } from 'react';
 import { Text } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import { CHROME_TEXT_SCALE, CORNER, TYPE } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/chart/useMeasuredWidth';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
-import type { DateScale } from '@/planning/geometry/bars';
+import { xOf, type DateScale } from '@/planning/geometry/bars';
 import { periodsIn, type Unit } from '@/planning/geometry/columns';
 import {
   headerLinesOf,
@@ -41,6 +45,10 @@ export function Headings({
   const { main, above } = headerLinesOf(layout, dates);
   const units = above ? [above, main] : [main];
   const height = layout.headerHeight / units.length;
+  const { origin } = layout;
+  const sliding = useAnimatedStyle(() => ({
+    transform: [{ translateX: xOf(shownDates.get(), origin) }],
+  }));
 
   function textOf(unit: Unit, period: Span) {
     const hasYear = above
@@ -50,7 +58,7 @@ export function Headings({
     return headingText(unit, period.start, dates);
   }
 
-  return units.flatMap((unit, line) =>
+  const headings = units.flatMap((unit, line) =>
     periodsIn({ start: firstDay, end: lastDay }, unit, weekStart).map((period) => (
       <Heading
         key={`${unit} ${period.start}`}
@@ -62,11 +70,13 @@ export function Headings({
         isLower={line > 0}
         isToday={unit === 'day' && period.start === today}
         height={height}
+        origin={origin}
         gridWidth={layout.gridWidth}
         shownDates={shownDates}
       />
     )),
   );
+  return <Animated.View style={sliding}>{headings}</Animated.View>;
 }
 
 interface HeadingProps extends Span {
@@ -76,20 +86,28 @@ interface HeadingProps extends Span {
   isLower: boolean;
   isToday: boolean;
   height: number;
+  origin: Day;
   gridWidth: number;
   shownDates: DerivedValue<DateScale>;
 }
 
 /** The UI thread places each heading, so that a pinch does not stretch it and no edge cuts it. */
 const Heading = memo(function Heading(props: HeadingProps) {
-  const { start, end, unit, text, letter, isLower, isToday, height, gridWidth, shownDates } = props;
+  const { start, end, unit, text, letter, isLower, isToday, height } = props;
+  const { origin, gridWidth, shownDates } = props;
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
-  const placed = useAnimatedStyle(() => {
-    const left = headingLeft(shownDates.get(), unit, { start, end }, width.get(), gridWidth);
-    if (left === null || width.get() === 0) return { opacity: 0 };
-    return { opacity: 1, transform: [{ translateX: left }] };
+  // Its place in the sliding header, which a scroll leaves as it is until the heading meets an edge.
+  const left = useDerivedValue(() => {
+    const shown = shownDates.get();
+    const inGrid = headingLeft(shown, unit, { start, end }, width.get(), gridWidth);
+    if (inGrid === null || width.get() === 0) return null;
+    return Math.round((inGrid - xOf(shown, origin)) * 100) / 100;
   });
+  const placed = useAnimatedStyle(() => ({
+    opacity: left.get() === null ? 0 : 1,
+    transform: [{ translateX: left.get() ?? 0 }],
+  }));
 
   return (
     <Animated.View

@@ -16,6 +16,7 @@ import {
   positionLeavingFit,
   positionShowingBars,
   positionShowingRow,
+  startingPosition,
   todayPosition,
 } from '@/planning/geometry/places';
 import {
@@ -116,6 +117,14 @@ export function useChartMoves(projectId: string, { frame, scroll, opening }: Vie
     if (index >= 0) move(positionOf(scroll), positionShowingRow(layout, plan, place, index));
   }
 
+  /** As when a project is opened for the first time. */
+  function showAll() {
+    const { plan } = current();
+    const layout = layoutOf(frame, { zoom: null, pinchedWidth: null }, plan);
+    remember({ zoom: layout.zoom, pinchedWidth: null });
+    move(positionOf(scroll), startingPosition(layout, plan), jump);
+  }
+
   function showToday() {
     const { layout, plan } = current();
     const to = todayPosition(layout, plan);
@@ -124,5 +133,5 @@ export function useChartMoves(projectId: string, { frame, scroll, opening }: Vie
     say(`Today is outside the plan, which runs ${dates.span(plan.span)}.`);
   }
 
-  return { adjust, onRest, turnPage, onPinch, onPinchEnd, showRow, showToday };
+  return { adjust, onRest, turnPage, onPinch, onPinchEnd, showRow, showAll, showToday };
 }

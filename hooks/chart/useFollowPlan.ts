@@ -21,18 +21,16 @@ export function useFollowPlan(
     views.getState().change(projectId, { zoom: opening.layout.zoom, ...opening.position });
   }, [views, projectId, opening]);
 
-  const lastLayout = useRef(layout);
-  const adjust = useEffectEvent(() => {
-    moves.adjust(lastLayout.current);
-    lastLayout.current = layout;
+  const last = useRef({ layout, rowCount: rows.length });
+  const follow = useEffectEvent(() => {
+    const before = last.current;
+    last.current = { layout, rowCount: rows.length };
+    // A plan that was emptied, or filled from a list, is as good as new.
+    const isNewPlan = before.rowCount === 0 ? rows.length > 1 : rows.length === 0;
+    if (isNewPlan) moves.showAll();
+    moves.adjust(before.layout);
   });
-  useLayoutEffect(() => adjust(), [layout, rows.length, span.start, span.end]);
-
-  const returnToToday = useEffectEvent(() => moves.showToday());
-  const isEmpty = rows.length === 0;
-  useEffect(() => {
-    if (isEmpty) returnToToday();
-  }, [isEmpty]);
+  useLayoutEffect(() => follow(), [layout, rows.length, span.start, span.end]);
 
   const reveal = useEffectEvent((id: string) => {
     views.getState().change(projectId, { revealId: null });

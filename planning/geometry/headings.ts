@@ -69,7 +69,7 @@ export function namesItsYear(month: Span, firstDayInSight: Day, layout: Layout, 
 
 /**
  * Null when the heading would be cut, since "25 Jan" would then read as "5 Jan". The name of a
- * month or a year waits at the edge for as long as its cell has room.
+ * month, quarter or year waits at the edge for as long as its cell has room.
  */
 export function headingLeft(
   dates: DateScale,
@@ -82,8 +82,8 @@ export function headingLeft(
   const start = xOf(dates, period.start);
   const end = xOf(dates, period.end + 1);
   let left = unit === 'day' ? (start + end - width) / 2 : start + HEADING_INSET;
-  if (start < 0 && unit !== 'day' && unit !== 'week') {
-    left = Math.min(HEADING_INSET, end - HEADING_INSET - width);
+  if (start < 0 && (unit === 'month' || unit === 'quarter' || unit === 'year')) {
+    left = Math.min(HEADING_INSET, end - 1 - width);
   }
   return left >= 0 && left + width <= gridWidth ? left : null;
 }

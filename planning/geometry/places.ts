@@ -82,12 +82,12 @@ function openingPosition(layout: Layout, plan: Plan): Position {
 export function startingPosition(
   layout: Layout,
   plan: Plan,
-  left: Record<keyof Position, number | null>,
+  left?: Record<keyof Position, number | null>,
 ): Position {
   const opening = openingPosition(layout, plan);
   return positionShowingBars(layout, plan, {
-    middleDay: left.middleDay ?? opening.middleDay,
-    topRow: left.topRow ?? opening.topRow,
+    middleDay: left?.middleDay ?? opening.middleDay,
+    topRow: left?.topRow ?? opening.topRow,
   });
 }
 

@@ -31,6 +31,7 @@ async function drive(page: Page) {
       await page.getByLabel('Start', { exact: true }).fill(`${YEAR}-05-03`);
       await page.getByLabel('Days each', { exact: true }).fill('3');
       await button(`Add ${taskCount} tasks`).click();
+      await page.getByRole('radio', { name: 'Day', exact: true }).click();
       await expect(this.bar('Task 1')).toBeInViewport({ ratio: 1 });
       await this.bar('Task 1').hover();
     },

@@ -19,6 +19,13 @@ describe('a heading', () => {
     expect(headingLeft(weekViewFrom('2027-01-09'), 'week', week, 40, 258)).toBeNull();
   });
 
+  test('of two years names only their start, and so does not wait at the edge', () => {
+    const years = aTask({ start: '2026-01-01', end: '2027-12-31' });
+    const dates = { origin: day('2026-12-01'), dayWidth: 0.1 };
+
+    expect(headingLeft(dates, 'twoYears', years, 28, 390)).toBeNull();
+  });
+
   test('of a month waits at the edge while its cell has room', () => {
     expect(headingLeft(weekViewFrom('2027-01-20'), 'month', january, 60, 258)).toBe(5);
   });

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { isoFromDay } from '@/planning/days';
 import { launchApp, openProject, wait, type RunningApp } from '@/test/support/app';
 import { aLink, aProject, aTask, day } from '@/test/support/builders';
@@ -36,6 +38,15 @@ test('a new template opens on Fit', async () => {
   await app.press('Create your first project', /template/i, 'Create project');
 
   expect(chosenZoom(app)).toBe('Fit');
+});
+
+test('an empty project that gains a list of tasks shows all of them', async () => {
+  const app = await openProject(aProject());
+
+  act(() => app.stores.projects.getState().put(aChain(25, 4)));
+  await wait(800);
+
+  expect(outOfSight(app)).toEqual([]);
 });
 
 test('zooming keeps the middle date in place', async () => {
