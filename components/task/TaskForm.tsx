@@ -8,6 +8,7 @@ import { DateSection } from '@/components/task/DateSection';
 import { PhaseSection } from '@/components/task/PhaseSection';
 import { PredecessorSection } from '@/components/task/PredecessorSection';
 import { ProgressSection } from '@/components/task/ProgressSection';
+import { WhoSection } from '@/components/task/WhoSection';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ColourChoice } from '@/components/ui/ColourChoice';
 import { Section } from '@/components/ui/Section';
@@ -111,6 +112,7 @@ export function TaskForm({ project, params }: TaskFormProps) {
         problems={problems}
         onDurationProblem={form.setDurationProblem}
       />
+      <WhoSection {...sectionProps} />
       <Section title="Colour">
         <ColourChoice value={task.colour} onChange={(colour) => setFields({ colour })} />
       </Section>
