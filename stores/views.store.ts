@@ -36,6 +36,8 @@ export interface View extends Remembered {
   showsCriticalPath: boolean;
   /** The task last touched. */
   selectedId: string | null;
+  /** The ids of the rows ticked in Select, or null while the user is not selecting. */
+  selection: string[] | null;
   /** A row that the chart or the List should scroll to. */
   revealId: string | null;
   /** The predecessor of a dependency whose other task has yet to be tapped. */
@@ -50,6 +52,7 @@ const FIRST_VIEW: View = {
   topRow: null,
   showsCriticalPath: false,
   selectedId: null,
+  selection: null,
   revealId: null,
   linkFromId: null,
 };

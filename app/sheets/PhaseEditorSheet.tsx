@@ -13,22 +13,26 @@ import { useEditing } from '@/hooks/useEditing';
 import { useProject } from '@/hooks/useProject';
 import { addPhase, savePhase } from '@/planning/edits/phases';
 import { nameProblem } from '@/planning/names';
-import { pathText, tasksIn, tasksInOrder } from '@/planning/outline';
+import { outermostOf, pathText, tasksIn, tasksInOrder, type OutlineItem } from '@/planning/outline';
 import { byId } from '@/planning/records';
 import { havingSeen } from '@/planning/stamping';
-import type { Task } from '@/types/records.types';
 
 export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
-  const { phaseId, parentId } = route.params;
+  const { phaseId, parentId, memberIds: givenIds } = route.params;
   const project = useProject();
   const { edit } = useEditing(project.id);
   const [opened] = useState(byId(project.phases).get(phaseId ?? ''));
   const [seen] = useState(project.seen);
   const [name, setName] = useState(opened?.name ?? '');
-  const [membership, setMembership] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const given = outermostOf(project, givenIds ?? []);
+  const [firstMembership] = useState(new Map(given.map(({ id }) => [id, true])));
+  const [membership, setMembership] = useState(firstMembership);
   const [hasTried, setTried] = useState(false);
+  const tasks = parentId ? tasksIn(project, parentId) : tasksInOrder(project);
   const problem = nameProblem(name, TEXT_LIMITS.phaseName);
-  const leave = useDiscardGuard(name.trim() !== (opened?.name ?? '') || membership.size > 0);
+  const leave = useDiscardGuard(
+    name.trim() !== (opened?.name ?? '') || membership !== firstMembership,
+  );
 
   function save() {
     setTried(true);
@@ -39,17 +43,17 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
     if (!problem && edit(havingSeen(seen, change))) leave();
   }
 
-  function rowFor(task: Task) {
-    const wasMember = task.phaseId === phaseId;
-    const isMember = membership.get(task.id) ?? wasMember;
-    const other = isMember || wasMember ? undefined : pathText(project, task);
+  function rowFor(item: OutlineItem) {
+    const wasMember = item.phaseId === phaseId;
+    const isMember = membership.get(item.id) ?? wasMember;
+    const other = isMember || wasMember ? undefined : pathText(project, item);
     return (
       <MenuRow
         role="checkbox"
-        label={task.name}
+        label={item.name}
         detail={other && `In ${other}`}
         isChosen={isMember}
-        onPress={() => setMembership(new Map(membership).set(task.id, !isMember))}
+        onPress={() => setMembership(new Map(membership).set(item.id, !isMember))}
       />
     );
   }
@@ -58,8 +62,8 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
     <ListSheet
       title={opened ? 'Edit phase' : 'New phase'}
       subtitle="Name it, and tap the tasks that belong to it"
-      items={parentId ? tasksIn(project, parentId) : tasksInOrder(project)}
-      keyOf={(task) => task.id}
+      items={givenIds ? given : tasks}
+      keyOf={(item) => item.id}
       renderItem={rowFor}
       whenEmpty={
         <BlankSlate

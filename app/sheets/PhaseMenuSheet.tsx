@@ -1,6 +1,7 @@
 import { Sheet } from '@/components/layout/Sheet';
 import { MoveToPhaseRow } from '@/components/project/MoveToPhaseRow';
 import { Gone } from '@/components/project/WithProject';
+import { SelectRow } from '@/components/selection/SelectRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
@@ -60,6 +61,7 @@ export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) 
         {siblings[0] !== phase && <MenuRow icon="up" label="Move up" onPress={step(-1)} />}
         {siblings.at(-1) !== phase && <MenuRow icon="down" label="Move down" onPress={step(1)} />}
         <MoveToPhaseRow item={phase} />
+        <SelectRow rowId={phaseId} />
         <MenuRow
           icon="delete"
           label="Delete"

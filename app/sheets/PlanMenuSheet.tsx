@@ -1,4 +1,5 @@
 import { Sheet } from '@/components/layout/Sheet';
+import { SelectRow } from '@/components/selection/SelectRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
@@ -44,6 +45,7 @@ export function PlanMenuSheet({ route, navigation }: ScreenProps<'PlanMenu'>) {
       </Panel>
       {project.tasks.length > 0 && (
         <Panel isFlush>
+          <SelectRow />
           <MenuRow
             icon="shift"
             label="Shift the plan"

@@ -14,7 +14,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { PLAN_LIMITS } from '@/constants/limits';
 import { SIZE } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
-import { useClose } from '@/hooks/useAppNavigation';
+import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
@@ -27,6 +27,7 @@ import {
   shiftedSpan,
   type Shift,
 } from '@/planning/edits/shift';
+import { byId } from '@/planning/records';
 import { forecastShift } from '@/planning/shiftForecast';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
@@ -45,12 +46,17 @@ const DIRECTIONS = [
 
 interface Choices {
   shift: Shift;
+  /** Null for the whole plan. */
+  selectedIds: ReadonlySet<string> | null;
   movesDone: boolean;
   movesFixed: boolean;
 }
 
-function isChosenBy({ movesDone, movesFixed }: Choices) {
-  return (task: Task) => (movesDone || !task.done) && (movesFixed || !task.isFixed);
+function isChosenBy({ selectedIds, movesDone, movesFixed }: Choices) {
+  return (task: Task) =>
+    (!selectedIds || selectedIds.has(task.id)) &&
+    (movesDone || !task.done) &&
+    (movesFixed || !task.isFixed);
 }
 
 function useForecast(project: Project, latestChoices: Choices) {
@@ -68,9 +74,13 @@ function useForecast(project: Project, latestChoices: Choices) {
   }, [projects, project, choices, calendar]);
 }
 
-export function ShiftPlanSheet() {
+/** Moves the whole plan, or the tasks ticked in Select. */
+export function ShiftPlanSheet({ route }: ScreenProps<'ShiftPlan'>) {
+  const { taskIds } = route.params;
   const project = useProject();
-  const { id, tasks, settings } = project;
+  const { id, settings } = project;
+  const tasks =
+    taskIds?.flatMap((taskId) => byId(project.tasks).get(taskId) ?? []) ?? project.tasks;
   const { edit } = useEditing(id);
   const calendar = useCalendar(settings);
   const dates = useDateText();
@@ -79,7 +89,8 @@ export function ShiftPlanSheet() {
   const [problem, setProblem] = useState<string | null>(null);
   const [choices, setChoices] = useState<Choices>({
     shift: shiftOfDays(calendar, calendar.workedPlaces.length),
-    movesDone: false,
+    selectedIds: taskIds ? new Set(taskIds) : null,
+    movesDone: taskIds !== undefined,
     movesFixed: false,
   });
   const { movedCount, warnings, span } = useForecast(project, choices);
@@ -100,7 +111,7 @@ export function ShiftPlanSheet() {
 
   return (
     <Sheet
-      title="Shift the plan"
+      title={taskIds ? 'Move' : 'Shift the plan'}
       status={
         span &&
         !problem && (
@@ -121,12 +132,14 @@ export function ShiftPlanSheet() {
         />
       }
     >
-      <PillToggle
-        label="Tasks to move"
-        options={SCOPES}
-        value={choices.movesDone}
-        onChange={(movesDone) => choose({ movesDone })}
-      />
+      {(!taskIds || tasks.some((task) => task.done)) && (
+        <PillToggle
+          label="Tasks to move"
+          options={SCOPES}
+          value={choices.movesDone}
+          onChange={(movesDone) => choose({ movesDone })}
+        />
+      )}
       <Section title={settings.workingDaysOnly ? 'By working days' : 'By days'}>
         <Pair>
           <Stepper

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Sheet } from '@/components/layout/Sheet';
 import { MoveToPhaseRow } from '@/components/project/MoveToPhaseRow';
 import { Gone } from '@/components/project/WithProject';
+import { SelectRow } from '@/components/selection/SelectRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { useStores } from '@/hooks/useApp';
@@ -65,6 +66,7 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
           onPress={closeThen(() => edit(duplicateRows([taskId])))}
         />
         <MoveToPhaseRow item={task} />
+        <SelectRow rowId={taskId} />
         <MenuRow
           icon="link"
           label="Add dependency"

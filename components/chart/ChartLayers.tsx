@@ -21,11 +21,13 @@ import type { Viewport } from '@/hooks/chart/useViewport';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useToday } from '@/hooks/useDateText';
 import { useProject, useView } from '@/hooks/useProject';
+import { useSelection } from '@/hooks/useSelection';
 import { useSlack, useTaskStates } from '@/hooks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Drag } from '@/planning/drag';
 import { sceneOf, type Scene } from '@/planning/geometry/hitTest';
 import { isFitted, layoutOf, planOf } from '@/planning/geometry/layout';
+import { byId } from '@/planning/records';
 
 interface ChartLayersProps {
   viewport: Viewport;
@@ -45,7 +47,9 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
   const stateOf = useTaskStates(project);
   const slack = useSlack(project);
   const preview = useDragPreview(project, drag);
-  const selectedId = useView(id, (view) => view.selectedId);
+  const selection = useSelection(project);
+  const isSelecting = selection !== null;
+  const selectedId = useView(id, (view) => (view.selection ? null : view.selectedId));
   const plan = planOf(project, useToday());
   const layout = useView(
     id,
@@ -57,8 +61,8 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
 
   useFollowPlan(id, viewport, moves, layout, plan);
   useLayoutEffect(() => {
-    scene.set(sceneOf(layout, plan, firstRow, endRow, selectedId));
-  }, [scene, layout, plan, firstRow, endRow, selectedId]);
+    scene.set({ ...sceneOf(layout, plan, firstRow, endRow, selectedId), isSelecting });
+  }, [scene, layout, plan, firstRow, endRow, selectedId, isSelecting]);
 
   const upAndDown = useAnimatedStyle(() => ({ transform: [{ translateY: -shownY.get() }] }));
   const mountedRows = {
@@ -96,6 +100,7 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
               endRow={endRow}
               layout={layout}
               selectedId={selectedId}
+              selection={selection && byId(selection)}
               drag={drag}
               landings={preview?.landings}
               showsMarkers={isComplete && !isFitted(layout)}

@@ -4,7 +4,8 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 
 import type { NameProps } from '@/components/chart/NameCell';
 import { TaskMarks } from '@/components/chart/TaskMarks';
-import { rowAccess } from '@/components/chart/rowAccess';
+import { nameAccess } from '@/components/chart/rowAccess';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
 import { IndentGuides } from '@/components/ui/IndentGuides';
 import { CHART } from '@/constants/chart';
@@ -27,7 +28,7 @@ interface NameBesideBarProps extends NameProps {
 
 /** A row's name where there is no name column. The UI thread keeps it by its bar and in sight. */
 export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarProps) {
-  const { row, index, depth, phaseName, layout, lateness, actions } = props;
+  const { row, index, depth, isChecked, layout, lateness } = props;
   const { landing, maxWidth, isSelected, shownDates } = props;
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
@@ -56,12 +57,11 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
         </View>
       )}
       <Animated.View
-        {...rowAccess(name, target, actions)}
-        aria-expanded={isPhase ? !row.isCollapsed : undefined}
-        accessibilityHint={phaseName && `In ${phaseName}`}
+        {...nameAccess(props)}
         onLayout={onLayout}
         style={[styles.place, place, { maxWidth }, placed]}
       >
+        {isChecked !== undefined && <CheckMark isSmall isChecked={isChecked} tone="action" />}
         {!isPhase && <TaskMarks {...props} task={row} />}
         <Text
           numberOfLines={rowHeight > 2.4 * CHART.nameLineHeight * textScale ? 2 : 1}

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 
-import { rowAccess } from '@/components/chart/rowAccess';
+import { nameAccess } from '@/components/chart/rowAccess';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
 import { IndentGuides } from '@/components/ui/IndentGuides';
 import { CHART } from '@/constants/chart';
@@ -26,20 +27,15 @@ export interface NameProps extends TaskState {
   depth: number;
   /** For screen readers, which cannot see the indent. */
   phaseName: string | undefined;
+  /** Undefined while the user is not selecting. */
+  isChecked: boolean | undefined;
   layout: Layout;
   actions: ChartActions;
 }
 
 /** A row of the name column, with its dates where there is room, and the rule under the row. */
-export const NameCell = memo(function NameCell({
-  row,
-  index,
-  depth,
-  phaseName,
-  layout,
-  lateness,
-  actions,
-}: NameProps) {
+export const NameCell = memo(function NameCell(props: NameProps) {
+  const { row, index, depth, isChecked, layout, lateness } = props;
   const styles = useStyles();
   const dates = useDateText();
   const { rowHeight, nameWidth, textScale } = layout;
@@ -55,15 +51,23 @@ export const NameCell = memo(function NameCell({
   return (
     <View testID="name-row" style={[styles.row, { top: index * rowHeight, height: rowHeight }]}>
       <View
-        {...rowAccess(name, target, actions)}
-        aria-expanded={isPhase ? !row.isCollapsed : undefined}
-        accessibilityHint={phaseName && `In ${phaseName}`}
-        style={[styles.cell, isPhase && styles.phaseCell, { width: nameWidth, paddingLeft }]}
+        {...nameAccess(props)}
+        style={[
+          styles.cell,
+          isPhase && !isChecked && styles.phaseCell,
+          isChecked !== undefined && styles.withCheck,
+          { width: nameWidth, paddingLeft },
+        ]}
       >
         {depth > 0 && <IndentGuides depth={depth} left={CHEVRON_SIZE / 2} step={INDENT} />}
         {isPhase && (
           <View style={[styles.disclosure, { left: indent }]}>
             <Glyph name={row.isCollapsed ? 'forward' : 'down'} size={CHEVRON_SIZE} ink="muted" />
+          </View>
+        )}
+        {isChecked !== undefined && (
+          <View style={styles.check}>
+            <CheckMark isSmall isChecked={isChecked} tone="action" />
           </View>
         )}
         <Text
@@ -103,6 +107,8 @@ const useStyles = themedStyles((palette) => ({
   },
   phaseCell: { backgroundColor: palette.page },
   disclosure: { position: 'absolute' },
+  withCheck: { paddingRight: SPACE.lg },
+  check: { position: 'absolute', right: 6 },
   name: {
     ...TYPE.control,
     fontWeight: '600',

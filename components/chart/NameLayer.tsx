@@ -32,6 +32,8 @@ interface NameLayerProps {
   endRow: number;
   layout: Layout;
   selectedId: string | null;
+  /** By id, the rows ticked in Select. */
+  selection?: ReadonlyMap<string, unknown> | null;
   drag?: Drag | null;
   landings?: DragPreview['landings'];
   showsMarkers: boolean;
@@ -47,6 +49,7 @@ export function NameLayer({
   endRow,
   layout,
   selectedId,
+  selection,
   drag,
   landings,
   showsMarkers,
@@ -56,7 +59,7 @@ export function NameLayer({
 }: NameLayerProps) {
   const styles = useStyles();
   const mounted = rows.slice(firstRow, endRow);
-  const selected = mounted.findIndex(({ id }) => id === selectedId);
+  const isTinted = ({ id }: Row) => selection?.has(id) ?? id === selectedId;
   const placeOf = (index: number) => ({ top: index * layout.rowHeight, height: layout.rowHeight });
 
   function drawName(row: Row, index: number) {
@@ -65,6 +68,7 @@ export function NameLayer({
       index,
       depth: depthOf({ phases }, row),
       phaseName: phaseOf({ phases }, row)?.name,
+      isChecked: selection?.has(row.id),
       layout,
       actions,
       ...(isPhaseRow(row) ? NOTHING_AMISS : stateOf(row)),
@@ -84,9 +88,14 @@ export function NameLayer({
 
   return (
     <>
-      {selected >= 0 && <View style={[styles.selected, placeOf(firstRow + selected)]} />}
+      {mounted.map(
+        (row, offset) =>
+          isTinted(row) && (
+            <View key={row.id} style={[styles.selected, placeOf(firstRow + offset)]} />
+          ),
+      )}
       {mounted.map((row, offset) => drawName(row, firstRow + offset))}
-      {firstRow <= rows.length && rows.length < endRow && (
+      {!selection && firstRow <= rows.length && rows.length < endRow && (
         <View style={[styles.newRow, placeOf(rows.length)]}>
           <View {...rowAccess('New task', NEW_ROW, actions)} style={styles.newName}>
             <Glyph name="add" size={16} ink="action" />

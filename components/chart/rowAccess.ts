@@ -1,7 +1,9 @@
 import type { ViewProps } from 'react-native';
 
+import type { NameProps } from '@/components/chart/NameCell';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
-import type { Target } from '@/planning/geometry/hitTest';
+import { targetOf, type Target } from '@/planning/geometry/hitTest';
+import { isPhaseRow } from '@/planning/rows';
 
 const OPEN = { name: 'activate', label: 'Open' };
 const MENU = { name: 'longpress', label: 'More actions' };
@@ -39,5 +41,28 @@ export function rowAccess(label: string, target: Target, actions: ChartActions):
       else if (actionName === MENU.name) actions.onMenu(hit);
       else actions.onTap(hit);
     },
+  };
+}
+
+/** A row's name for screen readers: a button, or a checkbox while the user is selecting. */
+export function nameAccess({ row, phaseName, isChecked, actions }: NameProps): ViewProps {
+  const isPhase = isPhaseRow(row);
+  const target = targetOf(row);
+  const access = {
+    ...rowAccess(isPhase ? row.phase.name : row.name, target, actions),
+    accessibilityHint: phaseName && `In ${phaseName}`,
+  };
+  if (isChecked === undefined) {
+    return { ...access, 'aria-expanded': isPhase ? !row.isCollapsed : undefined };
+  }
+
+  const toggle = () => actions.onTap({ zone: 'grid', target, day: 0 });
+  return {
+    ...access,
+    role: 'checkbox',
+    'aria-checked': isChecked,
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityTap: toggle,
+    onAccessibilityAction: toggle,
   };
 }

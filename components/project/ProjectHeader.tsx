@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SyncTag } from '@/components/drive/SyncTag';
+import { SelectionTitle } from '@/components/selection/SelectionTitle';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
@@ -11,6 +12,7 @@ import { useStores } from '@/hooks/useApp';
 import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
+import { useSelection } from '@/hooks/useSelection';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { summarize } from '@/planning/summary';
 import type { Project } from '@/types/project.types';
@@ -27,6 +29,28 @@ interface ProjectHeaderProps {
 
 export function ProjectHeader({ project, children }: ProjectHeaderProps) {
   const { isShort, isCramped, hasTwoPanes } = useWindowLayout();
+  const selection = useSelection(project);
+
+  return (
+    <>
+      <Line gap={0} style={[styles.bar, hasTwoPanes && styles.besideList]}>
+        {selection ? (
+          <SelectionTitle project={project} items={selection} />
+        ) : (
+          <ProjectTitle project={project} />
+        )}
+        {isShort && (
+          <View style={isCramped ? styles.controlsCramped : styles.controlsBeside}>{children}</View>
+        )}
+        <HeaderButtons projectId={project.id} hasMenu={!selection} />
+      </Line>
+      {!isShort && <View style={styles.controlsUnder}>{children}</View>}
+    </>
+  );
+}
+
+function ProjectTitle({ project }: { project: Project }) {
+  const { hasTwoPanes } = useWindowLayout();
   const dates = useDateText();
   const close = useClose();
   const { name, span, progress } = summarize(project);
@@ -35,34 +59,26 @@ export function ProjectHeader({ project, children }: ProjectHeaderProps) {
 
   return (
     <>
-      <Line gap={0} style={[styles.bar, hasTwoPanes && styles.besideList]}>
-        {!hasTwoPanes && <GlyphButton icon="back" label="Back" onPress={close} />}
-        <View style={fill}>
-          <Line>
-            <Label role="heading" kind="sheet" isChrome style={styles.name}>
-              {name}
-            </Label>
-            {project.drive && <SyncTag project={project} />}
-          </Line>
-          <Label
-            kind="small"
-            ink="muted"
-            isChrome
-            adjustsFontSizeToFit
-          >{`${span ? spanText(span, writeDate) : 'No tasks'} · ${progress}% done`}</Label>
-        </View>
-
-        {isShort && (
-          <View style={isCramped ? styles.controlsCramped : styles.controlsBeside}>{children}</View>
-        )}
-        <HeaderButtons projectId={project.id} />
-      </Line>
-      {!isShort && <View style={styles.controlsUnder}>{children}</View>}
+      {!hasTwoPanes && <GlyphButton icon="back" label="Back" onPress={close} />}
+      <View style={fill}>
+        <Line>
+          <Label role="heading" kind="sheet" isChrome style={styles.name}>
+            {name}
+          </Label>
+          {project.drive && <SyncTag project={project} />}
+        </Line>
+        <Label
+          kind="small"
+          ink="muted"
+          isChrome
+          adjustsFontSizeToFit
+        >{`${span ? spanText(span, writeDate) : 'No tasks'} · ${progress}% done`}</Label>
+      </View>
     </>
   );
 }
 
-function HeaderButtons({ projectId }: { projectId: string }) {
+function HeaderButtons({ projectId, hasMenu }: { projectId: string; hasMenu: boolean }) {
   const navigation = useAppNavigation();
   const { projects } = useStores();
   const { undo, redo } = useEditing(projectId);
@@ -72,12 +88,14 @@ function HeaderButtons({ projectId }: { projectId: string }) {
     <>
       <GlyphButton icon="undo" label="Undo" ink="text" disabled={!canUndo} onPress={undo} />
       <GlyphButton icon="redo" label="Redo" ink="text" disabled={!canRedo} onPress={redo} />
-      <GlyphButton
-        icon="more"
-        label="Plan actions"
-        ink="text"
-        onPress={() => navigation.navigate('PlanMenu', { projectId })}
-      />
+      {hasMenu && (
+        <GlyphButton
+          icon="more"
+          label="Plan actions"
+          ink="text"
+          onPress={() => navigation.navigate('PlanMenu', { projectId })}
+        />
+      )}
     </>
   );
 }

@@ -12,9 +12,11 @@ import { ProjectHeader } from '@/components/project/ProjectHeader';
 import { ProjectNotices } from '@/components/project/ProjectNotices';
 import { ProjectToolbar, RAIL_WIDTH } from '@/components/project/ProjectToolbar';
 import { ViewControls } from '@/components/project/ViewControls';
+import { SELECTION_RAIL_WIDTH, SelectionToolbar } from '@/components/selection/SelectionToolbar';
 import { fill } from '@/components/ui/Line';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useProject, useView } from '@/hooks/useProject';
+import { useEndOfSelecting, useSelection } from '@/hooks/useSelection';
 import { useSyncWhileOpen } from '@/hooks/useSync';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -27,12 +29,15 @@ export function ProjectPane() {
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { width, height, isShort, hasTwoPanes } = useWindowLayout();
   const mode = useView(project.id, (view) => view.mode);
+  const selection = useSelection(project);
+  const railWidth = selection ? SELECTION_RAIL_WIDTH : RAIL_WIDTH;
   const contentWidth =
-    width - left - right - (hasTwoPanes ? SIZE.listPane : 0) - (isShort ? RAIL_WIDTH : 0);
+    width - left - right - (hasTwoPanes ? SIZE.listPane : 0) - (isShort ? railWidth : 0);
   const chartHeight = height - top - bottom - (isShort ? SHORT_BARS_HEIGHT : BARS_HEIGHT);
   const chart = useRef<ChartHandle>(null);
   const isEmpty = project.tasks.length === 0 && project.phases.length === 0;
   useSyncWhileOpen(project.id);
+  useEndOfSelecting(project.id);
 
   return (
     <View style={fill}>
@@ -52,12 +57,18 @@ export function ProjectPane() {
               <View style={styles.abovePill}>
                 <ToastHost place={{ bottom: SPACE.md }} />
               </View>
-              {mode === 'gantt' && <CatchUpPill projectId={project.id} style={styles.pill} />}
+              {mode === 'gantt' && !selection && (
+                <CatchUpPill projectId={project.id} style={styles.pill} />
+              )}
             </View>
           </View>
           <ProjectNotices project={project} />
         </View>
-        <ProjectToolbar projectId={project.id} />
+        {selection ? (
+          <SelectionToolbar project={project} items={selection} />
+        ) : (
+          <ProjectToolbar projectId={project.id} />
+        )}
       </View>
     </View>
   );

@@ -7,16 +7,17 @@ import { themedStyles, usePalette } from '@/hooks/useTheme';
 interface CheckMarkProps {
   isChecked: boolean;
   tone: Tone;
+  isSmall?: boolean;
 }
 
 /** An empty ring, or a filled one with a check. */
-export function CheckMark({ isChecked, tone }: CheckMarkProps) {
+export function CheckMark({ isChecked, tone, isSmall }: CheckMarkProps) {
   const styles = useStyles();
   const backgroundColor = usePalette()[tone];
-  if (!isChecked) return <View style={[styles.circle, styles.ring]} />;
+  if (!isChecked) return <View style={[styles.circle, isSmall && styles.small, styles.ring]} />;
   return (
-    <View style={[styles.circle, { backgroundColor }]}>
-      <Glyph name="check" size={16} ink="onAction" />
+    <View style={[styles.circle, isSmall && styles.small, { backgroundColor }]}>
+      <Glyph name="check" size={isSmall ? 12 : 16} ink="onAction" />
     </View>
   );
 }
@@ -29,5 +30,6 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  small: { width: 16, height: 16 },
   ring: { borderWidth: 1.5, borderColor: palette.muted },
 }));

@@ -5,6 +5,7 @@ import { useDateText } from '@/hooks/useDateText';
 import { useEditing } from '@/hooks/useEditing';
 import { useRowActions } from '@/hooks/useRowActions';
 import { useSay } from '@/hooks/useSay';
+import { useSelecting } from '@/hooks/useSelection';
 import { dropEdit, nudgeEdit, type Drag } from '@/planning/drag';
 import type { Hit, Target } from '@/planning/geometry/hitTest';
 import type { Grip } from '@/planning/snapping';
@@ -23,6 +24,7 @@ export function useChartActions(projectId: string, scroll: Scroll, moves: ChartM
   const dates = useDateText();
   const { edit } = useEditing(projectId);
   const rows = useRowActions(projectId);
+  const { isSelecting, toggle } = useSelecting(projectId);
 
   function nameHoliday(day: Day) {
     const { settings } = projects.getState().loaded[projectId];
@@ -35,15 +37,17 @@ export function useChartActions(projectId: string, scroll: Scroll, moves: ChartM
 
   function onTap({ zone, target, day }: Hit) {
     if (zone === 'header') return nameHoliday(day);
-    if (!target || zone === 'grid') return rows.select(null);
+    if (!target) return rows.select(null);
+    if (zone === 'grid') return isSelecting() ? toggle(target.id) : rows.select(null);
     if (zone === 'marker') return moves.showRow(target.id);
     if (target.shape === 'new') return rows.addTask();
     if (target.shape === 'phase') return rows.togglePhase(target.id);
-    rows.openTask(target.id);
+    if (isSelecting()) toggle(target.id);
+    else rows.openTask(target.id);
   }
 
   function onMenu({ zone, target, day }: Hit) {
-    if (!target) return;
+    if (!target || isSelecting()) return;
     if (target.shape === 'new') {
       return rows.addTask(zone === 'grid' ? { start: day, end: day } : undefined);
     }

@@ -1,5 +1,8 @@
+import { replaceRecords } from '@/planning/changes';
 import { placeAtEnd, putAt } from '@/planning/placing';
-import { keepWhere, patchRecord, withoutOrphans } from '@/planning/records';
+import { checklistsOf } from '@/planning/progress';
+import { byId, keepWhere, patchRecord, withoutOrphans } from '@/planning/records';
+import { withDone } from '@/planning/taskDraft';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/records.types';
 
@@ -11,6 +14,38 @@ export function addTasks(tasks: Task[]): Edit {
 
 export function updateTask(taskId: string, fields: Partial<Task>): Edit {
   return (project) => ({ ...project, tasks: patchRecord(project.tasks, taskId, fields) });
+}
+
+export function updateTasks(
+  taskIds: readonly string[],
+  fieldsFor: (task: Task) => Partial<Task>,
+): Edit {
+  const wanted = new Set(taskIds);
+  return (project) => ({
+    ...project,
+    tasks: project.tasks.map((task) =>
+      wanted.has(task.id) ? { ...task, ...fieldsFor(task) } : task,
+    ),
+  });
+}
+
+/** The editor's Done switch for many tasks, in one pass over the plan. */
+export function setAllDone(taskIds: readonly string[], done: boolean): Edit {
+  return (project) => {
+    const checklists = checklistsOf(project.checklist);
+    const unread = { seen: project.seen, dependencies: [], reminders: [], images: [] };
+    const drafts = taskIds
+      .flatMap((id) => byId(project.tasks).get(id) ?? [])
+      .map((task) => withDone({ ...unread, task, checklist: checklists.get(task.id) ?? [] }, done));
+    return {
+      ...project,
+      tasks: replaceRecords(project.tasks, byId(drafts.map(({ task }) => task))),
+      checklist: replaceRecords(
+        project.checklist,
+        byId(drafts.flatMap(({ checklist }) => checklist)),
+      ),
+    };
+  };
 }
 
 export function deleteTasks(taskIds: readonly string[]): Edit {

@@ -28,6 +28,8 @@ export interface Scene {
   /** The width of a day at which a pinch stops. */
   narrowestDay: number;
   selectedId: string | null;
+  /** In Select, a finger ticks rows and takes hold of no bar. */
+  isSelecting?: boolean;
 }
 
 /** In Fit a bar can be too small to aim at, so the rest of its `row` stands for it. */
@@ -47,6 +49,7 @@ const END_REACH_OUTWARD = 30;
 /** Shorter, so that a hold on the name beside a bar moves the bar and does not resize it. */
 const END_REACH_BESIDE_NAME = 18;
 const MILESTONE_REACH = 10;
+const CHEVRON_REACH = 36;
 const THUMB_REACH = 12;
 
 export function targetOf(row: Row): Target {
@@ -139,5 +142,12 @@ export function hitTest(scene: Scene, position: Position, x: number, y: number):
 
   const row = Math.floor(position.topRow + gridY / layout.rowHeight);
   const target = scene.targets[row - scene.firstRow] ?? null;
-  return { zone: target ? zoneInRow(layout, target, gridLeft, gridX) : 'grid', day, target };
+  const zone = target ? zoneInRow(layout, target, gridLeft, gridX) : 'grid';
+  if (!scene.isSelecting || zone === 'marker') return { zone, day, target };
+  const isOnChevron = zone === 'name' && target?.shape === 'phase' && x < CHEVRON_REACH;
+  return {
+    zone: isOnChevron ? zone : 'grid',
+    day,
+    target: target?.shape === 'new' ? null : target,
+  };
 }

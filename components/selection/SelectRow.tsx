@@ -1,0 +1,18 @@
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useCloseThen } from '@/hooks/useAppNavigation';
+import { useProject } from '@/hooks/useProject';
+import { useSelecting } from '@/hooks/useSelection';
+
+/** The menu row that begins selecting, with the row whose menu it is. */
+export function SelectRow({ rowId }: { rowId?: string }) {
+  const { selectRows, toggle } = useSelecting(useProject().id);
+  const closeThen = useCloseThen();
+  return (
+    <MenuRow
+      icon="select"
+      label="Select"
+      detail={rowId ? undefined : 'Change several tasks at once'}
+      onPress={closeThen(() => (rowId ? toggle(rowId) : selectRows([])))}
+    />
+  );
+}

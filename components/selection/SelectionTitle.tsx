@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { GlyphButton } from '@/components/ui/GlyphButton';
+import { Label } from '@/components/ui/Label';
+import { fill } from '@/components/ui/Line';
+import { useSelecting } from '@/hooks/useSelection';
+import { itemsInOrder, itemsText, type OutlineItem } from '@/planning/outline';
+import type { Project } from '@/types/project.types';
+
+interface SelectionTitleProps {
+  project: Project;
+  items: OutlineItem[];
+}
+
+/** Takes the place of the project's name while selecting. */
+export function SelectionTitle({ project, items }: SelectionTitleProps) {
+  const { selectRows, stop } = useSelecting(project.id);
+  return (
+    <>
+      <GlyphButton icon="close" label="Stop selecting" onPress={stop} />
+      <View style={fill}>
+        <Label role="heading" kind="sheet" isChrome>
+          Select
+        </Label>
+        <Label aria-live="polite" kind="small" ink="muted" isChrome adjustsFontSizeToFit>
+          {itemsText(items) || 'Tap some rows'}
+        </Label>
+      </View>
+      {items.length > 0 ? (
+        <ActionButton look="link" label="Clear" onPress={() => selectRows([])} />
+      ) : (
+        <ActionButton
+          look="link"
+          label="Select all"
+          onPress={() => selectRows(itemsInOrder(project).map(({ id }) => id))}
+        />
+      )}
+    </>
+  );
+}
