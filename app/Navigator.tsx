@@ -10,6 +10,7 @@ import { PeopleScreen } from '@/app/screens/PeopleScreen';
 import { ProjectScreen } from '@/app/screens/ProjectScreen';
 import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
 import { TodayScreen } from '@/app/screens/TodayScreen';
+import { ArchivedSheet } from '@/app/sheets/ArchivedSheet';
 import { BackupSheet } from '@/app/sheets/BackupSheet';
 import { CalendarChangeSheet } from '@/app/sheets/CalendarChangeSheet';
 import { CatchUpSheet } from '@/app/sheets/CatchUpSheet';
@@ -19,6 +20,7 @@ import { ConfirmSheet } from '@/app/sheets/ConfirmSheet';
 import { ConflictsSheet } from '@/app/sheets/ConflictsSheet';
 import { DeletePhaseSheet } from '@/app/sheets/DeletePhaseSheet';
 import { DriveSheet } from '@/app/sheets/DriveSheet';
+import { DuplicateProjectSheet } from '@/app/sheets/DuplicateProjectSheet';
 import { EarlierVersionSheet } from '@/app/sheets/EarlierVersionSheet';
 import { EarlierVersionsSheet } from '@/app/sheets/EarlierVersionsSheet';
 import { ExportSheet } from '@/app/sheets/ExportSheet';
@@ -88,6 +90,7 @@ export function Navigator() {
         <Stack.Screen name="Today" component={TodayScreen} />
         <Stack.Screen name="People" component={PeopleScreen} />
         <Stack.Group screenOptions={SHEET} screenLayout={sheetLayout}>
+          <Stack.Screen name="Archived" component={ArchivedSheet} />
           <Stack.Screen name="Backup" component={BackupSheet} />
           <Stack.Screen name="CalendarChange" component={CalendarChangeSheet} />
           <Stack.Screen name="CatchUp" component={CatchUpSheet} />
@@ -97,6 +100,7 @@ export function Navigator() {
           <Stack.Screen name="Conflicts" component={ConflictsSheet} />
           <Stack.Screen name="DeletePhase" component={DeletePhaseSheet} />
           <Stack.Screen name="Drive" component={DriveSheet} />
+          <Stack.Screen name="DuplicateProject" component={DuplicateProjectSheet} />
           <Stack.Screen name="EarlierVersion" component={EarlierVersionSheet} />
           <Stack.Screen name="EarlierVersions" component={EarlierVersionsSheet} />
           <Stack.Screen name="Export" component={ExportSheet} />

@@ -5,8 +5,9 @@ import type { SFSymbol } from 'expo-symbols';
 export const ICONS = {
   add: ['plus', 'add'],
   addFolder: ['folder.badge.plus', 'create-new-folder'],
+  archive: ['archivebox', 'inventory-2'],
   back: ['chevron.left', 'chevron-left'],
-  backup: ['archivebox', 'inventory-2'],
+  backup: ['externaldrive', 'save-alt'],
   baseline: ['flag', 'outlined-flag'],
   bell: ['bell', 'notifications-none'],
   calendar: ['calendar', 'calendar-today'],

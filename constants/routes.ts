@@ -32,9 +32,11 @@ export type Routes = {
   NewProject: undefined;
   Templates: { name: string };
   RenameProject: InProject;
+  DuplicateProject: InProject;
   ProjectMenu: InProject;
   ProjectSettings: InProject;
   CalendarChange: CalendarEffect;
+  Archived: undefined;
   RecentlyDeleted: undefined;
   Backup: undefined;
 

@@ -59,10 +59,10 @@ export function useProjectActions() {
     add(copy, onAdded);
   }
 
-  function duplicate({ settings, ...project }: Project) {
+  function duplicate({ settings, ...project }: Project, onAdded: OnAdded) {
     const takenNames = projects.getState().summaries.map(({ name }) => name);
     const name = nameForCopy(settings.name, takenNames, TEXT_LIMITS.projectName);
-    return addCopy({ ...project, settings: { ...settings, name } });
+    return addCopy({ ...project, settings: { ...settings, name } }, onAdded);
   }
 
   async function remove(project: Project) {

@@ -22,7 +22,7 @@ export function useTasksBehind(projectId?: string): ProjectBehind[] {
   const holidays = useStore(stores.holidays);
   const loaded = useDeferredValue(useStore(stores.projects, (state) => state.loaded));
   return Object.values(loaded)
-    .filter(({ id }) => projectId === undefined || id === projectId)
+    .filter(({ id, isArchived }) => (projectId === undefined ? !isArchived : id === projectId))
     .map((project) => {
       const calendar = calendarOf(holidays, project.settings);
       return { project, calendar, tasks: tasksBehind(project, today, calendar) };

@@ -26,6 +26,7 @@ export function agendaOf(
 ): Agenda {
   const agenda: Agenda = { overdue: [], due: [], underWay: [], starting: [] };
   for (const project of projects) {
+    if (project.isArchived) continue;
     for (const task of project.tasks) {
       if (task.start > today + DAYS_AHEAD || (task.done && !keptIds.includes(task.id))) continue;
       agenda[groupOf(task, today)].push({ project, task });

@@ -67,6 +67,7 @@ export function blankProject(
     baselines: [],
     tombstones: [],
     collapsedPhaseIds: [],
+    isArchived: false,
     awaitedHolidays: null,
     drive: null,
     conflicts: [],

@@ -79,7 +79,7 @@ function notificationFor(dated: DatedReminder): ReminderNotification {
 function remindersByDay(projects: readonly Project[], firstDay: Day) {
   const byDay = new Map<Day, DatedReminder[]>();
   for (const project of projects) {
-    if (project.reminders.length === 0) continue;
+    if (project.isArchived || project.reminders.length === 0) continue;
     const tasks = byId(project.tasks);
     for (const reminder of project.reminders) {
       const task = tasks.get(reminder.taskId);

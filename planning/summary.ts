@@ -21,6 +21,7 @@ export const summarize = memoize((project: Project): ProjectSummary => {
     taskCount: project.tasks.length,
     progress: overallProgress(project.tasks),
     isShared: project.drive !== null,
+    isArchived: project.isArchived,
     miniature,
     unfinishedEnds: earliestUnfinishedEnds(project.tasks, MOST_OVERDUE_COUNTED + 1),
     conflictCount: project.conflicts.length,

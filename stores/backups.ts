@@ -58,7 +58,8 @@ export function createBackups(needs: BackupNeeds) {
           ...image,
           fileName: newNames.get(image.fileName)!,
         }));
-        copies.push(copyProject({ ...project, images: renamed }, device.newId, project.createdAt));
+        const copy = copyProject({ ...project, images: renamed }, device.newId, project.createdAt);
+        copies.push({ ...copy, isArchived: project.isArchived });
         await report((written.length + copies.length) / steps);
       }
       await storage.addAll(copies);

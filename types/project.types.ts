@@ -44,6 +44,8 @@ export interface Project {
 
   // The rest belongs to this device: it is never sent or merged.
   collapsedPhaseIds: string[];
+  /** Out of the Project List, Today and reminders. */
+  isArchived: boolean;
   /** It is not stored, so a launch always shows every task. */
   personFilter?: PersonFilter;
   awaitedHolidays: AwaitedHolidays | null;
@@ -61,6 +63,7 @@ export interface ProjectSummary {
   taskCount: number;
   progress: number;
   isShared: boolean;
+  isArchived: boolean;
   miniature: MiniatureBar[];
   /** The earliest ends of unfinished tasks, from which overdue tasks are counted on any day. */
   unfinishedEnds: Day[];

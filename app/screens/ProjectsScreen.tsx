@@ -24,7 +24,8 @@ export function ProjectsScreen({ route, navigation }: ScreenProps<'Projects'>) {
   const summaries = useSummaries();
   const openableIds = summaries.length > 0 ? summaries.map(({ id }) => id) : [SAMPLE_ID];
   const chosenId = openableIds.find((id) => id === route.params?.projectId);
-  const openId = hasTwoPanes && !isUnderProject ? (chosenId ?? summaries.at(0)?.id) : undefined;
+  const firstId = summaries.find(({ isArchived }) => !isArchived)?.id;
+  const openId = hasTwoPanes && !isUnderProject ? (chosenId ?? firstId) : undefined;
   // This screen is always mounted, under whatever else is open.
   useIncoming();
 

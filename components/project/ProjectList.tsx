@@ -32,11 +32,12 @@ export function ProjectList({ openId }: ProjectListProps) {
   const summaries = useSummaries();
   const { startNew } = useProjectActions();
   const hasProjects = summaries.length > 0;
+  const listed = summaries.filter(({ isArchived }) => !isArchived);
 
   const header = (
     <>
       <UnreadableNotices />
-      {hasProjects && <TodayCard />}
+      {listed.length > 0 && <TodayCard />}
     </>
   );
   const empty = (
@@ -85,14 +86,14 @@ export function ProjectList({ openId }: ProjectListProps) {
         <GlyphButton icon="add" label="New project" isRaised onPress={startNew} />
       </Line>
       <FlatList
-        data={summaries}
+        data={listed}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ProjectCard summary={item} isOpen={item.id === openId} />}
         initialNumToRender={6}
         windowSize={5}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.stack}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={hasProjects ? null : empty}
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.stack}
         contentContainerStyle={[styles.content, styles.stack, { paddingBottom: bottom + SPACE.md }]}

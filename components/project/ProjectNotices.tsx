@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SyncNotice } from '@/components/drive/SyncNotice';
 import { FilterNotice } from '@/components/people/ProjectFilter';
+import { ArchivedNotice } from '@/components/project/ArchivedNotice';
 import { OverrunNotice } from '@/components/project/OverrunNotice';
 import { SaveNotice } from '@/components/project/StorageNotices';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -64,6 +65,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       )}
       {project.id === SAMPLE_ID && <SampleHint />}
       <SaveNotice />
+      {project.isArchived && <ArchivedNotice projectId={project.id} />}
       <FilterNotice project={project} />
       <OverrunNotice project={project} />
       <SyncNotice project={project} onlyWhenStuck />

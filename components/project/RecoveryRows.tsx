@@ -11,11 +11,24 @@ export function RecoveryRows() {
   const navigation = useAppNavigation();
   const { projects, recentlyDeleted } = useStores();
   const hasProjects = useStore(projects, ({ summaries }) => summaries.length > 0);
+  const archivedCount = useStore(
+    projects,
+    ({ summaries }) => summaries.filter(({ isArchived }) => isArchived).length,
+  );
   const deletedCount = useStore(recentlyDeleted, ({ deleted }) => deleted.length);
   if (!hasProjects && deletedCount === 0) return null;
 
   return (
     <Panel isFlush>
+      {archivedCount > 0 && (
+        <MenuRow
+          icon="archive"
+          label="Archived"
+          detail={countText(archivedCount, 'project')}
+          leadsOn
+          onPress={() => navigation.navigate('Archived')}
+        />
+      )}
       {hasProjects && (
         <MenuRow
           icon="backup"

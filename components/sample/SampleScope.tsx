@@ -15,6 +15,7 @@ import { useProjectActions } from '@/hooks/useProjectActions';
 const OPEN_ROUTES: string[] = [
   'Projects',
   'Project',
+  'CatchUp',
   'DeletePhase',
   'Find',
   'PhaseMenu',

@@ -21,6 +21,8 @@ export const indexSchema = z.object({
   madeAt: z.iso.datetime(),
   /** The CRC-32 of every other file by its path, since fflate does not check the zip's own. */
   checksums: z.record(z.string(), z.number()),
+  /** The paths of the projects that were archived, which a project's own file does not say. */
+  archived: z.array(z.string()).default([]),
 });
 
 export type BackupIndex = z.infer<typeof indexSchema>;

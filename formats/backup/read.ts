@@ -26,15 +26,17 @@ function readIndex(bytes: Uint8Array | undefined) {
 
 async function unpack(zip: Uint8Array, report: ReportProgress): Promise<Backup> {
   const files = await unzipWithinLimits(zip, (share) => report(share / 2));
-  const { madeAt, checksums } = readIndex(files.get(INDEX_PATH));
+  const { madeAt, checksums, archived } = readIndex(files.get(INDEX_PATH));
 
   const projects: Project[] = [];
   const images = new Map<string, Uint8Array>();
   for (const [path, checksum] of Object.entries(checksums)) {
     const bytes = files.get(path);
     if (!bytes || checksumOf(bytes) !== checksum) throw new Error(`${path} is missing or changed`);
-    if (path.startsWith(PROJECTS_FOLDER)) projects.push(readEnvelope(strFromU8(bytes)).project);
-    else images.set(path.slice(IMAGES_FOLDER.length), bytes);
+    if (path.startsWith(PROJECTS_FOLDER)) {
+      const { project } = readEnvelope(strFromU8(bytes));
+      projects.push({ ...project, isArchived: archived.includes(path) });
+    } else images.set(path.slice(IMAGES_FOLDER.length), bytes);
     await report((1 + (projects.length + images.size) / files.size) / 2);
   }
 

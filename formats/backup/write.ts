@@ -58,6 +58,7 @@ export async function writeBackup(
     formatVersion: BACKUP_VERSION,
     madeAt: new Date(now).toISOString(),
     checksums: {},
+    archived: [],
   };
   const files: Zippable = {};
   const total = { bytes: 0, files: 0 };
@@ -70,9 +71,10 @@ export async function writeBackup(
   }
 
   for (const [place, project] of projects.entries()) {
-    const name = fileNameFor(`${place + 1} ${project.settings.name}`, 'json');
+    const path = PROJECTS_FOLDER + fileNameFor(`${place + 1} ${project.settings.name}`, 'json');
     const images = project.images.filter(({ fileName }) => imageNames.has(fileName));
-    await add(PROJECTS_FOLDER + name, projectFile({ ...project, images }), 1);
+    await add(path, projectFile({ ...project, images }), 1);
+    if (project.isArchived) index.archived.push(path);
   }
   // A JPEG is compressed already.
   for (const name of imageNames) {

@@ -36,6 +36,7 @@ const headSchema = z.object({
     taskCount: z.number(),
     progress: z.number(),
     isShared: z.boolean(),
+    isArchived: z.boolean().default(false),
     // Version 1 stored none of these. They appear once the project has been read in full.
     miniature: z.array(spanSchema.extend({ colour: z.string() })).default([]),
     unfinishedEnds: z.array(z.number()).default([]),
@@ -147,6 +148,7 @@ export function readProject(head: Head, texts: (string | null)[]) {
   const toProject = (settings: unknown, lists: Record<string, unknown[]>) =>
     withLatestEdits({
       ...head.fields,
+      isArchived: head.summary.isArchived,
       ...(lists as Pick<Project, ListName>),
       settings: settingsSchema.parse(settings),
     });

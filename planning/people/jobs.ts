@@ -19,8 +19,8 @@ export interface Job extends Schedule {
 }
 
 /** Whether a project takes up anyone's time. */
-export function booksPeople({ tasks }: Project): boolean {
-  return peopleOn(tasks).length > 0;
+export function booksPeople({ tasks, isArchived }: Project): boolean {
+  return !isArchived && peopleOn(tasks).length > 0;
 }
 
 const unfinishedByPerson = memoize((tasks: Task[]) => {

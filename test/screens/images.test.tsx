@@ -77,7 +77,7 @@ test.each([
   'after duplicating and deleting %j, the next launch keeps the files %j',
   async (deleted, files) => {
     const first = await launchApp({ projects: [KITCHEN], ...withTilesFile() });
-    await first.press('Actions for Kitchen', 'Duplicate');
+    await first.press('Actions for Kitchen', 'Duplicate', 'Create copy');
     for (const name of deleted) await first.press(`Actions for ${name}`, 'Delete', 'Delete');
     await first.quit();
 

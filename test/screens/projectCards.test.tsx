@@ -34,7 +34,8 @@ test('a card on the free tier says that there are edits to review', async () => 
 test('duplicating a project twice gives two names', async () => {
   const app = await launchApp({ projects: [KITCHEN] });
 
-  await app.press('Actions for Kitchen', 'Duplicate', 'Actions for Kitchen', 'Duplicate');
+  await app.press('Actions for Kitchen', 'Duplicate', 'Create copy');
+  await app.press('Actions for Kitchen', 'Duplicate', 'Create copy');
 
   const names = app.stores.projects.getState().summaries.map(({ name }) => name);
   expect(names).toEqual(['Kitchen copy 2', 'Kitchen copy', 'Kitchen']);

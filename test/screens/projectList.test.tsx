@@ -26,12 +26,12 @@ test('a project can be renamed', async () => {
   expect(app.control(/^Bathroom, /)).toBeOnTheScreen();
 });
 
-test('a double tap on Duplicate makes one copy', async () => {
+test('a double tap on Create copy makes one copy', async () => {
   const app = await launchApp({ projects: [KITCHEN] });
-  await app.press('Actions for Kitchen');
+  await app.press('Actions for Kitchen', 'Duplicate');
 
-  fireEvent.press(app.control('Duplicate'));
-  await app.press('Duplicate');
+  fireEvent.press(app.control('Create copy'));
+  await app.press('Create copy');
 
   expect(namesIn(app)).toEqual(['Kitchen copy', 'Kitchen']);
 });

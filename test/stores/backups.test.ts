@@ -109,3 +109,16 @@ test('when only the first project fits, no project and no image is left behind',
   expect([...fresh.keyValue.values.keys()]).toEqual(['deviceId']);
   expect([fresh.all(), fresh.imageFiles.list()]).toEqual([[], []]);
 });
+
+test('an archived project comes back archived', async () => {
+  const { phone } = await aBackedUpPhone();
+  const { loaded, put } = phone.projects.getState();
+  put({ ...loaded.Garden, isArchived: true });
+  const backup = await readBackup(await phone.make(['Kitchen', 'Garden'], report), report);
+  const fresh = await aPhone();
+
+  await fresh.restore(backup, report);
+
+  const archived = fresh.all().filter(({ isArchived }) => isArchived);
+  expect(archived).toMatchObject([{ settings: { name: 'Garden' } }]);
+});

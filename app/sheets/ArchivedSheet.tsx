@@ -1,0 +1,17 @@
+import { Sheet } from '@/components/layout/Sheet';
+import { ProjectCard } from '@/components/project/ProjectCard';
+import { Gone } from '@/components/project/WithProject';
+import { useSummaries } from '@/hooks/useProject';
+
+export function ArchivedSheet() {
+  const archived = useSummaries().filter(({ isArchived }) => isArchived);
+  if (archived.length === 0) return <Gone />;
+
+  return (
+    <Sheet title="Archived" subtitle="Out of the list, Today and reminders">
+      {archived.map((summary) => (
+        <ProjectCard key={summary.id} summary={summary} isOpen={false} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { Sheet } from '@/components/layout/Sheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { DayField } from '@/components/ui/DayField';
+import { Label } from '@/components/ui/Label';
+import { fill } from '@/components/ui/Line';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useDateText, useToday } from '@/hooks/useDateText';
+import { useProject } from '@/hooks/useProject';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { overallSpan } from '@/planning/days';
+import { freshStart } from '@/planning/freshStart';
+
+export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProject'>) {
+  const project = useProject();
+  const calendar = useCalendar(project.settings);
+  const { duplicate } = useProjectActions();
+  const dates = useDateText();
+  const [isFresh, setFresh] = useState(false);
+  const [start, setStart] = useState(useToday());
+  const source = isFresh ? freshStart(project, start, calendar) : project;
+  const span = overallSpan(source.tasks);
+  const showList = () => navigation.popTo('Projects');
+
+  return (
+    <Sheet
+      title="Duplicate"
+      subtitle={project.settings.name}
+      footer={
+        <ActionButton
+          label="Create copy"
+          onPress={() => duplicate(source, showList)}
+          style={fill}
+        />
+      }
+    >
+      <Panel isFlush>
+        <MenuRow
+          icon="copy"
+          label="Exact copy"
+          detail="The same dates and progress"
+          isChosen={!isFresh}
+          onPress={() => setFresh(false)}
+        />
+        <MenuRow
+          icon="calendar"
+          label="Fresh start"
+          detail="From a new date, with progress cleared"
+          isChosen={isFresh}
+          onPress={() => setFresh(true)}
+        />
+      </Panel>
+      {isFresh && (
+        <Section title="Start date">
+          <DayField label="Start date" value={start} onChange={setStart} />
+          {span && <Label kind="caption" ink="muted">{`The copy runs ${dates.span(span)}.`}</Label>}
+        </Section>
+      )}
+    </Sheet>
+  );
+}
