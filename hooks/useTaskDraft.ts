@@ -29,7 +29,10 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
   const { projects } = useStores();
   const { edit } = useEditing(project.id);
   const reveal = useReveal();
-  const taskAt = (placement: Placement) => newTaskAt(placement, { calendar, newId });
+  const taskAt = (placement: Placement) => ({
+    ...newTaskAt(placement, { calendar, newId }),
+    people: project.personFilter ? [project.personFilter.person] : [],
+  });
 
   const [opened, setOpened] = useState(() => {
     const existing = project.tasks.find(({ id }) => id === taskId);

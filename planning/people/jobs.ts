@@ -1,4 +1,4 @@
-import { isWorkingDay, taskCalendar } from '@/planning/calendar';
+import { overallSpan } from '@/planning/days';
 import { peopleOn, personKey } from '@/planning/people/names';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
@@ -14,8 +14,6 @@ export interface Schedule {
 /** One person's unfinished work in one project. */
 export interface Job extends Schedule {
   tasks: Task[];
-  /** The days on which any of the tasks is worked. */
-  days: ReadonlySet<Day>;
 }
 
 /** Whether a project takes up anyone's time. */
@@ -27,9 +25,10 @@ const unfinishedByPerson = memoize((tasks: Task[]) => {
   const byPerson = new Map<string, Task[]>();
   for (const task of tasks) {
     if (task.done) continue;
-    for (const name of task.people) {
-      const theirs = byPerson.get(personKey(name));
-      if (!theirs) byPerson.set(personKey(name), [task]);
+    for (let index = 0; index < task.people.length; index++) {
+      const key = personKey(task.people[index]);
+      const theirs = byPerson.get(key);
+      if (!theirs) byPerson.set(key, [task]);
       // An imported task may spell one person twice.
       else if (theirs.at(-1) !== task) theirs.push(task);
     }
@@ -37,26 +36,16 @@ const unfinishedByPerson = memoize((tasks: Task[]) => {
   return byPerson;
 });
 
-const workedDays = memoize((tasks: Task[]) =>
-  memoize((projectCalendar: WorkCalendar) => {
-    const days = new Set<Day>();
-    // With this, tasks that overlap do not walk the same days again.
-    const walkedUpTo = new Map<WorkCalendar, Day>();
-    for (const task of [...tasks].sort((a, b) => a.start - b.start)) {
-      const calendar = taskCalendar(projectCalendar, task);
-      let day = Math.max(task.start, walkedUpTo.get(calendar) ?? task.start);
-      for (; day <= task.end; day++) if (isWorkingDay(calendar, day)) days.add(day);
-      walkedUpTo.set(calendar, day);
-    }
-    return days;
-  }),
-);
-
 export function jobsOf(person: string, schedules: readonly Schedule[]): Job[] {
   return schedules.flatMap(({ project, calendar }) => {
     const tasks = unfinishedByPerson(project.tasks).get(personKey(person));
-    return tasks ? [{ project, calendar, tasks, days: workedDays(tasks)(calendar) }] : [];
+    return tasks ? [{ project, calendar, tasks }] : [];
   });
+}
+
+/** How many days there are from today to the end of the last task. */
+export function daysAhead(jobs: readonly Job[], today: Day): number {
+  return jobs.reduce((most, { tasks }) => Math.max(most, overallSpan(tasks)!.end - today + 1), 0);
 }
 
 export function hasWork(person: string, schedules: readonly Schedule[]): boolean {

@@ -54,6 +54,9 @@ export function alphabetical(names: readonly string[]): string[] {
 /** Everyone on some tasks, in alphabetical order. */
 export const peopleOn = memoize((tasks: readonly Task[]): string[] => {
   const names = new Set<string>();
-  for (const { people } of tasks) for (const name of people) names.add(name);
+  // This runs after every edit, and without a JIT an iterator for each task is slow.
+  for (const { people } of tasks) {
+    for (let index = 0; index < people.length; index++) names.add(people[index]);
+  }
   return alphabetical(distinctPeople(names));
 });

@@ -1,5 +1,5 @@
 import { isWorkingDay, taskCalendar } from '@/planning/calendar';
-import { jobsOf, type Job, type Schedule } from '@/planning/people/jobs';
+import { daysAhead, jobsOf, type Job, type Schedule } from '@/planning/people/jobs';
 import { includesPerson } from '@/planning/people/names';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Change } from '@/types/edit.types';
@@ -20,10 +20,30 @@ function worksOn(task: Task, person: string, day: Day, calendar: WorkCalendar): 
   );
 }
 
-/**
- * The first clash that an edit has given a task, or made longer. It looks only at the changed
- * tasks, and only for people who also work elsewhere, so it costs nothing in most edits.
- */
+/** A person's other jobs, with a mark for each day from today that one of their tasks spans. */
+function workElsewhere(person: string, others: readonly Schedule[], today: Day) {
+  const jobs = jobsOf(person, others);
+  const spanned = new Uint8Array(daysAhead(jobs, today));
+  for (const { tasks } of jobs) {
+    for (const { start, end } of tasks) {
+      if (end >= today) spanned.fill(1, Math.max(0, start - today), end - today + 1);
+    }
+  }
+  return { jobs, spanned };
+}
+
+/** The days that a task shares with a task of another job that is worked on a given day. */
+function clashOn(day: Day, task: Task, person: string, jobs: Job[]): NewClash | null {
+  for (const { project, calendar, tasks } of jobs) {
+    const other = tasks.find((each) => worksOn(each, person, day, calendar));
+    if (!other) continue;
+    const shared = { start: Math.max(task.start, other.start), end: Math.min(task.end, other.end) };
+    return { person, otherProjectName: project.settings.name, ...shared };
+  }
+  return null;
+}
+
+/** The first clash that an edit has given a task, or made longer. Only changed tasks are looked at. */
 export function findNewClash(
   changes: readonly Change<Task>[],
   calendar: WorkCalendar,
@@ -31,19 +51,17 @@ export function findNewClash(
   today: Day,
 ): NewClash | null {
   if (others.length === 0) return null;
-  const jobsElsewhere = new Map<string, Job[]>();
+  const byPerson = new Map<string, ReturnType<typeof workElsewhere>>();
   for (const { before, after } of changes) {
     if (!after) continue;
     for (const person of after.people) {
-      if (!jobsElsewhere.has(person)) jobsElsewhere.set(person, jobsOf(person, others));
-      for (const { days, project } of jobsElsewhere.get(person)!) {
-        const shared: Day[] = [];
-        for (let day = Math.max(after.start, today); day <= after.end; day++) {
-          if (days.has(day) && worksOn(after, person, day, calendar)) shared.push(day);
-        }
-        if (shared.every((day) => before && worksOn(before, person, day, calendar))) continue;
-        const otherProjectName = project.settings.name;
-        return { person, otherProjectName, start: shared[0], end: shared[shared.length - 1] };
+      if (!byPerson.has(person)) byPerson.set(person, workElsewhere(person, others, today));
+      const { jobs, spanned } = byPerson.get(person)!;
+      const lastDay = Math.min(after.end, today + spanned.length - 1);
+      for (let day = Math.max(after.start, today); day <= lastDay; day++) {
+        if (!spanned[day - today] || (before && worksOn(before, person, day, calendar))) continue;
+        const clash = worksOn(after, person, day, calendar) && clashOn(day, after, person, jobs);
+        if (clash) return { ...clash, start: Math.max(clash.start, today) };
       }
     }
   }

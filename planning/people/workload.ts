@@ -1,7 +1,7 @@
 import { mostPressingFirst, type AgendaEntry } from '@/planning/agenda';
-import { isWorkingDay } from '@/planning/calendar';
-import type { Job } from '@/planning/people/jobs';
-import type { Day, Span } from '@/types/calendar.types';
+import { isWorkingDay, taskCalendar } from '@/planning/calendar';
+import { daysAhead, type Job } from '@/planning/people/jobs';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 
 /** Days in a row, but for days off, on which a person works in more than one project. */
 export interface Clash extends Span {
@@ -23,11 +23,31 @@ export interface Workload {
 /** Projects whose weekends differ may have no working day in common, so the search for one ends. */
 const DAYS_SEARCHED_AFTER_WORK = 14;
 
+/** For each day from today, in how many of the jobs it is worked. */
+function countJobsByDay(jobs: readonly Job[], today: Day): Uint16Array {
+  const counts = new Uint16Array(daysAhead(jobs, today) + DAYS_SEARCHED_AFTER_WORK);
+  const lastCounted = new Array<Job>(counts.length);
+  for (const job of jobs) {
+    // With this, tasks that overlap do not walk the same days again.
+    const walkedUpTo = new Map<WorkCalendar, Day>();
+    const ahead = job.tasks.filter(({ end }) => end >= today).sort((a, b) => a.start - b.start);
+    for (const task of ahead) {
+      const calendar = taskCalendar(job.calendar, task);
+      let day = Math.max(task.start, walkedUpTo.get(calendar) ?? today);
+      for (; day <= task.end; day++) {
+        if (lastCounted[day - today] === job || !isWorkingDay(calendar, day)) continue;
+        lastCounted[day - today] = job;
+        counts[day - today]++;
+      }
+      walkedUpTo.set(calendar, day);
+    }
+  }
+  return counts;
+}
+
 export function workloadOf(jobs: readonly Job[], today: Day): Workload {
   const entries = jobs.flatMap(({ project, tasks }) => tasks.map((task) => ({ project, task })));
-  const lastDay = entries.reduce((last, { task }) => Math.max(last, task.end), today - 1);
-  const jobCounts = new Uint16Array(lastDay - today + 1 + DAYS_SEARCHED_AFTER_WORK);
-  for (const { days } of jobs) for (const day of days) if (day >= today) jobCounts[day - today]++;
+  const jobCounts = countJobsByDay(jobs, today);
 
   const clashes: Clash[] = [];
   let running: Clash | null = null;
@@ -54,7 +74,7 @@ export function workloadOf(jobs: readonly Job[], today: Day): Workload {
     entries: mostPressingFirst(entries, 'starting'),
     clashes,
     nextBusyDay,
-    nextFreeDay: nextFreeDay ?? lastDay + 1,
+    nextFreeDay: nextFreeDay ?? today + daysAhead(jobs, today),
     overdueCount: entries.filter(({ task }) => task.end < today).length,
   };
 }
