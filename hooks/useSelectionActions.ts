@@ -8,6 +8,7 @@ import { useEditing } from '@/hooks/useEditing';
 import { useSelecting } from '@/hooks/useSelection';
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { linkInOrder } from '@/planning/edits/links';
+import { withPeopleChange } from '@/planning/edits/people';
 import { deleteRows } from '@/planning/edits/phases';
 import { moveToPhase } from '@/planning/edits/reorder';
 import { setAllDone, updateTasks } from '@/planning/edits/tasks';
@@ -19,6 +20,7 @@ import {
   outermostOf,
   type OutlineItem,
 } from '@/planning/outline';
+import { includesPerson, peopleOn } from '@/planning/people/names';
 import type { Project } from '@/types/project.types';
 import { countText } from '@/utils/countText';
 
@@ -83,6 +85,22 @@ export function useSelectionActions(project: Project, items: OutlineItem[]): Sel
     }
   }
 
+  async function choosePeople() {
+    const everyone = peopleOn(tasks);
+    const onAll = everyone.filter((name) =>
+      tasks.every(({ people }) => includesPerson(people, name)),
+    );
+    const change = await ask('Who', {
+      onAll,
+      onSome: everyone.filter((name) => !onAll.includes(name)),
+    });
+    if (!change) return;
+    edit(
+      updateTasks(taskIds, ({ people }) => ({ people: withPeopleChange(people, change) })),
+      `Changed who does ${count}`,
+    );
+  }
+
   function toggleDone() {
     edit(setAllDone(taskIds, !areDone), `Marked ${count} ${areDone ? 'not done' : 'done'}`);
   }
@@ -108,6 +126,7 @@ export function useSelectionActions(project: Project, items: OutlineItem[]): Sel
     { label: 'Move', icon: 'shift', fewestTasks: 1, run: move },
     { label: 'Link in order', icon: 'link', fewestTasks: 2, feature: 'dependencies', run: link },
     { label: 'Phase', icon: 'folder', fewestTasks: 0, run: choosePhase },
+    { label: 'Who', icon: 'people', fewestTasks: 1, run: choosePeople },
     { label: 'Colour', icon: 'colour', fewestTasks: 1, run: chooseColour },
     { label: areDone ? 'Not done' : 'Done', icon: 'check', fewestTasks: 1, run: toggleDone },
     { label: 'Duplicate', icon: 'copy', fewestTasks: 0, run: duplicate },

@@ -62,8 +62,9 @@ export function countWorkingDays(calendar: WorkCalendar, start: Day, end: Day): 
   return workingDayNumber(calendar, end + 1) - workingDayNumber(calendar, start);
 }
 
-export function isWorkingDay(calendar: WorkCalendar, day: Day): boolean {
-  return countWorkingDays(calendar, day, day) === 1;
+export function isWorkingDay({ workedPlaces, daysOff }: WorkCalendar, day: Day): boolean {
+  const nextDayOff = daysOff.values[countBelow(daysOff, day)];
+  return nextDayOff !== day && workedPlaces.includes(((day % 7) + 7) % 7);
 }
 
 /** Always a working day: from a Saturday, both 0 days and 1 day lead to Monday. */

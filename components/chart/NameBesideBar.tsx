@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import type { NameProps } from '@/components/chart/NameCell';
+import { PeopleBesideBar } from '@/components/chart/PeopleBesideBar';
 import { TaskMarks } from '@/components/chart/TaskMarks';
 import { nameAccess } from '@/components/chart/rowAccess';
 import { CheckMark } from '@/components/ui/CheckMark';
@@ -75,6 +76,9 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
         </Text>
         {isPhase && row.isCollapsed && <Glyph name="forward" size={16} ink="muted" />}
       </Animated.View>
+      {!isPhase && row.people.length > 0 && (
+        <PeopleBesideBar {...props} task={row} standsClear={isSelected} nameWidth={width} />
+      )}
     </>
   );
 });

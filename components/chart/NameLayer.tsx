@@ -1,9 +1,11 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import { EdgeMarker } from '@/components/chart/EdgeMarker';
 import { NameBesideBar } from '@/components/chart/NameBesideBar';
 import { NameCell } from '@/components/chart/NameCell';
+import { PeopleBesideBar } from '@/components/chart/PeopleBesideBar';
 import { rowAccess } from '@/components/chart/rowAccess';
 import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
@@ -73,12 +75,29 @@ export function NameLayer({
       actions,
       ...(isPhaseRow(row) ? NOTHING_AMISS : stateOf(row)),
     };
-    if (layout.nameWidth > 0) return <NameCell key={slotOf(layout, index)} {...shared} />;
+    const landing = row.id === drag?.id ? drag.to : landings?.get(row.id);
+    if (layout.nameWidth > 0) {
+      return (
+        <Fragment key={slotOf(layout, index)}>
+          <NameCell {...shared} />
+          {!isPhaseRow(row) && row.people.length > 0 && (
+            <PeopleBesideBar
+              task={row}
+              index={index}
+              layout={layout}
+              landing={landing}
+              standsClear
+              shownDates={shownDates}
+            />
+          )}
+        </Fragment>
+      );
+    }
     return (
       <NameBesideBar
         key={row.id}
         {...shared}
-        landing={row.id === drag?.id ? drag.to : landings?.get(row.id)}
+        landing={landing}
         maxWidth={roomForName(layout, span, row, row.id === selectedId)}
         isSelected={row.id === selectedId}
         shownDates={shownDates}

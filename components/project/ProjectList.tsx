@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PeopleRow } from '@/components/people/PeopleRow';
 import { ProjectCard } from '@/components/project/ProjectCard';
 import { RecoveryRows } from '@/components/project/RecoveryRows';
 import { UnreadableNotices } from '@/components/project/StorageNotices';
@@ -38,6 +39,7 @@ export function ProjectList({ openId }: ProjectListProps) {
     <>
       <UnreadableNotices />
       {listed.length > 0 && <TodayCard />}
+      <PeopleRow />
     </>
   );
   const empty = (

@@ -6,12 +6,15 @@ import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import { useSelecting } from '@/hooks/useSelection';
 import { itemsInOrder, itemsText, type OutlineItem } from '@/planning/outline';
+import { selectedItems } from '@/planning/selection';
 import type { Project } from '@/types/project.types';
 
 interface SelectionTitleProps {
   project: Project;
   items: OutlineItem[];
 }
+
+const idsOf = (items: OutlineItem[]) => items.map(({ id }) => id);
 
 /** Takes the place of the project's name while selecting. */
 export function SelectionTitle({ project, items }: SelectionTitleProps) {
@@ -33,7 +36,7 @@ export function SelectionTitle({ project, items }: SelectionTitleProps) {
         <ActionButton
           look="link"
           label="Select all"
-          onPress={() => selectRows(itemsInOrder(project).map(({ id }) => id))}
+          onPress={() => selectRows(idsOf(selectedItems(project, idsOf(itemsInOrder(project)))))}
         />
       )}
     </>

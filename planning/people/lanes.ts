@@ -1,4 +1,5 @@
 import type { AgendaEntry } from '@/planning/agenda';
+import type { Day } from '@/types/calendar.types';
 
 /** More would let one busy person fill the screen. Their own sheet lists every task. */
 const MOST_ROWS = 4;
@@ -6,12 +7,18 @@ const MOST_ROWS = 4;
 /** Stacks tasks, given by start, in as few rows as keep them apart. */
 export function stackInRows(entries: readonly AgendaEntry[]) {
   const rows: AgendaEntry[][] = [];
+  const rowEnds: Day[] = [];
   let leftOut = 0;
   for (const entry of entries) {
-    const row = rows.find((placed) => placed[placed.length - 1].task.end < entry.task.start);
-    if (row) row.push(entry);
-    else if (rows.length < MOST_ROWS) rows.push([entry]);
-    else leftOut++;
+    const { start, end } = entry.task;
+    let row = 0;
+    while (row < rows.length && rowEnds[row] >= start) row++;
+    if (row === MOST_ROWS) {
+      leftOut++;
+    } else {
+      (rows[row] ??= []).push(entry);
+      rowEnds[row] = end;
+    }
   }
   return { rows, leftOut };
 }
