@@ -25,6 +25,8 @@ function withStartsStopped(project: Project, moves: Move[], calendar: WorkCalend
       isPushable(after) &&
       decidingPredecessor(project, after.id, calendar);
     if (!holder || holder.earliest <= after.start) continue;
+    // It will be pushed whatever its start, so it may as well keep the duration that it was given.
+    if (holder.earliest > before.start) continue;
     const first = workingDayOnOrAfter(taskCalendar(calendar, after), holder.earliest);
     const start = Math.min(first, before.start);
     stopped.set(after.id, movedTask(after, { start, end: after.end }));

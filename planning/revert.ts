@@ -1,11 +1,13 @@
 import { changedAspects, withAspects } from '@/planning/aspects';
 import { diffProjects, idOf, replaceRecords, withoutChanges } from '@/planning/changes';
 import type { Step } from '@/planning/history';
+import { withoutLoopingMoves } from '@/planning/phaseLoops';
 import { RECORD_KINDS, byId, recordsOf, taskIdsOf, withRecords } from '@/planning/records';
+import { withContentsInPlace } from '@/planning/removedPhases';
 import { repair } from '@/planning/repair';
 import { settle, tidy } from '@/planning/settle';
 import { stampChanges } from '@/planning/stamping';
-import { compareStamps, nextEditTime, stampOf } from '@/planning/stamps';
+import { NOBODY, compareStamps, nextEditTime, stampOf } from '@/planning/stamps';
 import type { Change, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamped, Task } from '@/types/records.types';
@@ -40,13 +42,16 @@ function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditC
   for (const kind of RECORD_KINDS) {
     edited = withRecords(edited, kind, withoutEdits(project, kind, step[kind], deviceId));
   }
-  if (step.predatesMerge) edited = repair(withTasksInUse(edited, project), project);
+  const bringsTasksBack = step.tasks.some(({ after }) => !after);
+  if (step.predatesMerge || bringsTasksBack) {
+    edited = repair(withoutLoopingMoves(withTasksInUse(edited, project), project), project);
+  }
 
   const stamped = stampChanges(project, edited, diffProjects(project, edited), deviceId);
   const reverted = { ...stamped, tasks: withoutSideEffects(stamped, step.tasks, deviceId) };
   return step.predatesMerge
     ? settle(reverted, diffProjects(project, reverted), calendarFor(reverted.settings))
-    : tidy(reverted);
+    : tidy(withContentsInPlace(reverted, project.phases));
 }
 
 function isEditedByOthers(current: Stamped, left: Stamped, aspect: string, deviceId: string) {
@@ -95,7 +100,8 @@ function withoutEdits(
       if (!isInUse) reverted.set(id, undefined);
     } else if (!after && !current) {
       const tombstone = byId(project.tombstones).get(id);
-      const isDeletedByOthers = tombstone?.stamp && tombstone.stamp.by !== deviceId;
+      const isDeletedByOthers =
+        tombstone?.stamp && ![deviceId, NOBODY].includes(tombstone.stamp.by);
       if (!isDeletedByOthers) reverted.set(id, tombstone?.record ?? before);
     }
   }

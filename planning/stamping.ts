@@ -1,15 +1,9 @@
 import { changedAspects, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
+import { shownOf } from '@/planning/hiddenEdits';
 import { withConflicts } from '@/planning/merge/findConflicts';
-import {
-  RECORD_KINDS,
-  byId,
-  hasItsTasks,
-  recordsOf,
-  taskIdsOf,
-  withRecords,
-} from '@/planning/records';
-import { NOBODY, authorsOf, seenUpTo, stampOf, stampsOf } from '@/planning/stamps';
+import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
+import { NOBODY, authorsOf, stampOf } from '@/planning/stamps';
 import type { Changes, Edit } from '@/types/edit.types';
 import type { Project, Seen } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
@@ -32,24 +26,6 @@ export function asEntered<T extends Stamped>(record: T, aspects: string[]): T {
 }
 
 /**
- * By task id, the edits of its dependencies that have arrived but were never on screen, because the
- * other task had been deleted by then.
- */
-const hiddenEdits = memoize((tombstones: Tombstone[]) => {
-  const edits = new Map<string, [device: string, at: number][]>();
-  for (const { kind, stamp, record } of tombstones) {
-    if (kind !== 'dependencies' || stamp || !record) continue;
-    const taskIds = taskIdsOf(record);
-    const deletions = taskIds.flatMap((id) => byId(tombstones).get(id)?.stamp ?? []);
-    const unseen = stampsOf(record)
-      .flatMap((edit) => Object.entries(authorsOf(edit)))
-      .filter(([device, at]) => deletions.every((deletion) => seenUpTo(deletion, device) < at));
-    for (const id of taskIds) edits.set(id, unseen.concat(edits.get(id) ?? []));
-  }
-  return edits;
-});
-
-/**
  * Marks what differs between two projects as this device's edit, made at the later one's
  * `updatedAt`. Only an aspect whose value has changed is stamped, or the edit would replace someone
  * else's. Stamps and tombstones carry on from `project`, whatever the edit did to them.
@@ -68,7 +44,7 @@ export function stampChanges(
     return seen.length > 0 ? { ...stamp, seen: Object.fromEntries(seen) } : stamp;
   }
   const stampOver = memoize((old: Stamp) => stampReplacing({ ...old.seen, ...authorsOf(old) }));
-  const stampOverAll = stampReplacing(project.seen);
+  const stampOverAll = memoize(stampReplacing);
   const tombstones = new Map<string, Tombstone | undefined>();
 
   function stampChanged(kind: RecordKind, before: Stamped, after: Stamped): Stamped {
@@ -86,22 +62,18 @@ export function stampChanges(
   function stampAdded(kind: RecordKind, added: Stamped): Stamped {
     const tombstone = byId(project.tombstones).get(added.id);
     if (tombstone) tombstones.set(added.id, undefined);
-    if (!tombstone?.record) return { ...added, stamps: { added: stampOverAll } };
+    // Every baseline has the same id, and whoever saves one has not seen one that was removed.
+    if (kind === 'baselines' && tombstone?.stamp) {
+      return { ...added, stamps: { added: stampOver(tombstone.stamp) } };
+    }
+    if (!tombstone?.record) return { ...added, stamps: { added: stampOverAll(project.seen) } };
     const record = stampChanged(kind, tombstone.record, added);
     if (!tombstone.stamp) return record;
     return { ...record, stamps: { ...record.stamps, restored: stampOver(tombstone.stamp) } };
   }
 
-  function stampOverShown({ id }: Stamped): Stamp {
-    const seen = { ...project.seen };
-    for (const [device, at] of hiddenEdits(project.tombstones).get(id) ?? []) {
-      seen[device] = Math.min(seen[device] ?? 0, at - 1);
-    }
-    return stampReplacing(seen);
-  }
-
   function stampDeleted(kind: RecordKind, deleted: Stamped) {
-    const stamp = hasItsTasks(edited, deleted) ? stampOverShown(deleted) : null;
+    const stamp = hasItsTasks(edited, deleted) ? stampOverAll(shownOf(project, deleted.id)) : null;
     // What was deleted in private must not reach Drive if the project is shared later.
     const record = project.drive ? deleted : null;
     if (stamp || record) tombstones.set(deleted.id, { id: deleted.id, kind, stamp, record });

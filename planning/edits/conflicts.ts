@@ -1,10 +1,10 @@
-import { looksAlike, withAspects } from '@/planning/aspects';
+import { changedAspects, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
 import { setDone } from '@/planning/edits/saveDraft';
 import { isBackInPlan } from '@/planning/merge/findConflicts';
 import { withRoomForMove } from '@/planning/phaseLoops';
 import { PlanError } from '@/planning/planError';
-import { hasChecklist } from '@/planning/progress';
+import { hasChecklist, withChecklistProgress } from '@/planning/progress';
 import {
   byId,
   hasItsTasks,
@@ -16,7 +16,9 @@ import {
 } from '@/planning/records';
 import { repair } from '@/planning/repair';
 import { asRestoring } from '@/planning/restoring';
-import type { Edit } from '@/types/edit.types';
+import { asEntered } from '@/planning/stamping';
+import { NOBODY } from '@/planning/stamps';
+import type { Edit, EditContext } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { Stamped } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
@@ -29,42 +31,57 @@ export function dismissConflicts(conflicts: Conflict[]): Edit {
   });
 }
 
-/**
- * Makes the set-aside edit again, and brings back whole any task that it needs. If what comes back
- * holds an edit that this would replace unseen, the conflict stays open to show that edit first.
- */
+/** Makes the set-aside edit again, and brings back whole any task that it needs. */
 export function restoreConflict(conflict: Conflict): Edit {
   return asRestoring((project, context) => {
-    const { kind, recordId, aspect, mine } = conflict;
-    const finish = (restored: Project, answered: Conflict[]) => {
-      const whole = repair(restored, project);
-      const granted = whole.conflicts.filter((each) => isBackInPlan(each, whole));
-      return dismissConflicts([...answered, ...granted])(whole, context);
-    };
-    if (!mine) return finish(withVersion(project, conflict, undefined), [conflict]);
-
-    const latest = latestVersion(project, kind, recordId) ?? mine;
-    const withTasks = withTasksOf(latest, project);
-    const deleterId = byId(project.tombstones).get(recordId)?.stamp?.by;
-    if (deleterId && !hasItsTasks(project, latest)) return finish(withTasks, []);
-
-    const version = aspect ? withAspects(kind, latest, mine, [aspect]) : latest;
-    if (!byId(recordsOf(project, kind)).has(recordId) && !looksAlike(kind, version, latest)) {
-      return finish(withVersion(withTasks, conflict, latest), []);
-    }
-
-    const placed = aspect === 'place' ? withPhaseOf(version, withTasks) : withTasks;
-    const wanted = withRoomForMove(withVersion(placed, conflict, version), project, recordId);
-    const restored = finish(wanted, [conflict]);
-    if (kind !== 'tasks' || aspect !== 'progress' || !hasChecklist(restored, recordId)) {
-      return restored;
-    }
-    if (!byId(project.tasks).has(recordId)) {
-      return finish(withVersion(project, conflict, latest), []);
-    }
-    if (mine.done) return setDone(recordId, true)(restored, context);
-    throw new PlanError('Its checklist sets its progress now. Remove the items to restore yours.');
+    const restored =
+      withHiddenRival(project, conflict) ??
+      dismissConflicts([conflict])(withMyEdit(project, conflict, context), context);
+    const granted = restored.conflicts.filter((each) => isBackInPlan(each, restored));
+    return dismissConflicts(granted)(restored, context);
   });
+}
+
+/**
+ * Where a deletion hides the edit that restoring would replace, the first tap only brings that back.
+ * The conflict stays open, and now shows the two side by side.
+ */
+function withHiddenRival(project: Project, conflict: Conflict): Project | null {
+  const { kind, recordId, aspect, mine } = conflict;
+  const { record, stamp } = byId(project.tombstones).get(recordId) ?? {};
+  if (!mine || !record) return null;
+
+  const withTasks = withTasksOf(record, project);
+  const isDeletedItself = stamp && stamp.by !== NOBODY;
+  if (isDeletedItself && !hasItsTasks(project, record)) return repair(withTasks, project);
+
+  if (!aspect) return null;
+  const back = repair(withVersion(withTasks, conflict, record), project);
+  const isSetByChecklist = aspect === 'progress' && hasChecklist(back, recordId);
+  return isSetByChecklist || changedAspects(kind, record, mine).includes(aspect) ? back : null;
+}
+
+function withMyEdit(project: Project, conflict: Conflict, context: EditContext): Project {
+  const { kind, recordId, aspect, mine } = conflict;
+  if (!mine) {
+    if (byId(project.tombstones).get(recordId)?.stamp === null) {
+      throw new PlanError('It has gone with its task, so there is nothing to delete.');
+    }
+    return repair(withVersion(project, conflict, undefined), project);
+  }
+
+  const latest = latestVersion(project, kind, recordId) ?? mine;
+  const aspects = aspect ? [aspect] : [];
+  const version = asEntered(withAspects(kind, latest, mine, aspects), aspects);
+  const withTasks = withTasksOf(version, project);
+  const placed = aspect === 'place' ? withPhaseOf(version, withTasks) : withTasks;
+  const wanted = withRoomForMove(withVersion(placed, conflict, version), project, recordId);
+  const restored = repair(wanted, project);
+  if (kind !== 'tasks' || aspect !== 'progress' || !hasChecklist(restored, recordId)) {
+    return restored;
+  }
+  if (mine.done) return setDone(recordId, true)(withChecklistProgress(restored), context);
+  throw new PlanError('Its checklist sets its progress now. Remove the items to restore yours.');
 }
 
 function withVersion(project: Project, { kind, recordId }: Conflict, version?: Stamped): Project {

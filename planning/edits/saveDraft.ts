@@ -83,9 +83,10 @@ function withMisfitsSetAside(project: Project, opened: TaskDraft, draft: TaskDra
     misfits.push({ id: newId(), kind: 'tasks', recordId: task.id, aspect: 'progress', mine: task });
   }
   for (const change of changesIn('dependencies', opened, draft)) {
-    const mine = byId(draft.dependencies).get(idOf(change));
-    if (!mine || hasItsTasks(project, mine)) continue;
-    misfits.push({ id: newId(), kind: 'dependencies', recordId: mine.id, aspect: 'gap', mine });
+    const recordId = idOf(change);
+    if (hasItsTasks(project, (change.after ?? change.before)!)) continue;
+    const mine = byId(draft.dependencies).get(recordId) ?? null;
+    misfits.push({ id: newId(), kind: 'dependencies', recordId, aspect: mine && 'gap', mine });
   }
   return misfits.length === 0
     ? project

@@ -1,53 +1,28 @@
-import { visiblyChangedAspects, looksAlike } from '@/planning/aspects';
-import { diffProjects, diffRecords, idOf, replaceRecords } from '@/planning/changes';
-import { dependencyBetween } from '@/planning/graph';
-import { checklistsOf } from '@/planning/progress';
-import {
-  RECORD_KINDS,
-  byId,
-  keepWhere,
-  latestVersion,
-  recordsOf,
-  taskIdsOf,
-} from '@/planning/records';
-import { arrivalOf, compareStamps, seenUpTo, stampOf, stampsOf, timeBy } from '@/planning/stamps';
+import { visiblyChangedAspects } from '@/planning/aspects';
+import { diffProjects, diffRecords, idOf } from '@/planning/changes';
+import { twinOf, withSharedEdits } from '@/planning/merge/sharedEdits';
+import { allChecklists, everyItemOf, workOn } from '@/planning/merge/work';
+import { RECORD_KINDS, byId, keepWhere, latestVersion, recordsOf } from '@/planning/records';
+import { arrivalOf, compareStamps, seenUpTo, stampOf, timeBy } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
-import type {
-  ChecklistItem,
-  Dependency,
-  RecordKind,
-  Stamp,
-  Stamped,
-  Tombstone,
-} from '@/types/records.types';
+import type { RecordKind, Stamp, Stamped } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
-import { memoize } from '@/utils/memoize';
 
 /** Keeps the conflicts that are still open, and adds those that this merge has caused. */
 export function withConflicts(local: Project, merged: Project, deviceId: string): Project {
   const found = findConflicts(local, merged, deviceId);
   const open = keepWhere(local.conflicts, (conflict) => !isSettled(conflict, merged, found));
 
-  // Someone else's deletion that settles this person's is theirs too, should it be set aside.
-  const shared = new Map<string, Tombstone>();
-  for (const { recordId, mine } of local.conflicts) {
-    const tombstone = byId(merged.tombstones).get(recordId);
-    if (mine || !tombstone?.stamp || tombstone.stamp.by === deviceId) continue;
-    const alsoBy = { ...tombstone.stamp.alsoBy, [deviceId]: local.updatedAt };
-    shared.set(recordId, { ...tombstone, stamp: { ...tombstone.stamp, alsoBy } });
-  }
-  return {
-    ...merged,
-    tombstones: replaceRecords(merged.tombstones, shared),
-    conflicts: found.length === 0 ? open : open.concat(found),
-  };
+  const conflicts = found.length === 0 ? open : open.concat(found);
+  return { ...withSharedEdits(local, merged, deviceId), conflicts };
 }
 
 function isSettled(conflict: Conflict, merged: Project, found: Conflict[]): boolean {
-  const { id, kind, recordId, mine } = conflict;
+  const { id, kind, recordId, aspect, mine } = conflict;
   if (byId(found).has(id)) return true;
   // Only the latest set-aside baseline is kept, since several could outgrow a stored value.
-  if (kind === 'baselines' && found.some((other) => other.kind === kind)) return true;
+  const isLater = (other: Conflict) => other.kind === kind && other.aspect === aspect;
+  if (kind === 'baselines' && found.some(isLater)) return true;
   // Someone else has since restored what this person wanted kept, or deleted what they wanted gone.
   return mine ? isBackInPlan(conflict, merged) : !!byId(merged.tombstones).get(recordId)?.stamp;
 }
@@ -79,10 +54,9 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     const [edit, winner] = [stampOf(mine, aspect), stampOf(current, aspect)];
     if (aspect !== 'progress') return isUnseenBy(winner, edit);
     // Nobody entered the progress that a checklist sets, but a first item replaces what was entered.
-    if (itemsOf(local, mine.id).length > 0) return false;
+    if (allChecklists(local).has(mine.id)) return false;
     if (compareStamps(winner, edit) > 0) return isUnseenBy(winner, edit);
-    const items = itemsOf(merged, mine.id);
-    return items.length > 0 && items.every((item) => isUnseenBy(arrivalOf(item), edit));
+    return everyItemOf(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
   }
 
   function check(kind: RecordKind, recordId: string) {
@@ -97,7 +71,7 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     }
 
     const changed = new Set(mine && visiblyChangedAspects(kind, mine, current));
-    if (mine && itemsOf(merged, recordId).length > 0) changed.add('progress');
+    if (mine && allChecklists(merged).has(recordId)) changed.add('progress');
     for (const aspect of changed) {
       if (isOverwritten(mine!, current, aspect)) report(stampOf(mine!, aspect), aspect, mine!);
     }
@@ -107,7 +81,7 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     if (oldDeletion && !newDeletion && isUnseenBy(arrivalOf(current), oldDeletion)) {
       report(oldDeletion, null, null);
     }
-    if (mine && newDeletion && !oldDeletion && !hasTwin(kind, mine, merged)) {
+    if (mine && newDeletion && !oldDeletion && !twinOf(kind, mine, merged)) {
       const edit = workOn(local, recordId).find((stamp) => isUnseenBy(newDeletion, stamp));
       if (edit) report(edit, null, mine);
     }
@@ -116,52 +90,18 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
   const changes = diffProjects(local, merged);
   const tombstones = diffRecords(local.tombstones, merged.tombstones);
   for (const kind of RECORD_KINDS) {
-    for (const change of changes[kind]) check(kind, idOf(change));
+    for (const change of changes[kind]) {
+      // A push changes no stamp, and sets nothing aside.
+      if (change.before?.stamps !== change.after?.stamps) check(kind, idOf(change));
+    }
+  }
+  for (const { before, after } of changes.tasks) {
+    if (before && before.progress !== after?.progress) check('tasks', before.id);
   }
   // A record can also change while it is out of the plan.
   for (const { before, after } of tombstones) if (before && after) check(after.kind, after.id);
-  for (const taskId of checklistsOf(allItems(merged)).keys()) {
-    if (itemsOf(local, taskId).length === 0) check('tasks', taskId);
+  for (const taskId of allChecklists(merged).keys()) {
+    if (!allChecklists(local).has(taskId)) check('tasks', taskId);
   }
   return conflicts;
-}
-
-/** The records of a kind that nobody has deleted: those in the plan, and those gone with a task. */
-function undeleted(project: Project, kind: RecordKind): Stamped[] {
-  const goneWithTasks = project.tombstones.flatMap((tombstone) =>
-    tombstone.kind === kind && !tombstone.stamp ? (tombstone.record ?? []) : [],
-  );
-  return recordsOf(project, kind).concat(goneWithTasks);
-}
-
-const allItems = memoize((project: Project) => undeleted(project, 'checklist') as ChecklistItem[]);
-
-function itemsOf(project: Project, taskId: string): ChecklistItem[] {
-  return checklistsOf(allItems(project)).get(taskId) ?? [];
-}
-
-/** By id, the edits of each record and of anything in it, which deleting it would undo. */
-const workById = memoize((project: Project) => {
-  const work = new Map<string, Stamp[]>();
-  function note(id: string | null, stamps: Stamp[]) {
-    if (!id || stamps.length === 0) return;
-    if (!work.has(id)) work.set(id, []);
-    work.get(id)!.push(...stamps);
-  }
-  for (const record of RECORD_KINDS.flatMap((kind) => undeleted(project, kind))) {
-    for (const id of [record.id, ...taskIdsOf(record)]) note(id, stampsOf(record));
-  }
-  for (const row of [...project.tasks, ...project.phases]) {
-    note(row.phaseId, [stampOf(row, 'place')]);
-  }
-  return work;
-});
-
-const workOn = (project: Project, id: string) => workById(project).get(id) ?? [];
-
-/** When two people add the same dependency, one copy is dropped and nothing is lost. */
-function hasTwin(kind: RecordKind, record: Stamped, merged: Project): boolean {
-  if (kind !== 'dependencies') return false;
-  const twin = dependencyBetween(merged.dependencies, record as Dependency);
-  return twin !== undefined && looksAlike(kind, twin, record);
 }

@@ -64,13 +64,12 @@ function withPushes(
   sides: Project[],
   { calendarFor, now }: MergeContext,
 ): Project {
-  const calendar = calendarFor(merged.settings);
-
   function overrunIn(project: Project, dependency: Dependency | undefined): number {
     if (!dependency) return 0;
     const tasks = byId(project.tasks);
     const to = tasks.get(dependency.toTaskId)!;
     if (!isPushable(to)) return 0;
+    const calendar = calendarFor(project.settings);
     return overrunDays(calendar, tasks.get(dependency.fromTaskId)!, to, gapOf(dependency));
   }
 
@@ -84,5 +83,5 @@ function withPushes(
   if (broken.length === 0) return merged;
   const later = { ...merged, updatedAt: nextEditTime(merged, now) };
   const lateIds = broken.map((dependency) => dependency.toTaskId);
-  return { ...later, tasks: pushTasks(later, lateIds, calendar) };
+  return { ...later, tasks: pushTasks(later, lateIds, calendarFor(merged.settings)) };
 }

@@ -1,4 +1,4 @@
-import { changedAspects, valuesOf, withAspects } from '@/planning/aspects';
+import { changedAspects, valuesOf, visiblyChangedAspects, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
 import { hasChecklist } from '@/planning/progress';
 import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
@@ -51,7 +51,8 @@ export function newestOfEach(local: Project, remote: Project): Project {
 
   function mergeRecord(kind: RecordKind, ours: Version, theirs: Version): Version {
     const changed = changedAspects(kind, ours, theirs);
-    const stamps = mergeStamps(ours.stamps, theirs.stamps, changed);
+    const visible = changed.length === 0 ? changed : visiblyChangedAspects(kind, ours, theirs);
+    const stamps = mergeStamps(ours.stamps, theirs.stamps, visible);
     const won = changed.filter((aspect) => {
       const lead = leadOf(theirs, ours, aspect);
       return lead === 0 ? winsTie(kind, theirs, ours, aspect) : lead > 0;

@@ -1,11 +1,14 @@
+import { removeBaseline, saveBaseline } from '@/planning/baseline';
 import { restoreConflict } from '@/planning/edits/conflicts';
 import { addDependency } from '@/planning/edits/links';
 import { saveDraft, setDone } from '@/planning/edits/saveDraft';
+import { updateSettings } from '@/planning/edits/settings';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { draftOf, withFields } from '@/planning/taskDraft';
-import { aLink, aPhase, anItem } from '@/test/support/builders';
-import { adding, removing } from '@/test/support/sync/edits';
+import { aLink, aPhase, anItem, datesOf, day } from '@/test/support/builders';
+import { adding, changing, removing } from '@/test/support/sync/edits';
 import {
+  ID,
   ZOE,
   aGuest,
   aKitchen,
@@ -61,6 +64,17 @@ describe('a change that two people made alike', () => {
     expect(x.project().conflicts).toMatchObject([{ recordId: 'A', mine: null }]);
   });
 
+  test('is offered to both when it is a dependency that a loop then drops', async () => {
+    const { x, y, z } = await threePhones();
+    z.edit(addDependency('C', 'B'));
+    y.edit(addDependency('B', 'C'));
+    x.edit(addDependency('B', 'C'));
+
+    await syncInTurn(y, x, z, x);
+
+    expect(x.project().conflicts).toMatchObject([{ mine: { fromTaskId: 'B', toTaskId: 'C' } }]);
+  });
+
   test('is offered again when the deletion that settled it is set aside as well', async () => {
     const { x, y, z } = await threePhones();
     x.edit(deleteTasks(['A']));
@@ -98,6 +112,17 @@ describe('what is saved from an editor that a sync has overtaken', () => {
     x.edit(saveDraft(opened, withFields(opened, { progress: 30 })));
 
     expect(x.project().conflicts).toMatchObject([{ aspect: 'progress', mine: { progress: 30 } }]);
+  });
+
+  test('is offered back when it removes a dependency that has gone with its task', async () => {
+    const { x, y } = await twoPhones();
+    const opened = editorOn(x, 'B');
+    y.edit(deleteTasks(['A']));
+    await syncInTurn(y, x);
+
+    x.edit(saveDraft(opened, { ...opened, dependencies: [] }));
+
+    expect(x.project().conflicts).toMatchObject([{ recordId: 'A>B', mine: null }]);
   });
 
   test('can be restored when it is a dependency on a task that has been deleted', async () => {
@@ -139,6 +164,42 @@ describe('work that a deletion hides', () => {
     restoreOn(x);
 
     expect(arrowsOn(x)).toContain('B>C');
+  });
+
+  test('is offered when Undo has brought it back and its other task is deleted', async () => {
+    const { x, y } = await twoPhones();
+    x.edit(deleteTasks(['B']));
+    await syncInTurn(x, y);
+    x.undo();
+    y.edit(deleteTasks(['A']));
+    await syncInTurn(y, x);
+
+    restoreOn(x);
+
+    expect(arrowsOn(x)).toEqual(['A>B']);
+  });
+
+  test('has not been seen by whoever removes the phase that the task was moved into', async () => {
+    const { x, y } = await twoPhones(aKitchen({ phases: [aPhase('Walls')] }));
+    x.edit(updateTask('A', { phaseId: 'Walls' }));
+    y.edit(deleteTasks(['A']));
+    await syncInTurn(x, y);
+    y.edit(removing('phases', 'Walls'));
+
+    await syncInTurn(y, x);
+
+    expect(x.project().conflicts).toMatchObject([{ recordId: 'Walls' }, { recordId: 'A' }]);
+  });
+
+  test('stays on offer when it is the deletion of an item that went with its task', async () => {
+    const { x, y } = await twoPhones(aKitchen({ checklist: [anItem('A', 'Measure')] }));
+    x.edit(removing('checklist', 'A:Measure'));
+    y.edit(setDone('A', true));
+    y.edit(deleteTasks(['A']));
+    await syncInTurn(y, x);
+
+    expect(restoreOn(x)).toHaveProperty('refusal');
+    expect(x.project().conflicts).toHaveLength(1);
   });
 
   test('has been seen by whoever had it on screen and deletes its tasks in turn', async () => {
@@ -191,4 +252,90 @@ test('a restored place brings its phase back', async () => {
 
   expect(taskOn(x, 'A').phaseId).toBe('Walls');
   expect(x.project().phases).toHaveLength(2);
+});
+
+test('a restored tick checks the checklist that replaced it', async () => {
+  const { x, y } = await twoPhones();
+  y.edit(adding('checklist', anItem('A', 'Measure')));
+  x.edit(setDone('A', true));
+  await syncInTurn(y, x);
+
+  restoreOn(x);
+
+  expect(x.project().checklist).toMatchObject([{ checked: true }]);
+});
+
+test('restoring is an edit even when the plan has come to read the same', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(noteOnA('Oak'));
+  y.edit(noteOnA('Pine'));
+  await syncInTurn(y, x);
+  y.edit(noteOnA('Oak'));
+  await syncInTurn(y, x);
+  y.edit(noteOnA('Ash'));
+
+  restoreOn(x);
+  await syncInTurn(y, x);
+
+  expect(taskOn(x, 'A').notes).toBe('Oak');
+});
+
+test('dates that are restored over a fixed date keep their duration', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(updateTask('C', { start: day('2027-05-18') }));
+  y.edit(updateTask('C', { isFixed: true }));
+  y.edit(addDependency('B', 'C', 20));
+  await syncInTurn(y, x);
+
+  restoreOn(x);
+
+  expect(datesOf(x.project(), 'C')).toEqual(['2027-05-28', '2027-05-30']);
+});
+
+test('a baseline stays on offer when the one that replaced it is removed', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(saveBaseline(day('2027-05-01')));
+  x.edit(saveBaseline(day('2027-05-02')));
+  y.edit(saveBaseline(day('2027-05-03')));
+  await syncInTurn(y, x);
+  y.edit(removeBaseline);
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts[0]).toMatchObject({ mine: { savedOn: day('2027-05-02') } });
+});
+
+test('a gap that one person sets is counted in the calendar that another chooses', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(changing('dependencies', 'A>B', { lagDays: 4 }));
+  y.edit(updateSettings({ workingDaysOnly: true }));
+
+  await syncInTurn(x, y);
+
+  expect(datesOf(y.project(), 'B')).toEqual(['2027-05-12', '2027-05-13']);
+});
+
+test('a tick is offered although more items were added after it had been replaced', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(setDone('A', true));
+  y.edit(adding('checklist', anItem('A', 'Measure')));
+  await syncInTurn(x, y);
+  y.edit(adding('checklist', anItem('A', 'Order')));
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts).toMatchObject([{ aspect: 'progress', mine: { done: true } }]);
+});
+
+test('a dependency that is restored into a loop survives Undo and Redo', async () => {
+  const { x, y } = await twoPhones();
+  y.edit(addDependency('C', 'B'));
+  x.edit(addDependency('B', 'C'));
+  await syncInTurn(y, x);
+  restoreOn(x);
+
+  x.undo();
+  x.projects.getState().redo(ID);
+
+  expect(arrowsOn(x).sort()).toEqual(['A>B', 'B>C']);
 });

@@ -1,0 +1,55 @@
+import { phaseIdOf } from '@/planning/hiddenEdits';
+import { checklistsOf } from '@/planning/progress';
+import { RECORD_KINDS, byId, recordsOf, taskIdsOf } from '@/planning/records';
+import { stampOf, stampsOf } from '@/planning/stamps';
+import type { Project } from '@/types/project.types';
+import type { ChecklistItem, RecordKind, Stamp, Stamped } from '@/types/records.types';
+import { memoize } from '@/utils/memoize';
+
+/** The records of a kind that nobody has deleted: those in the plan, and those gone with a task. */
+function undeleted(project: Project, kind: RecordKind): Stamped[] {
+  const goneWithTasks = project.tombstones.flatMap((tombstone) =>
+    tombstone.kind === kind && !tombstone.stamp ? (tombstone.record ?? []) : [],
+  );
+  return recordsOf(project, kind).concat(goneWithTasks);
+}
+
+/** By task id, for deleted tasks too. */
+export const allChecklists = memoize((project: Project) =>
+  checklistsOf(undeleted(project, 'checklist') as ChecklistItem[]),
+);
+
+const everyItem = memoize(({ checklist, tombstones }: Project) => {
+  const former = tombstones.flatMap(({ kind, record }) => (kind === 'checklist' && record) || []);
+  return checklistsOf(checklist.concat(former as ChecklistItem[]));
+});
+
+/** Removed items too, since the progress that they set outlasts them. */
+export const everyItemOf = (project: Project, taskId: string) =>
+  everyItem(project).get(taskId) ?? [];
+
+/** By id, the edits of each record and of anything in it, which deleting it would undo. */
+const workById = memoize((project: Project) => {
+  const work = new Map<string, Stamp[]>();
+  function note(id: string | null, stamps: Stamp[]) {
+    if (!id || stamps.length === 0) return;
+    if (!work.has(id)) work.set(id, []);
+    work.get(id)!.push(...stamps);
+  }
+  for (const record of RECORD_KINDS.flatMap((kind) => undeleted(project, kind))) {
+    for (const id of [record.id, ...taskIdsOf(record)]) note(id, stampsOf(record));
+  }
+  // Bringing a task back is work on the tasks at the other end of its dependencies too.
+  for (const dependency of project.dependencies) {
+    const taskIds = taskIdsOf(dependency);
+    const returns = taskIds.flatMap((id) => byId(project.tasks).get(id)!.stamps.restored ?? []);
+    for (const id of taskIds) note(id, returns);
+  }
+  const deleted = project.tombstones.flatMap(({ record }) => record ?? []);
+  for (const row of [...project.tasks, ...project.phases, ...deleted]) {
+    note(phaseIdOf(row), [stampOf(row, 'place')]);
+  }
+  return work;
+});
+
+export const workOn = (project: Project, id: string) => workById(project).get(id) ?? [];
