@@ -1,0 +1,88 @@
+import { restoreConflict } from '@/planning/edits/conflicts';
+import { saveDraft } from '@/planning/edits/saveDraft';
+import type { TaskDraft } from '@/planning/taskDraft';
+import type { Action, Ledger } from '@/test/support/sync/ledger';
+import { ID, type Phone } from '@/test/support/sync/phones';
+import { changedKeys, screenOf, screenOfEditor } from '@/test/support/sync/screen';
+import type { Edit } from '@/types/edit.types';
+import type { Conflict } from '@/types/sync.types';
+
+type Direction = 'undo' | 'redo';
+
+export type Person = ReturnType<typeof aPerson>;
+
+/** Uses a phone, and tells the ledger what they saw and what they changed. */
+export function aPerson(phone: Phone, ledger: Ledger) {
+  const actions: Record<Direction, Action[]> = { undo: [], redo: [] };
+  const stepsTo = (direction: Direction) =>
+    phone.projects.getState().histories[ID][direction].length;
+
+  /** Null when the app refused, or nothing changed. Otherwise it can be taken back by `wayBack`. */
+  function act(wayBack: Direction, perform: () => unknown): Action | null {
+    const [before, steps] = [screenOf(phone.project()), stepsTo(wayBack)];
+    perform();
+    if (stepsTo(wayBack) === steps) return null;
+    const after = screenOf(phone.project());
+    return (actions[wayBack][steps] = { phone, before, after, keys: changedKeys(before, after) });
+  }
+
+  /** Dependencies push tasks, and a removed phase lets its rows out. Neither is anyone's edit. */
+  function withoutSideEffects({ keys }: Action, askedFor: string[]) {
+    return keys.filter((key) => !/ (dates|place)$/.test(key) || askedFor.includes(key));
+  }
+
+  function make(edit: Edit): Action | null {
+    let asked = phone.project();
+    const watched: Edit = (project, context) => (asked = edit(project, context));
+    const action = act('undo', () => phone.edit(Object.assign(watched, edit)));
+    if (!action) return null;
+    action.keys = withoutSideEffects(action, changedKeys(action.before, screenOf(asked)));
+    action.movesTasks = 'moveAfterwards' in edit;
+    return action;
+  }
+
+  function takeBack(direction: Direction, wayBack: Direction) {
+    const undone = actions[direction][stepsTo(direction) - 1];
+    const action = act(wayBack, () => phone.projects.getState()[direction](ID));
+    if (!action) return;
+    action.keys = withoutSideEffects(action, undone.keys);
+    action.movesTasks = undone.movesTasks;
+    ledger.noteUndo(action, undone);
+  }
+
+  return {
+    phone,
+    /** The Task Editor, which covers the plan for as long as it is open. */
+    editor: null as { opened: TaskDraft; draft: TaskDraft } | null,
+
+    undo: () => takeBack('undo', 'redo'),
+    redo: () => takeBack('redo', 'undo'),
+
+    edit(edit: Edit) {
+      const action = make(edit);
+      if (action) ledger.noteEdit(action);
+    },
+
+    /** They have seen what the editor showed, and nothing that arrived behind it. */
+    save(opened: TaskDraft, draft: TaskDraft) {
+      let result;
+      const step = act('undo', () => (result = phone.edit(saveDraft(opened, draft))));
+      if ('refusal' in result) return;
+      // It counts even if it changed nothing, because the same had arrived behind the editor.
+      const [before, after] = [screenOfEditor(opened), screenOfEditor(draft)];
+      const keys = changedKeys(before, after);
+      const action = Object.assign(step ?? { phone }, { before, after, keys });
+      ledger.noteSave(action, draft.task.id);
+    },
+
+    /** What comes back with a record was entered earlier, and maybe by someone else. */
+    restore(conflict: Conflict) {
+      const action = make(restoreConflict(conflict));
+      if (!action) return;
+      action.keys = action.keys.filter(
+        (key) => action.before.has(key) || key.endsWith(' presence'),
+      );
+      ledger.noteEdit(action);
+    },
+  };
+}
