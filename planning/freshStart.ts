@@ -1,8 +1,8 @@
 import { overallSpan } from '@/planning/days';
 import { shiftBetween, shiftedSpan } from '@/planning/edits/shift';
 import { progressFields } from '@/planning/progress';
+import { withAllPushed } from '@/planning/pushing';
 import { byId } from '@/planning/records';
-import { withAllPushed } from '@/planning/templates/draft';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 

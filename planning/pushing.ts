@@ -70,6 +70,12 @@ export function pushTasks(
   return tasks;
 }
 
+/** For a plan that is being made, in which every dependency must hold. */
+export function withAllPushed(project: Project, calendar: WorkCalendar): Project {
+  const ids = project.tasks.map(({ id }) => id);
+  return { ...project, tasks: pushTasks(project, ids, calendar) };
+}
+
 /** The predecessor that decides how early a task can start. */
 export function decidingPredecessor(
   project: Project,

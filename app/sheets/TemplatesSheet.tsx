@@ -60,7 +60,7 @@ export function TemplatesSheet({ route }: ScreenProps<'Templates'>) {
 
   return (
     <Sheet title="Templates" isTall footer={footer}>
-      <Section title="Template" feature="templates">
+      <Section title="Kind of plan" feature="templates">
         <Line wraps>
           {TEMPLATES.map((each) => (
             <ChoicePill

@@ -34,7 +34,7 @@ export const EVENT: Template = {
         { name: 'Book the caterer', days: [14, 42], after: ['Venue booked'] },
         { name: 'Book the photographer', days: [10, 28], after: ['Venue booked'] },
         { name: 'Book music or speakers', days: [21, 60], after: ['Venue booked'] },
-        { name: 'Choose decor and outfits', days: [42, Infinity], after: ['Book the caterer'] },
+        { name: 'Decor and outfits', days: [42, Infinity], after: ['Book the caterer'] },
         {
           name: 'Hire sound and furniture',
           days: [10, 28],
@@ -92,7 +92,7 @@ export const EVENT: Template = {
         {
           name: 'Confirm every supplier',
           days: 3,
-          after: ['Write the running order', 'Choose decor and outfits'],
+          after: ['Write the running order', 'Decor and outfits'],
           daysToSpare: 4,
           checklist: [
             'Arrival times',

@@ -41,7 +41,7 @@ export const HOME_RENOVATION: Template = {
       colour: COLOURS.Gold,
       tasks: [
         {
-          name: 'Order and await fittings',
+          name: 'Fittings on order',
           days: 25,
           after: ['Contract signed'],
           checklist: [
@@ -88,7 +88,7 @@ export const HOME_RENOVATION: Template = {
         {
           name: 'Waterproof and tile bathroom',
           days: 5,
-          after: ['Prime and first coat', 'Order and await fittings'],
+          after: ['Prime and first coat', 'Fittings on order'],
         },
         {
           name: 'Let grout cure',
@@ -100,7 +100,7 @@ export const HOME_RENOVATION: Template = {
         {
           name: 'Fit kitchen units',
           days: 4,
-          after: ['Prime and first coat', 'Order and await fittings'],
+          after: ['Prime and first coat', 'Fittings on order'],
         },
         {
           name: 'Measure and fit worktops',

@@ -49,7 +49,7 @@ export const WEBSITE: Template = {
           overlap: 2,
           notes: 'Give each page one owner. Late copy holds up everything after it.',
         },
-        { name: 'Gather photos and graphics', days: 10, after: ['Visual design'] },
+        { name: 'Gather pictures', days: 10, after: ['Visual design'] },
         { name: 'Privacy and legal pages', days: 3, after: ['Write the copy'] },
       ],
     },
@@ -67,7 +67,7 @@ export const WEBSITE: Template = {
         {
           name: 'Load the content',
           days: 4,
-          after: ['Build page templates', 'Gather photos and graphics', 'Privacy and legal pages'],
+          after: ['Build page templates', 'Gather pictures', 'Privacy and legal pages'],
         },
         {
           name: 'Redirects and analytics',

@@ -1,7 +1,8 @@
 import { addWorkingDays, durationOf, spanFrom, taskCalendar } from '@/planning/calendar';
 import { gapOf, latestEnd } from '@/planning/gaps';
+import { withAllPushed } from '@/planning/pushing';
 import { byId, movedTask } from '@/planning/records';
-import { draftOf, listedTasks, rangeOf, withAllPushed } from '@/planning/templates/draft';
+import { draftOf, listedTasks, rangeOf } from '@/planning/templates/draft';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';

@@ -1,6 +1,5 @@
 import { spanFrom, taskCalendar } from '@/planning/calendar';
 import { gapFields } from '@/planning/gaps';
-import { pushTasks } from '@/planning/pushing';
 import { blankItem, blankLink, blankPhase, blankTask } from '@/planning/records';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
@@ -53,9 +52,4 @@ export function draftOf(
     dependencies: listedTasks(template).flatMap(draftDependencies),
     checklist: listedTasks(template).flatMap(draftChecklist),
   };
-}
-
-export function withAllPushed(project: Project, calendar: WorkCalendar): Project {
-  const ids = project.tasks.map(({ id }) => id);
-  return { ...project, tasks: pushTasks(project, ids, calendar) };
 }

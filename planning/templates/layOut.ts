@@ -1,7 +1,8 @@
 import { EVERY_DAY } from '@/planning/calendar';
 import { overallSpan } from '@/planning/days';
+import { withAllPushed } from '@/planning/pushing';
 import { countdownOf, shortfallOf, type Shortfall } from '@/planning/templates/countdown';
-import { draftOf, withAllPushed } from '@/planning/templates/draft';
+import { draftOf } from '@/planning/templates/draft';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Template, TemplateDates } from '@/types/template.types';

@@ -54,6 +54,14 @@ test('the task under way shows as late', async () => {
   expect(app.bar('Electrics')).toHaveAccessibleName(/, late/);
 });
 
+test('Catch up works on it', async () => {
+  const app = await openSample();
+
+  await app.press(/^Catch up/);
+
+  expect(app.control('Update the plan')).toBeOnTheScreen();
+});
+
 test('nothing is stored', async () => {
   const app = await launchApp({ tier: 'free' });
   const before = new Map(app.services.keyValue.values);
