@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   abovePill: { flex: 1, pointerEvents: 'box-none' },
   // The last row has "New task" at its left, and a plan ends at the right.
-  pill: { alignSelf: 'center' },
+  pill: { alignSelf: 'center', marginBottom: SPACE.sm },
 });

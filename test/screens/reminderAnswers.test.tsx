@@ -96,3 +96,15 @@ test('an answer about a deleted task says so', async () => {
 
   expect(app.getByText('That task has been deleted.')).toBeOnTheScreen();
 });
+
+test('an answer does not close a form with changes unasked', async () => {
+  const { app, press } = await ring();
+  await app.press(/^Kitchen, /, 'Add task');
+  await app.type('Name', 'Seal');
+
+  await press('done');
+  await app.press('Keep editing');
+
+  expect(app.getByLabelText('Name')).toHaveDisplayValue('Seal');
+  expect(taskNamed(app.project(), 'Tiling').done).toBe(true);
+});
