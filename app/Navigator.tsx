@@ -29,6 +29,7 @@ import { ImportPreviewSheet } from '@/app/sheets/ImportPreviewSheet';
 import { ImportSheet } from '@/app/sheets/ImportSheet';
 import { JoinSheet } from '@/app/sheets/JoinSheet';
 import { NewProjectSheet } from '@/app/sheets/NewProjectSheet';
+import { PdfOptionsSheet } from '@/app/sheets/PdfOptionsSheet';
 import { PersonSheet } from '@/app/sheets/PersonSheet';
 import { PhaseEditorSheet } from '@/app/sheets/PhaseEditorSheet';
 import { PhaseMenuSheet } from '@/app/sheets/PhaseMenuSheet';
@@ -40,11 +41,13 @@ import { QuickAddSheet } from '@/app/sheets/QuickAddSheet';
 import { RecentlyDeletedSheet } from '@/app/sheets/RecentlyDeletedSheet';
 import { RenamePersonSheet } from '@/app/sheets/RenamePersonSheet';
 import { RenameProjectSheet } from '@/app/sheets/RenameProjectSheet';
+import { SendUpdateSheet } from '@/app/sheets/SendUpdateSheet';
 import { ShareSheet } from '@/app/sheets/ShareSheet';
 import { ShiftPlanSheet } from '@/app/sheets/ShiftPlanSheet';
 import { TaskEditorSheet } from '@/app/sheets/TaskEditorSheet';
 import { TaskMenuSheet } from '@/app/sheets/TaskMenuSheet';
 import { TemplatesSheet } from '@/app/sheets/TemplatesSheet';
+import { UnseenChangesSheet } from '@/app/sheets/UnseenChangesSheet';
 import { UpgradeSheet } from '@/app/sheets/UpgradeSheet';
 import { ViewMenuSheet } from '@/app/sheets/ViewMenuSheet';
 import { WhoSheet } from '@/app/sheets/WhoSheet';
@@ -109,6 +112,7 @@ export function Navigator() {
           <Stack.Screen name="ImportPreview" component={ImportPreviewSheet} />
           <Stack.Screen name="Join" component={JoinSheet} />
           <Stack.Screen name="NewProject" component={NewProjectSheet} />
+          <Stack.Screen name="PdfOptions" component={PdfOptionsSheet} />
           <Stack.Screen name="Person" component={PersonSheet} />
           <Stack.Screen name="PhaseEditor" component={PhaseEditorSheet} />
           <Stack.Screen name="PhaseMenu" component={PhaseMenuSheet} />
@@ -120,11 +124,13 @@ export function Navigator() {
           <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedSheet} />
           <Stack.Screen name="RenamePerson" component={RenamePersonSheet} />
           <Stack.Screen name="RenameProject" component={RenameProjectSheet} />
+          <Stack.Screen name="SendUpdate" component={SendUpdateSheet} />
           <Stack.Screen name="Share" component={ShareSheet} />
           <Stack.Screen name="ShiftPlan" component={ShiftPlanSheet} />
           <Stack.Screen name="TaskEditor" component={TaskEditorSheet} />
           <Stack.Screen name="TaskMenu" component={TaskMenuSheet} />
           <Stack.Screen name="Templates" component={TemplatesSheet} />
+          <Stack.Screen name="UnseenChanges" component={UnseenChangesSheet} />
           <Stack.Screen name="Upgrade" component={UpgradeSheet} />
           <Stack.Screen name="ViewMenu" component={ViewMenuSheet} />
           <Stack.Screen name="Who" component={WhoSheet} />

@@ -67,12 +67,15 @@ export type Routes = {
   ImageViewer: InProject & { imageId: string };
 
   Share: InProject;
+  SendUpdate: InProject;
   Export: InProject;
+  PdfOptions: InProject;
   Import: undefined;
   ImportPreview: { text: string } | { fileUrl: string; fileName?: string };
 
   Drive: InProject;
   Conflicts: InProject;
+  UnseenChanges: InProject;
   Join: { text: string };
 };
 

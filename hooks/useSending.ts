@@ -5,15 +5,16 @@ import { writeMsProject } from '@/formats/export/msProject';
 import { fileNameFor } from '@/formats/fileName';
 import { offerLink } from '@/formats/link';
 import { copyMessage } from '@/formats/linkMessage';
+import { titleOf } from '@/formats/pdf/heading';
+import type { PrintChoices } from '@/formats/pdf/options';
 import { writePrintout } from '@/formats/pdf/write';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useServices } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useCalendar, useHolidays } from '@/hooks/useCalendar';
-import { useDateText, useToday } from '@/hooks/useDateText';
+import { useCalendar } from '@/hooks/useCalendar';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useProject } from '@/hooks/useProject';
 import { useSay } from '@/hooks/useSay';
-import { tierIncludes } from '@/planning/allowance';
-import { calendarWithDaysOff } from '@/planning/calendar';
+import type { Printer } from '@/types/sharing.types';
 
 const MIME_TYPES = {
   json: 'application/json',
@@ -30,18 +31,11 @@ type Extension = keyof typeof MIME_TYPES;
 export function useSending() {
   const project = useProject();
   const { files, printer, links, device } = useServices();
-  const { entitlement } = useStores();
   const say = useSay();
   const attempt = useAttempt();
   const { settings } = project;
   const calendar = useCalendar(settings);
-  const holidays = useHolidays(settings);
-  const printOptions = {
-    today: useToday(),
-    dateText: useDateText(),
-    country: device.country,
-    calendar,
-  };
+  const printOptions = usePrintOptions(settings);
 
   const writers: Record<Extension, () => string> = {
     json: () => writeOwnFile(project),
@@ -55,18 +49,15 @@ export function useSending() {
     content: writers[extension](),
   });
 
-  function printout() {
-    const shadingCalendar = calendarWithDaysOff(settings, holidays);
-    // Read now, since the tier may have been bought after the tap.
-    const showsLateness = tierIncludes(entitlement.getState().tier, 'lateWarnings');
-    return writePrintout(project, { ...printOptions, shadingCalendar, showsLateness });
+  function printOut(way: keyof Printer, choices: PrintChoices) {
+    const printout = writePrintout(project, { ...printOptions, ...choices });
+    return printer[way](printout, fileNameFor(titleOf(project, choices), 'pdf'));
   }
 
-  function shareLink() {
+  async function shareLink() {
     const offer = offerLink(project);
-    return offer.fit === 'tooLong'
-      ? files.share(fileOf('json'))
-      : links.shareText(copyMessage(settings.name, offer.link));
+    if (offer.fit === 'tooLong') await files.share(fileOf('json'));
+    else await links.shareText(copyMessage(settings.name, offer.link));
   }
 
   async function save() {
@@ -79,7 +70,7 @@ export function useSending() {
     sendLink: () => attempt(shareLink, "The link couldn't be sent. Try a file instead."),
     sendFile: (extension: Extension) => attempt(() => files.share(fileOf(extension)), FILE_FAILURE),
     saveToFiles: () => attempt(save, "The file couldn't be saved there. Try another place."),
-    makePdf: (way: 'sharePdf' | 'print') =>
-      attempt(() => printer[way](printout(), fileNameFor(settings.name, 'pdf')), FILE_FAILURE),
+    makePdf: (way: keyof Printer, choices: PrintChoices = {}) =>
+      attempt(() => printOut(way, choices), FILE_FAILURE),
   };
 }

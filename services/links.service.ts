@@ -20,7 +20,8 @@ export const phoneLinks: Links = {
 
   async shareText(text) {
     // Android ignores `url`, so a link goes as the message.
-    await Share.share({ message: text });
+    const { action } = await Share.share({ message: text });
+    return action !== Share.dismissedAction;
   },
 
   readClipboard: () => getStringAsync(),

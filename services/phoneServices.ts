@@ -11,6 +11,7 @@ import { phoneLinks } from '@/services/links.service';
 import { SystemMomentPicker } from '@/services/momentPicker.service';
 import { createNotifier } from '@/services/notifications.service';
 import { createPhotoPicker } from '@/services/photos.service';
+import { phonePictures } from '@/services/pictures.service';
 import { phonePrinter } from '@/services/print.service';
 import type { Services } from '@/types/services.types';
 
@@ -27,6 +28,7 @@ export function createPhoneServices(): Services {
     photoPicker: createPhotoPicker(imageFiles),
     files: phoneFiles,
     printer: phonePrinter,
+    pictures: phonePictures,
     links: phoneLinks,
     drive: createGoogleDrive(expo.ios.bundleIdentifier),
   };

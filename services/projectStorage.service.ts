@@ -114,6 +114,12 @@ export function createProjectStorage(store: KeyValueStore, now: () => number = D
     loadVersion: (id: string, editedAt: number) => inTurn(() => stored(id).loadVersion(editedAt)),
     /** Keeps the project as last saved, without waiting for the day to end. */
     keepAsVersion: (id: string) => writeInTurn(() => stored(id).keepAsVersion()),
+    /** This device's own values about a project whose names begin with a prefix. */
+    readLocal: <Value>(id: string, prefix: string, schema: z.ZodType<Value>) =>
+      inTurn(() => stored(id).localValues.read(prefix, schema)),
+    /** Undefined removes the value. Erasing the project removes them all. */
+    writeLocal: (id: string, name: string, value: object | undefined) =>
+      inTurn(() => stored(id).localValues.write(name, value)),
     /** The image files of deleted projects, of earlier versions and of the projects read so far. */
     neededImages: () => inTurn(neededImages),
   };

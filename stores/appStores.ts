@@ -9,6 +9,7 @@ import type { ProjectsNeeds } from '@/stores/projects.store';
 import { createRemindersStore } from '@/stores/reminders.store';
 import { createSyncStore } from '@/stores/sync/sync.store';
 import { createTodayStore } from '@/stores/today.store';
+import { createUnseenStore } from '@/stores/unseen.store';
 import { createViewsStore } from '@/stores/views.store';
 import type { ProjectSettings } from '@/types/records.types';
 import type { Services } from '@/types/services.types';
@@ -41,6 +42,7 @@ export function createStores(services: Services, refuseAlso?: ProjectsNeeds['ref
     holidays,
     reminders: createRemindersStore({ notifier, projects, loading, device }),
     sync: createSyncStore({ drive, projects, loading, imageFiles, keyValue, device, ...rules }),
+    unseen: createUnseenStore(projectStores.storage, projects),
     today: createTodayStore(device),
     views: createViewsStore(keyValue),
     messages: createMessagesStore(),

@@ -31,6 +31,8 @@ export interface ProjectsNeeds {
 
 export type EditResult = EditOutcome | { refusal: Refusal };
 
+type MergeListener = (local: Project, merged: Project) => void;
+
 export interface ProjectsState {
   deviceId: string;
   /** Every readable project, newest first. */
@@ -51,6 +53,8 @@ export interface ProjectsState {
   put(project: Project): void;
   /** Takes a project that now holds another device's work. That is no step to undo. */
   putMerged(project: Project): void;
+  /** Reports each such project for as long as the store lives. */
+  watchMerges(listener: MergeListener): void;
   /** Call before an upload: an edit that may have reached Drive is undone by a new edit. */
   markSent(projectId: string): void;
 }
@@ -70,6 +74,7 @@ export function createProjectsStore({
   refuseAlso,
 }: ProjectsNeeds) {
   return createStore<ProjectsState>((set, get) => {
+    const mergeListeners: MergeListener[] = [];
     const historyOf = (projectId: string) => get().histories[projectId] ?? NO_HISTORY;
     const othersThan = (projectId: string) => get().summaries.filter(({ id }) => id !== projectId);
 
@@ -157,7 +162,14 @@ export function createProjectsStore({
       undo: (projectId) => moveStep(projectId, 'undo', 'redo'),
       redo: (projectId) => moveStep(projectId, 'redo', 'undo'),
       put: (project) => commit(project, historyOf(project.id)),
-      putMerged: (project) => commit(project, afterMerge(historyOf(project.id))),
+
+      putMerged(project) {
+        const local = get().loaded[project.id];
+        commit(project, afterMerge(historyOf(project.id)));
+        for (const listener of mergeListeners) listener(local, project);
+      },
+
+      watchMerges: (listener) => void mergeListeners.push(listener),
 
       markSent(projectId) {
         set({ histories: { ...get().histories, [projectId]: afterSending(historyOf(projectId)) } });

@@ -1,4 +1,7 @@
+import type { Day } from '@/types/calendar.types';
+import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
+import type { RecordKind, Stamped, Task } from '@/types/records.types';
 
 export interface ReceivedPlan {
   /** With the sender's ids. An import gives it fresh ones. */
@@ -49,10 +52,52 @@ export interface Printer {
   print(printout: Printout, fileName: string): Promise<void>;
 }
 
+/** An SVG document, and its size in its own units. */
+export interface Drawing {
+  svg: string;
+  width: number;
+  height: number;
+}
+
+/** The part of react-native-svg's view that makes a PNG. */
+interface DrawnView {
+  toDataURL(onMade: (base64?: string) => void, size: { width: number; height: number }): void;
+}
+
+export interface Pictures {
+  /** At least 1,080 pixels wide. The view must be showing the drawing. */
+  makePng(drawing: Drawing, view: DrawnView): Promise<Uint8Array>;
+}
+
+export type SentTask = Pick<Task, 'id' | 'name' | 'start' | 'end' | 'done'>;
+
+/** A recipient's tasks as they were last told of them. */
+export interface SentUpdate {
+  /** Undefined for everyone. */
+  person?: string;
+  sentOn: Day;
+  tasks: SentTask[];
+  /** The most pressing task that there was no room to remember. */
+  firstLeftOut?: SentTask;
+}
+
+export interface UnseenChange extends Partial<Change<Stamped>> {
+  kind: RecordKind;
+  id: string;
+}
+
+/** What others changed in a shared project since the user last looked. */
+export interface UnseenChanges {
+  changes: UnseenChange[];
+  /** Whether there were more than could be kept. */
+  hasMore: boolean;
+}
+
 export interface Links {
   /** Reports each URL that opens the app, whole, to one listener. Returns a way to stop. */
   watch(listener: (url: string) => void): () => void;
-  shareText(text: string): Promise<void>;
+  /** False when the share sheet was closed unused, which only iOS reports. */
+  shareText(text: string): Promise<boolean>;
   /** Only on a tap, since iOS asks the user. Empty when they refuse. */
   readClipboard(): Promise<string>;
   writeClipboard(text: string): Promise<void>;

@@ -4,12 +4,26 @@ import { LinkRow, PdfRows, SaveRow } from '@/components/share/SendRows';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useProject } from '@/hooks/useProject';
 import { useSending } from '@/hooks/useSending';
 
 export function ShareSheet() {
+  const navigation = useAppNavigation();
+  const projectId = useProject().id;
   const { sendFile } = useSending();
   return (
     <Sheet title="Share">
+      <Panel isFlush>
+        <MenuRow
+          icon="people"
+          label="Send an update"
+          detail="Text or a picture for any chat. They need no app"
+          feature="textUpdates"
+          leadsOn
+          onPress={() => navigation.navigate('SendUpdate', { projectId })}
+        />
+      </Panel>
       <Section title="Send a copy">
         <Panel isFlush>
           <LinkRow />

@@ -1,18 +1,21 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChoicePill } from '@/components/ui/ChoicePill';
+import { Glyph } from '@/components/ui/Glyph';
 import { SPACE } from '@/constants/theme';
-import { isSamePerson } from '@/planning/people/names';
+import { includesPerson, isSamePerson } from '@/planning/people/names';
 
 interface PersonChipsProps {
   people: string[];
   /** Undefined for everyone. */
   chosen: string | undefined;
   onChoose(person: string | undefined): void;
+  /** Those who are marked as needing to be told of a change. */
+  untold?: string[];
 }
 
 /** Chooses whose tasks are shown. It stands in a page's gutters and scrolls out to the edges. */
-export function PersonChips({ people, chosen, onChoose }: PersonChipsProps) {
+export function PersonChips({ people, chosen, onChoose, untold = [] }: PersonChipsProps) {
   return (
     <ScrollView
       horizontal
@@ -28,15 +31,22 @@ export function PersonChips({ people, chosen, onChoose }: PersonChipsProps) {
         isChosen={chosen === undefined}
         onPress={() => onChoose(undefined)}
       />
-      {people.map((name) => (
-        <ChoicePill
-          key={name}
-          role="radio"
-          label={name}
-          isChosen={chosen !== undefined && isSamePerson(name, chosen)}
-          onPress={() => onChoose(name)}
-        />
-      ))}
+      {people.map((name) => {
+        const isChosen = chosen !== undefined && isSamePerson(name, chosen);
+        const isUntold = includesPerson(untold, name);
+        return (
+          <ChoicePill
+            key={name}
+            role="radio"
+            label={name}
+            spokenLabel={isUntold ? `${name}, needs telling` : name}
+            isChosen={isChosen}
+            onPress={() => onChoose(name)}
+          >
+            {isUntold && <Glyph name="bell" size={16} ink={isChosen ? 'onAction' : 'warning'} />}
+          </ChoicePill>
+        );
+      })}
     </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { SyncNotice } from '@/components/drive/SyncNotice';
+import { UnseenNotice } from '@/components/drive/UnseenNotice';
 import { FilterNotice } from '@/components/people/ProjectFilter';
 import { ArchivedNotice } from '@/components/project/ArchivedNotice';
 import { OverrunNotice } from '@/components/project/OverrunNotice';
@@ -69,6 +70,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       <FilterNotice project={project} />
       <OverrunNotice project={project} />
       <SyncNotice project={project} onlyWhenStuck />
+      {project.drive && <UnseenNotice project={project} />}
       {project.reminders.length > 0 && <PermissionNotice asksToRingOnTime={false} />}
       <HolidayNotice project={project} />
       {project.awaitedHolidays && (

@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 
 import { MenuRow } from '@/components/ui/MenuRow';
 import { offerLink } from '@/formats/link';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProject } from '@/hooks/useProject';
 import { useSending } from '@/hooks/useSending';
 import { countText } from '@/utils/countText';
@@ -46,6 +47,8 @@ export function SaveRow() {
 }
 
 export function PdfRows() {
+  const navigation = useAppNavigation();
+  const projectId = useProject().id;
   const { makePdf } = useSending();
   return (
     <>
@@ -62,6 +65,14 @@ export function PdfRows() {
         detail="The same pages on paper"
         feature="pdf"
         onPress={() => makePdf('print')}
+      />
+      <MenuRow
+        icon="settings"
+        label="PDF options"
+        detail="A period, one person, one page or a plain figure"
+        feature="pdf"
+        leadsOn
+        onPress={() => navigation.navigate('PdfOptions', { projectId })}
       />
     </>
   );

@@ -8,6 +8,8 @@ import { bordered, themedStyles } from '@/hooks/useTheme';
 
 interface ChoicePillProps {
   label: string;
+  /** For a screen reader, when the children say something too. */
+  spokenLabel?: string;
   isChosen: boolean;
   onPress(): void;
   /** For a short label, so that a week's days fit on one line. */
@@ -18,6 +20,7 @@ interface ChoicePillProps {
 
 export function ChoicePill({
   label,
+  spokenLabel = label,
   isChosen,
   onPress,
   isRound,
@@ -28,7 +31,7 @@ export function ChoicePill({
   return (
     <Tappable
       role={role}
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-checked={isChosen}
       onPress={onPress}
       style={[styles.pill, isRound && styles.round, isChosen && styles.chosen]}

@@ -27,7 +27,7 @@ export const browserLinks: Links = {
     deliver();
     return () => window.removeEventListener('hashchange', deliver);
   },
-  shareText: copyText,
+  shareText: (text) => copyText(text).then(() => true),
   readClipboard: () => navigator.clipboard.readText(),
   writeClipboard: copyText,
 };

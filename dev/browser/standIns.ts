@@ -4,6 +4,7 @@ import { browserLinks } from '@/dev/browser/links';
 import { createBrowserNotifier } from '@/dev/browser/notifier';
 import { makeInputPhoneLike } from '@/dev/browser/phoneLikeInput';
 import { createBrowserImageFiles, createBrowserPhotoPicker } from '@/dev/browser/photos';
+import { browserPictures } from '@/dev/browser/pictures';
 import { browserPrinter } from '@/dev/browser/printer';
 import type { Services } from '@/types/services.types';
 
@@ -18,6 +19,7 @@ export function createBrowserStandIns(): Partial<Services> {
     photoPicker: createBrowserPhotoPicker(imageFiles),
     files: browserFiles,
     printer: browserPrinter,
+    pictures: browserPictures,
     links: browserLinks,
   };
 }

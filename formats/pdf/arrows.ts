@@ -1,11 +1,12 @@
 import { LIGHT } from '@/constants/theme';
 import { boxIn, type Remarks } from '@/formats/pdf/bars';
-import { arrowHead, arrowLine } from '@/formats/pdf/marks';
+import { arrowHeads, arrowLines } from '@/formats/pdf/marks';
 import type { Page } from '@/formats/pdf/pagination';
-import { arrowRoute } from '@/planning/geometry/arrows';
+import { arrowRoute, type Point } from '@/planning/geometry/arrows';
 import type { Box, Scale } from '@/planning/geometry/bars';
 import { isPhaseRow } from '@/planning/rows';
 import type { Dependency } from '@/types/records.types';
+import { groupBy } from '@/utils/groupBy';
 
 /** For each x at which arrows run down whole pages, the page on which the longest ends. */
 type Crossings = Map<number, number>;
@@ -19,14 +20,32 @@ function drawCrossings(scale: Scale, pages: Page[], entering: Crossings[]): stri
   const running: Crossings = new Map();
   return pages.map(({ top, height }, index) => {
     for (const [x, lastPage] of entering[index]) addCrossing(running, x, lastPage);
-    let shapes = '';
+    const routes: Point[][] = [];
     for (const [x, lastPage] of running) {
       const route = [top, top + height].map((y) => ({ x, y }));
-      if (lastPage > index) shapes += arrowLine(scale, route, LIGHT.outline);
+      if (lastPage > index) routes.push(route);
       else running.delete(x);
     }
-    return shapes;
+    return arrowLines(scale, routes, LIGHT.outline);
   });
+}
+
+interface Arrow {
+  route: Point[];
+  colour: string;
+  /** The page that has its head. */
+  lastPage: number;
+}
+
+function drawOnPage(scale: Scale, arrows: Arrow[], page: number): string {
+  const routesOf = (some: Arrow[]) => some.map(({ route }) => route);
+  let shapes = '';
+  for (const [colour, alike] of groupBy(arrows, (arrow) => arrow.colour)) {
+    const ending = alike.filter(({ lastPage }) => lastPage === page);
+    shapes +=
+      arrowLines(scale, routesOf(alike), colour) + arrowHeads(scale, routesOf(ending), colour);
+  }
+  return shapes;
 }
 
 /** The arrows of each page. One between pages is drawn on both, and each clips it at its edge. */
@@ -46,21 +65,24 @@ export function drawArrows(
     }
   });
 
-  const arrows = pages.map(() => '');
+  const arrows = pages.map((): Arrow[] => []);
   const entering = pages.map((): Crossings => new Map());
   for (const link of links) {
-    const from = bars.get(link.fromTaskId)!;
-    const to = bars.get(link.toTaskId)!;
+    const from = bars.get(link.fromTaskId);
+    const to = bars.get(link.toTaskId);
+    if (!from || !to) continue;
     const route = arrowRoute(scale, from.box, to.box, to.isMilestone);
     const colour = overrunLinks.has(link) ? LIGHT.danger : LIGHT.muted;
-    const line = arrowLine(scale, route, colour);
-    arrows[to.page] += line + arrowHead(scale, route, colour);
+    const arrow = { route, colour, lastPage: to.page };
+    arrows[to.page].push(arrow);
     if (from.page === to.page) continue;
 
-    arrows[from.page] += line;
+    arrows[from.page].push(arrow);
     const longLeg = route.find((corner) => corner.y !== route[0].y)!;
     const crossings = entering[Math.min(from.page, to.page) + 1];
     addCrossing(crossings, Math.round(longLeg.x), Math.max(from.page, to.page));
   }
-  return drawCrossings(scale, pages, entering).map((lines, page) => lines + arrows[page]);
+  return drawCrossings(scale, pages, entering).map(
+    (lines, page) => lines + drawOnPage(scale, arrows[page], page),
+  );
 }

@@ -10,7 +10,7 @@ import { barBox, type Box, type Scale } from '@/planning/geometry/bars';
 import { graphOf } from '@/planning/graph';
 import { latenessOf, type Lateness } from '@/planning/progress';
 import { byId } from '@/planning/records';
-import { isPhaseRow } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/rows';
 import { LATENESS_WORDS, overrunText } from '@/planning/taskState';
 import type { Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
@@ -18,11 +18,12 @@ import type { Dependency } from '@/types/records.types';
 
 /** A day can be far thinner than a printer's dot. */
 const THINNEST_BAR = 2;
-const PIN_ROOM = 8;
+export const PIN_ROOM = 8;
 const GAP = 3;
 
 /** What the chart says about tasks besides their dates. The maps are by task id. */
 export interface Remarks {
+  showsProgress: boolean;
   lateness: Map<string, NonNullable<Lateness>>;
   baseline: Map<string, Span>;
   /** By how many days a fixed date's predecessors run past it. */
@@ -32,17 +33,20 @@ export interface Remarks {
 
 export function remarksOn(project: Project, options: PrintOptions): Remarks {
   const remarks: Remarks = {
+    showsProgress: !options.isPlain,
     lateness: new Map(),
     baseline: new Map(),
     overruns: new Map(),
     overrunLinks: new Set(),
   };
+  if (options.isPlain) return remarks;
+
   const tasks = byId(project.tasks);
   for (const [id, span] of Object.entries(project.baselines[0]?.spans ?? {})) {
     if (tasks.has(id)) remarks.baseline.set(id, span);
   }
   for (const task of project.tasks) {
-    const lateness = options.showsLateness && latenessOf(task, options.today, options.calendar);
+    const lateness = latenessOf(task, options.today, options.calendar);
     if (lateness) remarks.lateness.set(task.id, lateness);
     if (!task.isFixed) continue;
     for (const { link, gap } of graphOf(project.dependencies).nodes.get(task.id)?.incoming ?? []) {
@@ -55,23 +59,25 @@ export function remarksOn(project: Project, options: PrintOptions): Remarks {
   return remarks;
 }
 
+type Band = Pick<Box, 'top' | 'height'>;
+
 /** The chart's own box for a bar, in the middle of a row that may have several lines. */
-export function boxIn(scale: Scale, placed: PlacedRow, span: Span, isMilestone: boolean): Box {
+export function boxIn(scale: Scale, placed: Band, span: Span, isMilestone: boolean): Box {
   const row = (placed.top + placed.height / 2) / scale.rowHeight - 0.5;
   const box = barBox(scale, span, row, isMilestone);
   return box.width < THINNEST_BAR ? { ...box, width: THINNEST_BAR } : box;
 }
 
-export function drawBar(scale: Scale, placed: PlacedRow, remarks: Remarks): string {
-  const { row } = placed.entry;
+export function drawBar(scale: Scale, row: Row, placed: Band, remarks: Remarks): string {
+  const progress = remarks.showsProgress ? row.progress : 100;
   if (isPhaseRow(row)) {
-    return row.span ? phaseMark(boxIn(scale, placed, row.span, false), row.progress) : '';
+    return row.span ? phaseMark(boxIn(scale, placed, row.span, false), progress) : '';
   }
   const box = boxIn(scale, placed, row, row.isMilestone);
   const planned = remarks.baseline.get(row.id);
   const colour = remarks.lateness.has(row.id) ? LIGHT.alert : row.colour;
 
-  let shapes = row.isMilestone ? diamondMark(box, colour) : barMark(box, colour, row.progress);
+  let shapes = row.isMilestone ? diamondMark(box, colour) : barMark(box, colour, progress);
   if (planned) shapes += baselineMark(boxIn(scale, placed, planned, false));
   if (row.isFixed) shapes += pinMark({ x: box.left - PIN_ROOM / 2, y: box.top + box.height / 2 });
   return shapes;

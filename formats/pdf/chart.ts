@@ -1,12 +1,13 @@
 import { LIGHT } from '@/constants/theme';
 import { drawArrows } from '@/formats/pdf/arrows';
 import { drawBar, drawWarning, remarksOn, type Remarks } from '@/formats/pdf/bars';
+import { fitTable } from '@/formats/pdf/fitting';
 import { drawLegend } from '@/formats/pdf/legend';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { paginate, rowHeightFor, type Page } from '@/formats/pdf/pagination';
-import { HEADER_HEIGHT } from '@/formats/pdf/paper';
-import { clipped, levelLine, moved, rectangle, uprightLine } from '@/formats/pdf/svg';
-import { drawCells, drawColumnTitles, layOutTable, type Table } from '@/formats/pdf/table';
+import { HEADER_HEIGHT, type Paper } from '@/formats/pdf/paper';
+import { clipped, levelLine, moved, rectangle, uprightLine, zoomed } from '@/formats/pdf/svg';
+import { drawCells, drawColumnTitles, type Table } from '@/formats/pdf/table';
 import {
   chartedSpan,
   drawDateHeader,
@@ -15,10 +16,11 @@ import {
   type Timeline,
 } from '@/formats/pdf/timeline';
 import { middleOf, type Scale } from '@/planning/geometry/bars';
-import { isPhaseRow } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/rows';
 import type { Project } from '@/types/project.types';
 
 const BAR_TO_ROW = 0.58;
+const TALLEST_BAR = 18;
 
 interface Layout {
   table: Table;
@@ -39,7 +41,7 @@ function drawRows({ table, timeline, remarks, scale, width }: Layout, page: Page
     const top = placed.top - page.top;
     if (isPhaseRow(entry.row)) rows += rectangle({ left: 0, top, width, height }, LIGHT.actionTint);
     rows += levelLine(0, top, width, 'rule') + drawCells(table, entry, top + height / 2);
-    bars += drawBar(scale, placed, remarks);
+    bars += drawBar(scale, entry.row, placed, remarks);
     warnings += drawWarning(scale, placed, remarks, area.width);
   }
   const { today } = timeline;
@@ -61,16 +63,18 @@ function drawFrame({ table, width }: Layout, page: Page): string {
 }
 
 /** Fits all the dates into the width, and cuts the rows into pages of at most the height. */
-export function drawChart(project: Project, options: PrintOptions, width: number, height: number) {
-  const table = layOutTable(project, options);
+export function layOutChart(project: Project, rows: Row[], options: PrintOptions, room: Paper) {
+  const { table, zoom } = fitTable(project, rows, options, room);
+  const width = room.width / zoom;
+  const height = room.height / zoom;
   const remarks = remarksOn(project, options);
-  const span = chartedSpan([...project.tasks, ...remarks.baseline.values()]);
+  const span = options.period ?? chartedSpan([...project.tasks, ...remarks.baseline.values()]);
   const rowHeight = rowHeightFor(table, height - HEADER_HEIGHT);
   const scale: Scale = {
     origin: span.start,
     dayWidth: (width - table.width) / (span.end - span.start + 1),
     rowHeight,
-    barHeight: rowHeight * BAR_TO_ROW,
+    barHeight: Math.min(TALLEST_BAR, rowHeight * BAR_TO_ROW),
   };
   const timeline = layOutTimeline(span, scale, project.settings.weekStart, options);
   const layout = { table, timeline, remarks, scale, width };
@@ -83,11 +87,10 @@ export function drawChart(project: Project, options: PrintOptions, width: number
     moved(table.width, 0, drawDateHeader(timeline, scale));
   return {
     legend: drawLegend(project, remarks, timeline),
-    pages: pages.map(
-      (page, index) =>
-        header +
-        moved(0, HEADER_HEIGHT, drawRows(layout, page, arrows[index])) +
-        drawFrame(layout, page),
-    ),
+    pageCount: pages.length,
+    drawPage(index: number) {
+      const body = moved(0, HEADER_HEIGHT, drawRows(layout, pages[index], arrows[index]));
+      return zoomed(zoom, header + body + drawFrame(layout, pages[index]));
+    },
   };
 }

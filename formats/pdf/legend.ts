@@ -2,8 +2,8 @@ import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import { LIGHT } from '@/constants/theme';
 import type { Remarks } from '@/formats/pdf/bars';
 import {
-  arrowHead,
-  arrowLine,
+  arrowHeads,
+  arrowLines,
   barMark,
   baselineMark,
   diamondMark,
@@ -36,8 +36,10 @@ export function drawLegend(project: Project, remarks: Remarks, timeline: Timelin
   }
 
   const { tasks, phases, dependencies } = project;
-  add('Done', WIDE.width, barMark(WIDE, DEFAULT_COLOUR, 100));
-  add('To do', WIDE.width, barMark(WIDE, DEFAULT_COLOUR, 0));
+  if (remarks.showsProgress) {
+    add('Done', WIDE.width, barMark(WIDE, DEFAULT_COLOUR, 100));
+    add('To do', WIDE.width, barMark(WIDE, DEFAULT_COLOUR, 0));
+  }
   if (remarks.lateness.size > 0) add('Late or overdue', WIDE.width, barMark(WIDE, LIGHT.alert, 50));
   if (phases.length > 0) add('Phase', WIDE.width, phaseMark(WIDE, 100));
   if (tasks.some((task) => task.isMilestone)) {
@@ -45,7 +47,9 @@ export function drawLegend(project: Project, remarks: Remarks, timeline: Timelin
   }
   if (tasks.some((task) => task.isFixed)) add('Fixed date', 6, pinMark({ x: 3, y: 0 }));
   if (dependencies.length > 0) {
-    const parts = [arrowLine, arrowHead].map((draw) => draw(ARROW_SCALE, ARROW_ROUTE, LIGHT.muted));
+    const parts = [arrowLines, arrowHeads].map((draw) =>
+      draw(ARROW_SCALE, [ARROW_ROUTE], LIGHT.muted),
+    );
     add('Dependency', SQUARE.width, parts.join(''));
   }
   if (remarks.baseline.size > 0) add('Baseline', WIDE.width, baselineMark({ ...WIDE, height: 3 }));

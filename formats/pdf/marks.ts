@@ -52,10 +52,13 @@ export function pinMark({ x, y }: Point): string {
   return `<path d="${outline}${hole}" fill="${LIGHT.text}" fill-rule="evenodd"/>`;
 }
 
-export function arrowLine(scale: Scale, route: Point[], colour: string): string {
-  return `<path d="${arrowLinePath(scale, route)}" fill="none" stroke="${colour}" stroke-width=".45"/>`;
+/** One shape for any number of arrows, since a preview makes a native view of each shape. */
+export function arrowLines(scale: Scale, routes: Point[][], colour: string): string {
+  const path = routes.map((route) => arrowLinePath(scale, route)).join('');
+  return path && `<path d="${path}" fill="none" stroke="${colour}" stroke-width=".45"/>`;
 }
 
-export function arrowHead(scale: Scale, route: Point[], colour: string): string {
-  return `<path d="${arrowHeadPath(scale, route)}" fill="${colour}" stroke="${colour}" stroke-width=".7"/>`;
+export function arrowHeads(scale: Scale, routes: Point[][], colour: string): string {
+  const path = routes.map((route) => arrowHeadPath(scale, route)).join('');
+  return path && `<path d="${path}" fill="${colour}" stroke="${colour}" stroke-width=".7"/>`;
 }

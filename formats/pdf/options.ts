@@ -1,7 +1,16 @@
-import type { Day, WorkCalendar } from '@/types/calendar.types';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { DateText } from '@/utils/dateText';
 
-export interface PrintOptions {
+/** With nothing chosen, the whole plan is drawn on as many pages as it needs. */
+export interface PrintChoices {
+  person?: string;
+  period?: Span;
+  isOnePage?: boolean;
+  /** Leaves out all that depends on the day: progress, warnings, the baseline and today. */
+  isPlain?: boolean;
+}
+
+export interface PrintOptions extends PrintChoices {
   today: Day;
   dateText: DateText;
   /** The device's country, which decides between A4 and Letter. */
@@ -10,5 +19,4 @@ export interface PrintOptions {
   calendar: WorkCalendar;
   /** The calendar whose days off are shaded. */
   shadingCalendar: WorkCalendar;
-  showsLateness: boolean;
 }

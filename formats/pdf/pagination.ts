@@ -4,7 +4,7 @@ import { isPhaseRow } from '@/planning/rows';
 
 // Heights run on from page to page, as down one long chart of which each page shows a slice.
 
-const ROW_HEIGHTS = { tight: 15, roomy: 24 };
+const ROW_HEIGHTS = { tight: 15, roomy: 64 };
 const MOST_KEPT_TOGETHER = 5;
 
 export interface PlacedRow {
@@ -21,10 +21,17 @@ export interface Page {
 
 const extraHeight = (entry: TableRow) => (entry.lineCount - 1) * LINE_HEIGHT;
 
+export function tightHeightOf({ rows }: Table): number {
+  return rows.reduce((sum, entry) => sum + ROW_HEIGHTS.tight + extraHeight(entry), 0);
+}
+
 /** The height of a one-line row. A plan that fits on one page spreads out. */
 export function rowHeightFor({ rows }: Table, pageHeight: number): number {
   const room = rows.reduce((left, entry) => left - extraHeight(entry), pageHeight);
-  return Math.max(ROW_HEIGHTS.tight, Math.min(ROW_HEIGHTS.roomy, Math.floor(room / rows.length)));
+  return Math.max(
+    ROW_HEIGHTS.tight,
+    Math.min(ROW_HEIGHTS.roomy, Math.floor((room / rows.length) * 4) / 4),
+  );
 }
 
 /** A row, and after a phase's the rows down to its first task. */

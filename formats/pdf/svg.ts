@@ -1,32 +1,42 @@
 import { LIGHT } from '@/constants/theme';
 import { LARGE_SIZE, LONG_TITLE_SIZE, TEXT_SIZE, TITLE_SIZE } from '@/formats/pdf/paper';
 import type { Box } from '@/planning/geometry/bars';
+import type { Drawing } from '@/types/sharing.types';
 
-/** The classes that the shapes below can be given. Paper is always light. */
-export const DRAWING_STYLE = `
-text{font-family:Helvetica,Arial,sans-serif;font-size:${TEXT_SIZE}px;fill:${LIGHT.text}}
-.bold{font-weight:700}
-.centred{text-anchor:middle}
-.right{text-anchor:end}
-.large{font-size:${LARGE_SIZE}px}
-.long-title{font-size:${LONG_TITLE_SIZE}px}
-.title{font-size:${TITLE_SIZE}px}
-.muted{fill:${LIGHT.muted}}
-.danger{fill:${LIGHT.danger}}
-.rule{stroke:${LIGHT.border};stroke-width:.5}
-.frame{stroke:${LIGHT.outline};stroke-width:.6;fill:none}
-.today{stroke:${LIGHT.alert};stroke-width:1}`;
+// react-native-svg shows these drawings too. It reads no style sheet and places no inner `svg`.
+
+/** The looks that text and lines can be given. Paper is always light. */
+const LOOKS: Record<string, string> = {
+  bold: 'font-weight="700"',
+  centred: 'text-anchor="middle"',
+  right: 'text-anchor="end"',
+  large: `font-size="${LARGE_SIZE}"`,
+  longTitle: `font-size="${LONG_TITLE_SIZE}"`,
+  title: `font-size="${TITLE_SIZE}"`,
+  muted: `fill="${LIGHT.muted}"`,
+  danger: `fill="${LIGHT.danger}"`,
+  rule: `stroke="${LIGHT.border}" stroke-width=".5"`,
+  frame: `stroke="${LIGHT.outline}" stroke-width=".6"`,
+  today: `stroke="${LIGHT.alert}"`,
+};
+const USUAL_LOOK = `font-family="Helvetica,Arial,sans-serif" font-size="${TEXT_SIZE}" fill="${LIGHT.text}"`;
+
+const attributesOf = (looks: string) => looks.replace(/\w+/g, (look) => LOOKS[look]);
 
 export function escapeText(content: string): string {
   return content.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
+export function unescapeText(content: string): string {
+  return content.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)));
+}
+
 const round = (value: number) => Math.round(value * 100) / 100;
 
 /** `y` is the middle of a line of ordinary text. */
-export function text(x: number, y: number, content: string, classes = ''): string {
+export function text(x: number, y: number, content: string, looks = ''): string {
   const baseline = round(y + TEXT_SIZE * 0.35);
-  return `<text x="${round(x)}" y="${baseline}" class="${classes}">${escapeText(content)}</text>`;
+  return `<text x="${round(x)}" y="${baseline}" ${attributesOf(looks)}>${escapeText(content)}</text>`;
 }
 
 function boxAttributes({ left, top, width, height }: Box, radius: number): string {
@@ -43,19 +53,38 @@ export function polygon(corners: number[], fill: string): string {
   return `<polygon points="${corners.map(round).join(' ')}" fill="${escapeText(fill)}"/>`;
 }
 
-export function levelLine(x: number, y: number, length: number, classes: string): string {
-  return `<path d="M${round(x)} ${round(y)}h${round(length)}" class="${classes}"/>`;
+export function levelLine(x: number, y: number, length: number, looks: string): string {
+  return `<path d="M${round(x)} ${round(y)}h${round(length)}" ${attributesOf(looks)}/>`;
 }
 
-export function uprightLine(x: number, y: number, length: number, classes: string): string {
-  return `<path d="M${round(x)} ${round(y)}v${round(length)}" class="${classes}"/>`;
+export function uprightLine(x: number, y: number, length: number, looks: string): string {
+  return `<path d="M${round(x)} ${round(y)}v${round(length)}" ${attributesOf(looks)}/>`;
 }
 
 export function moved(x: number, y: number, shapes: string): string {
   return `<g transform="translate(${round(x)} ${round(y)})">${shapes}</g>`;
 }
 
+export function zoomed(zoom: number, shapes: string): string {
+  return `<g transform="scale(${zoom})">${shapes}</g>`;
+}
+
 /** Draws shapes from a box's corner, and cuts off whatever leaves the box. */
-export function clipped({ left, top, width, height }: Box, shapes: string): string {
-  return `<svg x="${left}" y="${top}" width="${width}" height="${height}">${shapes}</svg>`;
+export function clipped(box: Box, shapes: string): string {
+  // Pages share one document, so two outlines have the same id only when they are the same.
+  const id = `clip-${round(box.width)}-${round(box.height)}`;
+  const outline = `<clipPath id="${id}"><rect ${boxAttributes({ ...box, left: 0, top: 0 }, 0)}/></clipPath>`;
+  return moved(
+    box.left,
+    box.top,
+    `<defs>${outline}</defs><g clip-path="url(#${id})">${shapes}</g>`,
+  );
+}
+
+/** The shapes inside a box, on white that reaches past it so that rounding leaves no clear edge. */
+export function drawingOf({ left, top, width, height }: Box, shapes: string): Drawing {
+  const ground = { left: left - 1, top: top - 1, width: width + 2, height: height + 2 };
+  const content = `<g ${USUAL_LOOK}>${rectangle(ground, LIGHT.card)}${shapes}</g>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${left} ${top} ${width} ${height}">${content}</svg>`;
+  return { svg, width, height };
 }

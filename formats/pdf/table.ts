@@ -7,7 +7,7 @@ import { overallSpan } from '@/planning/days';
 import { graphOf } from '@/planning/graph';
 import { indentOf } from '@/planning/indent';
 import { depthOf } from '@/planning/outline';
-import { isPhaseRow, rowsOf, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/rows';
 import type { Project } from '@/types/project.types';
 
 const PADDING = 4;
@@ -17,18 +17,19 @@ const MOST_PREDECESSORS = 6;
 
 /** Each column is as wide as its widest cell, within these bounds. Wider text wraps. */
 const COLUMNS = [
-  { title: '#', least: 8, most: 30, classes: 'right muted' },
-  { title: 'Task', least: 80, most: 150, classes: '' },
-  { title: 'Start', least: 30, most: 80, classes: 'right' },
-  { title: 'End', least: 30, most: 80, classes: 'right' },
-  { title: 'Days', least: 20, most: 40, classes: 'right' },
-  { title: 'Done', least: 22, most: 40, classes: 'right' },
-  { title: 'After', least: 20, most: 42, classes: 'muted' },
+  { title: '#', least: 8, most: 30, looks: 'right muted' },
+  { title: 'Task', least: 80, most: 150, looks: '' },
+  { title: 'Who', least: 20, most: 64, looks: 'muted' },
+  { title: 'Start', least: 30, most: 80, looks: 'right' },
+  { title: 'End', least: 30, most: 80, looks: 'right' },
+  { title: 'Days', least: 20, most: 40, looks: 'right' },
+  { title: 'Done', least: 22, most: 40, looks: 'right' },
+  { title: 'After', least: 20, most: 42, looks: 'muted' },
 ];
 
 interface Column {
   title: string;
-  classes: string;
+  looks: string;
   /** Where its text is anchored. */
   x: number;
   textRoom: number;
@@ -59,6 +60,7 @@ function predecessorsText(numbers: number[]): string {
   return shown.join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
+/** For each row, its texts by column title. */
 function cellTexts(project: Project, rows: Row[], { dateText, calendar }: PrintOptions) {
   const whole = overallSpan(project.tasks);
   // Within twelve months a date needs no year, which leaves more room for the bars.
@@ -67,18 +69,29 @@ function cellTexts(project: Project, rows: Row[], { dateText, calendar }: PrintO
   const numbers = new Map<string, number>();
   for (const row of rows) if (!isPhaseRow(row)) numbers.set(row.id, numbers.size + 1);
 
-  return rows.map((row): string[] => {
+  return rows.map((row): Record<string, string | undefined> => {
     const span = isPhaseRow(row) ? row.span : row;
     const isMilestone = !isPhaseRow(row) && row.isMilestone;
     const own = isPhaseRow(row) ? calendar : taskCalendar(calendar, row);
     const days = span && !isMilestone ? String(durationOf(own, span)) : '–';
-    const figures = span
-      ? [writeDay(span.start), writeDay(span.end), days, `${row.progress}%`]
-      : [];
-    if (isPhaseRow(row)) return ['', row.phase.name, ...figures];
+    const figures = span && {
+      Start: writeDay(span.start),
+      End: writeDay(span.end),
+      Days: days,
+      Done: `${row.progress}%`,
+    };
+    if (isPhaseRow(row)) return { Task: row.phase.name, ...figures };
 
-    const before = nodes.get(row.id)?.incoming.map(({ from }) => numbers.get(from.taskId)!) ?? [];
-    return [String(numbers.get(row.id)), row.name, ...figures, predecessorsText(before)];
+    const before = nodes
+      .get(row.id)
+      ?.incoming.flatMap(({ from }) => numbers.get(from.taskId) ?? []);
+    return {
+      '#': String(numbers.get(row.id)),
+      Task: row.name,
+      Who: row.people.join(', '),
+      After: predecessorsText(before ?? []),
+      ...figures,
+    };
   });
 }
 
@@ -94,24 +107,27 @@ function tableRow(columns: Column[], row: Row, depth: number, texts: string[]): 
   return { row, depth, cells, lineCount };
 }
 
-/** Lists every task, also those of a phase that is collapsed on screen. */
-export function layOutTable(project: Project, options: PrintOptions): Table {
-  const rows = rowsOf(project);
+/** A column with nothing in it is left out. */
+export function layOutTable(project: Project, rows: Row[], options: PrintOptions): Table {
   const depths = rows.map((row) => depthOf(project, row));
-  const texts = cellTexts(project, rows, options);
-  const shown = project.dependencies.length > 0 ? COLUMNS : COLUMNS.slice(0, -1);
+  const byTitle = cellTexts(project, rows, options);
+  const shown = COLUMNS.filter(({ title }, index) => {
+    if (title === 'Done' && options.isPlain) return false;
+    return index <= NAME_COLUMN || byTitle.some((cells) => cells[title]);
+  });
+  const texts = byTitle.map((cells) => shown.map(({ title }) => cells[title] ?? ''));
 
   let width = 0;
-  const columns = shown.map(({ title, least, most, classes }, index): Column => {
+  const columns = shown.map(({ title, least, most, looks }, index): Column => {
     let widest = least;
     for (let place = 0; place < rows.length && widest < most; place++) {
       const needed = textWidth(texts[place][index] ?? '', sizeOf(rows[place]));
       widest = Math.max(widest, indentIn(index, depths[place]) + needed);
     }
     const textRoom = Math.ceil(Math.min(widest, most));
-    const x = width + PADDING + (classes.includes('right') ? textRoom : 0);
+    const x = width + PADDING + (looks.includes('right') ? textRoom : 0);
     width += textRoom + PADDING * 2;
-    return { title, classes, x, textRoom };
+    return { title, looks, x, textRoom };
   });
   return {
     columns,
@@ -128,7 +144,7 @@ export function continuedRow({ columns }: Table, { row, depth, cells }: TableRow
 
 export function drawColumnTitles({ columns }: Table): string {
   return columns
-    .map(({ x, title, classes }) => text(x, HEADER_LINE * 1.5, title, `${classes} bold muted`))
+    .map(({ x, title, looks }) => text(x, HEADER_LINE * 1.5, title, `${looks} bold muted`))
     .join('');
 }
 
@@ -139,11 +155,11 @@ export function drawCells(
 ): string {
   const weight = isPhaseRow(row) ? ' bold' : '';
   let shapes = '';
-  columns.forEach(({ x, classes }, index) => {
+  columns.forEach(({ x, looks }, index) => {
     const lines = cells[index];
     for (let line = 0; line < lines.length; line++) {
       const y = middle + (line - (lines.length - 1) / 2) * LINE_HEIGHT;
-      shapes += text(x + indentIn(index, depth), y, lines[line], classes + weight);
+      shapes += text(x + indentIn(index, depth), y, lines[line], looks + weight);
     }
   });
   return shapes;

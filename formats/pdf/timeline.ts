@@ -94,22 +94,22 @@ export function layOutTimeline(
   span: Span,
   { dayWidth }: Scale,
   weekStart: Weekday,
-  { today, dateText, shadingCalendar }: PrintOptions,
+  { today, dateText, shadingCalendar, isPlain }: PrintOptions,
 ): Timeline {
   return {
-    today: today >= span.start && today <= span.end ? today : null,
+    today: !isPlain && today >= span.start && today <= span.end ? today : null,
     ...headerLines(span, dayWidth, weekStart, dateText),
     daysOff: dayWidth >= NARROWEST_SHADED_DAY ? daysOffIn(span, shadingCalendar) : [],
   };
 }
 
 export function drawDateHeader({ upper, lower }: Timeline, scale: Scale): string {
-  function drawCell(cell: Cell, top: number, height: number, classes: string) {
+  function drawCell(cell: Cell, top: number, height: number, looks: string) {
     const left = xOf(scale, cell.start);
     const width = widthOf(scale, cell);
     const label = cell.labels.find((candidate) => textWidth(candidate) < width);
     const edge = uprightLine(left, top, height, top === 0 ? 'frame' : 'rule');
-    return edge + (label ? text(left + width / 2, top + height / 2, label, classes) : '');
+    return edge + (label ? text(left + width / 2, top + height / 2, label, looks) : '');
   }
 
   const upperHeight = lower.length > 0 ? HEADER_LINE : HEADER_LINE * 2;

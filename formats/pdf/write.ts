@@ -1,10 +1,12 @@
-import { drawChart } from '@/formats/pdf/chart';
+import { layOutChart } from '@/formats/pdf/chart';
 import { drawHeading } from '@/formats/pdf/heading';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { paperFor, type Paper } from '@/formats/pdf/paper';
-import { DRAWING_STYLE, escapeText, levelLine, moved, text } from '@/formats/pdf/svg';
+import { drawingOf, escapeText, levelLine, moved, text } from '@/formats/pdf/svg';
+import { partFor, rowsDuring } from '@/planning/excerpt';
+import { isPhaseRow } from '@/planning/rows';
 import type { Project } from '@/types/project.types';
-import type { Printout } from '@/types/sharing.types';
+import type { Drawing, Printout } from '@/types/sharing.types';
 
 const MARGIN = 30;
 const HEADING_HEIGHT = 72;
@@ -25,37 +27,45 @@ section+section{page-break-before:always}
 section>svg{display:block;width:100%}`;
 }
 
-function drawEmptyChart(width: number, height: number) {
-  const message = text(
-    width / 2,
-    height / 2,
-    'This project has no tasks yet.',
-    'large centred muted',
-  );
-  return { legend: '', pages: [levelLine(0, 0, width, 'frame') + message] };
+function emptyChart({ width, height }: Paper, { period }: PrintOptions) {
+  const words = period ? 'Nothing is planned for this period.' : 'This project has no tasks yet.';
+  const message = text(width / 2, height / 2, words, 'large centred muted');
+  return { legend: '', pageCount: 1, drawPage: () => levelLine(0, 0, width, 'frame') + message };
 }
 
-/** The whole plan as landscape pages, ready for the system to turn into a PDF. */
-export function writePrintout(project: Project, options: PrintOptions): Printout {
+/** The plan as landscape pages. Each is drawn when it is asked for, since a preview needs only one. */
+export function layOutPages(whole: Project, options: PrintOptions) {
+  const project = partFor(whole, options.person);
+  const rows = rowsDuring(project, options.period);
   const paper = paperFor(options.country);
   const width = paper.width - MARGIN * 2;
-  const height = paper.height - HEADING_HEIGHT - FOOTER_HEIGHT;
+  const room = { width, height: paper.height - HEADING_HEIGHT - FOOTER_HEIGHT };
   const heading = drawHeading(project, options, width);
-  const { pages, legend } =
-    project.tasks.length > 0
-      ? drawChart(project, options, width, height)
-      : drawEmptyChart(width, height);
+  const chart = rows.every(isPhaseRow)
+    ? emptyChart(room, options)
+    : layOutChart(project, rows, options, room);
+  const { pageCount, legend } = chart;
+  const sheet = { left: -MARGIN, top: 0, width: paper.width, height: paper.height - SPARE_HEIGHT };
 
-  const viewBox = `${-MARGIN} 0 ${paper.width} ${paper.height - SPARE_HEIGHT}`;
-  const sections = pages.map((chart, index) => {
-    const number = text(width, 0, `Page ${index + 1} of ${pages.length}`, 'right muted');
+  function drawPage(index: number): Drawing {
+    const number = text(width, 0, `Page ${index + 1} of ${pageCount}`, 'right muted');
     const footer = moved(0, paper.height - FOOTER_Y, legend + number);
-    return `<section><svg viewBox="${viewBox}">${heading}${moved(0, HEADING_HEIGHT, chart)}${footer}</svg></section>`;
-  });
+    return drawingOf(sheet, heading + moved(0, HEADING_HEIGHT, chart.drawPage(index)) + footer);
+  }
+  return { paper, pageCount, drawPage };
+}
+
+/** All the pages, ready for the system to turn into a PDF. */
+export function writePrintout(project: Project, options: PrintOptions): Printout {
+  const { paper, pageCount, drawPage } = layOutPages(project, options);
+  const sections = Array.from(
+    { length: pageCount },
+    (_, index) => `<section>${drawPage(index).svg}</section>`,
+  );
   const html = [
     '<!DOCTYPE html><html><head><meta charset="utf-8">',
     `<title>${escapeText(project.settings.name)}</title>`,
-    `<style>${pageStyle(paper)}${DRAWING_STYLE}</style></head><body>`,
+    `<style>${pageStyle(paper)}</style></head><body>`,
     ...sections,
     '</body></html>',
   ].join('');

@@ -41,7 +41,7 @@ export const RECORD_SCHEMAS = recordSchemas({
 });
 
 /** A schema for each kind of record, told apart by `kind`. */
-function forEachKind<Value>(shapeFor: (kind: RecordKind) => z.ZodRawShape) {
+export function forEachKind<Value>(shapeFor: (kind: RecordKind) => z.ZodRawShape) {
   const [first, ...others] = RECORD_KINDS.map((kind) =>
     z.object({ id: text, kind: z.literal(kind), ...shapeFor(kind) }),
   );

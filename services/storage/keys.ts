@@ -3,6 +3,7 @@ export const deletionKey = (projectId: string) => `deleted/${projectId}`;
 export const partKey = (projectId: string, number: number) => `part/${projectId}/${number}`;
 export const versionKey = (projectId: string, editedAt: number) =>
   `version/${projectId}/${editedAt}`;
+export const localKey = (projectId: string, name: string) => `local/${projectId}/${name}`;
 
 /** Which keys one project has in storage. */
 export interface ProjectKeys {
@@ -11,10 +12,17 @@ export interface ProjectKeys {
   /** Every part that may exist, whether or not a head names it. */
   partNumbers: Set<number>;
   versionTimes: Set<number>;
+  localNames: Set<string>;
 }
 
 export function noKeys(): ProjectKeys {
-  return { hasHead: false, isDeleted: false, partNumbers: new Set(), versionTimes: new Set() };
+  return {
+    hasHead: false,
+    isDeleted: false,
+    partNumbers: new Set(),
+    versionTimes: new Set(),
+    localNames: new Set(),
+  };
 }
 
 /** Sorts all of storage's keys by project id, and passes over those of other things. */
@@ -22,15 +30,18 @@ export function keysByProject(allKeys: readonly string[]): Map<string, ProjectKe
   const byProject = new Map<string, ProjectKeys>();
   for (const key of allKeys) {
     const match =
-      /^(project|deleted)\/(.+)$/s.exec(key) ?? /^(part|version)\/(.+)\/(\d+)$/s.exec(key);
+      /^(project|deleted)\/(.+)$/s.exec(key) ??
+      /^(part|version)\/(.+)\/(\d+)$/s.exec(key) ??
+      /^(local)\/(.+)\/([^/]+)$/s.exec(key);
     if (!match) continue;
-    const [, kind, projectId, number] = match;
+    const [, kind, projectId, name] = match;
     const keys = byProject.get(projectId) ?? noKeys();
     byProject.set(projectId, keys);
     if (kind === 'project') keys.hasHead = true;
     if (kind === 'deleted') keys.isDeleted = true;
-    if (kind === 'part') keys.partNumbers.add(Number(number));
-    if (kind === 'version') keys.versionTimes.add(Number(number));
+    if (kind === 'part') keys.partNumbers.add(Number(name));
+    if (kind === 'version') keys.versionTimes.add(Number(name));
+    if (kind === 'local') keys.localNames.add(name);
   }
   return byProject;
 }

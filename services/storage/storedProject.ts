@@ -13,10 +13,12 @@ import { imageFileNames } from '@/planning/imageFileNames';
 import {
   deletionKey,
   headKey,
+  localKey,
   partKey,
   versionKey,
   type ProjectKeys,
 } from '@/services/storage/keys';
+import { createLocalValues } from '@/services/storage/localValues';
 import { createStoredVersions } from '@/services/storage/storedVersions';
 import type { Project } from '@/types/project.types';
 import type { EarlierVersion, KeyValueStore } from '@/types/storage.types';
@@ -172,6 +174,7 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
       .multiRemove([
         ...[...keys.versionTimes].map((editedAt) => versionKey(id, editedAt)),
         ...[...keys.partNumbers].map((number) => partKey(id, number)),
+        ...[...keys.localNames].map((name) => localKey(id, name)),
         deletionKey(id),
       ])
       .catch((error) => logError('storage cleanup', error));
@@ -179,6 +182,7 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
 
   return {
     versions,
+    localValues: createLocalValues(store, id, keys.localNames),
     listVersions,
     loadVersion,
     load,

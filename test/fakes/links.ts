@@ -16,6 +16,7 @@ export function createFakeLinks() {
     async shareText(text) {
       if (failure) throw failure;
       shared.push(text);
+      return true;
     },
     async readClipboard() {
       if (failure) throw failure;

@@ -11,10 +11,14 @@ import { createFakeImageFiles, createFakePhotoPicker } from '@/test/fakes/photos
 import { createFakePrinter } from '@/test/fakes/printer';
 import type { MomentPickerProps } from '@/types/device.types';
 import type { Drive } from '@/types/drive.types';
+import type { Pictures } from '@/types/sharing.types';
 
 function FakeMomentPicker(props: MomentPickerProps) {
   return <View testID="moment-picker" {...props} />;
 }
+
+/** Gives the drawing's own text in place of a PNG, so that a test can read it. */
+const fakePictures: Pictures = { makePng: async ({ svg }) => Buffer.from(svg) };
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -31,6 +35,7 @@ export function createFakeServices() {
     photoPicker: createFakePhotoPicker(imageFiles),
     files: createFakeFiles(),
     printer: createFakePrinter(),
+    pictures: fakePictures,
     links: createFakeLinks(),
     drive: null as Drive | null,
   };

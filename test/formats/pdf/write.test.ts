@@ -1,47 +1,18 @@
 import { generatedPlan } from '@/dev/samples/generatedPlan';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { writePrintout } from '@/formats/pdf/write';
-import { EVERY_DAY } from '@/planning/calendar';
 import { BASELINE_ID, UNSTAMPED } from '@/planning/records';
-import {
-  aLink,
-  aPhase,
-  aProject,
-  aTask,
-  anOutline,
-  day,
-  weekdaysOnly,
-} from '@/test/support/builders';
+import { aLink, aPhase, aProject, aTask, anOutline, day } from '@/test/support/builders';
+import { OPTIONS, numberedTasks, textsOn } from '@/test/support/drawings';
 import type { Project } from '@/types/project.types';
-import { createDateText } from '@/utils/dateText';
-
-const OPTIONS: PrintOptions = {
-  today: day('2027-05-03'),
-  dateText: createDateText('en-GB'),
-  country: 'GB',
-  calendar: EVERY_DAY,
-  shadingCalendar: weekdaysOnly,
-  showsLateness: true,
-};
 
 function pagesOf(project: Project, options: Partial<PrintOptions> = {}): string[] {
   const { html } = writePrintout(project, { ...OPTIONS, ...options });
   return html.split('<section>').slice(1);
 }
 
-function textsOn(page: string): string[] {
-  return [...page.matchAll(/<text[^>]*>([^<]*)<\/text>/g)].map(([, text]) =>
-    text.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code)),
-  );
-}
-
 const firstPageTexts = (project: Project, options?: Partial<PrintOptions>) =>
   textsOn(pagesOf(project, options)[0]);
-
-const numberedTasks = (count: number, phaseId: string | null = null) =>
-  Array.from({ length: count }, (_, index) =>
-    aTask({ name: `${phaseId ?? 'Job'} ${index + 1}`, phaseId }),
-  );
 
 describe('pages', () => {
   const nineMonths = generatedPlan(60, { years: 0.75 });
@@ -76,7 +47,7 @@ describe('pages', () => {
   });
 
   test('no text is smaller than 8 points', () => {
-    const styles = writePrintout(nineMonths, OPTIONS).html.matchAll(/font-size:([\d.]+)/g);
+    const styles = writePrintout(nineMonths, OPTIONS).html.matchAll(/font-size="([\d.]+)/g);
     const [smallest] = [...styles].map(([, size]) => Number(size)).sort((a, b) => a - b);
 
     expect(smallest).toBeGreaterThanOrEqual(8);
@@ -138,6 +109,60 @@ describe('pages', () => {
   });
 });
 
+describe('options', () => {
+  const crew = aProject({
+    tasks: [
+      aTask({ name: 'Pipes', people: ['Sam'], end: '2027-05-05' }),
+      aTask({ name: 'Tiles', people: ['Ana', 'Bo'], start: '2027-06-01' }),
+    ],
+    dependencies: [aLink('Pipes', 'Tiles')],
+  });
+  const thisWeek = { start: day('2027-05-03'), end: day('2027-05-09') };
+
+  test('people are printed beside their tasks', () => {
+    expect(firstPageTexts(crew)).toEqual(expect.arrayContaining(['Who', 'Sam', 'Ana, Bo']));
+  });
+
+  test("one person's pages hold nobody else's work", () => {
+    expect(pagesOf(crew, { person: 'sam' }).join('')).not.toMatch(/Tiles|Ana|Jun/);
+  });
+
+  test('a period leaves out the tasks outside it', () => {
+    const texts = firstPageTexts(crew, { period: thisWeek });
+
+    expect(texts.filter((text) => /Pipes|Tiles/.test(text))).toEqual(['Pipes']);
+  });
+
+  test('a plain figure has no progress and no today', () => {
+    expect(firstPageTexts(crew, { isPlain: true }).join()).not.toMatch(/%|Today|As of|Done/);
+  });
+
+  test('a plan a little too long for one page is reduced to fit it', () => {
+    const texts = firstPageTexts(aProject({ tasks: numberedTasks(38) }), { isOnePage: true });
+
+    expect(texts).toEqual(expect.arrayContaining(['Job 38', 'Page 1 of 1']));
+  });
+
+  test('a long plan fits one page as its phases', () => {
+    const tasks = [...numberedTasks(50, 'Fit'), ...numberedTasks(50, 'Finish')];
+    const project = aProject({ phases: [aPhase('Fit'), aPhase('Finish')], tasks });
+
+    expect(firstPageTexts(project, { isOnePage: true })).toEqual(
+      expect.arrayContaining(['Fit', 'Finish', 'Page 1 of 1']),
+    );
+  });
+
+  test('a long plan without phases loses no task to one page', () => {
+    const pages = pagesOf(aProject({ tasks: numberedTasks(100) }), { isOnePage: true });
+
+    expect(pages.flatMap(textsOn)).toContain('Job 100');
+  });
+
+  test.each([1, 5, 21, 25, 29, 30])('%i tasks stay on one page when enlarged', (count) => {
+    expect(pagesOf(aProject({ tasks: numberedTasks(count) }))).toHaveLength(1);
+  });
+});
+
 describe('names', () => {
   test.each(['基礎工事', '검수', 'تسليم', 'Tile <b>& grout', '=SUM(A1)'])(
     '%s is printed as typed',
@@ -180,8 +205,10 @@ describe('the chart', () => {
     ['2028-10-01', 'Nov'],
     ['2030-05-01', 'Q3'],
     ['2200-12-31', '2100'],
-  ])('a plan that runs to %s has a column headed %s', (end, label) => {
-    expect(firstPageTexts(aProject({ tasks: [aTask({ end })] }))).toContain(label);
+  ])('a full page that runs to %s has a column headed %s', (end, label) => {
+    const tasks = [aTask({ end }), ...numberedTasks(29)];
+
+    expect(firstPageTexts(aProject({ tasks }))).toContain(label);
   });
 
   test.each([
@@ -191,8 +218,8 @@ describe('the chart', () => {
     expect(firstPageTexts(tiling, { today: day(today) })).toContain(word);
   });
 
-  test('nothing is red or called overdue when lateness is not shown', () => {
-    const [page] = pagesOf(tiling, { today: day('2027-06-01'), showsLateness: false });
+  test('nothing is red or called overdue in a plain figure', () => {
+    const [page] = pagesOf(tiling, { today: day('2027-06-01'), isPlain: true });
 
     expect(page).not.toMatch(/overdue|#E24B4A/i);
   });

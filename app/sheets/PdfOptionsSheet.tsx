@@ -1,0 +1,92 @@
+import { useDeferredValue, useState } from 'react';
+
+import { Sheet } from '@/components/layout/Sheet';
+import { PersonChips } from '@/components/people/PersonChips';
+import { DrawingPreview } from '@/components/share/DrawingPreview';
+import { PeriodToggle } from '@/components/share/PeriodToggle';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Label } from '@/components/ui/Label';
+import { fill } from '@/components/ui/Line';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { PrintChoices } from '@/formats/pdf/options';
+import { layOutPages } from '@/formats/pdf/write';
+import { useToday } from '@/hooks/useDateText';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useProject } from '@/hooks/useProject';
+import { useSending } from '@/hooks/useSending';
+import { periodOf } from '@/planning/excerpt';
+import { peopleOn } from '@/planning/people/names';
+import { numberText } from '@/utils/countText';
+
+export function PdfOptionsSheet() {
+  const { tasks, settings } = useProject();
+  const { makePdf } = useSending();
+  const [person, setPerson] = useState<string>();
+  const [weeks, setWeeks] = useState<number>();
+  const [isOnePage, setOnePage] = useState(false);
+  const [isPlain, setPlain] = useState(false);
+  const period = periodOf(weeks, useToday(), settings.weekStart);
+  const choices = { person, period, isOnePage, isPlain };
+  // A long plan takes a moment to lay out, so the controls answer first.
+  const previewed = useDeferredValue<PrintChoices | null>(choices, null);
+  const people = peopleOn(tasks);
+
+  return (
+    <Sheet
+      title="PDF options"
+      isTall
+      footer={
+        <>
+          <ActionButton
+            look="plain"
+            label="Print"
+            onPress={() => makePdf('print', choices)}
+            style={fill}
+          />
+          <ActionButton
+            label="Export PDF"
+            onPress={() => makePdf('sharePdf', choices)}
+            style={fill}
+          />
+        </>
+      }
+    >
+      {people.length > 0 && <PersonChips people={people} chosen={person} onChoose={setPerson} />}
+      <PeriodToggle weeks={weeks} onChange={setWeeks} />
+      <Panel isFlush>
+        <SwitchRow
+          label="Fit on one page"
+          detail="A long plan is shown by its phases"
+          value={isOnePage}
+          onChange={setOnePage}
+        />
+        <SwitchRow
+          label="Plain figure"
+          detail="For a proposal: no progress and no today line"
+          value={isPlain}
+          onChange={setPlain}
+        />
+      </Panel>
+      {previewed && <FirstPage choices={previewed} />}
+    </Sheet>
+  );
+}
+
+function FirstPage({ choices }: { choices: PrintChoices }) {
+  const project = useProject();
+  const options = usePrintOptions(project.settings);
+  const { pageCount, drawPage } = layOutPages(project, { ...options, ...choices });
+  return (
+    <Section title={`Page 1 of ${numberText(pageCount)}`}>
+      {choices.isOnePage && pageCount > 1 && (
+        <Label kind="caption" ink="warning">
+          This is too long to read on one page. Choose a shorter period, or group the tasks in
+          phases.
+        </Label>
+      )}
+      <DrawingPreview label="The first page of the PDF" drawing={drawPage(0)} />
+    </Section>
+  );
+}

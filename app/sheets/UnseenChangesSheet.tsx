@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import { ListSheet } from '@/components/layout/ListSheet';
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { DifferenceRow } from '@/components/versions/DifferenceRow';
+import { useStores } from '@/hooks/useApp';
+import { useProject } from '@/hooks/useProject';
+import { NOTHING_UNSEEN, compareWithLastSeen } from '@/planning/unseenChanges';
+import { countText } from '@/utils/countText';
+
+export function UnseenChangesSheet() {
+  const project = useProject();
+  const { unseen } = useStores();
+  // The list holds still while it is read. What arrives meanwhile raises the notice again.
+  const [{ plans, differences, hasMore }] = useState(() =>
+    compareWithLastSeen(project, unseen.getState().byProject[project.id] ?? NOTHING_UNSEEN),
+  );
+  useEffect(() => void unseen.getState().markSeen(project.id), [unseen, project.id]);
+
+  return (
+    <ListSheet
+      title="Since you last looked"
+      subtitle={`${hasMore ? 'The first ' : ''}${countText(differences.length, 'change')} by others`}
+      items={differences}
+      keyOf={({ kind, id }) => `${kind}/${id}`}
+      renderItem={(difference) => <DifferenceRow difference={difference} plans={plans} />}
+      whenEmpty={
+        <BlankSlate
+          icon="check"
+          tone="success"
+          title="Nothing new"
+          detail="You have seen all that others changed."
+        />
+      }
+    />
+  );
+}

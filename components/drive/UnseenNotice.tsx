@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { useStores } from '@/hooks/useApp';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { compareWithLastSeen } from '@/planning/unseenChanges';
+import type { Project } from '@/types/project.types';
+import { countText } from '@/utils/countText';
+
+interface UnseenNoticeProps {
+  project: Project;
+}
+
+export function UnseenNotice({ project }: UnseenNoticeProps) {
+  const navigation = useAppNavigation();
+  const store = useStores().unseen;
+  const projectId = project.id;
+  const unseen = useStore(store, (state) => state.byProject[projectId]);
+  useEffect(() => void store.getState().load(projectId), [store, projectId]);
+  if (!unseen?.changes.length) return null;
+
+  const { differences, hasMore } = compareWithLastSeen(project, unseen);
+  if (differences.length === 0) return null;
+  const count = countText(differences.length, 'change');
+  return (
+    <Notice
+      icon="people"
+      tone="action"
+      title={`${hasMore ? 'Over ' : ''}${count} since you last looked`}
+    >
+      <ActionButton
+        look="link"
+        label="See what"
+        onPress={() => navigation.navigate('UnseenChanges', { projectId })}
+      />
+    </Notice>
+  );
+}

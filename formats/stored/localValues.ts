@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { RECORD_SCHEMAS, forEachKind } from '@/formats/stored/records';
+import type { SentUpdate, UnseenChange, UnseenChanges } from '@/types/sharing.types';
+
+const sentTask = RECORD_SCHEMAS.tasks.pick({
+  id: true,
+  name: true,
+  start: true,
+  end: true,
+  done: true,
+});
+
+export const sentUpdateSchema: z.ZodType<SentUpdate> = z.object({
+  person: z.string().optional(),
+  sentOn: z.number(),
+  tasks: z.array(sentTask),
+  firstLeftOut: sentTask.optional(),
+});
+
+const unseenChange = forEachKind<UnseenChange>((kind) => ({
+  before: RECORD_SCHEMAS[kind].optional(),
+  after: RECORD_SCHEMAS[kind].optional(),
+}));
+
+export const unseenChangesSchema: z.ZodType<UnseenChanges> = z.object({
+  changes: z.array(unseenChange),
+  hasMore: z.boolean(),
+});
