@@ -7,7 +7,7 @@ export const ICONS = {
   addFolder: ['folder.badge.plus', 'create-new-folder'],
   archive: ['archivebox', 'inventory-2'],
   back: ['chevron.left', 'chevron-left'],
-  backup: ['externaldrive', 'save-alt'],
+  backup: ['externaldrive', 'save'],
   baseline: ['flag', 'outlined-flag'],
   bell: ['bell', 'notifications-none'],
   calendar: ['calendar', 'calendar-today'],

@@ -5,6 +5,7 @@ import { useOpenProject } from '@/hooks/useAppNavigation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { copyProject } from '@/planning/copyProject';
+import { placedWithoutHolidays } from '@/planning/lateHolidays';
 import { layOutTemplate } from '@/planning/templates/layOut';
 import { defaultRegion, findHolidayCountry } from '@/services/holidayCountries.service';
 import { calendarOf, missingYears } from '@/stores/holidays.store';
@@ -35,9 +36,7 @@ export function useTemplatePlan(name: string, choice: TemplateChoice) {
     const known = holidays.getState();
     const { draft } = layOutTemplate(template, base, calendarOf(known, base.settings), choice);
     const project = copyProject(draft, device.newId, device.now());
-    const years = missingYears(known, project);
-    const awaitedHolidays = years.length > 0 ? { years, from: 0, to: project.updatedAt } : null;
-    add({ ...project, awaitedHolidays }, openProject);
+    add(placedWithoutHolidays(project, missingYears(known, project)), openProject);
   }
 
   return { plan: layOutTemplate(template, base, calendar, choice), country, create };

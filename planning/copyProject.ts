@@ -15,6 +15,9 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
   const taskIds = freshIds(source.tasks);
   const { tasks, phases } = numberedOutline(itemsInOrder(source));
   const stamps = UNSTAMPED;
+  // Without stamps a copy cannot tell its tasks apart, so it awaits holidays for all or for none.
+  const awaited = source.awaitedHolidays;
+  const awaitsForAll = awaited?.from === 0 && awaited.to === source.updatedAt;
 
   function copyOwned<T extends Stamped & { taskId: string }>(record: T): T {
     return { ...record, id: newId(), stamps, taskId: taskIds.get(record.taskId)! };
@@ -27,6 +30,7 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
 
   return {
     ...blankProject(newId(), now, { ...source.settings, stamps }),
+    awaitedHolidays: awaitsForAll ? { ...awaited, to: now } : null,
     phases: phases.map((phase) => ({
       ...phase,
       id: phaseIds.get(phase.id)!,

@@ -24,6 +24,12 @@ export function withAwaitedHolidays(before: Project, after: Project, missing: nu
   return { ...after, awaitedHolidays: { years, from, to: after.updatedAt } };
 }
 
+/** Notes that every task was placed without the holidays of some years, if any were missing. */
+export function placedWithoutHolidays(project: Project, years: number[]): Project {
+  const awaitedHolidays = years.length > 0 ? { years, from: 0, to: project.updatedAt } : null;
+  return { ...project, awaitedHolidays };
+}
+
 /** Makes room for holidays that have arrived, in the tasks that were placed without them. */
 export function makeRoomForHolidays({ years, from, to }: AwaitedHolidays, holidays: Holiday[]) {
   const known = holidays.filter(({ day }) => !years.includes(partsOf(day).year));

@@ -8,6 +8,7 @@ import { fill } from '@/components/ui/Line';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { useStores } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
@@ -15,9 +16,12 @@ import { useProject } from '@/hooks/useProject';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { overallSpan } from '@/planning/days';
 import { freshStart } from '@/planning/freshStart';
+import { placedWithoutHolidays } from '@/planning/lateHolidays';
+import { missingYears } from '@/stores/holidays.store';
 
 export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProject'>) {
   const project = useProject();
+  const { holidays } = useStores();
   const calendar = useCalendar(project.settings);
   const { duplicate } = useProjectActions();
   const dates = useDateText();
@@ -25,19 +29,18 @@ export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProj
   const [start, setStart] = useState(useToday());
   const source = isFresh ? freshStart(project, start, calendar) : project;
   const span = overallSpan(source.tasks);
-  const showList = () => navigation.popTo('Projects');
+
+  function create() {
+    const missing = missingYears(holidays.getState(), source);
+    const showList = () => navigation.popTo('Projects');
+    return duplicate(isFresh ? placedWithoutHolidays(source, missing) : source, showList);
+  }
 
   return (
     <Sheet
       title="Duplicate"
       subtitle={project.settings.name}
-      footer={
-        <ActionButton
-          label="Create copy"
-          onPress={() => duplicate(source, showList)}
-          style={fill}
-        />
-      }
+      footer={<ActionButton label="Create copy" onPress={create} style={fill} />}
     >
       <Panel isFlush>
         <MenuRow

@@ -1,5 +1,6 @@
+import { createFakeHolidaySource } from '@/test/fakes/holidays';
 import { createFakeNotifier } from '@/test/fakes/notifier';
-import { launchApp } from '@/test/support/app';
+import { launchApp, wait } from '@/test/support/app';
 import { aProject, aReminder, aTask, day } from '@/test/support/builders';
 
 const KITCHEN = aProject({
@@ -35,6 +36,20 @@ describe('Duplicate', () => {
     expect(app.project('Kitchen copy').tasks).toMatchObject([
       { start: day('2027-09-06'), progress: 0 },
     ]);
+  });
+
+  test('offers a fresh start the holidays that arrive after it', async () => {
+    const holidays = createFakeHolidaySource({ GB: [{ date: '2027-05-04', name: 'Coronation' }] });
+    const answer = holidays.hang();
+    const settings = { ...KITCHEN.settings, workingDaysOnly: true, holidayCountry: 'GB' };
+    const app = await launchApp({ projects: [{ ...KITCHEN, settings }], holidays });
+    await app.press('Actions for Kitchen', 'Duplicate', 'Fresh start', 'Create copy');
+
+    answer();
+    await wait();
+    await app.press(/^Kitchen copy, /);
+
+    expect(app.control('Keep durations')).toBeOnTheScreen();
   });
 
   test('shows the copy of an archived project in the list', async () => {
