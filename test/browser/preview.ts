@@ -31,7 +31,8 @@ async function drive(page: Page) {
       await page.getByLabel('Start', { exact: true }).fill(`${YEAR}-05-03`);
       await page.getByLabel('Days each', { exact: true }).fill('3');
       await button(`Add ${taskCount} tasks`).click();
-      await page.getByRole('radio', { name: 'Day', exact: true }).click();
+      // Day begins at the plan's start when it follows Fit, and keeps the middle date otherwise.
+      for (const name of ['Fit', 'Day']) await page.getByRole('radio', { name }).click();
       await expect(this.bar('Task 1')).toBeInViewport({ ratio: 1 });
       await this.bar('Task 1').hover();
     },

@@ -70,7 +70,7 @@ for (const [place, isSelected, restMs] of [
     await app.drag({ x: x + 1.5 * DAY + 8, y }, { x: 25, y: -170 }, restMs);
 
     await expect(app.button('Task 2')).not.toBeInViewport();
-    await app.button('Today').tap();
+    await app.button('Today').click();
     await expect(app.bar('Task 1')).toHaveAccessibleName(inMay(3, 5));
   });
 }
