@@ -74,11 +74,14 @@ test.each([
   [['Kitchen copy'], ['tiles.jpg']],
   [['Kitchen copy', 'Kitchen'], []],
 ])(
-  'after duplicating and deleting %j, the next launch keeps the files %j',
+  'after duplicating and erasing %j, the next launch keeps the files %j',
   async (deleted, files) => {
     const first = await launchApp({ projects: [KITCHEN], ...withTilesFile() });
     await first.press('Actions for Kitchen', 'Duplicate', 'Create copy');
-    for (const name of deleted) await first.press(`Actions for ${name}`, 'Delete', 'Delete');
+    for (const name of deleted) {
+      await first.press(`Actions for ${name}`, 'Delete', 'Delete');
+      await first.press('Recently deleted', 'Erase now', 'Erase');
+    }
     await first.quit();
 
     const app = await launchApp(first.services);
