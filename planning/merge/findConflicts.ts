@@ -3,7 +3,15 @@ import { diffProjects, diffRecords, idOf } from '@/planning/changes';
 import { twinOf, withSharedEdits } from '@/planning/merge/sharedEdits';
 import { allChecklists, everyItemOf, workOn } from '@/planning/merge/work';
 import { RECORD_KINDS, byId, keepWhere, latestVersion, recordsOf } from '@/planning/records';
-import { arrivalOf, compareStamps, seenUpTo, stampOf, timeBy } from '@/planning/stamps';
+import {
+  NOBODY,
+  arrivalOf,
+  compareStamps,
+  lastEditTime,
+  seenUpTo,
+  stampOf,
+  timeBy,
+} from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
@@ -12,14 +20,14 @@ import type { Conflict } from '@/types/sync.types';
 export function withConflicts(local: Project, merged: Project, deviceId: string): Project {
   const found = findConflicts(local, merged, deviceId);
   const open = keepWhere(local.conflicts, (conflict) => !isSettled(conflict, merged, found));
-
-  const conflicts = found.length === 0 ? open : open.concat(found);
+  // Of two conflicts over one edit, the first holds it as it was entered.
+  const added = found.filter(({ id }) => !byId(open).has(id));
+  const conflicts = added.length === 0 ? open : open.concat(added);
   return { ...withSharedEdits(local, merged, deviceId), conflicts };
 }
 
 function isSettled(conflict: Conflict, merged: Project, found: Conflict[]): boolean {
-  const { id, kind, recordId, aspect, mine } = conflict;
-  if (byId(found).has(id)) return true;
+  const { kind, recordId, aspect, mine } = conflict;
   // Only the latest set-aside baseline is kept, since several could outgrow a stored value.
   const isLater = (other: Conflict) => other.kind === kind && other.aspect === aspect;
   if (kind === 'baselines' && found.some(isLater)) return true;
@@ -83,7 +91,9 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     }
     if (mine && newDeletion && !oldDeletion && !twinOf(kind, mine, merged)) {
       const edit = workOn(local, recordId).find((stamp) => isUnseenBy(newDeletion, stamp));
-      if (edit) report(edit, null, mine);
+      // A dependency from a template or an import has no author, so its drop is told to everyone.
+      const isAnyones = newDeletion.by === NOBODY && lastEditTime(mine) === 0;
+      if (edit || isAnyones) report(edit ?? newDeletion, null, mine);
     }
   }
 

@@ -1,8 +1,10 @@
+import { replaceRecords } from '@/planning/changes';
 import { gapOf, overrunDays } from '@/planning/gaps';
 import { withConflicts } from '@/planning/merge/findConflicts';
 import { newestOfEach } from '@/planning/merge/newest';
+import { goneWithTasks } from '@/planning/merge/work';
 import { isPushable, pushTasks } from '@/planning/pushing';
-import { RECORD_KINDS, byId, recordsOf } from '@/planning/records';
+import { RECORD_KINDS, byId, hasItsTasks, recordsOf } from '@/planning/records';
 import { repair } from '@/planning/repair';
 import { tidy } from '@/planning/settle';
 import { arrivalOf, compareStamps, nextEditTime } from '@/planning/stamps';
@@ -21,7 +23,10 @@ export function mergeProjects(local: Project, remote: Project, context: MergeCon
   const newest = newestOfEach(local, remote);
   if (newest === local) return local;
 
-  const { dependencies } = newest;
+  const returning = goneWithTasks(newest, 'dependencies').filter((each) =>
+    hasItsTasks(newest, each),
+  );
+  const dependencies = replaceRecords(newest.dependencies, byId(returning));
   const united = {
     ...newest,
     updatedAt: Math.max(local.updatedAt, remote.updatedAt),

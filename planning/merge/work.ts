@@ -3,15 +3,24 @@ import { checklistsOf } from '@/planning/progress';
 import { RECORD_KINDS, byId, recordsOf, taskIdsOf } from '@/planning/records';
 import { stampOf, stampsOf } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
-import type { ChecklistItem, RecordKind, Stamp, Stamped } from '@/types/records.types';
+import type {
+  ChecklistItem,
+  RecordKind,
+  RecordsByKind,
+  Stamp,
+  Stamped,
+} from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
-/** The records of a kind that nobody has deleted: those in the plan, and those gone with a task. */
-function undeleted(project: Project, kind: RecordKind): Stamped[] {
-  const goneWithTasks = project.tombstones.flatMap((tombstone) =>
+export function goneWithTasks<Kind extends RecordKind>(project: Project, kind: Kind) {
+  return project.tombstones.flatMap((tombstone) =>
     tombstone.kind === kind && !tombstone.stamp ? (tombstone.record ?? []) : [],
-  );
-  return recordsOf(project, kind).concat(goneWithTasks);
+  ) as RecordsByKind[Kind][];
+}
+
+/** The records of a kind that nobody has deleted themselves. */
+function undeleted(project: Project, kind: RecordKind): Stamped[] {
+  return recordsOf(project, kind).concat(goneWithTasks(project, kind));
 }
 
 /** By task id, for deleted tasks too. */

@@ -339,3 +339,40 @@ test('a dependency that is restored into a loop survives Undo and Redo', async (
 
   expect(arrowsOn(x).sort()).toEqual(['A>B', 'B>C']);
 });
+
+test('a percentage stays on offer as typed when a second checklist follows the first', async () => {
+  const { x, y, z } = await threePhones();
+  x.edit(updateTask('A', { progress: 53 }));
+  y.edit(adding('checklist', anItem('A', 'Measure')));
+  z.edit(adding('checklist', anItem('A', 'Order')));
+  await syncInTurn(y, x);
+  x.edit(removing('checklist', 'A:Measure'));
+
+  await syncInTurn(z, x);
+
+  expect(x.project().conflicts).toMatchObject([{ mine: { progress: 53 } }]);
+});
+
+test('the newest dependency gives way when a task that survives closes a loop', async () => {
+  const { x, y } = await twoPhones();
+  y.edit(deleteTasks(['A']));
+  y.edit(addDependency('B', 'C'));
+  x.edit(noteOnA('Keep'));
+  x.edit(addDependency('C', 'A'));
+
+  await syncInTurn(x, y);
+
+  expect(arrowsOn(y)).toEqual(['A>B', 'B>C']);
+});
+
+test('a dependency that nobody has edited is offered when a loop drops it', async () => {
+  const { x, y } = await twoPhones(aKitchen({ dependencies: [aLink('A', 'B'), aLink('B', 'C')] }));
+  x.edit(updateTask('B', { notes: 'Keep' }));
+  y.edit(deleteTasks(['B']));
+  y.edit(addDependency('C', 'A'));
+  await syncInTurn(y, x);
+
+  restoreOn(x);
+
+  expect(x.project().conflicts).toMatchObject([{ recordId: 'B>C' }]);
+});
