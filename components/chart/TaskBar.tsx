@@ -42,20 +42,19 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const target = targetOf(task);
   const box = barBox(layout, { start, end }, index, task.isMilestone);
   const label = describeTask(task, props, isCritical === true, dates);
-  const faintness = (isLifted || isCritical === false) && styles.faint;
   const avatarsRoom = task.people.length > 0 ? smallAvatarsWidth(task.people) + SPACE.xs : 0;
-  const afterBar = { left: box.left + box.width + avatarsRoom, top: box.top, height: box.height };
 
   return (
-    <>
+    <View
+      {...rowAccess(label, target, actions)}
+      style={[styles.bar, box, (isLifted || isCritical === false) && styles.faint]}
+    >
       <BarShape
-        {...rowAccess(label, target, actions)}
         shape={target.shape}
-        box={box}
+        box={{ ...box, left: 0, top: 0 }}
         colour={props.lateness ? palette.alert : shadeFor(palette, task.colour)}
         progress={task.progress}
         isOutlined={isCritical === true}
-        style={faintness}
       >
         {hasCheckInBar(task, layout) && (
           <Glyph name="check" size={Math.min(markSizeOf(layout), box.width - 2)} ink="onAction" />
@@ -63,26 +62,24 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
       </BarShape>
       {/* A name that stands beside the bar carries the marks itself. */}
       {layout.nameWidth > 0 && hasMarks(props) && (
-        <View style={[styles.afterBar, afterBar, faintness]}>
+        <View style={[styles.afterBar, { left: box.width + avatarsRoom }]}>
           <View style={styles.marks}>
             <TaskMarks {...props} />
           </View>
         </View>
       )}
-      {isSelected && !isLifted && !task.isMilestone && (
-        <View style={[styles.overBar, box]}>
-          <Handles bar={box} />
-        </View>
-      )}
-    </>
+      {isSelected && !isLifted && !task.isMilestone && <Handles bar={box} />}
+    </View>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
+  bar: { position: 'absolute' },
   faint: { opacity: 0.4 },
-  overBar: { position: 'absolute', pointerEvents: 'none' },
   afterBar: {
     position: 'absolute',
+    top: 0,
+    bottom: 0,
     width: 140,
     paddingLeft: SPACE.inset,
     flexDirection: 'row',

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Glyph } from '@/components/ui/Glyph';
 import { LIGHT } from '@/constants/theme';
 import { launchApp, openProject } from '@/test/support/app';
@@ -89,7 +91,10 @@ test('11: an unfinished task past its end is a red bar with the overdue icon', a
   const app = await openProject(aProject({ tasks }), { tier: 'premium' });
 
   const bar = app.bar('Tiling');
-  expect(bar).toHaveStyle({ borderColor: LIGHT.alert });
-  expect(app.getByTestId('bars').findByType(Glyph).props.name).toBe('warning');
+  const outlines = bar
+    .findAllByType('View')
+    .map((view) => StyleSheet.flatten(view.props.style).borderColor);
+  expect(outlines).toContain(LIGHT.alert);
+  expect(bar.findByType(Glyph).props.name).toBe('warning');
   expect(bar).toHaveAccessibleName(/overdue$/);
 });
