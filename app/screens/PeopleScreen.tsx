@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useDateText';
 import { useActivePeople } from '@/hooks/usePeople';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { overallSpan, startOfWeek } from '@/planning/days';
-import { hasWork, type Schedule } from '@/planning/people/jobs';
+import { busyFirst, type Schedule } from '@/planning/people/jobs';
 import { summarize } from '@/planning/summary';
 import { countText } from '@/utils/countText';
 
@@ -55,13 +55,12 @@ function Lanes({ schedules }: { schedules: Schedule[] }) {
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowLayout();
   const today = useToday();
-  const people = useActivePeople();
+  const people = busyFirst(useActivePeople(), schedules);
   const { timeline, gesture, showWeekOf } = useTimeline(
     startOfWeek(today, schedules[0].project.settings.weekStart),
     overallSpan(schedules.map(({ project }) => summarize(project).span!))!,
     width,
   );
-  const busyFirst = [...new Set([...people.filter((name) => hasWork(name, schedules)), ...people])];
   const step = (weeks: number) => showWeekOf(timeline.weekInSight + 7 * weeks);
 
   return (
@@ -75,7 +74,7 @@ function Lanes({ schedules }: { schedules: Schedule[] }) {
         <View collapsable={false} style={fill}>
           <WeekRuler timeline={timeline} />
           <FlatList
-            data={busyFirst}
+            data={people}
             keyExtractor={(name) => name}
             renderItem={({ item }) => (
               <Lane

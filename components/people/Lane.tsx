@@ -47,7 +47,9 @@ export function Lane({ person, schedules, timeline, onShowDay }: LaneProps) {
       />
       <Track timeline={timeline} height={rows.length * ROW_HEIGHT + 2 * LANE.rowGap}>
         {rows.length > 0 && (
-          <View style={[styles.today, { left: (today + 0.5 - timeline.origin) * LANE.dayWidth }]} />
+          <View
+            style={[styles.today, { left: (today - timeline.mounted.start) * LANE.dayWidth }]}
+          />
         )}
         {rows.flatMap((row, index) =>
           row
@@ -58,6 +60,7 @@ export function Lane({ person, schedules, timeline, onShowDay }: LaneProps) {
                 {...entry}
                 top={LANE.rowGap + index * ROW_HEIGHT}
                 timeline={timeline}
+                isOnlyProject={schedules.length === 1}
               />
             )),
         )}
@@ -82,7 +85,12 @@ const acrossRows = {
 } as const;
 
 const useStyles = themedStyles((palette) => ({
-  today: { ...acrossRows, width: 1, backgroundColor: palette.alert },
+  today: {
+    ...acrossRows,
+    width: LANE.dayWidth,
+    borderRadius: CORNER.bar,
+    backgroundColor: palette.rule,
+  },
   clash: {
     ...acrossRows,
     borderWidth: 1.5,

@@ -21,21 +21,25 @@ const REACH = { top: LANE.rowGap, bottom: LANE.rowGap };
 interface LaneBarProps extends AgendaEntry {
   top: number;
   timeline: Timeline;
+  /** The project's name would then say nothing. */
+  isOnlyProject: boolean;
 }
 
 /** A task in its project's colour. It names the project, and the task too where there is room. */
-export function LaneBar({ project, task, top, timeline }: LaneBarProps) {
+export function LaneBar({ project, task, top, timeline, isOnlyProject }: LaneBarProps) {
   const palette = usePalette();
   const dates = useDateText();
   const navigation = useAppNavigation();
   const { name, colour } = project.settings;
-  const { leftDay, origin } = timeline;
+  const { leftDay, mounted } = timeline;
   const { left, width } = placeOf(timeline, task);
   const borderColor = shadeFor(palette, colour);
   const backgroundColor = blend(borderColor, palette.card, 0.22);
 
   const keptInSight = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, (leftDay.get() - origin) * LANE.dayWidth - left) }],
+    transform: [
+      { translateX: Math.max(0, (leftDay.get() - mounted.start) * LANE.dayWidth - left) },
+    ],
   }));
 
   return (
@@ -48,8 +52,8 @@ export function LaneBar({ project, task, top, timeline }: LaneBarProps) {
       {width >= NARROWEST_WITH_PROJECT && (
         <Animated.View style={keptInSight}>
           <Label kind="tag" isChrome style={styles.words}>
-            {name}
-            {width >= NARROWEST_WITH_TASK && (
+            {isOnlyProject ? task.name : name}
+            {!isOnlyProject && width >= NARROWEST_WITH_TASK && (
               <Label kind="small" style={styles.task}>{` · ${task.name}`}</Label>
             )}
           </Label>

@@ -8,8 +8,10 @@ import { Line, fill } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import { SPACE } from '@/constants/theme';
+import { useSchedules } from '@/hooks/people/useSchedules';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useActivePeople } from '@/hooks/usePeople';
+import { busyFirst } from '@/planning/people/jobs';
 import { countText } from '@/utils/countText';
 
 const MOST_AVATARS = 4;
@@ -17,7 +19,7 @@ const MOST_AVATARS = 4;
 /** The way from the Project List to People. It appears once a task has a person. */
 export function PeopleRow() {
   const navigation = useAppNavigation();
-  const people = useActivePeople();
+  const people = busyFirst(useActivePeople(), useSchedules());
   if (people.length === 0) return null;
   return (
     <Tappable

@@ -8,10 +8,13 @@ import type { Timeline } from '@/hooks/people/useTimeline';
 import type { Span } from '@/types/calendar.types';
 
 /** Where the mounted part of a span lies in a track. */
-export function placeOf({ mounted, origin }: Timeline, span: Span) {
+export function placeOf({ mounted }: Timeline, span: Span) {
   const start = Math.max(span.start, mounted.start);
   const end = Math.min(span.end, mounted.end);
-  return { left: (start - origin) * LANE.dayWidth, width: (end - start + 1) * LANE.dayWidth };
+  return {
+    left: (start - mounted.start) * LANE.dayWidth,
+    width: (end - start + 1) * LANE.dayWidth,
+  };
 }
 
 interface TrackProps {
@@ -21,13 +24,16 @@ interface TrackProps {
 }
 
 /** A strip whose children slide sideways with the dates. */
-export function Track({ timeline: { leftDay, origin }, height, children }: TrackProps) {
+export function Track({ timeline: { leftDay, origin, mounted }, height, children }: TrackProps) {
   const slid = useAnimatedStyle(() => ({
     transform: [{ translateX: SPACE.inset + (origin - leftDay.get()) * LANE.dayWidth }],
   }));
+  // TalkBack finds a bar under a finger only if it lies inside its parent's bounds.
+  const left = (mounted.start - origin) * LANE.dayWidth;
+  const width = (mounted.end - mounted.start + 1) * LANE.dayWidth;
   return (
     <View style={styles.clip}>
-      <Animated.View style={[{ height }, slid]}>{children}</Animated.View>
+      <Animated.View style={[{ left, width, height }, slid]}>{children}</Animated.View>
     </View>
   );
 }

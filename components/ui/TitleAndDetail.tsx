@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
@@ -15,7 +15,7 @@ interface TitleAndDetailProps {
 export function TitleAndDetail({ title, detail, kind = 'strong', ink }: TitleAndDetailProps) {
   return (
     <View style={fill}>
-      <Label kind={kind} ink={ink}>
+      <Label kind={kind} ink={ink} style={styles.title}>
         {title}
       </Label>
       {detail ? (
@@ -26,3 +26,8 @@ export function TitleAndDetail({ title, detail, kind = 'strong', ink }: TitleAnd
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A name in Arabic or Hebrew stays beside its icon.
+  title: { textAlign: 'left' },
+});

@@ -13,6 +13,7 @@ export interface Schedule {
 
 /** One person's unfinished work in one project. */
 export interface Job extends Schedule {
+  /** By start. */
   tasks: Task[];
 }
 
@@ -33,6 +34,7 @@ const unfinishedByPerson = memoize((tasks: Task[]) => {
       else if (theirs.at(-1) !== task) theirs.push(task);
     }
   }
+  for (const theirs of byPerson.values()) theirs.sort((a, b) => a.start - b.start);
   return byPerson;
 });
 
@@ -48,6 +50,9 @@ export function daysAhead(jobs: readonly Job[], today: Day): number {
   return jobs.reduce((most, { tasks }) => Math.max(most, overallSpan(tasks)!.end - today + 1), 0);
 }
 
-export function hasWork(person: string, schedules: readonly Schedule[]): boolean {
-  return schedules.some(({ project }) => unfinishedByPerson(project.tasks).has(personKey(person)));
+/** Those with unfinished tasks, and then the rest. */
+export function busyFirst(people: readonly string[], schedules: readonly Schedule[]): string[] {
+  const indexes = schedules.map(({ project }) => unfinishedByPerson(project.tasks));
+  const busy = people.filter((name) => indexes.some((index) => index.has(personKey(name))));
+  return [...new Set([...busy, ...people])];
 }

@@ -10,6 +10,12 @@ interface NewClash extends Span {
   otherProjectName: string;
 }
 
+interface Booking {
+  task: Task;
+  person: string;
+  calendar: WorkCalendar;
+}
+
 function worksOn(task: Task, person: string, day: Day, calendar: WorkCalendar): boolean {
   return (
     !task.done &&
@@ -32,13 +38,20 @@ function workElsewhere(person: string, others: readonly Schedule[], today: Day) 
   return { jobs, spanned };
 }
 
-/** The days that a task shares with a task of another job that is worked on a given day. */
-function clashOn(day: Day, task: Task, person: string, jobs: Job[]): NewClash | null {
+/** The days from today that a task shares with another job's task, given one that they might. */
+function clashOn(day: Day, mine: Booking, jobs: Job[], today: Day): NewClash | null {
+  const { task, person } = mine;
+  if (!worksOn(task, person, day, mine.calendar)) return null;
   for (const { project, calendar, tasks } of jobs) {
     const other = tasks.find((each) => worksOn(each, person, day, calendar));
     if (!other) continue;
-    const shared = { start: Math.max(task.start, other.start), end: Math.min(task.end, other.end) };
-    return { person, otherProjectName: project.settings.name, ...shared };
+    const isShared = (each: Day) =>
+      worksOn(task, person, each, mine.calendar) && worksOn(other, person, each, calendar);
+    let start = Math.max(task.start, other.start, today);
+    let end = Math.min(task.end, other.end);
+    while (!isShared(start)) start++;
+    while (!isShared(end)) end--;
+    return { person, otherProjectName: project.settings.name, start, end };
   }
   return null;
 }
@@ -60,8 +73,8 @@ export function findNewClash(
       const lastDay = Math.min(after.end, today + spanned.length - 1);
       for (let day = Math.max(after.start, today); day <= lastDay; day++) {
         if (!spanned[day - today] || (before && worksOn(before, person, day, calendar))) continue;
-        const clash = worksOn(after, person, day, calendar) && clashOn(day, after, person, jobs);
-        if (clash) return { ...clash, start: Math.max(clash.start, today) };
+        const clash = clashOn(day, { task: after, person, calendar }, jobs, today);
+        if (clash) return clash;
       }
     }
   }

@@ -1,7 +1,9 @@
 import { mostPressingFirst, type AgendaEntry } from '@/planning/agenda';
-import { isWorkingDay, taskCalendar } from '@/planning/calendar';
+import { isWorkingDay } from '@/planning/calendar';
 import { daysAhead, type Job } from '@/planning/people/jobs';
-import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
+import { countBelow } from '@/planning/tally';
+import type { Day, Span } from '@/types/calendar.types';
+import type { Task } from '@/types/records.types';
 
 /** Days in a row, but for days off, on which a person works in more than one project. */
 export interface Clash extends Span {
@@ -23,31 +25,44 @@ export interface Workload {
 /** Projects whose weekends differ may have no working day in common, so the search for one ends. */
 const DAYS_SEARCHED_AFTER_WORK = 14;
 
-/** For each day from today, in how many of the jobs it is worked. */
-function countJobsByDay(jobs: readonly Job[], today: Day): Uint16Array {
-  const counts = new Uint16Array(daysAhead(jobs, today) + DAYS_SEARCHED_AFTER_WORK);
-  const lastCounted = new Array<Job>(counts.length);
-  for (const job of jobs) {
-    // With this, tasks that overlap do not walk the same days again.
-    const walkedUpTo = new Map<WorkCalendar, Day>();
-    const ahead = job.tasks.filter(({ end }) => end >= today).sort((a, b) => a.start - b.start);
-    for (const task of ahead) {
-      const calendar = taskCalendar(job.calendar, task);
-      let day = Math.max(task.start, walkedUpTo.get(calendar) ?? today);
-      for (; day <= task.end; day++) {
-        if (lastCounted[day - today] === job || !isWorkingDay(calendar, day)) continue;
-        lastCounted[day - today] = job;
-        counts[day - today]++;
-      }
-      walkedUpTo.set(calendar, day);
+/** The days from today that some tasks span, as spans in order that share no day. */
+function spansAhead(tasks: readonly Task[], today: Day): Span[] {
+  const spans: Span[] = [];
+  let next = today;
+  for (const { start, end } of tasks) {
+    if (end < next) continue;
+    spans.push({ start: Math.max(start, next), end });
+    next = end + 1;
+  }
+  return spans;
+}
+
+/** Adds 1 to `counts`, which begin with today, for each day on which a job is worked. */
+function countDaysOf({ tasks, calendar }: Job, today: Day, counts: number[]) {
+  const { workedPlaces, daysOff } = calendar;
+  // Taking holidays off afterwards is far quicker than asking the calendar about every day.
+  for (const { start, end } of spansAhead(tasks, today)) {
+    for (let day = start; day <= end; day++) {
+      if (workedPlaces.includes(day % 7)) counts[day - today]++;
+    }
+    for (let at = countBelow(daysOff, start); daysOff.values[at] <= end; at++) {
+      counts[daysOff.values[at] - today]--;
     }
   }
-  return counts;
+  const onDaysOff = tasks.filter((task) => task.runsOnDaysOff);
+  for (const { start, end } of spansAhead(onDaysOff, today)) {
+    for (let day = start; day <= end; day++) {
+      if (!isWorkingDay(calendar, day)) counts[day - today]++;
+    }
+  }
 }
 
 export function workloadOf(jobs: readonly Job[], today: Day): Workload {
-  const entries = jobs.flatMap(({ project, tasks }) => tasks.map((task) => ({ project, task })));
-  const jobCounts = countJobsByDay(jobs, today);
+  const entries: AgendaEntry[] = [];
+  for (const { project, tasks } of jobs) for (const task of tasks) entries.push({ project, task });
+  const dayCount = daysAhead(jobs, today);
+  const jobCounts = new Array<number>(dayCount + DAYS_SEARCHED_AFTER_WORK).fill(0);
+  for (const job of jobs) countDaysOf(job, today, jobCounts);
 
   const clashes: Clash[] = [];
   let running: Clash | null = null;
@@ -74,7 +89,7 @@ export function workloadOf(jobs: readonly Job[], today: Day): Workload {
     entries: mostPressingFirst(entries, 'starting'),
     clashes,
     nextBusyDay,
-    nextFreeDay: nextFreeDay ?? today + daysAhead(jobs, today),
+    nextFreeDay: nextFreeDay ?? today + dayCount,
     overdueCount: entries.filter(({ task }) => task.end < today).length,
   };
 }

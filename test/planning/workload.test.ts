@@ -1,4 +1,5 @@
 import { applyEdit } from '@/planning/applyEdit';
+import { calendarWithDaysOff } from '@/planning/calendar';
 import { isoFromDay } from '@/planning/days';
 import { updateTask } from '@/planning/edits/tasks';
 import { jobsOf } from '@/planning/people/jobs';
@@ -51,6 +52,13 @@ describe('a clash', () => {
     expect(clashesIn([sunday], [sunday])).toEqual(['Two jobs 9']);
   });
 
+  test('does not fall on a holiday of either project', () => {
+    const calendar = calendarWithDaysOff({ weekendDays: [0, 6], extraDaysOff: [may(4)] }, []);
+    const schedules = [{ ...aSchedule([work(3, 5)]), calendar }, aSchedule([work(4, 5)], 'Shed')];
+    const { clashes } = workloadOf(jobsOf('Sam', schedules), TODAY);
+    expect(clashes.map(writeSpan)).toEqual(['5']);
+  });
+
   test.each([
     ['two tasks of one project', [[work(3, 6), work(5, 7)]]],
     ['a finished task', [[work(3, 6)], [work(5, 7, { done: true })]]],
@@ -77,7 +85,7 @@ test('a lane stacks only the tasks that overlap', () => {
 });
 
 describe('an edit', () => {
-  const loft = aSchedule([work(11, 13)]);
+  const loft = aSchedule([work(11, 13), work(21, 24)]);
   function clashAfter(tasks: Task[], fields: Partial<Task>) {
     const dependencies = tasks.slice(1).map(({ id }) => aLink(tasks[0].id, id));
     const project = { ...aSchedule(tasks, 'Kitchen').project, dependencies };
@@ -98,6 +106,10 @@ describe('an edit', () => {
 
   test('makes a clash by adding a person', () => {
     expect(clashAfter([work(13, 14, { people: [] })], { people: ['Sam'] })).toBe('Sam Loft 13');
+  });
+
+  test('names only the working days of a clash', () => {
+    expect(clashAfter([work(19, 20)], { end: may(22) })).toBe('Sam Loft 21');
   });
 
   test('makes none by shortening a clash that was there', () => {

@@ -1,0 +1,77 @@
+import { openProject, type RunningApp } from '@/test/support/app';
+import { aPhase, aProject, aTask, outlineText, taskNamed } from '@/test/support/builders';
+
+const kitchen = aProject({
+  phases: [aPhase('Pipes'), aPhase('Walls')],
+  tasks: [
+    aTask({ name: 'Drain', phaseId: 'Pipes', people: ['Plumber'] }),
+    aTask({ name: 'Tiles', phaseId: 'Walls', people: ['Tiler'] }),
+    aTask({ name: 'Paint', phaseId: 'Walls' }),
+    aTask({ name: 'Grout', phaseId: 'Walls', people: ['tiler'] }),
+  ],
+});
+
+async function showTiler() {
+  const app = await openProject(kitchen);
+  await app.press(/^View: /, 'Tiler');
+  return app;
+}
+
+const rowsOn = (app: RunningApp) =>
+  app
+    .getAllByLabelText(/ to .*% done/)
+    .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(',')[0]);
+
+test('there is no choice of person until a task has one', async () => {
+  const app = await openProject(aProject({ tasks: [aTask()] }));
+  await app.press(/^View: /);
+  expect(app.queryByText('Everyone')).toBeNull();
+});
+
+test('the chart shows one person’s tasks in their phases, and says so', async () => {
+  const app = await showTiler();
+  expect(rowsOn(app)).toEqual(['Walls phase', 'Tiles', 'Grout']);
+  expect(app.getByText('Only Tiler')).toBeTruthy();
+});
+
+test('Show all brings every row back', async () => {
+  const app = await showTiler();
+  await app.press('Show all');
+  expect(rowsOn(app)).toHaveLength(6);
+});
+
+test('a task that is taken from the person stays in sight', async () => {
+  const app = await showTiler();
+  await app.press(/^Tiles, /, 'Tiler', 'Save');
+  expect(rowsOn(app)).toContain('Tiles');
+  expect(app.getByText('1 of 4 tasks, and 1 other')).toBeTruthy();
+});
+
+test('an Undo shows its task, whoever that belongs to', async () => {
+  const app = await openProject(kitchen);
+  await app.press(/^Paint, /, 'Plumber', 'Save', /^View: /, 'Tiler', 'Undo');
+  expect(rowsOn(app)).toContain('Paint');
+});
+
+test('a new task starts with the person who is shown', async () => {
+  const app = await showTiler();
+  await app.press('Add task');
+  await app.type('Name', 'Seal');
+  await app.press('Save');
+  expect(taskNamed(app.project(), 'Seal').people).toEqual(['Tiler']);
+});
+
+test('a row moves past its neighbour in sight, and hidden rows keep their order', async () => {
+  const app = await showTiler();
+  await app.press(/^View: /, 'List');
+
+  await app.perform('Reorder Tiles', 'moveDown');
+
+  expect(outlineText(app.project())).toBe('Pipes(Drain) Walls(Paint Grout Tiles)');
+});
+
+test('Select acts on no hidden task', async () => {
+  const app = await showTiler();
+  await app.press('Plan actions', 'Select', 'Select all', 'Delete', 'Delete');
+  expect(outlineText(app.project())).toBe('Pipes(Drain) Walls(Paint)');
+});
