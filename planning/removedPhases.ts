@@ -25,7 +25,6 @@ function outOf(phase: Phase, item: OutlineItem): OutlineItem {
 }
 
 function outOfRemoved(removed: ReadonlyMap<string, Phase>, item: OutlineItem): OutlineItem {
-  // Two people may have put two phases inside each other before they were removed.
   const passed = new Set<Phase>();
   let placed = item;
   let phase = removed.get(item.phaseId ?? '');
@@ -34,12 +33,13 @@ function outOfRemoved(removed: ReadonlyMap<string, Phase>, item: OutlineItem): O
     placed = outOf(phase, placed);
     phase = removed.get(phase.phaseId ?? '');
   }
-  return placed;
+  // Two people may have put two phases inside each other before they were removed.
+  return phase ? { ...placed, phaseId: null } : placed;
 }
 
 function backInto(phasesByMark: ReadonlyMap<string, Phase>, item: OutlineItem): OutlineItem {
   const parts = item.order.split(SEPARATOR);
-  const innermost = parts.findLastIndex((part, index) => index % 2 === 1 && phasesByMark.has(part));
+  const innermost = parts.slice(0, -1).findLastIndex((part) => phasesByMark.has(part));
   if (innermost < 0) return item;
   const own = parts.slice(innermost + 1).join(SEPARATOR);
   const order = [own.endsWith(FILLER) ? own.slice(0, -FILLER.length) : own, own].find(isOrder);
@@ -49,14 +49,21 @@ function backInto(phasesByMark: ReadonlyMap<string, Phase>, item: OutlineItem): 
 /**
  * Leaves the contents of each removed phase where it stood, and gives them back to a phase that has
  * returned. Like a push this is nobody's edit, so it replaces nothing that a partner did to a row.
+ *
+ * `formerPhases` are those before the change, since a private project keeps nothing that is deleted.
  */
 export function withContentsInPlace(project: Project, formerPhases: Phase[]): Project {
-  const removed = byId(formerPhases.filter(({ id }) => !byId(project.phases).has(id)));
+  const deleted = project.tombstones.flatMap(({ kind, record }) =>
+    kind === 'phases' && record ? (record as Phase) : [],
+  );
+  const removed = byId(
+    [...formerPhases, ...deleted].filter(({ id }) => !byId(project.phases).has(id)),
+  );
   const phasesByMark = new Map(project.phases.map((phase) => [markOf(phase), phase]));
   const moved: OutlineItem[] = [];
   for (const item of [...project.tasks, ...project.phases]) {
     if (!removed.has(item.phaseId ?? '') && !item.order.includes(SEPARATOR)) continue;
-    const placed = outOfRemoved(removed, backInto(phasesByMark, item));
+    const placed = backInto(phasesByMark, outOfRemoved(removed, item));
     if (placed !== item) moved.push(placed);
   }
   return withItems(project, moved);

@@ -11,7 +11,7 @@ import {
 import { withContentsInPlace } from '@/planning/removedPhases';
 import { NOBODY, lastEditTime } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
-import type { Phase, Stamped, Tombstone } from '@/types/records.types';
+import type { Stamped, Tombstone } from '@/types/records.types';
 
 /**
  * Makes records that came together in a merge, an Undo or an import fit each other. What belongs to
@@ -38,12 +38,7 @@ export function repair(project: Project, sound?: Project): Project {
     whole = withRecords(whole, kind, replaceRecords(recordsOf(whole, kind), records));
   }
 
-  const formerPhases = project.tombstones.flatMap(({ kind, record }) =>
-    kind === 'phases' && record ? (record as Phase) : [],
-  );
-  whole = withoutPhaseLoops(
-    withContentsInPlace(whole, [...(sound?.phases ?? []), ...formerPhases]),
-  );
+  whole = withoutPhaseLoops(withContentsInPlace(whole, sound?.phases ?? []));
 
   const repaired = withoutOrphans(whole);
   if (repaired.dependencies !== sound?.dependencies) {

@@ -48,10 +48,11 @@ function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditC
   }
 
   const stamped = stampChanges(project, edited, diffProjects(project, edited), deviceId);
-  const reverted = { ...stamped, tasks: withoutSideEffects(stamped, step.tasks, deviceId) };
+  const tasks = withoutSideEffects(stamped, step.tasks, deviceId);
+  const reverted = withContentsInPlace({ ...stamped, tasks }, project.phases);
   return step.predatesMerge
     ? settle(reverted, diffProjects(project, reverted), calendarFor(reverted.settings))
-    : tidy(withContentsInPlace(reverted, project.phases));
+    : tidy(reverted);
 }
 
 function isEditedByOthers(current: Stamped, left: Stamped, aspect: string, deviceId: string) {

@@ -2,6 +2,7 @@ import { looksAlike } from '@/planning/aspects';
 import { diffRecords } from '@/planning/changes';
 import { isSameSpan } from '@/planning/days';
 import { inOrder } from '@/planning/ordering';
+import { withoutPhaseLoops } from '@/planning/phaseLoops';
 import { withChecklistProgress } from '@/planning/progress';
 import { isPushable, pushTasks } from '@/planning/pushing';
 import { withContentsInPlace } from '@/planning/removedPhases';
@@ -35,9 +36,10 @@ export function tidy(project: Project): Project {
 }
 
 /** Rows leave a phase that the changes removed, and return to one that they brought back. */
-export function withPhasesFollowed(project: Project, { phases }: Changes): Project {
+function withPhasesFollowed(project: Project, { phases }: Changes): Project {
+  if (phases.length === 0) return project;
   const formerPhases = phases.flatMap(({ before }) => before ?? []);
-  return phases.length > 0 ? withContentsInPlace(project, formerPhases) : project;
+  return withoutPhaseLoops(withContentsInPlace(project, formerPhases));
 }
 
 /** Brings about all that follows from changes that the project already holds. */

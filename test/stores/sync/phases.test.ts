@@ -80,6 +80,26 @@ describe('when X removes a phase', () => {
 
     expect(await agreedOutline()).toBe(outline);
   });
+
+  test('and then the one inside it, a task that Y added there returns with the outer one', async () => {
+    const { x, y, agreedOutline } = await sharing('P(Q(A)) B');
+    x.edit(removePhase('P'));
+    x.edit(removePhase('Q'));
+    y.edit(addingTo('Q', 1));
+    y.edit(changing('phases', 'P', { name: 'Roof' }));
+
+    expect(await agreedOutline()).toBe('Roof(A New) B');
+  });
+
+  test('Undo after a sync gives it back its tasks and phases', async () => {
+    const { x, agreedOutline } = await sharing('P(A Q(B)) C');
+    x.edit(removePhase('P'));
+    await agreedOutline();
+
+    x.undo();
+
+    expect(outlineText(x.project())).toBe('P(A Q(B)) C');
+  });
 });
 
 test("undoing a new phase leaves Y's task in its place", async () => {
@@ -130,6 +150,15 @@ describe('when two people put two phases inside each other', () => {
     },
   );
 
+  test('and both are removed, their tasks are in no phase', async () => {
+    const { x, y, agreedOutline } = await crossed();
+    x.edit(removePhase('P'));
+    y.edit(removePhase('Q'));
+    await agreedOutline();
+
+    expect(x.project().tasks.map(({ phaseId }) => phaseId)).toEqual([null, null]);
+  });
+
   test('restoring it turns the two round', async () => {
     const { y, agreedOutline } = await crossed();
     await agreedOutline();
@@ -138,4 +167,15 @@ describe('when two people put two phases inside each other', () => {
 
     expect(await agreedOutline()).toBe('P(A Q(B))');
   });
+});
+
+test('an Undo that would put a phase inside itself leaves it where it is, and says so', async () => {
+  const { x, y, agreedOutline } = await sharing('G(P(A Q(B)))');
+  x.edit(moveToPhase(['Q'], 'G'));
+  await agreedOutline();
+  y.edit(moveToPhase(['P'], 'Q'));
+  await agreedOutline();
+
+  expect(x.undo()).toMatchObject({ isPartial: true });
+  expect(await agreedOutline()).toBe('G(Q(B P(A)))');
 });
