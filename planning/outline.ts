@@ -3,7 +3,6 @@ import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { Phase, Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
-import { groupBy } from '@/utils/groupBy';
 import { memoize } from '@/utils/memoize';
 
 // Phases nest without limit, so nothing here recurses.
@@ -50,12 +49,14 @@ export function perOutline<Value>(compute: (outline: Outline) => Value) {
   return ({ tasks, phases }: Outline) => answers(phases)(tasks);
 }
 
-const childrenByPhase = perOutline((outline) => {
-  const items: OutlineItem[] = [...outline.tasks, ...outline.phases];
-  const children = groupBy(items, (item) => phaseOf(outline, item)?.id ?? null);
+const childrenByPhase = perOutline(({ tasks, phases }) => {
+  const topLevel: OutlineItem[] = [];
+  const children = new Map<string | null, OutlineItem[]>([[null, topLevel]]);
+  for (const { id } of phases) children.set(id, []);
+  for (const item of [...tasks, ...phases]) (children.get(item.phaseId) ?? topLevel).push(item);
   for (const [phaseId, siblings] of children) {
     // Each of the two lists is in order already.
-    const isMixed = isTask(siblings[0]) && isPhase(siblings.at(-1)!);
+    const isMixed = siblings.length > 1 && isTask(siblings[0]) && isPhase(siblings.at(-1)!);
     if (isMixed) children.set(phaseId, inOrder(siblings));
   }
   return children;
@@ -110,9 +111,11 @@ export function outermostOf(outline: Outline, ids: Iterable<string>): OutlineIte
 
 const NO_TASKS: Task[] = [];
 
+export const phasesInOrder = (phases: Phase[]) => itemsInOrder({ phases, tasks: NO_TASKS });
+
 const depthsByPhase = memoize((phases: Phase[]) => {
   const depths = new Map<string | null, number>();
-  for (const { id, phaseId } of itemsInOrder({ phases, tasks: NO_TASKS })) {
+  for (const { id, phaseId } of phasesInOrder(phases)) {
     depths.set(id, (depths.get(phaseId) ?? 0) + 1);
   }
   return depths;

@@ -4,8 +4,8 @@ import {
   childrenOf,
   isTask,
   itemById,
-  itemsInOrder,
   perOutline,
+  phasesInOrder,
   withContents,
   type Member,
   type Outline,
@@ -43,8 +43,7 @@ type Totals = Work & Pick<PhaseRow, 'taskCount' | 'span'>;
 /** Inner phases are added up first, so that each task is counted once however deep it stands. */
 const totalsByPhase = perOutline((outline) => {
   const totals = new Map<string, Totals>();
-  for (const item of itemsInOrder(outline).slice().reverse()) {
-    if (isTask(item)) continue;
+  for (const item of phasesInOrder(outline.phases).slice().reverse()) {
     const children = childrenOf(outline, item.id);
     const tasks = children.filter(isTask);
     const sum = { ...workOf(tasks), taskCount: tasks.length, span: overallSpan(tasks) };

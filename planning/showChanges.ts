@@ -1,8 +1,9 @@
 import { isSameSpan } from '@/planning/days';
+import { itemsText, phaseOf } from '@/planning/outline';
 import type { Row } from '@/planning/rows';
 import { isPush } from '@/planning/stamps';
 import type { Change, Changes, EditOutcome } from '@/types/edit.types';
-import type { Task } from '@/types/records.types';
+import type { Phase, Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 const added = <T>(changes: Change<T>[]) =>
@@ -11,9 +12,12 @@ const removed = <T>(changes: Change<T>[]) =>
   changes.flatMap(({ before, after }) => (before && !after ? [before] : []));
 const touched = <T>(changes: Change<T>[]) => changes.map(({ before, after }) => (after ?? before)!);
 
+/** Of some phases, the first that is not inside another of them. */
+const outermost = (phases: Phase[]) => phases.find((phase) => !phaseOf({ phases }, phase));
+
 /** The id of the first phase or task that is new. */
 export function addedRowId({ phases, tasks }: Changes): string | undefined {
-  return (added(phases).at(0) ?? added(tasks).at(0))?.id;
+  return (outermost(added(phases)) ?? added(tasks).at(0))?.id;
 }
 
 /**
@@ -47,9 +51,16 @@ export function describeUnseen({ changes, project }: EditOutcome): string | null
   const changedIn = (differs: (before: Task, after: Task) => boolean) =>
     touched(changes.tasks.filter(({ before, after }) => before && after && differs(before, after)));
 
-  const lostPhase = removed(changes.phases).at(0);
+  const lostPhases = removed(changes.phases);
+  const lostPhase = outermost(lostPhases);
   const lost = removed(changes.tasks);
-  if (lostPhase) return `Removed the phase “${lostPhase.name}”`;
+  if (lostPhase) {
+    const all = [...lost, ...lostPhases];
+    const holdsAll = all.every(
+      (item) => item === lostPhase || phaseOf({ phases: lostPhases }, item),
+    );
+    return holdsAll ? `Removed the phase “${lostPhase.name}”` : `Removed ${itemsText(all)}`;
+  }
   if (lost.length > 0) return `Removed ${tasksText(lost)}`;
 
   const returned = added(changes.tasks);

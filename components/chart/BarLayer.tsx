@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { cornerOf } from '@/components/chart/BarShape';
 import { PhaseBar } from '@/components/chart/PhaseBar';
+import { PhaseFrames } from '@/components/chart/PhaseFrames';
 import { TaskBar } from '@/components/chart/TaskBar';
 import { CORNER } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
@@ -33,9 +34,9 @@ interface BarLayerProps {
 
 /** The today line, and each row's bar with its baseline and where a drag would land it. */
 export function BarLayer({
-  plan: { rows, today },
+  plan,
   baseline,
-  window: { firstRow, endRow, days },
+  window,
   layout,
   selectedId,
   liftedId,
@@ -45,6 +46,8 @@ export function BarLayer({
   actions,
 }: BarLayerProps) {
   const styles = useStyles();
+  const { rows, today } = plan;
+  const { firstRow, endRow, days } = window;
   const mounted = rows.slice(firstRow, endRow);
   const cut = (span: Span) => drawnPart(layout, days, span);
 
@@ -110,6 +113,7 @@ export function BarLayer({
   };
   return (
     <>
+      <PhaseFrames plan={plan} window={window} layout={layout} />
       {today >= days.start && today <= days.end && (
         <View testID="today" style={[styles.today, todayLine]} />
       )}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import type { NameProps } from '@/components/chart/NameCell';
@@ -8,7 +8,6 @@ import { TaskMarks } from '@/components/chart/TaskMarks';
 import { nameAccess } from '@/components/chart/rowAccess';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
-import { IndentGuides } from '@/components/ui/IndentGuides';
 import { CHART } from '@/constants/chart';
 import { SPACE, TYPE } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/chart/useMeasuredWidth';
@@ -29,7 +28,7 @@ interface NameBesideBarProps extends NameProps {
 
 /** A row's name where there is no name column. The UI thread keeps it by its bar and in sight. */
 export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarProps) {
-  const { row, index, depth, isChecked, layout, lateness } = props;
+  const { row, index, isChecked, layout, lateness } = props;
   const { landing, maxWidth, isSelected, shownDates } = props;
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
@@ -49,18 +48,12 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
     };
   });
 
-  const place = { top: index * rowHeight, height: rowHeight };
   return (
     <>
-      {depth > 0 && (
-        <View style={[styles.guides, place]}>
-          <IndentGuides depth={depth} left={2} step={3} />
-        </View>
-      )}
       <Animated.View
         {...nameAccess(props)}
         onLayout={onLayout}
-        style={[styles.place, place, { maxWidth }, placed]}
+        style={[styles.place, { top: index * rowHeight, height: rowHeight, maxWidth }, placed]}
       >
         {isChecked !== undefined && <CheckMark isSmall isChecked={isChecked} tone="action" />}
         {!isPhase && <TaskMarks {...props} task={row} />}
@@ -84,7 +77,6 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
 });
 
 const useStyles = themedStyles((palette) => ({
-  guides: { position: 'absolute', width: CHART.nameWidth, pointerEvents: 'none' },
   place: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
   name: {
     ...TYPE.small,

@@ -55,7 +55,6 @@ export const NameCell = memo(function NameCell(props: NameProps) {
         style={[
           styles.cell,
           isPhase && !isChecked && styles.phaseCell,
-          isChecked !== undefined && styles.withCheck,
           { width: nameWidth, paddingLeft },
         ]}
       >
@@ -66,13 +65,17 @@ export const NameCell = memo(function NameCell(props: NameProps) {
           </View>
         )}
         {isChecked !== undefined && (
-          <View style={styles.check}>
+          <View style={[styles.check, linesOverDates > 0 && styles.overDates]}>
             <CheckMark isSmall isChecked={isChecked} tone="action" />
           </View>
         )}
         <Text
           numberOfLines={Math.max(1, linesOverDates)}
-          style={[styles.name, isPhase ? styles.phaseName : row.done && styles.doneName]}
+          style={[
+            styles.name,
+            isPhase ? styles.phaseName : row.done && styles.doneName,
+            isChecked !== undefined && styles.besideCheck,
+          ]}
         >
           {name}
         </Text>
@@ -107,7 +110,8 @@ const useStyles = themedStyles((palette) => ({
   },
   phaseCell: { backgroundColor: palette.page },
   disclosure: { position: 'absolute' },
-  withCheck: { paddingRight: SPACE.lg },
+  besideCheck: { marginRight: 20 },
+  overDates: { marginBottom: SPACE.md },
   check: { position: 'absolute', right: 6 },
   name: {
     ...TYPE.control,

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View, type DimensionValue } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph } from '@/components/ui/Glyph';
@@ -7,12 +7,14 @@ import { Line } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
 import { TierTag } from '@/components/ui/TierTag';
 import { SIZE, SPACE } from '@/constants/theme';
+import { useBusyPress } from '@/hooks/useBusyPress';
 import { useSelectionActions, type SelectionAction } from '@/hooks/useSelectionActions';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, usePalette } from '@/hooks/useTheme';
 import { useGate } from '@/hooks/useTier';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { isTask, type OutlineItem } from '@/planning/outline';
 import type { Project } from '@/types/project.types';
+import { afterPaint } from '@/utils/afterPaint';
 
 export const SELECTION_RAIL_WIDTH = 176;
 
@@ -26,30 +28,8 @@ export function SelectionToolbar({ project, items }: SelectionToolbarProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { isShort } = useWindowLayout();
-  const gate = useGate();
   const actions = useSelectionActions(project, items);
   const taskCount = items.filter(isTask).length;
-
-  function buttonFor({ label, icon, fewestTasks, feature, isDanger, run }: SelectionAction) {
-    const ink = isDanger ? 'danger' : 'action';
-    return (
-      <Tappable
-        key={icon}
-        aria-label={label}
-        disabled={items.length === 0 || taskCount < fewestTasks}
-        onPress={() => gate(feature, run)}
-        style={[styles.action, { width: isShort ? '50%' : '25%' }]}
-      >
-        <Line gap={SPACE.xs}>
-          <Glyph name={icon} size={22} ink={ink} />
-          {feature && <TierTag feature={feature} />}
-        </Line>
-        <Label kind="small" ink={ink} isChrome adjustsFontSizeToFit>
-          {label}
-        </Label>
-      </Tappable>
-    );
-  }
 
   return (
     <View role="toolbar" style={[styles.toolbar, isShort ? styles.rail : styles.bar]}>
@@ -57,9 +37,60 @@ export function SelectionToolbar({ project, items }: SelectionToolbarProps) {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.actions, { paddingBottom: Math.max(bottom, SPACE.xs) }]}
       >
-        {actions.map(buttonFor)}
+        {actions.map((action) => (
+          <ActionTile
+            key={action.icon}
+            action={action}
+            disabled={items.length === 0 || taskCount < action.fewestTasks}
+            width={isShort ? '50%' : '25%'}
+          />
+        ))}
       </ScrollView>
     </View>
+  );
+}
+
+interface ActionTileProps {
+  action: SelectionAction;
+  disabled: boolean;
+  width: DimensionValue;
+}
+
+function ActionTile({
+  action: { label, icon, feature, isDanger, run },
+  disabled,
+  width,
+}: ActionTileProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const gate = useGate();
+  const ink = isDanger ? 'danger' : 'action';
+  // Thousands of rows take a moment, so the spinner is drawn first. It does not wait for a sheet.
+  const { isBusy, press } = useBusyPress(async () => {
+    await afterPaint();
+    void gate(feature, run);
+  });
+
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={press}
+      style={[styles.action, { width }]}
+    >
+      <Line gap={SPACE.xs} style={styles.icon}>
+        {isBusy ? (
+          <ActivityIndicator color={palette[ink]} />
+        ) : (
+          <Glyph name={icon} size={22} ink={ink} />
+        )}
+        {feature && <TierTag feature={feature} />}
+      </Line>
+      <Label kind="small" ink={ink} isChrome adjustsFontSizeToFit>
+        {label}
+      </Label>
+    </Tappable>
   );
 }
 
@@ -68,5 +99,6 @@ const useStyles = themedStyles((palette) => ({
   bar: { borderTopWidth: 1 },
   rail: { width: SELECTION_RAIL_WIDTH, borderLeftWidth: 1, backgroundColor: palette.page },
   actions: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: SPACE.xs },
+  icon: { minHeight: SPACE.lg },
   action: { minHeight: SIZE.button, alignItems: 'center', justifyContent: 'center', gap: 2 },
 }));

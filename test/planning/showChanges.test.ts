@@ -1,9 +1,10 @@
 import { applyEdit } from '@/planning/applyEdit';
+import { deleteRows } from '@/planning/edits/phases';
 import { updateSettings } from '@/planning/edits/settings';
 import { shiftTasks } from '@/planning/edits/shift';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { changedRowId, describeUnseen } from '@/planning/showChanges';
-import { aContext, aLink, aProject, aTask } from '@/test/support/builders';
+import { aContext, aLink, aProject, aTask, anOutline } from '@/test/support/builders';
 import type { Edit } from '@/types/edit.types';
 
 const KITCHEN = aProject({
@@ -55,4 +56,13 @@ test.each([
 
 test('a change that one row shows needs no words', () => {
   expect(describeUnseen(outcomeOf(updateTask('Tile', { name: 'Tiling' })))).toBeNull();
+});
+
+test.each([
+  ['Removed the phase “Build”', ['Build']],
+  ['Removed 2 tasks and 2 phases', ['Build', 'B']],
+])('a removal with phases in it is put in words: %s', (text, ids) => {
+  const project = aProject({ outline: anOutline('Build(Roof(A)) B') });
+
+  expect(describeUnseen(applyEdit(project, deleteRows(ids), aContext(project)))).toBe(text);
 });
