@@ -3,7 +3,7 @@ import { replaceRecords } from '@/planning/changes';
 import { shownOf } from '@/planning/hiddenEdits';
 import { withConflicts } from '@/planning/merge/findConflicts';
 import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
-import { NOBODY, authorsOf, stampOf } from '@/planning/stamps';
+import { NOBODY, authorsOf, seenUpTo, stampOf } from '@/planning/stamps';
 import type { Changes, Edit } from '@/types/edit.types';
 import type { Project, Seen } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
@@ -62,14 +62,16 @@ export function stampChanges(
   function stampAdded(kind: RecordKind, added: Stamped): Stamped {
     const tombstone = byId(project.tombstones).get(added.id);
     if (tombstone) tombstones.set(added.id, undefined);
-    // Every baseline has the same id, and whoever saves one has not seen one that was removed.
-    if (kind === 'baselines' && tombstone?.stamp) {
-      return { ...added, stamps: { added: stampOver(tombstone.stamp) } };
-    }
     if (!tombstone?.record) return { ...added, stamps: { added: stampOverAll(project.seen) } };
     const record = stampChanged(kind, tombstone.record, added);
     if (!tombstone.stamp) return record;
-    return { ...record, stamps: { ...record.stamps, restored: stampOver(tombstone.stamp) } };
+    const restored = stampReplacing(authorsOf(tombstone.stamp));
+    // Every baseline has the same id, and whoever saves one has not seen one that was removed unseen.
+    const { at, by } = stampOf(tombstone.record, 'dates');
+    if (kind === 'baselines' && seenUpTo(tombstone.stamp, by) < at) {
+      return { ...added, stamps: { added: restored } };
+    }
+    return { ...record, stamps: { ...record.stamps, restored } };
   }
 
   function stampDeleted(kind: RecordKind, deleted: Stamped) {

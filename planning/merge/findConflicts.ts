@@ -63,7 +63,8 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     if (aspect !== 'progress') return isUnseenBy(winner, edit);
     // Nobody entered the progress that a checklist sets, but a first item replaces what was entered.
     if (allChecklists(local).has(mine.id)) return false;
-    if (compareStamps(winner, edit) > 0) return isUnseenBy(winner, edit);
+    const isReplaced = compareStamps(winner, edit) > 0 && !winner.alsoBy?.[deviceId];
+    if (isReplaced) return isUnseenBy(winner, edit);
     return everyItemOf(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
   }
 

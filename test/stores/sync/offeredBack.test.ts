@@ -41,6 +41,17 @@ describe('a change that two people made alike', () => {
     expect(x.project().conflicts).toMatchObject([{ aspect: 'progress', mine: { done: true } }]);
   });
 
+  test('is offered to the earlier one too when it is a tick that a checklist replaces', async () => {
+    const { x, y, z } = await threePhones();
+    x.edit(setDone('A', true));
+    y.edit(setDone('A', true));
+    z.edit(adding('checklist', anItem('A', 'Measure')));
+
+    await syncInTurn(x, y, z, x);
+
+    expect(x.project().conflicts).toMatchObject([{ aspect: 'progress', mine: { done: true } }]);
+  });
+
   test('is offered to neither when it was replaced on screen', async () => {
     const { x, y, z } = await threePhones();
     x.edit(setDone('A', true));
@@ -238,6 +249,34 @@ describe('work that a deletion hides', () => {
 
     expect(x.project().conflicts).toMatchObject([{ mine: { fromTaskId: 'B', toTaskId: 'C' } }]);
   });
+});
+
+test('a deletion that nobody saw is offered when a later one is undone', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(deleteTasks(['A']));
+  y.edit(noteOnA('Keep'));
+  await syncInTurn(x, y);
+  y.edit(deleteTasks(['A']));
+  await y.sync();
+  y.undo();
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts).toMatchObject([{ recordId: 'A', mine: null }]);
+});
+
+test('a baseline that was removed unseen is offered when another is saved', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(saveBaseline(day('2027-05-01')));
+  await syncInTurn(x, y);
+  x.edit(saveBaseline(day('2027-05-02')));
+  y.edit(removeBaseline);
+  await syncInTurn(x, y);
+  y.edit(saveBaseline(day('2027-05-03')));
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts).toMatchObject([{ mine: { savedOn: day('2027-05-02') } }]);
 });
 
 test('a restored place brings its phase back', async () => {
