@@ -7,7 +7,7 @@ import { withContentsInPlace } from '@/planning/removedPhases';
 import { repair } from '@/planning/repair';
 import { settle, tidy } from '@/planning/settle';
 import { stampChanges } from '@/planning/stamping';
-import { NOBODY, compareStamps, nextEditTime, stampOf } from '@/planning/stamps';
+import { compareStamps, nextEditTime, stampOf } from '@/planning/stamps';
 import type { Change, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamped, Task } from '@/types/records.types';
@@ -40,7 +40,7 @@ function erase(project: Project, step: Step): Project {
 function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditContext): Project {
   let edited = project;
   for (const kind of RECORD_KINDS) {
-    edited = withRecords(edited, kind, withoutEdits(project, kind, step[kind], deviceId));
+    edited = withRecords(edited, kind, withoutEdits(project, kind, step, deviceId));
   }
   const bringsTasksBack = step.tasks.some(({ after }) => !after);
   if (step.predatesMerge || bringsTasksBack) {
@@ -74,15 +74,11 @@ function untouched(
 }
 
 /** Takes back what the person did to the records of one kind. */
-function withoutEdits(
-  project: Project,
-  kind: RecordKind,
-  changes: Change<Stamped>[],
-  deviceId: string,
-): Stamped[] {
+function withoutEdits(project: Project, kind: RecordKind, step: Step, deviceId: string): Stamped[] {
   const records = recordsOf(project, kind);
   const reverted = new Map<string, Stamped | undefined>();
-  for (const change of changes) {
+  const leftByStep = byId(step.tombstones.flatMap(({ after }) => after ?? []));
+  for (const change of step[kind] as Change<Stamped>[]) {
     const { before, after } = change;
     if (before?.stamps === after?.stamps) continue;
     const id = idOf(change);
@@ -101,9 +97,11 @@ function withoutEdits(
       if (!isInUse) reverted.set(id, undefined);
     } else if (!after && !current) {
       const tombstone = byId(project.tombstones).get(id);
-      const isDeletedByOthers =
-        tombstone?.stamp && ![deviceId, NOBODY].includes(tombstone.stamp.by);
-      if (!isDeletedByOthers) reverted.set(id, tombstone?.record ?? before);
+      const isDeletedSince =
+        tombstone?.stamp &&
+        tombstone.stamp.by !== deviceId &&
+        tombstone.stamp.at !== leftByStep.get(id)?.stamp?.at;
+      if (!isDeletedSince) reverted.set(id, tombstone?.record ?? before);
     }
   }
   return replaceRecords(records, reverted);

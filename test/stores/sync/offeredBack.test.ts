@@ -415,3 +415,16 @@ test('a dependency that nobody has edited is offered when a loop drops it', asyn
 
   expect(x.project().conflicts).toMatchObject([{ recordId: 'B>C' }]);
 });
+
+test('a task that is restored comes back whole after Undo and Redo', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(noteOnA('Keep'));
+  y.edit(deleteTasks(['A']));
+  await syncInTurn(y, x);
+  restoreOn(x);
+
+  x.undo();
+  x.projects.getState().redo(ID);
+
+  expect([taskOn(x, 'A').notes, arrowsOn(x)]).toEqual(['Keep', ['A>B']]);
+});
