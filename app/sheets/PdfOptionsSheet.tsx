@@ -7,7 +7,6 @@ import { PeriodToggle } from '@/components/share/PeriodToggle';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
-import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { PrintChoices } from '@/formats/pdf/options';
@@ -55,20 +54,18 @@ export function PdfOptionsSheet() {
     >
       {people.length > 0 && <PersonChips people={people} chosen={person} onChoose={setPerson} />}
       <PeriodToggle weeks={weeks} onChange={setWeeks} />
-      <Panel isFlush>
-        <SwitchRow
-          label="Fit on one page"
-          detail="A long plan is shown by its phases"
-          value={isOnePage}
-          onChange={setOnePage}
-        />
-        <SwitchRow
-          label="Plain figure"
-          detail="For a proposal: no progress and no today line"
-          value={isPlain}
-          onChange={setPlain}
-        />
-      </Panel>
+      <SwitchRow
+        label="Fit on one page"
+        detail="A long plan is shown by its phases"
+        value={isOnePage}
+        onChange={setOnePage}
+      />
+      <SwitchRow
+        label="Plain figure"
+        detail="For a proposal: no progress and no today line"
+        value={isPlain}
+        onChange={setPlain}
+      />
       {previewed && <FirstPage choices={previewed} />}
     </Sheet>
   );

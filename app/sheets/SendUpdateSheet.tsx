@@ -11,15 +11,16 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Working } from '@/components/ui/Working';
-import { useProject } from '@/hooks/useProject';
 import { useSentUpdates } from '@/hooks/updates/useSentUpdates';
 import { useUpdate } from '@/hooks/updates/useUpdate';
-import { useGate } from '@/hooks/useTier';
+import { useProject } from '@/hooks/useProject';
+import { useGate, useHasFeature } from '@/hooks/useTier';
 import { alphabetical, distinctPeople, includesPerson, peopleOn } from '@/planning/people/names';
 
 export function SendUpdateSheet() {
   const project = useProject();
   const gate = useGate();
+  const canSendPictures = useHasFeature('pictures');
   const [person, setPerson] = useState(project.personFilter?.person);
   const [weeks, setWeeks] = useState<number>();
   const sent = useSentUpdates(project, person);
@@ -27,6 +28,19 @@ export function SendUpdateSheet() {
   // Those who had to be told come first, even if they have no task left, and keep their places.
   const people = distinctPeople([...alphabetical(sent.untoldAtFirst), ...peopleOn(project.tasks)]);
   const isUntold = person !== undefined && includesPerson(sent.untold, person);
+
+  const picturePreview = (
+    <Section key="picture" title="Picture" feature="pictures">
+      <DrawingPreview label="The picture, as it will be sent" drawing={drawing} ref={viewRef} />
+    </Section>
+  );
+  const textPreview = (
+    <Section key="text" title="Text">
+      <Panel>
+        <Label>{text}</Label>
+      </Panel>
+    </Section>
+  );
 
   return (
     <Sheet
@@ -38,7 +52,7 @@ export function SendUpdateSheet() {
             icon="check"
             tone="success"
             title={`Marked as sent to ${person ?? 'everyone'}`}
-            detail={isUntold ? 'Some changes are only in the text. Send that too.' : undefined}
+            detail={isUntold ? 'Some changes were not in it, and wait for a text.' : undefined}
           >
             <ActionButton look="link" label="Undo" onPress={() => sent.remember(sent.earlier)} />
           </Notice>
@@ -78,18 +92,7 @@ export function SendUpdateSheet() {
             </Label>
           )}
           <PeriodToggle weeks={weeks} onChange={setWeeks} />
-          <Section title="Picture" feature="pictures">
-            <DrawingPreview
-              label="The picture, as it will be sent"
-              drawing={drawing}
-              ref={viewRef}
-            />
-          </Section>
-          <Section title="Text">
-            <Panel>
-              <Label>{text}</Label>
-            </Panel>
-          </Section>
+          {canSendPictures ? [picturePreview, textPreview] : [textPreview, picturePreview]}
         </>
       ) : (
         <Working label="Preparing the update" />

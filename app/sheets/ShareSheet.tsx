@@ -18,7 +18,7 @@ export function ShareSheet() {
         <MenuRow
           icon="people"
           label="Send an update"
-          detail="Text or a picture for any chat. They need no app"
+          detail="Text or a picture, for any chat"
           feature="textUpdates"
           leadsOn
           onPress={() => navigation.navigate('SendUpdate', { projectId })}

@@ -69,7 +69,7 @@ export function PdfRows() {
       <MenuRow
         icon="settings"
         label="PDF options"
-        detail="A period, one person, one page or a plain figure"
+        detail="Choose what it shows, with a preview"
         feature="pdf"
         leadsOn
         onPress={() => navigation.navigate('PdfOptions', { projectId })}

@@ -45,10 +45,10 @@ function cutDown(project: Project, rows: Row[], today: Day): { rows: Row[]; foot
 
 function drawHeading(project: Project, options: PrintOptions) {
   const { today, dateText, period, person } = options;
-  const end = overallSpan(project.tasks)?.end;
+  const span = overallSpan(project.tasks);
   const details = [`As of ${dateText.withYear(today)}`];
   if (period) details.push(spanText(period, dateText.short));
-  else if (end && !person) details.push(`ends ${dateText.withYear(end)}`);
+  else if (span && !person) details.push(`ends ${dateText.withYear(span.end)}`);
 
   let shapes = '';
   let height = MARGIN;
@@ -72,7 +72,8 @@ function drawChart(project: Project, rows: Row[], options: PrintOptions) {
   const dayWidth = WIDTH / (span.end - span.start + 1);
   const scale = { origin: span.start, dayWidth, rowHeight: 15, barHeight: 8.5 };
   const timeline = layOutTimeline(span, scale, project.settings.weekStart, options);
-  const remarks = { ...remarksOn(project, options), baseline: new Map() };
+  const shown = { ...project, tasks: tasksAmong(rows), dependencies: [], baselines: [] };
+  const remarks = remarksOn(shown, options);
   const body = drawPictureRows(rows, { scale, remarks, options });
   // Over months, a stripe for each weekend would make the names hard to read.
   const grid = drawGrid(

@@ -81,12 +81,13 @@ function drawRow(row: Row, top: number, layout: Layout, isDetailed: boolean) {
 
 /** Bars across the whole width, each with its name beside it. */
 export function drawPictureRows(rows: Row[], layout: Layout) {
+  const isDetailed = rows.length <= MOST_DETAILED_ROWS;
   let shapes = '';
   let height = GAP;
   for (const row of rows) {
-    const drawn = drawRow(row, height, layout, rows.length <= MOST_DETAILED_ROWS);
+    const drawn = drawRow(row, height, layout, isDetailed);
     shapes += drawn.shapes;
-    height += drawn.height;
+    height += drawn.height + (isDetailed ? GAP : 0);
   }
   return { shapes, height: height + GAP };
 }

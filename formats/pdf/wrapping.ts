@@ -4,11 +4,11 @@ import { charactersOf } from '@/utils/characters';
 // SVG does not wrap text, and nothing can measure it before the page is laid out. So widths are
 // estimates, in ems, a little over those of Helvetica and Roboto.
 const WIDTHS: [RegExp, number][] = [
-  [/[ijl'|]/, 0.25],
-  [/[ .,:;!I]/, 0.29],
+  [/[ijl'’|]/, 0.25],
+  [/[ .,:;!·I]/, 0.29],
   [/[frt()/-]/, 0.35],
   [/[mwMW%@жмфшщыюЖМФШЩЫЮ]/, 0.9],
-  [/[a-z\dß-ÿ]/, 0.56],
+  [/[a-z\d–ß-ÿ]/, 0.56],
   [/[а-яά-ώ\u0590-\u06ff]/, 0.6],
   [/[\u0000-\u1fff]/, 0.72],
   [/[\u3000-\ud7af\uff00-\uffef]/, 1],

@@ -11,7 +11,7 @@ import { useDateText, useToday } from '@/hooks/useDateText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { periodOf } from '@/planning/excerpt';
 import { afterPicture, afterText } from '@/planning/updates/sent';
-import { updateText } from '@/planning/updates/text';
+import { writeUpdate } from '@/planning/updates/text';
 import type { Project } from '@/types/project.types';
 
 /** An update as text and as a picture, and the ways to send it. `viewRef` is for the preview. */
@@ -28,11 +28,19 @@ export function useUpdate(
   const viewRef = useRef<Svg>(null);
   const period = periodOf(weeks, today, project.settings.weekStart);
   const options = { ...usePrintOptions(project.settings), person, period };
-  const text = updateText(project, { person, period, today, writeDay, last: sent.earlier });
+  const { text, leftOut } = writeUpdate(project, {
+    person,
+    period,
+    today,
+    writeDay,
+    last: sent.earlier,
+  });
   const { drawing, tasks } = drawPicture(project, options);
 
   async function shareText() {
-    if (await links.shareText(text)) await sent.remember(afterText(project, person, today));
+    if (await links.shareText(text)) {
+      await sent.remember(afterText(project, person, today, leftOut));
+    }
   }
 
   async function sharePicture() {

@@ -1,3 +1,4 @@
+import { withoutChanges } from '@/planning/changes';
 import { comparePlans } from '@/planning/comparePlans';
 import { isSameSpan } from '@/planning/days';
 import { differencesToShow } from '@/planning/describeDifferences';
@@ -58,9 +59,14 @@ function remember(tasks: SentTask[], person: string | undefined, today: Day): Se
   };
 }
 
-/** What a recipient knows after a text, which tells of every change whatever its period. */
-export function afterText(project: Project, person: string | undefined, today: Day): SentUpdate {
-  return remember(tasksFor(project, person), person, today);
+/** A text tells of every change, whatever its period, except those that it had no room for. */
+export function afterText(
+  project: Project,
+  person: string | undefined,
+  today: Day,
+  leftOut: Change<SentTask>[] = [],
+): SentUpdate {
+  return remember(withoutChanges(tasksFor(project, person), leftOut), person, today);
 }
 
 /** A picture tells only of the tasks that it shows, so other changes still wait to be told. */
@@ -89,11 +95,16 @@ export function changesSince(last: SentUpdate, project: Project): Change<SentTas
     earlier: planOf(last.tasks),
     later: planOf(mostPressingFirst(tasks, last.sentOn)),
   };
-  return differencesToShow(comparePlans(plans.earlier, plans.later), plans) as Change<Task>[];
+  const changes = differencesToShow(
+    comparePlans(plans.earlier, plans.later),
+    plans,
+  ) as Change<Task>[];
+  // What happens to finished work is no news, unless it is reopened.
+  return changes.filter(({ before, after }) => !before?.done || after?.done === false);
 }
 
 function changesDates({ before, after }: Change<SentTask>): boolean {
-  if (!after) return !before!.done;
+  if (!after) return true;
   return !after.done && !(before && isSameSpan(before, after));
 }
 

@@ -25,12 +25,12 @@ function changeLine({ before, after }: Change<SentTask>, { person, writeDay }: T
   if (!before) return `${after!.name} is new: ${dates(after!)}`;
   if (!after) {
     const fate = person ? 'is no longer on your list' : 'is no longer planned';
-    return before.done ? null : `${before.name} ${fate} (was ${dates(before)})`;
+    return `${before.name} ${fate} (was ${dates(before)})`;
   }
 
   const isRenamed = before.name !== after.name;
   const name = isRenamed ? `${after.name} (formerly ${before.name})` : after.name;
-  if (after.done) return before.done ? null : `${name} is done`;
+  if (after.done) return `${name} is done`;
   if (before.done) return `${name} is open again: ${dates(after)}`;
   if (isSameSpan(before, after)) return `${before.name} is now called ${after.name}`;
   if (before.start === after.start) {
@@ -46,18 +46,16 @@ function comingLine(task: Task, { person, today, writeDay }: TextOptions): strin
   return `${task.name}: ${spanText(task, writeDay)}${who}`;
 }
 
-function listText(heading: string, lines: string[]): string {
-  const shown = lines.slice(0, MOST_LINES).map((line) => `• ${line}`);
-  const more = lines.length - shown.length;
-  return [heading, ...shown, ...(more > 0 ? [`and ${numberText(more)} more`] : [])].join('\n');
+function listText<Item>(heading: string, items: Item[], lineOf: (item: Item) => string): string {
+  const lines = items.slice(0, MOST_LINES).map((item) => `• ${lineOf(item)}`);
+  if (items.length > MOST_LINES) lines.push(`and ${numberText(items.length - MOST_LINES)} more`);
+  return [heading, ...lines].join('\n');
 }
 
-function changesText(project: Project, last: SentUpdate, options: TextOptions): string {
-  const since = options.writeDay(last.sentOn);
-  const lines = changesSince(last, project).flatMap((change) => changeLine(change, options) ?? []);
-  return lines.length > 0
-    ? listText(`Changes since ${since}:`, lines)
-    : `No changes since ${since}.`;
+function changesText(changes: Change<SentTask>[], sentOn: Day, options: TextOptions): string {
+  const since = options.writeDay(sentOn);
+  if (changes.length === 0) return `No changes since ${since}.`;
+  return listText(`Changes since ${since}:`, changes, (change) => changeLine(change, options));
 }
 
 function comingText(project: Project, options: TextOptions): string {
@@ -65,21 +63,22 @@ function comingText(project: Project, options: TextOptions): string {
   const tasks = tasksFor(project, person).filter(
     ({ done, start }) => !done && (!period || start <= period.end),
   );
-  const lines = mostPressingFirst(tasks, today).map((task) => comingLine(task, options));
   const until = period ? ` to ${writeDay(period.end)}` : '';
-  if (lines.length === 0) return `Nothing is planned from now${until || ' on'}.`;
-  return listText(period ? `From now${until}:` : 'Coming up:', lines);
+  if (tasks.length === 0) return `Nothing is planned from now${until || ' on'}.`;
+  const heading = period ? `From now${until}:` : 'Coming up:';
+  return listText(heading, mostPressingFirst(tasks, today), (task) => comingLine(task, options));
 }
 
 /** Plain lines for any chat: what has changed since the last update, then what is coming. */
-export function updateText(project: Project, options: TextOptions): string {
+export function writeUpdate(project: Project, options: TextOptions) {
   const { person, last, writeDay } = options;
   const span = overallSpan(project.tasks);
+  const changes = last ? changesSince(last, project) : [];
   const paragraphs = [
     `${project.settings.name}: update${person ? ` for ${person}` : ''}`,
-    last && changesText(project, last, options),
+    last && changesText(changes, last.sentOn, options),
     comingText(project, options),
     !person && span && `The plan ends ${writeDay(span.end)}.`,
   ];
-  return paragraphs.filter(Boolean).join('\n\n');
+  return { text: paragraphs.filter(Boolean).join('\n\n'), leftOut: changes.slice(MOST_LINES) };
 }

@@ -1,5 +1,6 @@
+import { shiftTasks } from '@/planning/edits/shift';
 import { afterPicture, afterText, changesSince, whoNeedsTelling } from '@/planning/updates/sent';
-import { updateText } from '@/planning/updates/text';
+import { writeUpdate } from '@/planning/updates/text';
 import { aProject, aTask, day, edited } from '@/test/support/builders';
 import { numberedTasks } from '@/test/support/drawings';
 import { adding, changing, removing } from '@/test/support/sync/edits';
@@ -19,6 +20,7 @@ const KITCHEN = aProject({
 const TO_SAM = afterText(KITCHEN, 'Sam', today);
 const TO_ANA = afterText(KITCHEN, 'Ana', today);
 
+const updateText = (...given: Parameters<typeof writeUpdate>) => writeUpdate(...given).text;
 const withPipes = (fields: Partial<Task>) => edited(KITCHEN, changing('tasks', 'Pipes', fields));
 const samsText = (project: Project) =>
   updateText(project, { person: 'Sam', last: TO_SAM, today, writeDay });
@@ -85,6 +87,20 @@ describe('who needs telling', () => {
     [{ done: true }, []],
   ])('after %j it is %j', (fields, people) => {
     expect(whoNeedsTelling([TO_SAM, TO_ANA], withPipes(fields))).toEqual(people);
+  });
+
+  test('changes that a text had no room for wait for the next', () => {
+    const plan = aProject({ tasks: numberedTasks(42) });
+    const moved = edited(
+      plan,
+      shiftTasks(() => true, 7),
+    );
+    const last = afterText(plan, undefined, today);
+
+    const { leftOut } = writeUpdate(moved, { last, today, writeDay });
+    const waiting = changesSince(afterText(moved, undefined, today, leftOut), moved);
+
+    expect(waiting.map(({ after }) => after?.name)).toEqual(['Job 41', 'Job 42']);
   });
 
   test('a picture tells of a move that it shows', () => {

@@ -62,6 +62,12 @@ test('a link is shared as the message, which both platforms send', async () => {
   expect(share).toHaveBeenCalledWith({ message: LINK });
 });
 
+test('closing the share sheet on iOS counts as not sent', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+  expect(await phoneLinks.shareText(LINK)).toBe(false);
+});
+
 test('the clipboard is read only when asked', async () => {
   jest.mocked(getStringAsync).mockResolvedValue(LINK);
   urlsHeard();
