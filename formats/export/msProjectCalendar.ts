@@ -1,7 +1,9 @@
+import { EVERY_DAY, durationOf, taskCalendar } from '@/planning/calendar';
 import { isoFromDay, weekdayOf } from '@/planning/days';
-import type { WorkCalendar } from '@/types/calendar.types';
+import type { Span, WorkCalendar } from '@/types/calendar.types';
+import type { Task } from '@/types/records.types';
 
-export const CALENDAR_UID = 1;
+export const CALENDAR_UIDS = { none: -1, project: 1, everyDay: 2 } as const;
 export const WORKDAY = { from: '08:00:00', to: '17:00:00', minutes: 480 } as const;
 
 const WORKING_TIMES = {
@@ -11,8 +13,31 @@ const WORKING_TIMES = {
   ],
 };
 
+const workingTime = (minutes: number) => `PT${Math.floor(minutes / 60)}H${minutes % 60}M0S`;
+
+type TaskFields = Partial<Pick<Task, 'isMilestone' | 'runsOnDaysOff' | 'progress'>>;
+
+/** Whole days as Project's moments and working times. A milestone is its day's first moment. */
+export function timesOf(calendar: WorkCalendar, span: Span, task: TaskFields = {}) {
+  const { progress = 0 } = task;
+  const isMoment = task.isMilestone && span.start === span.end;
+  const start = `${isoFromDay(span.start)}T${WORKDAY.from}`;
+  const finish = isMoment ? start : `${isoFromDay(span.end)}T${WORKDAY.to}`;
+  const minutes = isMoment ? 0 : durationOf(taskCalendar(calendar, task), span) * WORKDAY.minutes;
+  const minutesDone = Math.round((minutes * progress) / 100);
+  return {
+    start,
+    finish,
+    duration: workingTime(minutes),
+    actualStart: progress > 0 ? start : undefined,
+    actualFinish: progress === 100 ? finish : undefined,
+    done: workingTime(minutesDone),
+    remaining: workingTime(minutes - minutesDone),
+  };
+}
+
 /** Days off are written in both the old form and the new, as Project itself writes them. */
-export function calendarElement({ workedPlaces, daysOff }: WorkCalendar) {
+function calendarElement(uid: number, name: string, { workedPlaces, daysOff }: WorkCalendar) {
   const worked = workedPlaces.map(weekdayOf);
   const week = [0, 1, 2, 3, 4, 5, 6].map((weekday) =>
     worked.includes(weekday)
@@ -31,10 +56,10 @@ export function calendarElement({ workedPlaces, daysOff }: WorkCalendar) {
     DayWorking: 0,
   }));
   return {
-    UID: CALENDAR_UID,
-    Name: 'Standard',
+    UID: uid,
+    Name: name,
     IsBaseCalendar: 1,
-    BaseCalendarUID: -1,
+    BaseCalendarUID: CALENDAR_UIDS.none,
     WeekDays: {
       WeekDay: [
         ...week,
@@ -43,4 +68,12 @@ export function calendarElement({ workedPlaces, daysOff }: WorkCalendar) {
     },
     Exceptions: exceptions.length > 0 ? { Exception: exceptions } : undefined,
   };
+}
+
+/** The second calendar is for tasks that run on days off. */
+export function calendarElements(calendar: WorkCalendar) {
+  return [
+    calendarElement(CALENDAR_UIDS.project, 'Standard', calendar),
+    calendarElement(CALENDAR_UIDS.everyDay, 'Every day', EVERY_DAY),
+  ];
 }
