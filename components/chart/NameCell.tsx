@@ -19,7 +19,7 @@ import { spanText } from '@/utils/dateText';
 
 const DATES_HEIGHT = 20;
 const CHEVRON_SIZE = 18;
-const INDENT = 10;
+const INDENT_TO_COLUMN = 0.08;
 
 export interface NameProps extends TaskState {
   row: Row;
@@ -42,7 +42,8 @@ export const NameCell = memo(function NameCell(props: NameProps) {
   const target = targetOf(row);
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
-  const indent = indentOf(depth, INDENT);
+  const step = nameWidth * INDENT_TO_COLUMN;
+  const indent = indentOf(depth, step);
   const paddingLeft = indent + (isPhase ? CHEVRON_SIZE : SPACE.inset);
   const linesOverDates = Math.floor(
     (rowHeight - DATES_HEIGHT) / (CHART.nameLineHeight * textScale),
@@ -58,7 +59,7 @@ export const NameCell = memo(function NameCell(props: NameProps) {
           { width: nameWidth, paddingLeft },
         ]}
       >
-        {depth > 0 && <IndentGuides depth={depth} left={CHEVRON_SIZE / 2} step={INDENT} />}
+        {depth > 0 && <IndentGuides depth={depth} left={CHEVRON_SIZE / 2} step={step} />}
         {isPhase && (
           <View style={[styles.disclosure, { left: indent }]}>
             <Glyph name={row.isCollapsed ? 'forward' : 'down'} size={CHEVRON_SIZE} ink="muted" />

@@ -61,6 +61,6 @@ const useStyles = themedStyles((palette) => ({
     borderBottomRightRadius: CORNER.bar,
     borderWidth: 1,
     borderColor: palette.rule,
-    backgroundColor: `${palette.phase}0A`,
+    backgroundColor: `${palette.phase}07`,
   },
 }));

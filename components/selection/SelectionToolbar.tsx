@@ -17,18 +17,22 @@ import type { Project } from '@/types/project.types';
 import { afterPaint } from '@/utils/afterPaint';
 
 export const SELECTION_RAIL_WIDTH = 176;
+/** From here, all the actions fit in one row beside the Project List. */
+const WIDE_WINDOW = 1000;
 
 interface SelectionToolbarProps {
   project: Project;
   items: OutlineItem[];
 }
 
-/** Takes the toolbar's place while selecting: two rows along the bottom, or two columns at the side. */
+/** Takes the toolbar's place while selecting: along the bottom, or at the side where height is scarce. */
 export function SelectionToolbar({ project, items }: SelectionToolbarProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { isShort } = useWindowLayout();
+  const { isShort, width } = useWindowLayout();
   const actions = useSelectionActions(project, items);
+  const columnsAlongBottom = Math.ceil(actions.length / (width >= WIDE_WINDOW ? 1 : 2));
+  const columns = isShort ? 2 : columnsAlongBottom;
   const taskCount = items.filter(isTask).length;
 
   return (
@@ -42,7 +46,7 @@ export function SelectionToolbar({ project, items }: SelectionToolbarProps) {
             key={action.icon}
             action={action}
             disabled={items.length === 0 || taskCount < action.fewestTasks}
-            width={isShort ? '50%' : '25%'}
+            width={`${100 / columns}%`}
           />
         ))}
       </ScrollView>

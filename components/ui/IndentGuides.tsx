@@ -11,7 +11,7 @@ interface IndentGuidesProps {
   step: number;
 }
 
-/** A line down a row for each phase around it. Past the deepest indent, a number tells the depth. */
+/** A line down a row for each phase around it. Past the deepest indent, a number tells the level. */
 export function IndentGuides({ depth, left, step }: IndentGuidesProps) {
   const styles = useStyles();
   return (
@@ -22,7 +22,7 @@ export function IndentGuides({ depth, left, step }: IndentGuidesProps) {
       {depth > DEEPEST_INDENT && (
         <View aria-hidden style={[styles.depth, { left }]}>
           <Text allowFontScaling={false} style={styles.number}>
-            {depth}
+            {depth + 1}
           </Text>
         </View>
       )}
