@@ -1,9 +1,9 @@
 import { readEnvelope } from '@/formats/envelope/read';
 import { writeEnvelope } from '@/formats/envelope/write';
 import { applyEdit } from '@/planning/applyEdit';
-import { schedulingCalendar } from '@/planning/calendar';
+import { schedulingCalendar } from '@/planning/dates/calendar';
+import { dragSpan } from '@/planning/dates/snapping';
 import { updateTask } from '@/planning/edits/tasks';
-import { dragSpan } from '@/planning/snapping';
 import { PLAN_TAG } from '@/stores/sync/sharing';
 import type { FakeDrive } from '@/test/fakes/drive';
 import type { Device } from '@/types/device.types';

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { useRuntime } from '@/hooks/useApp';
-import { partsOf } from '@/planning/days';
+import { partsOf } from '@/planning/dates/days';
 import type { Day, Span } from '@/types/calendar.types';
 import { spanText } from '@/utils/dateText';
 

@@ -1,7 +1,7 @@
 import { FEATURES, TIERS, type Feature } from '@/constants/features';
 import { FREE_LIMITS, PLAN_LIMITS } from '@/constants/limits';
-import { ALLOWED_DAYS } from '@/planning/days';
-import { summarize } from '@/planning/summary';
+import { ALLOWED_DAYS } from '@/planning/dates/days';
+import { summarize } from '@/planning/progress/summary';
 import type { Tier } from '@/types/billing.types';
 import type { Change, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';

@@ -1,10 +1,10 @@
 import { countChanges, diffProjects } from '@/planning/changes';
-import { holdBack } from '@/planning/holdingBack';
-import { LOOP_MESSAGE, hasLoop } from '@/planning/loops';
+import { holdBack } from '@/planning/dependencies/holdingBack';
+import { LOOP_MESSAGE, hasLoop } from '@/planning/dependencies/loops';
+import { settle } from '@/planning/dependencies/settle';
+import { stampChanges } from '@/planning/merge/stamping';
+import { nextEditTime } from '@/planning/merge/stamps';
 import { PlanError } from '@/planning/planError';
-import { settle } from '@/planning/settle';
-import { stampChanges } from '@/planning/stamping';
-import { nextEditTime } from '@/planning/stamps';
 import type { Edit, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 

@@ -1,12 +1,12 @@
 import { applyEdit } from '@/planning/applyEdit';
-import { addWorkingDays, taskCalendar } from '@/planning/calendar';
-import { overallSpan } from '@/planning/days';
+import { addWorkingDays, taskCalendar } from '@/planning/dates/calendar';
+import { overallSpan } from '@/planning/dates/days';
+import { dragSpan, type Grip } from '@/planning/dates/snapping';
 import { shiftBetween, shiftTasksBy } from '@/planning/edits/shift';
 import { updateTask } from '@/planning/edits/tasks';
 import type { Target } from '@/planning/geometry/hitTest';
-import { tasksIn } from '@/planning/outline';
-import { dragSpan, type Grip } from '@/planning/snapping';
-import { summarize } from '@/planning/summary';
+import { tasksIn } from '@/planning/outline/outline';
+import { summarize } from '@/planning/progress/summary';
 import type { Span } from '@/types/calendar.types';
 import type { Edit, EditTools } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';

@@ -1,5 +1,5 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
-import { orderAt } from '@/planning/ordering';
+import { orderAt } from '@/planning/outline/ordering';
 import type { Span, Weekday } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type {
@@ -113,7 +113,7 @@ export function movedTask(task: Task, { start, end }: Span, pushedAt = task.push
   return { ...task, start, end, pushedAt };
 }
 
-export function blankLink(
+export function blankDependency(
   id: string,
   fromTaskId: string,
   toTaskId: string,

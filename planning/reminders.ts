@@ -1,4 +1,4 @@
-import { localDay, localMoment } from '@/planning/days';
+import { localDay, localMoment } from '@/planning/dates/days';
 import { byId } from '@/planning/records';
 import type { Day, Span } from '@/types/calendar.types';
 import type { ReminderNotification } from '@/types/notifications.types';

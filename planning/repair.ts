@@ -1,6 +1,8 @@
 import { diffProjects, replaceRecords } from '@/planning/changes';
-import { withoutRepeatsOrLoops } from '@/planning/loops';
-import { withoutPhaseLoops } from '@/planning/phaseLoops';
+import { withoutRepeatsOrLoops } from '@/planning/dependencies/loops';
+import { NOBODY, lastEditTime } from '@/planning/merge/stamps';
+import { withoutPhaseLoops } from '@/planning/outline/phaseLoops';
+import { withContentsInPlace } from '@/planning/outline/removedPhases';
 import {
   RECORD_KINDS,
   hasItsTasks,
@@ -8,8 +10,6 @@ import {
   withRecords,
   withoutOrphans,
 } from '@/planning/records';
-import { withContentsInPlace } from '@/planning/removedPhases';
-import { NOBODY, lastEditTime } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
 import type { Stamped, Tombstone } from '@/types/records.types';
 

@@ -8,11 +8,11 @@ import { z } from 'zod';
 import { decodeText } from '@/formats/import/decodeText';
 import { parsePlan } from '@/formats/import/parsePlan';
 import { previewPlan } from '@/formats/import/previewPlan';
-import { schedulingCalendar } from '@/planning/calendar';
-import { dayFromIso, isoFromDay, localDay } from '@/planning/days';
+import { schedulingCalendar } from '@/planning/dates/calendar';
+import { dayFromIso, isoFromDay, localDay } from '@/planning/dates/days';
+import { slackByTask } from '@/planning/dependencies/slack';
 import { PlanError } from '@/planning/planError';
 import { byId } from '@/planning/records';
-import { slackByTask } from '@/planning/slack';
 
 const USAGE =
   'Usage: npm run -s read-plan -- FILE [--start YYYY-MM-DD] [--order dayFirst|monthFirst|yearFirst] [--move]';

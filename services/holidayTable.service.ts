@@ -1,4 +1,4 @@
-import { dayOf } from '@/planning/days';
+import { dayOf } from '@/planning/dates/days';
 import type { Day } from '@/types/calendar.types';
 import type { HolidayRow } from '@/types/holidays.types';
 

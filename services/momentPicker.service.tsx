@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { ALLOWED_DAYS, localMoment } from '@/planning/days';
+import { ALLOWED_DAYS, localMoment } from '@/planning/dates/days';
 import type { MomentPickerProps } from '@/types/device.types';
 
 const allowedRange = () => ({

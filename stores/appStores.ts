@@ -5,7 +5,7 @@ import { calendarOf, createHolidaysStore } from '@/stores/holidays.store';
 import { clearUnusedImages } from '@/stores/imageCleanup';
 import { createMessagesStore } from '@/stores/messages.store';
 import { createProjectStores } from '@/stores/projectStores';
-import type { ProjectsNeeds } from '@/stores/projects.store';
+import type { ProjectsOptions } from '@/stores/projects.store';
 import { createRemindersStore } from '@/stores/reminders.store';
 import { createSyncStore } from '@/stores/sync/sync.store';
 import { createTodayStore } from '@/stores/today.store';
@@ -18,7 +18,7 @@ import { afterPaint } from '@/utils/afterPaint';
 export type Stores = ReturnType<typeof createStores>;
 
 /** All the state of one running app. Nothing is shared between two, so a test can run two devices. */
-export function createStores(services: Services, refuseAlso?: ProjectsNeeds['refuseAlso']) {
+export function createStores(services: Services, refuseAlso?: ProjectsOptions['refuseAlso']) {
   const { device, keyValue, notifier, drive, imageFiles } = services;
   const entitlement = createEntitlementStore(services.billing, keyValue);
   const holidays = createHolidaysStore({ source: services.holidays, keyValue, device });
@@ -29,7 +29,7 @@ export function createStores(services: Services, refuseAlso?: ProjectsNeeds['ref
   const projectStores = createProjectStores({
     device,
     keyValue,
-    giveWay: afterPaint,
+    pauseForDrawing: afterPaint,
     refuseAlso,
     ...rules,
   });

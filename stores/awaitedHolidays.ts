@@ -1,4 +1,4 @@
-import { withAwaitedHolidays } from '@/planning/lateHolidays';
+import { withAwaitedHolidays } from '@/planning/dates/lateHolidays';
 import { missingYears, type HolidaysStore } from '@/stores/holidays.store';
 import type { ProjectsStore } from '@/stores/projects.store';
 

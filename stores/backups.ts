@@ -1,15 +1,15 @@
 import { writeBackup } from '@/formats/backup/write';
 import { refuseProject, type Refusal } from '@/planning/allowance';
-import { copyProject } from '@/planning/copyProject';
+import { copyProject } from '@/planning/creating/copyProject';
 import { PlanError } from '@/planning/planError';
 import type { ProjectStorage } from '@/services/projectStorage.service';
 import type { LoadingStore } from '@/stores/loading.store';
-import type { ProjectsNeeds, ProjectsStore } from '@/stores/projects.store';
+import type { ProjectsOptions, ProjectsStore } from '@/stores/projects.store';
 import type { ImageFiles } from '@/types/photos.types';
 import type { Project } from '@/types/project.types';
 import type { Backup, ReportProgress } from '@/types/storage.types';
 
-interface BackupNeeds extends Pick<ProjectsNeeds, 'device' | 'currentTier'> {
+interface BackupOptions extends Pick<ProjectsOptions, 'device' | 'currentTier'> {
   storage: ProjectStorage;
   projects: ProjectsStore;
   loading: LoadingStore;
@@ -17,8 +17,8 @@ interface BackupNeeds extends Pick<ProjectsNeeds, 'device' | 'currentTier'> {
 }
 
 /** Carries projects and their images between this device and a backup. */
-export function createBackups(needs: BackupNeeds) {
-  const { storage, projects, loading, imageFiles, device, currentTier } = needs;
+export function createBackups(options: BackupOptions) {
+  const { storage, projects, loading, imageFiles, device, currentTier } = options;
 
   async function make(projectIds: string[], report: ReportProgress): Promise<Uint8Array> {
     const chosen: Project[] = [];

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { MS_PER_DAY } from '@/constants/time';
-import { schedulingCalendar } from '@/planning/calendar';
-import { localDay, partsOf } from '@/planning/days';
-import { summarize } from '@/planning/summary';
+import { schedulingCalendar } from '@/planning/dates/calendar';
+import { localDay, partsOf } from '@/planning/dates/days';
+import { summarize } from '@/planning/progress/summary';
 import { readCached, writeCached } from '@/services/cache.service';
 import { coveredYears, defaultRegion } from '@/services/holidayCountries.service';
 import type { Day, Holiday, WorkCalendar } from '@/types/calendar.types';
@@ -31,7 +31,7 @@ const cachedYearSchema = z.object({
   ),
 });
 
-interface HolidaysNeeds {
+interface HolidaysOptions {
   source: HolidaySource;
   keyValue: KeyValueStore;
   device: Pick<Device, 'now' | 'watchForeground'>;
@@ -61,7 +61,7 @@ function yearsIn({ first, last }: YearRange): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
-export function createHolidaysStore({ source, keyValue, device }: HolidaysNeeds) {
+export function createHolidaysStore({ source, keyValue, device }: HolidaysOptions) {
   const loads = new Map<string, Promise<void>>();
   const keyOf = (country: string, year: number) => `holidays:${country}:${year}`;
   let retrying: Promise<unknown> | null = null;

@@ -6,7 +6,7 @@ import type { RecentlyDeletedStore } from '@/stores/recentlyDeleted.store';
 import type { ImageFiles } from '@/types/photos.types';
 import { logError } from '@/utils/log';
 
-interface CleanupNeeds {
+interface CleanupOptions {
   imageFiles: ImageFiles;
   projects: ProjectsStore;
   recentlyDeleted: RecentlyDeletedStore;
@@ -14,7 +14,7 @@ interface CleanupNeeds {
   storage: ProjectStorage;
 }
 
-function fileNamesInMemory({ projects, recentlyDeleted }: CleanupNeeds): string[] {
+function fileNamesInMemory({ projects, recentlyDeleted }: CleanupOptions): string[] {
   const { loaded, histories } = projects.getState();
   const deleted = recentlyDeleted.getState().deleted.flatMap(({ project }) => project ?? []);
   const undoable = Object.values(histories)
@@ -28,8 +28,8 @@ function fileNamesInMemory({ projects, recentlyDeleted }: CleanupNeeds): string[
  * Deletes the image files that nothing refers to. Call it at launch: it notes which files exist
  * before it waits for the projects, so a photo picked meanwhile for an unsaved task is safe.
  */
-export async function clearUnusedImages(needs: CleanupNeeds) {
-  const { imageFiles, loading, storage } = needs;
+export async function clearUnusedImages(options: CleanupOptions) {
+  const { imageFiles, loading, storage } = options;
   try {
     const foundAtLaunch = imageFiles.list();
     if (foundAtLaunch.length === 0) return;
@@ -37,7 +37,7 @@ export async function clearUnusedImages(needs: CleanupNeeds) {
     const { stage, unreadable } = loading.getState();
     if (stage !== 'complete' || unreadable.length > 0) return;
 
-    const inUse = new Set([...(await storage.neededImages()), ...fileNamesInMemory(needs)]);
+    const inUse = new Set([...(await storage.neededImages()), ...fileNamesInMemory(options)]);
     for (const fileName of foundAtLaunch) if (!inUse.has(fileName)) imageFiles.remove(fileName);
   } catch (error) {
     // Only space is lost, and the next launch tries again.

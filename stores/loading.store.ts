@@ -7,13 +7,13 @@ import type { Project } from '@/types/project.types';
 import type { UnreadableProject } from '@/types/storage.types';
 import { logError } from '@/utils/log';
 
-interface LoadingNeeds {
+interface LoadingOptions {
   storage: ProjectStorage;
   projects: ProjectsStore;
   recentlyDeleted: RecentlyDeletedStore;
   readDeviceId(): Promise<string>;
   /** Awaited before each project that is read in the background, so that the screen stays live. */
-  giveWay?(): Promise<void>;
+  pauseForDrawing?(): Promise<void>;
 }
 
 export interface LoadingState {
@@ -30,8 +30,8 @@ export interface LoadingState {
 export type LoadingStore = ReturnType<typeof createLoadingStore>;
 
 /** Fills the projects store from storage: first the summaries, then each project in full. */
-export function createLoadingStore(needs: LoadingNeeds) {
-  const { storage, projects, recentlyDeleted, readDeviceId, giveWay } = needs;
+export function createLoadingStore(options: LoadingOptions) {
+  const { storage, projects, recentlyDeleted, readDeviceId, pauseForDrawing } = options;
   const underWay = new Map<string, Promise<Project | null>>();
 
   return createStore<LoadingState>((set, get) => {
@@ -91,7 +91,7 @@ export function createLoadingStore(needs: LoadingNeeds) {
       async loadRest() {
         if (get().stage !== 'listed') return;
         for (const { id } of projects.getState().summaries) {
-          await giveWay?.();
+          await pauseForDrawing?.();
           await get().loadProject(id);
         }
         set({ stage: 'complete' });

@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { refuseEdit, refuseProject, type Refusal } from '@/planning/allowance';
 import { applyEdit } from '@/planning/applyEdit';
+import { PlanError } from '@/planning/planError';
+import { summarize } from '@/planning/progress/summary';
 import {
   NO_HISTORY,
   afterMerge,
@@ -9,11 +11,9 @@ import {
   stepOf,
   withStep,
   type History,
-} from '@/planning/history';
-import { PlanError } from '@/planning/planError';
-import { refuseRestoring } from '@/planning/restoring';
-import { revert } from '@/planning/revert';
-import { summarize } from '@/planning/summary';
+} from '@/planning/undo/history';
+import { refuseRestoring } from '@/planning/undo/restoring';
+import { revert } from '@/planning/undo/revert';
 import type { Tier } from '@/types/billing.types';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Device } from '@/types/device.types';
@@ -21,7 +21,7 @@ import type { Edit, EditOutcome } from '@/types/edit.types';
 import type { Project, ProjectSummary } from '@/types/project.types';
 import type { ProjectSettings } from '@/types/records.types';
 
-export interface ProjectsNeeds {
+export interface ProjectsOptions {
   device: Pick<Device, 'now' | 'newId'>;
   currentTier(): Tier;
   calendarFor(settings: ProjectSettings): WorkCalendar;
@@ -72,7 +72,7 @@ export function createProjectsStore({
   currentTier,
   calendarFor,
   refuseAlso,
-}: ProjectsNeeds) {
+}: ProjectsOptions) {
   return createStore<ProjectsState>((set, get) => {
     const mergeListeners: MergeListener[] = [];
     const historyOf = (projectId: string) => get().histories[projectId] ?? NO_HISTORY;

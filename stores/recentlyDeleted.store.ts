@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { KEPT_DAYS } from '@/constants/limits';
 import type { Refusal } from '@/planning/allowance';
-import { localDay } from '@/planning/days';
-import { summarize } from '@/planning/summary';
+import { localDay } from '@/planning/dates/days';
+import { summarize } from '@/planning/progress/summary';
 import type { ProjectStorage } from '@/services/projectStorage.service';
 import type { ProjectsStore } from '@/stores/projects.store';
 import type { Day } from '@/types/calendar.types';
@@ -11,7 +11,7 @@ import type { Device } from '@/types/device.types';
 import type { DeletedProject } from '@/types/storage.types';
 import { logError } from '@/utils/log';
 
-interface RecentlyDeletedNeeds {
+interface RecentlyDeletedOptions {
   storage: ProjectStorage;
   projects: ProjectsStore;
   device: Pick<Device, 'now' | 'watchForeground'>;
@@ -37,7 +37,7 @@ export function findDeleted({ deleted }: RecentlyDeletedState, projectId: string
   return deleted.find(({ summary }) => summary.id === projectId);
 }
 
-export function createRecentlyDeletedStore({ storage, projects, device }: RecentlyDeletedNeeds) {
+export function createRecentlyDeletedStore({ storage, projects, device }: RecentlyDeletedOptions) {
   return createStore<RecentlyDeletedState>((set, get) => {
     // Joining a shared project again brings it back, just as restoring it does.
     projects.subscribe(({ loaded }) => {

@@ -15,7 +15,7 @@ import { logError } from '@/utils/log';
 /** An edit is painted before any of this work, and a burst of edits shares one pass. */
 const RECONCILE_DELAY_MS = 200;
 
-interface RemindersNeeds {
+interface RemindersOptions {
   notifier: Notifier;
   projects: ProjectsStore;
   loading: LoadingStore;
@@ -42,7 +42,7 @@ function leaveForNextPass(error: unknown) {
   logError('reminders', error);
 }
 
-export function createRemindersStore({ notifier, projects, loading, device }: RemindersNeeds) {
+export function createRemindersStore({ notifier, projects, loading, device }: RemindersOptions) {
   let held: Map<string, PendingNotification> | undefined;
   let passes = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;

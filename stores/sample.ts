@@ -1,6 +1,6 @@
 import { SAMPLE_ID } from '@/constants/samplePlan';
+import { SAMPLE_LIMIT_MESSAGE, refuseAdding, sampleAround } from '@/planning/creating/sample';
 import { PlanError } from '@/planning/planError';
-import { SAMPLE_LIMIT_MESSAGE, refuseAdding, sampleAround } from '@/planning/sample';
 import { createStores, type Stores } from '@/stores/appStores';
 import type { Services } from '@/types/services.types';
 import type { KeyValueStore } from '@/types/storage.types';

@@ -14,7 +14,7 @@ import { logError } from '@/utils/log';
 const SAVE_DELAY_MS = 150;
 const RETRY_DELAY_MS = 5000;
 
-interface SavingNeeds {
+interface SavingOptions {
   storage: ProjectStorage;
   projects: ProjectsStore;
   recentlyDeleted: RecentlyDeletedStore;
@@ -29,7 +29,7 @@ interface SavingState {
   watch(): () => void;
 }
 
-export function createSavingStore({ storage, projects, recentlyDeleted, device }: SavingNeeds) {
+export function createSavingStore({ storage, projects, recentlyDeleted, device }: SavingOptions) {
   const waiting = new Set<string>();
   let writes = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;

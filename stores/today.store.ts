@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { localDay, localMoment } from '@/planning/days';
+import { localDay, localMoment } from '@/planning/dates/days';
 import type { Day } from '@/types/calendar.types';
 import type { Device } from '@/types/device.types';
 

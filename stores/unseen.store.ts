@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { unseenChangesSchema } from '@/formats/stored/localValues';
-import { NOTHING_UNSEEN, withMerge } from '@/planning/unseenChanges';
+import { NOTHING_UNSEEN, withMerge } from '@/planning/comparing/unseenChanges';
 import type { ProjectStorage } from '@/services/projectStorage.service';
 import type { ProjectsStore } from '@/stores/projects.store';
 import type { UnseenChanges } from '@/types/sharing.types';

@@ -5,8 +5,8 @@ import { expo } from '@/app.json';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
+import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useServices } from '@/hooks/useApp';
-import { useAttempt } from '@/hooks/useAttempt';
 import { recentErrors } from '@/utils/log';
 
 export function CrashScreen({ onLeave }: { onLeave(): void }) {

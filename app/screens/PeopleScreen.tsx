@@ -13,15 +13,15 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { fill } from '@/components/ui/Line';
 import { Working } from '@/components/ui/Working';
 import { SPACE } from '@/constants/theme';
+import { useActivePeople } from '@/hooks/people/usePeople';
 import { useSchedules } from '@/hooks/people/useSchedules';
 import { useTimeline } from '@/hooks/people/useTimeline';
 import { useStores } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
-import { useActivePeople } from '@/hooks/usePeople';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { overallSpan, startOfWeek } from '@/planning/days';
+import { overallSpan, startOfWeek } from '@/planning/dates/days';
 import { busyFirst, type Schedule } from '@/planning/people/jobs';
-import { summarize } from '@/planning/summary';
+import { summarize } from '@/planning/progress/summary';
 import { countText } from '@/utils/countText';
 
 export function PeopleScreen() {

@@ -8,9 +8,9 @@ import { ProjectPane } from '@/components/project/ProjectPane';
 import { WithProject } from '@/components/project/WithProject';
 import { SAMPLE_ID } from '@/constants/samplePlan';
 import { SIZE } from '@/constants/theme';
+import { useSummaries } from '@/hooks/project/useProject';
+import { useIncoming } from '@/hooks/sharing/useIncoming';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useIncoming } from '@/hooks/useIncoming';
-import { useSummaries } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 

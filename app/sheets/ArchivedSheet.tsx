@@ -1,7 +1,7 @@
 import { Sheet } from '@/components/layout/Sheet';
 import { ProjectCard } from '@/components/project/ProjectCard';
 import { Gone } from '@/components/project/WithProject';
-import { useSummaries } from '@/hooks/useProject';
+import { useSummaries } from '@/hooks/project/useProject';
 
 export function ArchivedSheet() {
   const archived = useSummaries().filter(({ isArchived }) => isArchived);

@@ -8,12 +8,12 @@ import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useAttempt } from '@/hooks/feedback/useAttempt';
+import { useProgress } from '@/hooks/feedback/useProgress';
 import { useServices, useStores } from '@/hooks/useApp';
 import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useToday } from '@/hooks/useDateText';
-import { useProgress } from '@/hooks/useProgress';
-import { isoFromDay } from '@/planning/days';
+import { isoFromDay } from '@/planning/dates/days';
 
 const FAILURE = 'Check that there is free space, or try another place.';
 

@@ -1,8 +1,8 @@
 import { Sheet } from '@/components/layout/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
+import { useAnswer } from '@/hooks/feedback/useAsk';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useAnswer } from '@/hooks/useAsk';
 import { useDateText } from '@/hooks/useDateText';
 import { countText, shiftText } from '@/utils/countText';
 

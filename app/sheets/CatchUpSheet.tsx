@@ -9,11 +9,11 @@ import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import { NoticeDock } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useCatchUp } from '@/hooks/tasks/useCatchUp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useCatchUp } from '@/hooks/useCatchUp';
 import { useDateText } from '@/hooks/useDateText';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { describeCatchUp } from '@/planning/describeCatchUp';
+import { describeCatchUp } from '@/planning/progress/describeCatchUp';
 import { byId } from '@/planning/records';
 
 export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {

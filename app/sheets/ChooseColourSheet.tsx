@@ -1,7 +1,7 @@
 import { Sheet } from '@/components/layout/Sheet';
 import { ColourChoice } from '@/components/ui/ColourChoice';
+import { useAnswer } from '@/hooks/feedback/useAsk';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useAnswer } from '@/hooks/useAsk';
 
 export function ChooseColourSheet({ route }: ScreenProps<'ChooseColour'>) {
   const answer = useAnswer<'ChooseColour'>();

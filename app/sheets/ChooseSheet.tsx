@@ -6,8 +6,8 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { NoMatches, SearchField } from '@/components/ui/SearchField';
 import type { Answers } from '@/constants/routes';
+import { useAnswer } from '@/hooks/feedback/useAsk';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useAnswer } from '@/hooks/useAsk';
 import { foldText, matcherFor } from '@/utils/searchText';
 
 const MOST_WITHOUT_SEARCH = 10;

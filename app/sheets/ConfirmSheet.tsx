@@ -2,8 +2,8 @@ import { Sheet } from '@/components/layout/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { Pair } from '@/components/ui/Pair';
+import { useAnswer } from '@/hooks/feedback/useAsk';
 import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useAnswer } from '@/hooks/useAsk';
 
 export function ConfirmSheet({ route }: ScreenProps<'Confirm'>) {
   const { title, detail, action, cancel = 'Cancel' } = route.params;

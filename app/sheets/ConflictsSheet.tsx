@@ -4,9 +4,9 @@ import { ListSheet } from '@/components/layout/ListSheet';
 import { Gone } from '@/components/project/WithProject';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { fill } from '@/components/ui/Line';
-import { useAsk } from '@/hooks/useAsk';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
+import { useAsk } from '@/hooks/feedback/useAsk';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
 import { dismissConflicts } from '@/planning/edits/conflicts';
 
 const QUESTION = {

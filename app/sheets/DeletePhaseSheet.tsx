@@ -2,11 +2,11 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Gone } from '@/components/project/WithProject';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
 import { useClose, useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
 import { deleteRows, removePhase } from '@/planning/edits/phases';
-import { contentsOf, isTask, itemsText } from '@/planning/outline';
+import { contentsOf, isTask, itemsText } from '@/planning/outline/outline';
 import { byId } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 

@@ -4,8 +4,8 @@ import { SyncNotice } from '@/components/drive/SyncNotice';
 import { Sheet } from '@/components/layout/Sheet';
 import { Gone } from '@/components/project/WithProject';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { useProject } from '@/hooks/useProject';
-import { useStopSharing } from '@/hooks/useStopSharing';
+import { useProject } from '@/hooks/project/useProject';
+import { useStopSharing } from '@/hooks/sharing/useStopSharing';
 
 export function DriveSheet() {
   const project = useProject();

@@ -8,15 +8,15 @@ import { fill } from '@/components/ui/Line';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { useCalendar } from '@/hooks/project/useCalendar';
+import { useProject } from '@/hooks/project/useProject';
+import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useStores } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { useProject } from '@/hooks/useProject';
-import { useProjectActions } from '@/hooks/useProjectActions';
-import { overallSpan } from '@/planning/days';
-import { freshStart } from '@/planning/freshStart';
-import { placedWithoutHolidays } from '@/planning/lateHolidays';
+import { freshStart } from '@/planning/creating/freshStart';
+import { overallSpan } from '@/planning/dates/days';
+import { placedWithoutHolidays } from '@/planning/dates/lateHolidays';
 import { missingYears } from '@/stores/holidays.store';
 
 export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProject'>) {

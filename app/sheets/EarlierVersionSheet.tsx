@@ -2,11 +2,11 @@ import { SheetFrame } from '@/components/layout/SheetFrame';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Working } from '@/components/ui/Working';
 import { VersionReview } from '@/components/versions/VersionReview';
+import { useLoaded } from '@/hooks/project/useLoaded';
 import { useStores } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
-import { useLoaded } from '@/hooks/useLoaded';
-import { localDay } from '@/planning/days';
+import { localDay } from '@/planning/dates/days';
 
 export function EarlierVersionSheet({ route }: ScreenProps<'EarlierVersion'>) {
   const { projectId, editedAt } = route.params;

@@ -4,11 +4,11 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Working } from '@/components/ui/Working';
 import { KEPT_DAYS } from '@/constants/limits';
+import { useLoaded } from '@/hooks/project/useLoaded';
 import { useStores } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
-import { useLoaded } from '@/hooks/useLoaded';
-import { clockTime, localDay } from '@/planning/days';
+import { clockTime, localDay } from '@/planning/dates/days';
 import type { EarlierVersion } from '@/types/storage.types';
 import { countText } from '@/utils/countText';
 

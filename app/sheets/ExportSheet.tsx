@@ -2,7 +2,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { PdfRows, SaveRow } from '@/components/share/SendRows';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
-import { useSending } from '@/hooks/useSending';
+import { useSending } from '@/hooks/sharing/useSending';
 
 export function ExportSheet() {
   const { sendFile } = useSending();

@@ -6,8 +6,8 @@ import { Sheet } from '@/components/layout/Sheet';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Working } from '@/components/ui/Working';
 import { FILE_REFUSAL, LINK_REFUSAL, isMeantAsLink } from '@/formats/received';
+import { useReceived } from '@/hooks/sharing/useReceived';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useReceived } from '@/hooks/useReceived';
 
 export function ImportPreviewSheet({ route: { params } }: ScreenProps<'ImportPreview'>) {
   const { received, problem, percent } = useReceived(params);

@@ -10,11 +10,11 @@ import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { FILE_REFUSAL } from '@/formats/received';
+import { useAttempt } from '@/hooks/feedback/useAttempt';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useOpenText } from '@/hooks/sharing/useIncoming';
 import { useServices } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useOpenText } from '@/hooks/useIncoming';
 import { logError } from '@/utils/log';
 
 export function ImportSheet({ navigation }: ScreenProps<'Import'>) {

@@ -10,8 +10,8 @@ import { Notice } from '@/components/ui/Notice';
 import { TierTag } from '@/components/ui/TierTag';
 import { readJoinLink } from '@/formats/drive/joinLink';
 import { LINK_REFUSAL } from '@/formats/received';
+import { useJoin } from '@/hooks/sharing/useSync';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useJoin } from '@/hooks/useSync';
 import { logError } from '@/utils/log';
 
 function filesNamedIn(text: string) {

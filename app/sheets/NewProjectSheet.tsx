@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { ProjectNameForm } from '@/components/project/ProjectNameForm';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useOpenProject, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useProjectActions } from '@/hooks/useProjectActions';
 
 export function NewProjectSheet({ navigation }: ScreenProps<'NewProject'>) {
   const { blank, add } = useProjectActions();

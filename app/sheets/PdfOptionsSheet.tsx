@@ -11,11 +11,11 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { PrintChoices } from '@/formats/pdf/options';
 import { layOutPages } from '@/formats/pdf/write';
+import { useProject } from '@/hooks/project/useProject';
+import { usePrintOptions } from '@/hooks/sharing/usePrintOptions';
+import { useSending } from '@/hooks/sharing/useSending';
 import { useToday } from '@/hooks/useDateText';
-import { usePrintOptions } from '@/hooks/usePrintOptions';
-import { useProject } from '@/hooks/useProject';
-import { useSending } from '@/hooks/useSending';
-import { periodOf } from '@/planning/excerpt';
+import { periodOf } from '@/planning/outline/excerpt';
 import { peopleOn } from '@/planning/people/names';
 import { numberText } from '@/utils/countText';
 

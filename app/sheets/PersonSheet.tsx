@@ -8,12 +8,12 @@ import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import { SPACE } from '@/constants/theme';
 import { useSchedules, useWorkload } from '@/hooks/people/useSchedules';
+import { useTaskStates } from '@/hooks/tasks/useTaskStates';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
-import { useTaskStates } from '@/hooks/useTaskStates';
-import type { AgendaEntry } from '@/planning/agenda';
-import { overlaps } from '@/planning/days';
+import { overlaps } from '@/planning/dates/days';
 import { describeClash, describeFreeTime, type Clash } from '@/planning/people/workload';
+import type { AgendaEntry } from '@/planning/progress/agenda';
 
 /** One person's lane in words: every unfinished task by date, with its clashes. */
 export function PersonSheet({ route, navigation }: ScreenProps<'Person'>) {

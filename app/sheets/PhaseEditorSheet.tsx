@@ -7,15 +7,21 @@ import { fill } from '@/components/ui/Line';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { TextField } from '@/components/ui/TextField';
 import { TEXT_LIMITS } from '@/constants/limits';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
 import { addPhase, savePhase } from '@/planning/edits/phases';
+import { havingSeen } from '@/planning/merge/stamping';
 import { nameProblem } from '@/planning/names';
-import { outermostOf, pathText, tasksIn, tasksInOrder, type OutlineItem } from '@/planning/outline';
+import {
+  outermostOf,
+  pathText,
+  tasksIn,
+  tasksInOrder,
+  type OutlineItem,
+} from '@/planning/outline/outline';
 import { byId } from '@/planning/records';
-import { havingSeen } from '@/planning/stamping';
 
 export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
   const { phaseId, parentId, memberIds: givenIds } = route.params;

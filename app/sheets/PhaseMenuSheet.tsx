@@ -4,13 +4,13 @@ import { Gone } from '@/components/project/WithProject';
 import { SelectRow } from '@/components/selection/SelectRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
-import { useRowActions } from '@/hooks/useRowActions';
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { stepPhase } from '@/planning/edits/reorder';
-import { childrenOf, pathText, phaseOf } from '@/planning/outline';
+import { childrenOf, pathText, phaseOf } from '@/planning/outline/outline';
 import { byId } from '@/planning/records';
 
 export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) {

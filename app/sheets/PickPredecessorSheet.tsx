@@ -4,15 +4,15 @@ import { ListSheet } from '@/components/layout/ListSheet';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { NoMatches, SearchField } from '@/components/ui/SearchField';
+import { useAnswer } from '@/hooks/feedback/useAsk';
+import { useSay } from '@/hooks/feedback/useSay';
+import { useProject } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useAnswer } from '@/hooks/useAsk';
 import { useDateText } from '@/hooks/useDateText';
-import { useProject } from '@/hooks/useProject';
-import { useSay } from '@/hooks/useSay';
-import { likelyPredecessors, matchingTasks } from '@/planning/find';
-import { downstreamIds } from '@/planning/graph';
-import { LOOP_MESSAGE } from '@/planning/loops';
-import { pathText, tasksInOrder } from '@/planning/outline';
+import { downstreamIds } from '@/planning/dependencies/graph';
+import { LOOP_MESSAGE } from '@/planning/dependencies/loops';
+import { likelyPredecessors, matchingTasks } from '@/planning/outline/find';
+import { pathText, tasksInOrder } from '@/planning/outline/outline';
 
 export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) {
   const { taskId, linkedIds } = route.params;

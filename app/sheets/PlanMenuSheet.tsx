@@ -2,11 +2,11 @@ import { Sheet } from '@/components/layout/Sheet';
 import { SelectRow } from '@/components/selection/SelectRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
 import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
-import { removeBaseline, saveBaseline } from '@/planning/baseline';
+import { removeBaseline, saveBaseline } from '@/planning/progress/baseline';
 
 export function PlanMenuSheet({ route, navigation }: ScreenProps<'PlanMenu'>) {
   const project = useProject();

@@ -2,10 +2,10 @@ import { Sheet } from '@/components/layout/Sheet';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import type { Routes } from '@/constants/routes';
+import { useArchiving } from '@/hooks/project/useArchiving';
+import { useProject } from '@/hooks/project/useProject';
+import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useArchiving } from '@/hooks/useArchiving';
-import { useProject } from '@/hooks/useProject';
-import { useProjectActions } from '@/hooks/useProjectActions';
 
 export function ProjectMenuSheet({ route, navigation }: ScreenProps<'ProjectMenu'>) {
   const project = useProject();

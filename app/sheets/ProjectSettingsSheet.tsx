@@ -7,8 +7,8 @@ import { WorkWeekSection } from '@/components/settings/WorkWeekSection';
 import { ColourChoice } from '@/components/ui/ColourChoice';
 import { PillToggle } from '@/components/ui/PillToggle';
 import { Section } from '@/components/ui/Section';
-import { useProject } from '@/hooks/useProject';
-import { useSettings } from '@/hooks/useSettings';
+import { useProject } from '@/hooks/project/useProject';
+import { useSettings } from '@/hooks/project/useSettings';
 
 const WEEK_STARTS = [
   { value: 1, label: 'Monday' },

@@ -6,10 +6,10 @@ import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import { TextField } from '@/components/ui/TextField';
 import { TEXT_LIMITS } from '@/constants/limits';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useKnownPeople } from '@/hooks/people/usePeople';
 import { useRenamePerson } from '@/hooks/people/useRenamePerson';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useKnownPeople } from '@/hooks/usePeople';
 import { nameProblem } from '@/planning/names';
 import { isSamePerson, tidyName } from '@/planning/people/names';
 

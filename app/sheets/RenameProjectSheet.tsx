@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { ProjectNameForm } from '@/components/project/ProjectNameForm';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
 import { updateSettings } from '@/planning/edits/settings';
-import { havingSeen } from '@/planning/stamping';
+import { havingSeen } from '@/planning/merge/stamping';
 
 export function RenameProjectSheet() {
   const [opened] = useState(useProject());

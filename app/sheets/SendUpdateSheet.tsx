@@ -11,10 +11,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Working } from '@/components/ui/Working';
-import { useSentUpdates } from '@/hooks/updates/useSentUpdates';
-import { useUpdate } from '@/hooks/updates/useUpdate';
-import { useProject } from '@/hooks/useProject';
-import { useGate, useHasFeature } from '@/hooks/useTier';
+import { useProject } from '@/hooks/project/useProject';
+import { useSentUpdates } from '@/hooks/sharing/useSentUpdates';
+import { useUpdate } from '@/hooks/sharing/useUpdate';
+import { useGate, useHasFeature } from '@/hooks/tiers/useTier';
 import { alphabetical, distinctPeople, includesPerson, peopleOn } from '@/planning/people/names';
 
 export function SendUpdateSheet() {

@@ -4,9 +4,9 @@ import { LinkRow, PdfRows, SaveRow } from '@/components/share/SendRows';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { useProject } from '@/hooks/project/useProject';
+import { useSending } from '@/hooks/sharing/useSending';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useProject } from '@/hooks/useProject';
-import { useSending } from '@/hooks/useSending';
 
 export function ShareSheet() {
   const navigation = useAppNavigation();

@@ -13,13 +13,14 @@ import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { PLAN_LIMITS } from '@/constants/limits';
 import { SIZE } from '@/constants/theme';
+import { useCalendar } from '@/hooks/project/useCalendar';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
 import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
-import { overallSpan } from '@/planning/days';
+import { overallSpan } from '@/planning/dates/days';
+import { forecastShift } from '@/planning/dependencies/shiftForecast';
 import {
   shiftBetween,
   shiftOfDays,
@@ -28,7 +29,6 @@ import {
   type Shift,
 } from '@/planning/edits/shift';
 import { byId } from '@/planning/records';
-import { forecastShift } from '@/planning/shiftForecast';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 import { afterPaint } from '@/utils/afterPaint';

@@ -1,6 +1,6 @@
 import { TaskForm } from '@/components/task/TaskForm';
+import { useProject } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useProject } from '@/hooks/useProject';
 
 export function TaskEditorSheet({ route }: ScreenProps<'TaskEditor'>) {
   const project = useProject();

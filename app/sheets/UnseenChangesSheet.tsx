@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { ListSheet } from '@/components/layout/ListSheet';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { DifferenceRow } from '@/components/versions/DifferenceRow';
+import { useProject } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
-import { useProject } from '@/hooks/useProject';
-import { NOTHING_UNSEEN, compareWithLastSeen } from '@/planning/unseenChanges';
+import { NOTHING_UNSEEN, compareWithLastSeen } from '@/planning/comparing/unseenChanges';
 import { countText } from '@/utils/countText';
 
 export function UnseenChangesSheet() {

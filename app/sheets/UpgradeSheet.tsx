@@ -6,9 +6,9 @@ import { Working } from '@/components/ui/Working';
 import { TierCard } from '@/components/upgrade/TierCard';
 import { FEATURES, TIERS, TIER_NAMES } from '@/constants/features';
 import { FREE_LIMITS } from '@/constants/limits';
+import { useCheckout } from '@/hooks/tiers/useCheckout';
+import { useTier } from '@/hooks/tiers/useTier';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useCheckout } from '@/hooks/useCheckout';
-import { useTier } from '@/hooks/useTier';
 import type { PaidTier } from '@/types/billing.types';
 import { countText } from '@/utils/countText';
 

@@ -6,10 +6,10 @@ import { Pair } from '@/components/ui/Pair';
 import { Panel } from '@/components/ui/Panel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { VIEW_MODES } from '@/constants/viewModes';
+import { useProject, useView } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
-import { useProject, useView } from '@/hooks/useProject';
-import { rowInPlaceOf } from '@/planning/rows';
+import { rowInPlaceOf } from '@/planning/outline/rows';
 import { viewOf, type View } from '@/stores/views.store';
 
 export function ViewMenuSheet() {

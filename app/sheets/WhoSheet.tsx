@@ -13,10 +13,10 @@ import { TextField } from '@/components/ui/TextField';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
+import { useAnswer } from '@/hooks/feedback/useAsk';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useKnownPeople } from '@/hooks/people/usePeople';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useAnswer } from '@/hooks/useAsk';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useKnownPeople } from '@/hooks/usePeople';
 import { withPeopleChange } from '@/planning/edits/people';
 import { lengthProblem } from '@/planning/names';
 import {

@@ -7,14 +7,14 @@ import { Line } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/theme';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { taskCalendar } from '@/planning/calendar';
+import { taskCalendar } from '@/planning/dates/calendar';
 import {
   answerKindsFor,
   firstAnswer,
   soonestLaterEnd,
   type Answer,
   type AnswerKind,
-} from '@/planning/catchUp';
+} from '@/planning/progress/catchUp';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';

@@ -5,8 +5,8 @@ import { Label } from '@/components/ui/Label';
 import { Line } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { useTasksBehind } from '@/hooks/tasks/useTasksBehind';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useTasksBehind } from '@/hooks/useTasksBehind';
 import { themedStyles } from '@/hooks/useTheme';
 import { countText, numberText } from '@/utils/countText';
 

@@ -6,7 +6,7 @@ import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { CORNER, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
-import type { CatchUpEffect } from '@/planning/describeCatchUp';
+import type { CatchUpEffect } from '@/planning/progress/describeCatchUp';
 
 const TONE_ICONS = { success: 'check', warning: 'clock', danger: 'fixed' } as const;
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DayPicker } from '@/components/ui/DayPicker';
+import { useFieldStyles } from '@/components/ui/fieldStyles';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
-import { useFieldStyles } from '@/components/ui/fieldStyles';
 import { useDateText } from '@/hooks/useDateText';
-import { addWorkingDays } from '@/planning/calendar';
+import { addWorkingDays } from '@/planning/dates/calendar';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 
 interface UntilFieldProps {

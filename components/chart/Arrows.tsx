@@ -2,14 +2,14 @@ import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/useTheme';
+import { gapOf, overrunDays } from '@/planning/dependencies/gaps';
+import { linkGap } from '@/planning/dependencies/slack';
 import type { Drag, DragPreview } from '@/planning/drag';
-import { gapOf, overrunDays } from '@/planning/gaps';
 import { arrowBandsAt, type ArrowBand, type ArrowTone } from '@/planning/geometry/arrowBands';
 import { arrowsInBand, bandsAcross, type Arrow } from '@/planning/geometry/arrowIndex';
 import type { Layout } from '@/planning/geometry/layout';
 import type { MountedWindow } from '@/planning/geometry/viewport';
-import type { Row } from '@/planning/rows';
-import { linkGap } from '@/planning/slack';
+import type { Row } from '@/planning/outline/rows';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Dependency, Task } from '@/types/records.types';
 

@@ -11,8 +11,8 @@ import type { DragPreview } from '@/planning/drag';
 import { barBox, middleOf } from '@/planning/geometry/bars';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import { drawnPart, slotOf, type MountedWindow } from '@/planning/geometry/viewport';
-import { isPhaseRow, type Row } from '@/planning/rows';
-import type { TaskState } from '@/planning/taskState';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import type { TaskState } from '@/planning/progress/taskState';
 import type { Span } from '@/types/calendar.types';
 import type { Task } from '@/types/records.types';
 

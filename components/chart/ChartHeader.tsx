@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import { Headings } from '@/components/chart/Headings';
 import { Label } from '@/components/ui/Label';
 import { SPACE } from '@/constants/theme';
+import { useView } from '@/hooks/project/useProject';
 import { useDateText } from '@/hooks/useDateText';
-import { useView } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
 import { xOf, type DateScale } from '@/planning/geometry/bars';
 import { periodsIn } from '@/planning/geometry/columns';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useHolidays } from '@/hooks/useCalendar';
+import { useHolidays } from '@/hooks/project/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
-import { calendarWithDaysOff } from '@/planning/calendar';
+import { calendarWithDaysOff } from '@/planning/dates/calendar';
 import { widthOf, xOf } from '@/planning/geometry/bars';
 import { daysOffIn, periodsIn, type Unit } from '@/planning/geometry/columns';
 import { headerLinesOf } from '@/planning/geometry/headings';

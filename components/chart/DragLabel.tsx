@@ -4,10 +4,10 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Label } from '@/components/ui/Label';
 import { CHART } from '@/constants/chart';
 import { CORNER, SHADOW, SPACE } from '@/constants/theme';
-import { useCalendar } from '@/hooks/useCalendar';
+import { useCalendar } from '@/hooks/project/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
-import { durationOf, taskCalendar } from '@/planning/calendar';
+import { durationOf, taskCalendar } from '@/planning/dates/calendar';
 import type { Drag, DragPreview } from '@/planning/drag';
 import type { Layout } from '@/planning/geometry/layout';
 import type { ProjectSettings } from '@/types/records.types';

@@ -12,7 +12,7 @@ import { CORNER, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import { barBox, type DateScale } from '@/planning/geometry/bars';
 import { offScreenSide, targetOf } from '@/planning/geometry/hitTest';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import { blend, shadeFor } from '@/utils/colours';
 
 interface EdgeMarkerProps {

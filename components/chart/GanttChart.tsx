@@ -8,8 +8,8 @@ import { useChartActions } from '@/hooks/chart/useChartActions';
 import { useChartGesture } from '@/hooks/chart/useChartGesture';
 import { useChartMoves } from '@/hooks/chart/useChartMoves';
 import { useViewport, type Viewport } from '@/hooks/chart/useViewport';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useProject } from '@/hooks/useProject';
+import { useCalendar } from '@/hooks/project/useCalendar';
+import { useProject } from '@/hooks/project/useProject';
 import { themedStyles } from '@/hooks/useTheme';
 
 /** Screen readers page through the rows as they adjust a slider, and through the dates by name. */

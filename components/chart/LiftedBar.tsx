@@ -14,7 +14,7 @@ import type { Drag } from '@/planning/drag';
 import { barBox } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
 import { drawnPart } from '@/planning/geometry/viewport';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
 import { shadeFor } from '@/utils/colours';
 

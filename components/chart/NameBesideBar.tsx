@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 
 import type { NameProps } from '@/components/chart/NameCell';
 import { PeopleBesideBar } from '@/components/chart/PeopleBesideBar';
-import { TaskMarks } from '@/components/chart/TaskMarks';
 import { nameAccess } from '@/components/chart/rowAccess';
+import { TaskMarks } from '@/components/chart/TaskMarks';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
 import { CHART } from '@/constants/chart';
@@ -15,7 +15,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { barBox, type DateScale } from '@/planning/geometry/bars';
 import { targetOf } from '@/planning/geometry/hitTest';
 import { nameLeft } from '@/planning/geometry/names';
-import { isPhaseRow } from '@/planning/rows';
+import { isPhaseRow } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
 
 interface NameBesideBarProps extends NameProps {

@@ -12,9 +12,9 @@ import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { targetOf } from '@/planning/geometry/hitTest';
 import type { Layout } from '@/planning/geometry/layout';
-import { indentOf } from '@/planning/indent';
-import { isPhaseRow, type Row } from '@/planning/rows';
-import type { TaskState } from '@/planning/taskState';
+import { indentOf } from '@/planning/outline/indent';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import type { TaskState } from '@/planning/progress/taskState';
 import { spanText } from '@/utils/dateText';
 
 const DATES_HEIGHT = 20;

@@ -19,9 +19,9 @@ import { NEW_ROW } from '@/planning/geometry/hitTest';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import { roomForName } from '@/planning/geometry/names';
 import { slotOf } from '@/planning/geometry/viewport';
-import { depthOf, phaseOf } from '@/planning/outline';
-import { isPhaseRow, type Row } from '@/planning/rows';
-import type { TaskState } from '@/planning/taskState';
+import { depthOf, phaseOf } from '@/planning/outline/outline';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import type { TaskState } from '@/planning/progress/taskState';
 import type { Task } from '@/types/records.types';
 
 /** The hint on the empty row is for someone's first few tasks. */

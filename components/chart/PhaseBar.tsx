@@ -1,14 +1,14 @@
 import { memo } from 'react';
 
 import { BarShape } from '@/components/chart/BarShape';
-import type { BarProps } from '@/components/chart/TaskBar';
 import { rowAccess } from '@/components/chart/rowAccess';
+import type { BarProps } from '@/components/chart/TaskBar';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
 import { barBox } from '@/planning/geometry/bars';
 import { targetOf } from '@/planning/geometry/hitTest';
-import type { PhaseRow } from '@/planning/rows';
-import { describeProgress } from '@/planning/taskState';
+import type { PhaseRow } from '@/planning/outline/rows';
+import { describeProgress } from '@/planning/progress/taskState';
 
 interface PhaseBarProps extends BarProps {
   row: PhaseRow;

@@ -5,9 +5,9 @@ import { themedStyles } from '@/hooks/useTheme';
 import { barBox } from '@/planning/geometry/bars';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import { drawnPart, type MountedWindow } from '@/planning/geometry/viewport';
-import { DEEPEST_INDENT } from '@/planning/indent';
-import { phaseOf } from '@/planning/outline';
-import { isPhaseRow, type PhaseRow, type Row } from '@/planning/rows';
+import { DEEPEST_INDENT } from '@/planning/outline/indent';
+import { phaseOf } from '@/planning/outline/outline';
+import { isPhaseRow, type PhaseRow, type Row } from '@/planning/outline/rows';
 import { memoize } from '@/utils/memoize';
 
 interface Block {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { BarShape } from '@/components/chart/BarShape';
 import { Handles } from '@/components/chart/Handles';
-import { TaskMarks, hasCheckInBar, hasMarks, markSizeOf } from '@/components/chart/TaskMarks';
 import { rowAccess } from '@/components/chart/rowAccess';
+import { TaskMarks, hasCheckInBar, hasMarks, markSizeOf } from '@/components/chart/TaskMarks';
 import { smallAvatarsWidth } from '@/components/people/Avatar';
 import { Glyph } from '@/components/ui/Glyph';
 import { CORNER, SPACE } from '@/constants/theme';
@@ -14,7 +14,7 @@ import { themedStyles, usePalette } from '@/hooks/useTheme';
 import { barBox } from '@/planning/geometry/bars';
 import { targetOf } from '@/planning/geometry/hitTest';
 import type { Layout } from '@/planning/geometry/layout';
-import { describeTask, type TaskState } from '@/planning/taskState';
+import { describeTask, type TaskState } from '@/planning/progress/taskState';
 import type { Span } from '@/types/calendar.types';
 import type { Task } from '@/types/records.types';
 import { shadeFor } from '@/utils/colours';

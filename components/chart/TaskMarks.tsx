@@ -2,7 +2,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Tag } from '@/components/ui/Tag';
 import { widthOf } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
-import { overrunText, type TaskState } from '@/planning/taskState';
+import { overrunText, type TaskState } from '@/planning/progress/taskState';
 import type { Task } from '@/types/records.types';
 
 const NARROWEST_BAR_WITH_CHECK = 12;

@@ -3,7 +3,7 @@ import type { ViewProps } from 'react-native';
 import type { NameProps } from '@/components/chart/NameCell';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { targetOf, type Target } from '@/planning/geometry/hitTest';
-import { isPhaseRow } from '@/planning/rows';
+import { isPhaseRow } from '@/planning/outline/rows';
 
 const OPEN = { name: 'activate', label: 'Open' };
 const MENU = { name: 'longpress', label: 'More actions' };

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
+import { useDrive } from '@/hooks/sharing/useSync';
 import { useStores } from '@/hooks/useApp';
-import { useDrive } from '@/hooks/useSync';
 
 export function AccountRow() {
   const account = useStore(useStores().sync, (state) => state.account);

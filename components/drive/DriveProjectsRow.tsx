@@ -1,9 +1,9 @@
 import { MenuRow } from '@/components/ui/MenuRow';
+import { useAsk } from '@/hooks/feedback/useAsk';
+import { useDrive, useJoin } from '@/hooks/sharing/useSync';
 import { useStores } from '@/hooks/useApp';
-import { useAsk } from '@/hooks/useAsk';
 import { useDateText } from '@/hooks/useDateText';
-import { useDrive, useJoin } from '@/hooks/useSync';
-import { localDay } from '@/planning/days';
+import { localDay } from '@/planning/dates/days';
 
 export function DriveProjectsRow() {
   const { say } = useStores().messages.getState();

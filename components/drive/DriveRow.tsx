@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { FieldError } from '@/components/ui/FieldError';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
+import { useProject } from '@/hooks/project/useProject';
+import { useDrive } from '@/hooks/sharing/useSync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useProject } from '@/hooks/useProject';
-import { useDrive } from '@/hooks/useSync';
 
 /** Shares the project if it is not yet shared, and leads on to its people. */
 export function DriveRow() {

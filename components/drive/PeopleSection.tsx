@@ -16,11 +16,11 @@ import { Working } from '@/components/ui/Working';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { writeJoinLink } from '@/formats/drive/joinLink';
 import { joinMessage } from '@/formats/linkMessage';
+import { useAttempt } from '@/hooks/feedback/useAttempt';
+import { useSay } from '@/hooks/feedback/useSay';
+import { useProject } from '@/hooks/project/useProject';
+import { useParticipants } from '@/hooks/sharing/useParticipants';
 import { useServices } from '@/hooks/useApp';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useParticipants } from '@/hooks/useParticipants';
-import { useProject } from '@/hooks/useProject';
-import { useSay } from '@/hooks/useSay';
 import { themedStyles } from '@/hooks/useTheme';
 import type { DriveState } from '@/types/sync.types';
 

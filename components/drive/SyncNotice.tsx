@@ -1,9 +1,9 @@
 import { SYNC_TONES } from '@/components/drive/SyncTag';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
+import { useStopSharing } from '@/hooks/sharing/useStopSharing';
+import { useDrive, useSyncStatus } from '@/hooks/sharing/useSync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useStopSharing } from '@/hooks/useStopSharing';
-import { useDrive, useSyncStatus } from '@/hooks/useSync';
 import type { Project } from '@/types/project.types';
 import type { SyncRemedy, SyncStatus } from '@/types/sync.types';
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { SIZE, SPACE, type Tone } from '@/constants/theme';
+import { useSyncStatus } from '@/hooks/sharing/useSync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useSyncStatus } from '@/hooks/useSync';
 import type { Project } from '@/types/project.types';
 import type { SyncState } from '@/types/sync.types';
 

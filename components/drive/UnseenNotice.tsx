@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { compareWithLastSeen } from '@/planning/unseenChanges';
+import { compareWithLastSeen } from '@/planning/comparing/unseenChanges';
 import type { Project } from '@/types/project.types';
 import { countText } from '@/utils/countText';
 

@@ -7,8 +7,8 @@ import { Line } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { CORNER, SPACE } from '@/constants/theme';
-import { usePickImages } from '@/hooks/usePickImages';
-import type { DraftProps } from '@/hooks/useTaskDraft';
+import { usePickImages } from '@/hooks/images/usePickImages';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
 import { themedStyles } from '@/hooks/useTheme';
 
 export function ImageSection({ project, draft: { task, images }, onChange }: DraftProps) {

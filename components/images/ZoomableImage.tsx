@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { StoredImage } from '@/components/images/StoredImage';
 import { fill } from '@/components/ui/Line';
-import { useZoomAndSwipe } from '@/hooks/useZoomAndSwipe';
+import { useZoomAndSwipe } from '@/hooks/images/useZoomAndSwipe';
 
 interface ZoomableImageProps {
   fileName: string;

@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
-import { useAsk } from '@/hooks/useAsk';
+import { useAsk } from '@/hooks/feedback/useAsk';
 import type { ColumnRole, ColumnRoles, SheetColumn } from '@/types/import.types';
 import { cutToLength } from '@/utils/characters';
 

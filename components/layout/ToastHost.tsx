@@ -7,8 +7,8 @@ import { useStore } from 'zustand';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { CHROME_TEXT_SCALE, CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
+import { ProjectContext } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
-import { ProjectContext } from '@/hooks/useProject';
 import { themedStyles } from '@/hooks/useTheme';
 
 interface ToastHostProps {

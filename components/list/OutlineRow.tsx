@@ -12,15 +12,15 @@ import { Line } from '@/components/ui/Line';
 import { ReorderGrip } from '@/components/ui/ReorderGrip';
 import { Tappable } from '@/components/ui/Tappable';
 import { SIZE, SPACE } from '@/constants/theme';
-import { useEditing } from '@/hooks/useEditing';
-import { useView } from '@/hooks/useProject';
-import { useRowActions } from '@/hooks/useRowActions';
-import { useSelecting } from '@/hooks/useSelection';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useView } from '@/hooks/project/useProject';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
+import { useSelecting } from '@/hooks/tasks/useSelection';
 import { themedStyles } from '@/hooks/useTheme';
 import { moveRow, stepPhase } from '@/planning/edits/reorder';
-import { indentOf } from '@/planning/indent';
-import { isPhaseRow, type Row } from '@/planning/rows';
-import type { TaskState } from '@/planning/taskState';
+import { indentOf } from '@/planning/outline/indent';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import type { TaskState } from '@/planning/progress/taskState';
 
 const INDENT = SPACE.md;
 

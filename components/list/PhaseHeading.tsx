@@ -6,7 +6,7 @@ import { fill } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
 import { useDateText } from '@/hooks/useDateText';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import type { PhaseRow } from '@/planning/rows';
+import type { PhaseRow } from '@/planning/outline/rows';
 
 interface PhaseHeadingProps extends Omit<PressableProps, 'style'> {
   row: PhaseRow;

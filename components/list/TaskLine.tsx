@@ -10,7 +10,12 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { LATENESS_WORDS, describeTask, overrunText, type TaskState } from '@/planning/taskState';
+import {
+  LATENESS_WORDS,
+  describeTask,
+  overrunText,
+  type TaskState,
+} from '@/planning/progress/taskState';
 import type { Task } from '@/types/records.types';
 import { shadeFor } from '@/utils/colours';
 

@@ -7,17 +7,17 @@ import { useTaskLineHeight } from '@/components/list/TaskLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useGripGesture } from '@/components/ui/ReorderGrip';
 import { SPACE } from '@/constants/theme';
-import { useEditing } from '@/hooks/useEditing';
-import { useListScroll } from '@/hooks/useListScroll';
-import { useRows } from '@/hooks/useProject';
-import { useRowActions } from '@/hooks/useRowActions';
-import { useSelection } from '@/hooks/useSelection';
-import { useTaskStates } from '@/hooks/useTaskStates';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useRows } from '@/hooks/project/useProject';
+import { useListScroll } from '@/hooks/tasks/useListScroll';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
+import { useSelection } from '@/hooks/tasks/useSelection';
+import { useTaskStates } from '@/hooks/tasks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
 import { moveRow } from '@/planning/edits/reorder';
-import { depthOf, phaseOf } from '@/planning/outline';
+import { depthOf, phaseOf } from '@/planning/outline/outline';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import { byId } from '@/planning/records';
-import { isPhaseRow, type Row } from '@/planning/rows';
 import type { Project } from '@/types/project.types';
 
 interface TaskListProps {

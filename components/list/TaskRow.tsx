@@ -6,12 +6,12 @@ import { TaskLine } from '@/components/list/TaskLine';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
-import { useEditing } from '@/hooks/useEditing';
-import { useRowActions } from '@/hooks/useRowActions';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { themedStyles, usePalette } from '@/hooks/useTheme';
 import { setDone } from '@/planning/edits/saveDraft';
 import { shiftTasks } from '@/planning/edits/shift';
-import type { TaskState } from '@/planning/taskState';
+import type { TaskState } from '@/planning/progress/taskState';
 import type { Task } from '@/types/records.types';
 
 interface TaskRowProps extends Partial<TaskState> {

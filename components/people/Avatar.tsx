@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { CORNER } from '@/constants/theme';
-import { useInitials } from '@/hooks/usePeople';
+import { useInitials } from '@/hooks/people/usePeople';
 import { usePalette } from '@/hooks/useTheme';
 import { personKey } from '@/planning/people/names';
 import { blend, shadeFor } from '@/utils/colours';

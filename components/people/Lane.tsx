@@ -12,7 +12,7 @@ import type { Timeline } from '@/hooks/people/useTimeline';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
-import { overlaps } from '@/planning/days';
+import { overlaps } from '@/planning/dates/days';
 import type { Schedule } from '@/planning/people/jobs';
 import { stackInRows } from '@/planning/people/lanes';
 import type { Day } from '@/types/calendar.types';

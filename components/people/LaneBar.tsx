@@ -10,8 +10,8 @@ import type { Timeline } from '@/hooks/people/useTimeline';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
-import type { AgendaEntry } from '@/planning/agenda';
-import { describeProgress } from '@/planning/taskState';
+import type { AgendaEntry } from '@/planning/progress/agenda';
+import { describeProgress } from '@/planning/progress/taskState';
 import { blend, shadeFor } from '@/utils/colours';
 
 const NARROWEST_WITH_PROJECT = 2 * LANE.dayWidth;

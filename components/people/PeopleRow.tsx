@@ -8,9 +8,9 @@ import { Line, fill } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import { SPACE } from '@/constants/theme';
+import { useActivePeople } from '@/hooks/people/usePeople';
 import { useSchedules } from '@/hooks/people/useSchedules';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useActivePeople } from '@/hooks/usePeople';
 import { busyFirst } from '@/planning/people/jobs';
 import { countText } from '@/utils/countText';
 

@@ -2,13 +2,13 @@ import { PersonChips } from '@/components/people/PersonChips';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { useView } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
-import { useView } from '@/hooks/useProject';
+import { isPhaseRow, rowsInSight } from '@/planning/outline/rows';
 import { filterFor, showsTask } from '@/planning/people/filter';
 import { includesPerson, peopleOn } from '@/planning/people/names';
-import { isPhaseRow, rowsInSight } from '@/planning/rows';
 import type { Project } from '@/types/project.types';
 import { countText, numberText } from '@/utils/countText';
 

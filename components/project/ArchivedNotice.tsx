@@ -1,6 +1,6 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
-import { useArchiving } from '@/hooks/useArchiving';
+import { useArchiving } from '@/hooks/project/useArchiving';
 
 export function ArchivedNotice({ projectId }: { projectId: string }) {
   const { unarchive } = useArchiving(projectId);

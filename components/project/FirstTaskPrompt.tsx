@@ -4,8 +4,8 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { SHADOW, SPACE } from '@/constants/theme';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useRowActions } from '@/hooks/useRowActions';
 
 interface FirstTaskPromptProps {
   projectId: string;

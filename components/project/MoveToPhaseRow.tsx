@@ -1,10 +1,10 @@
 import { MenuRow } from '@/components/ui/MenuRow';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
+import { useChoosePhase } from '@/hooks/tasks/useChoosePhase';
 import { useCloseThen } from '@/hooks/useAppNavigation';
-import { useChoosePhase } from '@/hooks/useChoosePhase';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
 import { moveToPhase } from '@/planning/edits/reorder';
-import type { OutlineItem } from '@/planning/outline';
+import type { OutlineItem } from '@/planning/outline/outline';
 
 /** For the menu of a task or a phase. It is left out while there is nowhere to move to. */
 export function MoveToPhaseRow({ item }: { item: OutlineItem }) {

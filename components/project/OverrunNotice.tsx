@@ -1,8 +1,8 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useReveal } from '@/hooks/useProject';
-import { firstOverrun } from '@/planning/taskState';
+import { useCalendar } from '@/hooks/project/useCalendar';
+import { useReveal } from '@/hooks/project/useProject';
+import { firstOverrun } from '@/planning/progress/taskState';
 import type { Project } from '@/types/project.types';
 import { countText } from '@/utils/countText';
 

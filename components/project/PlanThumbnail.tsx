@@ -3,7 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { CORNER } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/useTheme';
-import { overallSpan } from '@/planning/days';
+import { overallSpan } from '@/planning/dates/days';
 import type { Day } from '@/types/calendar.types';
 import type { MiniatureBar } from '@/types/project.types';
 import { shadeFor } from '@/utils/colours';

@@ -8,13 +8,13 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { SPACE } from '@/constants/theme';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useSelection } from '@/hooks/tasks/useSelection';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
-import { useEditing } from '@/hooks/useEditing';
-import { useSelection } from '@/hooks/useSelection';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { summarize } from '@/planning/summary';
+import { summarize } from '@/planning/progress/summary';
 import type { Project } from '@/types/project.types';
 import { spanText } from '@/utils/dateText';
 

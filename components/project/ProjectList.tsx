@@ -13,11 +13,11 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
 import { SPACE } from '@/constants/theme';
+import { useSummaries } from '@/hooks/project/useProject';
+import { useProjectActions } from '@/hooks/project/useProjectActions';
+import { useTier } from '@/hooks/tiers/useTier';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { useSummaries } from '@/hooks/useProject';
-import { useProjectActions } from '@/hooks/useProjectActions';
-import { useTier } from '@/hooks/useTier';
 
 interface ProjectListProps {
   /** The project in the pane beside the list. */

@@ -15,9 +15,9 @@ import { ViewControls } from '@/components/project/ViewControls';
 import { SELECTION_RAIL_WIDTH, SelectionToolbar } from '@/components/selection/SelectionToolbar';
 import { fill } from '@/components/ui/Line';
 import { SIZE, SPACE } from '@/constants/theme';
-import { useProject, useView } from '@/hooks/useProject';
-import { useEndOfSelecting, useSelection } from '@/hooks/useSelection';
-import { useSyncWhileOpen } from '@/hooks/useSync';
+import { useProject, useView } from '@/hooks/project/useProject';
+import { useSyncWhileOpen } from '@/hooks/sharing/useSync';
+import { useEndOfSelecting, useSelection } from '@/hooks/tasks/useSelection';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 /** What the header and the toolbar take from the chart, at the usual text size. */

@@ -6,8 +6,8 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { SIZE, SPACE } from '@/constants/theme';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useRowActions } from '@/hooks/useRowActions';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice, NoticeDock } from '@/components/ui/Notice';
+import { useAsk } from '@/hooks/feedback/useAsk';
+import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useStores } from '@/hooks/useApp';
-import { useAsk } from '@/hooks/useAsk';
-import { useAttempt } from '@/hooks/useAttempt';
 import { usePalette } from '@/hooks/useTheme';
 
 export function SaveNotice() {

@@ -7,9 +7,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { ZOOMS } from '@/constants/chart';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { VIEW_MODES } from '@/constants/viewModes';
+import { useView } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useView } from '@/hooks/useProject';
 import { bordered, themedStyles } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 

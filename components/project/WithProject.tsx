@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { SampleScope } from '@/components/sample/SampleScope';
 import { Working } from '@/components/ui/Working';
 import { SAMPLE_ID } from '@/constants/samplePlan';
+import { ProjectContext } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { ProjectContext } from '@/hooks/useProject';
 
 interface WithProjectProps {
   projectId: string;

@@ -1,10 +1,10 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { FREE_LIMITS } from '@/constants/limits';
-import { useTier } from '@/hooks/useTier';
+import { useTier } from '@/hooks/tiers/useTier';
 import { allowsTasks, tierIncludes } from '@/planning/allowance';
+import type { Listed } from '@/planning/creating/listedPlan';
 import { countTasks } from '@/planning/edits/quickAdd';
-import type { Listed } from '@/planning/listedPlan';
 import type { Project } from '@/types/project.types';
 
 interface FreePartNoticeProps {

@@ -8,7 +8,7 @@ import { UnfoldingRow } from '@/components/ui/UnfoldingRow';
 import { REMINDER_KINDS, REMINDER_NAMES } from '@/constants/reminders';
 import { useServices } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
-import { clockTime } from '@/planning/days';
+import { clockTime } from '@/planning/dates/days';
 import { fireTime, isSchedulable, reminderDay } from '@/planning/reminders';
 import type { Reminder, Task } from '@/types/records.types';
 

@@ -6,8 +6,8 @@ import { AddRow } from '@/components/ui/AddRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { DEFAULT_REMINDER_TIME } from '@/constants/reminders';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
 import { useServices, useStores } from '@/hooks/useApp';
-import type { DraftProps } from '@/hooks/useTaskDraft';
 import { UNSTAMPED, patchRecord } from '@/planning/records';
 import type { Reminder } from '@/types/records.types';
 

@@ -5,15 +5,15 @@ import { useStore } from 'zustand';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import type { IconName } from '@/constants/icons';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useProject } from '@/hooks/project/useProject';
+import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useRuntime } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
-import { useEditing } from '@/hooks/useEditing';
-import { useProject } from '@/hooks/useProject';
-import { useProjectActions } from '@/hooks/useProjectActions';
+import { triedIn } from '@/planning/creating/sample';
 import { countPulledIn, pullIn } from '@/planning/edits/pullIn';
 import { shiftTasks } from '@/planning/edits/shift';
 import { byId } from '@/planning/records';
-import { triedIn } from '@/planning/sample';
 
 const DELAY_DAYS = 5;
 

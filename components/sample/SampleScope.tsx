@@ -7,9 +7,9 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import type { Routes } from '@/constants/routes';
+import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { RuntimeContext, useRuntime } from '@/hooks/useApp';
 import { useCloseThen } from '@/hooks/useAppNavigation';
-import { useProjectActions } from '@/hooks/useProjectActions';
 
 /** The routes that add nothing and send nothing. Any that is not listed is closed to the sample. */
 const OPEN_ROUTES: string[] = [

@@ -1,7 +1,7 @@
 import { MenuRow } from '@/components/ui/MenuRow';
+import { useProject } from '@/hooks/project/useProject';
+import { useSelecting } from '@/hooks/tasks/useSelection';
 import { useCloseThen } from '@/hooks/useAppNavigation';
-import { useProject } from '@/hooks/useProject';
-import { useSelecting } from '@/hooks/useSelection';
 
 /** The menu row that begins selecting, with the row whose menu it is. */
 export function SelectRow({ rowId }: { rowId?: string }) {

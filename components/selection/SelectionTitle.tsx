@@ -4,9 +4,9 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
-import { useSelecting } from '@/hooks/useSelection';
-import { itemsInOrder, itemsText, type OutlineItem } from '@/planning/outline';
-import { selectedItems } from '@/planning/selection';
+import { useSelecting } from '@/hooks/tasks/useSelection';
+import { itemsInOrder, itemsText, type OutlineItem } from '@/planning/outline/outline';
+import { selectedItems } from '@/planning/outline/selection';
 import type { Project } from '@/types/project.types';
 
 interface SelectionTitleProps {

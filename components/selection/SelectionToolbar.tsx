@@ -7,12 +7,12 @@ import { Line } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
 import { TierTag } from '@/components/ui/TierTag';
 import { SIZE, SPACE } from '@/constants/theme';
-import { useBusyPress } from '@/hooks/useBusyPress';
-import { useSelectionActions, type SelectionAction } from '@/hooks/useSelectionActions';
+import { useBusyPress } from '@/hooks/feedback/useBusyPress';
+import { useSelectionActions, type SelectionAction } from '@/hooks/tasks/useSelectionActions';
+import { useGate } from '@/hooks/tiers/useTier';
 import { themedStyles, usePalette } from '@/hooks/useTheme';
-import { useGate } from '@/hooks/useTier';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { isTask, type OutlineItem } from '@/planning/outline';
+import { isTask, type OutlineItem } from '@/planning/outline/outline';
 import type { Project } from '@/types/project.types';
 import { afterPaint } from '@/utils/afterPaint';
 

@@ -4,12 +4,12 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { COUNTRY_ALIASES } from '@/constants/countryAliases';
-import { useAsk } from '@/hooks/useAsk';
+import { useAsk } from '@/hooks/feedback/useAsk';
+import { useProject } from '@/hooks/project/useProject';
+import { useSettings } from '@/hooks/project/useSettings';
+import { useGate } from '@/hooks/tiers/useTier';
 import { useToday } from '@/hooks/useDateText';
-import { useProject } from '@/hooks/useProject';
-import { useSettings } from '@/hooks/useSettings';
-import { useGate } from '@/hooks/useTier';
-import { partsOf } from '@/planning/days';
+import { partsOf } from '@/planning/dates/days';
 import {
   coveredYears,
   defaultRegion,

@@ -2,12 +2,12 @@ import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
+import { useHolidays } from '@/hooks/project/useCalendar';
+import { useEditing } from '@/hooks/project/useEditing';
 import { useStores } from '@/hooks/useApp';
-import { useHolidays } from '@/hooks/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
-import { useEditing } from '@/hooks/useEditing';
+import { makeRoomForHolidays } from '@/planning/dates/lateHolidays';
 import { effectOf } from '@/planning/edits/calendarChange';
-import { makeRoomForHolidays } from '@/planning/lateHolidays';
 import { missingYears } from '@/stores/holidays.store';
 import type { AwaitedHolidays, Project } from '@/types/project.types';
 import { countText } from '@/utils/countText';

@@ -2,9 +2,9 @@ import { useDeferredValue } from 'react';
 
 import { MenuRow } from '@/components/ui/MenuRow';
 import { offerLink } from '@/formats/link';
+import { useProject } from '@/hooks/project/useProject';
+import { useSending } from '@/hooks/sharing/useSending';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useProject } from '@/hooks/useProject';
-import { useSending } from '@/hooks/useSending';
 import { countText } from '@/utils/countText';
 
 const LINK_DETAILS = {

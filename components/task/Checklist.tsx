@@ -4,17 +4,17 @@ import { useStore } from 'zustand';
 
 import { AddRow } from '@/components/ui/AddRow';
 import { CheckCircle } from '@/components/ui/CheckCircle';
+import { useFieldStyles } from '@/components/ui/fieldStyles';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Line } from '@/components/ui/Line';
 import { ReorderGrip, useGripGesture } from '@/components/ui/ReorderGrip';
-import { useFieldStyles } from '@/components/ui/fieldStyles';
 import { TEXT_LIMITS } from '@/constants/limits';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
+import { useHasFeature } from '@/hooks/tiers/useTier';
 import { useServices, useStores } from '@/hooks/useApp';
-import type { DraftProps } from '@/hooks/useTaskDraft';
-import { useHasFeature } from '@/hooks/useTier';
-import { insertInOrder, moveToIndex } from '@/planning/ordering';
+import { withChecklist, writtenItems } from '@/planning/editor/taskDraft';
+import { insertInOrder, moveToIndex } from '@/planning/outline/ordering';
 import { blankItem, patchRecord } from '@/planning/records';
-import { withChecklist, writtenItems } from '@/planning/taskDraft';
 import type { ChecklistItem } from '@/types/records.types';
 
 export function Checklist({ draft, onChange }: DraftProps) {

@@ -11,18 +11,18 @@ import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { PLAN_LIMITS } from '@/constants/limits';
-import { useCalendar } from '@/hooks/useCalendar';
+import { useCalendar } from '@/hooks/project/useCalendar';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
 import { useDateText } from '@/hooks/useDateText';
-import type { DraftProps } from '@/hooks/useTaskDraft';
-import { durationOf, taskCalendar } from '@/planning/calendar';
-import { daysIn, readDuration } from '@/planning/durations';
+import { durationOf, taskCalendar } from '@/planning/dates/calendar';
+import { daysIn, readDuration } from '@/planning/dates/durations';
 import {
   withDuration,
   withFields,
   withRunsOnDaysOff,
   withStart,
   type TaskDraft,
-} from '@/planning/taskDraft';
+} from '@/planning/editor/taskDraft';
 import type { Day } from '@/types/calendar.types';
 import type { Task } from '@/types/records.types';
 

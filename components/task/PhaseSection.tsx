@@ -1,9 +1,9 @@
 import { PickerField } from '@/components/ui/PickerField';
 import { Section } from '@/components/ui/Section';
-import { NO_PHASE, useChoosePhase } from '@/hooks/useChoosePhase';
-import type { DraftProps } from '@/hooks/useTaskDraft';
-import { pathText } from '@/planning/outline';
-import { withFields } from '@/planning/taskDraft';
+import { NO_PHASE, useChoosePhase } from '@/hooks/tasks/useChoosePhase';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
+import { withFields } from '@/planning/editor/taskDraft';
+import { pathText } from '@/planning/outline/outline';
 
 export function PhaseSection({ project, draft, onChange }: DraftProps) {
   const choosePhase = useChoosePhase(project);

@@ -11,15 +11,15 @@ import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 import { UnfoldingRow } from '@/components/ui/UnfoldingRow';
 import { PLAN_LIMITS } from '@/constants/limits';
+import { useAsk } from '@/hooks/feedback/useAsk';
+import { useCalendar } from '@/hooks/project/useCalendar';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
 import { useServices } from '@/hooks/useApp';
-import { useAsk } from '@/hooks/useAsk';
-import { useCalendar } from '@/hooks/useCalendar';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import type { DraftProps } from '@/hooks/useTaskDraft';
-import { gapFields, gapOf } from '@/planning/gaps';
-import { decidingPredecessor, isPushable, landingFrom } from '@/planning/pushing';
-import { blankLink, byId, patchRecord } from '@/planning/records';
-import { withStart } from '@/planning/taskDraft';
+import { gapFields, gapOf } from '@/planning/dependencies/gaps';
+import { decidingPredecessor, isPushable, landingFrom } from '@/planning/dependencies/pushing';
+import { withStart } from '@/planning/editor/taskDraft';
+import { blankDependency, byId, patchRecord } from '@/planning/records';
 import type { Dependency } from '@/types/records.types';
 import { gapText } from '@/utils/countText';
 
@@ -71,7 +71,7 @@ export function PredecessorSection({
       linkedIds,
     });
     if (!fromTaskId) return;
-    const link = blankLink(newId(), fromTaskId, task.id);
+    const link = blankDependency(newId(), fromTaskId, task.id);
     change((links) => [...links, link]);
   }
 

@@ -9,10 +9,10 @@ import { Meter } from '@/components/ui/Meter';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { SIZE, SPACE } from '@/constants/theme';
-import type { DraftProps } from '@/hooks/useTaskDraft';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
 import { usePalette } from '@/hooks/useTheme';
-import { progressFields } from '@/planning/progress';
-import { withDone, withFields, writtenItems } from '@/planning/taskDraft';
+import { withDone, withFields, writtenItems } from '@/planning/editor/taskDraft';
+import { progressFields } from '@/planning/progress/progress';
 import { shadeFor } from '@/utils/colours';
 
 export function ProgressSection(props: DraftProps) {

@@ -15,12 +15,12 @@ import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import type { Routes } from '@/constants/routes';
 import { SPACE } from '@/constants/theme';
+import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
+import { useSay } from '@/hooks/feedback/useSay';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
+import { useTaskDraft } from '@/hooks/tasks/useTaskDraft';
 import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useRowActions } from '@/hooks/useRowActions';
-import { useSay } from '@/hooks/useSay';
-import { useTaskDraft } from '@/hooks/useTaskDraft';
-import { withFields } from '@/planning/taskDraft';
+import { withFields } from '@/planning/editor/taskDraft';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 

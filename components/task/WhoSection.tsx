@@ -6,12 +6,12 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Line } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
-import { useAsk } from '@/hooks/useAsk';
-import type { DraftProps } from '@/hooks/useTaskDraft';
-import { useGate } from '@/hooks/useTier';
+import { useAsk } from '@/hooks/feedback/useAsk';
+import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
+import { useGate } from '@/hooks/tiers/useTier';
+import { withFields } from '@/planning/editor/taskDraft';
 import { withPeopleChange } from '@/planning/edits/people';
 import { distinctPeople, includesPerson, peopleOn } from '@/planning/people/names';
-import { withFields } from '@/planning/taskDraft';
 import type { PeopleChange } from '@/types/people.types';
 
 /** A project with more people than this shows only the task's own, and the rest in a sheet. */

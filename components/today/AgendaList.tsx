@@ -5,10 +5,10 @@ import { TaskRow } from '@/components/list/TaskRow';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
 import { CORNER, SPACE } from '@/constants/theme';
-import { useTaskStates } from '@/hooks/useTaskStates';
+import { useTaskStates } from '@/hooks/tasks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
-import { mostPressingFirst, type Agenda, type AgendaEntry } from '@/planning/agenda';
 import { showsTask } from '@/planning/people/filter';
+import { mostPressingFirst, type Agenda, type AgendaEntry } from '@/planning/progress/agenda';
 import type { PersonFilter } from '@/types/people.types';
 
 const GROUPS = [

@@ -5,10 +5,10 @@ import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
-import { useAgenda } from '@/hooks/useAgenda';
+import { useAgenda } from '@/hooks/tasks/useAgenda';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { themedStyles } from '@/hooks/useTheme';
-import type { Agenda } from '@/planning/agenda';
+import type { Agenda } from '@/planning/progress/agenda';
 
 function summaryOf({ underWay, due, overdue, starting }: Agenda): string {
   const counts = [

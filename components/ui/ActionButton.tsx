@@ -5,7 +5,7 @@ import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import type { IconName } from '@/constants/icons';
 import { CHROME_TEXT_SCALE, CORNER, SIZE, SPACE } from '@/constants/theme';
-import { useBusyPress } from '@/hooks/useBusyPress';
+import { useBusyPress } from '@/hooks/feedback/useBusyPress';
 import { bordered, themedStyles, usePalette } from '@/hooks/useTheme';
 
 const INKS = {

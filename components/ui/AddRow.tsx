@@ -7,9 +7,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { TierTag } from '@/components/ui/TierTag';
 import type { Feature } from '@/constants/features';
 import { SIZE, SPACE } from '@/constants/theme';
-import { useBusyPress } from '@/hooks/useBusyPress';
+import { useBusyPress } from '@/hooks/feedback/useBusyPress';
+import { useGate } from '@/hooks/tiers/useTier';
 import { usePalette } from '@/hooks/useTheme';
-import { useGate } from '@/hooks/useTier';
 
 interface AddRowProps {
   label: string;

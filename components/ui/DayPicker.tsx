@@ -1,5 +1,5 @@
 import { useServices } from '@/hooks/useApp';
-import { localDay, localMoment } from '@/planning/days';
+import { localDay, localMoment } from '@/planning/dates/days';
 import type { Day } from '@/types/calendar.types';
 
 interface DayPickerProps {

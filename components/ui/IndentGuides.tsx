@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
 
 import { themedStyles } from '@/hooks/useTheme';
-import { DEEPEST_INDENT, indentOf } from '@/planning/indent';
+import { DEEPEST_INDENT, indentOf } from '@/planning/outline/indent';
 
 interface IndentGuidesProps {
   depth: number;

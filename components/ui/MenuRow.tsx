@@ -9,9 +9,9 @@ import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import type { Feature } from '@/constants/features';
 import type { IconName } from '@/constants/icons';
 import { SIZE, SPACE } from '@/constants/theme';
-import { useBusyPress } from '@/hooks/useBusyPress';
+import { useBusyPress } from '@/hooks/feedback/useBusyPress';
+import { useGate } from '@/hooks/tiers/useTier';
 import { usePalette } from '@/hooks/useTheme';
-import { useGate } from '@/hooks/useTier';
 
 interface MenuRowProps {
   label: string;

@@ -1,12 +1,12 @@
 import { Switch, View } from 'react-native';
 
+import { useFieldStyles } from '@/components/ui/fieldStyles';
 import { Tappable } from '@/components/ui/Tappable';
 import { TierTag } from '@/components/ui/TierTag';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
-import { useFieldStyles } from '@/components/ui/fieldStyles';
 import type { Feature } from '@/constants/features';
+import { useGate } from '@/hooks/tiers/useTier';
 import { usePalette } from '@/hooks/useTheme';
-import { useGate } from '@/hooks/useTier';
 
 interface SwitchRowProps {
   label: string;

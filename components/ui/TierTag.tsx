@@ -1,6 +1,6 @@
 import { Tag } from '@/components/ui/Tag';
 import { FEATURES, TIER_NAMES, type Feature } from '@/constants/features';
-import { useHasFeature } from '@/hooks/useTier';
+import { useHasFeature } from '@/hooks/tiers/useTier';
 
 interface TierTagProps {
   feature: Feature;

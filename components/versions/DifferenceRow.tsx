@@ -6,8 +6,8 @@ import { SideBySide } from '@/components/ui/SideBySide';
 import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/theme';
 import { useDateText } from '@/hooks/useDateText';
-import type { Difference } from '@/planning/comparePlans';
-import { describeDifference, type ComparedPlans } from '@/planning/describeDifferences';
+import type { Difference } from '@/planning/comparing/comparePlans';
+import { describeDifference, type ComparedPlans } from '@/planning/comparing/describeDifferences';
 import type { Day } from '@/types/calendar.types';
 
 interface DifferenceRowProps {

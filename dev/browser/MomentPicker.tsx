@@ -1,6 +1,6 @@
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
-import { ALLOWED_DAYS, clockTime, isoFromDay, localDay } from '@/planning/days';
+import { ALLOWED_DAYS, clockTime, isoFromDay, localDay } from '@/planning/dates/days';
 import type { MomentPickerProps } from '@/types/device.types';
 
 export function BrowserMomentPicker({ mode, label, value, onPick }: MomentPickerProps) {

@@ -1,9 +1,9 @@
 import { TASK_COLOURS } from '@/constants/taskColours';
-import { schedulingCalendar, workingDayAt, workingDayNumber } from '@/planning/calendar';
-import { dayOf } from '@/planning/days';
-import { orderAt } from '@/planning/ordering';
-import { progressFields } from '@/planning/progress';
-import { blankLink, blankProject, blankTask } from '@/planning/records';
+import { schedulingCalendar, workingDayAt, workingDayNumber } from '@/planning/dates/calendar';
+import { dayOf } from '@/planning/dates/days';
+import { orderAt } from '@/planning/outline/ordering';
+import { progressFields } from '@/planning/progress/progress';
+import { blankDependency, blankProject, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 
@@ -82,7 +82,7 @@ export function generatedPlan(size: number, options: PlanOptions = {}): Project 
   );
   const dependencies = slots.flatMap(({ after }, index) =>
     after.map((before) =>
-      blankLink(idOf(`link-${before}-${index}`), tasks[before].id, tasks[index].id),
+      blankDependency(idOf(`link-${before}-${index}`), tasks[before].id, tasks[index].id),
     ),
   );
   return { ...project, tasks, dependencies };

@@ -1,6 +1,6 @@
 import { TASK_COLOURS } from '@/constants/taskColours';
-import { progressFields } from '@/planning/progress';
-import { blankLink, blankProject, blankTask } from '@/planning/records';
+import { progressFields } from '@/planning/progress/progress';
+import { blankDependency, blankProject, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 
@@ -33,7 +33,7 @@ export function kitchenSample(today: Day): Project {
     }),
   );
   const dependencies = TASKS.flatMap(([name, , , , , after]) =>
-    after ? blankLink(name, after, name) : [],
+    after ? blankDependency(name, after, name) : [],
   );
   return { ...blankProject('kitchen', 0, { name: 'Kitchen' }), tasks, dependencies };
 }

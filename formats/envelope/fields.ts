@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
-import { ALLOWED_DAYS, dayFromIso } from '@/planning/days';
-import { isOrder, orderAt } from '@/planning/ordering';
+import { ALLOWED_DAYS, dayFromIso } from '@/planning/dates/days';
+import { isOrder, orderAt } from '@/planning/outline/ordering';
 import { UNSTAMPED, USUAL_WEEKEND } from '@/planning/records';
 import { stampsSchema, type Fields } from '@/types/recordSchemas';
 

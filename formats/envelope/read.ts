@@ -5,9 +5,9 @@ import { FORMAT_VERSION, envelopeSchema, type Envelope } from '@/formats/envelop
 import { refuseLargeFile } from '@/formats/envelope/size';
 import { toProject } from '@/formats/envelope/toProject';
 import { envelopeFromVersion1 } from '@/formats/version1/envelope';
+import { tidy } from '@/planning/dependencies/settle';
 import { PlanError } from '@/planning/planError';
 import { repair } from '@/planning/repair';
-import { tidy } from '@/planning/settle';
 import type { ReceivedPlan } from '@/types/sharing.types';
 import { countText } from '@/utils/countText';
 

@@ -2,8 +2,8 @@ import type { z } from 'zod';
 
 import { FIELDS } from '@/formats/envelope/fields';
 import { RECORD_SCHEMAS } from '@/formats/envelope/schema';
-import { isoFromDay } from '@/planning/days';
-import { inOrder } from '@/planning/ordering';
+import { isoFromDay } from '@/planning/dates/days';
+import { inOrder } from '@/planning/outline/ordering';
 import { byId } from '@/planning/records';
 import type { Day, Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';

@@ -1,5 +1,5 @@
 import { diffProjects } from '@/planning/changes';
-import { dependencyBetween } from '@/planning/graph';
+import { dependencyBetween } from '@/planning/dependencies/graph';
 import { byId, hasItsTasks } from '@/planning/records';
 import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';

@@ -1,8 +1,8 @@
 import type { Envelope } from '@/formats/envelope/schema';
-import { orderAt } from '@/planning/ordering';
-import { progressFields } from '@/planning/progress';
+import { withLatestEdits } from '@/planning/merge/stamps';
+import { orderAt } from '@/planning/outline/ordering';
+import { progressFields } from '@/planning/progress/progress';
 import { BASELINE_ID, SETTINGS_ID, blankProject } from '@/planning/records';
-import { withLatestEdits } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
 import type { Stamped, Task } from '@/types/records.types';
 

@@ -1,9 +1,9 @@
 import { isoMoment, recordWriter, type Purpose } from '@/formats/envelope/recordWriter';
 import { FORMAT_VERSION } from '@/formats/envelope/schema';
 import { fitsFileLimit } from '@/formats/envelope/size';
+import { lastEditTime } from '@/planning/merge/stamps';
 import { PlanError } from '@/planning/planError';
 import { recordsOf } from '@/planning/records';
-import { lastEditTime } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Task } from '@/types/records.types';
 import { groupBy } from '@/utils/groupBy';

@@ -3,8 +3,8 @@ import { unparse } from 'papaparse';
 import { NEEDS_FORMULA_GUARD } from '@/formats/export/formulaGuard';
 import { printable } from '@/formats/export/printable';
 import { tableOf, type Cells, type Column } from '@/formats/export/table';
-import { isoFromDay } from '@/planning/days';
-import { isPhaseRow } from '@/planning/rows';
+import { isoFromDay } from '@/planning/dates/days';
+import { isPhaseRow } from '@/planning/outline/rows';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 

@@ -6,10 +6,10 @@ import {
 } from '@/formats/export/msProjectCalendar';
 import { peopleElements } from '@/formats/export/msProjectPeople';
 import { XML_DECLARATION, xmlOf, type Elements } from '@/formats/export/xml';
-import { overallSpan } from '@/planning/days';
-import { graphOf } from '@/planning/graph';
-import { depthOf, tasksInOrder } from '@/planning/outline';
-import { isPhaseRow, rowsOf, type PhaseRow } from '@/planning/rows';
+import { overallSpan } from '@/planning/dates/days';
+import { graphOf } from '@/planning/dependencies/graph';
+import { depthOf, tasksInOrder } from '@/planning/outline/outline';
+import { isPhaseRow, rowsOf, type PhaseRow } from '@/planning/outline/rows';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';

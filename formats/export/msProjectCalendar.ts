@@ -1,5 +1,5 @@
-import { EVERY_DAY, durationOf, taskCalendar } from '@/planning/calendar';
-import { isoFromDay, weekdayOf } from '@/planning/days';
+import { EVERY_DAY, durationOf, taskCalendar } from '@/planning/dates/calendar';
+import { isoFromDay, weekdayOf } from '@/planning/dates/days';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
 import type { Task } from '@/types/records.types';
 

@@ -1,8 +1,8 @@
-import { durationOf, taskCalendar } from '@/planning/calendar';
-import { isoFromDay, overallSpan } from '@/planning/days';
-import { graphOf } from '@/planning/graph';
-import { depthOf, phaseOf, tasksInOrder } from '@/planning/outline';
-import { isPhaseRow, rowsOf, type Row } from '@/planning/rows';
+import { durationOf, taskCalendar } from '@/planning/dates/calendar';
+import { isoFromDay, overallSpan } from '@/planning/dates/days';
+import { graphOf } from '@/planning/dependencies/graph';
+import { depthOf, phaseOf, tasksInOrder } from '@/planning/outline/outline';
+import { isPhaseRow, rowsOf, type Row } from '@/planning/outline/rows';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { ProjectSettings, Task } from '@/types/records.types';

@@ -1,9 +1,9 @@
 import type { Cells, Column, Table } from '@/formats/export/table';
 import { createStyles } from '@/formats/export/workbookStyles';
 import { escapeText } from '@/formats/pdf/svg';
-import { dayOf } from '@/planning/days';
+import { dayOf } from '@/planning/dates/days';
+import { isPhaseRow, type PhaseRow } from '@/planning/outline/rows';
 import { PlanError } from '@/planning/planError';
-import { isPhaseRow, type PhaseRow } from '@/planning/rows';
 import type { Day } from '@/types/calendar.types';
 
 // Excel's limits. It calls a file that passes one damaged.

@@ -4,7 +4,7 @@ import { arrowHeads, arrowLines } from '@/formats/pdf/marks';
 import type { Page } from '@/formats/pdf/pagination';
 import { arrowRoute, type Point } from '@/planning/geometry/arrows';
 import type { Box, Scale } from '@/planning/geometry/bars';
-import { isPhaseRow } from '@/planning/rows';
+import { isPhaseRow } from '@/planning/outline/rows';
 import type { Dependency } from '@/types/records.types';
 import { groupBy } from '@/utils/groupBy';
 

@@ -16,7 +16,7 @@ import {
   type Timeline,
 } from '@/formats/pdf/timeline';
 import { middleOf, type Scale } from '@/planning/geometry/bars';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';
 
 const BAR_TO_ROW = 0.58;

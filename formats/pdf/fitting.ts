@@ -2,8 +2,8 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { tightHeightOf } from '@/formats/pdf/pagination';
 import { HEADER_HEIGHT, type Paper } from '@/formats/pdf/paper';
 import { layOutTable, type Table } from '@/formats/pdf/table';
-import { collapsedToFit } from '@/planning/excerpt';
-import type { Row } from '@/planning/rows';
+import { collapsedToFit } from '@/planning/outline/excerpt';
+import type { Row } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';
 
 /** At the least, text is 6 points high. */

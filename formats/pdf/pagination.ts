@@ -1,6 +1,6 @@
 import { LINE_HEIGHT } from '@/formats/pdf/paper';
 import { continuedRow, type Table, type TableRow } from '@/formats/pdf/table';
-import { isPhaseRow } from '@/planning/rows';
+import { isPhaseRow } from '@/planning/outline/rows';
 
 // Heights run on from page to page, as down one long chart of which each page shows a slice.
 

@@ -3,9 +3,9 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { LINE_HEIGHT, TEXT_SIZE } from '@/formats/pdf/paper';
 import { text, uprightLine } from '@/formats/pdf/svg';
 import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
-import { partsOf } from '@/planning/days';
+import { partsOf } from '@/planning/dates/days';
 import { middleOf, type Scale } from '@/planning/geometry/bars';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import { spanText } from '@/utils/dateText';
 
 /** At the width of a phone, this makes the PDF's text 12 points high. */

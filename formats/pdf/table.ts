@@ -2,12 +2,12 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_LINE, LINE_HEIGHT, TEXT_SIZE } from '@/formats/pdf/paper';
 import { text } from '@/formats/pdf/svg';
 import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
-import { durationOf, taskCalendar } from '@/planning/calendar';
-import { overallSpan } from '@/planning/days';
-import { graphOf } from '@/planning/graph';
-import { indentOf } from '@/planning/indent';
-import { depthOf } from '@/planning/outline';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { durationOf, taskCalendar } from '@/planning/dates/calendar';
+import { overallSpan } from '@/planning/dates/days';
+import { graphOf } from '@/planning/dependencies/graph';
+import { indentOf } from '@/planning/outline/indent';
+import { depthOf } from '@/planning/outline/outline';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';
 
 const PADDING = 4;

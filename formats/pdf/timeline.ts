@@ -3,7 +3,7 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_LINE } from '@/formats/pdf/paper';
 import { rectangle, text, uprightLine } from '@/formats/pdf/svg';
 import { textWidth } from '@/formats/pdf/wrapping';
-import { overallSpan, startOfMonth } from '@/planning/days';
+import { overallSpan, startOfMonth } from '@/planning/dates/days';
 import { widthOf, xOf, type Scale } from '@/planning/geometry/bars';
 import {
   dateLabel,

@@ -3,8 +3,8 @@ import { drawHeading } from '@/formats/pdf/heading';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { paperFor, type Paper } from '@/formats/pdf/paper';
 import { drawingOf, escapeText, levelLine, moved, text } from '@/formats/pdf/svg';
-import { partFor, rowsDuring } from '@/planning/excerpt';
-import { isPhaseRow } from '@/planning/rows';
+import { partFor, rowsDuring } from '@/planning/outline/excerpt';
+import { isPhaseRow } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';
 import type { Drawing, Printout } from '@/types/sharing.types';
 

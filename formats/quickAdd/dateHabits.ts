@@ -1,5 +1,5 @@
 import { folded } from '@/formats/import/text';
-import { dayOf } from '@/planning/days';
+import { dayOf } from '@/planning/dates/days';
 import type { DateOrder } from '@/types/import.types';
 import { createDateText, type DateText } from '@/utils/dateText';
 import { memoize } from '@/utils/memoize';

@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '@/constants/limits';
 import { dateHabitsOf } from '@/formats/quickAdd/dateHabits';
 import { readTypedDates } from '@/formats/quickAdd/typedDates';
-import { readDuration } from '@/planning/durations';
-import type { Listed, ListedTask } from '@/planning/listedPlan';
+import type { Listed, ListedTask } from '@/planning/creating/listedPlan';
+import { readDuration } from '@/planning/dates/durations';
 import { includesPerson, spelledAsKnown } from '@/planning/people/names';
 import type { Day } from '@/types/calendar.types';
 import type { DateText } from '@/utils/dateText';

@@ -1,7 +1,7 @@
 import { readDateCell } from '@/formats/import/dates/dateCell';
 import { folded } from '@/formats/import/text';
 import { WORD, type DateHabits } from '@/formats/quickAdd/dateHabits';
-import { ALLOWED_DAYS, partsOf } from '@/planning/days';
+import { ALLOWED_DAYS, partsOf } from '@/planning/dates/days';
 import type { Day, Span } from '@/types/calendar.types';
 
 /** A date without a year is the next such day, unless it was at most this many days ago. */

@@ -8,8 +8,8 @@ import {
   tombstoneSchema,
 } from '@/formats/stored/records';
 import { storedFromVersion1 } from '@/formats/version1/stored';
-import { withLatestEdits } from '@/planning/stamps';
-import { summarize } from '@/planning/summary';
+import { withLatestEdits } from '@/planning/merge/stamps';
+import { summarize } from '@/planning/progress/summary';
 import type { Project } from '@/types/project.types';
 
 const STORAGE_VERSION = 2;

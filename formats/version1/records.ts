@@ -1,4 +1,4 @@
-import { NOBODY } from '@/planning/stamps';
+import { NOBODY } from '@/planning/merge/stamps';
 import type { Stamp, Stamps } from '@/types/records.types';
 
 // Version 1 differs in three ways: a record has one stamp for all its aspects, an order is a

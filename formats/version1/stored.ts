@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { outlineNumber, toDeletion, toStamps } from '@/formats/version1/records';
-import { changedAspects } from '@/planning/aspects';
-import { orderAt } from '@/planning/ordering';
+import { changedAspects } from '@/planning/merge/aspects';
+import { orderAt } from '@/planning/outline/ordering';
 import { LIST_KINDS, RECORD_KINDS, byId } from '@/planning/records';
 import type { RecordKind, Stamped } from '@/types/records.types';
 

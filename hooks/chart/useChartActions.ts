@@ -1,14 +1,14 @@
 import type { ChartMoves } from '@/hooks/chart/useChartMoves';
 import type { Scroll } from '@/hooks/chart/useViewport';
+import { useSay } from '@/hooks/feedback/useSay';
+import { useEditing } from '@/hooks/project/useEditing';
+import { useRowActions } from '@/hooks/tasks/useRowActions';
+import { useSelecting } from '@/hooks/tasks/useSelection';
 import { useStores } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
-import { useEditing } from '@/hooks/useEditing';
-import { useRowActions } from '@/hooks/useRowActions';
-import { useSay } from '@/hooks/useSay';
-import { useSelecting } from '@/hooks/useSelection';
+import type { Grip } from '@/planning/dates/snapping';
 import { dropEdit, nudgeEdit, type Drag } from '@/planning/drag';
 import type { Hit, Target } from '@/planning/geometry/hitTest';
-import type { Grip } from '@/planning/snapping';
 import { holidaysFor } from '@/stores/holidays.store';
 import type { Day } from '@/types/calendar.types';
 

@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import { Easing, withTiming } from 'react-native-reanimated';
 
 import { positionOf, type Scroll, type Viewport } from '@/hooks/chart/useViewport';
+import { useSay } from '@/hooks/feedback/useSay';
 import { useStores } from '@/hooks/useApp';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { useSay } from '@/hooks/useSay';
 import {
   isFitted,
   layoutOf,

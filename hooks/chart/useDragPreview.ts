@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { useCalendar } from '@/hooks/project/useCalendar';
 import { useServices } from '@/hooks/useApp';
-import { useCalendar } from '@/hooks/useCalendar';
 import { previewDrop, type Drag, type DragPreview } from '@/planning/drag';
 import type { Project } from '@/types/project.types';
 

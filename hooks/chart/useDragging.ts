@@ -9,12 +9,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Scroll } from '@/hooks/chart/useViewport';
 import { useServices } from '@/hooks/useApp';
-import { taskCalendar } from '@/planning/calendar';
-import { isSameSpan } from '@/planning/days';
+import { taskCalendar } from '@/planning/dates/calendar';
+import { isSameSpan } from '@/planning/dates/days';
+import { dragSpan, type Grip } from '@/planning/dates/snapping';
 import type { Drag } from '@/planning/drag';
 import type { Scene, Target } from '@/planning/geometry/hitTest';
 import { within } from '@/planning/geometry/viewport';
-import { dragSpan, type Grip } from '@/planning/snapping';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
 
 /** Within this many points of the grid's side, a drag scrolls the chart, faster the nearer it is. */

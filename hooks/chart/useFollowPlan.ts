@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import type { ChartMoves } from '@/hooks/chart/useChartMoves';
 import type { Viewport } from '@/hooks/chart/useViewport';
+import { useView } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
-import { useView } from '@/hooks/useProject';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 
 /** Moves the chart when its measures or its plan change, and to a row that is asked for. */

@@ -3,7 +3,7 @@ import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-nati
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { positionOf, type Viewport } from '@/hooks/chart/useViewport';
-import { useView } from '@/hooks/useProject';
+import { useView } from '@/hooks/project/useProject';
 import type { DateScale } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
 import {

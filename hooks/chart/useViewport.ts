@@ -8,7 +8,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { layoutOf, planOf, type Frame, type Layout } from '@/planning/geometry/layout';
 import { startingPosition } from '@/planning/geometry/places';
 import type { Position } from '@/planning/geometry/viewport';
-import { summarize } from '@/planning/summary';
+import { summarize } from '@/planning/progress/summary';
 import { viewOf } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
 

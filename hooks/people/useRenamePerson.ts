@@ -1,5 +1,5 @@
+import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useStores } from '@/hooks/useApp';
-import { useAttempt } from '@/hooks/useAttempt';
 import { renamePerson } from '@/planning/edits/people';
 import { includesPerson, isSamePerson, peopleOn } from '@/planning/people/names';
 import { sentUpdatesOf } from '@/services/sentUpdates.service';

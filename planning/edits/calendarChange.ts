@@ -1,10 +1,10 @@
-import { durationOf, isWorkingDay, spanFrom } from '@/planning/calendar';
-import { isSameSpan } from '@/planning/days';
+import { durationOf, isWorkingDay, spanFrom } from '@/planning/dates/calendar';
+import { isSameSpan } from '@/planning/dates/days';
+import { gapOf, overrunDays } from '@/planning/dependencies/gaps';
+import { isPushable, landingFrom, pushTasks } from '@/planning/dependencies/pushing';
 import { updateSettings } from '@/planning/edits/settings';
-import { gapOf, overrunDays } from '@/planning/gaps';
-import { isPushable, landingFrom, pushTasks } from '@/planning/pushing';
+import { summarize } from '@/planning/progress/summary';
 import { byId, movedTask } from '@/planning/records';
-import { summarize } from '@/planning/summary';
 import type { CalendarEffect, WorkCalendar } from '@/types/calendar.types';
 import type { Edit, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';

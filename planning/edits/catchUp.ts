@@ -1,9 +1,14 @@
-import { soonestLaterEnd, tasksBehind, type AnswerKind, type Answers } from '@/planning/catchUp';
 import { replaceRecords } from '@/planning/changes';
+import { landingFrom, pushTasks } from '@/planning/dependencies/pushing';
 import { setDone } from '@/planning/edits/saveDraft';
 import { updateTask } from '@/planning/edits/tasks';
-import { expectedProgress, hasChecklist } from '@/planning/progress';
-import { landingFrom, pushTasks } from '@/planning/pushing';
+import {
+  soonestLaterEnd,
+  tasksBehind,
+  type AnswerKind,
+  type Answers,
+} from '@/planning/progress/catchUp';
+import { expectedProgress, hasChecklist } from '@/planning/progress/progress';
 import { byId, movedTask, patchRecord } from '@/planning/records';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';

@@ -1,10 +1,12 @@
-import { changedAspects, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
 import { setDone } from '@/planning/edits/saveDraft';
+import { changedAspects, withAspects } from '@/planning/merge/aspects';
 import { isBackInPlan } from '@/planning/merge/findConflicts';
-import { withRoomForMove } from '@/planning/phaseLoops';
+import { asEntered } from '@/planning/merge/stamping';
+import { NOBODY } from '@/planning/merge/stamps';
+import { withRoomForMove } from '@/planning/outline/phaseLoops';
 import { PlanError } from '@/planning/planError';
-import { hasChecklist, withChecklistProgress } from '@/planning/progress';
+import { hasChecklist, withChecklistProgress } from '@/planning/progress/progress';
 import {
   byId,
   hasItsTasks,
@@ -15,9 +17,7 @@ import {
   withRecords,
 } from '@/planning/records';
 import { repair } from '@/planning/repair';
-import { asRestoring } from '@/planning/restoring';
-import { asEntered } from '@/planning/stamping';
-import { NOBODY } from '@/planning/stamps';
+import { asRestoring } from '@/planning/undo/restoring';
 import type { Edit, EditContext } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { Stamped } from '@/types/records.types';

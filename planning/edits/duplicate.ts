@@ -1,7 +1,13 @@
 import { TEXT_LIMITS } from '@/constants/limits';
 import { nameForCopy } from '@/planning/names';
-import { isPhase, outermostOf, phaseOf, withContents, type OutlineItem } from '@/planning/outline';
-import { placeAfter, placedAt, withItems } from '@/planning/placing';
+import {
+  isPhase,
+  outermostOf,
+  phaseOf,
+  withContents,
+  type OutlineItem,
+} from '@/planning/outline/outline';
+import { placeAfter, placedAt, withItems } from '@/planning/outline/placing';
 import type { Edit } from '@/types/edit.types';
 import type { Stamped } from '@/types/records.types';
 import { groupBy } from '@/utils/groupBy';

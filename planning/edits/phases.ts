@@ -1,6 +1,6 @@
 import { deleteTasks } from '@/planning/edits/tasks';
-import { itemsInOrder, outermostOf, withContents } from '@/planning/outline';
-import { placeAfter, placeAtEnd, placeBefore, putAt } from '@/planning/placing';
+import { itemsInOrder, outermostOf, withContents } from '@/planning/outline/outline';
+import { placeAfter, placeAtEnd, placeBefore, putAt } from '@/planning/outline/placing';
 import { blankPhase, byId, keepWhere, latestVersion, patchRecord } from '@/planning/records';
 import { repair } from '@/planning/repair';
 import type { Edit } from '@/types/edit.types';

@@ -1,9 +1,9 @@
-import { taskCalendar, workingDayAt, workingDayNumber } from '@/planning/calendar';
-import { earliestStart } from '@/planning/gaps';
-import { graphOf, taskPositions, type GraphNode } from '@/planning/graph';
-import { isPushable, landingFrom } from '@/planning/pushing';
+import { taskCalendar, workingDayAt, workingDayNumber } from '@/planning/dates/calendar';
+import { earliestStart } from '@/planning/dependencies/gaps';
+import { graphOf, taskPositions, type GraphNode } from '@/planning/dependencies/graph';
+import { isPushable, landingFrom } from '@/planning/dependencies/pushing';
+import { isPush } from '@/planning/merge/stamps';
 import { movedTask } from '@/planning/records';
-import { isPush } from '@/planning/stamps';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Changes, Edit, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';

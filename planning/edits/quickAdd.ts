@@ -1,8 +1,8 @@
 import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
 import { TASK_LIMIT_MESSAGE } from '@/planning/allowance';
-import { listedPlan, type ListOptions, type Listed } from '@/planning/listedPlan';
+import { listedPlan, type ListOptions, type Listed } from '@/planning/creating/listedPlan';
 import { lengthProblem } from '@/planning/names';
-import { placeAtEnd, putAt } from '@/planning/placing';
+import { placeAtEnd, putAt } from '@/planning/outline/placing';
 import { PlanError } from '@/planning/planError';
 import { byId } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';

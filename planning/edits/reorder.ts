@@ -5,11 +5,11 @@ import {
   itemById,
   outermostOf,
   phaseOf,
-} from '@/planning/outline';
-import { placeAfter, placeAtEnd, placeBefore, putAt, type Place } from '@/planning/placing';
+} from '@/planning/outline/outline';
+import { placeAfter, placeAtEnd, placeBefore, putAt, type Place } from '@/planning/outline/placing';
+import { isPhaseRow, rowsInSight } from '@/planning/outline/rows';
 import { PlanError } from '@/planning/planError';
 import { byId } from '@/planning/records';
-import { isPhaseRow, rowsInSight } from '@/planning/rows';
 import type { Edit } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 

@@ -1,7 +1,7 @@
 import { replaceRecords } from '@/planning/changes';
-import { comparePlans } from '@/planning/comparePlans';
+import { comparePlans } from '@/planning/comparing/comparePlans';
 import { recordsOf, withRecords } from '@/planning/records';
-import { asRestoring } from '@/planning/restoring';
+import { asRestoring } from '@/planning/undo/restoring';
 import type { Edit } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import { groupBy } from '@/utils/groupBy';

@@ -1,8 +1,10 @@
-import { changedAspects, looksAlike, withAspects } from '@/planning/aspects';
 import { diffRecords, idOf, replaceRecords } from '@/planning/changes';
+import { draftOf, withDone, writtenItems, type TaskDraft } from '@/planning/editor/taskDraft';
 import { moveToPhase } from '@/planning/edits/reorder';
 import { addTasks } from '@/planning/edits/tasks';
-import { hasChecklist } from '@/planning/progress';
+import { changedAspects, looksAlike, withAspects } from '@/planning/merge/aspects';
+import { asEntered, havingSeen } from '@/planning/merge/stamping';
+import { hasChecklist } from '@/planning/progress/progress';
 import {
   byId,
   hasItsTasks,
@@ -12,8 +14,6 @@ import {
   withoutOrphans,
 } from '@/planning/records';
 import { repair } from '@/planning/repair';
-import { asEntered, havingSeen } from '@/planning/stamping';
-import { draftOf, withDone, writtenItems, type TaskDraft } from '@/planning/taskDraft';
 import type { Change, Edit } from '@/types/edit.types';
 import type { NewId, Project } from '@/types/project.types';
 import type { Stamped } from '@/types/records.types';
@@ -77,20 +77,26 @@ function withAllChecked(project: Project, taskId: string): Project {
 
 /** What was entered but no longer fits the plan goes to Review, as it would after a merge. */
 function withMisfitsSetAside(project: Project, opened: TaskDraft, draft: TaskDraft, newId: NewId) {
-  const misfits: Conflict[] = [];
+  const conflicts: Conflict[] = [];
   const { task } = draft;
   if (task.progress !== opened.task.progress && !task.done && hasChecklist(project, task.id)) {
-    misfits.push({ id: newId(), kind: 'tasks', recordId: task.id, aspect: 'progress', mine: task });
+    conflicts.push({
+      id: newId(),
+      kind: 'tasks',
+      recordId: task.id,
+      aspect: 'progress',
+      mine: task,
+    });
   }
   for (const change of changesIn('dependencies', opened, draft)) {
     const recordId = idOf(change);
     if (hasItsTasks(project, (change.after ?? change.before)!)) continue;
     const mine = byId(draft.dependencies).get(recordId) ?? null;
-    misfits.push({ id: newId(), kind: 'dependencies', recordId, aspect: mine && 'gap', mine });
+    conflicts.push({ id: newId(), kind: 'dependencies', recordId, aspect: mine && 'gap', mine });
   }
-  return misfits.length === 0
+  return conflicts.length === 0
     ? project
-    : { ...project, conflicts: project.conflicts.concat(misfits) };
+    : { ...project, conflicts: project.conflicts.concat(conflicts) };
 }
 
 /**

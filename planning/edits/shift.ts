@@ -1,5 +1,10 @@
-import { addWorkingDays, durationOf, isWorkingDay, workingDaysUntil } from '@/planning/calendar';
-import { landingFrom } from '@/planning/pushing';
+import {
+  addWorkingDays,
+  durationOf,
+  isWorkingDay,
+  workingDaysUntil,
+} from '@/planning/dates/calendar';
+import { landingFrom } from '@/planning/dependencies/pushing';
 import { movedTask } from '@/planning/records';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';

@@ -1,8 +1,8 @@
 import { replaceRecords } from '@/planning/changes';
-import { placeAtEnd, putAt } from '@/planning/placing';
-import { checklistsOf } from '@/planning/progress';
+import { withDone } from '@/planning/editor/taskDraft';
+import { placeAtEnd, putAt } from '@/planning/outline/placing';
+import { checklistsOf } from '@/planning/progress/progress';
 import { byId, keepWhere, patchRecord, withoutOrphans } from '@/planning/records';
-import { withDone } from '@/planning/taskDraft';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/records.types';
 

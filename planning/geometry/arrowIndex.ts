@@ -1,4 +1,4 @@
-import type { Row } from '@/planning/rows';
+import type { Row } from '@/planning/outline/rows';
 import type { Dependency, Task } from '@/types/records.types';
 
 /** Arrows are drawn in bands of this many rows. */

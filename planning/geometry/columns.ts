@@ -1,5 +1,5 @@
-import { isWorkingDay } from '@/planning/calendar';
-import { partsOf, runsOf, startOfMonth, startOfWeek } from '@/planning/days';
+import { isWorkingDay } from '@/planning/dates/calendar';
+import { partsOf, runsOf, startOfMonth, startOfWeek } from '@/planning/dates/days';
 import type { Day, Span, Weekday, WorkCalendar } from '@/types/calendar.types';
 
 const MONTHS_IN = {

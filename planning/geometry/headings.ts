@@ -1,5 +1,5 @@
 import { CHROME_TEXT_SCALE } from '@/constants/theme';
-import { dayOf, partsOf } from '@/planning/days';
+import { dayOf, partsOf } from '@/planning/dates/days';
 import { xOf, type DateScale } from '@/planning/geometry/bars';
 import {
   dateLabel,

@@ -8,7 +8,7 @@ import {
   type Position,
   type ScrollBounds,
 } from '@/planning/geometry/viewport';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { Day, Span } from '@/types/calendar.types';
 
 /** As much of a row as a gesture needs. `new` is the empty row under the last one. */

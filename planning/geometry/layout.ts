@@ -1,8 +1,8 @@
 import { CHART, DAY_WIDTHS, type Zoom } from '@/constants/chart';
 import { CHROME_TEXT_SCALE } from '@/constants/theme';
 import type { DateScale, Scale } from '@/planning/geometry/bars';
-import { rowsInSight, type Row } from '@/planning/rows';
-import { summarize } from '@/planning/summary';
+import { rowsInSight, type Row } from '@/planning/outline/rows';
+import { summarize } from '@/planning/progress/summary';
 import type { Day, Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Phase } from '@/types/records.types';

@@ -3,7 +3,7 @@ import { barBox, type Box } from '@/planning/geometry/bars';
 import { offScreenSide, targetOf } from '@/planning/geometry/hitTest';
 import { fittedDates, type Layout } from '@/planning/geometry/layout';
 import { within } from '@/planning/geometry/viewport';
-import type { Row } from '@/planning/rows';
+import type { Row } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
 
 // Where a name stands when there is no name column. Every x counts from the grid's left edge.

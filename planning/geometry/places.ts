@@ -1,5 +1,5 @@
 import { CHART } from '@/constants/chart';
-import { overallSpan } from '@/planning/days';
+import { overallSpan } from '@/planning/dates/days';
 import { middleDayOf, type Layout, type Plan } from '@/planning/geometry/layout';
 import {
   daysInSight,
@@ -10,7 +10,7 @@ import {
   type Position,
   type Range,
 } from '@/planning/geometry/viewport';
-import { isPhaseRow, type Row } from '@/planning/rows';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { Day, Span } from '@/types/calendar.types';
 
 // Where the chart scrolls to by itself.

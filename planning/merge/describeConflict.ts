@@ -1,8 +1,8 @@
-import { changedAspects } from '@/planning/aspects';
-import { dependencyBetween, downstreamIds } from '@/planning/graph';
-import { ancestorsOf } from '@/planning/outline';
-import { hasChecklist } from '@/planning/progress';
-import { aspectTexts, recordTitle, type Texts } from '@/planning/recordTexts';
+import { aspectTexts, recordTitle, type Texts } from '@/planning/comparing/recordTexts';
+import { dependencyBetween, downstreamIds } from '@/planning/dependencies/graph';
+import { changedAspects } from '@/planning/merge/aspects';
+import { ancestorsOf } from '@/planning/outline/outline';
+import { hasChecklist } from '@/planning/progress/progress';
 import { byId, hasItsTasks, latestVersion, recordsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, RecordsByKind } from '@/types/records.types';

@@ -1,8 +1,6 @@
-import { visiblyChangedAspects } from '@/planning/aspects';
 import { diffProjects, diffRecords, idOf } from '@/planning/changes';
+import { visiblyChangedAspects } from '@/planning/merge/aspects';
 import { twinOf, withSharedEdits } from '@/planning/merge/sharedEdits';
-import { allChecklists, everyItemOf, workOn } from '@/planning/merge/work';
-import { RECORD_KINDS, byId, keepWhere, latestVersion, recordsOf } from '@/planning/records';
 import {
   NOBODY,
   arrivalOf,
@@ -11,7 +9,9 @@ import {
   seenUpTo,
   stampOf,
   timeBy,
-} from '@/planning/stamps';
+} from '@/planning/merge/stamps';
+import { allChecklists, everyItemOf, workOn } from '@/planning/merge/work';
+import { RECORD_KINDS, byId, keepWhere, latestVersion, recordsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';

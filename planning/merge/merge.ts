@@ -1,13 +1,13 @@
 import { replaceRecords } from '@/planning/changes';
-import { gapOf, overrunDays } from '@/planning/gaps';
+import { gapOf, overrunDays } from '@/planning/dependencies/gaps';
+import { isPushable, pushTasks } from '@/planning/dependencies/pushing';
+import { tidy } from '@/planning/dependencies/settle';
 import { withConflicts } from '@/planning/merge/findConflicts';
 import { newestOfEach } from '@/planning/merge/newest';
+import { arrivalOf, compareStamps, nextEditTime } from '@/planning/merge/stamps';
 import { goneWithTasks } from '@/planning/merge/work';
-import { isPushable, pushTasks } from '@/planning/pushing';
 import { RECORD_KINDS, byId, hasItsTasks, recordsOf } from '@/planning/records';
 import { repair } from '@/planning/repair';
-import { tidy } from '@/planning/settle';
-import { arrivalOf, compareStamps, nextEditTime } from '@/planning/stamps';
 import type { EditContext } from '@/types/edit.types';
 import type { Project, Seen } from '@/types/project.types';
 import type { Dependency } from '@/types/records.types';

@@ -1,7 +1,10 @@
-import { changedAspects, valuesOf, visiblyChangedAspects, withAspects } from '@/planning/aspects';
 import { replaceRecords } from '@/planning/changes';
-import { hasChecklist } from '@/planning/progress';
-import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
+import {
+  changedAspects,
+  valuesOf,
+  visiblyChangedAspects,
+  withAspects,
+} from '@/planning/merge/aspects';
 import {
   compareStamps,
   compareText,
@@ -9,7 +12,9 @@ import {
   newerStamp,
   sharedStamp,
   stampOf,
-} from '@/planning/stamps';
+} from '@/planning/merge/stamps';
+import { hasChecklist } from '@/planning/progress/progress';
+import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped, Stamps, Tombstone } from '@/types/records.types';
 

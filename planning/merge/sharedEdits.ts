@@ -1,8 +1,8 @@
-import { looksAlike } from '@/planning/aspects';
 import { diffRecords, replaceRecords } from '@/planning/changes';
-import { dependencyBetween } from '@/planning/graph';
+import { dependencyBetween } from '@/planning/dependencies/graph';
+import { looksAlike } from '@/planning/merge/aspects';
+import { NOBODY, stampOf, timeBy } from '@/planning/merge/stamps';
 import { byId } from '@/planning/records';
-import { NOBODY, stampOf, timeBy } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
 import type { Dependency, RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
 

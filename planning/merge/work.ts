@@ -1,7 +1,7 @@
-import { phaseIdOf } from '@/planning/hiddenEdits';
-import { checklistsOf } from '@/planning/progress';
+import { phaseIdOf } from '@/planning/merge/hiddenEdits';
+import { stampOf, stampsOf } from '@/planning/merge/stamps';
+import { checklistsOf } from '@/planning/progress/progress';
 import { RECORD_KINDS, byId, recordsOf, taskIdsOf } from '@/planning/records';
-import { stampOf, stampsOf } from '@/planning/stamps';
 import type { Project } from '@/types/project.types';
 import type {
   ChecklistItem,

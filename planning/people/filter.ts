@@ -1,4 +1,4 @@
-import { phaseOf, type Member, type Outline } from '@/planning/outline';
+import { phaseOf, type Member, type Outline } from '@/planning/outline/outline';
 import { includesPerson } from '@/planning/people/names';
 import type { PersonFilter } from '@/types/people.types';
 import type { Task } from '@/types/records.types';

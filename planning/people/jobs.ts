@@ -1,4 +1,4 @@
-import { overallSpan } from '@/planning/days';
+import { overallSpan } from '@/planning/dates/days';
 import { peopleOn, personKey } from '@/planning/people/names';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';

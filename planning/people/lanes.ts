@@ -1,4 +1,4 @@
-import type { AgendaEntry } from '@/planning/agenda';
+import type { AgendaEntry } from '@/planning/progress/agenda';
 import type { Day } from '@/types/calendar.types';
 
 /** More would let one busy person fill the screen. Their own sheet lists every task. */

@@ -1,4 +1,4 @@
-import { isWorkingDay, taskCalendar } from '@/planning/calendar';
+import { isWorkingDay, taskCalendar } from '@/planning/dates/calendar';
 import { daysAhead, jobsOf, type Job, type Schedule } from '@/planning/people/jobs';
 import { includesPerson } from '@/planning/people/names';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';

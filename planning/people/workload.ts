@@ -1,9 +1,9 @@
-import { mostPressingFirst, type AgendaEntry } from '@/planning/agenda';
-import { isWorkingDay } from '@/planning/calendar';
+import { isWorkingDay } from '@/planning/dates/calendar';
 import { daysAhead, type Job } from '@/planning/people/jobs';
-import { countBelow } from '@/planning/tally';
+import { mostPressingFirst, type AgendaEntry } from '@/planning/progress/agenda';
 import type { Day, Span } from '@/types/calendar.types';
 import type { Task } from '@/types/records.types';
+import { countBelow } from '@/utils/tally';
 
 /** Days in a row, but for days off, on which a person works in more than one project. */
 export interface Clash extends Span {

@@ -1,6 +1,6 @@
-import { addWorkingDays, durationOf, spanFrom, taskCalendar } from '@/planning/calendar';
-import { gapOf, latestEnd } from '@/planning/gaps';
-import { withAllPushed } from '@/planning/pushing';
+import { addWorkingDays, durationOf, spanFrom, taskCalendar } from '@/planning/dates/calendar';
+import { gapOf, latestEnd } from '@/planning/dependencies/gaps';
+import { withAllPushed } from '@/planning/dependencies/pushing';
 import { byId, movedTask } from '@/planning/records';
 import { draftOf, listedTasks, rangeOf } from '@/planning/templates/draft';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';

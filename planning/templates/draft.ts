@@ -1,6 +1,6 @@
-import { spanFrom, taskCalendar } from '@/planning/calendar';
-import { gapFields } from '@/planning/gaps';
-import { blankItem, blankLink, blankPhase, blankTask } from '@/planning/records';
+import { spanFrom, taskCalendar } from '@/planning/dates/calendar';
+import { gapFields } from '@/planning/dependencies/gaps';
+import { blankItem, blankDependency, blankPhase, blankTask } from '@/planning/records';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { ChecklistItem, Dependency, Task } from '@/types/records.types';
@@ -38,7 +38,7 @@ export function draftOf(
     // A milestone falls on the last day of the work before it. The big day is a day of its own.
     const takesNoDay = !days && name !== template.bigDay?.name;
     return after.map((before) => ({
-      ...blankLink(`${before} > ${name}`, before, name),
+      ...blankDependency(`${before} > ${name}`, before, name),
       ...gapFields(takesNoDay ? -1 : -daysOf(overlap)),
     }));
   }

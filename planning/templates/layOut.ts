@@ -1,6 +1,6 @@
-import { EVERY_DAY } from '@/planning/calendar';
-import { overallSpan } from '@/planning/days';
-import { withAllPushed } from '@/planning/pushing';
+import { EVERY_DAY } from '@/planning/dates/calendar';
+import { overallSpan } from '@/planning/dates/days';
+import { withAllPushed } from '@/planning/dependencies/pushing';
 import { countdownOf, shortfallOf, type Shortfall } from '@/planning/templates/countdown';
 import { draftOf } from '@/planning/templates/draft';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';

@@ -1,7 +1,7 @@
 import { withoutChanges } from '@/planning/changes';
-import { comparePlans } from '@/planning/comparePlans';
-import { isSameSpan } from '@/planning/days';
-import { differencesToShow } from '@/planning/describeDifferences';
+import { comparePlans } from '@/planning/comparing/comparePlans';
+import { differencesToShow } from '@/planning/comparing/describeDifferences';
+import { isSameSpan } from '@/planning/dates/days';
 import { personKey } from '@/planning/people/names';
 import { blankProject, blankTask, byId } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';

@@ -1,4 +1,4 @@
-import { isSameSpan, overallSpan } from '@/planning/days';
+import { isSameSpan, overallSpan } from '@/planning/dates/days';
 import { changesSince, mostPressingFirst, tasksFor } from '@/planning/updates/sent';
 import type { Day, Span } from '@/types/calendar.types';
 import type { Change } from '@/types/edit.types';

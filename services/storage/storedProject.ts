@@ -8,7 +8,7 @@ import {
 } from '@/formats/stored/project';
 import { deletionSchema, type StoredDeletion } from '@/formats/stored/recovery';
 import { countChanges, diffProjects } from '@/planning/changes';
-import { localDay } from '@/planning/days';
+import { localDay } from '@/planning/dates/days';
 import { imageFileNames } from '@/planning/imageFileNames';
 import {
   deletionKey,

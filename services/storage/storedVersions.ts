@@ -1,6 +1,6 @@
 import { KEPT_DAYS } from '@/constants/limits';
 import { versionSchema, type StoredVersion } from '@/formats/stored/recovery';
-import { localDay } from '@/planning/days';
+import { localDay } from '@/planning/dates/days';
 import { versionKey } from '@/services/storage/keys';
 import type { KeyValueStore } from '@/types/storage.types';
 import { logError } from '@/utils/log';

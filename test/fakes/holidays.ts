@@ -1,4 +1,4 @@
-import { dayFromIso } from '@/planning/days';
+import { dayFromIso } from '@/planning/dates/days';
 import type { HolidaySource } from '@/types/holidays.types';
 
 interface ListedHoliday {

@@ -2,7 +2,7 @@ import { readEnvelope } from '@/formats/envelope/read';
 import { readLink } from '@/formats/link';
 import { restoreConflict } from '@/planning/edits/conflicts';
 import { describeConflict } from '@/planning/merge/describeConflict';
-import { isPhaseRow, rowsOf } from '@/planning/rows';
+import { isPhaseRow, rowsOf } from '@/planning/outline/rows';
 import { createFakeKeyValue } from '@/test/fakes/keyValue';
 import driveFile from '@/test/fixtures/version1/driveFile.json';
 import driveListing from '@/test/fixtures/version1/driveListing.json';

@@ -1,10 +1,10 @@
 import { generatedPlan } from '@/dev/samples/generatedPlan';
-import { saveBaseline } from '@/planning/baseline';
-import { comparePlans } from '@/planning/comparePlans';
-import { describeDifference, differencesToShow } from '@/planning/describeDifferences';
+import { comparePlans } from '@/planning/comparing/comparePlans';
+import { describeDifference, differencesToShow } from '@/planning/comparing/describeDifferences';
 import { restorePlan } from '@/planning/edits/restorePlan';
 import { updateSettings } from '@/planning/edits/settings';
 import { addTasks, deleteTasks, updateTask } from '@/planning/edits/tasks';
+import { saveBaseline } from '@/planning/progress/baseline';
 import {
   aLink,
   aProject,

@@ -1,6 +1,6 @@
+import { draftOf, withChecklist, withFields } from '@/planning/editor/taskDraft';
 import { saveDraft } from '@/planning/edits/saveDraft';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
-import { draftOf, withChecklist, withFields } from '@/planning/taskDraft';
 import { aProject, aTask, anItem, edited } from '@/test/support/builders';
 
 const project = aProject({

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { isoFromDay } from '@/planning/days';
+import { isoFromDay } from '@/planning/dates/days';
 import { launchApp, openProject, resizeWindow, wait } from '@/test/support/app';
 import { aPhase, aProject, aTask, day } from '@/test/support/builders';
 import { barAt, isBarInSight, pinch, scrollOf, swipe, touchDown } from '@/test/support/finger';

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { isoFromDay } from '@/planning/days';
+import { isoFromDay } from '@/planning/dates/days';
 import { launchApp, openProject, wait, type RunningApp } from '@/test/support/app';
 import { aLink, aProject, aTask, day } from '@/test/support/builders';
 import { barAt, holdAndDrag, isBarInSight, pinch, placeOf, touchDown } from '@/test/support/finger';

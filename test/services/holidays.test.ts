@@ -1,7 +1,7 @@
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { isoFromDay } from '@/planning/days';
+import { isoFromDay } from '@/planning/dates/days';
 import {
   coveredYears,
   findHolidayCountry,

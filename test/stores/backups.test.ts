@@ -1,6 +1,6 @@
 import { readBackup } from '@/formats/backup/read';
 import { writeEnvelope } from '@/formats/envelope/write';
-import { copyProject } from '@/planning/copyProject';
+import { copyProject } from '@/planning/creating/copyProject';
 import { createBackups } from '@/stores/backups';
 import { createFakeKeyValue } from '@/test/fakes/keyValue';
 import { createFakeImageFiles } from '@/test/fakes/photos';

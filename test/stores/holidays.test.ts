@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from '@/constants/time';
-import { calendarWithDaysOff, countWorkingDays, spanFrom } from '@/planning/calendar';
+import { calendarWithDaysOff, countWorkingDays, spanFrom } from '@/planning/dates/calendar';
 import { areHolidaysUnavailable, createHolidaysStore, holidaysFor } from '@/stores/holidays.store';
 import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeHolidaySource } from '@/test/fakes/holidays';

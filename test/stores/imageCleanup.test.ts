@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from '@/constants/time';
-import { copyProject } from '@/planning/copyProject';
+import { copyProject } from '@/planning/creating/copyProject';
 import { deleteTasks } from '@/planning/edits/tasks';
 import { createProjectStorage } from '@/services/projectStorage.service';
 import { clearUnusedImages } from '@/stores/imageCleanup';

@@ -1,6 +1,6 @@
 import { generatedPlan } from '@/dev/samples/generatedPlan';
+import { addDependency } from '@/planning/edits/dependencies';
 import { duplicateRows } from '@/planning/edits/duplicate';
-import { addDependency } from '@/planning/edits/links';
 import { setDone } from '@/planning/edits/saveDraft';
 import { addTasks, deleteTasks, updateTask } from '@/planning/edits/tasks';
 import {

@@ -1,5 +1,5 @@
+import { compareWithLastSeen } from '@/planning/comparing/unseenChanges';
 import { shiftTasks } from '@/planning/edits/shift';
-import { compareWithLastSeen } from '@/planning/unseenChanges';
 import { createUnseenStore } from '@/stores/unseen.store';
 import { aTask, day } from '@/test/support/builders';
 import { numberedTasks } from '@/test/support/drawings';

@@ -1,23 +1,23 @@
 import { applyEdit } from '@/planning/applyEdit';
-import { calendarWithDaysOff, schedulingCalendar } from '@/planning/calendar';
-import { dayFromIso, isoFromDay } from '@/planning/days';
-import { orderAt } from '@/planning/ordering';
+import { calendarWithDaysOff, schedulingCalendar } from '@/planning/dates/calendar';
+import { dayFromIso, isoFromDay } from '@/planning/dates/days';
+import { tidy } from '@/planning/dependencies/settle';
+import { orderAt } from '@/planning/outline/ordering';
 import {
   depthOf,
   isTask,
   itemsInOrder,
   numberedOutline,
   type OutlineItem,
-} from '@/planning/outline';
+} from '@/planning/outline/outline';
 import {
   UNSTAMPED,
   blankItem,
-  blankLink,
+  blankDependency,
   blankPhase,
   blankProject,
   blankTask,
 } from '@/planning/records';
-import { tidy } from '@/planning/settle';
 import type { Span } from '@/types/calendar.types';
 import type { Edit, EditContext } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
@@ -56,7 +56,7 @@ export function aTask({
 }
 
 export function aLink(fromTaskId: string, toTaskId: string, lagDays = 0): Dependency {
-  return blankLink(`${fromTaskId}>${toTaskId}`, fromTaskId, toTaskId, lagDays);
+  return blankDependency(`${fromTaskId}>${toTaskId}`, fromTaskId, toTaskId, lagDays);
 }
 
 export function aPhase(name: string, phaseId: string | null = null): Phase {

@@ -1,4 +1,4 @@
-import { schedulingCalendar } from '@/planning/calendar';
+import { schedulingCalendar } from '@/planning/dates/calendar';
 import { createProjectStorage } from '@/services/projectStorage.service';
 import { createProjectStores } from '@/stores/projectStores';
 import { createFakeDevice } from '@/test/fakes/device';

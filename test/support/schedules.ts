@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { schedulingCalendar } from '@/planning/calendar';
-import { partsOf } from '@/planning/days';
-import { gapFields } from '@/planning/gaps';
-import { pushTasks } from '@/planning/pushing';
+import { schedulingCalendar } from '@/planning/dates/calendar';
+import { partsOf } from '@/planning/dates/days';
+import { gapFields } from '@/planning/dependencies/gaps';
+import { pushTasks } from '@/planning/dependencies/pushing';
 import { blankTask } from '@/planning/records';
 import { aLink, aProject, aTask, day, taskNamed } from '@/test/support/builders';
 import type { Span, WorkCalendar } from '@/types/calendar.types';

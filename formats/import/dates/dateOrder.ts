@@ -1,5 +1,5 @@
 import type { Readings } from '@/formats/import/dates/readDate';
-import { overallSpan } from '@/planning/days';
+import { overallSpan } from '@/planning/dates/days';
 import type { DateOrder, DateQuestion } from '@/types/import.types';
 
 export interface WrittenDate {

@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
 import { monthNamed, weekdayNamed } from '@/formats/import/dates/words';
-import { dayOf, weekdayOf } from '@/planning/days';
+import { dayOf, weekdayOf } from '@/planning/dates/days';
 import type { Day, Weekday } from '@/types/calendar.types';
 import type { DateOrder } from '@/types/import.types';
 

@@ -2,9 +2,9 @@ import { PLAN_LIMITS } from '@/constants/limits';
 import type { Outline } from '@/formats/import/draft/outline';
 import { noteOn } from '@/formats/import/draft/rows';
 import { quoted } from '@/formats/import/text';
-import { earliestStart } from '@/planning/gaps';
-import { withoutRepeatedLinks } from '@/planning/loops';
-import { blankLink } from '@/planning/records';
+import { earliestStart } from '@/planning/dependencies/gaps';
+import { withoutRepeats } from '@/planning/dependencies/loops';
+import { blankDependency } from '@/planning/records';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
 import type { DraftLink, DraftRow, ImportNote } from '@/types/import.types';
 import type { Dependency } from '@/types/records.types';
@@ -67,7 +67,7 @@ export function dependenciesOf(
   function add(from: DraftRow, to: DraftRow, lagDays: number) {
     const id = `link-${dependencies.length}`;
     dependencies.push(
-      blankLink(id, outline.ids.get(from)!, outline.ids.get(to)!, Math.max(0, lagDays)),
+      blankDependency(id, outline.ids.get(from)!, outline.ids.get(to)!, Math.max(0, lagDays)),
     );
   }
 
@@ -93,5 +93,5 @@ export function dependenciesOf(
     room -= extra;
     for (const source of sources) for (const target of targets) add(source, target, lagDays);
   }
-  return withoutRepeatedLinks(dependencies);
+  return withoutRepeats(dependencies);
 }

@@ -1,8 +1,8 @@
 import type { Outline } from '@/formats/import/draft/outline';
 import { isUndated } from '@/formats/import/draft/rows';
-import { graphOf } from '@/planning/graph';
-import { linksClosingLoops } from '@/planning/loops';
-import { blankLink, keepWhere } from '@/planning/records';
+import { graphOf } from '@/planning/dependencies/graph';
+import { dependenciesClosingLoops } from '@/planning/dependencies/loops';
+import { blankDependency, keepWhere } from '@/planning/records';
 import type { DraftLink, DraftRow } from '@/types/import.types';
 import type { Dependency } from '@/types/records.types';
 
@@ -23,7 +23,7 @@ export function networkOf({ rows, groups, parents, ids }: Outline, links: DraftL
   const closing = (row: DraftRow) => (groups.has(row) ? `${opening(row)}-end` : opening(row));
   const edges: Dependency[] = [];
   function addEdge(fromTaskId: string, toTaskId: string): Dependency {
-    edges.push(blankLink('', fromTaskId, toTaskId));
+    edges.push(blankDependency('', fromTaskId, toTaskId));
     return edges[edges.length - 1];
   }
 
@@ -37,7 +37,7 @@ export function networkOf({ rows, groups, parents, ids }: Outline, links: DraftL
     .concat(links.filter((link) => link.type !== 'FS' && isUndated(link.to)));
   const linkEdges = placing.map((link) => addEdge(closing(link.from), opening(link.to)));
 
-  const dropped = linksClosingLoops(edges);
+  const dropped = dependenciesClosingLoops(edges);
   const looping = new Set(placing.filter((_, place) => dropped.has(linkEdges[place])));
   const incoming = new Map<DraftRow, DraftLink[]>();
   const rowsById = new Map<string, DraftRow>();

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@/constants/limits';
 import { noteOn } from '@/formats/import/draft/rows';
 import { shorten } from '@/formats/import/text';
-import { orderAt } from '@/planning/ordering';
+import { orderAt } from '@/planning/outline/ordering';
 import { blankPhase } from '@/planning/records';
 import type { DraftRow, ImportNote } from '@/types/import.types';
 import type { Phase } from '@/types/records.types';

@@ -1,9 +1,9 @@
 import type { Network } from '@/formats/import/draft/network';
 import type { Outline } from '@/formats/import/draft/outline';
 import { isUndated, noteOn } from '@/formats/import/draft/rows';
-import { durationOf, spanFrom, workingDayAt, workingDayNumber } from '@/planning/calendar';
-import { overallSpan } from '@/planning/days';
-import { earliestStart } from '@/planning/gaps';
+import { durationOf, spanFrom, workingDayAt, workingDayNumber } from '@/planning/dates/calendar';
+import { overallSpan } from '@/planning/dates/days';
+import { earliestStart } from '@/planning/dependencies/gaps';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { DraftLink, DraftRow, ImportChoices, ImportNote } from '@/types/import.types';
 

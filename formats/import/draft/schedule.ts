@@ -4,7 +4,7 @@ import type { Outline } from '@/formats/import/draft/outline';
 import { placeRows } from '@/formats/import/draft/placing';
 import { noteOn } from '@/formats/import/draft/rows';
 import { quoted } from '@/formats/import/text';
-import { calendarWithDaysOff } from '@/planning/calendar';
+import { calendarWithDaysOff } from '@/planning/dates/calendar';
 import type { Draft, DraftLink, ImportChoices } from '@/types/import.types';
 
 /** Settles dates against links: the dates win, unless the user has chosen to move tasks. */

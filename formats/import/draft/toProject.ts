@@ -4,9 +4,9 @@ import { noteOn } from '@/formats/import/draft/rows';
 import { scheduleDraft } from '@/formats/import/draft/schedule';
 import { quoted, shorten } from '@/formats/import/text';
 import { YEAR_LIMIT_MESSAGE } from '@/planning/allowance';
-import { ALLOWED_DAYS } from '@/planning/days';
-import { orderAt } from '@/planning/ordering';
-import { progressFields, roundPercent } from '@/planning/progress';
+import { ALLOWED_DAYS } from '@/planning/dates/days';
+import { orderAt } from '@/planning/outline/ordering';
+import { progressFields, roundPercent } from '@/planning/progress/progress';
 import { blankProject, blankTask } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
 import type {

@@ -4,7 +4,7 @@ import { daysIn, readAmount, unitInHeader, type Amount } from '@/formats/import/
 import { cellValue, oncePerText, type Line } from '@/formats/import/sheet/cells';
 import { headerWords } from '@/formats/import/sheet/headerWords';
 import { quoted } from '@/formats/import/text';
-import { calendarWithDaysOff, countWorkingDays } from '@/planning/calendar';
+import { calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
 import type { Weekday } from '@/types/calendar.types';
 import type { DraftWeek, ImportNote, SheetColumn } from '@/types/import.types';
 

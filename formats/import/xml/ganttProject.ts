@@ -11,8 +11,8 @@ import {
   type XmlElement,
 } from '@/formats/import/xml/elements';
 import { readGanttProjectWeek } from '@/formats/import/xml/ganttProjectWeek';
-import { spanFrom } from '@/planning/calendar';
-import { overallSpan } from '@/planning/days';
+import { spanFrom } from '@/planning/dates/calendar';
+import { overallSpan } from '@/planning/dates/days';
 import type { Span } from '@/types/calendar.types';
 import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
 

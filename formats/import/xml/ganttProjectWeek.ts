@@ -7,8 +7,8 @@ import {
   textOf,
   type XmlElement,
 } from '@/formats/import/xml/elements';
-import { calendarWithDaysOff } from '@/planning/calendar';
-import { ALLOWED_DAYS, partsOf, weekdayOf } from '@/planning/days';
+import { calendarWithDaysOff } from '@/planning/dates/calendar';
+import { ALLOWED_DAYS, partsOf, weekdayOf } from '@/planning/dates/days';
 import type { Day, Span, Weekday, WorkCalendar } from '@/types/calendar.types';
 import type { DraftWeek, ImportNote } from '@/types/import.types';
 

@@ -10,7 +10,7 @@ import {
   type XmlElement,
 } from '@/formats/import/xml/elements';
 import { readMsProjectWeek } from '@/formats/import/xml/msProjectWeek';
-import { calendarWithDaysOff, countWorkingDays } from '@/planning/calendar';
+import { calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
 

@@ -9,7 +9,7 @@ import {
   textOf,
   type XmlElement,
 } from '@/formats/import/xml/elements';
-import { ALLOWED_DAYS, weekdayOf } from '@/planning/days';
+import { ALLOWED_DAYS, weekdayOf } from '@/planning/dates/days';
 import type { Day, Span } from '@/types/calendar.types';
 import type { DraftWeek, ImportNote } from '@/types/import.types';
 

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
 import { TASK_COLOURS } from '@/constants/taskColours';
-import { copyProject } from '@/planning/copyProject';
-import { ALLOWED_DAYS } from '@/planning/days';
-import { orderAt } from '@/planning/ordering';
-import { progressFields } from '@/planning/progress';
+import { copyProject } from '@/planning/creating/copyProject';
+import { ALLOWED_DAYS } from '@/planning/dates/days';
+import { tidy } from '@/planning/dependencies/settle';
+import { withLatestEdits } from '@/planning/merge/stamps';
+import { orderAt } from '@/planning/outline/ordering';
+import { progressFields } from '@/planning/progress/progress';
 import { BASELINE_ID, blankProject } from '@/planning/records';
-import { tidy } from '@/planning/settle';
-import { withLatestEdits } from '@/planning/stamps';
 import { NOW } from '@/test/support/builders';
 import type { Project } from '@/types/project.types';
 

@@ -1,7 +1,7 @@
 import { parse } from 'papaparse';
 
 import { writeCsv } from '@/formats/export/csv';
-import { EVERY_DAY, schedulingCalendar } from '@/planning/calendar';
+import { EVERY_DAY, schedulingCalendar } from '@/planning/dates/calendar';
 import { overTheWeekend, pairWithGap, projectWith, slipped } from '@/test/formats/export/plans';
 import { aProject, aTask, day, weekdaysOnly } from '@/test/support/builders';
 import type { Project } from '@/types/project.types';

@@ -1,5 +1,5 @@
-import { saveBaseline } from '@/planning/baseline';
-import { gapFields } from '@/planning/gaps';
+import { gapFields } from '@/planning/dependencies/gaps';
+import { saveBaseline } from '@/planning/progress/baseline';
 import { aLink, aProject, aTask, day, edited } from '@/test/support/builders';
 
 export const projectWith = (task: Parameters<typeof aTask>[0]) =>

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { writeCsv } from '@/formats/export/csv';
 import { writeMsProject } from '@/formats/export/msProject';
-import { schedulingCalendar } from '@/planning/calendar';
+import { schedulingCalendar } from '@/planning/dates/calendar';
 import { linksOf, phaseNamesOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
 import { aLink, aPhase, aProject, aTask, day } from '@/test/support/builders';
 import type { Project } from '@/types/project.types';

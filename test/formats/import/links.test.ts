@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { schedulingCalendar } from '@/planning/calendar';
-import { hasLoop } from '@/planning/loops';
-import { pushTasks } from '@/planning/pushing';
+import { schedulingCalendar } from '@/planning/dates/calendar';
+import { hasLoop } from '@/planning/dependencies/loops';
+import { pushTasks } from '@/planning/dependencies/pushing';
 import { linksOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
 import { datesOf } from '@/test/support/builders';
 

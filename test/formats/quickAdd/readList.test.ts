@@ -1,6 +1,6 @@
 import { readList } from '@/formats/quickAdd/readList';
-import { isoFromDay } from '@/planning/days';
-import type { ListedTask } from '@/planning/listedPlan';
+import type { ListedTask } from '@/planning/creating/listedPlan';
+import { isoFromDay } from '@/planning/dates/days';
 import { day } from '@/test/support/builders';
 import { createDateText } from '@/utils/dateText';
 

@@ -1,6 +1,6 @@
 import { readEnvelope } from '@/formats/envelope/read';
 import { writeEnvelope } from '@/formats/envelope/write';
-import { EVERY_DAY } from '@/planning/calendar';
+import { EVERY_DAY } from '@/planning/dates/calendar';
 import { updateTask } from '@/planning/edits/tasks';
 import { holdsAllOf, mergeProjects } from '@/planning/merge/merge';
 import { NOW, aTask, anItem, edited } from '@/test/support/builders';

@@ -1,10 +1,10 @@
+import { draftOf, withDone, withFields } from '@/planning/editor/taskDraft';
 import { restoreConflict } from '@/planning/edits/conflicts';
 import { moveRow } from '@/planning/edits/reorder';
 import { saveDraft, setDone } from '@/planning/edits/saveDraft';
 import { updateSettings } from '@/planning/edits/settings';
 import { shiftTasks } from '@/planning/edits/shift';
 import { addTasks, deleteTasks, updateTask } from '@/planning/edits/tasks';
-import { draftOf, withDone, withFields } from '@/planning/taskDraft';
 import {
   aReminder,
   aTask,

@@ -1,5 +1,5 @@
 import { dismissConflicts, restoreConflict } from '@/planning/edits/conflicts';
-import { addDependency } from '@/planning/edits/links';
+import { addDependency } from '@/planning/edits/dependencies';
 import { updateSettings } from '@/planning/edits/settings';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { describeConflict } from '@/planning/merge/describeConflict';

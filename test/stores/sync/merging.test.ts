@@ -1,4 +1,4 @@
-import { addDependency } from '@/planning/edits/links';
+import { addDependency } from '@/planning/edits/dependencies';
 import { updateSettings } from '@/planning/edits/settings';
 import { addTasks, deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { BASELINE_ID, UNSTAMPED } from '@/planning/records';

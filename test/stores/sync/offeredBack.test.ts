@@ -1,10 +1,10 @@
-import { removeBaseline, saveBaseline } from '@/planning/baseline';
+import { draftOf, withFields } from '@/planning/editor/taskDraft';
 import { restoreConflict } from '@/planning/edits/conflicts';
-import { addDependency } from '@/planning/edits/links';
+import { addDependency } from '@/planning/edits/dependencies';
 import { saveDraft, setDone } from '@/planning/edits/saveDraft';
 import { updateSettings } from '@/planning/edits/settings';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
-import { draftOf, withFields } from '@/planning/taskDraft';
+import { removeBaseline, saveBaseline } from '@/planning/progress/baseline';
 import { aLink, aPhase, anItem, datesOf, day } from '@/test/support/builders';
 import { adding, changing, removing } from '@/test/support/sync/edits';
 import {

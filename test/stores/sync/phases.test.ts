@@ -3,7 +3,7 @@ import { addPhase, deleteRows, removePhase } from '@/planning/edits/phases';
 import { moveToPhase, stepPhase } from '@/planning/edits/reorder';
 import { deleteTasks } from '@/planning/edits/tasks';
 import { describeConflict } from '@/planning/merge/describeConflict';
-import { putAt } from '@/planning/placing';
+import { putAt } from '@/planning/outline/placing';
 import { aProject, anOutline, outlineText } from '@/test/support/builders';
 import { changing } from '@/test/support/sync/edits';
 import { syncInTurn, twoPhones } from '@/test/support/sync/phones';

@@ -1,7 +1,7 @@
 import { PLAN_LIMITS } from '@/constants/limits';
 import { editAsOtherParticipant } from '@/dev/otherParticipant';
 import { writeEnvelope } from '@/formats/envelope/write';
-import { addDependency } from '@/planning/edits/links';
+import { addDependency } from '@/planning/edits/dependencies';
 import { updateTask } from '@/planning/edits/tasks';
 import { aProject, datesOf, day } from '@/test/support/builders';
 import { ID, YURI, ZOE, requestsOf, syncInTurn, twoPhones } from '@/test/support/sync/phones';

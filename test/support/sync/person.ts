@@ -1,6 +1,6 @@
+import type { TaskDraft } from '@/planning/editor/taskDraft';
 import { restoreConflict } from '@/planning/edits/conflicts';
 import { saveDraft } from '@/planning/edits/saveDraft';
-import type { TaskDraft } from '@/planning/taskDraft';
 import type { Action, Ledger } from '@/test/support/sync/ledger';
 import { ID, type Phone } from '@/test/support/sync/phones';
 import { changedKeys, screenOf, screenOfEditor } from '@/test/support/sync/screen';

@@ -1,5 +1,5 @@
 import { readJoinLink, writeJoinLink } from '@/formats/drive/joinLink';
-import { schedulingCalendar } from '@/planning/calendar';
+import { schedulingCalendar } from '@/planning/dates/calendar';
 import { syncStatusOf } from '@/stores/sync/status';
 import { createSyncStore } from '@/stores/sync/sync.store';
 import { createFakeDevice } from '@/test/fakes/device';
@@ -46,12 +46,12 @@ export async function aPhone(
   const device = createFakeDevice({ now: () => world.now() + dials.clockError });
   const stores = await openProjectStores({ keyValue, device, currentTier });
   const imageFiles = createFakeImageFiles();
-  const needs = { ...stores, drive, imageFiles, currentTier, calendarFor };
-  const store = createSyncStore(needs);
+  const options = { ...stores, drive, imageFiles, currentTier, calendarFor };
+  const store = createSyncStore(options);
   const project = () => stores.projects.getState().loaded[ID];
 
   return {
-    ...needs,
+    ...options,
     dials,
     project,
     controls: drive.controls,

@@ -1,4 +1,4 @@
-import type { TaskDraft } from '@/planning/taskDraft';
+import type { TaskDraft } from '@/planning/editor/taskDraft';
 import type { Project } from '@/types/project.types';
 import { memoize } from '@/utils/memoize';
 

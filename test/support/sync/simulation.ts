@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { schedulingCalendar } from '@/planning/calendar';
-import { hasLoop } from '@/planning/loops';
-import { withChecklistProgress } from '@/planning/progress';
-import { pushTasks } from '@/planning/pushing';
+import { schedulingCalendar } from '@/planning/dates/calendar';
+import { hasLoop } from '@/planning/dependencies/loops';
+import { pushTasks } from '@/planning/dependencies/pushing';
+import { withChecklistProgress } from '@/planning/progress/progress';
 import { DriveError } from '@/services/drive/driveError';
 import type { Interceptor } from '@/test/fakes/drive';
 import { aReminder, anItem } from '@/test/support/builders';

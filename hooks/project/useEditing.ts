@@ -1,0 +1,108 @@
+import { useClashWarning } from '@/hooks/people/useSchedules';
+import { useReveal } from '@/hooks/project/useProject';
+import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
+import { useStores } from '@/hooks/useApp';
+import { countChanges } from '@/planning/changes';
+import { describePushes } from '@/planning/dependencies/describePushes';
+import { countPulledIn, idsEndingSooner, pullIn } from '@/planning/edits/pullIn';
+import { rowsInSight } from '@/planning/outline/rows';
+import { addedRowId, changedRowId, describeUnseen } from '@/planning/outline/showChanges';
+import type { Stores } from '@/stores/appStores';
+import type { Toast } from '@/stores/messages.store';
+import type { EditResult } from '@/stores/projects.store';
+import { viewOf } from '@/stores/views.store';
+import type { Edit, EditOutcome } from '@/types/edit.types';
+import { countText } from '@/utils/countText';
+
+/** How screens change a project. `edit` tells whether it went through, and shows why not. */
+export function useEditing(projectId: string) {
+  const editingOf = useEditingOfAny();
+  return editingOf(projectId);
+}
+
+/** The same, for a caller that learns which project only later. */
+export function useEditingOfAny() {
+  const stores = useStores();
+  const showRefusal = useShowRefusal();
+  const reveal = useReveal();
+  const clashWarning = useClashWarning();
+  return (projectId: string) => createEditing(projectId, stores, showRefusal, reveal, clashWarning);
+}
+
+function createEditing(
+  projectId: string,
+  { projects, messages, views, today }: Stores,
+  showRefusal: ReturnType<typeof useShowRefusal>,
+  reveal: ReturnType<typeof useReveal>,
+  clashWarning: ReturnType<typeof useClashWarning>,
+) {
+  const tell = (text: string, actions?: Pick<Toast, 'undo' | 'offer'>) =>
+    messages.getState().say(text, { projectId, isAboutEdit: true, ...actions });
+
+  function wentThrough(result: EditResult, tryAgain: () => void): result is EditOutcome {
+    // What a toast says of one edit, and its Undo, must not outlast the next edit.
+    if (messages.getState().toast?.isAboutEdit) messages.getState().dismiss();
+    if ('refusal' in result) void showRefusal(result.refusal, tryAgain, projectId);
+    return !('refusal' in result);
+  }
+
+  function goToResult({ project, changes }: EditOutcome, mayBeOutOfSight: boolean) {
+    const { mode, topRow } = viewOf(views.getState(), projectId);
+    if (mode === 'images' && changes.images.length > 0) return;
+    const rowId =
+      addedRowId(changes) ??
+      (mayBeOutOfSight && changedRowId(changes, rowsInSight(project), topRow ?? 0));
+    if (rowId) reveal(projectId, rowId);
+  }
+
+  function withClash(news: string | null | undefined, outcome: EditOutcome): string {
+    return [news, clashWarning(outcome)].filter(Boolean).join('\n');
+  }
+
+  function step(direction: 'undo' | 'redo') {
+    const result = projects.getState()[direction](projectId);
+    if (!wentThrough(result, () => step(direction))) return;
+    goToResult(result, true);
+    const news = result.isPartial
+      ? 'What someone else has changed since stays as it is.'
+      : describeUnseen(result);
+    const text = withClash(news, result);
+    if (text) tell(text);
+  }
+
+  const undo = () => step('undo');
+  const redo = () => step('redo');
+
+  /** Null unless the edit has made room for later tasks. */
+  function pullInAfter({ project, changes }: EditOutcome) {
+    const day = today.getState().today;
+    const taskIds = idsEndingSooner(changes, day);
+    if (taskIds.length === 0) return null;
+    const pull = pullIn(taskIds, day);
+    const count = countPulledIn(projects.getState().preview(project, pull));
+    if (count === 0) return null;
+    return {
+      text: `${countText(count, 'task')} can start sooner`,
+      offer: { label: 'Pull in', accept: () => edit(pull) },
+    };
+  }
+
+  /**
+   * `announcement` is for an edit whose result may be out of sight. The view then goes there.
+   * `onDone` also runs when the edit goes through later, after a purchase.
+   */
+  function edit(change: Edit, announcement?: string, onDone?: () => void): boolean {
+    const result = projects.getState().edit(projectId, change);
+    if (!wentThrough(result, () => edit(change, announcement, onDone))) return false;
+    goToResult(result, announcement !== undefined);
+    const hasChanged = countChanges(result.changes) > 0;
+    const text = withClash(describePushes(result) ?? (hasChanged ? announcement : null), result);
+    const room = pullInAfter(result);
+    if (text) tell(text, { undo: hasChanged ? undo : undefined, offer: room?.offer });
+    else if (room) tell(room.text, { offer: room.offer });
+    onDone?.();
+    return true;
+  }
+
+  return { edit, undo, redo };
+}

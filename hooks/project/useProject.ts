@@ -1,0 +1,49 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/hooks/useApp';
+import { rowsInSight, withRowInSight, type Row } from '@/planning/outline/rows';
+import { byId } from '@/planning/records';
+import { viewOf, type View } from '@/stores/views.store';
+import type { Project } from '@/types/project.types';
+
+export const ProjectContext = createContext<Project | null>(null);
+
+/** The project that the route's `projectId` names. */
+export function useProject(): Project {
+  const project = useContext(ProjectContext);
+  if (!project) throw new Error('This component must be inside WithProject');
+  return project;
+}
+
+export function useSummaries() {
+  return useStore(useStores().projects, (state) => state.summaries);
+}
+
+export function useView<Part>(projectId: string, select: (view: View) => Part): Part {
+  return useStore(useStores().views, (state) => select(viewOf(state, projectId)));
+}
+
+export function useRows({ tasks, phases, collapsedPhaseIds, personFilter }: Project): Row[] {
+  return useMemo(
+    () => rowsInSight({ tasks, phases, collapsedPhaseIds, personFilter }),
+    [tasks, phases, collapsedPhaseIds, personFilter],
+  );
+}
+
+/** Brings a task or a phase into sight and selects the task, with any other change of view. */
+export function useReveal() {
+  const { projects, views } = useStores();
+  return (projectId: string, rowId: string, view?: Partial<View>) => {
+    const project = projects.getState().loaded[projectId];
+    const opened = withRowInSight(project, rowId);
+    if (opened !== project) projects.getState().put(opened);
+    const showsNoRows = viewOf(views.getState(), projectId).mode === 'images';
+    views.getState().change(projectId, {
+      ...(showsNoRows && { mode: 'gantt' }),
+      ...view,
+      selectedId: byId(project.tasks).has(rowId) ? rowId : null,
+      revealId: rowId,
+    });
+  };
+}

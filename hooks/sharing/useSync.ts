@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useAsk } from '@/hooks/feedback/useAsk';
+import { useAttempt } from '@/hooks/feedback/useAttempt';
+import { useTier } from '@/hooks/tiers/useTier';
+import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
+import { useStores } from '@/hooks/useApp';
+import { useOpenProject } from '@/hooks/useAppNavigation';
+import type { Stores } from '@/stores/appStores';
+import { driveStatusOf, reviewStatusOf, syncStatusOf } from '@/stores/sync/status';
+import type { SharedFiles } from '@/types/drive.types';
+import type { Project } from '@/types/project.types';
+
+type Sync = ReturnType<Stores['sync']['getState']>;
+
+export function useSyncStatus(project: Project) {
+  const activity = useStore(useStores().sync, (state) => state.activity[project.id]);
+  const tier = useTier();
+  return {
+    drive: driveStatusOf(project, activity, tier),
+    review: reviewStatusOf(project),
+    overall: syncStatusOf(project, activity, tier),
+  };
+}
+
+/** The project on screen is synced as it opens, and now and then while it stays open. */
+export function useSyncWhileOpen(projectId: string) {
+  const { sync } = useStores();
+  useEffect(() => {
+    sync.getState().setOpenProject(projectId);
+    return () => sync.getState().setOpenProject(null);
+  }, [sync, projectId]);
+}
+
+/** Runs one of the sync store's actions, and reports its failure as `useAttempt` does. */
+export function useDrive(report?: (message: string) => void) {
+  const { sync } = useStores();
+  const attempt = useAttempt(report);
+  return function onDrive<Result>(action: (actions: Sync) => Promise<Result>) {
+    return attempt(() => action(sync.getState()), "Google Drive didn't answer. Try again.");
+  };
+}
+
+/** Joins a project on Drive and opens it. */
+export function useJoin(report: (message: string) => void): (files: SharedFiles) => Promise<void> {
+  const onDrive = useDrive(report);
+  const openProject = useOpenProject();
+  const showRefusal = useShowRefusal();
+  const ask = useAsk();
+
+  return async function joinProject(files): Promise<void> {
+    let result = await onDrive(({ join }) => join(files));
+    if (result?.outcome === 'askToCombine') {
+      const isSure = await ask('Confirm', {
+        title: `Combine with your “${result.name}”?`,
+        detail: 'This device has its own copy. Every change that you made to it will be shared.',
+        action: 'Combine',
+      });
+      if (isSure) result = await onDrive(({ join }) => join(files, { combine: true }));
+    }
+    if (result?.outcome === 'refused') await showRefusal(result.refusal, () => joinProject(files));
+    if (result?.outcome === 'joined') openProject(result.projectId);
+  };
+}

@@ -1,0 +1,64 @@
+import { useRef } from 'react';
+import type Svg from 'react-native-svg';
+
+import { fileNameFor } from '@/formats/fileName';
+import { titleOf } from '@/formats/pdf/heading';
+import { drawPicture } from '@/formats/pdf/picture';
+import { useAttempt } from '@/hooks/feedback/useAttempt';
+import { usePrintOptions } from '@/hooks/sharing/usePrintOptions';
+import type { SentUpdates } from '@/hooks/sharing/useSentUpdates';
+import { useServices } from '@/hooks/useApp';
+import { useDateText, useToday } from '@/hooks/useDateText';
+import { periodOf } from '@/planning/outline/excerpt';
+import { afterPicture, afterText } from '@/planning/updates/sent';
+import { writeUpdate } from '@/planning/updates/text';
+import type { Project } from '@/types/project.types';
+
+/** An update as text and as a picture, and the ways to send it. `viewRef` is for the preview. */
+export function useUpdate(
+  project: Project,
+  person: string | undefined,
+  weeks: number | undefined,
+  sent: SentUpdates,
+) {
+  const { links, files, pictures } = useServices();
+  const attempt = useAttempt();
+  const today = useToday();
+  const writeDay = useDateText().day;
+  const viewRef = useRef<Svg>(null);
+  const period = periodOf(weeks, today, project.settings.weekStart);
+  const options = { ...usePrintOptions(project.settings), person, period };
+  const { text, leftOut } = writeUpdate(project, {
+    person,
+    period,
+    today,
+    writeDay,
+    last: sent.earlier,
+  });
+  const { drawing, tasks } = drawPicture(project, options);
+
+  async function shareText() {
+    if (await links.shareText(text)) {
+      await sent.remember(afterText(project, person, today, leftOut));
+    }
+  }
+
+  async function sharePicture() {
+    // The sheet may have been closed since the tap.
+    if (!viewRef.current) return;
+    const content = await pictures.makePng(drawing, viewRef.current);
+    const name = fileNameFor(titleOf(project, options), 'png');
+    await files.share({ name, mimeType: 'image/png', content });
+    // With a first update, no earlier change is left to tell.
+    const last = sent.latest ?? afterText(project, person, today);
+    await sent.remember(afterPicture(last, tasks, today));
+  }
+
+  return {
+    text,
+    drawing,
+    viewRef,
+    sendText: () => attempt(shareText, "The text couldn't be sent. Try again."),
+    sendPicture: () => attempt(sharePicture, "The picture couldn't be made. Try the text instead."),
+  };
+}

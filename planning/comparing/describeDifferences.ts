@@ -1,0 +1,44 @@
+import type { Difference } from '@/planning/comparing/comparePlans';
+import { aspectTexts, recordTitle } from '@/planning/comparing/recordTexts';
+import { hasItsTasks } from '@/planning/records';
+import type { Project } from '@/types/project.types';
+import type { DateText } from '@/utils/dateText';
+
+/** The two states of a plan that were compared. */
+export interface ComparedPlans {
+  earlier: Project;
+  later: Project;
+}
+
+/**
+ * Leaves out what only came or went with its task, such as a deleted task's checklist. Deletions and
+ * additions come first, or they would be lost among the many tasks that one edit can push.
+ */
+export function differencesToShow(differences: Difference[], { earlier, later }: ComparedPlans) {
+  const shown = differences.filter(({ before, after }) => {
+    const record = (before ?? after)!;
+    return hasItsTasks(earlier, record) && hasItsTasks(later, record);
+  });
+  return [
+    ...shown.filter(({ after }) => !after),
+    ...shown.filter(({ before }) => !before),
+    ...shown.filter(({ before, after }) => before && after),
+  ];
+}
+
+/** A difference in words. A record that was added or deleted has no `values`. */
+export function describeDifference(
+  { kind, before, after, aspects }: Difference,
+  { earlier, later }: ComparedPlans,
+  dates: DateText,
+) {
+  const title = after ? recordTitle(kind, after, later) : recordTitle(kind, before!, earlier);
+  if (!before || !after) return { title, values: [] };
+
+  const old = aspectTexts(kind, before, aspects, earlier, dates);
+  const current = aspectTexts(kind, after, aspects, later, dates);
+  const values = Object.keys(old)
+    .filter((label) => old[label] !== current[label])
+    .map((label) => ({ label, before: old[label], after: current[label] }));
+  return { title, values };
+}

@@ -1,0 +1,45 @@
+import { authorsOf, seenUpTo, stampOf, stampsOf } from '@/planning/merge/stamps';
+import { byId, taskIdsOf } from '@/planning/records';
+import type { Project, Seen } from '@/types/project.types';
+import type { Stamp, Stamped, Tombstone } from '@/types/records.types';
+import { memoize } from '@/utils/memoize';
+
+export function phaseIdOf(record: Stamped & { phaseId?: string | null }): string | null {
+  return record.phaseId ?? null;
+}
+
+/**
+ * Some edits arrive and are never on screen: a dependency on a task that had been deleted by then,
+ * or a move of such a task into a phase. By the id of the other task or the phase, this gives the
+ * time of each device's first.
+ */
+const firstHiddenEdits = memoize((tombstones: Tombstone[]) => {
+  const firsts = new Map<string, Seen>();
+
+  function note(edits: Stamp[], hiddenWith: string[], ownerIds: string[]) {
+    const deletions = hiddenWith.flatMap((id) => byId(tombstones).get(id)?.stamp ?? []);
+    for (const [device, at] of edits.flatMap((edit) => Object.entries(authorsOf(edit)))) {
+      if (deletions.some((deletion) => seenUpTo(deletion, device) >= at)) continue;
+      for (const id of ownerIds) {
+        const known = firsts.get(id);
+        firsts.set(id, { ...known, [device]: Math.min(at, known?.[device] ?? at) });
+      }
+    }
+  }
+
+  for (const { id, kind, stamp, record } of tombstones) {
+    if (!record) continue;
+    const [taskIds, phaseId] = [taskIdsOf(record), phaseIdOf(record)];
+    if (kind === 'dependencies' && !stamp) note(stampsOf(record), taskIds, taskIds);
+    if (phaseId) note([stampOf(record, 'place')], [id], [phaseId]);
+  }
+  return firsts;
+});
+
+/** By device, the time up to which its work on a record has been on this device's screen. */
+export function shownOf(project: Project, recordId: string): Seen {
+  const hidden = firstHiddenEdits(project.tombstones).get(recordId);
+  if (!hidden) return project.seen;
+  const justBefore = Object.entries(hidden).map(([device, at]) => [device, at - 1]);
+  return { ...project.seen, ...Object.fromEntries(justBefore) };
+}

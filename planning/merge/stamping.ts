@@ -1,0 +1,114 @@
+import { replaceRecords } from '@/planning/changes';
+import { changedAspects, withAspects } from '@/planning/merge/aspects';
+import { withConflicts } from '@/planning/merge/findConflicts';
+import { shownOf } from '@/planning/merge/hiddenEdits';
+import { NOBODY, authorsOf, seenUpTo, stampOf } from '@/planning/merge/stamps';
+import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
+import type { Changes, Edit } from '@/types/edit.types';
+import type { Project, Seen } from '@/types/project.types';
+import type { RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
+import { memoize } from '@/utils/memoize';
+
+/**
+ * For a form's Save, given the project's `seen` from when the form opened. What has synced in
+ * behind the form then counts as replaced unknowingly, and is offered back to its author.
+ */
+export function havingSeen(seen: Seen, edit: Edit): Edit {
+  return (project, context) => ({ ...edit(project, context), seen });
+}
+
+const ENTERED: Stamp = { at: 0, by: NOBODY };
+
+/** Has aspects stamped even where the very same value has synced in behind a form. */
+export function asEntered<T extends Stamped>(record: T, aspects: string[]): T {
+  const marks = Object.fromEntries(aspects.map((aspect) => [aspect, ENTERED]));
+  return { ...record, stamps: { ...record.stamps, ...marks } };
+}
+
+/**
+ * Marks what differs between two projects as this device's edit, made at the later one's
+ * `updatedAt`. Only an aspect whose value has changed is stamped, or the edit would replace someone
+ * else's. Stamps and tombstones carry on from `project`, whatever the edit did to them.
+ */
+export function stampChanges(
+  project: Project,
+  edited: Project,
+  changes: Changes,
+  deviceId: string,
+): Project {
+  function stampReplacing(replaced: Seen): Stamp {
+    const stamp = { at: edited.updatedAt, by: deviceId };
+    const seen = Object.entries(replaced)
+      .filter(([device]) => device !== deviceId && device !== NOBODY)
+      .map(([device, at]) => [device, Math.min(at, edited.seen[device] ?? 0)]);
+    return seen.length > 0 ? { ...stamp, seen: Object.fromEntries(seen) } : stamp;
+  }
+  const stampOver = memoize((old: Stamp) => stampReplacing({ ...old.seen, ...authorsOf(old) }));
+  const stampOverAll = memoize(stampReplacing);
+  const tombstones = new Map<string, Tombstone | undefined>();
+
+  function stampChanged(kind: RecordKind, before: Stamped, after: Stamped): Stamped {
+    const aspects = changedAspects(kind, before, after);
+    if (after.stamps !== before.stamps) {
+      aspects.push(...Object.keys(after.stamps).filter((name) => after.stamps[name] === ENTERED));
+    }
+    if (aspects.length === 0) return before;
+    const record = withAspects(kind, before, after, aspects);
+    record.stamps = { ...before.stamps };
+    for (const aspect of aspects) record.stamps[aspect] = stampOver(stampOf(before, aspect));
+    return record;
+  }
+
+  function stampAdded(kind: RecordKind, added: Stamped): Stamped {
+    const tombstone = byId(project.tombstones).get(added.id);
+    if (tombstone) tombstones.set(added.id, undefined);
+    if (!tombstone?.record) return { ...added, stamps: { added: stampOverAll(project.seen) } };
+    const record = stampChanged(kind, tombstone.record, added);
+    if (!tombstone.stamp) return record;
+    const restored = stampReplacing(authorsOf(tombstone.stamp));
+    // Every baseline has the same id, and whoever saves one has not seen one that was removed unseen.
+    const { at, by } = stampOf(tombstone.record, 'dates');
+    if (kind === 'baselines' && seenUpTo(tombstone.stamp, by) < at) {
+      return { ...added, stamps: { added: restored } };
+    }
+    return { ...record, stamps: { ...record.stamps, restored } };
+  }
+
+  function stampDeleted(kind: RecordKind, deleted: Stamped) {
+    const stamp = hasItsTasks(edited, deleted) ? stampOverAll(shownOf(project, deleted.id)) : null;
+    // What was deleted in private must not reach Drive if the project is shared later.
+    const record = project.drive ? deleted : null;
+    if (stamp || record) tombstones.set(deleted.id, { id: deleted.id, kind, stamp, record });
+  }
+
+  let stamped = edited;
+  for (const kind of RECORD_KINDS) {
+    const records = new Map<string, Stamped>();
+    for (const { before, after } of changes[kind]) {
+      if (before && after) records.set(after.id, stampChanged(kind, before, after));
+      else if (after) records.set(after.id, stampAdded(kind, after));
+      else if (before) stampDeleted(kind, before);
+    }
+    stamped = withRecords(stamped, kind, replaceRecords(recordsOf(stamped, kind), records));
+  }
+
+  // An edit that brings a task back without something that went with it has deleted that thing,
+  // unless it was the repair that dropped it. Then its author is told, as after a merge.
+  const dropped = new Map<string, Tombstone>();
+  if (changes.tasks.some(({ before }) => !before)) {
+    for (const { id, kind, stamp, record } of project.tombstones) {
+      if (stamp || !record || tombstones.has(id) || !hasItsTasks(edited, record)) continue;
+      const drop = byId(edited.tombstones).get(id);
+      if (drop?.stamp) dropped.set(id, drop);
+      else stampDeleted(kind, record);
+    }
+  }
+  stamped = {
+    ...stamped,
+    seen: project.seen,
+    tombstones: replaceRecords(project.tombstones, tombstones),
+  };
+  if (dropped.size === 0) return stamped;
+  const withDrops = { ...stamped, tombstones: replaceRecords(stamped.tombstones, dropped) };
+  return withConflicts(stamped, withDrops, deviceId);
+}

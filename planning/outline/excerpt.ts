@@ -1,0 +1,44 @@
+import { overlaps, startOfWeek } from '@/planning/dates/days';
+import { depthOf } from '@/planning/outline/outline';
+import { rowsOf, type Row } from '@/planning/outline/rows';
+import { withPhasesAround } from '@/planning/people/filter';
+import { includesPerson } from '@/planning/people/names';
+import { withoutOrphans } from '@/planning/records';
+import type { Day, Span, Weekday } from '@/types/calendar.types';
+import type { Project } from '@/types/project.types';
+
+// The ways of cutting a plan down for someone who only reads it.
+
+/** Whole weeks, beginning with this one. No number of weeks means the whole plan, and no period. */
+export function periodOf(weeks: number | undefined, today: Day, weekStart: Weekday) {
+  const start = startOfWeek(today, weekStart);
+  return weeks === undefined ? undefined : { start, end: start + weeks * 7 - 1 };
+}
+
+/** The plan as if it held only one person's tasks, so that no figure tells of anyone else's. */
+export function partFor(project: Project, person: string | undefined): Project {
+  if (person === undefined) return project;
+  const tasks = project.tasks.filter(({ people }) => includesPerson(people, person));
+  const kept = withPhasesAround(project, tasks);
+  const phases = project.phases.filter(({ id }) => kept.has(id));
+  return withoutOrphans({ ...project, tasks, phases });
+}
+
+/** The tasks that touch a period, under their phases. A phase's figures stay those of all of it. */
+export function rowsDuring(project: Project, period: Span | undefined): Row[] {
+  if (!period) return rowsOf(project);
+  const tasks = project.tasks.filter((task) => overlaps(task, period));
+  const kept = withPhasesAround(project, tasks);
+  return rowsOf(project).filter(({ id }) => kept.has(id));
+}
+
+/** The rows with ever more levels of phases collapsed, fullest first, and none above a length. */
+export function collapsedToFit(project: Project, rows: Row[], mostRows: number): Row[][] {
+  const choices: Row[][] = [];
+  for (let depth = 0; choices[0]?.length !== rows.length; depth++) {
+    const shown = rows.filter((row) => depthOf(project, row) <= depth);
+    if (shown.length > mostRows) break;
+    choices.unshift(shown);
+  }
+  return choices;
+}

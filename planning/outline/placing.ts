@@ -1,0 +1,81 @@
+import { replaceRecords } from '@/planning/changes';
+import { inOrder, insertInOrder } from '@/planning/outline/ordering';
+import {
+  childrenOf,
+  isPhase,
+  isTask,
+  phaseOf,
+  type Member,
+  type Outline,
+  type OutlineItem,
+} from '@/planning/outline/outline';
+import { byId } from '@/planning/records';
+import type { Project } from '@/types/project.types';
+import { groupBy } from '@/utils/groupBy';
+
+/** A gap in the outline: before the child of a phase that has this index, or after its last. */
+export interface Place {
+  phaseId: string | null;
+  index: number;
+}
+
+export function placeBefore(outline: Outline, item: Member): Place {
+  const phaseId = phaseOf(outline, item)?.id ?? null;
+  return { phaseId, index: childrenOf(outline, phaseId).findIndex(({ id }) => id === item.id) };
+}
+
+/** For a phase, that is after all that is inside it. */
+export function placeAfter(outline: Outline, item: Member): Place {
+  const { phaseId, index } = placeBefore(outline, item);
+  return { phaseId, index: index + 1 };
+}
+
+/** The end of a phase, or of the plan when there is no such phase. */
+export function placeAtEnd(outline: Outline, wantedPhaseId: string | null): Place {
+  const phaseId = byId(outline.phases).get(wantedPhaseId ?? '')?.id ?? null;
+  return { phaseId, index: childrenOf(outline, phaseId).length };
+}
+
+/** Adds or replaces tasks and phases, and keeps both lists sorted. */
+export function withItems(project: Project, items: OutlineItem[]): Project {
+  return {
+    ...project,
+    tasks: inOrder(replaceRecords(project.tasks, byId(items.filter(isTask)))),
+    phases: inOrder(replaceRecords(project.phases, byId(items.filter(isPhase)))),
+  };
+}
+
+/** The records that `putAt` stores, for an edit that puts items at several places at once. */
+export function placedAt(
+  outline: Outline,
+  { phaseId, index }: Place,
+  items: OutlineItem[],
+  deviceId: string,
+): OutlineItem[] {
+  const given = byId(items);
+  const isStaying = ({ id }: OutlineItem) => !given.has(id);
+  const siblings = childrenOf(outline, phaseId);
+  const staying = siblings.filter(isStaying);
+  const gap = siblings.slice(0, index).filter(isStaying).length;
+
+  const groups = groupBy(items, (item) => (given.has(item.phaseId ?? '') ? item.phaseId : phaseId));
+  return [...groups].flatMap(([parentId, group]) => {
+    const members = group.map((item) => ({ ...item, phaseId: parentId }));
+    return parentId === phaseId
+      ? insertInOrder(staying, gap, members, deviceId)
+      : insertInOrder([], 0, members, deviceId);
+  });
+}
+
+/**
+ * Puts tasks and phases, new or already in the plan, at a place in the order given. One whose
+ * `phaseId` names another of them goes inside that one.
+ */
+export function putAt(
+  project: Project,
+  place: Place,
+  items: OutlineItem[],
+  deviceId: string,
+): Project {
+  return withItems(project, placedAt(project, place, items, deviceId));
+}

@@ -1,0 +1,70 @@
+import { isOrder } from '@/planning/outline/ordering';
+import type { OutlineItem } from '@/planning/outline/outline';
+import { withItems } from '@/planning/outline/placing';
+import { byId } from '@/planning/records';
+import type { Project } from '@/types/project.types';
+import type { Phase } from '@/types/records.types';
+
+// When a phase is removed, each of its rows gets an order of three parts: the phase's order, the
+// phase's id and its own order. That sorts where the phase stood, comes out the same on every
+// device for a row that arrives later, and tells where the row belongs if the phase comes back.
+
+/** Begins with the lowest digits, so that a joined order sorts straight after its first part. */
+const SEPARATOR = '00000000z';
+
+/** A joined order may not end in 0. */
+const FILLER = '000000001';
+
+/** An order holds only letters and digits. */
+const markOf = ({ id }: Phase) => id.replace(/[^a-z\d]/gi, '');
+
+function outOf(phase: Phase, item: OutlineItem): OutlineItem {
+  const own = item.order.endsWith('0') ? item.order + FILLER : item.order;
+  const order = [phase.order, markOf(phase), own].join(SEPARATOR);
+  return { ...item, phaseId: phase.phaseId, order };
+}
+
+function outOfRemoved(removed: ReadonlyMap<string, Phase>, item: OutlineItem): OutlineItem {
+  const passed = new Set<Phase>();
+  let placed = item;
+  let phase = removed.get(item.phaseId ?? '');
+  while (phase && !passed.has(phase)) {
+    passed.add(phase);
+    placed = outOf(phase, placed);
+    phase = removed.get(phase.phaseId ?? '');
+  }
+  // Two people may have put two phases inside each other before they were removed.
+  return phase ? { ...placed, phaseId: null } : placed;
+}
+
+function backInto(phasesByMark: ReadonlyMap<string, Phase>, item: OutlineItem): OutlineItem {
+  const parts = item.order.split(SEPARATOR);
+  const innermost = parts.slice(0, -1).findLastIndex((part) => phasesByMark.has(part));
+  if (innermost < 0) return item;
+  const own = parts.slice(innermost + 1).join(SEPARATOR);
+  const order = [own.endsWith(FILLER) ? own.slice(0, -FILLER.length) : own, own].find(isOrder);
+  return order ? { ...item, phaseId: phasesByMark.get(parts[innermost])!.id, order } : item;
+}
+
+/**
+ * Leaves the contents of each removed phase where it stood, and gives them back to a phase that has
+ * returned. Like a push this is nobody's edit, so it replaces nothing that a partner did to a row.
+ *
+ * `formerPhases` are those before the change, since a private project keeps nothing that is deleted.
+ */
+export function withContentsInPlace(project: Project, formerPhases: Phase[]): Project {
+  const deleted = project.tombstones.flatMap(({ kind, record }) =>
+    kind === 'phases' && record ? (record as Phase) : [],
+  );
+  const removed = byId(
+    [...formerPhases, ...deleted].filter(({ id }) => !byId(project.phases).has(id)),
+  );
+  const phasesByMark = new Map(project.phases.map((phase) => [markOf(phase), phase]));
+  const moved: OutlineItem[] = [];
+  for (const item of [...project.tasks, ...project.phases]) {
+    if (!removed.has(item.phaseId ?? '') && !item.order.includes(SEPARATOR)) continue;
+    const placed = backInto(phasesByMark, outOfRemoved(removed, item));
+    if (placed !== item) moved.push(placed);
+  }
+  return withItems(project, moved);
+}

@@ -1,0 +1,44 @@
+import { overallSpan } from '@/planning/dates/days';
+import { describeOverdue, summarize } from '@/planning/progress/summary';
+import { firstOverrun } from '@/planning/progress/taskState';
+import { BASELINE_ID, UNSTAMPED } from '@/planning/records';
+import type { Day, WorkCalendar } from '@/types/calendar.types';
+import type { Edit } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
+import type { Baseline } from '@/types/records.types';
+import { shiftText } from '@/utils/countText';
+import { memoize } from '@/utils/memoize';
+
+export function saveBaseline(today: Day): Edit {
+  return (project) => {
+    const spans = Object.fromEntries(
+      project.tasks.map(({ id, start, end }) => [id, { start, end }]),
+    );
+    return {
+      ...project,
+      baselines: [{ id: BASELINE_ID, stamps: UNSTAMPED, savedOn: today, spans }],
+    };
+  };
+}
+
+export const removeBaseline: Edit = (project) => ({ ...project, baselines: [] });
+
+const plannedSpan = memoize((baseline: Baseline) => overallSpan(Object.values(baseline.spans)));
+
+/** "Ends 6 days later than planned", or null when there is no baseline. */
+export function describeSlip(project: Project, today: Day, calendar: WorkCalendar): string | null {
+  const baseline = project.baselines.at(0);
+  const planned = baseline && plannedSpan(baseline);
+  const summary = summarize(project);
+  const { span } = summary;
+  if (!planned || !span) return null;
+
+  const slip = span.end - planned.end;
+  // The last date stands still while work is overdue or runs into a fixed date, so it is no comfort.
+  if (slip <= 0) {
+    const overdue = describeOverdue(summary, today);
+    if (overdue) return `Behind plan: ${overdue}`;
+    if (firstOverrun(project, calendar)) return 'Behind plan: a fixed date is overrun';
+  }
+  return slip === 0 ? 'Ends as planned' : `Ends ${shiftText(slip)} than planned`;
+}
