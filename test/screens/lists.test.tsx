@@ -67,7 +67,9 @@ describe('Today', () => {
     const app = await openToday();
 
     const lines = app
-      .getAllByText(/ · \d$|^(Order|Tiling|Mow|Sow|Harvest)$/)
+      .getAllByText(
+        /^(Overdue|Due today|Under way|Starting this week) · |^(Order|Tiling|Mow|Sow|Harvest)$/,
+      )
       .map(({ props }) => props.children);
 
     expect(lines).toEqual([
