@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Drag } from '@/hooks/chart/useDragging';
 import { usePalette } from '@/hooks/useTheme';
 import { gapOf, overrunDays } from '@/planning/dependencies/gaps';
 import { linkGap } from '@/planning/dependencies/slack';
-import type { Drag, DragPreview } from '@/planning/drag';
+import type { MovePreview } from '@/planning/edits/moveBar';
 import { arrowBandsAt, type ArrowBand, type ArrowTone } from '@/planning/geometry/arrowBands';
 import { arrowsInBand, bandsAcross, type Arrow } from '@/planning/geometry/arrowIndex';
 import type { Layout } from '@/planning/geometry/layout';
@@ -29,7 +30,7 @@ interface ArrowsProps {
   calendar: WorkCalendar;
   slack: ReadonlyMap<string, number> | null;
   drag: Drag | null;
-  preview: DragPreview | null;
+  preview: MovePreview | null;
 }
 
 export function Arrows({ window: { firstRow, endRow, days }, ...shared }: ArrowsProps) {

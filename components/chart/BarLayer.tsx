@@ -7,7 +7,7 @@ import { TaskBar } from '@/components/chart/TaskBar';
 import { CORNER } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { themedStyles } from '@/hooks/useTheme';
-import type { DragPreview } from '@/planning/drag';
+import type { MovePreview } from '@/planning/edits/moveBar';
 import { barBox, middleOf } from '@/planning/geometry/bars';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import { drawnPart, slotOf, type MountedWindow } from '@/planning/geometry/viewport';
@@ -26,7 +26,7 @@ interface BarLayerProps {
   layout: Layout;
   selectedId: string | null;
   liftedId?: string;
-  landings?: DragPreview['landings'];
+  landings?: MovePreview['landings'];
   slack: ReadonlyMap<string, number> | null;
   stateOf(task: Task): TaskState;
   actions: ChartActions;

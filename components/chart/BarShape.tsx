@@ -3,8 +3,7 @@ import { StyleSheet, View, type DimensionValue, type ViewProps } from 'react-nat
 import { CHART } from '@/constants/chart';
 import { CORNER } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
-import type { Box } from '@/planning/geometry/bars';
-import type { Target } from '@/planning/geometry/hitTest';
+import type { Box, RowBar } from '@/planning/geometry/bars';
 import { blend } from '@/utils/colours';
 
 const PHASE_TO_BAR = 0.4;
@@ -12,7 +11,7 @@ const PHASE_TO_BAR = 0.4;
 export const cornerOf = (barHeight: number) => (barHeight * CORNER.bar) / CHART.barHeight;
 
 interface BarShapeProps extends ViewProps {
-  shape: Target['shape'];
+  shape: RowBar['shape'];
   box: Omit<Box, 'width'> & { width: DimensionValue };
   colour: string;
   progress: number;

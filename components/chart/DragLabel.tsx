@@ -4,11 +4,12 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Label } from '@/components/ui/Label';
 import { CHART } from '@/constants/chart';
 import { CORNER, SHADOW, SPACE } from '@/constants/theme';
+import type { Drag } from '@/hooks/chart/useDragging';
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { durationOf, taskCalendar } from '@/planning/dates/calendar';
-import type { Drag, DragPreview } from '@/planning/drag';
+import type { MovePreview } from '@/planning/edits/moveBar';
 import type { Layout } from '@/planning/geometry/layout';
 import type { ProjectSettings } from '@/types/records.types';
 import { durationText, shiftText } from '@/utils/countText';
@@ -18,7 +19,7 @@ const HEIGHT = 56;
 
 interface DragLabelProps {
   drag: Drag;
-  preview: DragPreview;
+  preview: MovePreview;
   settings: ProjectSettings;
   index: number;
   layout: Layout;

@@ -10,8 +10,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { CHART } from '@/constants/chart';
 import { CORNER, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
-import { barBox, type DateScale } from '@/planning/geometry/bars';
-import { offScreenSide, targetOf } from '@/planning/geometry/hitTest';
+import { barBox, barOf, offScreenSide, type DateScale } from '@/planning/geometry/bars';
 import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import { blend, shadeFor } from '@/utils/colours';
 
@@ -29,7 +28,7 @@ interface EdgeMarkerProps {
 export const EdgeMarker = memo(function EdgeMarker(props: EdgeMarkerProps) {
   const { row, index, rowHeight, barHeight, gridWidth, shownDates } = props;
   const palette = usePalette();
-  const { span, shape } = targetOf(row);
+  const { span, shape } = barOf(row);
   const colour = isPhaseRow(row) ? palette.muted : shadeFor(palette, row.colour);
 
   // Derived first, so that the view is touched when the side changes and not on every frame.

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { CHART } from '@/constants/chart';
 import { CORNER } from '@/constants/theme';
+import { endInset } from '@/hooks/chart/hitTest';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Box } from '@/planning/geometry/bars';
-import { endInset } from '@/planning/geometry/hitTest';
 
 interface HandlesProps {
   bar: Box;

@@ -9,8 +9,8 @@ import Animated, {
 import { BarShape, cornerOf } from '@/components/chart/BarShape';
 import { Handles } from '@/components/chart/Handles';
 import { SHADOW } from '@/constants/theme';
+import type { Drag } from '@/hooks/chart/useDragging';
 import { usePalette } from '@/hooks/useTheme';
-import type { Drag } from '@/planning/drag';
 import { barBox } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
 import { drawnPart } from '@/planning/geometry/viewport';

@@ -12,8 +12,7 @@ import { CHART } from '@/constants/chart';
 import { SPACE, TYPE } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/chart/useMeasuredWidth';
 import { themedStyles } from '@/hooks/useTheme';
-import { barBox, type DateScale } from '@/planning/geometry/bars';
-import { targetOf } from '@/planning/geometry/hitTest';
+import { barBox, barOf, type DateScale } from '@/planning/geometry/bars';
 import { nameLeft } from '@/planning/geometry/names';
 import { isPhaseRow } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
@@ -33,7 +32,7 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
   const { rowHeight, barHeight, narrowestBar, gridWidth, textScale } = layout;
-  const target = targetOf(row);
+  const target = barOf(row);
   const span = landing ? { start: landing.start, end: landing.end } : target.span;
   const isMilestone = target.shape === 'milestone';
   const isPhase = isPhaseRow(row);

@@ -10,7 +10,7 @@ import { CHROME_TEXT_SCALE, SPACE, TYPE } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
-import { targetOf } from '@/planning/geometry/hitTest';
+import { barOf } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
 import { indentOf } from '@/planning/outline/indent';
 import { isPhaseRow, type Row } from '@/planning/outline/rows';
@@ -39,7 +39,7 @@ export const NameCell = memo(function NameCell(props: NameProps) {
   const styles = useStyles();
   const dates = useDateText();
   const { rowHeight, nameWidth, textScale } = layout;
-  const target = targetOf(row);
+  const target = barOf(row);
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
   const step = nameWidth * INDENT_TO_COLUMN;

@@ -11,11 +11,12 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { CHART } from '@/constants/chart';
 import { SPACE } from '@/constants/theme';
+import { NEW_ROW } from '@/hooks/chart/hitTest';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
+import type { Drag } from '@/hooks/chart/useDragging';
 import { themedStyles } from '@/hooks/useTheme';
-import type { Drag, DragPreview } from '@/planning/drag';
+import type { MovePreview } from '@/planning/edits/moveBar';
 import type { DateScale } from '@/planning/geometry/bars';
-import { NEW_ROW } from '@/planning/geometry/hitTest';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import { roomForName } from '@/planning/geometry/names';
 import { slotOf } from '@/planning/geometry/viewport';
@@ -37,7 +38,7 @@ interface NameLayerProps {
   /** By id, the rows ticked in Select. */
   selection?: ReadonlyMap<string, unknown> | null;
   drag?: Drag | null;
-  landings?: DragPreview['landings'];
+  landings?: MovePreview['landings'];
   showsMarkers: boolean;
   shownDates: DerivedValue<DateScale>;
   stateOf(task: Task): TaskState;

@@ -5,8 +5,7 @@ import { rowAccess } from '@/components/chart/rowAccess';
 import type { BarProps } from '@/components/chart/TaskBar';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
-import { barBox } from '@/planning/geometry/bars';
-import { targetOf } from '@/planning/geometry/hitTest';
+import { barBox, barOf } from '@/planning/geometry/bars';
 import type { PhaseRow } from '@/planning/outline/rows';
 import { describeProgress } from '@/planning/progress/taskState';
 
@@ -29,7 +28,7 @@ export const PhaseBar = memo(function PhaseBar({
   const label = describeProgress(`${row.phase.name} phase`, row.span ?? drawn, row.progress, dates);
   return (
     <BarShape
-      {...rowAccess(label, targetOf(row), actions)}
+      {...rowAccess(label, barOf(row), actions)}
       shape="phase"
       box={barBox(layout, drawn, index, false)}
       colour={isLifted ? palette.outline : palette.phase}

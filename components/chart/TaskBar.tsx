@@ -11,8 +11,7 @@ import { CORNER, SPACE } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles, usePalette } from '@/hooks/useTheme';
-import { barBox } from '@/planning/geometry/bars';
-import { targetOf } from '@/planning/geometry/hitTest';
+import { barBox, barOf } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
 import { describeTask, type TaskState } from '@/planning/progress/taskState';
 import type { Span } from '@/types/calendar.types';
@@ -39,7 +38,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const styles = useStyles();
   const palette = usePalette();
   const dates = useDateText();
-  const target = targetOf(task);
+  const target = barOf(task);
   const box = barBox(layout, { start, end }, index, task.isMilestone);
   const label = describeTask(task, props, isCritical === true, dates);
   const avatarsRoom = task.people.length > 0 ? smallAvatarsWidth(task.people) + SPACE.xs : 0;

@@ -2,7 +2,7 @@ import type { ViewProps } from 'react-native';
 
 import type { NameProps } from '@/components/chart/NameCell';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
-import { targetOf, type Target } from '@/planning/geometry/hitTest';
+import { barOf, type RowBar } from '@/planning/geometry/bars';
 import { isPhaseRow } from '@/planning/outline/rows';
 
 const OPEN = { name: 'activate', label: 'Open' };
@@ -27,7 +27,7 @@ const ACTIONS_BY_SHAPE = {
 };
 
 /** The props that give a screen reader all that a finger can do to a name or a bar. */
-export function rowAccess(label: string, target: Target, actions: ChartActions): ViewProps {
+export function rowAccess(label: string, target: RowBar, actions: ChartActions): ViewProps {
   const hit = { zone: 'name', target, day: 0 } as const;
   return {
     accessible: true,
@@ -47,7 +47,7 @@ export function rowAccess(label: string, target: Target, actions: ChartActions):
 /** A row's name for screen readers: a button, or a checkbox while the user is selecting. */
 export function nameAccess({ row, phaseName, isChecked, actions }: NameProps): ViewProps {
   const isPhase = isPhaseRow(row);
-  const target = targetOf(row);
+  const target = barOf(row);
   const access = {
     ...rowAccess(isPhase ? row.phase.name : row.name, target, actions),
     accessibilityHint: phaseName && `In ${phaseName}`,

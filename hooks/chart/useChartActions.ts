@@ -1,4 +1,6 @@
+import type { Hit } from '@/hooks/chart/hitTest';
 import type { ChartMoves } from '@/hooks/chart/useChartMoves';
+import type { Drag } from '@/hooks/chart/useDragging';
 import type { Scroll } from '@/hooks/chart/useViewport';
 import { useSay } from '@/hooks/feedback/useSay';
 import { useEditing } from '@/hooks/project/useEditing';
@@ -7,8 +9,8 @@ import { useSelecting } from '@/hooks/tasks/useSelection';
 import { useStores } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
 import type { Grip } from '@/planning/dates/snapping';
-import { dropEdit, nudgeEdit, type Drag } from '@/planning/drag';
-import type { Hit, Target } from '@/planning/geometry/hitTest';
+import { moveBar, nudgeBar } from '@/planning/edits/moveBar';
+import type { RowBar } from '@/planning/geometry/bars';
 import { holidaysFor } from '@/stores/holidays.store';
 import type { Day } from '@/types/calendar.types';
 
@@ -61,11 +63,11 @@ export function useChartActions(projectId: string, scroll: Scroll, moves: ChartM
 
   function onDrop(drag: Drag) {
     if (drag.shape === 'new') rows.addTask(drag.to);
-    else edit(dropEdit(drag));
+    else edit(moveBar(drag));
   }
 
-  function onNudge(target: Target, grip: Grip, direction: -1 | 1) {
-    edit(nudgeEdit(target, grip, direction));
+  function onNudge(target: RowBar, grip: Grip, direction: -1 | 1) {
+    edit(nudgeBar(target, grip, direction));
   }
 
   return { onTap, onMenu, onLift, onDrop, onNudge };

@@ -3,6 +3,7 @@ import { Gesture, MouseButton, PointerType } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { hitTest, type Scene } from '@/hooks/chart/hitTest';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import type { ChartMoves } from '@/hooks/chart/useChartMoves';
 import { useDragging } from '@/hooks/chart/useDragging';
@@ -10,7 +11,6 @@ import { useOneFinger } from '@/hooks/chart/useOneFinger';
 import { useScrolling } from '@/hooks/chart/useScrolling';
 import { useTwoFingers } from '@/hooks/chart/useTwoFingers';
 import { positionOf, type Viewport } from '@/hooks/chart/useViewport';
-import { hitTest, type Scene } from '@/planning/geometry/hitTest';
 import type { WorkCalendar } from '@/types/calendar.types';
 
 /** The one gesture that covers the whole chart. Whoever mounts the rows keeps `scene` true. */

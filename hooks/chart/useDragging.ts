@@ -7,19 +7,25 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Scene } from '@/hooks/chart/hitTest';
 import type { Scroll } from '@/hooks/chart/useViewport';
 import { useServices } from '@/hooks/useApp';
 import { taskCalendar } from '@/planning/dates/calendar';
 import { isSameSpan } from '@/planning/dates/days';
 import { dragSpan, type Grip } from '@/planning/dates/snapping';
-import type { Drag } from '@/planning/drag';
-import type { Scene, Target } from '@/planning/geometry/hitTest';
+import type { BarMove } from '@/planning/edits/moveBar';
+import type { RowBar } from '@/planning/geometry/bars';
 import { within } from '@/planning/geometry/viewport';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
 
 /** Within this many points of the grid's side, a drag scrolls the chart, faster the nearer it is. */
 const EDGE_REACH = 36;
 const EDGE_POINTS_A_SECOND = 280;
+
+/** A bar that is being dragged: by which part, from which dates, and where the finger has it now. */
+export interface Drag extends BarMove, Pick<RowBar, 'runsOnDaysOff'> {
+  grip: Grip;
+}
 
 interface DragListeners {
   onLift(drag: Drag): void;
@@ -57,7 +63,7 @@ export function useDragging(
     if (dropped) onDrop(dropped);
   };
 
-  const lift = ({ id, shape, runsOnDaysOff }: Target, from: Span, grip: Grip, x: number) => {
+  const lift = ({ id, shape, runsOnDaysOff }: RowBar, from: Span, grip: Grip, x: number) => {
     'worklet';
     const lifted = { id, shape, runsOnDaysOff, grip, from, to: from };
     finger.set({ x, firstX: x, firstMiddleDay: scroll.middleDay.get() });

@@ -5,17 +5,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { TOUCH } from '@/constants/chart';
 import { SPACE } from '@/constants/theme';
-import type { Dragging } from '@/hooks/chart/useDragging';
-import type { Scrolling } from '@/hooks/chart/useScrolling';
-import type { Point } from '@/planning/geometry/arrows';
-import type { Hit, Scene } from '@/planning/geometry/hitTest';
+import type { Hit, Scene } from '@/hooks/chart/hitTest';
 import {
   gripOnHold,
   intentOnMove,
   isOnlyWobbling,
   isScrollingAfterAll,
   type Touch,
-} from '@/planning/geometry/touch';
+} from '@/hooks/chart/touch';
+import type { Dragging } from '@/hooks/chart/useDragging';
+import type { Scrolling } from '@/hooks/chart/useScrolling';
+import type { Point } from '@/planning/geometry/arrows';
 
 /** The screen's edge is left to the swipe that goes back on iOS. */
 const SURFACE = { left: Platform.OS === 'ios' ? -SPACE.md : 0 };

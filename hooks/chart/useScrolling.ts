@@ -7,8 +7,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Scene } from '@/hooks/chart/hitTest';
 import { positionOf, type Scroll } from '@/hooks/chart/useViewport';
-import type { Scene } from '@/planning/geometry/hitTest';
 import { thumbOf, within, type Position, type Range } from '@/planning/geometry/viewport';
 
 type Axis = keyof Position;

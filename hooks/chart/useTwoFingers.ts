@@ -3,10 +3,10 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DAY_WIDTHS, TOUCH } from '@/constants/chart';
+import type { Scene } from '@/hooks/chart/hitTest';
 import type { ChartMoves } from '@/hooks/chart/useChartMoves';
 import type { Scrolling } from '@/hooks/chart/useScrolling';
 import { positionOf, type Scroll } from '@/hooks/chart/useViewport';
-import type { Scene } from '@/planning/geometry/hitTest';
 import { within } from '@/planning/geometry/viewport';
 
 /** The UI thread stretches the bars by up to this factor before React draws them again. */

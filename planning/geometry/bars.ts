@@ -1,3 +1,4 @@
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { Day, Span } from '@/types/calendar.types';
 
 export interface DateScale {
@@ -21,7 +22,25 @@ export interface Box {
   height: number;
 }
 
+/** What a row draws on the grid. `new` stands for the empty row under the last one. */
+export interface RowBar {
+  id: string;
+  shape: 'bar' | 'milestone' | 'phase' | 'new';
+  span: Span | null;
+  runsOnDaysOff?: boolean;
+}
+
 const DIAMOND_TO_BAR = 6 / 7;
+
+export function barOf(row: Row): RowBar {
+  if (isPhaseRow(row)) return { id: row.id, shape: 'phase', span: row.span };
+  return {
+    id: row.id,
+    shape: row.isMilestone ? 'milestone' : 'bar',
+    span: { start: row.start, end: row.end },
+    runsOnDaysOff: row.runsOnDaysOff,
+  };
+}
 
 /** The left edge of a day's column. */
 export function xOf(scale: DateScale, day: Day): number {
@@ -50,4 +69,11 @@ export function barBox(scale: Scale, span: Span, row: number, isMilestone: boole
   }
   const width = Math.max(widthOf(scale, span), scale.narrowestBar ?? 0);
   return { left: xOf(scale, span.start), top, width, height };
+}
+
+/** -1 for a bar wholly off the grid's left, 1 for one off its right, and otherwise 0. */
+export function offScreenSide(bar: Box, gridLeft: number, gridWidth: number): -1 | 0 | 1 {
+  'worklet';
+  if (bar.left + bar.width <= gridLeft + 1) return -1;
+  return bar.left >= gridLeft + gridWidth - 1 ? 1 : 0;
 }

@@ -1,6 +1,5 @@
 import { CHART } from '@/constants/chart';
-import { barBox, type Box } from '@/planning/geometry/bars';
-import { offScreenSide, targetOf } from '@/planning/geometry/hitTest';
+import { barBox, barOf, offScreenSide, type Box } from '@/planning/geometry/bars';
 import { fittedDates, type Layout } from '@/planning/geometry/layout';
 import { within } from '@/planning/geometry/viewport';
 import type { Row } from '@/planning/outline/rows';
@@ -16,7 +15,7 @@ const EDGE_GAP = 4;
 /** The widest that a name can be: the most room that Fit leaves before, inside or after its bar. */
 export function roomForName(layout: Layout, planSpan: Span, row: Row, hasHandles: boolean): number {
   const { gridWidth } = layout;
-  const { span, shape } = targetOf(row);
+  const { span, shape } = barOf(row);
   if (!span) return gridWidth - 2 * CHART.planMargin;
   const bar = barBox(
     { ...layout, ...fittedDates(planSpan, gridWidth) },

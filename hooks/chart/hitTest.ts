@@ -1,5 +1,5 @@
 import { CHART } from '@/constants/chart';
-import { barBox, type Box } from '@/planning/geometry/bars';
+import { barBox, barOf, offScreenSide, type Box, type RowBar } from '@/planning/geometry/bars';
 import { narrowestDay, type Layout, type Plan } from '@/planning/geometry/layout';
 import {
   leftEdge,
@@ -8,22 +8,13 @@ import {
   type Position,
   type ScrollBounds,
 } from '@/planning/geometry/viewport';
-import { isPhaseRow, type Row } from '@/planning/outline/rows';
-import type { Day, Span } from '@/types/calendar.types';
-
-/** As much of a row as a gesture needs. `new` is the empty row under the last one. */
-export interface Target {
-  id: string;
-  shape: 'bar' | 'milestone' | 'phase' | 'new';
-  span: Span | null;
-  runsOnDaysOff?: boolean;
-}
+import type { Day } from '@/types/calendar.types';
 
 /** What the UI thread knows of the chart: the mounted rows only. */
 export interface Scene {
   layout: Layout;
   firstRow: number;
-  targets: Target[];
+  targets: RowBar[];
   bounds: ScrollBounds;
   /** The width of a day at which a pinch stops. */
   narrowestDay: number;
@@ -38,10 +29,10 @@ type RowZone = 'name' | 'body' | 'start' | 'end' | 'marker' | 'row' | 'grid';
 export interface Hit {
   zone: RowZone | 'header' | 'rowThumb' | 'dayThumb';
   day: Day;
-  target: Target | null;
+  target: RowBar | null;
 }
 
-export const NEW_ROW: Target = { id: '', shape: 'new', span: null };
+export const NEW_ROW: RowBar = { id: '', shape: 'new', span: null };
 
 const NARROWEST_BODY = 16;
 const END_REACH_INWARD = 14;
@@ -52,16 +43,6 @@ const MILESTONE_REACH = 10;
 const CHEVRON_REACH = 36;
 const THUMB_REACH = 12;
 
-export function targetOf(row: Row): Target {
-  if (isPhaseRow(row)) return { id: row.id, shape: 'phase', span: row.span };
-  return {
-    id: row.id,
-    shape: row.isMilestone ? 'milestone' : 'bar',
-    span: { start: row.start, end: row.end },
-    runsOnDaysOff: row.runsOnDaysOff,
-  };
-}
-
 export function sceneOf(
   layout: Layout,
   plan: Plan,
@@ -70,7 +51,7 @@ export function sceneOf(
   selectedId: string | null,
 ): Scene {
   const { rows, span } = plan;
-  const targets = rows.slice(firstRow, endRow).map(targetOf);
+  const targets = rows.slice(firstRow, endRow).map(barOf);
   if (firstRow <= rows.length && rows.length < endRow) targets.push(NEW_ROW);
   return {
     layout,
@@ -88,14 +69,7 @@ export function endInset({ width }: Pick<Box, 'width'>): number {
   return Math.min(END_REACH_INWARD, width / 5, (width - NARROWEST_BODY) / 2);
 }
 
-/** -1 for a bar wholly off the grid's left, 1 for one off its right, and otherwise 0. */
-export function offScreenSide(bar: Box, gridLeft: number, gridWidth: number): -1 | 0 | 1 {
-  'worklet';
-  if (bar.left + bar.width <= gridLeft + 1) return -1;
-  return bar.left >= gridLeft + gridWidth - 1 ? 1 : 0;
-}
-
-function zoneInRow(layout: Layout, target: Target, gridLeft: number, gridX: number): RowZone {
+function zoneInRow(layout: Layout, target: RowBar, gridLeft: number, gridX: number): RowZone {
   'worklet';
   if (gridX < 0) return 'name';
   const elsewhere = layout.zoom === 'fit' ? 'row' : 'grid';

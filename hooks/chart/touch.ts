@@ -1,7 +1,7 @@
 import { TOUCH } from '@/constants/chart';
+import type { Hit } from '@/hooks/chart/hitTest';
 import type { Grip } from '@/planning/dates/snapping';
 import type { Point } from '@/planning/geometry/arrows';
-import type { Hit } from '@/planning/geometry/hitTest';
 
 /** One finger or mouse on the chart, from where it came down. */
 export interface Touch {
