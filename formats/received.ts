@@ -1,6 +1,6 @@
 import { readEnvelope } from '@/formats/envelope/read';
-import { decodeText } from '@/formats/import/decodeText';
-import { parsePlan } from '@/formats/import/parsePlan';
+import { decodeText, isZip } from '@/formats/import/decodeText';
+import { parsePlan, parseWorkbook } from '@/formats/import/parsePlan';
 import { holdsImportLink, readLink } from '@/formats/link';
 import type { ParsedPlan } from '@/types/import.types';
 import type { IncomingFile, ReceivedPlan } from '@/types/sharing.types';
@@ -21,10 +21,6 @@ const JSON_START = /^\s*\{/;
 const LINK_START = /^\s*spanwise:/i;
 const CELL_BREAK = /[\t\r\n]/;
 
-export function textOfFile({ name, bytes }: IncomingFile): ReceivedText {
-  return { text: decodeText(bytes), fileName: name };
-}
-
 export function isMeantAsLink({ text, fileName }: ReceivedText): boolean {
   // In a file, a link further in is just a note that mentions one.
   if (fileName !== undefined || JSON_START.test(text)) return LINK_START.test(text);
@@ -39,4 +35,10 @@ export function readReceived(received: ReceivedText): Received {
   const { project, notes } = isLink ? readLink(text) : readEnvelope(text);
   // A file taken from Drive by hand names images whose files did not come with it.
   return { own: { project: { ...project, images: [] }, notes } };
+}
+
+/** Takes any file but a backup. */
+export async function readReceivedFile({ name, bytes }: IncomingFile): Promise<Received> {
+  if (isZip(bytes)) return { foreign: await parseWorkbook(bytes, name) };
+  return readReceived({ text: decodeText(bytes), fileName: name });
 }

@@ -1,4 +1,4 @@
-import type { Day } from '@/types/calendar.types';
+import type { Day, Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { ProjectSettings } from '@/types/records.types';
 
@@ -14,6 +14,13 @@ export type ColumnRole =
   | 'outline'
   | 'id'
   | 'predecessors'
+  | 'people'
+  | 'colour'
+  | 'fixed'
+  | 'runsOnDaysOff'
+  | 'baselineStart'
+  | 'baselineEnd'
+  | 'daysOff'
   | 'notes';
 
 /** For each role, the `index` of its column, or null when it has none. */
@@ -21,10 +28,15 @@ export type ColumnRoles = Record<ColumnRole, number | null>;
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
+export type DurationUnit =
+  'minute' | 'hour' | 'day' | 'workingDay' | 'calendarDay' | 'week' | 'month' | 'year';
+
 export interface SheetRow {
   /** As a spreadsheet numbers it, from 1. */
   number: number;
   cells: string[];
+  /** By column, the steps by which a workbook's formatting indents a cell. */
+  indents?: number[];
 }
 
 export interface SheetColumn {
@@ -36,12 +48,16 @@ export interface SheetColumn {
 }
 
 export interface Sheet {
+  /** Its tab in a workbook. Empty for text. */
+  name: string;
   title: string;
   /** Wholly empty columns are missing. */
   columns: SheetColumn[];
   guessedRoles: ColumnRoles;
   /** The filled rows under the header. */
   rows: SheetRow[];
+  /** Whether a grid of days or weeks stood beside the table. */
+  hasTimeline: boolean;
   notes: ImportNote[];
 }
 
@@ -67,6 +83,13 @@ export interface DraftRow {
   isMilestone: boolean;
   progress: number;
   notes: string;
+  people: string[];
+  colour: string | null;
+  isFixed: boolean;
+  runsOnDaysOff: boolean;
+  baseline: Span | null;
+  /** Why the row stays out unless the user switches it on, such as "is a total". */
+  leftOutBecause: string | null;
 }
 
 export type LinkType = 'FS' | 'SS' | 'FF' | 'SF';
@@ -77,6 +100,8 @@ export interface DraftLink {
   type: LinkType;
   /** May be negative. */
   lagDays: number;
+  /** Whether the lag stands even where the dates break it. */
+  mayBeOverrun?: boolean;
 }
 
 export type DraftWeek = Pick<ProjectSettings, 'weekendDays' | 'extraDaysOff'>;
@@ -85,46 +110,76 @@ export type DraftWeek = Pick<ProjectSettings, 'weekendDays' | 'extraDaysOff'>;
 export interface Draft {
   /** Empty when the content names no project. */
   name: string;
+  /** Whether Spanwise exported the file, so that it means exactly what it says. */
+  isOwn: boolean;
   week: DraftWeek;
   rows: DraftRow[];
   links: DraftLink[];
   /** Links whose other end, as written, is no task in the file. */
   strayLinks: { row: DraftRow; reference: string }[];
+  /** The columns and kinds of data that the file has and a project cannot hold. */
+  unread: string[];
   notes: ImportNote[];
 }
 
+/** Of several sheets, the likeliest to hold the plan comes first. */
 export type ParsedPlan = { fileName: string } & (
-  { format: 'sheet'; sheet: Sheet } | { format: 'msProject' | 'ganttProject'; draft: Draft }
+  { format: 'sheet'; sheets: Sheet[] } | { format: 'msProject' | 'ganttProject'; draft: Draft }
 );
 
+/** Besides today's date, only what the user has changed. */
 export interface ImportChoices {
+  today: Day;
   /** Where rows without dates begin. */
-  start: Day;
-  /** Only the roles that the user has changed. */
+  start?: Day;
+  sheetName?: string;
   roles?: Partial<ColumnRoles>;
   dateOrder?: DateOrder;
-  /** Keeps finish-to-start links that the dates break, by moving tasks later. */
-  movesTasks?: boolean;
+  /** The year of the first date, in a sheet that gives none. */
+  year?: number;
+  durationUnit?: DurationUnit;
+  /** By a row's number, whether it comes in. */
+  rows?: Record<number, boolean>;
 }
 
 export interface DateQuestion {
   row: number;
   example: string;
-  /** What the example means in each order that is still possible. Null if it is no date there. */
+  hasYear: boolean;
+  /** What the example means in each order. Null if it is no date there. */
   options: { order: DateOrder; day: Day | null }[];
+  /** The order that the dates themselves show, or null when the user must say. */
+  evident: DateOrder | null;
+}
+
+/** How a sheet was read, for the user to check and change. */
+export interface SheetReading {
+  name: string;
+  columns: SheetColumn[];
+  roles: ColumnRoles;
+  /** Null when the dates read alike in every order. */
+  dateQuestion: DateQuestion | null;
+  /** The first date, when none has a year. */
+  dateWithoutYear: string | null;
+  /** What a bare number counts. Null when no task is placed by one. */
+  durationUnit: DurationUnit | null;
+}
+
+export interface RowChoice {
+  number: number;
+  name: string;
+  isIncluded: boolean;
 }
 
 export interface ImportPreview {
   project: Project;
   /** Why the project must not be added with these choices, and the fix. */
   problem: string | null;
-  sheet: { columns: SheetColumn[]; roles: ColumnRoles } | null;
-  /** Set whenever the dates cannot settle their order, also once the user has answered. */
-  dateQuestion: DateQuestion | null;
+  sheet: SheetReading | null;
   usesStart: boolean;
+  /** Every row that could be a task. */
+  rows: RowChoice[];
+  unread: string[];
   /** In row order. */
   notes: ImportNote[];
-  linksLeftOut: number;
-  /** How many links hold only if tasks are moved, whether or not that is chosen. */
-  linksKeptByMoving: number;
 }

@@ -52,7 +52,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
         <MenuRow
           icon="folder"
           label="Choose a file"
-          detail="A Spanwise file or backup, CSV, Microsoft Project XML or GanttProject"
+          detail="A Spanwise file or backup, Excel, CSV, Microsoft Project XML or GanttProject"
           onPress={() => attempt(pickFile, 'Save it to this device and try again.')}
         />
         <DriveProjectsRow />

@@ -2,8 +2,6 @@ import { useState } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { Panel } from '@/components/ui/Panel';
-import { Section } from '@/components/ui/Section';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import type { ColumnRole, ColumnRoles, SheetColumn } from '@/types/import.types';
 import { cutToLength } from '@/utils/characters';
@@ -21,6 +19,13 @@ const ROLE_NAMES: Record<ColumnRole, string> = {
   id: 'ID',
   predecessors: 'Predecessors',
   notes: 'Notes',
+  people: 'People',
+  colour: 'Colour',
+  fixed: 'Fixed date',
+  runsOnDaysOff: 'Runs on days off',
+  baselineStart: 'Baseline start',
+  baselineEnd: 'Baseline end',
+  daysOff: 'Project days off',
 };
 
 const ROLES = Object.keys(ROLE_NAMES) as ColumnRole[];
@@ -58,24 +63,22 @@ export function ColumnChoices({ columns, roles, onChange }: ColumnChoicesProps) 
   }
 
   return (
-    <Section title="Columns">
-      <Panel isFlush>
-        {shown.map((role) => {
-          const column = optionFor(role);
-          return (
-            <MenuRow
-              key={role}
-              label={ROLE_NAMES[role]}
-              detail={column ? `From “${column.label}”` : NO_COLUMN.label}
-              leadsOn
-              onPress={() => void choose(role)}
-            />
-          );
-        })}
-        {shown.length < ROLES.length && (
-          <ActionButton look="link" label="Use more columns" onPress={() => setShowsAll(true)} />
-        )}
-      </Panel>
-    </Section>
+    <>
+      {shown.map((role) => {
+        const column = optionFor(role);
+        return (
+          <MenuRow
+            key={role}
+            label={ROLE_NAMES[role]}
+            detail={column ? `From “${column.label}”` : NO_COLUMN.label}
+            leadsOn
+            onPress={() => void choose(role)}
+          />
+        );
+      })}
+      {shown.length < ROLES.length && (
+        <ActionButton look="link" label="Use more columns" onPress={() => setShowsAll(true)} />
+      )}
+    </>
   );
 }

@@ -1,24 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { ColumnChoices } from '@/components/import/ColumnChoices';
 import { PlanReview } from '@/components/import/PlanReview';
+import { ReadingChoices } from '@/components/import/ReadingChoices';
+import { questionsAbout } from '@/components/import/questions';
 import { DayField } from '@/components/ui/DayField';
 import { Label } from '@/components/ui/Label';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { previewPlan } from '@/formats/import/previewPlan';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import type { DateOrder, ImportChoices, ParsedPlan } from '@/types/import.types';
+import type { ImportChoices, ParsedPlan } from '@/types/import.types';
 import { afterPaint } from '@/utils/afterPaint';
-import { countText } from '@/utils/countText';
-
-const ORDER_NAMES: Record<DateOrder, string> = {
-  dayFirst: 'Day first',
-  monthFirst: 'Month first',
-  yearFirst: 'Year first',
-};
 
 interface ForeignPlanReviewProps {
   plan: ParsedPlan;
@@ -27,22 +20,15 @@ interface ForeignPlanReviewProps {
 /** The preview of another tool's plan, with the questions that only the user can settle. */
 export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
   const dates = useDateText();
-  const [choices, setChoices] = useState<ImportChoices>({ start: useToday() });
+  const [choices, setChoices] = useState<ImportChoices>({ today: useToday() });
   // A long sheet takes a moment to read again, so a choice is shown before it is applied.
   const [applied, setApplied] = useState(choices);
   useEffect(() => void afterPaint().then(() => setApplied(choices)), [choices]);
 
-  const {
-    project,
-    problem,
-    notes,
-    sheet,
-    dateQuestion,
-    usesStart,
-    linksLeftOut,
-    linksKeptByMoving,
-  } = previewPlan(plan, applied);
-  const sentences = notes.map(({ row, message }) =>
+  const preview = useMemo(() => previewPlan(plan, applied), [plan, applied]);
+  const questions = questionsAbout(plan, preview.sheet, choices, dates);
+  const openQuestion = questions.find(({ chosen }) => chosen === null);
+  const sentences = preview.notes.map(({ row, message }) =>
     row === null ? message : `Row ${row}: ${message}`,
   );
   const choose = (fields: Partial<ImportChoices>) =>
@@ -50,58 +36,50 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
 
   return (
     <PlanReview
-      project={project}
+      project={preview.project}
       notes={sentences}
-      problem={problem}
+      problem={preview.problem}
       isUpdating={applied !== choices}
-      columns={
-        sheet && (
-          <ColumnChoices
-            {...sheet}
-            onChange={(roles) => choose({ roles: { ...choices.roles, ...roles } })}
-          />
+      question={
+        openQuestion && (
+          <Section title={openQuestion.title}>
+            <Panel isFlush>
+              {openQuestion.options.map((option) => (
+                <MenuRow
+                  key={option.value}
+                  label={option.label}
+                  detail={option.detail}
+                  isChosen={false}
+                  onPress={() => choose(option.choices)}
+                />
+              ))}
+            </Panel>
+          </Section>
         )
       }
     >
-      {dateQuestion && (
-        <Section title={`Which date is ${dateQuestion.example}?`}>
-          <Panel isFlush>
-            {dateQuestion.options.map(({ order, day }) => (
-              <MenuRow
-                key={order}
-                label={day === null ? 'Not a date' : dates.spoken(day)}
-                detail={ORDER_NAMES[order]}
-                isChosen={order === choices.dateOrder}
-                onPress={() => choose({ dateOrder: order })}
-              />
-            ))}
-          </Panel>
-        </Section>
-      )}
-      {usesStart && (
+      {preview.usesStart && (
         <Section title="Rows without dates start on">
           <DayField
             label="Start date"
-            value={choices.start}
+            value={choices.start ?? choices.today}
             onChange={(start) => choose({ start })}
           />
         </Section>
       )}
-      {linksLeftOut + linksKeptByMoving > 0 && (
-        <Section title="Links">
-          {linksLeftOut > 0 && (
-            <Label ink="muted">{`${countText(linksLeftOut, 'link')} left out, as listed below.`}</Label>
-          )}
-          {linksKeptByMoving > 0 && (
-            <SwitchRow
-              label={`Keep ${countText(linksKeptByMoving, 'link')} by moving tasks`}
-              detail="Otherwise the dates stay as written"
-              value={choices.movesTasks ?? false}
-              onChange={(movesTasks) => choose({ movesTasks })}
-            />
-          )}
+      {preview.unread.length > 0 && (
+        <Section title="Left out">
+          <Panel>
+            <Label kind="caption">{preview.unread.join(' · ')}</Label>
+          </Panel>
         </Section>
       )}
+      <ReadingChoices
+        preview={preview}
+        questions={questions.filter(({ chosen }) => chosen !== null)}
+        choices={choices}
+        onChoose={choose}
+      />
     </PlanReview>
   );
 }

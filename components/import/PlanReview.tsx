@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Sheet } from '@/components/layout/Sheet';
-import { PlanThumbnail } from '@/components/project/PlanThumbnail';
+import { PlanPreview } from '@/components/project/PlanPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
-import { Line, fill } from '@/components/ui/Line';
+import { fill } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
@@ -13,13 +13,15 @@ import { Working } from '@/components/ui/Working';
 import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useOpenProject } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
+import { peopleOn } from '@/planning/people/names';
 import { summarize } from '@/planning/progress/summary';
 import type { Project } from '@/types/project.types';
 import { countText } from '@/utils/countText';
 import { spanText } from '@/utils/dateText';
 
-const SAMPLE_TASKS = 3;
-const NOTES_A_PAGE = 20;
+const CHART_ROWS = 10;
+const FIRST_NOTES = 3;
+const NOTES_A_PAGE = 30;
 
 interface PlanReviewProps {
   project: Project;
@@ -27,9 +29,9 @@ interface PlanReviewProps {
   /** Why the project cannot be added as it stands. */
   problem?: string | null;
   isUpdating?: boolean;
-  /** Stands last, under the notes, which matter more. */
-  columns?: ReactNode;
-  /** The questions that shape the project. */
+  /** Stands in for the chart, whose dates mean nothing until it is answered. */
+  question?: ReactNode;
+  /** The choices that shape the project. */
   children?: ReactNode;
 }
 
@@ -39,18 +41,22 @@ export function PlanReview({
   notes,
   problem,
   isUpdating,
-  columns,
+  question,
   children,
 }: PlanReviewProps) {
   const { addCopy } = useProjectActions();
   const openProject = useOpenProject();
   const dates = useDateText();
-  const [notesShown, setNotesShown] = useState(NOTES_A_PAGE);
-  const { name, span, miniature } = summarize(project);
+  const [notesShown, setNotesShown] = useState(FIRST_NOTES);
+  const { name, span } = summarize(project);
+  const people = peopleOn(project.tasks);
   const counts = [
     countText(project.tasks.length, 'task'),
     project.phases.length > 0 && countText(project.phases.length, 'phase'),
-    project.dependencies.length > 0 && countText(project.dependencies.length, 'link'),
+    project.dependencies.length > 0 &&
+      countText(project.dependencies.length, 'dependency', 'dependencies'),
+    people.length > 0 && countText(people.length, 'person', 'people'),
+    project.baselines.length > 0 && 'a baseline',
   ];
 
   return (
@@ -61,7 +67,7 @@ export function PlanReview({
         isUpdating ? (
           <Working label="Reading the plan again…" />
         ) : (
-          problem && <Notice title="Before you add it" detail={problem} />
+          problem && !question && <Notice title="Before you add it" detail={problem} />
         )
       }
       footer={
@@ -73,34 +79,19 @@ export function PlanReview({
         />
       }
     >
-      <Panel>
-        <Line>
-          <View style={fill}>
-            <Label kind="sheet">{name}</Label>
-            {span && (
-              <Label kind="caption" ink="muted">
-                {spanText(span, dates.withYear)}
-              </Label>
-            )}
-            <Label kind="caption" ink="muted">
-              {counts.filter(Boolean).join(' · ')}
-            </Label>
-          </View>
-          <PlanThumbnail bars={miniature} />
-        </Line>
-        {project.tasks.slice(0, SAMPLE_TASKS).map((task) => (
-          <Line key={task.id}>
-            <Label kind="caption" isChrome style={fill}>
-              {task.name}
-            </Label>
-            <Label kind="small" ink="muted" isChrome>
-              {spanText(task, dates.short)}
-            </Label>
-          </Line>
-        ))}
-      </Panel>
-      {children}
-      {notes.length > 0 && (
+      <View>
+        <Label kind="sheet">{name}</Label>
+        {span && !question && (
+          <Label kind="caption" ink="muted">
+            {spanText(span, dates.withYear)}
+          </Label>
+        )}
+        <Label kind="caption" ink="muted">
+          {counts.filter(Boolean).join(' · ')}
+        </Label>
+      </View>
+      {question ?? (span && <PlanPreview project={project} mostRows={CHART_ROWS} />)}
+      {notes.length > 0 && !question && (
         <Section title={`Worth checking · ${notes.length}`}>
           <Panel>
             {notes.slice(0, notesShown).map((note, index) => (
@@ -112,13 +103,13 @@ export function PlanReview({
               <ActionButton
                 look="link"
                 label="Show more"
-                onPress={() => setNotesShown(notesShown * 2)}
+                onPress={() => setNotesShown(notesShown + NOTES_A_PAGE)}
               />
             )}
           </Panel>
         </Section>
       )}
-      {columns}
+      {children}
     </Sheet>
   );
 }

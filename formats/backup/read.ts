@@ -7,9 +7,10 @@ import {
   PROJECTS_FOLDER,
   checksumOf,
   indexSchema,
+  refuseLargeBackup,
 } from '@/formats/backup/contents';
-import { unzipWithinLimits } from '@/formats/backup/unzip';
 import { readEnvelope } from '@/formats/envelope/read';
+import { unzipWithinLimits } from '@/formats/unzip';
 import { PlanError } from '@/planning/planError';
 import type { Project } from '@/types/project.types';
 import type { Backup, ReportProgress } from '@/types/storage.types';
@@ -25,7 +26,7 @@ function readIndex(bytes: Uint8Array | undefined) {
 }
 
 async function unpack(zip: Uint8Array, report: ReportProgress): Promise<Backup> {
-  const files = await unzipWithinLimits(zip, (share) => report(share / 2));
+  const files = await unzipWithinLimits(zip, refuseLargeBackup, (share) => report(share / 2));
   const { madeAt, checksums, archived } = readIndex(files.get(INDEX_PATH));
 
   const projects: Project[] = [];

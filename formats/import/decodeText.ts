@@ -3,24 +3,42 @@ import { PlanError } from '@/planning/planError';
 
 const SAVE_AS_CSV = 'choose Save As, then “CSV UTF-8”';
 
-const BINARY_FILES = [
+const WHAT_IS_READ =
+  'Spanwise reads Excel, CSV, Microsoft Project XML and GanttProject files, so ask for the plan as one of those.';
+const SIGNATURE_BYTES = 24;
+
+/** Each is known by how it begins, with a character for each byte. */
+const OTHER_FORMATS = [
   {
-    signature: [0x50, 0x4b, 0x03, 0x04],
-    message: `This is a workbook (.xlsx) or another zipped file. In your spreadsheet app ${SAVE_AS_CSV}, or copy the cells and paste them here.`,
+    signature: /^\xd0\xcf\x11\xe0/,
+    message:
+      'This is a Microsoft Project (.mpp) file, an older Excel (.xls) file or a workbook with a password. In Project choose Save As, then “XML Format”. In Excel save it as .xlsx, without a password.',
   },
+  { signature: /^%PDF-/, message: `This is a PDF. ${WHAT_IS_READ}` },
   {
-    signature: [0xd0, 0xcf, 0x11, 0xe0],
-    message: `This is a Microsoft Project (.mpp) or older Excel (.xls) file. In Project choose Save As, then “XML Format”. In Excel ${SAVE_AS_CSV}.`,
+    signature: /^(\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF[^]{4}WEBP|[^]{4}ftyp(hei|mif|avif))/,
+    message: `This is a picture. ${WHAT_IS_READ}`,
   },
+  { signature: /^\s*BEGIN:VCALENDAR/i, message: `This is a calendar file (.ics). ${WHAT_IS_READ}` },
 ];
 
 export const NOT_UTF8_MESSAGE = `This file is not UTF-8 text. Save it again as UTF-8: in a spreadsheet app ${SAVE_AS_CSV}.`;
 
+const beginningOf = (bytes: Uint8Array) =>
+  String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTES));
+
+export function isZip(bytes: Uint8Array): boolean {
+  return beginningOf(bytes).startsWith('PK\x03\x04');
+}
+
+export function refuseOtherFormat(text: string): void {
+  const format = OTHER_FORMATS.find(({ signature }) => signature.test(text));
+  if (format) throw new PlanError(format.message);
+}
+
 export function decodeText(bytes: Uint8Array): string {
   refuseLargeFile(bytes.length);
-  for (const { signature, message } of BINARY_FILES) {
-    if (signature.every((byte, place) => bytes[place] === byte)) throw new PlanError(message);
-  }
+  refuseOtherFormat(beginningOf(bytes));
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {

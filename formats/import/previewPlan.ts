@@ -1,5 +1,4 @@
 import { draftToProject } from '@/formats/import/draft/toProject';
-import { chosenRoles } from '@/formats/import/sheet/roles';
 import { readSheet } from '@/formats/import/sheet/readSheet';
 import { oneLine } from '@/formats/import/text';
 import type { ImportChoices, ImportPreview, ParsedPlan } from '@/types/import.types';
@@ -8,20 +7,11 @@ import type { ImportChoices, ImportPreview, ParsedPlan } from '@/types/import.ty
 export function previewPlan(plan: ParsedPlan, choices: ImportChoices): ImportPreview {
   const fallbackName = oneLine(plan.fileName.replace(/\.[a-z]{2,4}$/i, '')) || 'Imported plan';
   if (plan.format !== 'sheet') {
-    return {
-      ...draftToProject(plan.draft, fallbackName, choices),
-      sheet: null,
-      dateQuestion: null,
-    };
+    return { ...draftToProject(plan.draft, fallbackName, choices), sheet: null };
   }
 
-  const roles = chosenRoles(plan.sheet.guessedRoles, choices.roles ?? {});
-  const { draft, dateQuestion, problem } = readSheet(plan.sheet, roles, choices.dateOrder);
+  const sheet = plan.sheets.find(({ name }) => name === choices.sheetName) ?? plan.sheets[0];
+  const { draft, reading, problem } = readSheet(sheet, choices);
   const outcome = draftToProject(draft, fallbackName, choices);
-  return {
-    ...outcome,
-    problem: problem ?? outcome.problem,
-    sheet: { columns: plan.sheet.columns, roles },
-    dateQuestion,
-  };
+  return { ...outcome, problem: problem ?? outcome.problem, sheet: reading };
 }

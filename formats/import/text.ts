@@ -5,7 +5,7 @@ const QUOTED_LENGTH = 40;
 export function oneLine(text: string): string {
   return text
     .replace(/[\t\n\r\u00a0]+/g, ' ')
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/^[\s\u200b]+|\ufeff/g, '')
     .trim();
 }
 
@@ -20,13 +20,13 @@ export function quoted(text: string): string {
   return `“${shorten(oneLine(text), QUOTED_LENGTH)}”`;
 }
 
-/** For comparing words: lower case, single spaces, and no accents or full-width forms. */
+/** For comparing words: lower case, single spaces, and no accents, full-width forms or invisible marks. */
 export function folded(text: string): string {
   const lower = text.toLowerCase().replace(/\s+/g, ' ').trim();
   // Normalizing crosses into Java on Android, and most text has no need of it.
   if (/^[ -~]*$/.test(lower)) return lower;
   return lower
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f\u200b]/g, '')
     .normalize('NFC');
 }

@@ -1,7 +1,7 @@
 import type { Routes } from '@/constants/routes';
 import { isBackup } from '@/formats/backup/contents';
 import { readBackup } from '@/formats/backup/read';
-import { readReceived, textOfFile, type Received } from '@/formats/received';
+import { readReceived, readReceivedFile, type Received } from '@/formats/received';
 import { useProgress } from '@/hooks/feedback/useProgress';
 import { useLoaded } from '@/hooks/project/useLoaded';
 import { useServices } from '@/hooks/useApp';
@@ -16,7 +16,7 @@ export function useReceived(source: Routes['ImportPreview']) {
     if ('text' in source) return readReceived(source);
     const { name, bytes } = await files.open(source.fileUrl);
     if (isBackup(bytes)) return { backup: await track((report) => readBackup(bytes, report)) };
-    return readReceived(textOfFile({ name: source.fileName ?? name, bytes }));
+    return readReceivedFile({ name: source.fileName ?? name, bytes });
   }
   const { loaded, problem } = useLoaded(
     read,

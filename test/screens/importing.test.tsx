@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import { writeEnvelope } from '@/formats/envelope/write';
 import { offerLink } from '@/formats/link';
 import { createFakeLinks } from '@/test/fakes/links';
+import { aWorkbook } from '@/test/formats/import/workbooks';
 import { launchApp, openProject, wait, type RunningApp } from '@/test/support/app';
 import { aProject, aTask } from '@/test/support/builders';
 
@@ -112,18 +113,60 @@ describe('cells pasted from a spreadsheet', () => {
   test('can have another column taken for the end', async () => {
     const app = await paste('Task\tStart\tEnd\tLatest\nDesign\t2027-05-03\t2027-05-04\t2027-05-09');
 
-    await app.press('End', 'Latest', 'Add project');
+    await app.press('Columns', 'End', 'Latest', 'Add project');
 
     expect(app.datesOf('Design')).toEqual(['2027-05-03', '2027-05-09']);
   });
 
-  test('keep a link that the dates break, if the user lets tasks move', async () => {
-    const app = await paste(
-      'Task\tStart\tEnd\tPredecessors\nDesign\t2027-05-03\t2027-05-05\t\nBuild\t2027-05-05\t2027-05-06\tDesign',
-    );
+  test('can have their date order changed after it is settled', async () => {
+    const app = await paste('Task\tStart\nDesign\t03/05/2027');
 
-    await app.press('Keep 1 link by moving tasks', 'Add project');
+    await app.press('5 March 2027', 'Date order', '3 May 2027', 'Add project');
 
-    expect(app.datesOf('Build')).toEqual(['2027-05-06', '2027-05-07']);
+    expect(app.datesOf('Design')[0]).toBe('2027-05-03');
   });
+
+  test('without a year are asked for it once', async () => {
+    const app = await paste('Task\tStart\tEnd\nDesign\t3-May\t7-May');
+
+    await app.press('2028', 'Add project');
+
+    expect(app.datesOf('Design')).toEqual(['2028-05-03', '2028-05-07']);
+  });
+
+  test('can have a row switched off', async () => {
+    const app = await paste('Task\tDays\nDesign\t3\nBuild\t2');
+
+    await app.press('Rows', 'Design', 'Add project');
+
+    expect(app.project().tasks).toMatchObject([{ name: 'Build' }]);
+  });
+
+  test('name a column that is left out', async () => {
+    const app = await paste('Task\tDays\tCost\nDesign\t3\t£40');
+
+    expect(app.getByText('“Cost”')).toBeOnTheScreen();
+  });
+});
+
+test('a free user sees the chart of a plan that is over the limit', async () => {
+  const app = await paste(LINK, { tier: 'free' });
+
+  expect(app.getByRole('img', { name: /^Chart of 6 tasks/ })).toBeOnTheScreen();
+});
+
+test('a picked workbook can be read from another of its sheets', async () => {
+  const app = await launchApp();
+  const sheetOf = (name: string) => [
+    ['Task', 'Days'],
+    [name, 2],
+  ];
+  app.services.files.willPick(
+    'House.xlsx',
+    aWorkbook({ Loft: sheetOf('Insulate'), Garden: sheetOf('Dig') }),
+  );
+
+  await app.press('Import', 'Choose a file', 'Sheet', 'Garden', 'Add project');
+
+  expect(app.project().tasks).toMatchObject([{ name: 'Dig' }]);
 });

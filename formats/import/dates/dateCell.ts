@@ -7,7 +7,7 @@ export type DateCell = Readings[];
 const LONGEST_CELL = 90;
 const RANGE_MARK = / ?(?:→|->|~|〜|\.{2,3}) ?| (?:-|to|until|through|bis|au|al) /;
 /** Spreadsheets count days from 30 December 1899. */
-const SERIAL_OF_DAY_ZERO = 25_569;
+export const SERIAL_OF_DAY_ZERO = 25_569;
 
 function halves(text: string): string[] {
   if (RANGE_MARK.test(text)) return text.split(RANGE_MARK);

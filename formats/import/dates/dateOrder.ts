@@ -6,6 +6,8 @@ export interface WrittenDate {
   row: number;
   text: string;
   readings: Readings;
+  /** Without one, only the day and month of the readings count. */
+  hasYear: boolean;
 }
 
 export interface WrittenSpan {
@@ -13,14 +15,25 @@ export interface WrittenSpan {
   end: WrittenDate | null;
 }
 
-function lengthOfPlan(dates: WrittenDate[], order: DateOrder): number {
+/** So many rows outvote one that reads better in another order, which is then taken for a slip. */
+const ROWS_PER_SLIP = 5;
+/** Fewer rows than this could all be slips. */
+const CONVINCING_ROWS = 3;
+/** Read in the wrong order, days become months and a plan grows at least this many times. */
+const STRETCH = 4;
+
+export function datesIn(spans: WrittenSpan[]): WrittenDate[] {
+  return spans.flatMap(({ start, end }) => [start, end]).filter((date) => date !== null);
+}
+
+export function lengthOfPlan(dates: WrittenDate[], order: DateOrder): number {
   const days = dates.flatMap(({ readings }) => readings[order] ?? []);
   const span = overallSpan(days.map((day) => ({ start: day, end: day })));
   return span ? span.end - span.start : Infinity;
 }
 
 /** For each row: 2 for each date that does not exist in this order, 1 if it runs backwards. */
-function faultsIn(spans: WrittenSpan[], order: DateOrder): number[] {
+export function faultsIn(spans: WrittenSpan[], order: DateOrder): number[] {
   return spans.map(({ start, end }) => {
     const first = start?.readings[order];
     const last = end?.readings[order];
@@ -29,37 +42,52 @@ function faultsIn(spans: WrittenSpan[], order: DateOrder): number[] {
   });
 }
 
-/** An order is ruled out only by one that reads no row worse and some row better. */
-function possibleOrders(spans: WrittenSpan[], dates: WrittenDate[]): DateOrder[] {
-  const orders: DateOrder[] = ['dayFirst', 'monthFirst'];
+function ordersToOffer(dates: WrittenDate[]): DateOrder[] {
   // 14/05/27 could begin with its year too, but a plan read that way is strewn over decades.
-  const yearFirstLength = lengthOfPlan(dates, 'yearFirst');
   const dayFirstLength = lengthOfPlan(dates, 'dayFirst');
   const usualLength =
     dayFirstLength < Infinity ? dayFirstLength : lengthOfPlan(dates, 'monthFirst');
-  if (yearFirstLength < usualLength) orders.push('yearFirst');
-
-  const faults = orders.map((order) => faultsIn(spans, order));
-  const beats = (a: number[], b: number[]) =>
-    a.every((count, row) => count <= b[row]) && a.some((count, row) => count < b[row]);
-  return orders.filter((_, place) => !faults.some((other) => beats(other, faults[place])));
+  const readable = dates.filter(({ readings }) => readings.yearFirst !== null);
+  const mayBeginWithYear =
+    readable.some(({ readings }) => readings.yearFirst !== readings.dayFirst) &&
+    lengthOfPlan(readable, 'yearFirst') < usualLength;
+  return mayBeginWithYear ? ['dayFirst', 'monthFirst', 'yearFirst'] : ['dayFirst', 'monthFirst'];
 }
 
-/** Settles the order from all the dates together. The answer counts only where they cannot. */
-export function settleDateOrder(
+/** Whether the rows speak for one order over another so clearly that a typing slip cannot be why. */
+function rulesOut(
+  order: DateOrder,
+  other: DateOrder,
   spans: WrittenSpan[],
-  answer: DateOrder | undefined,
-): { order: DateOrder; question: DateQuestion | null } {
-  const dates = spans.flatMap(({ start, end }) => [start, end]).filter((date) => date !== null);
-  const orders = possibleOrders(spans, dates);
-  const order = answer && orders.includes(answer) ? answer : orders[0];
+  dates: WrittenDate[],
+): boolean {
+  const [faults, otherFaults] = [faultsIn(spans, order), faultsIn(spans, other)];
+  const rowsFor = faults.filter((count, row) => count < otherFaults[row]).length;
+  const rowsAgainst = faults.filter((count, row) => count > otherFaults[row]).length;
+  if (rowsFor === 0 || rowsFor < rowsAgainst * ROWS_PER_SLIP) return false;
+  if (rowsFor >= CONVINCING_ROWS) return true;
 
+  const readable = dates.filter(({ readings }) => readings[order] !== null);
+  const inBoth = readable.filter(({ readings }) => readings[other] !== null);
+  const stretchesPlan =
+    inBoth.length > 2 && lengthOfPlan(inBoth, order) > lengthOfPlan(inBoth, other) * STRETCH;
+  return inBoth.length < readable.length && !stretchesPlan;
+}
+
+/** What all the dates together say about their order. Null when it makes no difference. */
+export function dateQuestionOf(spans: WrittenSpan[]): DateQuestion | null {
+  const dates = datesIn(spans);
+  const orders = ordersToOffer(dates);
   const disputed = dates.filter(({ readings }) =>
-    orders.some((other) => readings[other] !== readings[order]),
+    orders.some((order) => readings[order] !== readings.dayFirst),
   );
-  if (disputed.length === 0) return { order, question: null };
-  const { row, text, readings } =
-    disputed.find((date) => orders.every((other) => date.readings[other] !== null)) ?? disputed[0];
-  const options = orders.map((other) => ({ order: other, day: readings[other] }));
-  return { order, question: { row, example: text, options } };
+  if (disputed.length === 0) return null;
+
+  const evident = orders.find((order) =>
+    orders.every((other) => other === order || rulesOut(order, other, spans, dates)),
+  );
+  const { row, text, readings, hasYear } =
+    disputed.find((date) => orders.every((order) => date.readings[order] !== null)) ?? disputed[0];
+  const options = orders.map((order) => ({ order, day: readings[order] }));
+  return { row, example: text, hasYear, options, evident: evident ?? null };
 }

@@ -1,8 +1,10 @@
 import { PLAN_LIMITS } from '@/constants/limits';
 import type { Outline } from '@/formats/import/draft/outline';
+import { startAllowedBy } from '@/formats/import/draft/placing';
 import { noteOn } from '@/formats/import/draft/rows';
 import { quoted } from '@/formats/import/text';
-import { earliestStart } from '@/planning/dependencies/gaps';
+import { durationOf } from '@/planning/dates/calendar';
+import { gapFields, gapOf, widestGap } from '@/planning/dependencies/gaps';
 import { withoutRepeats } from '@/planning/dependencies/loops';
 import { blankDependency } from '@/planning/records';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
@@ -12,29 +14,12 @@ import { countText } from '@/utils/countText';
 
 type Spans = Map<DraftRow, Span>;
 
-export const BROKEN_BY_DATES = 'its dates are too early for it';
 const OTHER_TYPES = { SS: 'start-to-start', FF: 'finish-to-finish', SF: 'start-to-finish' };
-/** Links on groups multiply, so all together they get this many for each row, and some to spare. */
+/** Dependencies on groups multiply, so together they get this many for each row, and some to spare. */
 const GROUP_LINKS = { perRow: 4, spare: 2000 };
 
-/** Why a link cannot come along, or null when it can. */
-export function faultOf(
-  link: DraftLink,
-  looping: Set<DraftLink>,
-  spans: Spans,
-  calendar: WorkCalendar,
-): string | null {
-  if (link.type !== 'FS') return `it is ${OTHER_TYPES[link.type]}`;
-  if (looping.has(link)) return 'it would create a loop';
-  if (link.lagDays > PLAN_LIMITS.lagDays) {
-    return `its lag is over ${countText(PLAN_LIMITS.lagDays, 'day')}`;
-  }
-  const from = spans.get(link.from);
-  const to = spans.get(link.to);
-  if (!from || !to) return 'the group has no tasks';
-  return earliestStart(calendar, from.end, Math.max(0, link.lagDays)) > to.start
-    ? BROKEN_BY_DATES
-    : null;
+export function lossOf({ from, to }: DraftLink, cause: string): ImportNote {
+  return noteOn(to, 'leftOut', `loses its dependency on ${quoted(from.name)}: ${cause}`);
 }
 
 /** For each group, the tasks that start on its first day or end on its last. */
@@ -52,46 +37,70 @@ function tasksAtEdge({ tasks, parents }: Outline, spans: Spans, edge: keyof Span
   return found;
 }
 
-/** Takes links that hold. One on a group goes from its last tasks, or to its first. */
+/** The finish-to-start gap that allows the same earliest start, narrowed until the dates hold. */
+function gapBetween(link: DraftLink, spans: Spans, calendar: WorkCalendar): number {
+  const from = spans.get(link.from)!;
+  const to = spans.get(link.to)!;
+  const gapUntil = (start: number) => widestGap(calendar, from.end, start);
+  const written =
+    link.type === 'FS'
+      ? link.lagDays
+      : gapUntil(startAllowedBy(link, from, durationOf(calendar, to), calendar));
+  return link.mayBeOverrun ? written : Math.min(written, gapUntil(to.start));
+}
+
+/** Takes no loops. An end on a group goes to the tasks that start or finish the group. */
 export function dependenciesOf(
   links: DraftLink[],
   outline: Outline,
   spans: Spans,
+  calendar: WorkCalendar,
   notes: ImportNote[],
 ): Dependency[] {
   const firstTasks = tasksAtEdge(outline, spans, 'start');
   const lastTasks = tasksAtEdge(outline, spans, 'end');
+  const tasksAt = (row: DraftRow, edge: string) =>
+    (edge === 'S' ? firstTasks : lastTasks).get(row) ?? [row];
   const dependencies: Dependency[] = [];
   let room = outline.rows.length * GROUP_LINKS.perRow + GROUP_LINKS.spare;
 
-  function add(from: DraftRow, to: DraftRow, lagDays: number) {
+  function add(link: DraftLink) {
+    const { from, to, type, lagDays } = link;
+    const gap = gapBetween(link, spans, calendar);
+    if (Math.abs(gap) > PLAN_LIMITS.lagDays) {
+      notes.push(
+        lossOf(link, `its lag or overlap is over ${countText(PLAN_LIMITS.lagDays, 'day')}`),
+      );
+      return;
+    }
+    if (type !== 'FS') {
+      const change = `has its ${OTHER_TYPES[type]} dependency on ${quoted(from.name)} made finish-to-start, with no date moved`;
+      notes.push(noteOn(to, 'assumed', change));
+    } else if (lagDays > 0 && gap < lagDays) {
+      notes.push(
+        noteOn(to, 'shortened', `has its lag after ${quoted(from.name)} cut to fit its dates`),
+      );
+    }
     const id = `link-${dependencies.length}`;
-    dependencies.push(
-      blankDependency(id, outline.ids.get(from)!, outline.ids.get(to)!, Math.max(0, lagDays)),
-    );
+    dependencies.push({
+      ...blankDependency(id, outline.ids.get(from)!, outline.ids.get(to)!),
+      ...gapFields(gap),
+    });
   }
 
-  // Of two links between the same tasks the first stays, and that must be the stricter.
-  for (const { from, to, lagDays } of links.slice().sort((a, b) => b.lagDays - a.lagDays)) {
-    if (lagDays < 0) {
-      notes.push(noteOn(to, 'shortened', `follows ${quoted(from.name)} without the negative lag`));
-    }
-    const sources = lastTasks.get(from) ?? [from];
-    const targets = firstTasks.get(to) ?? [to];
+  for (const link of links) {
+    const sources = tasksAt(link.from, link.type[0]);
+    const targets = tasksAt(link.to, link.type[1]);
     const extra = sources.length * targets.length - 1;
     if (extra > room) {
-      add(sources[sources.length - 1], targets[0], lagDays);
-      notes.push(
-        noteOn(
-          to,
-          'shortened',
-          `follows ${quoted(from.name)} by one link, as there are too many tasks to link each`,
-        ),
-      );
+      add({ ...link, from: sources[sources.length - 1], to: targets[0] });
+      const change = `follows ${quoted(link.from.name)} by one dependency, as there are too many tasks to join each`;
+      notes.push(noteOn(link.to, 'shortened', change));
       continue;
     }
     room -= extra;
-    for (const source of sources) for (const target of targets) add(source, target, lagDays);
+    for (const from of sources) for (const to of targets) add({ ...link, from, to });
   }
-  return withoutRepeats(dependencies);
+  // Of two between the same tasks the first stays, and that must be the stricter.
+  return withoutRepeats(dependencies.sort((a, b) => gapOf(b) - gapOf(a)));
 }

@@ -1,5 +1,4 @@
 import type { Outline } from '@/formats/import/draft/outline';
-import { isUndated } from '@/formats/import/draft/rows';
 import { graphOf } from '@/planning/dependencies/graph';
 import { dependenciesClosingLoops } from '@/planning/dependencies/loops';
 import { blankDependency, keepWhere } from '@/planning/records';
@@ -27,14 +26,14 @@ export function networkOf({ rows, groups, parents, ids }: Outline, links: DraftL
     return edges[edges.length - 1];
   }
 
-  // A loop loses its last edge, so the outline's own edges go first.
+  // A loop loses its last edge, so the outline's own edges go first, then the plainest links.
   parents.forEach((parent, row) => {
     addEdge(opening(parent), opening(row));
     addEdge(closing(row), closing(parent));
   });
-  const placing = links
-    .filter((link) => link.type === 'FS')
-    .concat(links.filter((link) => link.type !== 'FS' && isUndated(link.to)));
+  const looseness = ({ from, to, type }: DraftLink) =>
+    2 * Number(groups.has(from) || groups.has(to)) + Number(type !== 'FS');
+  const placing = links.slice().sort((a, b) => looseness(a) - looseness(b));
   const linkEdges = placing.map((link) => addEdge(closing(link.from), opening(link.to)));
 
   const dropped = dependenciesClosingLoops(edges);

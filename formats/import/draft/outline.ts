@@ -1,10 +1,5 @@
-import { TEXT_LIMITS } from '@/constants/limits';
 import { noteOn } from '@/formats/import/draft/rows';
-import { shorten } from '@/formats/import/text';
-import { orderAt } from '@/planning/outline/ordering';
-import { blankPhase } from '@/planning/records';
-import type { DraftRow, ImportNote } from '@/types/import.types';
-import type { Phase } from '@/types/records.types';
+import type { DraftRow, ImportChoices, ImportNote } from '@/types/import.types';
 
 export interface Outline {
   rows: DraftRow[];
@@ -17,15 +12,16 @@ export interface Outline {
 }
 
 const DEEPEST_LEVEL = 30;
-const PATH_MARK = ' › ';
+
+function outlineWith(rows: DraftRow[], parents: Outline['parents']): Outline {
+  const groups = new Set([...parents.values(), ...rows.filter((row) => row.isHeading)]);
+  const ids = new Map(rows.map((row, place) => [row, `row-${place}`]));
+  return { rows, tasks: rows.filter((row) => !groups.has(row)), groups, parents, ids };
+}
 
 export function outlineOf(rows: DraftRow[], notes: ImportNote[]): Outline {
   const parents = new Map<DraftRow, DraftRow>();
-  const ids = new Map<DraftRow, string>();
-  for (const row of rows) {
-    ids.set(row, `row-${ids.size}`);
-    if (row.parent) parents.set(row, row.parent);
-  }
+  for (const row of rows) if (row.parent) parents.set(row, row.parent);
   for (const row of rows) {
     let above = parents.get(row);
     for (let level = 0; above && level < DEEPEST_LEVEL; level++) above = parents.get(above);
@@ -35,50 +31,38 @@ export function outlineOf(rows: DraftRow[], notes: ImportNote[]): Outline {
       noteOn(row, 'leftOut', 'is nested in a circle or too deeply, so it leaves its group'),
     );
   }
-  const groups = new Set([...parents.values(), ...rows.filter((row) => row.isHeading)]);
-  return { rows, tasks: rows.filter((row) => !groups.has(row)), groups, parents, ids };
+  return outlineWith(rows, parents);
 }
 
-/** A lone group that holds all the other groups stands for the project itself. */
+/** The nearest first. */
+export function groupsAround({ parents }: Outline, row: DraftRow): DraftRow[] {
+  const groups: DraftRow[] = [];
+  for (let group = parents.get(row); group; group = parents.get(group)) groups.push(group);
+  return groups;
+}
+
+/** Without the tasks that are switched off, and the groups that held nothing else. */
+export function includedPart(whole: Outline, choices: ImportChoices, notes: ImportNote[]): Outline {
+  const holders = new Set(whole.parents.values());
+  const included = new Set<DraftRow>();
+  for (const row of whole.rows) {
+    if (holders.has(row)) continue;
+    if (choices.rows?.[row.number] ?? !row.leftOutBecause) {
+      included.add(row);
+      for (const group of groupsAround(whole, row)) included.add(group);
+    } else if (row.leftOutBecause) {
+      notes.push(noteOn(row, 'leftOut', `${row.leftOutBecause}, so it is left out`));
+    }
+  }
+  if (included.size === whole.rows.length) return whole;
+  return outlineWith(
+    whole.rows.filter((row) => included.has(row)),
+    new Map([...whole.parents].filter(([row]) => included.has(row))),
+  );
+}
+
+/** A lone group that holds all the other groups has the name of the project itself. */
 export function projectRowOf({ rows, groups, parents }: Outline): DraftRow | null {
   const roots = rows.filter((row) => !parents.has(row));
   return roots.length === 1 && groups.size > 1 ? roots[0] : null;
-}
-
-/** A path that is too long loses its beginning, since its end is what tells phases apart. */
-function shortenPath(path: string[]): string {
-  for (let dropped = 1; dropped < path.length; dropped++) {
-    const name = ['…', ...path.slice(dropped)].join(PATH_MARK);
-    if (name.length <= TEXT_LIMITS.phaseName) return name;
-  }
-  return shorten(path[path.length - 1], TEXT_LIMITS.phaseName);
-}
-
-/** A group that holds only other groups lives on in their names. */
-export function phasesOf(outline: Outline, notes: ImportNote[]): Phase[] {
-  const { rows, tasks, groups, parents, ids } = outline;
-  const projectRow = projectRowOf(outline);
-  const withTasks = new Set(tasks.map((task) => parents.get(task)));
-  const withAnything = new Set(parents.values());
-
-  return rows
-    .filter((row) => withTasks.has(row) || (groups.has(row) && !withAnything.has(row)))
-    .map((row, place) => {
-      const path = [row.name];
-      for (
-        let above = parents.get(row);
-        above && above !== projectRow;
-        above = parents.get(above)
-      ) {
-        path.unshift(shorten(above.name, TEXT_LIMITS.phaseName));
-      }
-      let name = path.join(PATH_MARK);
-      if (name.length > TEXT_LIMITS.phaseName) {
-        name = shortenPath(path);
-        notes.push(
-          noteOn(row, 'shortened', `has its phase name cut to ${TEXT_LIMITS.phaseName} characters`),
-        );
-      }
-      return blankPhase({ id: ids.get(row)!, name, order: orderAt(place) });
-    });
 }

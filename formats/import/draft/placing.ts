@@ -1,11 +1,11 @@
 import type { Network } from '@/formats/import/draft/network';
 import type { Outline } from '@/formats/import/draft/outline';
 import { isUndated, noteOn } from '@/formats/import/draft/rows';
-import { durationOf, spanFrom, workingDayAt, workingDayNumber } from '@/planning/dates/calendar';
+import { spanFrom, taskCalendar, workingDayAt, workingDayNumber } from '@/planning/dates/calendar';
 import { overallSpan } from '@/planning/dates/days';
 import { earliestStart } from '@/planning/dependencies/gaps';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
-import type { DraftLink, DraftRow, ImportChoices, ImportNote } from '@/types/import.types';
+import type { DraftLink, DraftRow, ImportNote } from '@/types/import.types';
 
 interface Placement {
   /** A group spans its tasks, and an empty one is missing. */
@@ -35,12 +35,25 @@ function doubtAbout(row: DraftRow): ImportNote | null {
   return noteOn(row, 'placed', 'has only one date, so it lasts that one day');
 }
 
+/** The first day on which a link lets a successor of this duration start. */
+export function startAllowedBy(
+  { type, lagDays }: DraftLink,
+  before: Span,
+  duration: number,
+  calendar: WorkCalendar,
+): Day {
+  if (type === 'FS') return earliestStart(calendar, before.end, lagDays);
+  const anchor = type.startsWith('S') ? before.start : before.end + 1;
+  const lead = type.endsWith('F') ? duration : 0;
+  return workingDayAt(calendar, workingDayNumber(calendar, anchor) + lagDays - lead);
+}
+
 /** Gives every task its dates: those written, or else the earliest that its links allow. */
 export function placeRows(
   { groups, parents }: Outline,
   network: Network,
   calendar: WorkCalendar,
-  { start, movesTasks }: ImportChoices,
+  start: Day,
 ): Placement {
   const spans = new Map<DraftRow, Span>();
   const notes: ImportNote[] = [];
@@ -48,40 +61,38 @@ export function placeRows(
   const datesOfGroup = new Map<DraftRow | undefined, Span | undefined>();
   let usesStart = false;
 
-  function allowedBy({ from, to, type, lagDays }: DraftLink): Day {
-    const before = spans.get(from);
-    if (!before || (type !== 'FS' && groups.has(to))) return -Infinity;
-    if (type === 'FS' && (lagDays >= 0 || movesTasks)) {
-      return earliestStart(calendar, before.end, Math.max(0, lagDays));
-    }
-    const anchor = type.startsWith('S') ? before.start : before.end + 1;
-    const lead = type.endsWith('F') ? to.duration || 1 : 0;
-    return workingDayAt(calendar, workingDayNumber(calendar, anchor) + lagDays - lead);
+  // Where no row has a date, that is how the plan was written and nothing to point out.
+  const hasDates = !network.sorted.every(isUndated);
+
+  function allowedBy(link: DraftLink): Day {
+    const before = spans.get(link.from);
+    if (!before || (link.type.endsWith('F') && groups.has(link.to))) return -Infinity;
+    // A milestone takes no time, so it is reached on its predecessor's last day.
+    const lagDays = link.lagDays - Number(link.to.isMilestone && link.type === 'FS');
+    return startAllowedBy({ ...link, lagDays }, before, link.to.duration || 1, calendar);
   }
 
-  function placeDated(row: DraftRow, earliest: Day): Span {
-    const span = writtenSpan(row, calendar)!;
+  function placeDated(row: DraftRow): Span {
     const doubt = doubtAbout(row);
     if (doubt) notes.push(doubt);
-    if (!movesTasks || earliest <= span.start) return span;
-    notes.push(noteOn(row, 'placed', 'is moved later to keep its links'));
-    return spanFrom(calendar, earliest, durationOf(calendar, span));
+    return writtenSpan(row, taskCalendar(calendar, row))!;
   }
 
   function placeUndated(row: DraftRow, earliest: Day): Span {
     const around = datesOfGroup.get(parents.get(row));
+    function placeFrom(day: Day, how: string): Span {
+      if (hasDates) notes.push(noteOn(row, 'placed', `has no dates, so it ${how}`));
+      return spanFrom(taskCalendar(calendar, row), day, row.duration || 1);
+    }
     if (earliest > (around?.start ?? -Infinity)) {
-      notes.push(noteOn(row, 'placed', 'has no dates, so it is placed by its predecessors'));
-      return spanFrom(calendar, earliest, row.duration || 1);
+      return placeFrom(earliest, 'is placed by its predecessors');
     }
     if (around) {
-      notes.push(noteOn(row, 'placed', 'has no dates, so it is placed by those of its group'));
-      if (row.duration === null && !row.isMilestone) return around;
-      return spanFrom(calendar, around.start, row.duration || 1);
+      const span = placeFrom(around.start, 'is placed by those of its group');
+      return row.duration === null && !row.isMilestone ? around : span;
     }
     usesStart = true;
-    notes.push(noteOn(row, 'placed', 'has no dates, so it begins on the start date'));
-    return spanFrom(calendar, start, row.duration || 1);
+    return placeFrom(start, 'begins on the start date');
   }
 
   for (const row of network.sorted) {
@@ -90,10 +101,10 @@ export function placeRows(
     if (groups.has(row)) {
       const written = writtenSpan(row, calendar);
       datesOfGroup.set(row, written ?? datesOfGroup.get(parents.get(row)));
-      if (!written || movesTasks) earliestInGroup.set(row, earliest);
+      if (!written) earliestInGroup.set(row, earliest);
       continue;
     }
-    const span = isUndated(row) ? placeUndated(row, earliest) : placeDated(row, earliest);
+    const span = isUndated(row) ? placeUndated(row, earliest) : placeDated(row);
     spans.set(row, span);
     for (let group = parents.get(row); group; group = parents.get(group)) {
       spans.set(group, overallSpan([span, spans.get(group) ?? span])!);

@@ -14,6 +14,12 @@ export function draftRow(number: number, name: string): DraftRow {
     isMilestone: false,
     progress: 0,
     notes: '',
+    people: [],
+    colour: null,
+    isFixed: false,
+    runsOnDaysOff: false,
+    baseline: null,
+    leftOutBecause: null,
   };
 }
 

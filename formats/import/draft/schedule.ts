@@ -1,48 +1,46 @@
-import { BROKEN_BY_DATES, dependenciesOf, faultOf } from '@/formats/import/draft/links';
+import { dependenciesOf, lossOf } from '@/formats/import/draft/links';
 import { networkOf } from '@/formats/import/draft/network';
 import type { Outline } from '@/formats/import/draft/outline';
 import { placeRows } from '@/formats/import/draft/placing';
 import { noteOn } from '@/formats/import/draft/rows';
 import { quoted } from '@/formats/import/text';
 import { calendarWithDaysOff } from '@/planning/dates/calendar';
-import type { Draft, DraftLink, ImportChoices } from '@/types/import.types';
+import type { Day } from '@/types/calendar.types';
+import type { Draft, DraftLink } from '@/types/import.types';
 
-/** Settles dates against links: the dates win, unless the user has chosen to move tasks. */
-export function scheduleDraft(draft: Draft, outline: Outline, choices: ImportChoices) {
+/** Dates the outline's tasks and joins them. No written date moves. */
+export function scheduleDraft(draft: Draft, outline: Outline, start: Day) {
   const calendar = calendarWithDaysOff(draft.week, []);
-  const network = networkOf(outline, draft.links);
-  function attempt(movesTasks: boolean) {
-    const placement = placeRows(outline, network, calendar, { ...choices, movesTasks });
-    const faults = draft.links.map((link) =>
-      faultOf(link, network.looping, placement.spans, calendar),
-    );
-    return { ...placement, faults };
-  }
+  const links = draft.links.filter(({ to }) => outline.ids.has(to));
+  const network = networkOf(
+    outline,
+    links.filter(({ from }) => outline.ids.has(from)),
+  );
+  const { spans, usesStart, notes } = placeRows(outline, network, calendar, start);
 
-  const asWritten = attempt(false);
-  const { spans, usesStart, notes, faults } = choices.movesTasks ? attempt(true) : asWritten;
+  function faultOf(link: DraftLink): string | null {
+    if (!outline.ids.has(link.from)) return 'that row is left out';
+    if (network.looping.has(link)) return 'it would create a loop';
+    return spans.has(link.from) && spans.has(link.to) ? null : 'the group has no tasks';
+  }
   const kept: DraftLink[] = [];
-  draft.links.forEach((link, place) => {
-    const fault = faults[place];
-    if (fault === null) kept.push(link);
-    else {
-      notes.push(
-        noteOn(link.to, 'leftOut', `loses its link from ${quoted(link.from.name)}: ${fault}`),
-      );
-    }
-  });
+  for (const link of links) {
+    const fault = faultOf(link);
+    // Nothing pushes a fixed or done task, so a predecessor may overrun it.
+    const mayBeOverrun = link.to.isFixed || (draft.isOwn && link.to.progress === 100);
+    if (fault) notes.push(lossOf(link, fault));
+    else kept.push({ ...link, mayBeOverrun });
+  }
   for (const { row, reference } of draft.strayLinks) {
     notes.push(
-      noteOn(row, 'leftOut', `loses its link with ${quoted(reference)}: there is no such task`),
+      noteOn(
+        row,
+        'leftOut',
+        `loses its dependency with ${quoted(reference)}: there is no such task`,
+      ),
     );
   }
 
-  return {
-    spans,
-    usesStart,
-    notes,
-    dependencies: dependenciesOf(kept, outline, spans, notes),
-    linksLeftOut: draft.links.length - kept.length + draft.strayLinks.length,
-    linksKeptByMoving: asWritten.faults.filter((fault) => fault === BROKEN_BY_DATES).length,
-  };
+  const dependencies = dependenciesOf(kept, outline, spans, calendar, notes);
+  return { spans, usesStart, notes, dependencies };
 }

@@ -1,14 +1,19 @@
 import { TEXT_LIMITS } from '@/constants/limits';
-import { outlineOf, phasesOf, projectRowOf } from '@/formats/import/draft/outline';
+import { itemsOf } from '@/formats/import/draft/items';
+import {
+  includedPart,
+  outlineOf,
+  projectRowOf,
+  type Outline,
+} from '@/formats/import/draft/outline';
 import { noteOn } from '@/formats/import/draft/rows';
 import { scheduleDraft } from '@/formats/import/draft/schedule';
 import { quoted, shorten } from '@/formats/import/text';
 import { YEAR_LIMIT_MESSAGE } from '@/planning/allowance';
 import { ALLOWED_DAYS } from '@/planning/dates/days';
-import { orderAt } from '@/planning/outline/ordering';
-import { progressFields, roundPercent } from '@/planning/progress/progress';
-import { blankProject, blankTask } from '@/planning/records';
-import type { Span } from '@/types/calendar.types';
+import { numberedOutline } from '@/planning/outline/outline';
+import { BASELINE_ID, UNSTAMPED, blankProject } from '@/planning/records';
+import type { Day, Span } from '@/types/calendar.types';
 import type {
   Draft,
   DraftRow,
@@ -31,71 +36,65 @@ function emptyProject(name: string, week: DraftWeek, notes: ImportNote[]): Proje
   });
 }
 
-function noteTaskLosses(row: DraftRow, span: Span, notes: ImportNote[]): void {
-  if (row.name.length > TEXT_LIMITS.taskName) {
-    notes.push(noteOn(row, 'shortened', `has its name cut to ${TEXT_LIMITS.taskName} characters`));
-  }
-  if (row.notes.length > TEXT_LIMITS.notes) {
-    notes.push(noteOn(row, 'shortened', `has its notes cut to ${TEXT_LIMITS.notes} characters`));
-  }
-  if (row.isMilestone && span.start !== span.end) {
-    notes.push(noteOn(row, 'assumed', 'lasts several days, so it is a task and not a milestone'));
-  }
+function isAllowed({ start, end }: Span): boolean {
+  return ALLOWED_DAYS.start <= start && start <= end && end <= ALLOWED_DAYS.end;
 }
 
-function noteGroupLosses(row: DraftRow, span: Span | undefined, notes: ImportNote[]): void {
-  if (row.notes) notes.push(noteOn(row, 'leftOut', 'becomes a phase, so it loses its notes'));
-  const differs = (edge: keyof Span) => row[edge] !== null && row[edge] !== span?.[edge];
-  if (differs('start') || differs('end')) {
-    notes.push(noteOn(row, 'leftOut', 'becomes a phase, so its tasks’ dates replace its own'));
+function baselinesOf(
+  { tasks, ids }: Outline,
+  savedOn: Day,
+  notes: ImportNote[],
+): Project['baselines'] {
+  const spans: Record<string, Span> = {};
+  for (const row of tasks) {
+    if (!row.baseline) continue;
+    if (isAllowed(row.baseline)) spans[ids.get(row)!] = row.baseline;
+    else notes.push(noteOn(row, 'leftOut', 'loses its baseline, whose dates are not possible'));
   }
+  if (Object.keys(spans).length === 0) return [];
+  return [{ id: BASELINE_ID, stamps: UNSTAMPED, savedOn, spans }];
+}
+
+function problemWith({ rows, tasks }: Outline, spans: Map<DraftRow, Span>): string | null {
+  if (rows.length === 0) return 'Every row is left out. Switch at least one on under Rows.';
+  const outside = tasks.find((row) => !isAllowed(spans.get(row)!));
+  if (!outside) return null;
+  return `${YEAR_LIMIT_MESSAGE} Correct ${quoted(outside.name)} in row ${outside.number}.`;
 }
 
 export function draftToProject(
   draft: Draft,
   fallbackName: string,
   choices: ImportChoices,
-): Omit<ImportPreview, 'sheet' | 'dateQuestion'> {
+): Omit<ImportPreview, 'sheet'> {
   const notes = draft.notes.slice();
-  const outline = outlineOf(draft.rows, notes);
-  const { spans, dependencies, ...schedule } = scheduleDraft(draft, outline, choices);
+  const whole = outlineOf(draft.rows, notes);
+  const outline = includedPart(whole, choices, notes);
+  const { spans, dependencies, ...schedule } = scheduleDraft(
+    draft,
+    outline,
+    choices.start ?? choices.today,
+  );
   const empty = emptyProject(
-    draft.name || projectRowOf(outline)?.name || fallbackName,
+    draft.name || projectRowOf(whole)?.name || fallbackName,
     draft.week,
     notes,
   );
-  const phases = phasesOf(outline, notes);
-  for (const group of outline.groups) noteGroupLosses(group, spans.get(group), notes);
+  const items = numberedOutline(itemsOf(outline, spans, notes));
+  const baselines = baselinesOf(outline, choices.today, notes);
+  const problem = problemWith(outline, spans);
 
-  const tasks = outline.tasks.map((row, place) => {
-    const span = spans.get(row)!;
-    const parent = outline.parents.get(row);
-    const { progress, done } = progressFields(roundPercent(Math.max(0, row.progress)));
-    noteTaskLosses(row, span, notes);
-    return blankTask({
-      id: outline.ids.get(row)!,
-      name: shorten(row.name, TEXT_LIMITS.taskName),
-      start: span.start,
-      end: span.end,
-      isMilestone: row.isMilestone && span.start === span.end,
-      progress,
-      done,
-      notes: shorten(row.notes, TEXT_LIMITS.notes),
-      phaseId: parent ? outline.ids.get(parent)! : null,
-      order: orderAt(place),
-    });
-  });
-
-  const outside = outline.tasks.find(
-    (_, place) => tasks[place].start < ALLOWED_DAYS.start || tasks[place].end > ALLOWED_DAYS.end,
-  );
   return {
-    ...schedule,
     // Dates far enough out cannot even be written, so such tasks never reach a screen.
-    project: outside ? empty : { ...empty, phases, tasks, dependencies },
-    problem: outside
-      ? `${YEAR_LIMIT_MESSAGE} Correct ${quoted(outside.name)} in row ${outside.number}.`
-      : null,
+    project: problem ? empty : { ...empty, ...items, dependencies, baselines },
+    problem,
+    usesStart: schedule.usesStart,
+    rows: whole.tasks.map((row) => ({
+      number: row.number,
+      name: row.name,
+      isIncluded: outline.ids.has(row),
+    })),
+    unread: draft.unread,
     notes: notes.concat(schedule.notes).sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
 }

@@ -1,30 +1,30 @@
 import { folded } from '@/formats/import/text';
+import type { DurationUnit } from '@/types/import.types';
 
-const UNITS = {
+const UNITS: Record<DurationUnit, RegExp> = {
   minute: /^min(ute)?s?$/,
   hour: /^(h|hrs?|hours?|heures?|horas?|ore|std|stunden?)$/,
   day: /^(d|dys?|days?|j|jours?|dias?|t|tage?n?|giorn[oi]|dag(en|e)?|日|天|일)$/,
-  workingDay: /^(wd|(work|working|business|week) ?days?|arbeitstage?|jours ouvres)$/,
+  workingDay: /^(wd|(work|working|business|week) ?days?|arbeitstag(en?)?|jours ouvres)$/,
   calendarDay: /^(ed|edays?|calendar days?)$/,
   week: /^(w|wks?|weeks?|sem|semaines?|semanas?|wochen?|settiman[ae]|weken)$/,
-  month: /^(mo|mons?|months?|mois|mes(es|e|i)?|monate?)$/,
+  month: /^(mo|mons?|months?|mois|mes(es|e|i)?|monat(en?)?|maand(en)?)$/,
+  year: /^(yrs?|years?|ans|annees?|anos?|ann[oi]|jahr(en?)?|jaar|jaren)$/,
 };
 const HOURS_PER_DAY = 8;
-
-type Unit = keyof typeof UNITS;
 
 /** A duration or a lag, as written. */
 export interface Amount {
   count: number;
-  unit: Unit | null;
+  unit: DurationUnit | null;
 }
 
-function unitNamed(words: string): Unit | null {
-  return (Object.keys(UNITS) as Unit[]).find((unit) => UNITS[unit].test(words)) ?? null;
+function unitNamed(words: string): DurationUnit | null {
+  return (Object.keys(UNITS) as DurationUnit[]).find((unit) => UNITS[unit].test(words)) ?? null;
 }
 
 /** The unit in a header's words, as in "duration working days". */
-export function unitInHeader(words: string[]): Unit | null {
+export function unitInHeader(words: string[]): DurationUnit | null {
   const pairs = words.slice(1).map((word, place) => `${words[place]} ${word}`);
   return [...pairs, ...words].map(unitNamed).find((unit) => unit !== null) ?? null;
 }
@@ -43,5 +43,6 @@ export function daysIn({ count, unit }: Amount, daysPerWeek: number): number | n
   if (unit === 'hour') return count / HOURS_PER_DAY;
   if (unit === 'week') return count * daysPerWeek;
   if (unit === 'month') return count * (daysPerWeek === 7 ? 30 : 4 * daysPerWeek);
+  if (unit === 'year') return count * (daysPerWeek === 7 ? 365 : 52 * daysPerWeek);
   return unit === 'calendarDay' && daysPerWeek < 7 ? null : count;
 }

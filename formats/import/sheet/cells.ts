@@ -2,6 +2,9 @@ import { withoutFormulaGuard } from '@/formats/export/formulaGuard';
 import { oneLine } from '@/formats/import/text';
 import type { DraftRow, SheetRow } from '@/types/import.types';
 
+/** Comes along unseen with pasted text. Only a name keeps it, since some scripts break lines there. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 /** A row of the sheet beside what is being read from it. */
 export interface Line {
   source: SheetRow;
@@ -20,7 +23,7 @@ export function isPlaceholder(text: string): boolean {
 }
 
 export function cellValue(source: SheetRow, column: number | null): string {
-  const text = cellText(source, column);
+  const text = cellText(source, column).replaceAll(ZERO_WIDTH_SPACE, '').trim();
   return text && isPlaceholder(text) ? '' : text;
 }
 

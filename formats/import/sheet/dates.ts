@@ -1,42 +1,50 @@
 import { readDateCell } from '@/formats/import/dates/dateCell';
 import {
-  settleDateOrder,
+  dateQuestionOf,
+  datesIn,
   type WrittenDate,
   type WrittenSpan,
 } from '@/formats/import/dates/dateOrder';
 import { NO_YEAR, inAnyOrder } from '@/formats/import/dates/readDate';
+import { withSwapsUndone } from '@/formats/import/dates/swaps';
+import { inYear, inYearOf, readWithoutYear } from '@/formats/import/dates/years';
 import { isUndated, noteOn } from '@/formats/import/draft/rows';
 import { cellValue, oncePerText, type Line } from '@/formats/import/sheet/cells';
 import { quoted } from '@/formats/import/text';
+import { partsOf } from '@/planning/dates/days';
+import type { Day } from '@/types/calendar.types';
 import type {
   ColumnRoles,
-  DateOrder,
   DateQuestion,
   DraftRow,
+  ImportChoices,
   ImportNote,
   Sheet,
+  SheetReading,
   SheetRow,
 } from '@/types/import.types';
 import { memoize } from '@/utils/memoize';
 
 const FIRST_PARTS = { dayFirst: 'the day', monthFirst: 'the month', yearFirst: 'the year' };
+/** An end without a year that lies no further than this before its start is a slip, not next year. */
+const SLIP_DAYS = 31;
+
+function readCell(text: string): Omit<WrittenDate, 'row'>[] {
+  const written = readDateCell(text);
+  const hasYear = written.at(-1) !== NO_YEAR;
+  const found = hasYear ? written : readWithoutYear(text);
+  if (found.length === 0) return [{ text, readings: inAnyOrder(null), hasYear }];
+  return found.map((readings) => ({ text, readings, hasYear }));
+}
 
 /** Kept with the sheet, so that a change of choice reads no date twice. */
-const readerFor = memoize((_: Sheet) => oncePerText(readDateCell));
+const readerFor = memoize((_: Sheet) => oncePerText(readCell));
 
-function writtenSpan(sheet: Sheet, source: SheetRow, roles: ColumnRoles): WrittenSpan {
-  function datesIn(column: number | null): WrittenDate[] {
+function writtenSpan(sheet: Sheet, source: SheetRow, columns: (number | null)[]): WrittenSpan {
+  const [starts, ends] = columns.map((column) => {
     const text = cellValue(source, column);
-    if (!text) return [];
-    const found = readerFor(sheet)(text);
-    return (found.length > 0 ? found : [inAnyOrder(null)]).map((readings) => ({
-      row: source.number,
-      text,
-      readings,
-    }));
-  }
-  const starts = datesIn(roles.start);
-  const ends = datesIn(roles.end);
+    return text ? readerFor(sheet)(text).map((date) => ({ ...date, row: source.number })) : [];
+  });
   return {
     start: starts[0] ?? (ends.length === 2 ? ends[0] : null),
     end: ends[ends.length - 1] ?? starts[1] ?? null,
@@ -48,39 +56,70 @@ function questionText({ row, example, options }: DateQuestion): string {
   return `Does ${quoted(example)} in row ${row} begin with ${parts}? Choose the order, or write dates like 2027-05-14.`;
 }
 
-function unreadableText({ row, text, readings }: WrittenDate): string {
-  const cause = readings === NO_YEAR ? 'The dates have no year' : 'No date can be read';
-  return `${cause}: row ${row} has ${quoted(text)}. Write dates like 2027-05-14, or choose other columns.`;
-}
+const whereIs = ({ row, text }: WrittenDate) => `row ${row} has ${quoted(text)}`;
 
-/** Gives the rows their dates, as written. */
+/** Gives the rows their dates and baselines, as written. */
 export function readDates(
   sheet: Sheet,
   lines: Line[],
   roles: ColumnRoles,
-  answer: DateOrder | undefined,
+  choices: ImportChoices,
   notes: ImportNote[],
-): { dateQuestion: DateQuestion | null; problem: string | null } {
-  const spans = lines.map(({ source }) => writtenSpan(sheet, source, roles));
-  const { order, question } = settleDateOrder(spans, answer);
-  const unreadable: WrittenDate[] = [];
+): Pick<SheetReading, 'dateQuestion' | 'dateWithoutYear'> & { problem: string | null } {
+  const spansIn = (...columns: (number | null)[]) =>
+    lines.map(({ source }) => writtenSpan(sheet, source, columns));
+  const spans = withSwapsUndone(spansIn(roles.start, roles.end), notes);
+  const baselines = spansIn(roles.baselineStart, roles.baselineEnd);
+  const dateQuestion = dateQuestionOf(spans.concat(baselines));
+  const settledOrder = dateQuestion ? (choices.dateOrder ?? dateQuestion.evident) : 'dayFirst';
+  const order = settledOrder ?? 'dayFirst';
 
-  function dayOf(row: DraftRow, date: WrittenDate | null) {
-    if (date?.readings[order] === null) {
-      unreadable.push(date);
-      const fault = date.readings === NO_YEAR ? 'has no year' : 'is not a date';
-      notes.push(noteOn(row, 'unreadable', `has ${quoted(date.text)}, which ${fault}`));
-    }
-    return date?.readings[order] ?? null;
+  const dates = datesIn(spans);
+  const readable = dates.filter(({ readings }) => readings[order] !== null);
+  const firstWithYear = readable.find(({ hasYear }) => hasYear);
+  const needsYear = firstWithYear ? undefined : readable.at(0);
+  let neighbour = firstWithYear?.readings[order] ?? null;
+
+  function withYear(day: Day, start: Day | null): Day | null {
+    if (start !== null) return inYearOf(day, start, SLIP_DAYS);
+    if (neighbour !== null) return inYearOf(day, neighbour);
+    return inYear(day, choices.year ?? partsOf(choices.today).year);
   }
+
+  function dayOf(row: DraftRow, date: WrittenDate | null, start: Day | null = null): Day | null {
+    if (!date) return null;
+    const written = date.readings[order];
+    const day = written === null || date.hasYear ? written : withYear(written, start);
+    if (day === null) {
+      notes.push(noteOn(row, 'unreadable', `has ${quoted(date.text)}, which is not a date`));
+    } else if (!date.hasYear && !needsYear) {
+      notes.push(
+        noteOn(
+          row,
+          'assumed',
+          `has ${quoted(date.text)}, which is taken to be in ${partsOf(day).year}`,
+        ),
+      );
+    }
+    return day;
+  }
+
   lines.forEach(({ row }, place) => {
     row.start = dayOf(row, spans[place].start);
-    row.end = dayOf(row, spans[place].end);
+    row.end = dayOf(row, spans[place].end, row.start);
+    neighbour = row.start ?? row.end ?? neighbour;
+    const start = dayOf(row, baselines[place].start);
+    const end = dayOf(row, baselines[place].end, start) ?? start;
+    if (end !== null) row.baseline = { start: start ?? end, end };
   });
 
-  if (question) {
-    return { dateQuestion: question, problem: order === answer ? null : questionText(question) };
+  function problemOf(): string | null {
+    if (dateQuestion && !settledOrder) return questionText(dateQuestion);
+    if (needsYear && choices.year === undefined) {
+      return `The dates have no year: ${whereIs(needsYear)}. Choose the year, or write dates like 2027-05-14.`;
+    }
+    if (dates.length === 0 || !lines.every(({ row }) => isUndated(row))) return null;
+    return `No date can be read: ${whereIs(dates[0])}. Write dates like 2027-05-14, or choose other columns.`;
   }
-  const isHopeless = unreadable.length > 0 && lines.every(({ row }) => isUndated(row));
-  return { dateQuestion: null, problem: isHopeless ? unreadableText(unreadable[0]) : null };
+  return { dateQuestion, dateWithoutYear: needsYear?.text ?? null, problem: problemOf() };
 }

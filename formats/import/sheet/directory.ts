@@ -1,12 +1,12 @@
 import { noteOn } from '@/formats/import/draft/rows';
 import type { Line } from '@/formats/import/sheet/cells';
-import { quoted } from '@/formats/import/text';
+import { folded, quoted } from '@/formats/import/text';
 import type { DraftRow, ImportNote } from '@/types/import.types';
 
 /** "#3", "03", "3." and "3.0" are the same id, and names match in any letter case. */
 export function keyOf(text: string): string {
-  const key = text.trim().toLowerCase();
-  return /^#?0{0,9}(\d+)(?:\.0*)?$/.exec(key)?.[1] ?? key.replace(/\s+/g, ' ').replace(/\.$/, '');
+  const key = folded(text);
+  return /^#?0{0,9}(\d+)(?:\.0*)?$/.exec(key)?.[1] ?? key.replace(/\.$/, '');
 }
 
 /** Notion follows each name with the address of its page. */

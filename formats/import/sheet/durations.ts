@@ -6,7 +6,7 @@ import { headerWords } from '@/formats/import/sheet/headerWords';
 import { quoted } from '@/formats/import/text';
 import { calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
 import type { Weekday } from '@/types/calendar.types';
-import type { DraftWeek, ImportNote, SheetColumn } from '@/types/import.types';
+import type { DraftWeek, DurationUnit, ImportNote, SheetColumn } from '@/types/import.types';
 
 const USUAL_WEEKENDS = [
   [0, 6],
@@ -21,9 +21,11 @@ function weekendInHeader(words: string[]): Weekday[] | null {
 
 /** Calendar days, unless the unit says otherwise or most durations match their dates less a weekend. */
 function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
-  const measured = lines.flatMap(({ row: { start, end } }, place) => {
+  const measured = lines.flatMap(({ row: { start, end, runsOnDaysOff } }, place) => {
     const amount = amounts[place];
-    return start !== null && end !== null && amount?.count ? { start, end, amount } : [];
+    return !runsOnDaysOff && start !== null && end !== null && amount?.count
+      ? { start, end, amount }
+      : [];
   });
   const saysWorkingDays = amounts.some((amount) => amount?.unit === 'workingDay');
   const weekends = saysWorkingDays ? USUAL_WEEKENDS : [[], ...USUAL_WEEKENDS];
@@ -42,18 +44,18 @@ function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
 export function readDurations(
   lines: Line[],
   column: SheetColumn | undefined,
+  chosenUnit: DurationUnit | undefined,
   notes: ImportNote[],
-): DraftWeek {
-  if (!column) return draftWeek([]);
+): { week: DraftWeek; durationUnit: DurationUnit | null } {
+  if (!column) return { week: draftWeek([]), durationUnit: null };
   const words = headerWords(column.header).split(' ');
-  const headerUnit = unitInHeader(words);
+  const unit = chosenUnit ?? unitInHeader(words) ?? 'day';
   const texts = lines.map(({ source }) => cellValue(source, column.index));
-  const amounts = texts.map(
-    oncePerText((text) => {
-      const amount = readAmount(text);
-      return amount && { count: amount.count, unit: amount.unit ?? headerUnit };
-    }),
+  const written = texts.map(oncePerText(readAmount));
+  const amounts = written.map(
+    (amount) => amount && { count: amount.count, unit: amount.unit ?? unit },
   );
+  let durationUnit: DurationUnit | null = null;
   const week = draftWeek(weekendInHeader(words) ?? weekendInRows(lines, amounts));
 
   lines.forEach(({ row }, place) => {
@@ -63,11 +65,12 @@ export function readDurations(
     if (days !== null) row.duration = Math.ceil(days);
     if (days === 0 && (isNeeded || row.start === row.end)) row.isMilestone = true;
     if (!isNeeded || !texts[place]) return;
+    if (written[place]?.unit === null) durationUnit = unit;
     if (days === null) {
       notes.push(noteOn(row, 'unreadable', `has ${quoted(texts[place])}, which is not a duration`));
     } else if (days !== row.duration) {
       notes.push(noteOn(row, 'assumed', `has ${quoted(texts[place])} rounded up to whole days`));
     }
   });
-  return week;
+  return { week, durationUnit };
 }

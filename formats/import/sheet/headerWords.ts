@@ -8,6 +8,17 @@ const LONGEST_HEADER = 70;
  * their columns in this order. Other wordings and languages are told from the cells.
  */
 export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
+  baselineStart: [/^baseline (start|begin)( date)?$/],
+  baselineEnd: [/^baseline (end|finish)( date)?$/],
+  fixed: [/^(is )?fixed( dates?)?$/],
+  runsOnDaysOff: [/^runs on days off$/],
+  daysOff: [/^(project days off|holidays)$/],
+  people: [
+    /^(people|who|assignees?|assigned( to)?|resources?( names?)?)$/,
+    /\b(owners?|assign\w*|respons[ai]b\w+|res+ourc\w+|persons?|members?|in charge)( s| names?| to)?$/,
+    /\b(lead|leader|coordinator|team|staff|pic|(done|completed|performed) by)$/,
+  ],
+  colour: [/\bcolou?r$/],
   start: [/^(planned )?(start|begin)s?( date| on)?$/, /\b(start|begin|from)(s|ing|date)?\b/],
   end: [
     /^(planned )?(end|finish)(s|es)?( date| on)?$/,
@@ -37,14 +48,14 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
   name: [
     /^(task|activity) ?(name|title)$/,
     /^(task|activity)$/,
-    /^(name|title|summary|subject|tasks|item|project name)( title| name)?$/,
+    /^(name|title|summary|subject|tasks|activities|item|project name)( title| name)?$/,
   ],
   notes: [/^notes?$/, /^description$/, /\b(notes?|description|comments?|details|remarks)$/],
 };
 
-/** Columns about people, or about the record and not the work. None is ever guessed. */
+/** Columns about the record and not the work, or that only look like another. None is ever guessed. */
 export const DECOY_HEADER =
-  /\b(created|creation|added|modified|updated|edited|changed|resolved|viewed|timestamp|blocking|owner|assignees?|assigned|who|resources?)\b|^completed (at|on)$/;
+  /\b(created|creation|added|modified|updated|edited|changed|resolved|viewed|timestamp|blocking|successors?|reporter|creator|reviewers?|watchers|tags|labels|priority)\b|^completed (at|on)$/;
 
 /** A second set of dates, taken only when there is no other. */
 export const SECONDARY_HEADER = /\b(actual|baseline|late|remaining|left|overdue)\b/;
@@ -65,6 +76,7 @@ export function isKnownHeader(cell: string): boolean {
   );
 }
 
-export function isNameHeader(cell: string): boolean {
-  return HEADER_WORDS.name.some((pattern) => pattern.test(headerWords(cell)));
+export function isHeaderFor(role: ColumnRole, cell: string): boolean {
+  const words = headerWords(cell);
+  return HEADER_WORDS[role].some((pattern) => pattern.test(words));
 }

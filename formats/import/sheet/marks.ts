@@ -15,6 +15,10 @@ export function isMilestoneMark(cell: string): boolean {
   return cell !== '' && (/^(milestone|◆)$/i.test(cell) || isYes(cell));
 }
 
+export function isPhaseMark(cell: string): boolean {
+  return /^(phase|group|summary)$/i.test(cell);
+}
+
 /** Such as B, J1 or KAN-27. */
 export function isCode(cell: string): boolean {
   return /^([A-Z]|[A-Z]{1,5}[-_]?[\d.]+)$/.test(cell);

@@ -30,26 +30,33 @@ function liesApart(a: DraftRow, b: DraftRow): boolean {
 function nestByIndent(lines: Line[], nameColumn: number): void {
   const rows = lines.map(({ row }) => row);
   // One space is a slip of the thumb, and so is an indent under a row whose dates lie elsewhere.
-  const levels = lines.map(
-    ({ source }) =>
-      Math.max(0, (source.cells[nameColumn] ?? '').replace(/\t/g, '  ').search(/\S/)) >> 1,
-  );
+  const levels = lines.map(({ source }) => {
+    const spaces = (source.cells[nameColumn] ?? '').replace(/\t/g, '  ').search(/\S/);
+    return (source.indents?.[nameColumn] ?? 0) + (Math.max(0, spaces) >> 1);
+  });
   nestByLevel(rows, levels);
   for (const row of rows) {
     if (row.parent && liesApart(row, row.parent)) row.parent = row.parent.parent;
   }
 }
 
-function nestByOutlineNumber(lines: Line[], column: number): void {
+function nestByOutlineNumber(lines: Line[], numberOf: (line: Line) => string): void {
   const above = new Map<string, DraftRow>();
-  for (const { source, row } of lines) {
-    const key = keyOf(cellValue(source, column).slice(0, LONGEST_OUTLINE_NUMBER));
+  for (const line of lines) {
+    const key = keyOf(numberOf(line).slice(0, LONGEST_OUTLINE_NUMBER));
     const parts = key.split('.');
-    for (let length = parts.length - 1; length > 0 && !row.parent; length--) {
-      row.parent = above.get(parts.slice(0, length).join('.')) ?? null;
+    for (let length = parts.length - 1; length > 0 && !line.row.parent; length--) {
+      line.row.parent = above.get(parts.slice(0, length).join('.')) ?? null;
     }
-    above.set(key, row);
+    above.set(key, line.row);
   }
+}
+
+/** A phase has no dates of its own, so a numbered list in which every row has them stays a list. */
+function nestByNumberInName(lines: Line[]): void {
+  nestByOutlineNumber(lines, ({ row }) => /^\d[\d.]*(?=[\s):])/.exec(row.name)?.[0] ?? '');
+  if (lines.some(({ row }) => row.parent && isUndated(row.parent))) return;
+  for (const { row } of lines) row.parent = null;
 }
 
 /** A row with nothing but a name heads the scheduled rows after it. */
@@ -88,10 +95,22 @@ export function nestRows(
       lines.map(({ row }) => row),
       levels.map((level) => (Number.isNaN(level) ? Infinity : level)),
     );
+    // Levels say all there is to say, also when they are all the same.
+    if (
+      !levels.some(Number.isNaN) &&
+      !lines.some(({ source }) => cellText(source, outline.index).includes('.'))
+    ) {
+      return;
+    }
   }
   if (roles.name !== null && isFlat()) nestByIndent(lines, roles.name);
-  if (outline && isFlat()) nestByOutlineNumber(lines, outline.index);
-  if (roles.id !== null && isFlat()) nestByOutlineNumber(lines, roles.id);
+  if (outline && isFlat()) {
+    nestByOutlineNumber(lines, ({ source }) => cellValue(source, outline.index));
+  }
+  if (roles.id !== null && isFlat()) {
+    nestByOutlineNumber(lines, ({ source }) => cellValue(source, roles.id));
+  }
+  if (isFlat()) nestByNumberInName(lines);
   if (roles.phase !== null || !isFlat()) return;
   if (!lines.some(({ row }) => row.isHeading)) markHeadings(lines, notes);
   nestByHeadings(lines);

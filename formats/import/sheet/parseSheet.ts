@@ -1,106 +1,75 @@
-import { readDateCell } from '@/formats/import/dates/dateCell';
-import { cellText, cellValue, filledCells } from '@/formats/import/sheet/cells';
+import { candidatesOf } from '@/formats/import/sheet/candidates';
+import { filledCells } from '@/formats/import/sheet/cells';
 import { findHeader, titleIn } from '@/formats/import/sheet/header';
-import { headerWords, isKnownHeader } from '@/formats/import/sheet/headerWords';
+import { isHeaderFor, isKnownHeader } from '@/formats/import/sheet/headerWords';
 import { guessRoles } from '@/formats/import/sheet/roles';
-import { splitRows } from '@/formats/import/sheet/splitRows';
-import { checkTaskCount } from '@/formats/import/taskLimit';
-import { oneLine, quoted, shorten } from '@/formats/import/text';
-import { PlanError } from '@/planning/planError';
-import type { ColumnRoles, ImportNote, Sheet, SheetRow } from '@/types/import.types';
+import { withoutTimeline } from '@/formats/import/sheet/timeline';
+import { oneLine, quoted } from '@/formats/import/text';
+import type { ImportNote, Sheet, SheetRow } from '@/types/import.types';
 
-const SAMPLES_PER_COLUMN = 40;
-const SAMPLE_LENGTH = 100;
-const NO_PLAN_MESSAGE =
-  'No plan was found. A sheet needs a row for each task, with a column of names and columns of dates or durations, under headers such as Task, Start and End.';
-
-function samplesOf(rows: SheetRow[]): Map<number, string[]> {
-  const samples = new Map<number, string[]>();
-  for (const row of rows) {
-    row.cells.forEach((cell, index) => {
-      if (cell === '' || samples.get(index)?.length === SAMPLES_PER_COLUMN) return;
-      const value = shorten(cellValue(row, index), SAMPLE_LENGTH);
-      if (value) samples.set(index, [...(samples.get(index) ?? []), value]);
-    });
-  }
-  return samples;
+/** In a header of two rows, a cell that is merged across both is saved in the upper one. */
+function headerAt(rows: SheetRow[], place: number): SheetRow {
+  if (place < 0) return { number: 0, cells: [] };
+  const { number, cells } = rows[place];
+  const upper = rows[place - 1]?.number === number - 1 ? rows[place - 1].cells : [];
+  const merged = (cell: string, index: number) =>
+    cell === '' && isKnownHeader(upper[index] ?? '') ? upper[index] : cell;
+  return { number, cells: cells.map(merged) };
 }
 
-/** Of two date columns under unknown headers, the one with the earlier dates is the start. */
-function withDatesInOrder(roles: ColumnRoles, header: SheetRow, rows: SheetRow[]): ColumnRoles {
-  const columns = [roles.start, roles.end];
-  if (columns.some((column) => isKnownHeader(cellText(header, column)))) return roles;
-  const lengths = rows.slice(0, SAMPLES_PER_COLUMN).flatMap((row) => {
-    const [start, end] = columns.map((column) => readDateCell(cellText(row, column))[0]);
-    return (['dayFirst', 'monthFirst'] as const).map(
-      (order) => (end?.[order] ?? NaN) - (start?.[order] ?? NaN),
-    );
-  });
-  const isReversed = lengths.some((days) => days < 0) && !lengths.some((days) => days > 0);
-  return isReversed ? { ...roles, start: roles.end, end: roles.start } : roles;
+function notesOnRowsAbove(above: SheetRow[], title: string): ImportNote[] {
+  const [first, ...others] = above.filter(
+    (row) => !title || !row.cells.some((cell) => oneLine(cell).endsWith(title)),
+  );
+  if (!first) return [];
+  const rest =
+    others.length > 0
+      ? 'and the other rows above the headers are left out'
+      : 'is above the headers, so it is left out';
+  return [
+    { row: first.number, kind: 'leftOut', message: `${quoted(filledCells(first)[0])} ${rest}.` },
+  ];
 }
 
-function layoutNotes(
-  above: SheetRow[],
-  header: SheetRow,
-  rows: SheetRow[],
-  title: string,
-): ImportNote[] {
-  const notes: ImportNote[] = [];
-  for (const row of above) {
-    const cells = filledCells(row);
-    if (cells.some((cell) => oneLine(cell) === title)) continue;
-    const message = `${quoted(cells[0])} is above the headers, so it is left out.`;
-    notes.push({ row: row.number, kind: 'leftOut', message });
-  }
-  for (const { number, cells } of rows) {
+/** A separator that is typed into a cell of a text file moves the cells after it along. */
+function notesOnShiftedRows(header: SheetRow, rows: SheetRow[]): ImportNote[] {
+  return rows.flatMap(({ number, cells }) => {
     const extra = cells.slice(header.cells.length).find((cell) => cell.trim());
-    if (!extra) continue;
+    if (!extra) return [];
     const message = `${quoted(extra)} lies beyond the last header, so this row’s cells may have shifted.`;
-    notes.push({ row: number, kind: 'unreadable', message });
-  }
-  return notes;
+    return { row: number, kind: 'unreadable', message };
+  });
 }
 
-/** Finds the table in separated text, and guesses what each of its columns is for. */
-export function parseSheet(text: string): Sheet {
-  // JSON has commas and dates enough to pass for a sheet.
-  if (/^\s*(\[\s*)?\{\s*"/.test(text)) throw new PlanError(NO_PLAN_MESSAGE);
-  const allRows = splitRows(text);
+/** Finds the table, if there is one, and guesses what its columns are for. Only a workbook's sheets have names. */
+export function parseSheet(written: SheetRow[], name = ''): Sheet | null {
+  const allRows = withoutTimeline(written) ?? written;
+  const hasTimeline = allRows !== written;
   const place = findHeader(allRows);
-  const header = allRows[place] ?? { number: 0, cells: [] };
+  const header = headerAt(allRows, place);
   const repeatsHeader = ({ cells }: SheetRow) =>
     cells.every((cell, index) => cell === header.cells[index]);
   const rows = allRows
     .slice(place + 1)
     .filter((row) => row.cells.length < 2 || !repeatsHeader(row));
-  checkTaskCount(rows.length);
 
-  const samples = samplesOf(rows);
-  const headed = header.cells.flatMap((cell, index) => (cell.trim() ? index : []));
-  const indexes = [...new Set([...headed, ...samples.keys()])].sort((a, b) => a - b);
-  const guessedRoles = guessRoles(
-    indexes.map((index) => ({
-      index,
-      words: headerWords(cellText(header, index)),
-      samples: samples.get(index) ?? [],
-    })),
-  );
-  const isTable = place >= 0 || guessedRoles.start !== null || guessedRoles.duration !== null;
-  if (!isTable || rows.length === 0) throw new PlanError(NO_PLAN_MESSAGE);
+  const candidates = candidatesOf(header, rows);
+  const guessedRoles = guessRoles(candidates);
+  const isPlan =
+    hasTimeline ||
+    (guessedRoles.start ?? guessedRoles.end ?? guessedRoles.duration) !== null ||
+    header.cells.some((cell) => isHeaderFor('name', cell)) ||
+    header.cells.filter(isKnownHeader).length > 1;
+  if (!isPlan || rows.length === 0) return null;
 
   const above = allRows.slice(0, Math.max(0, place));
   const title = titleIn(above);
-  const columns = indexes.map((index) => ({
-    index,
-    header: shorten(cellText(header, index), SAMPLE_LENGTH) || `Column ${index + 1}`,
-    sample: samples.get(index)?.[0] ?? '',
+  const columns = candidates.map((column) => ({
+    index: column.index,
+    header: column.header || `Column ${column.index + 1}`,
+    sample: column.samples[0] ?? '',
   }));
-  return {
-    title,
-    columns,
-    guessedRoles: withDatesInOrder(guessedRoles, header, rows),
-    rows,
-    notes: place < 0 ? [] : layoutNotes(above, header, rows, title),
-  };
+  const shifted = place >= 0 && name === '' ? notesOnShiftedRows(header, rows) : [];
+  const notes = notesOnRowsAbove(above, title).concat(shifted);
+  return { name, title, columns, guessedRoles, rows, hasTimeline, notes };
 }

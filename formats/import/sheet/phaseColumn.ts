@@ -8,9 +8,8 @@ export function withPhaseHeadings(sheet: Sheet, lines: Line[], column: number | 
   if (column === null) return lines.map(({ row }) => row);
   const rowsBySource = new Map(lines.map(({ source, row }) => [source, row]));
   const names = sheet.rows.map((source) => cellText(source, column));
-  const filled = names.filter((name) => name !== '');
-  // Merged cells are saved with the name in their first row only.
-  const isMerged = new Set(filled).size === filled.length;
+  // A sheet names the phase either on each of its rows, or once for all the blanks below.
+  const isMerged = !names.some((name, place) => name !== '' && name === names[place - 1]);
 
   const headings = new Map<string, DraftRow>();
   const rows: DraftRow[] = [];
@@ -18,6 +17,12 @@ export function withPhaseHeadings(sheet: Sheet, lines: Line[], column: number | 
   let runsDown = false;
   sheet.rows.forEach((source, place) => {
     const name = names[place];
+    const row = rowsBySource.get(source);
+    // The outline has placed such a row already, or the row is that phase itself.
+    if (row?.parent || (row?.isHeading && row.name === name)) {
+      rows.push(row);
+      return;
+    }
     const key = keyOf(name);
     if (name && !headings.has(key)) {
       const added = { ...draftRow(source.number, name), isHeading: true };
@@ -25,7 +30,6 @@ export function withPhaseHeadings(sheet: Sheet, lines: Line[], column: number | 
       rows.push(added);
     }
     if (name || !runsDown) heading = headings.get(key) ?? null;
-    const row = rowsBySource.get(source);
     if (name) runsDown = isMerged || !row;
     if (!row) return;
     if (!row.isHeading) row.parent ??= heading;

@@ -8,11 +8,12 @@ import type { ColumnRoles, Draft, DraftLink, DraftRow, Sheet } from '@/types/imp
 const MOST_COMMAS = 4;
 
 /** Jira repeats the column for each further link. */
-function predecessorCells({ columns }: Sheet, lines: Line[], chosen: number): string[] {
-  const header = columns.find(({ index }) => index === chosen)?.header;
-  const indexes = new Set(
-    columns.filter((column) => column.header === header).map(({ index }) => index),
-  );
+export function predecessorColumns({ columns }: Sheet, roles: ColumnRoles): Set<number> {
+  const header = columns.find(({ index }) => index === roles.predecessors)?.header;
+  return new Set(columns.filter((column) => column.header === header).map(({ index }) => index));
+}
+
+function predecessorCells(lines: Line[], indexes: Set<number>): string[] {
   return lines.map(({ source }) =>
     withoutPageAddresses(source.cells.filter((_, index) => indexes.has(index)).join('\n')),
   );
@@ -26,7 +27,7 @@ export function readPredecessors(
   draft: Draft,
 ): void {
   if (roles.predecessors === null) return;
-  const cells = predecessorCells(sheet, lines, roles.predecessors);
+  const cells = predecessorCells(lines, predecessorColumns(sheet, roles));
   const directory = createDirectory(
     lines,
     idsForLinks(lines, cells, roles, draft.notes),

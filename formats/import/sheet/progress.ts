@@ -9,6 +9,10 @@ const FINISHED =
 const UNFINISHED =
   /^\W*(not started|to ?do|open|new|backlog|plann(ed|ing)|pending|in progress|doing|started|blocked|on hold)$/;
 
+export function isStatus(cell: string): boolean {
+  return FINISHED.test(folded(cell)) || UNFINISHED.test(folded(cell));
+}
+
 function numberIn(text: string): number | null {
   return /^(\d+([.,]\d+)?|[.,]\d+)$/.test(text) ? Number(text.replace(',', '.')) : null;
 }

@@ -1,39 +1,46 @@
-import { withoutFormulaGuard } from '@/formats/export/formulaGuard';
 import { draftRow } from '@/formats/import/draft/rows';
-import {
-  cellText,
-  cellValue,
-  filledCells,
-  oncePerText,
-  type Line,
-} from '@/formats/import/sheet/cells';
+import { cellText, cellValue, filledCells, type Line } from '@/formats/import/sheet/cells';
 import { readDates } from '@/formats/import/sheet/dates';
+import { isOwnSheet, isoDaysIn, readDetails } from '@/formats/import/sheet/details';
 import { readDurations } from '@/formats/import/sheet/durations';
-import { isMilestoneMark, isWording } from '@/formats/import/sheet/marks';
+import { isWording } from '@/formats/import/sheet/marks';
 import { nestRows } from '@/formats/import/sheet/nesting';
 import { withPhaseHeadings } from '@/formats/import/sheet/phaseColumn';
-import { readPredecessors } from '@/formats/import/sheet/predecessors';
+import { predecessorColumns, readPredecessors } from '@/formats/import/sheet/predecessors';
 import { readProgress } from '@/formats/import/sheet/progress';
+import { chosenRoles } from '@/formats/import/sheet/roles';
 import { quoted } from '@/formats/import/text';
 import type {
   ColumnRoles,
-  DateOrder,
   Draft,
+  ImportChoices,
   ImportNote,
-  ImportPreview,
   Sheet,
+  SheetReading,
   SheetRow,
 } from '@/types/import.types';
 
+const TOTAL = /^((grand |sub-?)?totals?|sum|summe|gesamt|totale|totaal)\b:?| total:?$/i;
+const PAINTED_BARS_NOTE: ImportNote = {
+  row: null,
+  kind: 'leftOut',
+  message:
+    'This sheet paints its bars and has no column of dates, so its tasks come without their dates.',
+};
 const NO_NAMES_MESSAGE = 'No row has a task name. Choose the column that holds the names.';
 
 function hasDates(source: SheetRow, roles: ColumnRoles): boolean {
   return Boolean(cellValue(source, roles.start) || cellValue(source, roles.end));
 }
 
+/** "Total" may sum up the durations, but "Total rewire" with a duration is a task. */
 function isTotal(name: string, source: SheetRow, roles: ColumnRoles): boolean {
-  if (!/^((grand |sub-?)?totals?|sum):?$/i.test(name)) return false;
-  return !hasDates(source, roles) && !cellValue(source, roles.predecessors);
+  if (!TOTAL.test(name) || hasDates(source, roles) || cellValue(source, roles.predecessors)) {
+    return false;
+  }
+  return (
+    name.replace(TOTAL, '') === '' || roles.start !== null || !cellValue(source, roles.duration)
+  );
 }
 
 /** A section's name is often merged across the table, which saves it in the first column. */
@@ -52,47 +59,79 @@ function nameIn(source: SheetRow, roles: ColumnRoles): string {
   );
 }
 
+/** In a numbered outline, a phase's own row has a place but no id, and names no other task. */
+function phaseRowIn(source: SheetRow, roles: ColumnRoles): string {
+  const phase = cellText(source, roles.phase);
+  const isTask = roles.id === null ? hasDates(source, roles) : cellText(source, roles.id) !== '';
+  const namesTask = !['', phase].includes(cellText(source, roles.name));
+  return cellText(source, roles.outline) && !isTask && !namesTask ? phase : '';
+}
+
 function namedLines(sheet: Sheet, roles: ColumnRoles, notes: ImportNote[]): Line[] {
   const lines: Line[] = [];
-  const isMilestone = oncePerText(isMilestoneMark);
   for (const source of sheet.rows) {
-    const taskName = nameIn(source, roles);
-    const name = taskName || bannerIn(source, roles);
-    if (name && !isTotal(name, source, roles)) {
+    const phaseName = phaseRowIn(source, roles);
+    const taskName = phaseName ? '' : nameIn(source, roles);
+    const name = phaseName || taskName || bannerIn(source, roles);
+    if (name) {
       const row = draftRow(source.number, name);
-      const text = roles.notes === null ? '' : (source.cells[roles.notes] ?? '');
-      row.notes = text.trim() ? withoutFormulaGuard(text) : '';
-      row.isMilestone = isMilestone(cellText(source, roles.milestone));
       row.isHeading = !taskName;
+      if (isTotal(taskName, source, roles)) row.leftOutBecause = 'is a total';
       lines.push({ source, row });
       continue;
     }
     const cells = filledCells(source);
     if (cells.length === 1 && cellText(source, roles.phase)) continue;
-    const message = `The row with ${quoted(cells[0])} ${name ? 'is a total' : 'has no task name'}, so it is left out.`;
+    const message = `The row with ${quoted(cells[0])} has no task name, so it is left out.`;
     notes.push({ row: source.number, kind: 'leftOut', message });
   }
   return lines;
 }
 
+function unreadIn(sheet: Sheet, lines: Line[], roles: ColumnRoles): string[] {
+  const read = new Set([...Object.values(roles), ...predecessorColumns(sheet, roles)]);
+  const holdsMore = (index: number) =>
+    lines.some(({ source, row }) => !['', row.name].includes(cellValue(source, index)));
+  const headers = sheet.columns
+    .filter(({ index }) => !read.has(index) && holdsMore(index))
+    .map(({ header }) => quoted(header));
+  return [...new Set(headers), ...(sheet.hasTimeline ? ['The timeline beside the table'] : [])];
+}
+
 export function readSheet(
   sheet: Sheet,
-  roles: ColumnRoles,
-  dateOrder: DateOrder | undefined,
-): { draft: Draft } & Pick<ImportPreview, 'dateQuestion' | 'problem'> {
+  choices: ImportChoices,
+): { draft: Draft; reading: SheetReading; problem: string | null } {
+  const { name, columns } = sheet;
+  const roles = chosenRoles(sheet.guessedRoles, choices.roles ?? {});
   const notes = sheet.notes.slice();
+  if (sheet.hasTimeline && (roles.start ?? roles.end) === null) notes.push(PAINTED_BARS_NOTE);
   const lines = namedLines(sheet, roles, notes);
-  const { dateQuestion, problem } = readDates(sheet, lines, roles, dateOrder, notes);
-  const week = readDurations(
-    lines,
-    sheet.columns.find(({ index }) => index === roles.duration),
-    notes,
-  );
+  readDetails(lines, roles, notes);
+  const { problem, ...dates } = readDates(sheet, lines, roles, choices, notes);
+  const durations = columns.find(({ index }) => index === roles.duration);
+  const { week, durationUnit } = readDurations(lines, durations, choices.durationUnit, notes);
+  const daysOff = sheet.rows.flatMap((source) => isoDaysIn(cellText(source, roles.daysOff)));
+  week.extraDaysOff = [...new Set(daysOff)].sort((a, b) => a - b);
   readProgress(lines, roles.progress, notes);
   nestRows(sheet, lines, roles, notes);
 
   const rows = withPhaseHeadings(sheet, lines, roles.phase);
-  const draft: Draft = { name: sheet.title, week, rows, links: [], strayLinks: [], notes };
+  const unread = unreadIn(sheet, lines, roles);
+  const draft: Draft = {
+    name: sheet.title,
+    isOwn: isOwnSheet(roles),
+    week,
+    rows,
+    links: [],
+    strayLinks: [],
+    unread,
+    notes,
+  };
   readPredecessors(sheet, lines, roles, draft);
-  return { draft, dateQuestion, problem: lines.length === 0 ? NO_NAMES_MESSAGE : problem };
+  return {
+    draft,
+    reading: { name, columns, roles, durationUnit, ...dates },
+    problem: lines.length === 0 ? NO_NAMES_MESSAGE : problem,
+  };
 }

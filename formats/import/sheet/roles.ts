@@ -1,106 +1,158 @@
+import { readColour } from '@/formats/import/colours';
 import { looksLikeDate, readDateCell } from '@/formats/import/dates/dateCell';
 import { readAmount } from '@/formats/import/sheet/amounts';
-import { DECOY_HEADER, HEADER_WORDS, SECONDARY_HEADER } from '@/formats/import/sheet/headerWords';
-import { isCode, isMilestoneMark, isNo, isWording } from '@/formats/import/sheet/marks';
+import { mostly, roughSpans, shareOf, type Candidate } from '@/formats/import/sheet/candidates';
+import {
+  holdsDurations,
+  holdsGroups,
+  holdsIds,
+  holdsOutlineNumbers,
+  holdsPeople,
+  holdsWording,
+  likeliestNames,
+} from '@/formats/import/sheet/contents';
+import { isoDaysIn } from '@/formats/import/sheet/details';
+import {
+  DECOY_HEADER,
+  HEADER_WORDS,
+  SECONDARY_HEADER,
+  isHeaderFor,
+  isKnownHeader,
+} from '@/formats/import/sheet/headerWords';
+import { isMilestoneMark, isNo, isPhaseMark, isYes } from '@/formats/import/sheet/marks';
+import { namesParents, namesPredecessors, speaksOf } from '@/formats/import/sheet/references';
 import type { ColumnRole, ColumnRoles } from '@/types/import.types';
 
-interface Candidate {
-  index: number;
-  words: string;
-  /** Some of the column's filled cells. */
-  samples: string[];
-}
+type Found = Partial<Record<ColumnRole, Candidate>>;
+/** Gives a role that has no column yet the first free one that passes. */
+type Take = (role: ColumnRole, test: (column: Candidate) => unknown) => void;
 
-function mostly(test: (cell: string) => boolean) {
-  return ({ samples }: Candidate) =>
-    samples.length > 0 && samples.filter(test).length * 2 >= samples.length;
-}
+const ROLES = Object.keys(HEADER_WORDS) as ColumnRole[];
 
-function isVaried({ samples }: Candidate): boolean {
-  return new Set(samples).size * 2 > samples.length;
-}
-
-/** Ids, under any header, are the distinct codes that the predecessors column speaks of. */
-function holdsIdsFor(predecessors: Candidate | undefined, { samples }: Candidate): boolean {
-  const ids = new Set(samples);
-  if (!predecessors || ids.size < samples.length || !samples.every(isCode)) return false;
-  return mostly((cell) => ids.has(cell.split(/[,;\s]/)[0]))(predecessors);
-}
+const isPrimary = ({ words }: Candidate) => !SECONDARY_HEADER.test(words);
+const holdsDates = mostly(looksLikeDate);
 
 /** Whether the cells bear out a header. Rank 0 says the role outright. */
 function fits(role: ColumnRole, rank: number, column: Candidate): boolean {
-  // A column headed Milestone often holds the names of milestones.
-  if (role === 'milestone') {
-    return column.samples.some(isMilestoneMark) || column.samples.every(isNo);
+  const { samples } = column;
+  switch (role) {
+    case 'milestone':
+      // A column headed Milestone often holds the names of milestones.
+      return (
+        samples.some((cell) => isMilestoneMark(cell) || isPhaseMark(cell)) || samples.every(isNo)
+      );
+    case 'fixed':
+    case 'runsOnDaysOff':
+      return samples.every((cell) => isYes(cell) || isNo(cell));
+    case 'daysOff':
+      return samples.some((cell) => isoDaysIn(cell).length > 0);
+    case 'colour':
+      return samples.some(readColour);
+    case 'people':
+      return !mostly((cell) => /^[\d\s.,%-]+$/.test(cell))(column) && !holdsDates(column);
+    case 'start':
+    case 'end':
+      // Numbered days or weeks are no dates, whatever stands above them.
+      if (rank === 0 && !mostly((cell) => /^\d{1,3}$/.test(cell))(column)) return true;
+      return samples.some((cell) => readDateCell(cell).length > 0);
+    case 'name':
+      return rank === 0 || holdsWording(column);
+    case 'duration':
+      return rank === 0 || mostly(readAmount)(column);
+    case 'progress':
+      return rank === 0 || (samples.length > 0 && !holdsDates(column));
+    default:
+      return true;
   }
-  if (rank === 0) return true;
-  if (role === 'name') return mostly(isWording)(column);
-  if (role === 'duration') return mostly((cell) => readAmount(cell) !== null)(column);
-  if (role === 'progress') return column.samples.length > 0 && !mostly(looksLikeDate)(column);
-  if (role === 'start' || role === 'end') {
-    return column.samples.some((cell) => readDateCell(cell).length > 0);
-  }
-  return true;
 }
 
-export function guessRoles(columns: Candidate[]): ColumnRoles {
-  const names = Object.keys(HEADER_WORDS) as ColumnRole[];
-  const roles = Object.fromEntries(names.map((role) => [role, null])) as ColumnRoles;
-  let free = columns.filter(({ words }) => !DECOY_HEADER.test(words));
-
-  function take(role: ColumnRole, test: (column: Candidate) => boolean) {
-    roles[role] ??= free.find(test)?.index ?? null;
-    free = free.filter(({ index }) => index !== roles[role]);
-  }
-  const isPrimary = ({ words }: Candidate) => !SECONDARY_HEADER.test(words);
-  function takeByHeader(role: ColumnRole) {
-    HEADER_WORDS[role].forEach((pattern, rank) =>
-      take(
-        role,
-        (column) => pattern.test(column.words) && isPrimary(column) && fits(role, rank, column),
-      ),
-    );
-  }
-
-  // Description is the name in a sheet that has no other, so notes are chosen after the name.
-  for (const role of names) if (role !== 'notes') takeByHeader(role);
-
-  const subtasks = free.find(
-    (column) => /^sub ?tasks?$/.test(column.words) && mostly(isWording)(column),
+function takeByHeader(role: ColumnRole, take: Take): void {
+  const isWanted = (column: Candidate) => isPrimary(column) || role.startsWith('baseline');
+  HEADER_WORDS[role].forEach((pattern, rank) =>
+    take(
+      role,
+      (column) => pattern.test(column.words) && isWanted(column) && fits(role, rank, column),
+    ),
   );
-  if (subtasks && roles.phase === null && roles.parent === null) {
-    [roles.phase, roles.name] = [roles.name, subtasks.index];
-  }
-  const predecessors = columns.find(({ index }) => index === roles.predecessors);
-  take('id', (column) => holdsIdsFor(predecessors, column));
+}
 
-  const holdsDates = mostly(looksLikeDate);
-  const hasPrimaryDates =
-    (roles.start ?? roles.end) !== null || free.filter(isPrimary).some(holdsDates);
+function takeDates(columns: Candidate[], found: Found, take: Take): void {
+  const hasHeaders = Boolean(found.start ?? found.end);
+  const hasPrimaryDates = hasHeaders || columns.filter(isPrimary).some(holdsDates);
   const isDates = (column: Candidate) =>
     (isPrimary(column) || !hasPrimaryDates) && holdsDates(column);
-  take('start', (column) => column.index < (roles.end ?? Infinity) && isDates(column));
-  take('end', (column) => column.index > (roles.start ?? Infinity) && isDates(column));
-  take(
-    'duration',
-    (column) => isPrimary(column) && mostly((cell) => Boolean(readAmount(cell)?.unit))(column),
+  take('start', (column) => column.index < (found.end?.index ?? Infinity) && isDates(column));
+  take('end', (column) => column.index > (found.start?.index ?? Infinity) && isDates(column));
+
+  const { start, end } = found;
+  if (!start && !end) [found.start, found.end] = [found.baselineStart, found.baselineEnd];
+  const runsBackwards =
+    shareOf(roughSpans(end, start), Boolean) > shareOf(roughSpans(start, end), Boolean);
+  if (!hasHeaders && runsBackwards) [found.start, found.end] = [end, start];
+}
+
+function takeNames(free: Candidate[], found: Found, take: Take): void {
+  const subtasks = free.find(
+    (column) => /^sub ?tasks?$/.test(column.words) && holdsWording(column),
   );
+  if (subtasks && !found.phase && !found.parent) [found.phase, found.name] = [found.name, subtasks];
+
+  const rivals = free.filter(({ words }) => !HEADER_WORDS.notes[0].test(words));
+  found.name ??= likeliestNames(rivals, (found.start ?? found.end)?.index ?? Infinity);
+  take('name', ({ header }) => isHeaderFor('name', header));
+  // A list of phases, or a rota, has no other names.
+  for (const role of ['phase', 'people'] as const) {
+    if (!found.name) [found.name, found[role]] = [found[role], undefined];
+  }
+  take('name', (column) => column.samples.length > 0 && !holdsDates(column));
+  found.name ??= found.id;
+}
+
+function takeStructure(names: Candidate, columns: Candidate[], found: Found, take: Take): void {
+  const spans = roughSpans(found.start, found.end);
+  take('outline', holdsOutlineNumbers);
+  take('parent', (column) => namesParents(column, names.cells, spans));
+
+  const places = names.cells.map((_, place) => String(place + 1));
+  const ids = found.id ?? columns.find((column) => column.index < names.index && holdsIds(column));
+  for (const keys of [names.cells, ids?.cells ?? places, found.outline?.cells ?? []]) {
+    take('predecessors', (column) => column !== ids && namesPredecessors(column, keys, spans));
+  }
+  const { predecessors } = found;
+  take('id', (column) => predecessors && holdsIds(column) && speaksOf(predecessors, column.cells));
+  take('id', (column) => column === ids && (!predecessors || speaksOf(predecessors, names.cells)));
+  take('phase', (column) => column.index < names.index && holdsGroups(column, names));
+}
+
+/** Goes by the headers that the cells bear out, and then by the cells alone. */
+export function guessRoles(candidates: Candidate[]): ColumnRoles {
+  const columns = candidates.filter(({ words }) => !DECOY_HEADER.test(words));
+  const found: Found = {};
+  function free(): Candidate[] {
+    const taken = Object.values(found);
+    return columns.filter((column) => !taken.includes(column));
+  }
+  const take: Take = (role, test) => void (found[role] ??= free().find(test));
+
+  // Description is the name in a sheet that has no other, so notes are chosen after the name.
+  for (const role of ROLES) if (role !== 'notes') takeByHeader(role, take);
+  takeDates(free(), found, take);
+  const spans = roughSpans(found.start, found.end);
+  take('duration', (column) => isPrimary(column) && holdsDurations(column, spans));
   take(
     'progress',
     mostly((cell) => /^[\d.,]+ ?%$/.test(cell)),
   );
   take(
-    'name',
-    (column) =>
-      mostly(isWording)(column) && isVaried(column) && !HEADER_WORDS.notes[0].test(column.words),
+    'colour',
+    mostly((cell) => cell.startsWith('#') && readColour(cell)),
   );
-  take('name', (column) => mostly(isWording)(column) && !HEADER_WORDS.notes[0].test(column.words));
-  takeByHeader('notes');
-  if (roles.name === null && roles.phase !== null) {
-    return { ...roles, name: roles.phase, phase: null };
-  }
-  take('name', (column) => column.samples.length > 0 && !holdsDates(column));
-  return { ...roles, name: roles.name ?? roles.id };
+  takeNames(free(), found, take);
+  takeByHeader('notes', take);
+  if (found.name) takeStructure(found.name, free(), found, take);
+  take('people', (column) => !isKnownHeader(column.header) && holdsPeople(column));
+
+  return Object.fromEntries(ROLES.map((role) => [role, found[role]?.index ?? null])) as ColumnRoles;
 }
 
 /** A column that the user gives to one role loses the role that was guessed for it. */

@@ -11,9 +11,14 @@ export type XmlElement = Record<string, unknown>;
 
 const SAVE_AGAIN = 'Save it again from the app that made it.';
 /** Often most of a file, and nothing in them is read. */
-const SKIPPED = ['Project.Assignments', 'Project.Resources', 'Project.Views', 'Project.Tables'];
+const SKIPPED = [
+  'Project.Assignments.Assignment.TimephasedData',
+  'Project.Views',
+  'Project.Tables',
+];
 
-export function parseXml(text: string): XmlElement {
+/** Spaces around a text are dropped, unless they matter as they do in a workbook's cells. */
+export function parseXml(text: string, { keepsSpaces = false } = {}): XmlElement {
   // Neither tool declares entities, so refusing them all leaves nothing that could expand.
   if (text.includes('<!ENTITY')) {
     throw new PlanError(
@@ -31,6 +36,8 @@ export function parseXml(text: string): XmlElement {
       attributeNamePrefix: '',
       removeNSPrefix: true,
       parseTagValue: false,
+      trimValues: !keepsSpaces,
+      alwaysCreateTextNode: keepsSpaces,
       // Without this, character references such as &#233; stay as they are written.
       htmlEntities: true,
       jPath: false,

@@ -1,3 +1,4 @@
+import { readColour } from '@/formats/import/colours';
 import { readDate } from '@/formats/import/dates/readDate';
 import { draftRow, noteOn } from '@/formats/import/draft/rows';
 import { oneLine, quoted } from '@/formats/import/text';
@@ -10,8 +11,9 @@ import {
   textOf,
   type XmlElement,
 } from '@/formats/import/xml/elements';
+import { readExtras, unreadIn } from '@/formats/import/xml/ganttProjectExtras';
 import { readGanttProjectWeek } from '@/formats/import/xml/ganttProjectWeek';
-import { spanFrom } from '@/planning/dates/calendar';
+import { calendarWithDaysOff, spanFrom } from '@/planning/dates/calendar';
 import { overallSpan } from '@/planning/dates/days';
 import type { Span } from '@/types/calendar.types';
 import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
@@ -43,6 +45,7 @@ function readRows(project: XmlElement, notes: ImportNote[]): Map<DraftRow, XmlEl
     row.isMilestone = flagOf(task, 'meeting') || duration === 0;
     if (duration !== null && duration > 0 && !row.isMilestone) row.duration = Math.ceil(duration);
     row.progress = numberOf(task, 'complete') ?? 0;
+    row.colour = readColour(textOf(task, 'color'));
   }
 
   for (const task of children(child(project, 'tasks'), 'task')) visit(task, null);
@@ -71,13 +74,16 @@ export function readGanttProject(project: XmlElement): Draft {
   const name = oneLine(textOf(project, 'name'));
   const draft: Draft = {
     name: name === DEFAULT_NAME ? '' : name,
+    isOwn: false,
     week,
     rows,
     links: [],
     strayLinks: [],
+    unread: unreadIn(project, [...elements.values()]),
     notes,
   };
   const byId = new Map(rows.map((row) => [textOf(elements.get(row)!, 'id'), row]));
+  readExtras(project, byId, calendarWithDaysOff(week, []));
   for (const [from, task] of elements) {
     for (const link of children(task, 'depend')) {
       const reference = textOf(link, 'id');

@@ -9,9 +9,10 @@ import {
   textOf,
   type XmlElement,
 } from '@/formats/import/xml/elements';
+import { colourFieldOf, readExtras, unreadIn } from '@/formats/import/xml/msProjectExtras';
 import { readMsProjectWeek } from '@/formats/import/xml/msProjectWeek';
 import { calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
-import type { WorkCalendar } from '@/types/calendar.types';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
 
 const LINK_TYPES: LinkType[] = ['FF', 'FS', 'SF', 'SS'];
@@ -24,6 +25,20 @@ const MINUTES_ON_THE_CLOCK = 1440;
 function durationIn(task: XmlElement, minutesPerDay: number): number | null {
   const parts = /^PT(\d{1,9})H(?:(\d{1,9})M)?/.exec(textOf(task, 'Duration'));
   return parts && Math.ceil((Number(parts[1]) * 60 + Number(parts[2] ?? 0)) / minutesPerDay);
+}
+
+/** Work that stops at midnight takes nothing of the day that begins then. */
+function lastDayOf(element: XmlElement, start: Day | null, finish: Day): Day {
+  return finish !== start && textOf(element, 'Finish').includes('T00:00') ? finish - 1 : finish;
+}
+
+function baselineOf(task: XmlElement): Span | null {
+  const baseline = children(task, 'Baseline').find((saved) => !numberOf(saved, 'Number'));
+  if (!baseline) return null;
+  const [start, finish] = [dayIn(baseline, 'Start'), dayIn(baseline, 'Finish')];
+  return start === null || finish === null
+    ? null
+    : { start, end: lastDayOf(baseline, start, finish) };
 }
 
 function readRow(
@@ -42,10 +57,11 @@ function readRow(
     }
     return day;
   });
-  // Work that stops at midnight takes nothing of the day that begins then.
-  if (row.end !== null && row.end !== row.start && textOf(task, 'Finish').includes('T00:00')) {
-    row.end--;
-  }
+  if (row.end !== null) row.end = lastDayOf(task, row.start, row.end);
+  row.isHeading = flagOf(task, 'Summary') && row.start === null;
+  row.baseline = baselineOf(task);
+  row.runsOnDaysOff = ELAPSED_FORMATS.includes((numberOf(task, 'DurationFormat') ?? 0) % ESTIMATED);
+  if (textOf(task, 'Active') && !flagOf(task, 'Active')) row.leftOutBecause = 'is inactive';
   row.duration = durationIn(task, minutesPerDay);
   row.isMilestone = flagOf(task, 'Milestone');
   row.progress = numberOf(task, 'PercentComplete') ?? 0;
@@ -66,6 +82,12 @@ function lagOf(
   if (!ELAPSED_FORMATS.includes(format)) return Math.floor(lag / 10 / minutesPerDay);
   const days = Math.floor(lag / 10 / MINUTES_ON_THE_CLOCK);
   return from.end === null ? days : countWorkingDays(calendar, from.end + 1, from.end + days);
+}
+
+/** Project counts in minutes, so a task may begin on the day that its predecessor ends. */
+function followsOnSameDay(before: XmlElement, after: XmlElement): boolean {
+  const [finish, start] = [textOf(before, 'Finish'), textOf(after, 'Start')];
+  return finish <= start && /T(?!00:00)/.test(finish) && start.startsWith(finish.split('T')[0]);
 }
 
 function isProjectSummary(task: XmlElement): boolean {
@@ -97,17 +119,26 @@ export function readMsProject(project: XmlElement): Draft {
   );
 
   const name = nameOf(project, listed.find(isProjectSummary));
-  const draft: Draft = { name, week, rows, links: [], strayLinks: [], notes };
+  const unread = unreadIn(project, tasks);
+  const isOwn = colourFieldOf(project) !== '';
+  const draft: Draft = { name, isOwn, week, rows, links: [], strayLinks: [], unread, notes };
   const byUid = new Map(tasks.map((task, place) => [textOf(task, 'UID'), rows[place]]));
-  rows.forEach((to, place) => {
-    for (const link of children(tasks[place], 'PredecessorLink')) {
+  const elements = new Map(rows.map((row, place) => [row, tasks[place]]));
+  readExtras(project, tasks, byUid);
+  for (const [to, task] of elements) {
+    for (const link of children(task, 'PredecessorLink')) {
       const reference = textOf(link, 'PredecessorUID');
       const from = byUid.get(reference);
+      if (!from) {
+        draft.strayLinks.push({ row: to, reference });
+        continue;
+      }
       const type = LINK_TYPES[numberOf(link, 'Type') ?? 1] ?? 'FS';
-      if (from) {
-        draft.links.push({ from, to, type, lagDays: lagOf(link, from, minutesPerDay, calendar) });
-      } else draft.strayLinks.push({ row: to, reference });
+      const lag = lagOf(link, from, minutesPerDay, calendar);
+      const sharesDay =
+        !isOwn && type === 'FS' && lag === 0 && followsOnSameDay(elements.get(from)!, task);
+      draft.links.push({ from, to, type, lagDays: sharesDay ? -1 : lag });
     }
-  });
+  }
   return draft;
 }

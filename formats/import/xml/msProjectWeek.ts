@@ -58,6 +58,18 @@ function exceptionsOf(calendar: XmlElement, notes: ImportNote[]): XmlElement[] {
   return listed.concat(rules.filter(isRunOfDays));
 }
 
+/** The UIDs of the calendars, besides the project's, in which every day of the week is worked. */
+export function calendarsWithoutWeekend(project: XmlElement): Set<string> {
+  const isWorked = (day: XmlElement) =>
+    numberOf(day, 'DayType') !== EXCEPTION_DAY_TYPE && flagOf(day, 'DayWorking');
+  return new Set(
+    children(child(project, 'Calendars'), 'Calendar')
+      .filter((calendar) => weekDaysOf(calendar).filter(isWorked).length === 7)
+      .map((calendar) => textOf(calendar, 'UID'))
+      .filter((uid) => uid !== textOf(project, 'CalendarUID')),
+  );
+}
+
 export function readMsProjectWeek(project: XmlElement, notes: ImportNote[]): DraftWeek {
   const calendars = children(child(project, 'Calendars'), 'Calendar');
   const withUid = (uid: string) => calendars.find((calendar) => textOf(calendar, 'UID') === uid);

@@ -73,7 +73,7 @@ describe('dates that fit both orders', () => {
   });
 
   test('keep their question, so that the answer can be changed', () => {
-    expect(previewOf(rows, { dateOrder: 'monthFirst' }).dateQuestion?.options).toEqual([
+    expect(previewOf(rows, { dateOrder: 'monthFirst' }).sheet?.dateQuestion?.options).toEqual([
       { order: 'dayFirst', day: day('2027-05-03') },
       { order: 'monthFirst', day: day('2027-03-05') },
     ]);
@@ -81,14 +81,67 @@ describe('dates that fit both orders', () => {
 });
 
 test('a sheet that mixes both orders is asked about', () => {
-  const { dateQuestion } = previewOf([
+  const { problem } = previewOf([
     'Dig,14/05/2027',
     'Pour,15/05/2027',
     'Cure,05/20/2027',
     'Frame,06/07/2027',
   ]);
 
-  expect(dateQuestion?.example).toBe('06/07/2027');
+  expect(problem).toMatch('Does “06/07/2027”');
+});
+
+test.each([
+  ['runs backwards', '12/02/2027'],
+  ['does not exist', '03/13/2027'],
+])('one date that %s does not decide the order', (_, slip) => {
+  const { problem } = previewOf([
+    'Task,Start,End',
+    'Strip,01/03/2027,03/03/2027',
+    'Wire,04/03/2027,09/03/2027',
+    `Skim,10/03/2027,${slip}`,
+  ]);
+
+  expect(problem).toMatch('begin with the day or the month?');
+});
+
+describe('thirty rows that are month first, and one slip', () => {
+  const rows = ['Task,Start', ...Array(30).fill('Dig,05/20/2027'), 'Pour,21/05/2027'];
+
+  test('are read month first, with the slip named', () => {
+    const { problem, notes } = previewOf(rows);
+
+    expect(problem).toBeNull();
+    expect(notes.filter(({ kind }) => kind === 'unreadable')).toMatchObject([{ row: 32 }]);
+  });
+
+  test('can still be read day first', () => {
+    expect(datesOf(previewOf(rows, { dateOrder: 'dayFirst' }).project, 'Pour')[0]).toBe(
+      '2027-05-21',
+    );
+  });
+});
+
+test('dates without a year begin in the chosen one and run over New Year', () => {
+  const { project, problem } = previewOf(
+    ['Task,Start,End', 'Dig,20-Dec,4-Jan', 'Pour,5-Jan,9-Jan'],
+    { year: 2028 },
+  );
+
+  expect(problem).toBeNull();
+  expect(scheduleOf(project)).toEqual(['Dig 2028-12-20 2029-01-04', 'Pour 2029-01-05 2029-01-09']);
+});
+
+test('a date without a year takes that of the date above', () => {
+  expect(
+    datesOf(previewOf(['Task,Start', 'Dig,17/05/2029', 'Pour,18/05']).project, 'Pour')[0],
+  ).toBe('2029-05-18');
+});
+
+test('the user can say what bare durations count', () => {
+  const { project } = previewOf(['Task,Duration', 'Dig,2'], { durationUnit: 'week' });
+
+  expect(scheduleOf(project)).toEqual(['Dig 2027-05-03 2027-05-16']);
 });
 
 test('a weekday settles a date that begins with its year', () => {
@@ -96,9 +149,7 @@ test('a weekday settles a date that begins with its year', () => {
 });
 
 test('dates that are likelier to begin with the year are asked about', () => {
-  const { dateQuestion } = previewOf(['Dig,27-05-03,27-05-14']);
-
-  expect(dateQuestion?.options.map(({ order }) => order)).toEqual(['dayFirst', 'yearFirst']);
+  expect(previewOf(['Dig,27-05-03,27-05-14']).problem).toMatch('or the year?');
 });
 
 test('no year is invented', () => {
@@ -116,6 +167,8 @@ test.each([
   ['Start,Working days', '2027-05-06,4', 'Dig 2027-05-06 2027-05-11'],
   ['Start,Duration', '2027-05-06,2 wks', 'Dig 2027-05-06 2027-05-19'],
   ['Start,Duration (hours)', '2027-05-06,12', 'Dig 2027-05-06 2027-05-07'],
+  ['Start,Dauer in Monaten', '2027-05-06,3', 'Dig 2027-05-06 2027-08-03'],
+  ['Start,Duration (years)', '2027-05-06,2', 'Dig 2027-05-06 2029-05-04'],
   ['Due,Duration', '2027-05-06,4', 'Dig 2027-05-03 2027-05-06'],
   ['Due', '2027-05-06', 'Dig 2027-05-06 2027-05-06'],
 ])('%s of %s gives %s', (headers, cells, expected) => {

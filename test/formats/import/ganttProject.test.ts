@@ -60,3 +60,30 @@ test('a meeting is a milestone, with its progress and notes', () => {
 
   expect(tasks[0]).toMatchObject({ isMilestone: true, done: true, notes: 'At noon' });
 });
+
+describe('what a file keeps beside its tasks', () => {
+  const { project, unread } = previewOf(`<project version="3.3">
+    <tasks><task id="0" name="Dig" start="2027-05-03" duration="2" color="#00cc66" webLink="x"/></tasks>
+    <resources><resource id="4" name="Jo"/></resources>
+    <allocations><allocation task-id="0" resource-id="4"/></allocations>
+    <previous><previous-tasks><previous-task id="0" start="2027-04-30" duration="2"/></previous-tasks></previous>
+  </project>`);
+
+  test('gives them their people', () => {
+    expect(project.tasks[0].people).toEqual(['Jo']);
+  });
+
+  test('gives them the nearest of the task colours', () => {
+    expect(project.tasks[0].colour).toBe('#1D9E75');
+  });
+
+  test('gives a baseline, counted in working days', () => {
+    expect(Object.values(project.baselines[0].spans).map(({ start, end }) => end - start)).toEqual([
+      3,
+    ]);
+  });
+
+  test('is named when it is left out', () => {
+    expect(unread).toEqual(['Web links']);
+  });
+});

@@ -19,7 +19,7 @@ function task(UID: number, Name: string, fields: Record<string, string | number>
   });
 }
 
-function plan(tasks: string[], calendar = '') {
+function plan(tasks: string[], calendar = '', rest = {}) {
   const Calendars = `<Calendar><UID>1</UID></Calendar><Calendar><UID>2</UID>${calendar}</Calendar>`;
   return previewOf(
     tags({
@@ -29,6 +29,7 @@ function plan(tasks: string[], calendar = '') {
         MinutesPerDay: 450,
         Calendars,
         Tasks: tasks.join(''),
+        ...rest,
       }),
     }),
   );
@@ -91,6 +92,56 @@ test.each([
   ]);
 
   expect(linksOf(project)).toEqual(['Dig>Pour+2']);
+});
+
+test('an inactive task is left out, and said to be', () => {
+  const { project, notes } = plan([task(1, 'Dig', { Active: 1 }), task(2, 'Pond', { Active: 0 })]);
+
+  expect(project.tasks).toMatchObject([{ name: 'Dig' }]);
+  expect(notes[0].message).toBe('“Pond” is inactive, so it is left out.');
+});
+
+test('people come along, and materials are named as left out', () => {
+  const Resources =
+    tags({ Resource: tags({ UID: 1, Name: 'Jo', Type: 1 }) }) +
+    tags({ Resource: tags({ UID: 2, Name: 'Sand', Type: 0 }) });
+  const Assignments = [1, 2]
+    .map((ResourceUID) => tags({ Assignment: tags({ TaskUID: 1, ResourceUID }) }))
+    .join('');
+
+  const { project, unread } = plan([task(1, 'Dig')], '', { Resources, Assignments });
+
+  expect(project.tasks[0].people).toEqual(['Jo']);
+  expect(unread).toEqual(['Materials']);
+});
+
+test.each([
+  [{ ConstraintType: 2 }, { isFixed: true }],
+  [{ ConstraintType: 4 }, { isFixed: false }],
+  [{ DurationFormat: 8 }, { runsOnDaysOff: true }],
+])('a task with %j has %j', (fields, expected) => {
+  expect(plan([task(1, 'Dig', fields)]).project.tasks[0]).toMatchObject(expected);
+});
+
+test('a fixed milestone at the end of its predecessor’s last day is not overrun', () => {
+  const PredecessorLink = tags({ PredecessorUID: 1 });
+  const keys = task(2, 'Keys', {
+    Start: '2027-05-06T17:00:00',
+    ConstraintType: 3,
+    PredecessorLink,
+  });
+
+  expect(linksOf(plan([task(1, 'Dig'), keys]).project)).toEqual(['Dig>Keys-1']);
+});
+
+test('the baseline comes along', () => {
+  const Baseline = tags({ Number: 0, Start: '2027-04-05T08:00:00', Finish: '2027-04-06T17:00:00' });
+
+  const { tasks, baselines } = plan([task(1, 'Dig', { Baseline })]).project;
+
+  expect(baselines[0].spans).toEqual({
+    [tasks[0].id]: { start: day('2027-04-05'), end: day('2027-04-06') },
+  });
 });
 
 test('the project’s own work week and days off come along', () => {

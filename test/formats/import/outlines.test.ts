@@ -1,4 +1,5 @@
 import { phaseNamesOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
+import { outlineText } from '@/test/support/builders';
 
 test.each([
   ['a phase column', ['Task,Days,Phase', 'Dig,1,Base', 'Pour,1,base', 'Tile,1,Roof']],
@@ -20,13 +21,49 @@ test.each([
 describe('an outline under one root', () => {
   const rows = ['WBS,Task', '1,House', '1.1,Base', '1.1.1,Drains', '1.1.1.1,Dig'];
 
-  test('names deeper phases by their path', () => {
-    expect(previewOf(rows).project.phases.map(({ name }) => name)).toEqual(['Base › Drains']);
+  test('keeps every level', () => {
+    expect(outlineText(previewOf(rows).project)).toBe('House(Base(Drains(Dig)))');
   });
 
   test('names the project after the root', () => {
     expect(previewOf(rows).project.settings.name).toBe('House');
   });
+});
+
+test('a task after a phase stays after it', () => {
+  const { project } = previewOf(['Task,Days', 'Base,', '  Dig,1', 'Party,1']);
+
+  expect(outlineText(project)).toBe('Base(Dig) Party');
+});
+
+test('a blank phase takes the one above, also when a phase comes back', () => {
+  const rows = ['Pipes', '', 'Skim', '', 'Pipes', ''].map((phase, row) => `${phase},Job ${row},1`);
+
+  expect(phaseNamesOf(previewOf(['Phase,Task,Days', ...rows]).project)).toEqual([
+    'Pipes',
+    'Pipes',
+    'Skim',
+    'Skim',
+    'Pipes',
+    'Pipes',
+  ]);
+});
+
+test('a blank phase is none where each row names its own', () => {
+  const { project } = previewOf(['Phase,Task,Days', 'Base,Dig,1', 'Base,Pour,1', ',Party,1']);
+
+  expect(phaseNamesOf(project)).toEqual(['Base', 'Base', null]);
+});
+
+test('numbers inside names nest under an undated heading', () => {
+  const { project } = previewOf([
+    'Task,Start',
+    '1 Base,',
+    '1.1 Drains,2027-05-03',
+    '1.1.1 Dig,2027-05-03',
+  ]);
+
+  expect(outlineText(project)).toBe('1 Base(1.1 Drains(1.1.1 Dig))');
 });
 
 test('a stray space makes no group', () => {

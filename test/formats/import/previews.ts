@@ -1,5 +1,6 @@
-import { parsePlan } from '@/formats/import/parsePlan';
+import { parsePlan, parseWorkbook } from '@/formats/import/parsePlan';
 import { previewPlan } from '@/formats/import/previewPlan';
+import { gapOf } from '@/planning/dependencies/gaps';
 import { byId } from '@/planning/records';
 import { day, isoDates } from '@/test/support/builders';
 import type { ImportChoices, ImportPreview } from '@/types/import.types';
@@ -11,7 +12,14 @@ export function previewOf(
   choices: Partial<ImportChoices> = {},
 ): ImportPreview {
   return previewPlan(parsePlan([file].flat().join('\n'), 'Loft.csv'), {
-    start: day('2027-05-03'),
+    today: day('2027-05-03'),
+    ...choices,
+  });
+}
+
+export async function previewOfWorkbook(zip: Uint8Array, choices: Partial<ImportChoices> = {}) {
+  return previewPlan(await parseWorkbook(zip, 'Loft.xlsx'), {
+    today: day('2027-05-03'),
     ...choices,
   });
 }
@@ -21,14 +29,14 @@ export function scheduleOf({ tasks }: Project): string[] {
   return tasks.map((task) => [task.name, ...isoDates(task)].join(' '));
 }
 
-/** Such as "Dig>Pour" and "Pour>Frame+2", sorted. */
+/** Such as "Dig>Pour", "Pour>Frame+2" and "Frame>Roof-1", sorted. */
 export function linksOf({ tasks, dependencies }: Project): string[] {
   const nameOf = (id: string) => byId(tasks).get(id)!.name;
   return dependencies
-    .map(
-      ({ fromTaskId, toTaskId, lagDays }) =>
-        `${nameOf(fromTaskId)}>${nameOf(toTaskId)}${lagDays ? `+${lagDays}` : ''}`,
-    )
+    .map((dependency) => {
+      const gap = gapOf(dependency);
+      return `${nameOf(dependency.fromTaskId)}>${nameOf(dependency.toTaskId)}${gap > 0 ? '+' : ''}${gap || ''}`;
+    })
     .sort();
 }
 

@@ -12,10 +12,20 @@ test('UTF-8 is decoded without its byte-order mark', () => {
 
 test.each([
   ['Windows-1252', [0x63, 0x61, 0x66, 0xe9, 0x2c], /not UTF-8.*CSV UTF-8/],
-  ['.xlsx', [0x50, 0x4b, 0x03, 0x04], /\.xlsx.*CSV UTF-8/],
   ['.mpp', [0xd0, 0xcf, 0x11, 0xe0], /\.mpp.*XML Format/],
 ])('a %s file is told how to save it', (_, bytes, message) => {
   expect(() => decodeText(Uint8Array.from(bytes))).toThrow(message);
+});
+
+test.each([
+  ['a calendar file', 'BEGIN:VCALENDAR\r\n'],
+  ['a PDF', '%PDF-1.7\n\xe2'],
+  ['a picture', '\x89PNG\r\n'],
+  ['a picture', '\xff\xd8\xff\xe0'],
+])('%s is called what it is', (kind, start) => {
+  expect(() => decodeText(Uint8Array.from(start, (byte) => byte.charCodeAt(0)))).toThrow(
+    `This is ${kind}`,
+  );
 });
 
 test('a file over the size limit is refused', () => {

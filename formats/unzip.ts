@@ -1,18 +1,20 @@
 import { Unzip, UnzipInflate, unzipSync, type UnzipFile } from 'fflate';
 
-import { refuseLargeBackup } from '@/formats/backup/contents';
 import type { ReportProgress } from '@/types/storage.types';
 
 /** A slice can unpack to a thousand times its size before anything can stop it. */
 const SLICE_BYTES = 4 * 1024;
 
+/** Throws when a zip of this size, packed or unpacked, is too large. */
+type RefuseLarge = (bytes: number, files?: number) => void;
+
 /** By path, the sizes that the zip's directory states. Nothing is unpacked for this. */
-function statedSizes(zip: Uint8Array): Map<string, number> {
+function statedSizes(zip: Uint8Array, refuseLarge: RefuseLarge): Map<string, number> {
   const sizes = new Map<string, number>();
   const total = { bytes: 0, files: 0 };
   unzipSync(zip, {
     filter({ name, originalSize }) {
-      refuseLargeBackup((total.bytes += originalSize), ++total.files);
+      refuseLarge((total.bytes += originalSize), ++total.files);
       sizes.set(name, originalSize);
       return false;
     },
@@ -21,9 +23,13 @@ function statedSizes(zip: Uint8Array): Map<string, number> {
 }
 
 /** A zip's files by path. Unpacks in slices, to stop as soon as a file outgrows its stated size. */
-export async function unzipWithinLimits(zip: Uint8Array, report: ReportProgress) {
-  refuseLargeBackup(zip.length);
-  const sizes = statedSizes(zip);
+export async function unzipWithinLimits(
+  zip: Uint8Array,
+  refuseLarge: RefuseLarge,
+  report?: ReportProgress,
+) {
+  refuseLarge(zip.length);
+  const sizes = statedSizes(zip, refuseLarge);
   const files = new Map<string, Uint8Array>();
 
   function collect(file: UnzipFile) {
@@ -46,7 +52,7 @@ export async function unzipWithinLimits(zip: Uint8Array, report: ReportProgress)
   for (let start = 0; start < zip.length; start += SLICE_BYTES) {
     const end = start + SLICE_BYTES;
     stream.push(zip.subarray(start, end), end >= zip.length);
-    await report(start / zip.length);
+    await report?.(start / zip.length);
   }
   return files;
 }

@@ -1,0 +1,69 @@
+import { shareOf, type Candidate } from '@/formats/import/sheet/candidates';
+import { keyOf, withoutPageAddresses } from '@/formats/import/sheet/directory';
+import { readLinkText } from '@/formats/import/sheet/linkText';
+import type { Span } from '@/types/calendar.types';
+
+// Tells the columns that speak of other rows, by following what they say.
+
+/** The places of a row and of the one it names, if there is such a row. */
+interface Reference {
+  row: number;
+  named: number | undefined;
+}
+
+/** Leaves room for a few slips. */
+const NEARLY_ALL = 0.8;
+/** Any small numbers name rows above, but only predecessors so often name the very next one up. */
+const CHAINED = 1 / 3;
+
+/** `keys` says what each row is called. */
+function referencesIn({ cells }: Candidate, keys: string[]): Reference[] {
+  const places = new Map(keys.map((key, place) => [keyOf(key), place]));
+  places.delete('');
+  const find = (text: string) =>
+    places.get(keyOf(text)) ?? places.get(keyOf(readLinkText(text, 7)?.reference ?? ''));
+  return cells.map(withoutPageAddresses).flatMap((cell, row) => {
+    if (cell === '' || (cell === '0' && !places.has('0'))) return [];
+    const pieces = find(cell) === undefined ? cell.split(/[,;]/) : [cell];
+    return pieces.map((piece) => ({ row, named: find(piece) }));
+  });
+}
+
+/** A group has no dates of its own, or dates around those of its rows. */
+function namesItsGroup({ row, named }: Reference, spans: (Span | null)[]): boolean {
+  const inner = spans[row];
+  if (named === undefined || named === row || !inner) return false;
+  const outer = spans[named];
+  if (!outer) return true;
+  const isLonger = outer.end - outer.start > inner.end - inner.start;
+  return isLonger && outer.start <= inner.start && inner.end <= outer.end;
+}
+
+export function speaksOf(column: Candidate, keys: string[]): boolean {
+  return shareOf(referencesIn(column, keys), ({ row, named = row }) => named !== row) >= 0.5;
+}
+
+export function namesParents(column: Candidate, names: string[], spans: (Span | null)[]): boolean {
+  return shareOf(referencesIn(column, names), (one) => namesItsGroup(one, spans)) >= NEARLY_ALL;
+}
+
+export function namesPredecessors(
+  column: Candidate,
+  keys: string[],
+  spans: (Span | null)[],
+): boolean {
+  const references = referencesIn(column, keys);
+  const chained = references.filter(({ row, named }) => named === row - 1).length;
+  const isChain =
+    chained > 1 &&
+    chained >= column.cells.filter(Boolean).length * CHAINED &&
+    references.every(({ row, named }) => named !== row);
+  const couldBeAmounts = column.samples.every((cell) => /^\d+([.,]\d+)?$/.test(cell));
+  const followsOn = ({ row, named = row }: Reference) =>
+    named === row - 1 && (spans[named]?.end ?? Infinity) <= (spans[row]?.start ?? -Infinity);
+  return (
+    shareOf(references, ({ row, named = row }) => named < row) >= NEARLY_ALL &&
+    (!couldBeAmounts || isChain || references.every(followsOn)) &&
+    !namesParents(column, keys, spans)
+  );
+}

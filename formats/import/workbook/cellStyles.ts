@@ -1,0 +1,34 @@
+import { child, children, numberOf, textOf, type XmlElement } from '@/formats/import/xml/elements';
+
+export interface CellStyle {
+  /** A cell holds only a number. Its format tells what that stands for. */
+  shows: 'date' | 'percent' | 'number';
+  indent: number;
+}
+
+/** The ids of the formats that a workbook need not spell out, from ECMA-376, 18.8.30. */
+const BUILT_IN_DATE = /^(1[4-7]|22|2[7-9]|3[0-6]|5[0-8])$/;
+const BUILT_IN_PERCENT = /^(9|10)$/;
+/** Quoted or escaped text, colours and locales. */
+const LITERALS = /"[^"]*"|[\\_*].|\[[^[\]]*\]/g;
+
+function meaningOf(id: string, code: string | undefined): CellStyle['shows'] {
+  const marks = code?.replace(LITERALS, '');
+  if (marks === undefined ? BUILT_IN_DATE.test(id) : /[dy]|mmm/i.test(marks)) return 'date';
+  return (marks?.includes('%') ?? BUILT_IN_PERCENT.test(id)) ? 'percent' : 'number';
+}
+
+/** In the order in which cells refer to them. */
+export function readCellStyles(styleSheet: XmlElement): CellStyle[] {
+  const formats = children(child(styleSheet, 'numFmts'), 'numFmt');
+  const codes = new Map(
+    formats.map((format) => [textOf(format, 'numFmtId'), textOf(format, 'formatCode')]),
+  );
+  return children(child(styleSheet, 'cellXfs'), 'xf').map((style) => {
+    const id = textOf(style, 'numFmtId');
+    return {
+      shows: meaningOf(id, codes.get(id)),
+      indent: numberOf(child(style, 'alignment'), 'indent') ?? 0,
+    };
+  });
+}

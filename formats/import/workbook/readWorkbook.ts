@@ -1,0 +1,80 @@
+import { strFromU8 } from 'fflate';
+
+import { IMPORT_LIMITS } from '@/constants/limits';
+import { megabytesText } from '@/formats/envelope/size';
+import { readCellStyles } from '@/formats/import/workbook/cellStyles';
+import { readRows, readText, type Shared } from '@/formats/import/workbook/worksheet';
+import {
+  child,
+  children,
+  flagOf,
+  parseXml,
+  textOf,
+  type XmlElement,
+} from '@/formats/import/xml/elements';
+import { unzipWithinLimits } from '@/formats/unzip';
+import { PlanError } from '@/planning/planError';
+import type { SheetRow } from '@/types/import.types';
+
+export interface Tab {
+  name: string;
+  isHidden: boolean;
+  rows: SheetRow[];
+}
+
+const DAMAGED =
+  'This workbook is damaged or was cut short. Save it again from the app that made it.';
+const NO_WORKBOOK =
+  'This is a zipped file, but not an Excel workbook or a Spanwise backup. If it is a spreadsheet, save it as Excel (.xlsx).';
+/** A painted timeline is mostly cells with a colour and no value, which are slow to parse. */
+const EMPTY_CELL = /<c r="\w+"(?: s="\d+")?\/>/g;
+
+function refuseLargeWorkbook(bytes: number): void {
+  if (bytes <= IMPORT_LIMITS.fileBytes) return;
+  throw new PlanError(
+    `A workbook can unpack to ${megabytesText(IMPORT_LIMITS.fileBytes)}, and this one is larger. Save the sheet with the plan by itself.`,
+  );
+}
+
+function tabsIn(files: Map<string, Uint8Array>): Tab[] {
+  /** Takes a path from the workbook's folder, or from the top if it begins with a slash. */
+  function part(path: string, rootName: string): XmlElement {
+    const bytes = files.get(path.startsWith('/') ? path.slice(1) : `xl/${path}`);
+    if (!bytes?.length) return {};
+    return child(
+      parseXml(strFromU8(bytes).replace(EMPTY_CELL, ''), { keepsSpaces: true }),
+      rootName,
+    );
+  }
+  if (!files.has('xl/workbook.xml')) throw new PlanError(NO_WORKBOOK);
+
+  const workbook = part('workbook.xml', 'workbook');
+  const relations = children(part('_rels/workbook.xml.rels', 'Relationships'), 'Relationship');
+  const paths = new Map(
+    relations.map((relation) => [textOf(relation, 'Id'), textOf(relation, 'Target')]),
+  );
+  const pathOf = (type: string) =>
+    textOf(relations.find((relation) => textOf(relation, 'Type').endsWith(type)) ?? {}, 'Target');
+  const shared: Shared = {
+    texts: children(part(pathOf('/sharedStrings'), 'sst'), 'si').map(readText),
+    styles: readCellStyles(part(pathOf('/styles'), 'styleSheet')),
+    countsFrom1904: flagOf(child(workbook, 'workbookPr'), 'date1904'),
+  };
+
+  const tabs = children(child(workbook, 'sheets'), 'sheet');
+  // By path, so that a sheet which is listed many times is still read once.
+  const byPath = new Map(tabs.map((tab) => [paths.get(textOf(tab, 'id')) ?? '', tab]));
+  return [...byPath].map(([path, tab]) => ({
+    name: textOf(tab, 'name'),
+    isHidden: /hidden/i.test(textOf(tab, 'state')),
+    rows: readRows(part(path, 'worksheet'), shared),
+  }));
+}
+
+/** The sheets of an .xlsx file, in the order of their tabs. A formula gives its saved result. */
+export async function readWorkbook(zip: Uint8Array): Promise<Tab[]> {
+  const files = await unzipWithinLimits(zip, refuseLargeWorkbook).catch((cause: unknown) => {
+    throw cause instanceof PlanError ? cause : new PlanError(DAMAGED, { cause });
+  });
+  return tabsIn(files);
+}

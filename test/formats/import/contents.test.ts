@@ -1,0 +1,111 @@
+import { linksOf, phaseNamesOf, previewOf } from '@/test/formats/import/previews';
+
+const namesIn = (...sheet: Parameters<typeof previewOf>) =>
+  previewOf(...sheet).project.tasks.map(({ name }) => name);
+
+test('numbers that the predecessors speak of are the ids, whatever their header', () => {
+  const { project } = previewOf([
+    'Step,Task,Days,After',
+    ',Ground,,',
+    '1,Dig,3,',
+    '2,Pour,2,1',
+    '4,Frame,5,2',
+    '5,Roof,5,4',
+  ]);
+
+  expect(linksOf(project)).toEqual(['Dig>Pour', 'Frame>Roof', 'Pour>Frame']);
+});
+
+test.each([
+  ['names', ['Task,Days,Waiting on', 'Dig,3,', 'Pour,2,Dig', 'Cure,4,Pour']],
+  ['ids', ['Lfd,Vorgang,Tage,Vorgänger', '10,Dig,3,', '20,Pour,2,10', '30,Cure,4,20']],
+  ['places', ['Vorgang,Dauer,Vorgänger', 'Dig,3,', 'Pour,2,1', 'Cure,4,2']],
+])('the %s of rows above are predecessors under any header', (_, rows) => {
+  expect(linksOf(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Cure']);
+});
+
+test.each([
+  ['sprints', ['1', '1', '2', '2', '3']],
+  ['a few hours', ['', '', '', '2', '1']],
+])('%s are not predecessors', (_, cells) => {
+  const rows = cells.map((cell, row) => `Job ${row},2,${cell}`);
+
+  expect(previewOf(['Task,Days,Altro', ...rows]).project.dependencies).toEqual([]);
+});
+
+test('a row whose dates lie around those that name it is their parent', () => {
+  const { project } = previewOf([
+    'Nimi,Alku,Loppu,Ylätaso',
+    'Base,2027-05-03,2027-05-09,',
+    'Dig,2027-05-03,2027-05-04,Base',
+  ]);
+
+  expect(phaseNamesOf(project)).toEqual(['Base']);
+});
+
+describe('rooms beside jobs', () => {
+  const rows = [
+    'Room,Job,From,To',
+    ...['Kitchen,Strip', 'Kitchen,Tile', 'Hall,Paint'].map((row) => `${row},2027-05-03,2027-05-04`),
+  ];
+
+  test('the jobs are the tasks', () => {
+    expect(namesIn(rows)).toEqual(['Strip', 'Tile', 'Paint']);
+  });
+
+  test('the rooms are the phases', () => {
+    expect(phaseNamesOf(previewOf(rows).project)).toEqual(['Kitchen', 'Kitchen', 'Hall']);
+  });
+});
+
+test.each(['Jo, Al', 'Jo & Al', 'Jo/Al', 'Jo and Al', 'Jo[50%];Al;jo'])(
+  '%s are two people',
+  (cell) => {
+    expect(previewOf(['Task\tDays\tOwner', `Dig\t1\t${cell}`]).project.tasks[0].people).toEqual([
+      'Jo',
+      'Al',
+    ]);
+  },
+);
+
+test('names that recur in lists are people under any header', () => {
+  const { project } = previewOf(['Vorgang;Dauer;Wer', 'Dig;1;Jo', 'Pour;3;Jo, Al']);
+
+  expect(project.tasks[1].people).toEqual(['Jo', 'Al']);
+});
+
+test('every filled column that is not read is named', () => {
+  expect(previewOf(['Task,Days,Cost,Spare,', 'Dig,1,£40,,x']).unread).toEqual([
+    '“Cost”',
+    '“Column 5”',
+  ]);
+});
+
+describe('rows', () => {
+  const rows = [
+    'Task,Start,End,Cost,After',
+    'Dig,2027-05-03,2027-05-04,£600,',
+    'Pour,2027-05-05,2027-05-06,£1000,Dig',
+    'Total cost,,,"£1,600",',
+  ];
+
+  test('a total is left out', () => {
+    expect(namesIn(rows)).toEqual(['Dig', 'Pour']);
+  });
+
+  test('any can be switched off or on', () => {
+    expect(namesIn(rows, { rows: { 2: false, 4: true } })).toEqual(['Pour', 'Total cost']);
+  });
+
+  test('a dependency on one that is switched off is reported', () => {
+    expect(previewOf(rows, { rows: { 2: false } }).notes[0].message).toMatch(
+      'that row is left out',
+    );
+  });
+
+  test('with all switched off there is nothing to add', () => {
+    expect(previewOf(rows, { rows: { 2: false, 3: false } }).problem).toMatch(
+      'Every row is left out',
+    );
+  });
+});

@@ -1,0 +1,148 @@
+import { zipSync } from 'fflate';
+
+import { IMPORT_LIMITS } from '@/constants/limits';
+import { phaseNamesOf, previewOfWorkbook, scheduleOf } from '@/test/formats/import/previews';
+import {
+  aWorkbook,
+  dateCell,
+  daysCell,
+  indentedCell,
+  percentCell,
+} from '@/test/formats/import/workbooks';
+
+const HEADER = ['Task', 'Start', 'End'];
+const MAY = [dateCell('2027-05-03'), dateCell('2027-05-04')];
+const PLAN = [HEADER, ['Dig', ...MAY]];
+const DIG = ['Dig 2027-05-03 2027-05-04'];
+
+async function projectIn(...workbook: Parameters<typeof aWorkbook>) {
+  return (await previewOfWorkbook(aWorkbook(...workbook))).project;
+}
+
+test('date cells are read with nothing to ask or report', async () => {
+  const preview = await previewOfWorkbook(aWorkbook({ Plan: PLAN }));
+
+  expect(scheduleOf(preview.project)).toEqual(DIG);
+  expect(preview).toMatchObject({ problem: null, notes: [], unread: [] });
+});
+
+test('a workbook may count its days from 1904', async () => {
+  expect(scheduleOf(await projectIn({ Plan: PLAN }, { date1904: true }))).toEqual([
+    'Dig 2031-05-04 2031-05-05',
+  ]);
+});
+
+test('a percentage is read as it is shown', async () => {
+  const { tasks } = await projectIn({
+    Plan: [
+      ['Task', 'Progress'],
+      ['Dig', percentCell(0.07)],
+    ],
+  });
+
+  expect(tasks[0].progress).toBe(7);
+});
+
+test('a number shown with the word days is no date', async () => {
+  const { tasks } = await projectIn({
+    Plan: [
+      ['Task', 'Duration'],
+      ['Dig', daysCell(1200)],
+    ],
+  });
+
+  expect(tasks[0].end - tasks[0].start).toBe(1199);
+});
+
+test.each([
+  ['its format', indentedCell('Dig')],
+  ['spaces', '  Dig'],
+])('a name that is indented by %s is nested', async (_, name) => {
+  expect(
+    phaseNamesOf(await projectIn({ Plan: [HEADER, ['Base', ...MAY], [name, ...MAY]] })),
+  ).toEqual(['Base']);
+});
+
+describe('a date cell among dates that stayed text', () => {
+  const startingOn = (iso: string) =>
+    aWorkbook({ Plan: [HEADER, ['Dig', dateCell(iso), '14/05/2027']] });
+
+  test('has its day and month swapped back, and says so', async () => {
+    const { project, notes } = await previewOfWorkbook(startingOn('2027-03-05'));
+
+    expect(scheduleOf(project)).toEqual(['Dig 2027-05-03 2027-05-14']);
+    expect(notes).toMatchObject([{ row: 2, kind: 'assumed' }]);
+  });
+
+  test('stays when it fits as it is', async () => {
+    const { project } = await previewOfWorkbook(startingOn('2027-05-03'));
+
+    expect(scheduleOf(project)).toEqual(['Dig 2027-05-03 2027-05-14']);
+  });
+});
+
+describe('of several sheets', () => {
+  const workbook = aWorkbook(
+    {
+      Team: [
+        ['Name', 'Notes'],
+        ['Jo', 'Mornings'],
+        ['Al', 'Fridays'],
+      ],
+      Old: [...PLAN, ['Pond', ...MAY]],
+      Plan: PLAN,
+    },
+    { hidden: 'Old' },
+  );
+
+  test('the visible one with dated tasks is taken', async () => {
+    expect((await previewOfWorkbook(workbook)).sheet?.name).toBe('Plan');
+  });
+
+  test('another can be chosen', async () => {
+    expect((await previewOfWorkbook(workbook, { sheetName: 'Old' })).project.tasks).toHaveLength(2);
+  });
+});
+
+test('a block of facts above the table is not its header', async () => {
+  const facts = [
+    ['Project name', 'Owner', 'Start', 'End'],
+    ['Shed', 'Jo', ...MAY],
+  ];
+
+  expect(scheduleOf(await projectIn({ Plan: [...facts, ...PLAN] }))).toEqual(DIG);
+});
+
+test.each([
+  ['dates', ['03', '10', '17', '24'].map((date) => dateCell(`2027-05-${date}`))],
+  ['weeks', ['Week 1', 'Week 2', 'Week 3', 'Week 4']],
+  ['months', ['May', 'June', 'July', 'August']],
+])('bars painted under %s give undated tasks, and say so', async (_, timeline) => {
+  const preview = await previewOfWorkbook(
+    aWorkbook({
+      Plan: [
+        ['Activity', ...timeline],
+        ['Dig', 'x'],
+        ['Pour', '', 'x', 'x'],
+      ],
+    }),
+  );
+
+  expect(preview.project.tasks.map(({ name }) => name)).toEqual(['Dig', 'Pour']);
+  expect(preview).toMatchObject({
+    usesStart: true,
+    notes: [{ message: expect.stringContaining('paints its bars') }],
+  });
+});
+
+test.each([
+  [
+    'would unpack past the limit',
+    () => zipSync({ 'xl/workbook.xml': new Uint8Array(IMPORT_LIMITS.fileBytes + 1) }, { level: 1 }),
+    'can unpack to 25 MB',
+  ],
+  ['is cut short', () => aWorkbook({ Plan: PLAN }).subarray(0, 400), 'cut short'],
+  ['is no workbook', () => zipSync({ 'content.xml': Uint8Array.of(1) }), 'not an Excel workbook'],
+])('a zip that %s is refused', async (_, zip, message) => {
+  await expect(previewOfWorkbook(zip())).rejects.toThrow(message);
+});
