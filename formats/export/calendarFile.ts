@@ -1,33 +1,68 @@
-import { ICalCalendar, ICalEventTransparency, escape } from 'ical-generator';
-
-import { MS_PER_DAY } from '@/constants/time';
 import { printable } from '@/formats/export/printable';
-import { byId } from '@/planning/records';
+import { isoFromDay } from '@/planning/dates/days';
+import { phaseOf, tasksInOrder } from '@/planning/outline/outline';
+import type { Day } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 
-/** ical-generator calls the global `crypto.randomUUID` for each event, even one that has an id. */
+// The format is RFC 5545. docs/other-tools.md says why no library writes it.
+
+/** A line may have 75 bytes: a space and 74 ASCII characters, or 18 characters of any size. */
+const LINE_PIECE = /[ -~]{19,74}|[^]{1,18}/gu;
+
+/** A sequence number must fit 31 bits, which seconds since 1970 do only until 2038. */
+const SEQUENCE_START = Date.UTC(2025, 0, 1);
+
+const dateValue = (day: Day) => isoFromDay(day).replaceAll('-', '');
+const momentValue = (moment: number) => new Date(moment).toISOString().replace(/[-:]|\.\d+/g, '');
+
+function textValue(text: string): string {
+  return printable(text)
+    .replace(/[\\;,]/g, '\\$&')
+    .replace(/\r\n?|\n/g, '\\n');
+}
+
+/** A long line goes on after a line break and a space. */
+function textLine(name: string, text: string): string {
+  return `${name}:${textValue(text)}`.match(LINE_PIECE)!.join('\r\n ');
+}
+
+/**
+ * A calendar replaces an event only with one of a higher number, so each export takes its own
+ * second. The time of a task's last edit would not do, since Undo takes that back too.
+ */
+function sequenceAt(now: number): number {
+  return Math.max(0, Math.floor((now - SEQUENCE_START) / 1000));
+}
+
 export function writeCalendarFile(project: Project, now: number): string {
-  const calendar = new ICalCalendar({
-    // The one text that the library does not escape by itself.
-    name: escape(printable(project.settings.name), false),
-    prodId: { company: 'Spanwise', product: 'Spanwise', language: 'EN' },
-  });
-  for (const task of project.tasks) {
-    const phase = byId(project.phases).get(task.phaseId ?? '');
-    calendar.createEvent({
+  const writtenAt = momentValue(now);
+  const sequence = sequenceAt(now);
+  const events = tasksInOrder(project).flatMap((task) => {
+    const phase = phaseOf(project, task);
+    return [
+      'BEGIN:VEVENT',
       // The same in every export, so that a calendar can tell an update from a new event.
-      id: `${task.id}@spanwise`,
-      stamp: new Date(now),
-      allDay: true,
-      start: new Date(task.start * MS_PER_DAY),
+      textLine('UID', `${task.id}@spanwise`),
+      `SEQUENCE:${sequence}`,
+      `DTSTAMP:${writtenAt}`,
+      `DTSTART;VALUE=DATE:${dateValue(task.start)}`,
       // An all-day event ends as the day after its last begins.
-      end: new Date((task.end + 1) * MS_PER_DAY),
-      summary: printable(task.name),
-      description: printable(task.notes) || null,
-      categories: phase ? [{ name: printable(phase.name) }] : [],
+      `DTEND;VALUE=DATE:${dateValue(task.end + 1)}`,
+      textLine('SUMMARY', task.name),
+      ...(task.notes ? [textLine('DESCRIPTION', task.notes)] : []),
+      ...(phase ? [textLine('CATEGORIES', phase.name)] : []),
       // Weeks of work should not show their owner as busy.
-      transparency: ICalEventTransparency.TRANSPARENT,
-    });
-  }
-  return `${calendar.toString()}\r\n`;
+      'TRANSP:TRANSPARENT',
+      'END:VEVENT',
+    ];
+  });
+  return [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Spanwise//Spanwise//EN',
+    textLine('NAME', project.settings.name),
+    textLine('X-WR-CALNAME', project.settings.name),
+    ...events,
+    'END:VCALENDAR\r\n',
+  ].join('\r\n');
 }
