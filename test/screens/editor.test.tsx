@@ -142,15 +142,25 @@ describe('the checklist', () => {
     expect(app.project().tasks[0]).toMatchObject({ progress: 67, done: false });
   });
 
-  test('is unchecked when Done is cleared', async () => {
+  test('loses its last tick when Done is cleared after every item was ticked by hand', async () => {
     const app = await editTiling({ checklist });
 
     await app.press('Done', 'Save');
 
     expect(app.project()).toMatchObject({
-      tasks: [{ progress: 0 }],
-      checklist: [{ checked: false }, { checked: false }],
+      tasks: [{ progress: 50 }],
+      checklist: [{ checked: true }, { checked: false }],
     });
+  });
+
+  test('has its earlier ticks back when Done is ticked, saved and cleared again', async () => {
+    const app = await editTiling({
+      checklist: [anItem('Tiling', 'Buy', false), anItem('Tiling', 'Lay', true)],
+    });
+
+    await app.press('Done', 'Save', 'Tiling', 'Done', 'Save');
+
+    expect(app.project().checklist).toMatchObject([{ checked: false }, { checked: true }]);
   });
 
   test('can be reordered', async () => {
@@ -201,7 +211,7 @@ describe('dependencies', () => {
     expect(app.getByText('No other task to follow')).toBeOnTheScreen();
   });
 
-  test('a link can be removed', async () => {
+  test('a dependency can be removed', async () => {
     const app = await openProject(aProject(linked));
 
     await app.press('Grout', 'Remove Tiling', 'Save');
@@ -218,7 +228,7 @@ describe('dependencies', () => {
     expect(app.getByText('Can slip 4 days')).toBeOnTheScreen();
   });
 
-  test('a fixed date that is overrun says so on the link and in words', async () => {
+  test('a fixed date that is overrun says so on the arrow and in words', async () => {
     const app = await openProject(aProject(linked));
     await app.press('Grout', 'More date options', 'Fixed date', 'Save', 'Tiling');
 
