@@ -3,5 +3,3 @@ export const VIEW_MODES = [
   { value: 'list', label: 'List', icon: 'list' },
   { value: 'images', label: 'Images', icon: 'image' },
 ] as const;
-
-export type ViewMode = (typeof VIEW_MODES)[number]['value'];

@@ -1,4 +1,4 @@
-import { RECORD_KINDS, recordsOf } from '@/planning/records';
+import { RECORD_KINDS, byId, recordsOf } from '@/planning/records';
 import type { Change, Changes } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
@@ -22,9 +22,14 @@ export function diffRecords<T extends Identified>(before: T[], after: T[]): Chan
     changes.push({ before: old, after: current });
   }
 
+  let sameAtEnd = 0;
+  while (index + sameAtEnd < shared && before.at(-1 - sameAtEnd) === after.at(-1 - sameAtEnd)) {
+    sameAtEnd++;
+  }
+
   const unmatched = new Map<string, T>();
-  for (const old of before.slice(index)) unmatched.set(old.id, old);
-  for (const current of after.slice(index)) {
+  for (const old of before.slice(index, before.length - sameAtEnd)) unmatched.set(old.id, old);
+  for (const current of after.slice(index, after.length - sameAtEnd)) {
     const old = unmatched.get(current.id);
     unmatched.delete(current.id);
     if (old !== current) changes.push({ before: old, after: current });
@@ -59,13 +64,17 @@ export function replaceRecords<T extends Identified>(
   replacements: ReadonlyMap<string, T | undefined>,
 ): T[] {
   if (replacements.size === 0) return records;
-  const waiting = new Map(replacements);
   const result: (T | undefined)[] = records.slice();
-  for (let index = 0; index < records.length && waiting.size > 0; index++) {
+  let unplaced = replacements.size;
+  for (let index = 0; index < records.length && unplaced > 0; index++) {
     const { id } = records[index];
-    if (waiting.delete(id)) result[index] = replacements.get(id);
+    if (!replacements.has(id)) continue;
+    result[index] = replacements.get(id);
+    unplaced--;
   }
-  for (const added of waiting.values()) result.push(added);
+  if (unplaced > 0) {
+    for (const [id, added] of replacements) if (!byId(records).has(id)) result.push(added);
+  }
   return result.includes(undefined) ? result.filter((record) => !!record) : (result as T[]);
 }
 

@@ -2,7 +2,10 @@
 export function memoize<Key extends object, Value>(compute: (key: Key) => Value) {
   const answers = new WeakMap<Key, Value>();
   return (key: Key): Value => {
-    if (!answers.has(key)) answers.set(key, compute(key));
-    return answers.get(key) as Value;
+    const known = answers.get(key);
+    if (known !== undefined) return known;
+    const answer = compute(key);
+    answers.set(key, answer);
+    return answer;
   };
 }

@@ -31,15 +31,17 @@ export function pushTasks(
 ): Task[] {
   if (changedIds.length === 0) return schedule.tasks;
   const graph = graphOf(schedule.dependencies);
-  const changedNodes = [...new Set(changedIds)].flatMap((id) => graph.nodes.get(id) ?? []);
-  if (changedNodes.length === 0) return schedule.tasks;
+  if (!changedIds.some((id) => graph.nodes.has(id))) return schedule.tasks;
 
   const tasks = schedule.tasks.slice();
   const positions = taskPositions(graph, tasks);
   const hasChanged = new Uint8Array(graph.nodes.size);
   const earliest = new Int32Array(graph.nodes.size).fill(ALLOWED_DAYS.start);
 
-  for (const { index, incoming } of changedNodes) {
+  for (const id of changedIds) {
+    const node = graph.nodes.get(id);
+    if (!node || hasChanged[node.index]) continue;
+    const { index, incoming } = node;
     hasChanged[index] = 1;
     for (const { from, gap } of incoming) {
       const allowed = earliestStart(calendar, tasks[positions[from.index]].end, gap);

@@ -81,13 +81,19 @@ export function changedAspects(kind: RecordKind, before: Stamped, after: Stamped
   return changed;
 }
 
-/** The same, leaving out the fields that only remember how to clear Done, which nobody sees. */
-export function visiblyChangedAspects(kind: RecordKind, before: Stamped, after: Stamped): string[] {
-  const changed = changedAspects(kind, before, after);
-  const [old, current] = [before, after] as Values[];
-  return changed.filter(
-    (aspect) => (aspect !== 'progress' && aspect !== 'checked') || old[aspect] !== current[aspect],
-  );
+/** Whether a person would see that two versions of a record differ in an aspect. */
+export function looksDifferent(kind: RecordKind, a: Stamped, b: Stamped, aspect: string): boolean {
+  // The other fields of these two aspects only remember how to clear Done.
+  const fields = aspect === 'progress' || aspect === 'checked' ? [aspect] : FIELDS[kind][aspect];
+  return fields.some((field) => !isEqual((a as Values)[field], (b as Values)[field]));
+}
+
+/** The aspects that someone has entered. Adding a record enters all of them. */
+export function editedAspects(kind: RecordKind, { stamps }: Stamped): string[] {
+  const aspects = FIELDS[kind];
+  return stamps.added
+    ? Object.keys(aspects)
+    : Object.keys(stamps).filter((name) => name in aspects);
 }
 
 /** Whether a person could not tell two records apart. */

@@ -1,5 +1,5 @@
-import { diffProjects, diffRecords, idOf } from '@/planning/changes';
-import { visiblyChangedAspects } from '@/planning/merge/aspects';
+import { diffProjects, diffRecords } from '@/planning/changes';
+import { editedAspects, looksDifferent } from '@/planning/merge/aspects';
 import { twinOf, withSharedEdits } from '@/planning/merge/sharedEdits';
 import {
   NOBODY,
@@ -12,8 +12,9 @@ import {
 } from '@/planning/merge/stamps';
 import { allChecklists, everyItemOf, workOn } from '@/planning/merge/work';
 import { RECORD_KINDS, byId, keepWhere, latestVersion, recordsOf } from '@/planning/records';
+import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
-import type { RecordKind, Stamp, Stamped } from '@/types/records.types';
+import type { RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
 import type { Conflict } from '@/types/sync.types';
 
 /** Keeps the conflicts that are still open, and adds those that this merge has caused. */
@@ -21,7 +22,8 @@ export function withConflicts(local: Project, merged: Project, deviceId: string)
   const found = findConflicts(local, merged, deviceId);
   const open = keepWhere(local.conflicts, (conflict) => !isSettled(conflict, merged, found));
   // Of two conflicts over one edit, the first holds it as it was entered.
-  const added = found.filter(({ id }) => !byId(open).has(id));
+  const known = byId(open);
+  const added = found.filter(({ id }) => !known.has(id));
   const conflicts = added.length === 0 ? open : open.concat(added);
   return { ...withSharedEdits(local, merged, deviceId), conflicts };
 }
@@ -58,61 +60,81 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     return seen < madeAt || (seen > madeAt && isUnsent && winner.by === deviceId);
   }
 
-  function isOverwritten(mine: Stamped, current: Stamped, aspect: string): boolean {
-    const [edit, winner] = [stampOf(mine, aspect), stampOf(current, aspect)];
-    if (aspect !== 'progress') return isUnseenBy(winner, edit);
+  function report(
+    kind: RecordKind,
+    recordId: string,
+    edit: Stamp,
+    aspect: string | null,
+    mine: Stamped | null,
+  ) {
+    const id = `${recordId}@${edit.at}@${aspect ?? ''}`;
+    conflicts.push({ id, kind, recordId, aspect, mine } as Conflict);
+  }
+
+  function isOverwritten(
+    kind: RecordKind,
+    mine: Stamped,
+    current: Stamped,
+    aspect: string,
+  ): boolean {
+    const edit = stampOf(mine, aspect);
+    const winner = stampOf(current, aspect);
+    const isDifferent = looksDifferent(kind, mine, current, aspect);
+    if (aspect !== 'progress') return isDifferent && isUnseenBy(winner, edit);
     // Nobody entered the progress that a checklist sets, but a first item replaces what was entered.
     if (allChecklists(local).has(mine.id)) return false;
+    if (!isDifferent && !allChecklists(merged).has(mine.id)) return false;
     const isReplaced = compareStamps(winner, edit) > 0 && !winner.alsoBy?.[deviceId];
     if (isReplaced) return isUnseenBy(winner, edit);
     return everyItemOf(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
   }
 
-  function check(kind: RecordKind, recordId: string) {
-    if (checked.has(recordId)) return;
-    checked.add(recordId);
-    const mine = latestVersion(local, kind, recordId);
-    const current = latestVersion(merged, kind, recordId);
+  function checkAspects(kind: RecordKind, mine: Stamped | null, current: Stamped | null) {
+    if (!mine || !current || checked.has(mine.id)) return;
+    checked.add(mine.id);
+    for (const aspect of editedAspects(kind, mine)) {
+      if (isOverwritten(kind, mine, current, aspect)) {
+        report(kind, mine.id, stampOf(mine, aspect), aspect, mine);
+      }
+    }
+  }
+
+  /** For a record that was out of the plan before the merge, or is after it. */
+  function checkDeleted({ before, after }: Change<Tombstone>) {
+    const { kind, id } = (after ?? before)!;
+    const mine = latestVersion(local, kind, id);
+    const current = latestVersion(merged, kind, id);
     if (!current) return;
-    function report(edit: Stamp, aspect: string | null, version: Stamped | null) {
-      const id = [recordId, edit.at, aspect].join('@');
-      conflicts.push({ id, kind, recordId, aspect, mine: version } as Conflict);
-    }
+    checkAspects(kind, mine, current);
 
-    const changed = new Set(mine && visiblyChangedAspects(kind, mine, current));
-    if (mine && allChecklists(merged).has(recordId)) changed.add('progress');
-    for (const aspect of changed) {
-      if (isOverwritten(mine!, current, aspect)) report(stampOf(mine!, aspect), aspect, mine!);
-    }
-
-    const oldDeletion = byId(local.tombstones).get(recordId)?.stamp;
-    const newDeletion = byId(merged.tombstones).get(recordId)?.stamp;
+    const oldDeletion = before?.stamp;
+    const newDeletion = after?.stamp;
     if (oldDeletion && !newDeletion && isUnseenBy(arrivalOf(current), oldDeletion)) {
-      report(oldDeletion, null, null);
+      report(kind, id, oldDeletion, null, null);
     }
     if (mine && newDeletion && !oldDeletion && !twinOf(kind, mine, merged)) {
-      const edit = workOn(local, recordId).find((stamp) => isUnseenBy(newDeletion, stamp));
+      const edit = workOn(local, id).find((stamp) => isUnseenBy(newDeletion, stamp));
       // A dependency from a template or an import has no author, so its drop is told to everyone.
-      const isAnyones = newDeletion.by === NOBODY && lastEditTime(mine) === 0;
-      if (edit || isAnyones) report(edit ?? newDeletion, null, mine);
+      const hasNoAuthor = newDeletion.by === NOBODY && lastEditTime(mine) === 0;
+      if (edit || hasNoAuthor) report(kind, id, edit ?? newDeletion, null, mine);
     }
   }
 
   const changes = diffProjects(local, merged);
-  const tombstones = diffRecords(local.tombstones, merged.tombstones);
   for (const kind of RECORD_KINDS) {
-    for (const change of changes[kind]) {
+    for (const { before, after } of changes[kind]) {
       // A push changes no stamp, and sets nothing aside.
-      if (change.before?.stamps !== change.after?.stamps) check(kind, idOf(change));
+      if (before && after && before.stamps !== after.stamps) checkAspects(kind, before, after);
     }
   }
+  // A checklist can replace a task's progress without stamping the task.
   for (const { before, after } of changes.tasks) {
-    if (before && before.progress !== after?.progress) check('tasks', before.id);
+    if (before && after && before.progress !== after.progress) checkAspects('tasks', before, after);
   }
-  // A record can also change while it is out of the plan.
-  for (const { before, after } of tombstones) if (before && after) check(after.kind, after.id);
-  for (const taskId of allChecklists(merged).keys()) {
-    if (!allChecklists(local).has(taskId)) check('tasks', taskId);
+  for (const id of allChecklists(merged).keys()) {
+    if (allChecklists(local).has(id)) continue;
+    checkAspects('tasks', latestVersion(local, 'tasks', id), latestVersion(merged, 'tasks', id));
   }
+  diffRecords(local.tombstones, merged.tombstones).forEach(checkDeleted);
   return conflicts;
 }

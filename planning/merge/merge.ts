@@ -69,22 +69,25 @@ function withPushes(
   sides: Project[],
   { calendarFor, now }: MergeContext,
 ): Project {
-  function overrunIn(project: Project, dependency: Dependency | undefined): number {
-    if (!dependency) return 0;
-    const tasks = byId(project.tasks);
-    const to = tasks.get(dependency.toTaskId)!;
-    if (!isPushable(to)) return 0;
-    const calendar = calendarFor(project.settings);
-    return overrunDays(calendar, tasks.get(dependency.fromTaskId)!, to, gapOf(dependency));
+  function overrunsIn({ tasks, dependencies, settings }: Project): Map<string, number> {
+    const tasksById = byId(tasks);
+    const calendar = calendarFor(settings);
+    const overruns = new Map<string, number>();
+    for (const dependency of dependencies) {
+      const from = tasksById.get(dependency.fromTaskId)!;
+      const to = tasksById.get(dependency.toTaskId)!;
+      const days = isPushable(to) ? overrunDays(calendar, from, to, gapOf(dependency)) : 0;
+      if (days > 0) overruns.set(dependency.id, days);
+    }
+    return overruns;
   }
 
-  const broken = merged.dependencies.filter((dependency) => {
-    const days = overrunIn(merged, dependency);
-    return (
-      days > 0 &&
-      sides.every((side) => overrunIn(side, byId(side.dependencies).get(dependency.id)) < days)
-    );
-  });
+  const overruns = overrunsIn(merged);
+  if (overruns.size === 0) return merged;
+  const before = sides.map(overrunsIn);
+  const broken = merged.dependencies.filter(({ id }) =>
+    before.every((side) => (side.get(id) ?? 0) < (overruns.get(id) ?? 0)),
+  );
   if (broken.length === 0) return merged;
   const later = { ...merged, updatedAt: nextEditTime(merged, now) };
   const lateIds = broken.map((dependency) => dependency.toTaskId);

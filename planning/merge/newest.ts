@@ -1,10 +1,5 @@
 import { replaceRecords } from '@/planning/changes';
-import {
-  changedAspects,
-  valuesOf,
-  visiblyChangedAspects,
-  withAspects,
-} from '@/planning/merge/aspects';
+import { changedAspects, looksDifferent, valuesOf, withAspects } from '@/planning/merge/aspects';
 import {
   compareStamps,
   compareText,
@@ -17,16 +12,21 @@ import { hasChecklist } from '@/planning/progress/progress';
 import { RECORD_KINDS, byId, recordsOf, withRecords } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped, Stamps, Tombstone } from '@/types/records.types';
+import { isEqual } from '@/utils/isEqual';
 
 type Version = Stamped & { pushedAt?: number };
 
 /** Gives back `ours` when they have nothing to add. The two versions differ in `changed`. */
-function mergeStamps(ours: Stamps, theirs: Stamps, changed: string[]): Stamps {
-  let stamps = ours;
-  for (const name in theirs) {
-    const isSameChange = name === 'added' ? changed.length === 0 : !changed.includes(name);
-    const stamp = (isSameChange ? sharedStamp : newerStamp)(ours[name], theirs[name]);
-    if (theirs[name] && stamp !== ours[name]) stamps = { ...stamps, [name]: stamp };
+function mergeStamps(kind: RecordKind, ours: Stamped, theirs: Stamped, changed: string[]): Stamps {
+  let { stamps } = ours;
+  for (const name in theirs.stamps) {
+    const theirStamp = theirs.stamps[name];
+    const isDisputed = changed.some(
+      (aspect) =>
+        (aspect === name || name === 'added') && looksDifferent(kind, ours, theirs, aspect),
+    );
+    const stamp = (isDisputed ? newerStamp : sharedStamp)(stamps[name], theirStamp);
+    if (theirStamp && stamp !== stamps[name]) stamps = { ...stamps, [name]: stamp };
   }
   return stamps;
 }
@@ -56,14 +56,15 @@ export function newestOfEach(local: Project, remote: Project): Project {
 
   function mergeRecord(kind: RecordKind, ours: Version, theirs: Version): Version {
     const changed = changedAspects(kind, ours, theirs);
-    const visible = changed.length === 0 ? changed : visiblyChangedAspects(kind, ours, theirs);
-    const stamps = mergeStamps(ours.stamps, theirs.stamps, visible);
+    const stamps = mergeStamps(kind, ours, theirs, changed);
     const won = changed.filter((aspect) => {
       const lead = leadOf(theirs, ours, aspect);
       return lead === 0 ? winsTie(kind, theirs, ours, aspect) : lead > 0;
     });
     const hasNewPush = theirs.pushedAt !== ours.pushedAt && leadOf(theirs, ours, 'dates') > 0;
     if (stamps === ours.stamps && won.length === 0 && !hasNewPush) return ours;
+    const isAllTheirs = won.length === changed.length && theirs.pushedAt === ours.pushedAt;
+    if (isAllTheirs && stamps !== ours.stamps && isEqual(stamps, theirs.stamps)) return theirs;
 
     const merged = withAspects(kind, ours, theirs, won);
     merged.stamps = stamps;

@@ -63,8 +63,8 @@ function runBetween(above: string | null, below: string | null, authorId: string
   return start + mark;
 }
 
-/** Puts records into a sorted list at an index. */
-export function insertInOrder<T extends Ordered>(
+/** Records with the orders that put them into a sorted list at an index, and any that make way. */
+export function orderedAt<T extends Ordered>(
   records: T[],
   index: number,
   added: T[],
@@ -79,25 +79,24 @@ export function insertInOrder<T extends Ordered>(
   const run = runBetween(above, records[next]?.order ?? null, authorId);
   const low = above?.startsWith(run) ? above : run;
   const orders = generateNKeysBetween(low, `${run}z`, placed.length);
-  const ordered = placed.map((record, place) => ({ ...record, order: orders[place] }));
-  return records.slice(0, index).concat(ordered, records.slice(next));
+  return placed.map((record, place) => ({ ...record, order: orders[place] }));
 }
 
-/** Moves a record to just after another, or to the top when there is none. */
-export function moveAfter<T extends Ordered>(
+export function insertInOrder<T extends Ordered>(
   records: T[],
-  id: string,
-  afterId: string | null,
+  index: number,
+  added: T[],
+  authorId: string,
 ): T[] {
-  const from = records.findIndex((record) => record.id === id);
-  const others = records.filter((record) => record.id !== id);
-  const to = others.findIndex((record) => record.id === afterId) + 1;
-  // A moved row belongs to no run, so it is marked with its own id.
-  return from < 0 || from === to ? records : insertInOrder(others, to, [records[from]], id);
+  const ordered = orderedAt(records, index, added, authorId);
+  const below = records.slice(index + ordered.length - added.length);
+  return records.slice(0, index).concat(ordered, below);
 }
 
 export function moveToIndex<T extends Ordered>(records: T[], id: string, index: number): T[] {
-  if (index < 0 || index >= records.length) return records;
+  const from = records.findIndex((record) => record.id === id);
+  if (from < 0 || from === index || index < 0 || index >= records.length) return records;
   const others = records.filter((record) => record.id !== id);
-  return moveAfter(records, id, others[index - 1]?.id ?? null);
+  // A moved row belongs to no run, so it is marked with its own id.
+  return insertInOrder(others, index, [records[from]], id);
 }

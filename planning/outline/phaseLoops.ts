@@ -7,7 +7,7 @@ import type { Project } from '@/types/project.types';
 import type { Phase } from '@/types/records.types';
 
 /** The rings of phases that stand inside each other, and so inside themselves. */
-export function phaseLoops(phases: Phase[]): Phase[][] {
+function phaseLoops(phases: Phase[]): Phase[][] {
   const loops: Phase[][] = [];
   const visited = new Set<Phase>();
   for (const first of phases) {

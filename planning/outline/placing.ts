@@ -1,5 +1,5 @@
 import { replaceRecords } from '@/planning/changes';
-import { inOrder, insertInOrder } from '@/planning/outline/ordering';
+import { inOrder, orderedAt } from '@/planning/outline/ordering';
 import {
   childrenOf,
   isPhase,
@@ -62,8 +62,8 @@ export function placedAt(
   return [...groups].flatMap(([parentId, group]) => {
     const members = group.map((item) => ({ ...item, phaseId: parentId }));
     return parentId === phaseId
-      ? insertInOrder(staying, gap, members, deviceId)
-      : insertInOrder([], 0, members, deviceId);
+      ? orderedAt(staying, gap, members, deviceId)
+      : orderedAt([], 0, members, deviceId);
   });
 }
 

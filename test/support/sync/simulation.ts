@@ -106,7 +106,7 @@ async function threePhones(random: Random) {
 }
 
 /** Each step has a seed of its own, so that a failing history can be cut down to the few that matter. */
-export function stepsOf(seed: number) {
+function stepsOf(seed: number) {
   const random = randomFrom(seed);
   return Array.from({ length: STEPS }, (_, number) => ({ number, seed: random(2 ** 32) }));
 }
@@ -114,7 +114,10 @@ export function stepsOf(seed: number) {
 /** Three people edit one plan over a bad network, then reconnect. `tell` hears of each step. */
 export async function simulateHistory(
   seed: number,
-  { steps = stepsOf(seed), tell = (_line: string, _phones: Phone[]) => {} } = {},
+  {
+    isTaken = (_step: number): boolean => true,
+    tell = (_line: string, _phones: Phone[]) => {},
+  } = {},
 ): Promise<string[]> {
   let random = randomFrom(seed);
   const phones = await threePhones(random);
@@ -154,7 +157,7 @@ export async function simulateHistory(
     return 'waits while a few requests travel';
   }
 
-  for (const step of steps) {
+  for (const step of stepsOf(seed).filter(({ number }) => isTaken(number))) {
     random = randomFrom(step.seed);
     const place = random(people.length);
     tell(`${NAMES[place]} ${await takeStep(people[place], `new${step.number}`)}`, phones);
