@@ -16,6 +16,8 @@ import { useDateText } from '@/hooks/useDateText';
 import { describeCatchUp } from '@/planning/progress/describeCatchUp';
 import { byId } from '@/planning/records';
 
+const PROMPT = 'Say how each task stands, and see here what it does to the plan.';
+
 export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
   const projectId = route.params?.projectId;
   const { plans, hasAnswers, answer, update } = useCatchUp(projectId);
@@ -32,7 +34,6 @@ export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
   return (
     <SheetFrame
       title="Catch up"
-      isTall
       footer={
         <ActionButton
           label="Update the plan"
@@ -72,9 +73,11 @@ export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
           contentContainerStyle={styles.content}
         />
       )}
-      {hasAnswers && (
+      {plans.length > 0 && (
         <NoticeDock>
-          <View style={styles.effects}>{effects}</View>
+          <View style={styles.effects}>
+            {hasAnswers ? effects : <EffectNote text={PROMPT} tone="action" />}
+          </View>
         </NoticeDock>
       )}
     </SheetFrame>

@@ -10,7 +10,7 @@ import { useDateText, useToday } from '@/hooks/useDateText';
 import { taskCalendar } from '@/planning/dates/calendar';
 import {
   answerKindsFor,
-  firstAnswer,
+  defaultAnswer,
   soonestLaterEnd,
   type Answer,
   type AnswerKind,
@@ -36,13 +36,13 @@ interface BehindCardProps {
   onAnswer(answer: Answer | undefined): void;
 }
 
-function standingText({ start, end, progress }: Task, today: Day, write: (day: Day) => string) {
+function whyBehindText({ start, end, progress }: Task, today: Day, dayText: (day: Day) => string) {
   const done = progress > 0 ? ` · ${progress}% done` : '';
-  if (end < today) return `Was due ${end === today - 1 ? 'yesterday' : write(end)}${done}`;
+  if (end < today) return `Was due ${end === today - 1 ? 'yesterday' : dayText(end)}${done}`;
   if (progress === 0) {
-    return `Should have started ${start === today - 1 ? 'yesterday' : write(start)}`;
+    return `Should have started ${start === today - 1 ? 'yesterday' : dayText(start)}`;
   }
-  return `Due ${['today', 'tomorrow'][end - today] ?? write(end)}${done}`;
+  return `Due ${['today', 'tomorrow'][end - today] ?? dayText(end)}${done}`;
 }
 
 export function BehindCard({ project, calendar, task, result, answer, onAnswer }: BehindCardProps) {
@@ -55,7 +55,7 @@ export function BehindCard({ project, calendar, task, result, answer, onAnswer }
 
   /** A second tap takes an answer back. */
   function choose(kind: AnswerKind) {
-    onAnswer(kind === answer?.kind ? undefined : firstAnswer(kind, task, today, calendar));
+    onAnswer(kind === answer?.kind ? undefined : defaultAnswer(kind, task, today, calendar));
   }
 
   return (
@@ -63,7 +63,7 @@ export function BehindCard({ project, calendar, task, result, answer, onAnswer }
       <View accessible>
         <Label kind="title">{task.name}</Label>
         <Label kind="caption" ink="muted">
-          {standingText(task, today, dates.day)}
+          {whyBehindText(task, today, dates.day)}
         </Label>
       </View>
       <Line wraps gap={6} role="radiogroup" aria-label={task.name}>

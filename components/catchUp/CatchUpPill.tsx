@@ -7,22 +7,26 @@ import { Tappable } from '@/components/ui/Tappable';
 import { CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { useTasksBehind } from '@/hooks/tasks/useTasksBehind';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
+import { isOverdueOrNotStarted } from '@/planning/progress/catchUp';
 import { countText, numberText } from '@/utils/countText';
 
 interface CatchUpPillProps {
-  /** Without one, it speaks for every project. */
+  /** Leave it out to count the tasks of every project. */
   projectId?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** There only while something is behind. */
+/** Shown only while a task is overdue or should have started. */
 export function CatchUpPill({ projectId, style }: CatchUpPillProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const count = useTasksBehind(projectId).reduce((sum, { tasks }) => sum + tasks.length, 0);
+  const today = useToday();
+  const behind = useTasksBehind(projectId).flatMap(({ tasks }) => tasks);
+  const count = behind.length;
 
-  if (count === 0) return null;
+  if (!behind.some((task) => isOverdueOrNotStarted(task, today))) return null;
   return (
     <Tappable
       aria-label={`Catch up, ${countText(count, 'task')} behind`}

@@ -4,14 +4,18 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
-import { CORNER, SPACE } from '@/constants/theme';
+import { CORNER, SPACE, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
-import type { CatchUpEffect } from '@/planning/progress/describeCatchUp';
 
-const TONE_ICONS = { success: 'check', warning: 'clock', danger: 'fixed' } as const;
+const TONE_ICONS = {
+  action: 'calendar',
+  success: 'check',
+  warning: 'clock',
+  danger: 'fixed',
+} as const;
 
 /** What the answers so far would do to one plan. */
-export function EffectNote({ text, tone }: CatchUpEffect) {
+export function EffectNote({ text, tone }: { text: string; tone: Tone }) {
   const palette = usePalette();
   // It changes away from the screen reader's focus, and iOS has no live regions.
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
@@ -27,5 +31,6 @@ export function EffectNote({ text, tone }: CatchUpEffect) {
 }
 
 const styles = StyleSheet.create({
-  note: { padding: SPACE.inset, borderRadius: CORNER.field },
+  // High enough for two lines, so that the sheet holds still as the text changes.
+  note: { minHeight: 60, padding: SPACE.inset, borderRadius: CORNER.field },
 });

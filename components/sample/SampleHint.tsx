@@ -5,14 +5,17 @@ import { useStore } from 'zustand';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import type { IconName } from '@/constants/icons';
+import { useCalendar } from '@/hooks/project/useCalendar';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
 import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useRuntime } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
-import { triedIn } from '@/planning/creating/sample';
+import { hasPulledIn } from '@/planning/creating/sample';
+import { decidingPredecessor } from '@/planning/dependencies/pushing';
 import { countPulledIn, pullIn } from '@/planning/edits/pullIn';
 import { shiftTasks } from '@/planning/edits/shift';
+import { updateTask } from '@/planning/edits/tasks';
 import { byId } from '@/planning/records';
 
 const DELAY_DAYS = 5;
@@ -26,19 +29,19 @@ interface Hint {
   onPress(): unknown;
 }
 
+/** The hint follows from the plan as it stands, so it is right after an Undo or any other edit. */
 function useHint(): Hint {
   const project = useProject();
+  const calendar = useCalendar(project.settings);
   const { sample, stores } = useRuntime();
   const { edit } = useEditing(project.id);
   const { startNew } = useProjectActions();
   const today = useToday();
   const deliveryId = useStore(sample, (state) => state?.deliveryId ?? '');
-  const steps = useStore(stores.projects, (state) => state.histories[project.id].undo);
-  const { hasPushed, hasPulledIn } = triedIn(steps);
+  const undoSteps = useStore(stores.projects, (state) => state.histories[project.id].undo);
   const delivery = byId(project.tasks).get(deliveryId);
-  const shiftDelivery = (days: number) => edit(shiftTasks(({ id }) => id === deliveryId, days));
 
-  if (hasPulledIn || !delivery) {
+  if (!delivery || hasPulledIn(undoSteps)) {
     return {
       icon: 'check',
       title: 'Now plan your own',
@@ -47,31 +50,32 @@ function useHint(): Hint {
       onPress: startNew,
     };
   }
-  if (!hasPushed) {
+  const pull = pullIn([deliveryId], today);
+  if (countPulledIn(stores.projects.getState().preview(project, pull)) > 0) {
     return {
-      icon: 'shift',
-      title: 'The delivery is delayed',
-      detail: `Hold the diamond of “${delivery.name}”, then drag it to the right.`,
+      icon: 'pullIn',
+      title: 'Win the time back',
+      detail: 'Tap Pull in, just above or in the menu of the delivery.',
       action: 'Show me',
-      onPress: () => shiftDelivery(DELAY_DAYS),
+      onPress: () => edit(pull),
     };
   }
-  const pull = pullIn([deliveryId], today);
-  if (countPulledIn(stores.projects.getState().preview(project, pull)) === 0) {
+  const earliest = decidingPredecessor(project, deliveryId, calendar)?.earliest ?? today;
+  if (delivery.start > earliest) {
     return {
       icon: 'undo',
       title: 'The rest moved with it',
       detail: 'Good news: it can come sooner after all. Drag the delivery back.',
       action: 'Show me',
-      onPress: () => shiftDelivery(-DELAY_DAYS),
+      onPress: () => edit(updateTask(deliveryId, { start: earliest, end: earliest })),
     };
   }
   return {
-    icon: 'pullIn',
-    title: 'Win the time back',
-    detail: 'Tap Pull in, just above or in the menu of the delivery.',
+    icon: 'shift',
+    title: 'The delivery is delayed',
+    detail: `Hold the diamond of “${delivery.name}”, then drag it to the right.`,
     action: 'Show me',
-    onPress: () => edit(pull),
+    onPress: () => edit(shiftTasks(({ id }) => id === deliveryId, DELAY_DAYS)),
   };
 }
 

@@ -39,7 +39,7 @@ export function SampleScope({ children }: { children: ReactNode }) {
   const sample = useStore(runtime.sample);
   if (!sample || !isOpenToSample(route)) return <OnlyASample />;
 
-  // Each try has new ids, so the key starts the chart afresh when it is already beside the list.
+  // With two panes the sample can be restarted while it is shown. Its new ids then reset the chart.
   const { services, stores, deliveryId } = sample;
   return (
     <RuntimeContext key={deliveryId} value={{ ...runtime, services, stores }}>

@@ -9,7 +9,7 @@ export function TrySampleButton() {
   const openProject = useOpenProject();
 
   function openAfresh() {
-    // A toast from the last try would offer to undo an edit that is gone.
+    // A toast from the previous sample would offer to undo an edit that is gone.
     stores.messages.getState().dismiss();
     sample.setState(createSample(services, stores));
     openProject(SAMPLE_ID);

@@ -15,14 +15,15 @@ interface ProjectBehind {
   tasks: Task[];
 }
 
-/** What is behind in one project, or in all. It follows an edit once that has been painted. */
+/** The tasks that are behind in one project, or in all. An archived project has none. */
 export function useTasksBehind(projectId?: string): ProjectBehind[] {
   const stores = useStores();
   const today = useToday();
   const holidays = useStore(stores.holidays);
+  // Deferred, so that going through every task does not hold up drawing an edit.
   const loaded = useDeferredValue(useStore(stores.projects, (state) => state.loaded));
   return Object.values(loaded)
-    .filter(({ id, isArchived }) => (projectId === undefined ? !isArchived : id === projectId))
+    .filter(({ id, isArchived }) => !isArchived && (projectId === undefined || id === projectId))
     .map((project) => {
       const calendar = calendarOf(holidays, project.settings);
       return { project, calendar, tasks: tasksBehind(project, today, calendar) };

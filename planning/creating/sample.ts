@@ -14,7 +14,7 @@ import type { Task } from '@/types/records.types';
 
 export const SAMPLE_LIMIT_MESSAGE = 'Nothing can be added to the sample plan.';
 
-const WORKING_DAYS_GONE = 7;
+const WORKING_DAYS_ELAPSED = 7;
 /** Behind its dates, so that the task under way shows as late. */
 const PROGRESS_UNDER_WAY = 40;
 
@@ -24,7 +24,7 @@ export function sampleAround(today: Day, device: Pick<Device, 'now' | 'newId' | 
   const now = device.now();
   const base = blankProject(SAMPLE_ID, now, { name, workingDaysOnly, weekStart: device.weekStart });
   const calendar = schedulingCalendar(base.settings, []);
-  const start = addWorkingDays(calendar, today, -WORKING_DAYS_GONE);
+  const start = addWorkingDays(calendar, today, -WORKING_DAYS_ELAPSED);
   const { draft } = layOutTemplate(SAMPLE_PLAN, base, calendar, { start, end: null });
 
   function withProgress(task: Task): Task {
@@ -42,13 +42,9 @@ export function refuseAdding({ changes }: EditOutcome): Refusal | null {
   return adds ? { message: SAMPLE_LIMIT_MESSAGE } : null;
 }
 
-/** What has been tried so far. It goes by the steps, so that Undo also brings a hint back. */
-export function triedIn(steps: Step[]) {
-  const shifts = steps
+/** Whether any of these Undo steps moved a task earlier by way of a dependency. */
+export function hasPulledIn(steps: Step[]): boolean {
+  return steps
     .flatMap(({ tasks }) => tasks.filter(isPush))
-    .map(({ before, after }) => after!.start - before!.start);
-  return {
-    hasPushed: shifts.some((days) => days > 0),
-    hasPulledIn: shifts.some((days) => days < 0),
-  };
+    .some(({ before, after }) => after!.start < before!.start);
 }

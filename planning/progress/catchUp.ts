@@ -17,6 +17,11 @@ export function tasksBehind({ tasks }: Project, today: Day, calendar: WorkCalend
   return tasks.filter((task) => latenessOf(task, today, calendar) !== null);
 }
 
+/** Of a task that is behind. Few people keep percentages current, so a low one alone is no news. */
+export function isOverdueOrNotStarted(task: Task, today: Day): boolean {
+  return task.end < today || task.progress === 0;
+}
+
 /** Only the answers that can be true of a task. */
 export function answerKindsFor(project: Project, task: Task, today: Day): AnswerKind[] {
   const kinds: AnswerKind[] = ['done'];
@@ -27,8 +32,8 @@ export function answerKindsFor(project: Project, task: Task, today: Day): Answer
   return kinds;
 }
 
-/** An answer as it is first given. "Needs longer" means a day more, and at least until tomorrow. */
-export function firstAnswer(
+/** "Needs longer" starts at one working day after the task's end, or after today if that is later. */
+export function defaultAnswer(
   kind: AnswerKind,
   task: Task,
   today: Day,

@@ -6,9 +6,7 @@ import type { EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import { countText, shiftText } from '@/utils/countText';
 
-type WriteDay = (day: Day) => string;
-
-export interface CatchUpEffect {
+interface CatchUpEffect {
   text: string;
   tone: 'success' | 'warning' | 'danger';
 }
@@ -18,7 +16,7 @@ export function describeCatchUp(
   before: Project,
   outcome: EditOutcome,
   calendar: WorkCalendar,
-  write: WriteDay,
+  dayText: (day: Day) => string,
 ): CatchUpEffect {
   const { project, changes } = outcome;
   const moved = movesIn(changes).length;
@@ -27,8 +25,8 @@ export function describeCatchUp(
   const sentences = [
     moved === 0 ? 'Nothing moves.' : `${countText(moved, 'task moves', 'tasks move')}.`,
     slip === 0
-      ? `The plan still ends ${write(end)}.`
-      : `The plan ends ${write(end)}, ${shiftText(slip)}.`,
+      ? `The plan still ends ${dayText(end)}.`
+      : `The plan ends ${dayText(end)}, ${shiftText(slip)}.`,
   ];
 
   const fixed = project.tasks.filter(({ isFixed, done }) => isFixed && !done);
@@ -42,7 +40,7 @@ export function describeCatchUp(
   }
   const { task, days } = worst;
   sentences.push(
-    `Work runs ${countText(days, 'day')} past “${task.name}”, fixed on ${write(task.start)}.`,
+    `Work runs ${countText(days, 'day')} past “${task.name}”, fixed on ${dayText(task.start)}.`,
   );
   if (others.length > 0) {
     sentences.push(`It also misses ${countText(others.length, 'other fixed date')}.`);

@@ -25,6 +25,15 @@ async function openCatchUp(options = {}) {
   return app;
 }
 
+async function catchUpOnAllThree() {
+  const app = await openCatchUp();
+  await answer(app, 'Wall', 'Done');
+  await answer(app, 'Wires', 'Needs longer');
+  await answer(app, 'Order', 'Not started');
+  await app.press('Update the plan');
+  return app;
+}
+
 async function catchUpFromToday() {
   const app = await launchApp({ projects: [KITCHEN, SHED] });
   await app.press(/^Today, /, 'Catch up, 4 tasks behind');
@@ -33,6 +42,32 @@ async function catchUpFromToday() {
   await app.press('Update the plan');
   return app;
 }
+
+describe('with one task half way through its dates', () => {
+  const openAt = (progress: number) =>
+    openProject(aProject({ tasks: [aTask({ start: '2027-04-28', end: '2027-05-07', progress })] }));
+
+  test('it is offered if the task has not started', async () => {
+    const app = await openAt(0);
+
+    expect(app.control('Catch up, 1 task behind')).toBeOnTheScreen();
+  });
+
+  test('it is not offered if the task is only short of its percentage', async () => {
+    const app = await openAt(10);
+
+    expect(app.queryByLabelText(/^Catch up/)).toBeNull();
+  });
+});
+
+test('it is not offered in an archived project', async () => {
+  const app = await launchApp({ projects: [{ ...KITCHEN, isArchived: true }] });
+
+  await app.press('Archived', /^Kitchen, /);
+
+  expect(app.bar('Wall')).toHaveAccessibleName(/overdue/);
+  expect(app.queryByLabelText(/^Catch up/)).toBeNull();
+});
 
 test('it says what is behind on the free tier too', async () => {
   const app = await openCatchUp({ tier: 'free' });
@@ -60,16 +95,17 @@ test('a second tap takes an answer back', async () => {
   expect(app.control('Update the plan')).toBeDisabled();
 });
 
-test('three answers leave nothing to catch up on, and are one Undo step', async () => {
-  const app = await openCatchUp();
-  await answer(app, 'Wall', 'Done');
-  await answer(app, 'Wires', 'Needs longer');
-  await answer(app, 'Order', 'Not started');
+test('answering every task leaves nothing to catch up on', async () => {
+  const app = await catchUpOnAllThree();
 
-  await app.press('Update the plan');
   expect(app.queryByLabelText(/^Catch up/)).toBeNull();
+});
+
+test('three answers are one Undo step', async () => {
+  const app = await catchUpOnAllThree();
 
   await app.press('Undo this change');
+
   expect(app.control('Catch up, 3 tasks behind')).toBeOnTheScreen();
 });
 

@@ -54,12 +54,28 @@ test('the task under way shows as late', async () => {
   expect(app.bar('Electrics')).toHaveAccessibleName(/, late/);
 });
 
-test('Catch up works on it', async () => {
+test('Catch up does not compete with the first hint', async () => {
   const app = await openSample();
 
-  await app.press(/^Catch up/);
+  expect(app.queryByLabelText(/^Catch up/)).toBeNull();
+});
 
-  expect(app.control('Update the plan')).toBeOnTheScreen();
+test('delaying the task before the delivery does not ask for a move that it blocks', async () => {
+  const app = await openSample();
+
+  await app.perform('Plastering', 'moveLater');
+
+  expect(app.getByText('The delivery is delayed')).toBeOnTheScreen();
+});
+
+test('the hints win back the whole of a long delay', async () => {
+  const app = await openSample();
+  await app.press('Show me');
+  await app.perform('Kitchen delivery', 'moveLater');
+
+  await app.press('Show me', 'Show me');
+
+  expect(app.bar('First dinner')).toHaveAccessibleName(ON_TIME);
 });
 
 test('nothing is stored', async () => {
