@@ -37,6 +37,7 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
   const isMilestone = target.shape === 'milestone';
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
+  const access = nameAccess(props);
 
   const placed = useAnimatedStyle(() => {
     const scale = { ...shownDates.get(), rowHeight, barHeight, narrowestBar };
@@ -50,7 +51,9 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
   return (
     <>
       <Animated.View
-        {...nameAccess(props)}
+        // In Select the name becomes a wider checkbox, which has to be measured afresh.
+        key={access.role}
+        {...access}
         onLayout={onLayout}
         style={[styles.place, { top: index * rowHeight, height: rowHeight, maxWidth }, placed]}
       >

@@ -72,6 +72,11 @@ export function describeUnseen({ changes, project }: EditOutcome): string | null
   const moved = changedIn((before, after) => !isSameSpan(before, after));
   if (moved.length > 1) return `Moved ${tasksText(moved)}`;
 
+  const ticked = changedIn((before, after) => before.done !== after.done);
+  if (ticked.length > 1) {
+    return `Marked ${tasksText(ticked)} ${ticked[0].done ? 'done' : 'not done'}`;
+  }
+
   const taskIdByPart = {
     dependencies: touched(changes.dependencies).at(0)?.toTaskId,
     checklist: touched(changes.checklist).at(0)?.taskId,

@@ -2,7 +2,7 @@ import { applyEdit } from '@/planning/applyEdit';
 import { deleteRows } from '@/planning/edits/phases';
 import { updateSettings } from '@/planning/edits/settings';
 import { shiftTasks } from '@/planning/edits/shift';
-import { deleteTasks, updateTask } from '@/planning/edits/tasks';
+import { deleteTasks, setAllDone, updateTask } from '@/planning/edits/tasks';
 import { changedRowId, describeUnseen } from '@/planning/outline/showChanges';
 import { aContext, aLink, aProject, aTask, anOutline } from '@/test/support/builders';
 import type { Edit } from '@/types/edit.types';
@@ -48,6 +48,7 @@ test.each([
   ['Removed “Wire”', deleteTasks(['Wire'])],
   ['Removed 2 tasks', deleteTasks(['Wire', 'Tile'])],
   ['Moved 3 tasks', shiftTasks(() => true, 1)],
+  ['Marked 2 tasks done', setAllDone(['Wire', 'Tile'], true)],
   ['Changed the notes of “Tile”', updateTask('Tile', { notes: 'Grey grout' })],
   ['Changed the project’s settings', updateSettings({ weekendDays: [5] })],
 ])('what a row cannot show is put in words: %s', (text, edit) => {
