@@ -25,7 +25,7 @@ import { useGate } from '@/hooks/tiers/useTier';
 import { useRuntime } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
-import type { Listed } from '@/planning/creating/listedPlan';
+import type { ListedLine } from '@/planning/creating/listedPlan';
 import { placementAtEnd } from '@/planning/creating/newTasks';
 import { countTasks, freePartOf, listProblem, quickAdd } from '@/planning/edits/quickAdd';
 import { afterPaint } from '@/utils/afterPaint';
@@ -38,7 +38,7 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const gate = useGate();
   const { dateText } = useRuntime();
   const knownPeople = useKnownPeople();
-  const reader = useMemo(
+  const context = useMemo(
     () => ({ dates: dateText, today, knownPeople }),
     [dateText, today, knownPeople],
   );
@@ -46,19 +46,19 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const [placement, setPlacement] = useState(() => placementAtEnd(project, today, params.phaseId));
   const [duration, setDuration] = useState(1);
   const [durationProblem, setDurationProblem] = useState<string | null>(null);
-  const [isLinked, setLinked] = useState(false);
+  const [addsDependencies, setAddsDependencies] = useState(false);
   const options = { placement, parentId: params.phaseId ?? null, duration };
 
   // The preview may trail the typing, so adding reads the text afresh.
-  const lines = readList(useDeferredValue(text), reader);
+  const lines = readList(useDeferredValue(text), context);
   const count = countTasks(lines);
   const problem = listProblem(lines);
   const leave = useDiscardGuard(lines.length > 0);
 
-  async function add(added: Listed[]) {
+  async function add(added: ListedLine[]) {
     await afterPaint();
     edit(
-      quickAdd(added, options, isLinked),
+      quickAdd(added, options, addsDependencies),
       `Added ${countText(countTasks(added), 'task')}`,
       leave,
     );
@@ -68,7 +68,7 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
     <FreePartNotice
       project={project}
       lines={lines}
-      onAdd={(room) => add(freePartOf(readList(text, reader), room))}
+      onAdd={(room) => add(freePartOf(readList(text, context), room))}
     />
   );
 
@@ -76,15 +76,19 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
     <Line wraps gap={SPACE.cards} style={fill}>
       <ChoicePill
         label="Link in order"
-        isChosen={isLinked}
-        onPress={() => gate(isLinked ? undefined : 'dependencies', () => setLinked(!isLinked))}
+        isChosen={addsDependencies}
+        onPress={() =>
+          gate(addsDependencies ? undefined : 'dependencies', () =>
+            setAddsDependencies(!addsDependencies),
+          )
+        }
       >
         <TierTag feature="dependencies" />
       </ChoicePill>
       <ActionButton
         label={`Add ${count > 0 ? countText(count, 'task') : 'tasks'}`}
         disabled={count === 0 || problem !== null || durationProblem !== null}
-        onPress={() => add(readList(text, reader))}
+        onPress={() => add(readList(text, context))}
         style={styles.add}
       />
     </Line>

@@ -3,14 +3,14 @@ import { Notice } from '@/components/ui/Notice';
 import { FREE_LIMITS } from '@/constants/limits';
 import { useTier } from '@/hooks/tiers/useTier';
 import { allowsTasks, tierIncludes } from '@/planning/allowance';
-import type { Listed } from '@/planning/creating/listedPlan';
+import type { ListedLine } from '@/planning/creating/listedPlan';
 import { countTasks } from '@/planning/edits/quickAdd';
 import type { Project } from '@/types/project.types';
 
 interface FreePartNoticeProps {
   project: Project;
-  lines: Listed[];
-  /** Told for how many tasks there is room. */
+  lines: ListedLine[];
+  /** `room` is how many more tasks the free tier allows. */
   onAdd(room: number): unknown;
 }
 

@@ -6,7 +6,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { SPACE } from '@/constants/theme';
 import { useCalendar } from '@/hooks/project/useCalendar';
-import { listedPlan, type ListOptions, type Listed } from '@/planning/creating/listedPlan';
+import { listedPlan, type ListOptions, type ListedLine } from '@/planning/creating/listedPlan';
 import { overallSpan } from '@/planning/dates/days';
 import { ancestorsOf, isPhase, isTask, type OutlineItem } from '@/planning/outline/outline';
 import type { Project } from '@/types/project.types';
@@ -18,11 +18,11 @@ const MOST_LINES = 100;
 
 interface ListPreviewProps {
   project: Project;
-  lines: Listed[];
+  lines: ListedLine[];
   options: ListOptions;
 }
 
-/** Runs of tasks under the names of their phases. */
+/** Neighbouring tasks of one phase, under a path such as "House › Roof". */
 function groupsOf(items: OutlineItem[]) {
   const phases = items.filter(isPhase);
   const groups: { phaseId: string | null; path: string; tasks: Task[] }[] = [];
@@ -30,9 +30,11 @@ function groupsOf(items: OutlineItem[]) {
     const phaseId = isTask(item) ? item.phaseId : item.id;
     const last = groups.at(-1);
     if (last?.phaseId !== phaseId) {
+      // A phase that begins with an inner one needs no group, since the path names it.
       if (last?.phaseId === item.phaseId && last.tasks.length === 0) groups.pop();
-      const around = [...ancestorsOf({ phases }, item).reverse(), ...[item].filter(isPhase)];
-      groups.push({ phaseId, path: around.map(({ name }) => name).join(' › '), tasks: [] });
+      const path = ancestorsOf({ phases }, item).reverse();
+      if (isPhase(item)) path.push(item);
+      groups.push({ phaseId, path: path.map(({ name }) => name).join(' › '), tasks: [] });
     }
     if (isTask(item)) groups.at(-1)!.tasks.push(item);
   }

@@ -19,9 +19,9 @@ const DIAMOND = { left: -BAR_HEIGHT / 2, top: 0, width: BAR_HEIGHT, height: BAR_
 
 interface PreviewRowProps {
   task: Task;
-  /** The span of the whole list, which the room for bars stands for. */
+  /** The dates of the whole list, to which the bar is scaled. */
   whole: Span;
-  /** Every row keeps the room for them if one does, so that the bars stay in line. */
+  /** True for every row if any has people, so that the bars stay in line. */
   showsPeople: boolean;
 }
 

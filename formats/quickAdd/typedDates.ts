@@ -1,13 +1,13 @@
 import { readDateCell } from '@/formats/import/dates/dateCell';
 import { folded } from '@/formats/import/text';
-import { WORD, type DateHabits } from '@/formats/quickAdd/dateHabits';
+import { WORD, type LocaleDates } from '@/formats/quickAdd/localeDates';
 import { ALLOWED_DAYS, partsOf } from '@/planning/dates/days';
 import type { Day, Span } from '@/types/calendar.types';
 
 /** A date without a year is the next such day, unless it was at most this many days ago. */
 const RECENT_DAYS = 60;
 
-// The importer takes whatever could be a date. Among other words, only these shapes are one.
+// The importer reads anything that could be a date. Beside a name, only these shapes count as one.
 const DAY = '\\d\\d?(?:st|nd|rd|th|er|\\.)?';
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\\.?';
 const YEAR = '(?:,? (?:de )?\\d{4})?';
@@ -18,7 +18,7 @@ const DATE = [
   '\\d{1,4}[./-]\\d\\d?[./-]\\d{1,4}',
   '(?:\\d{4}[年년] ?)?\\d\\d?[月월] ?\\d\\d?[日일]',
 ].join('|');
-const TO = '[-~]| (?:to|until|through|bis|au|al|~) ';
+const TO = '[-~〜]| (?:to|until|through|bis|au|al|~) ';
 const SHAPES = [
   DATE,
   `(?:${DATE})(?:${TO}| - )(?:${DATE})`,
@@ -31,8 +31,8 @@ const DATE_OR_RANGE = new RegExp(`^(?:${SHAPES.join('|')})$`);
 const LEAD_IN = /^(?:on|from|(by|due|until)) /;
 const HAS_YEAR = /\d{4}|\d([./-])\d\d?\1\d\d$/;
 
-/** Months in English, which the importer reads, and no weekdays, which add nothing. */
-function plainly(text: string, { months, weekdays }: DateHabits): string {
+/** Puts months in English, which the importer reads, and drops weekdays, which add nothing. */
+function simplified(text: string, { months, weekdays }: LocaleDates): string {
   const isWeekday = (word: string) => weekdays.has(word) && !months.has(word);
   return folded(text)
     .replace(/[\u2010-\u2015]/g, '-')
@@ -40,16 +40,19 @@ function plainly(text: string, { months, weekdays }: DateHabits): string {
     .replace(WORD, (word) => months.get(word) ?? word);
 }
 
-/** Numbers that are more often a part, a size or a version: "2/3", "24/7", "2.5", "1.2.27". */
-function isInDoubt(text: string, { separator }: DateHabits): boolean {
-  if (/[^\d./-]|\d{4}/.test(text)) return false;
-  if (/^(\d\/\d|24\/7)$|(^|-)\d+\.\d+$/.test(text)) return true;
-  return !text.includes(separator) && !text.includes('/');
+/** Numbers that are more often a fraction, a size or a version than a date. */
+function isInDoubt(text: string, { separator }: LocaleDates): boolean {
+  const hasWordOrYear = /[^\d./-]|\d{4}/.test(text);
+  if (hasWordOrYear) return false;
+  const isFraction = /^\d\/\d$/.test(text) && text[0] <= text[2];
+  const isDecimal = /(^|-)\d+\.\d+$/.test(text);
+  const hasDateSeparator = text.includes(separator) || text.includes('/');
+  return isFraction || isDecimal || text === '24/7' || !hasDateSeparator;
 }
 
-function daysIn(text: string, { order }: DateHabits, today: Day): (Day | null)[] {
+function readDays(text: string, { order }: LocaleDates, today: Day): (Day | null)[] {
   if (HAS_YEAR.test(text)) return readDateCell(text).map((readings) => readings[order]);
-  // The year goes last, and those who write it first have the month before the day.
+  // The year is added at the end. Locales that write it first have the month before the day.
   const withYearLast = order === 'dayFirst' ? order : 'monthFirst';
   const earliest = today - RECENT_DAYS;
   const inYear = (year: number) =>
@@ -62,15 +65,15 @@ function daysIn(text: string, { order }: DateHabits, today: Day): (Day | null)[]
 /** Reads text that is a date or a range and nothing else. "By 18 Jun" gives only an end. */
 export function readTypedDates(
   typed: string,
-  habits: DateHabits,
+  locale: LocaleDates,
   today: Day,
 ): Partial<Span> | null {
-  const plain = plainly(typed, habits);
+  const plain = simplified(typed, locale);
   const [leadIn = '', endWord] = LEAD_IN.exec(plain) ?? [];
   const text = plain.slice(leadIn.length);
-  if (!DATE_OR_RANGE.test(text) || isInDoubt(plain, habits)) return null;
+  if (!DATE_OR_RANGE.test(text) || isInDoubt(plain, locale)) return null;
 
-  const days = daysIn(text, habits, today);
+  const days = readDays(text, locale, today);
   const isAllowed = (day: Day | null): day is Day =>
     day !== null && day >= ALLOWED_DAYS.start && day <= ALLOWED_DAYS.end;
   if (days.length === 0 || !days.every(isAllowed)) return null;

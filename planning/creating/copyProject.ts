@@ -44,12 +44,12 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
       pushedAt: 0,
       phaseId: phaseIds.get(task.phaseId ?? '') ?? null,
     })),
-    dependencies: source.dependencies.map((link) => ({
-      ...link,
+    dependencies: source.dependencies.map((dependency) => ({
+      ...dependency,
       id: newId(),
       stamps,
-      fromTaskId: taskIds.get(link.fromTaskId)!,
-      toTaskId: taskIds.get(link.toTaskId)!,
+      fromTaskId: taskIds.get(dependency.fromTaskId)!,
+      toTaskId: taskIds.get(dependency.toTaskId)!,
     })),
     checklist: source.checklist.map((item, place) => ({
       ...copyOwned(item),

@@ -14,7 +14,7 @@ export function freshStart(project: Project, start: Day, calendar: WorkCalendar)
     ...shiftedSpan(calendar, task, shift),
     ...progressFields(0),
     progressBeforeDone: 0,
-    // Days off fall differently now, and the new plan must not begin with a fixed date overrun.
+    // Unfixed while tasks are pushed: days off now fall elsewhere, and could overrun a fixed date.
     isFixed: false,
   }));
   const { tasks } = withAllPushed({ ...project, tasks: shifted }, calendar);

@@ -16,20 +16,20 @@ import type { EditTools } from '@/types/edit.types';
 import type { NewId, Project } from '@/types/project.types';
 import type { Dependency, Task } from '@/types/records.types';
 
-interface ListedLine {
+interface LineBase {
   name: string;
   /** Counted from 1, with empty lines. */
   lineNumber: number;
-  /** How far the line is indented, in characters. */
+  /** A phase goes inside the last one before it that is indented less. */
   indent: number;
 }
 
-interface ListedPhase extends ListedLine {
+interface ListedPhase extends LineBase {
   kind: 'phase';
 }
 
 /** What a line leaves out follows from the lines before it. */
-export interface ListedTask extends ListedLine, Partial<Span> {
+export interface ListedTask extends LineBase, Partial<Span> {
   kind: 'task';
   duration?: Duration;
   isMilestone?: boolean;
@@ -37,7 +37,7 @@ export interface ListedTask extends ListedLine, Partial<Span> {
 }
 
 /** A line of Quick add, as it was read. */
-export type Listed = ListedPhase | ListedTask;
+export type ListedLine = ListedPhase | ListedTask;
 
 export interface ListOptions {
   /** Where the first task starts, and the phase and colour of those above any heading. */
@@ -48,7 +48,7 @@ export interface ListOptions {
   duration: number;
 }
 
-/** A list as tasks and phases, in its order, with the dependencies that would link it. */
+/** A list as tasks and phases, in its order, and the dependencies that "Link in order" adds. */
 interface ListedPlan {
   items: OutlineItem[];
   dependencies: Dependency[];
@@ -56,51 +56,65 @@ interface ListedPlan {
 
 type Dates = Pick<Task, 'start' | 'end' | 'isMilestone' | 'runsOnDaysOff'>;
 
-interface Position {
+/** Where the next line goes if it gives no date. */
+interface NextDays {
   /** The first day that the tasks so far leave free. */
-  next: Day;
-  /** Where a milestone would stand: on the last day of the task before it. */
-  last: Day;
+  forTask: Day;
+  /** The last day of the task before, since a milestone takes no day of its own. */
+  forMilestone: Day;
+}
+
+/** A phase that the following lines still go into. */
+interface OpenPhase {
+  indent: number;
+  phaseId: string;
+  colour: string;
 }
 
 /** Typed dates stay as they are, and the rest follow on. */
-function datesOf(line: ListedTask, at: Position, usualDays: number, calendar: WorkCalendar): Dates {
+function datesOf(
+  line: ListedTask,
+  next: NextDays,
+  usualDays: number,
+  calendar: WorkCalendar,
+): Dates {
   const runsOnDaysOff = line.start !== undefined && !isWorkingDay(calendar, line.start);
   if (line.isMilestone) {
-    const day = line.end ?? line.start ?? at.last;
+    const day = line.end ?? line.start ?? next.forMilestone;
     return { start: day, end: day, isMilestone: true, runsOnDaysOff };
   }
-  const own = taskCalendar(calendar, { runsOnDaysOff });
-  const from = line.start ?? workingDayOnOrAfter(own, at.next);
-  const days = line.duration ? daysIn(line.duration, own, from) : usualDays;
-  const kind = { isMilestone: false, runsOnDaysOff };
-  const { end } = line;
-  if (end === undefined) return { ...spanFrom(own, from, days), ...kind };
-  const isCountedBack = line.duration && line.start === undefined;
-  const start = isCountedBack ? addWorkingDays(own, end + 1, -days) : Math.min(from, end);
-  return { start, end, ...kind };
+  const span = spanOf(line, next.forTask, usualDays, taskCalendar(calendar, { runsOnDaysOff }));
+  return { ...span, isMilestone: false, runsOnDaysOff };
 }
 
-/** Every second colour, since neighbours look alike, and never the grey at their end. */
+function spanOf(line: ListedTask, freeDay: Day, usualDays: number, calendar: WorkCalendar): Span {
+  const { duration, end } = line;
+  const start = line.start ?? workingDayOnOrAfter(calendar, freeDay);
+  const days = duration ? daysIn(duration, calendar, start) : usualDays;
+  if (end === undefined) return spanFrom(calendar, start, days);
+  // "Pack 3d by 18 May" counts back from its end.
+  if (duration && line.start === undefined) {
+    return { start: addWorkingDays(calendar, end + 1, -days), end };
+  }
+  return { start: Math.min(start, end), end };
+}
+
+/** Skips a colour, since neighbours in the palette look alike, and leaves out the last, grey. */
 function colourAfter(colour: string): string {
   const index = TASK_COLOURS.findIndex(({ light }) => light === colour);
   return TASK_COLOURS[(index + 2) % (TASK_COLOURS.length - 1)].light;
 }
 
-/** None where it would push a typed date. A milestone takes no day, so it overlaps by one. */
+/** Empty where a dependency would move a typed date. */
 function dependencyBetween(from: Task, to: Task, newId: NewId): Dependency[] {
   if (to.start < from.end) return [];
-  return [
-    {
-      ...blankDependency(newId(), from.id, to.id),
-      ...gapFields(to.isMilestone || to.start === from.end ? -1 : 0),
-    },
-  ];
+  const overlapsADay = to.isMilestone || to.start === from.end;
+  return [{ ...blankDependency(newId(), from.id, to.id), ...gapFields(overlapsADay ? -1 : 0) }];
 }
 
 export function listedPlan(
   project: Project,
-  lines: Listed[],
+  lines: ListedLine[],
   { placement, parentId, duration }: ListOptions,
   { calendar, newId }: EditTools,
 ): ListedPlan {
@@ -108,29 +122,29 @@ export function listedPlan(
   const lastInPlan = lastTaskIn(project, placement.phaseId);
   let previous = lastInPlan && lastInPlan.end < placement.start ? lastInPlan : undefined;
   const firstDay = workingDayOnOrAfter(calendar, placement.start);
-  let at = {
-    next: placement.start,
-    last: previous?.end === placement.start - 1 ? previous.end : firstDay,
+  let next: NextDays = {
+    forTask: placement.start,
+    forMilestone: previous?.end === placement.start - 1 ? previous.end : firstDay,
   };
-  let headings: { indent: number; phaseId: string; colour: string }[] = [];
+  let openPhases: OpenPhase[] = [];
   let nextColour =
     lastInPlan || lines[0]?.kind === 'task' ? colourAfter(placement.colour) : placement.colour;
 
-  function openPhase({ name, indent }: Listed) {
-    headings = headings.filter((heading) => heading.indent < indent);
-    const phaseId = headings.at(-1)?.phaseId ?? parentId;
-    const known = childrenOf(project, phaseId).find(
+  function addPhase({ name, indent }: ListedLine) {
+    openPhases = openPhases.filter((open) => open.indent < indent);
+    const phaseId = openPhases.at(-1)?.phaseId ?? parentId;
+    const existing = childrenOf(project, phaseId).find(
       (item) => isPhase(item) && item.name.toLowerCase() === name.toLowerCase(),
     );
-    const phase = known ?? blankPhase({ id: newId(), name, phaseId });
-    const colour = (known && tasksIn(project, known.id).at(-1)?.colour) ?? nextColour;
+    const phase = existing ?? blankPhase({ id: newId(), name, phaseId });
+    const colour = (existing && tasksIn(project, existing.id).at(-1)?.colour) ?? nextColour;
     nextColour = colourAfter(colour);
-    headings.push({ indent, phaseId: phase.id, colour });
+    openPhases.push({ indent, phaseId: phase.id, colour });
     plan.items.push(phase);
   }
 
   function addTask(line: ListedTask) {
-    const { phaseId, colour } = headings.at(-1) ?? placement;
+    const { phaseId, colour } = openPhases.at(-1) ?? placement;
     const { name, people } = line;
     const task = blankTask({
       id: newId(),
@@ -138,22 +152,22 @@ export function listedPlan(
       people,
       phaseId,
       colour,
-      ...datesOf(line, at, duration, calendar),
+      ...datesOf(line, next, duration, calendar),
     });
     plan.items.push(task);
     if (previous) plan.dependencies.push(...dependencyBetween(previous, task, newId));
-    // A milestone that opens the list has no task to stand on, and leaves its day to the next.
-    const opensList = task.isMilestone && task.start === firstDay && at.next <= firstDay;
-    at = { next: opensList ? firstDay : task.end + 1, last: task.end };
+    // A milestone that opens the list shares its day with the task after it.
+    const opensList = task.isMilestone && task.start === firstDay && next.forTask <= firstDay;
+    next = { forTask: opensList ? firstDay : task.end + 1, forMilestone: task.end };
     previous = task;
   }
 
   for (const [index, line] of lines.entries()) {
-    // A line that steps back out leaves the inner phases, but a stray space never ends a phase.
+    // Less indent closes the inner phases. The outermost stays open, or a stray space would end it.
     if (index > 0 && line.indent < lines[index - 1].indent) {
-      headings = headings.filter(({ indent }, depth) => depth === 0 || indent < line.indent);
+      openPhases = openPhases.filter(({ indent }, depth) => depth === 0 || indent < line.indent);
     }
-    if (line.kind === 'phase') openPhase(line);
+    if (line.kind === 'phase') addPhase(line);
     else addTask(line);
   }
   return plan;

@@ -1,6 +1,6 @@
 import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
 import { TASK_LIMIT_MESSAGE } from '@/planning/allowance';
-import { listedPlan, type ListOptions, type Listed } from '@/planning/creating/listedPlan';
+import { listedPlan, type ListOptions, type ListedLine } from '@/planning/creating/listedPlan';
 import { lengthProblem } from '@/planning/names';
 import { placeAtEnd, putAt } from '@/planning/outline/placing';
 import { PlanError } from '@/planning/planError';
@@ -8,7 +8,7 @@ import { byId } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 import { groupBy } from '@/utils/groupBy';
 
-export function listProblem(lines: Listed[]): string | null {
+export function listProblem(lines: ListedLine[]): string | null {
   if (lines.length > PLAN_LIMITS.tasks) return TASK_LIMIT_MESSAGE;
   for (const { kind, name, lineNumber } of lines) {
     const problem = lengthProblem(name, TEXT_LIMITS[`${kind}Name`]);
@@ -17,12 +17,12 @@ export function listProblem(lines: Listed[]): string | null {
   return null;
 }
 
-export function countTasks(lines: Listed[]): number {
+export function countTasks(lines: ListedLine[]): number {
   return lines.filter(({ kind }) => kind === 'task').length;
 }
 
 /** What the free tier can take of a list: its first tasks, with any people left in their names. */
-export function freePartOf(lines: Listed[], room: number): Listed[] {
+export function freePartOf(lines: ListedLine[], room: number): ListedLine[] {
   const last = lines
     .filter(({ kind }) => kind === 'task')
     .slice(0, room)
@@ -36,7 +36,11 @@ export function freePartOf(lines: Listed[], room: number): Listed[] {
     );
 }
 
-export function quickAdd(lines: Listed[], options: ListOptions, isLinked: boolean): Edit {
+export function quickAdd(
+  lines: ListedLine[],
+  options: ListOptions,
+  addsDependencies: boolean,
+): Edit {
   return (project, context) => {
     const problem = listProblem(lines);
     if (problem) throw new PlanError(problem);
@@ -44,15 +48,18 @@ export function quickAdd(lines: Listed[], options: ListOptions, isLinked: boolea
     const added = items.filter(({ id }) => !byId(project.phases).has(id));
 
     // Each new row goes to the end of the nearest phase around it that the plan already has.
-    const homeIds = new Map<string | null, string | null>();
+    const existingPhaseIds = new Map<string | null, string | null>();
     for (const { id, phaseId } of added) {
-      homeIds.set(id, homeIds.has(phaseId) ? homeIds.get(phaseId)! : phaseId);
+      existingPhaseIds.set(
+        id,
+        existingPhaseIds.has(phaseId) ? existingPhaseIds.get(phaseId)! : phaseId,
+      );
     }
     let result = project;
-    for (const [homeId, rows] of groupBy(added, ({ id }) => homeIds.get(id) ?? null)) {
-      result = putAt(result, placeAtEnd(result, homeId), rows, context.deviceId);
+    for (const [phaseId, rows] of groupBy(added, ({ id }) => existingPhaseIds.get(id) ?? null)) {
+      result = putAt(result, placeAtEnd(result, phaseId), rows, context.deviceId);
     }
-    return isLinked
+    return addsDependencies
       ? { ...result, dependencies: result.dependencies.concat(dependencies) }
       : result;
   };

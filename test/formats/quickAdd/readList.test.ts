@@ -27,6 +27,11 @@ test.each([
   ['Pipes: 18 months', 18, 'm'],
   ['Pipes for 2 weeks', 2, 'w'],
   ['Pipes\t3d', 3, 'd'],
+  ['Pipes 2 wks', 2, 'w'],
+  ['Pipes (3 Days)', 3, 'd'],
+  ['Pipes ~3d', 3, 'd'],
+  ['Pipes, 3 days.', 3, 'd'],
+  ['**Pipes** – 3 days', 3, 'd'],
 ])('"%s" has a length', (line, count, unit) => {
   expect(read(line)).toMatchObject([{ name: 'Pipes', duration: { count, unit } }]);
 });
@@ -61,6 +66,9 @@ test.each([
   '-5 degrees test',
   '3d',
   '18 Jun',
+  '4 July fireworks',
+  '1/2: sand the floor',
+  '#3 screws',
 ])('"%s" is all name', (line) => {
   expect(read(line)).toEqual([{ kind: 'task', name: line, people: [], lineNumber: 1, indent: 0 }]);
 });
@@ -104,8 +112,38 @@ test('a range may cross into the next year', () => {
   expect(nameAndDates('Rest 28 Dec - 5 Jan')).toEqual(['Rest', '2027-12-28', '2028-01-05']);
 });
 
-test('a date without a year is a recent one or else the next', () => {
+test('a start and an end pasted from a spreadsheet are a range', () => {
+  expect(nameAndDates('Paint\t3/6/2027\t7/6/2027')).toEqual(['Paint', '2027-06-03', '2027-06-07']);
+});
+
+test.each(['18 Jun: Paint', 'Fri 18 June – Paint', '- 18/6 - Paint', '18/06/2027\tPaint'])(
+  '"%s" begins with its date',
+  (line) => {
+    expect(nameAndDates(line)).toEqual(['Paint', '2027-06-18', null]);
+  },
+);
+
+test('a line may begin with a range', () => {
+  expect(nameAndDates('3 Jun - 7 Jun - Paint')).toEqual(['Paint', '2027-06-03', '2027-06-07']);
+});
+
+test('a German day before its month is not dropped as numbering', () => {
+  expect(nameAndDates('18. Juni: Malen', 'de-DE')).toEqual(['Malen', '2027-06-18', null]);
+});
+
+test('an English number before a month is numbering', () => {
+  expect(nameAndDates('6. June: paint')).toEqual(['June: paint', null, null]);
+});
+
+test('two digits that make no fraction are a date', () => {
+  expect(nameAndDates('Paint 6/3', 'en-US')).toEqual(['Paint', '2027-06-03', null]);
+});
+
+test('a date without a year may be in the recent past', () => {
   expect(nameAndDates('Paint 20 Apr')[1]).toBe('2027-04-20');
+});
+
+test('a date without a year that is long past is in the next year', () => {
   expect(nameAndDates('Paint 20 Jan')[1]).toBe('2028-01-20');
 });
 
@@ -130,7 +168,7 @@ test.each(['Call May 2d 18 Jun', 'Call May, 18 Jun, 2d'])('"%s" has both', (line
   ]);
 });
 
-test.each(['- ', '•\t', '* ', '1. ', '12) ', '1.2. ', 'a) ', '- [ ] ', '[x] ', '☐ ', '✔️ '])(
+test.each(['- ', '•\t', '* ', '1. ', '12) ', '1.2. ', 'a) ', '- [ ] ', '[x] ', '☐ ', '✔️ ', '・'])(
   'the marker "%s" is dropped',
   (marker) => {
     expect(namesIn(`${marker}Paint`)).toEqual(['Paint']);
@@ -141,9 +179,12 @@ test('empty items and rules are dropped', () => {
   expect(namesIn('-\n2.\n- [ ]\n \n---\n:\r\nPaint')).toEqual(['Paint']);
 });
 
-test('a line that ends in a colon is a phase', () => {
-  expect(read('1. First fix:')).toMatchObject([{ kind: 'phase', name: 'First fix' }]);
-});
+test.each(['1. First fix:', 'First fix :', '**First fix:**', '## First fix', '### 1. First fix:'])(
+  '"%s" is a phase',
+  (line) => {
+    expect(read(line)).toMatchObject([{ kind: 'phase', name: 'First fix' }]);
+  },
+);
 
 test.each([
   ['Pipes 3d @plumber', ['plumber']],

@@ -69,7 +69,7 @@ test('the tasks after a dated one follow on from it', () => {
   expect(datesOf(added('Deliver 18 Jun\nFit 2d'), 'Fit')).toEqual(['2027-06-21', '2027-06-22']);
 });
 
-test('linking never moves a typed date', () => {
+test('Link in order never moves a typed date', () => {
   const project = added('Build 2w\nOrder tiles 5 May');
 
   expect(datesOf(project, 'Order tiles')).toEqual(['2027-05-05', '2027-05-05']);
@@ -101,6 +101,12 @@ test('each phase has a colour of its own', () => {
 test('an indented heading nests', () => {
   expect(outlineText(added('House:\n  Roof:\n    A\n  B\nYard:\nC'))).toBe(
     'House(Roof(A) B) Yard(C)',
+  );
+});
+
+test('Markdown headings nest by their level', () => {
+  expect(outlineText(added('# House\n## Roof\n- A\n## Walls\n- B\n# Yard\n- C'))).toBe(
+    'House(Roof(A) Walls(B)) Yard(C)',
   );
 });
 

@@ -7,18 +7,18 @@ import { memoize } from '@/utils/memoize';
 export const WORD = /[^\d\s.,/-]+/g;
 
 /** How dates are written in a locale. */
-export interface DateHabits {
+export interface LocaleDates {
   order: DateOrder;
   /** What stands between the numbers of a date. */
   separator: string;
-  /** The folded names of the months, each with its English abbreviation. */
+  /** The English abbreviation of each month, by its names in lower case without accents. */
   months: ReadonlyMap<string, string>;
   weekdays: ReadonlySet<string>;
 }
 
 const ENGLISH = createDateText('en-US');
 
-/** Its three numbers cannot be mistaken for each other. */
+/** Its year, month and day all differ, so writing it shows the order of the three. */
 const SAMPLE_DAY = dayOf(2033, 11, 22);
 
 const wordsIn = (text: string): string[] => folded(text).match(WORD) ?? [];
@@ -42,7 +42,7 @@ function monthNames({ short, spoken }: DateText): [string, string][] {
  * Learnt from how the device writes dates. English names count too, but no other language's, or
  * "Order set 2" would be a day in an Italian September.
  */
-export const dateHabitsOf = memoize((dates: DateText): DateHabits => {
+export const localeDatesOf = memoize((dates: DateText): LocaleDates => {
   const sample = dates.numeric(SAMPLE_DAY);
   const week = Array.from({ length: 7 }, (_, days) => SAMPLE_DAY + days);
   const weekdayStyles = [dates.weekday, dates.weekdayShort, ENGLISH.weekday, ENGLISH.weekdayShort];
