@@ -1,5 +1,5 @@
 import { AccountRow } from '@/components/drive/AccountRow';
-import { PeopleSection } from '@/components/drive/PeopleSection';
+import { ParticipantsSection } from '@/components/drive/ParticipantsSection';
 import { SyncNotice } from '@/components/drive/SyncNotice';
 import { Sheet } from '@/components/layout/Sheet';
 import { Gone } from '@/components/project/WithProject';
@@ -16,7 +16,7 @@ export function DriveSheet() {
   return (
     <Sheet title="Shared via Drive" subtitle={project.settings.name} isTall>
       <SyncNotice project={project} />
-      <PeopleSection projectId={id} drive={drive} />
+      <ParticipantsSection projectId={id} drive={drive} />
       <AccountRow />
       <ActionButton look="danger" label="Stop sharing" onPress={stopSharing} />
     </Sheet>

@@ -1,5 +1,5 @@
 import { DriveRow } from '@/components/drive/DriveRow';
-import { PeopleSection } from '@/components/drive/PeopleSection';
+import { ParticipantsSection } from '@/components/drive/ParticipantsSection';
 import { Sheet } from '@/components/layout/Sheet';
 import { DaysOffSection } from '@/components/settings/DaysOffSection';
 import { HolidaySection } from '@/components/settings/HolidaySection';
@@ -35,7 +35,7 @@ export function ProjectSettingsSheet() {
         <ColourChoice value={settings.colour} onChange={(colour) => change({ colour })} />
       </Section>
       {drive ? (
-        <PeopleSection projectId={id} drive={drive} />
+        <ParticipantsSection projectId={id} drive={drive} />
       ) : (
         <Section title="Drive participants">
           <DriveRow />

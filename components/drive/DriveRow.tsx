@@ -7,7 +7,7 @@ import { useProject } from '@/hooks/project/useProject';
 import { useDrive } from '@/hooks/sharing/useSync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-/** Shares the project if it is not yet shared, and leads on to its people. */
+/** Shares the project if it is not yet shared, and then opens the list of its participants. */
 export function DriveRow() {
   const navigation = useAppNavigation();
   const { id, drive } = useProject();

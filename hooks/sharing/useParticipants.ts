@@ -9,14 +9,14 @@ import type { Participant } from '@/types/drive.types';
 export function useParticipants(projectId: string) {
   const ask = useAsk();
   const signedInAs = useStore(useStores().sync, (state) => state.account?.email);
-  const [people, setPeople] = useState<Participant[] | null>(null);
+  const [participants, setParticipants] = useState<Participant[] | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const onDrive = useDrive(setProblem);
 
   /** Tells whether Drive answered with the new list. */
   function show(answer: Participant[] | undefined): boolean {
     if (!answer) return false;
-    setPeople(answer);
+    setParticipants(answer);
     setProblem(null);
     return true;
   }
@@ -38,5 +38,5 @@ export function useParticipants(projectId: string) {
   const loadForAccount = useEffectEvent(load);
   useEffect(() => void loadForAccount(), [signedInAs]);
 
-  return { people, problem, load, invite, remove };
+  return { participants, problem, load, invite, remove };
 }

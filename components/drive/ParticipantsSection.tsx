@@ -24,18 +24,18 @@ import { useServices } from '@/hooks/useApp';
 import { themedStyles } from '@/hooks/useTheme';
 import type { DriveState } from '@/types/sync.types';
 
-interface PeopleSectionProps {
+interface ParticipantsSectionProps {
   projectId: string;
   drive: DriveState;
 }
 
-export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
+export function ParticipantsSection({ projectId, drive }: ParticipantsSectionProps) {
   const styles = useStyles();
   const { settings } = useProject();
   const { links } = useServices();
   const say = useSay();
   const attempt = useAttempt();
-  const { people, problem, load, invite, remove } = useParticipants(projectId);
+  const { participants, problem, load, invite, remove } = useParticipants(projectId);
   const [email, setEmail] = useState('');
   const isOwner = drive.folderId !== null;
 
@@ -48,24 +48,24 @@ export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
   return (
     <Section title="Drive participants">
       <Panel isFlush>
-        {!people && !problem && <Working label="Asking Google Drive…" />}
-        {!people && problem && (
+        {!participants && !problem && <Working label="Asking Google Drive…" />}
+        {!participants && problem && (
           <ActionButton look="link" label="Load participants" onPress={load} />
         )}
-        {people?.map((person) => (
-          <Line key={person.permissionId} gap={SPACE.inset} style={styles.person}>
+        {participants?.map((participant) => (
+          <Line key={participant.permissionId} gap={SPACE.inset} style={styles.participant}>
             <View aria-hidden style={styles.initial}>
               <Label kind="title" ink="onNavy" isChrome>
-                {[...person.name][0]?.toUpperCase()}
+                {[...participant.name][0]?.toUpperCase()}
               </Label>
             </View>
-            <TitleAndDetail title={person.name} detail={person.email} />
-            {person.role === 'owner' && <Tag label="Owner" />}
-            {person.role !== 'owner' && isOwner && (
+            <TitleAndDetail title={participant.name} detail={participant.email} />
+            {participant.role === 'owner' && <Tag label="Owner" />}
+            {participant.role !== 'owner' && isOwner && (
               <GlyphButton
                 icon="close"
-                label={`Remove ${person.name}`}
-                onPress={() => remove(person)}
+                label={`Remove ${participant.name}`}
+                onPress={() => remove(participant)}
               />
             )}
           </Line>
@@ -106,7 +106,7 @@ export function PeopleSection({ projectId, drive }: PeopleSectionProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  person: { paddingHorizontal: SPACE.inset, paddingVertical: SPACE.cards },
+  participant: { paddingHorizontal: SPACE.inset, paddingVertical: SPACE.cards },
   initial: {
     width: 36,
     height: 36,
