@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,18 +15,19 @@ import { fill } from '@/components/ui/Line';
 import { Working } from '@/components/ui/Working';
 import { SPACE } from '@/constants/theme';
 import { useActivePeople } from '@/hooks/people/usePeople';
-import { useSchedules } from '@/hooks/people/useSchedules';
+import { usePeopleWithClashes, useSchedules } from '@/hooks/people/useSchedules';
 import { useTimeline } from '@/hooks/people/useTimeline';
 import { useStores } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { overallSpan, startOfWeek } from '@/planning/dates/days';
-import { busyFirst, type Schedule } from '@/planning/people/jobs';
+import type { Schedule } from '@/planning/people/jobs';
+import { inLaneOrder } from '@/planning/people/lanes';
 import { summarize } from '@/planning/progress/summary';
 import { countText } from '@/utils/countText';
 
 export function PeopleScreen() {
-  // With a project yet to be read, someone would seem free who is not.
+  // Until every project has been read, a busy person could seem free.
   const isComplete = useStore(useStores().loading, ({ stage }) => stage === 'complete');
   const schedules = useSchedules();
   if (isComplete && schedules.length > 0) {
@@ -55,7 +57,9 @@ function Lanes({ schedules }: { schedules: Schedule[] }) {
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowLayout();
   const today = useToday();
-  const people = busyFirst(useActivePeople(), schedules);
+  const people = useActivePeople();
+  // Kept from the first render, so that a lane does not jump away when its clash is solved.
+  const [withClashesAtFirst] = useState(usePeopleWithClashes(people, schedules));
   const { timeline, gesture, showWeekOf } = useTimeline(
     startOfWeek(today, schedules[0].project.settings.weekStart),
     overallSpan(schedules.map(({ project }) => summarize(project).span!))!,
@@ -74,7 +78,7 @@ function Lanes({ schedules }: { schedules: Schedule[] }) {
         <View collapsable={false} style={fill}>
           <WeekRuler timeline={timeline} />
           <FlatList
-            data={people}
+            data={inLaneOrder(people, withClashesAtFirst, schedules)}
             keyExtractor={(name) => name}
             renderItem={({ item }) => (
               <Lane

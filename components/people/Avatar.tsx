@@ -16,10 +16,11 @@ const SIZES = {
 type Size = keyof typeof SIZES;
 
 const GAP = 2;
+const MOST_ON_A_TASK = 2;
 
 /** The room that small `Avatars` take, with a gap after them. */
 export function smallAvatarsWidth(names: readonly string[]): number {
-  return Math.min(names.length, 2) * (SIZES.small.width + GAP);
+  return Math.min(names.length, MOST_ON_A_TASK) * (SIZES.small.width + GAP);
 }
 
 /** It follows from the name alone, so a person has one colour on every device. */
@@ -47,16 +48,24 @@ export function Avatar({ name, size = 'medium' }: { name: string; size?: Size })
   return <Disc text={useInitials(name)} colour={colour} size={size} />;
 }
 
-/** A task's people in the room of two avatars: both of them, or the first and a count. */
-export function Avatars({ names, size = 'medium' }: { names: readonly string[]; size?: Size }) {
+interface AvatarsProps {
+  names: readonly string[];
+  size?: Size;
+  /** With more names than this, the last disc counts those that are left out. */
+  most?: number;
+}
+
+export function Avatars({ names, size = 'medium', most = MOST_ON_A_TASK }: AvatarsProps) {
   const palette = usePalette();
   if (names.length === 0) return null;
+  const shown = names.length > most ? names.slice(0, most - 1) : names;
   return (
     <View style={styles.row}>
-      <Avatar name={names[0]} size={size} />
-      {names.length === 2 && <Avatar name={names[1]} size={size} />}
-      {names.length > 2 && (
-        <Disc text={`+${names.length - 1}`} colour={palette.muted} size={size} />
+      {shown.map((name, index) => (
+        <Avatar key={index} name={name} size={size} />
+      ))}
+      {names.length > most && (
+        <Disc text={`+${names.length - shown.length}`} colour={palette.muted} size={size} />
       )}
     </View>
   );

@@ -87,9 +87,9 @@ const acrossRows = {
 const useStyles = themedStyles((palette) => ({
   today: {
     ...acrossRows,
-    width: LANE.dayWidth,
-    borderRadius: CORNER.bar,
-    backgroundColor: palette.rule,
+    marginLeft: LANE.dayWidth / 2 - 1,
+    width: 2,
+    backgroundColor: palette.alert,
   },
   clash: {
     ...acrossRows,

@@ -21,7 +21,7 @@ const REACH = { top: LANE.rowGap, bottom: LANE.rowGap };
 interface LaneBarProps extends AgendaEntry {
   top: number;
   timeline: Timeline;
-  /** The project's name would then say nothing. */
+  /** With only one project, a bar names its task instead. */
   isOnlyProject: boolean;
 }
 

@@ -29,7 +29,7 @@ export function useKnownPeople(): string[] {
   );
 }
 
-/** The same, less those who are only in archived projects. */
+/** The names used in projects that are not archived, in alphabetical order. */
 export function useActivePeople(): string[] {
   return useStore(
     useStores().projects,

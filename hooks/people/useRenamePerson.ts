@@ -1,8 +1,11 @@
 import { useAttempt } from '@/hooks/feedback/useAttempt';
+import { useKnownPeople } from '@/hooks/people/usePeople';
+import { useClashWarning } from '@/hooks/people/useSchedules';
 import { useStores } from '@/hooks/useApp';
 import { renamePerson } from '@/planning/edits/people';
 import { includesPerson, isSamePerson, peopleOn } from '@/planning/people/names';
 import { sentUpdatesOf } from '@/services/sentUpdates.service';
+import type { EditOutcome } from '@/types/edit.types';
 
 const UPDATES_FAILURE = "What was last sent to them couldn't be kept under the new name.";
 
@@ -10,6 +13,8 @@ const UPDATES_FAILURE = "What was last sent to them couldn't be kept under the n
 export function useRenamePerson(): (from: string, to: string) => void {
   const { projects, messages, storage } = useStores();
   const attempt = useAttempt();
+  const known = useKnownPeople();
+  const clashWarning = useClashWarning();
 
   /** A project that shows only this person's tasks goes on doing so. */
   function renameInFilter(projectId: string, from: string, person: string) {
@@ -18,14 +23,21 @@ export function useRenamePerson(): (from: string, to: string) => void {
     projects.getState().put({ ...project, personFilter: { ...project.personFilter, person } });
   }
 
+  function describeRename(from: string, to: string, outcomes: EditOutcome[]): string {
+    if (isSamePerson(from, to) || !includesPerson(known, to)) return `Renamed “${from}” to “${to}”`;
+    const clash = outcomes.map(clashWarning).find(Boolean);
+    return [`Merged “${from}” into “${to}”`, clash].filter(Boolean).join('\n');
+  }
+
   return (from, to) => {
-    const changedIds: string[] = [];
+    const outcomes: EditOutcome[] = [];
     for (const project of Object.values(projects.getState().loaded)) {
       if (!includesPerson(peopleOn(project.tasks), from)) continue;
-      projects.getState().edit(project.id, renamePerson(from, to));
-      if (projects.getState().loaded[project.id] !== project) changedIds.push(project.id);
+      const result = projects.getState().edit(project.id, renamePerson(from, to));
+      if (!('refusal' in result) && result.changes.tasks.length > 0) outcomes.push(result);
       renameInFilter(project.id, from, to);
     }
+    const changedIds = outcomes.map(({ project }) => project.id);
 
     const renamingUpdates = attempt(
       () => Promise.all(changedIds.map((id) => sentUpdatesOf(storage, id).rename(from, to))),
@@ -44,6 +56,6 @@ export function useRenamePerson(): (from: string, to: string) => void {
         renameInFilter(id, to, from);
       }
     }
-    messages.getState().say(`Renamed “${from}” to “${to}”`, { isAboutEdit: true, undo });
+    messages.getState().say(describeRename(from, to, outcomes), { isAboutEdit: true, undo });
   };
 }

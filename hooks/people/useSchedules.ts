@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useApp';
 import { useDateText, useToday } from '@/hooks/useDateText';
+import { describeNewClash, hasClash } from '@/planning/people/clashes';
 import { booksPeople, jobsOf, type Schedule } from '@/planning/people/jobs';
-import { findNewClash } from '@/planning/people/newClash';
 import { workloadOf, type Workload } from '@/planning/people/workload';
 import { calendarOf } from '@/stores/holidays.store';
 import type { EditOutcome } from '@/types/edit.types';
@@ -18,7 +18,7 @@ function schedulesOf(projects: Project[], holidays: HolidaysState): Schedule[] {
     .map((project) => ({ project, calendar: calendarOf(holidays, project.settings) }));
 }
 
-/** The projects in which people have work. It follows an edit once that has been painted. */
+/** The projects in which people have work. Deferred, so that it never holds up drawing an edit. */
 export function useSchedules(): Schedule[] {
   const { projects, holidays } = useStores();
   const loaded = useDeferredValue(useStore(projects, (state) => state.loaded));
@@ -30,21 +30,20 @@ export function useWorkload(person: string, schedules: Schedule[]): Workload {
   return workloadOf(jobsOf(person, schedules), today);
 }
 
-/** Gives the words for a clash that an edit has made, or null. */
+export function usePeopleWithClashes(people: string[], schedules: Schedule[]): string[] {
+  const today = useToday();
+  return people.filter((person) => hasClash(jobsOf(person, schedules), today));
+}
+
+/** Returns a function that describes the clash that an edit has made, or gives null. */
 export function useClashWarning(): (outcome: EditOutcome) => string | null {
   const { projects, holidays, today } = useStores();
   const dates = useDateText();
   return ({ project, changes }) => {
-    const others = Object.values(projects.getState().loaded).filter(({ id }) => id !== project.id);
-    const clash =
-      booksPeople(project) &&
-      findNewClash(
-        changes.tasks,
-        calendarOf(holidays.getState(), project.settings),
-        schedulesOf(others, holidays.getState()),
-        today.getState().today,
-      );
-    if (!clash) return null;
-    return `Clash: ${clash.person} is also on “${clash.otherProjectName}”, ${dates.span(clash)}`;
+    const schedules = schedulesOf(Object.values(projects.getState().loaded), holidays.getState());
+    const edited = schedules.find((schedule) => schedule.project.id === project.id);
+    if (!edited) return null;
+    const others = schedules.filter((schedule) => schedule !== edited);
+    return describeNewClash(changes.tasks, edited, others, today.getState().today, dates.span);
   };
 }

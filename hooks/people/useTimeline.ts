@@ -14,7 +14,7 @@ import { LANE } from '@/constants/lanes';
 import { within } from '@/planning/geometry/viewport';
 import type { Day, Span } from '@/types/calendar.types';
 
-/** So many days are mounted on each side of those in sight. */
+/** How many days are rendered on each side of those in sight. */
 const SPARE_DAYS = 14;
 /** How far a finger travels before its direction is judged. */
 const SLOP = 10;
@@ -24,6 +24,7 @@ export interface Timeline {
   leftDay: SharedValue<number>;
   /** The first day of the week at the left edge. React renders only when this changes. */
   weekInSight: Day;
+  /** The days that are rendered. */
   mounted: Span;
   /** Positions count from this day, so that they stay the same as the mounted days change. */
   origin: Day;
@@ -62,7 +63,7 @@ export function useTimeline(thisWeek: Day, work: Span, width: number) {
 
   function showWeekOf(day: Day) {
     const week = within(thisWeek + 7 * Math.floor((day - thisWeek) / 7), bounds);
-    // A glide further than what is mounted would show empty lanes.
+    // A longer move jumps, since an animation would pass over days that are not rendered.
     leftDay.set(Math.abs(week - leftDay.get()) <= SPARE_DAYS ? withTiming(week) : week);
   }
 

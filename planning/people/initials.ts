@@ -4,7 +4,7 @@ import { groupBy } from '@/utils/groupBy';
 
 const PUNCTUATION = /[\p{P}\p{Sm}\p{Bidi_Control}]/gu;
 const VOWEL = /^[aeiou]$/i;
-/** Characters of which one fills an avatar: those of East Asian scripts, and emoji. */
+/** East Asian characters and emoji, which are so wide that one fills an avatar. */
 const WIDE = /^[\u2600-\u{10ffff}]/u;
 
 /** The capital of "ß" is two letters, of which an initial needs one. */
@@ -30,8 +30,8 @@ export function initialsOf(name: string): string {
 }
 
 /**
- * Initials that tell people apart, by `personKey`. Beside each other, Plumber and Plasterer are PM
- * and PS. Neither keeps PL, so initials that someone has learnt do not pass to a newcomer.
+ * Initials that tell people apart, by `personKey`. Plumber and Plasterer become PM and PS.
+ * Neither keeps PL, since a user who knew PL as the plumber could otherwise find it on the plasterer.
  */
 export function initialsAmong(names: readonly string[]): Map<string, string> {
   const byNatural = groupBy(names, initialsOf);
@@ -39,9 +39,10 @@ export function initialsAmong(names: readonly string[]): Map<string, string> {
   const chosen = new Map<string, string>();
   for (const [natural, sharers] of byNatural) {
     for (const name of sharers) {
-      const other = sharers.length > 1 && candidatesFor(name).find((each) => !taken.has(each));
-      taken.add(other || natural);
-      chosen.set(personKey(name), other || natural);
+      const candidates = sharers.length > 1 ? candidatesFor(name) : [];
+      const initials = candidates.find((each) => !taken.has(each)) ?? natural;
+      taken.add(initials);
+      chosen.set(personKey(name), initials);
     }
   }
   return chosen;

@@ -1,11 +1,12 @@
-import { overallSpan } from '@/planning/dates/days';
-import { peopleOn, personKey } from '@/planning/people/names';
-import type { Day, WorkCalendar } from '@/types/calendar.types';
+import { isWorkingDay } from '@/planning/dates/calendar';
+import { peopleOn, tasksOf } from '@/planning/people/names';
+import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
+import { countBelow } from '@/utils/tally';
 
-/** A project with the calendar in which it counts. */
+/** A project and the calendar of its working days. */
 export interface Schedule {
   project: Project;
   calendar: WorkCalendar;
@@ -13,7 +14,7 @@ export interface Schedule {
 
 /** One person's unfinished work in one project. */
 export interface Job extends Schedule {
-  /** By start. */
+  /** Sorted by start, and never empty. */
   tasks: Task[];
 }
 
@@ -22,37 +23,48 @@ export function booksPeople({ tasks, isArchived }: Project): boolean {
   return !isArchived && peopleOn(tasks).length > 0;
 }
 
-const unfinishedByPerson = memoize((tasks: Task[]) => {
-  const byPerson = new Map<string, Task[]>();
-  for (const task of tasks) {
-    if (task.done) continue;
-    for (let index = 0; index < task.people.length; index++) {
-      const key = personKey(task.people[index]);
-      const theirs = byPerson.get(key);
-      if (!theirs) byPerson.set(key, [task]);
-      // An imported task may spell one person twice.
-      else if (theirs.at(-1) !== task) theirs.push(task);
-    }
-  }
-  for (const theirs of byPerson.values()) theirs.sort((a, b) => a.start - b.start);
-  return byPerson;
-});
+const unfinishedByStart = memoize((tasks: Task[]) =>
+  tasks.filter(({ done }) => !done).sort((a, b) => a.start - b.start),
+);
 
 export function jobsOf(person: string, schedules: readonly Schedule[]): Job[] {
-  return schedules.flatMap(({ project, calendar }) => {
-    const tasks = unfinishedByPerson(project.tasks).get(personKey(person));
-    return tasks ? [{ project, calendar, tasks }] : [];
-  });
+  return schedules
+    .map(({ project, calendar }) => {
+      return { project, calendar, tasks: tasksOf(person, unfinishedByStart(project.tasks)) };
+    })
+    .filter(({ tasks }) => tasks.length > 0);
 }
 
-/** How many days there are from today to the end of the last task. */
-export function daysAhead(jobs: readonly Job[], today: Day): number {
-  return jobs.reduce((most, { tasks }) => Math.max(most, overallSpan(tasks)!.end - today + 1), 0);
+/** The days from today on that tasks cover, as spans that do not overlap. Takes tasks by start. */
+function spansAhead(tasks: readonly Task[], today: Day): Span[] {
+  const spans: Span[] = [];
+  let next = today;
+  for (const { start, end } of tasks) {
+    if (end < next) continue;
+    spans.push({ start: Math.max(start, next), end });
+    next = end + 1;
+  }
+  return spans;
 }
 
-/** Those with unfinished tasks, and then the rest. */
-export function busyFirst(people: readonly string[], schedules: readonly Schedule[]): string[] {
-  const indexes = schedules.map(({ project }) => unfinishedByPerson(project.tasks));
-  const busy = people.filter((name) => indexes.some((index) => index.has(personKey(name))));
-  return [...new Set([...busy, ...people])];
+/** Walks the days and the holidays together, which is quicker than `isWorkingDay` for each day. */
+function collectWorkingDays(calendar: WorkCalendar, { start, end }: Span, days: Day[]) {
+  const { workedPlaces, daysOff } = calendar;
+  const holidays = daysOff.values;
+  let nextHoliday = countBelow(daysOff, start);
+  for (let day = start; day <= end; day++) {
+    if (day === holidays[nextHoliday]) nextHoliday++;
+    else if (workedPlaces.includes(day % 7)) days.push(day);
+  }
+}
+
+/** Each day from today on that a job is worked, once and in no set order. */
+export function daysWorked({ tasks, calendar }: Job, today: Day): Day[] {
+  const days: Day[] = [];
+  for (const span of spansAhead(tasks, today)) collectWorkingDays(calendar, span, days);
+  const onDaysOff = tasks.filter((task) => task.runsOnDaysOff);
+  for (const { start, end } of spansAhead(onDaysOff, today)) {
+    for (let day = start; day <= end; day++) if (!isWorkingDay(calendar, day)) days.push(day);
+  }
+  return days;
 }

@@ -7,14 +7,15 @@ export function tidyName(name: string): string {
   return name.trim().replace(/\s+/g, ' ');
 }
 
-/** Normalising crosses into Java on Android, and a few names recur on thousands of tasks. */
+/** A cache, since `normalize` is slow on Android and a few names recur on thousands of tasks. */
 const keysByName = new Map<string, string>();
 
 /** The same for every way of writing one name. Accents count: René and Rene may be two people. */
 export function personKey(name: string): string {
   let key = keysByName.get(name);
   if (key === undefined) {
-    // Going through capitals makes "Strauß" one with "STRAUSS". Turkish İ leaves a dot behind.
+    // Upper case first, so that "Strauß" matches "STRAUSS". Turkish İ lowers to an i and a separate
+    // dot, which is dropped so that "İpek" matches "ipek".
     key = tidyName(name).normalize('NFKC').toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
     keysByName.set(name, key);
   }
@@ -54,9 +55,28 @@ export function alphabetical(names: readonly string[]): string[] {
 /** Everyone on some tasks, in alphabetical order. */
 export const peopleOn = memoize((tasks: readonly Task[]): string[] => {
   const names = new Set<string>();
-  // This runs after every edit, and without a JIT an iterator for each task is slow.
+  // This runs after every edit, and on Hermes an index is much quicker than `for…of`.
   for (const { people } of tasks) {
     for (let index = 0; index < people.length; index++) names.add(people[index]);
   }
   return alphabetical(distinctPeople(names));
 });
+
+const tasksByPerson = memoize((tasks: readonly Task[]) => {
+  const byKey = new Map<string, Task[]>();
+  for (const task of tasks) {
+    for (const name of task.people) {
+      const key = personKey(name);
+      const theirs = byKey.get(key);
+      if (!theirs) byKey.set(key, [task]);
+      // An imported task may name one person twice.
+      else if (theirs.at(-1) !== task) theirs.push(task);
+    }
+  }
+  return byKey;
+});
+
+/** One person's tasks, in the order given. No person means everyone's. */
+export function tasksOf(person: string | undefined, tasks: Task[]): Task[] {
+  return person === undefined ? tasks : (tasksByPerson(tasks).get(personKey(person)) ?? []);
+}

@@ -1,11 +1,9 @@
 import { isWorkingDay } from '@/planning/dates/calendar';
-import { daysAhead, type Job } from '@/planning/people/jobs';
-import { mostPressingFirst, type AgendaEntry } from '@/planning/progress/agenda';
+import { daysWorked, type Job } from '@/planning/people/jobs';
+import type { AgendaEntry } from '@/planning/progress/agenda';
 import type { Day, Span } from '@/types/calendar.types';
-import type { Task } from '@/types/records.types';
-import { countBelow } from '@/utils/tally';
 
-/** Days in a row, but for days off, on which a person works in more than one project. */
+/** A run of days on which a person works in more than one project. A day off does not end it. */
 export interface Clash extends Span {
   /** The most projects on any one of those days. */
   jobCount: number;
@@ -22,57 +20,36 @@ export interface Workload {
   overdueCount: number;
 }
 
-/** Projects whose weekends differ may have no working day in common, so the search for one ends. */
+/** Limits the search for a free day, since projects with different weekends may share none. */
 const DAYS_SEARCHED_AFTER_WORK = 14;
-
-/** The days from today that some tasks span, as spans in order that share no day. */
-function spansAhead(tasks: readonly Task[], today: Day): Span[] {
-  const spans: Span[] = [];
-  let next = today;
-  for (const { start, end } of tasks) {
-    if (end < next) continue;
-    spans.push({ start: Math.max(start, next), end });
-    next = end + 1;
-  }
-  return spans;
-}
-
-/** Adds 1 to `counts`, which begin with today, for each day on which a job is worked. */
-function countDaysOf({ tasks, calendar }: Job, today: Day, counts: number[]) {
-  const { workedPlaces, daysOff } = calendar;
-  // Taking holidays off afterwards is far quicker than asking the calendar about every day.
-  for (const { start, end } of spansAhead(tasks, today)) {
-    for (let day = start; day <= end; day++) {
-      if (workedPlaces.includes(day % 7)) counts[day - today]++;
-    }
-    for (let at = countBelow(daysOff, start); daysOff.values[at] <= end; at++) {
-      counts[daysOff.values[at] - today]--;
-    }
-  }
-  const onDaysOff = tasks.filter((task) => task.runsOnDaysOff);
-  for (const { start, end } of spansAhead(onDaysOff, today)) {
-    for (let day = start; day <= end; day++) {
-      if (!isWorkingDay(calendar, day)) counts[day - today]++;
-    }
-  }
-}
 
 export function workloadOf(jobs: readonly Job[], today: Day): Workload {
   const entries: AgendaEntry[] = [];
-  for (const { project, tasks } of jobs) for (const task of tasks) entries.push({ project, task });
-  const dayCount = daysAhead(jobs, today);
-  const jobCounts = new Array<number>(dayCount + DAYS_SEARCHED_AFTER_WORK).fill(0);
-  for (const job of jobs) countDaysOf(job, today, jobCounts);
+  let overdueCount = 0;
+  let dayAfterWork = today;
+  for (const { project, tasks } of jobs) {
+    for (const task of tasks) {
+      entries.push({ project, task });
+      if (task.end < today) overdueCount++;
+      if (task.end >= dayAfterWork) dayAfterWork = task.end + 1;
+    }
+  }
+  entries.sort((a, b) => a.task.start - b.task.start);
 
+  // The first count is today's.
+  const jobCounts = new Array<number>(dayAfterWork - today + DAYS_SEARCHED_AFTER_WORK).fill(0);
+  for (const job of jobs) for (const day of daysWorked(job, today)) jobCounts[day - today]++;
+
+  const isDayOff = (day: Day) => jobs.some(({ calendar }) => !isWorkingDay(calendar, day));
   const clashes: Clash[] = [];
   let running: Clash | null = null;
   let nextBusyDay: Day | null = null;
   let nextFreeDay: Day | null = null;
   for (let day = today; day < today + jobCounts.length; day++) {
     const jobCount = jobCounts[day - today];
-    if (jobCount > 0) nextBusyDay ??= day;
-    else if (jobs.every(({ calendar }) => isWorkingDay(calendar, day))) nextFreeDay ??= day;
-    else continue;
+    if (jobCount === 0 && isDayOff(day)) continue;
+    if (jobCount === 0) nextFreeDay ??= day;
+    else nextBusyDay ??= day;
 
     if (jobCount < 2) {
       running = null;
@@ -85,13 +62,7 @@ export function workloadOf(jobs: readonly Job[], today: Day): Workload {
     }
   }
 
-  return {
-    entries: mostPressingFirst(entries, 'starting'),
-    clashes,
-    nextBusyDay,
-    nextFreeDay: nextFreeDay ?? today + dayCount,
-    overdueCount: entries.filter(({ task }) => task.end < today).length,
-  };
+  return { entries, clashes, nextBusyDay, nextFreeDay: nextFreeDay ?? dayAfterWork, overdueCount };
 }
 
 type WriteSpan = (span: Span) => string;

@@ -27,6 +27,17 @@ test('People is not offered until a task has a person', async () => {
   expect(app.queryByText('People')).toBeNull();
 });
 
+test('the Project List counts the people who have a clash', async () => {
+  const app = await launchApp({ projects: [kitchen, loft] });
+  expect(app.control('People, 2 people, 1 has a clash')).toBeTruthy();
+});
+
+test('people with a clash come first', async () => {
+  const shed = aProject({ name: 'Shed', tasks: [aTask({ people: ['Ann'] })] });
+  const app = await openPeople([kitchen, loft, shed]);
+  expect(app.getAllByTestId('lane')[0]).toHaveTextContent(/Electrician/);
+});
+
 test('a lane says in words when its person clashes and is next free', async () => {
   const app = await openPeople();
   expect(app.control('Two jobs 5 May – 6 May')).toBeTruthy();
@@ -89,6 +100,13 @@ describe('renaming a person', () => {
     const app = await openPeople();
     await renameTiler(app, 'electrician');
     expect(new Set(peopleIn(app).flat())).toEqual(new Set(['Electrician']));
+  });
+
+  test('says when a merge has made a clash', async () => {
+    const roof = aTask({ name: 'Roof', start: '2027-05-10', people: ['Tom'] });
+    const app = await openPeople([kitchen, aProject({ name: 'Shed', tasks: [roof] })]);
+    await renameTiler(app, 'Tom');
+    expect(app.getByText(/Clash: Tom is also on “Shed”, 10 May/)).toBeTruthy();
   });
 
   test('is undone in every project at once', async () => {

@@ -2,9 +2,9 @@ import { applyEdit } from '@/planning/applyEdit';
 import { calendarWithDaysOff } from '@/planning/dates/calendar';
 import { isoFromDay } from '@/planning/dates/days';
 import { updateTask } from '@/planning/edits/tasks';
+import { describeNewClash, hasClash } from '@/planning/people/clashes';
 import { jobsOf } from '@/planning/people/jobs';
 import { stackInRows } from '@/planning/people/lanes';
-import { findNewClash } from '@/planning/people/newClash';
 import { describeClash, describeFreeTime, workloadOf } from '@/planning/people/workload';
 import { aContext, aLink, aProject, aTask, day, weekdaysOnly } from '@/test/support/builders';
 import type { Span } from '@/types/calendar.types';
@@ -26,10 +26,12 @@ function aSchedule(tasks: Task[], name = 'Loft') {
   return { project, calendar: weekdaysOnly };
 }
 
-function workloadIn(...projects: Task[][]) {
+function jobsIn(projects: Task[][]) {
   const schedules = projects.map((tasks, index) => aSchedule(tasks, `Job ${index}`));
-  return workloadOf(jobsOf('Sam', schedules), TODAY);
+  return jobsOf('Sam', schedules);
 }
+
+const workloadIn = (...projects: Task[][]) => workloadOf(jobsIn(projects), TODAY);
 
 const clashesIn = (...projects: Task[][]) =>
   workloadIn(...projects).clashes.map((clash) => describeClash(clash, writeSpan));
@@ -67,6 +69,7 @@ describe('a clash', () => {
     ['days that have passed', [[work(-2, 0)], [work(-1, 0)]]],
   ])('is not made by %s', (_name, projects) => {
     expect(clashesIn(...projects)).toEqual([]);
+    expect(hasClash(jobsIn(projects), TODAY)).toBe(false);
   });
 });
 
@@ -86,30 +89,47 @@ test('a lane stacks only the tasks that overlap', () => {
 
 describe('an edit', () => {
   const loft = aSchedule([work(11, 13), work(21, 24)]);
-  function clashAfter(tasks: Task[], fields: Partial<Task>) {
+  function clashAfter(tasks: Task[], fields: Partial<Task>, others = [loft]) {
     const dependencies = tasks.slice(1).map(({ id }) => aLink(tasks[0].id, id));
     const project = { ...aSchedule(tasks, 'Kitchen').project, dependencies };
     const { changes } = applyEdit(project, updateTask(tasks[0].id, fields), aContext(project));
-    const clash = findNewClash(changes.tasks, weekdaysOnly, [loft], TODAY);
-    return clash && `${clash.person} ${clash.otherProjectName} ${writeSpan(clash)}`;
+    const kitchen = { project, calendar: weekdaysOnly };
+    return describeNewClash(changes.tasks, kitchen, others, TODAY, writeSpan);
   }
 
   test('makes a clash by lengthening a task', () => {
-    expect(clashAfter([work(3, 5)], { end: may(12) })).toBe('Sam Loft 11 – 12');
+    expect(clashAfter([work(3, 5)], { end: may(12) })).toBe(
+      'Clash: Sam is also on “Loft”, 11 – 12',
+    );
   });
 
   test('makes a clash by pushing a task', () => {
     expect(clashAfter([work(3, 4, { people: [] }), work(5, 5)], { end: may(10) })).toBe(
-      'Sam Loft 11',
+      'Clash: Sam is also on “Loft”, 11',
     );
   });
 
   test('makes a clash by adding a person', () => {
-    expect(clashAfter([work(13, 14, { people: [] })], { people: ['Sam'] })).toBe('Sam Loft 13');
+    expect(clashAfter([work(13, 14, { people: [] })], { people: ['Sam'] })).toBe(
+      'Clash: Sam is also on “Loft”, 13',
+    );
   });
 
   test('names only the working days of a clash', () => {
-    expect(clashAfter([work(19, 20)], { end: may(22) })).toBe('Sam Loft 21');
+    expect(clashAfter([work(19, 20)], { end: may(22) })).toBe('Clash: Sam is also on “Loft”, 21');
+  });
+
+  test('names every project of a clash, and all of its days', () => {
+    const shed = aSchedule([work(13, 14)], 'Shed');
+    expect(clashAfter([work(3, 5)], { end: may(14) }, [loft, shed])).toBe(
+      'Clash: Sam is also on “Loft” and “Shed”, 11 – 14',
+    );
+  });
+
+  test('says when it has made more clashes than the one it names', () => {
+    expect(clashAfter([work(3, 5)], { end: may(21) })).toBe(
+      'Clash: Sam is also on “Loft”, 11 – 13. See People for more.',
+    );
   });
 
   test('makes none by shortening a clash that was there', () => {
