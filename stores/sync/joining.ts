@@ -2,8 +2,9 @@ import { tierIncludes, type Refusal } from '@/planning/allowance';
 import { PlanError } from '@/planning/planError';
 import { DriveError, allowing } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
-import { requireDrive, neverSynced, type SyncContext } from '@/stores/sync/context';
+import { requireDrive, type SyncContext } from '@/stores/sync/context';
 import type { Scheduler } from '@/stores/sync/scheduler';
+import { neverSynced, newlyShared } from '@/stores/sync/sharedProject';
 import { PLAN_SUFFIX, PLAN_TAG } from '@/stores/sync/sharing';
 import { downloadPlan } from '@/stores/sync/syncProject';
 import type { DriveFile, SharedFiles } from '@/types/drive.types';
@@ -76,7 +77,7 @@ export function createJoining(context: SyncContext, account: Account, scheduler:
       if (refusal) return { outcome: 'refused', refusal };
     } else if (local.drive?.fileId !== drive.fileId) {
       if (!combine) return { outcome: 'askToCombine', name: local.settings.name };
-      projects.getState().put({ ...local, drive: { ...drive, revision: null } });
+      projects.getState().put(newlyShared(local, drive));
     }
     return { outcome: 'joined', projectId: id };
   }

@@ -4,13 +4,9 @@ import { writeJoinLink } from '@/formats/drive/joinLink';
 import { PlanError } from '@/planning/planError';
 import { DriveError, allowing } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
-import {
-  requireDrive,
-  requirePremium,
-  sharedProject,
-  type SyncContext,
-} from '@/stores/sync/context';
+import { requireDrive, requirePremium, type SyncContext } from '@/stores/sync/context';
 import type { Scheduler } from '@/stores/sync/scheduler';
+import { sharedProject } from '@/stores/sync/sharedProject';
 import type { DriveClient, Participant, SharedFiles } from '@/types/drive.types';
 import type { DriveState } from '@/types/sync.types';
 

@@ -1,12 +1,8 @@
 import { problemOf } from '@/services/drive/driveError';
 import type { ProjectsState } from '@/stores/projects.store';
 import type { Account } from '@/stores/sync/account';
-import {
-  NotSharedError,
-  requirePremium,
-  sharedProject,
-  type SyncContext,
-} from '@/stores/sync/context';
+import { requirePremium, type SyncContext } from '@/stores/sync/context';
+import { NotSharedError, sharedProject } from '@/stores/sync/sharedProject';
 import { hasUnsentWork, type SyncActivity } from '@/stores/sync/status';
 import { syncProject } from '@/stores/sync/syncProject';
 import type { DriveState, SyncProblem } from '@/types/sync.types';

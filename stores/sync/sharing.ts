@@ -4,15 +4,10 @@ import { writeImagePack } from '@/formats/drive/imagePack';
 import { readCached } from '@/services/cache.service';
 import { DriveError, allowing } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
-import {
-  requireDrive,
-  requirePremium,
-  neverSynced,
-  sharedProject,
-  type SyncContext,
-} from '@/stores/sync/context';
+import { requireDrive, requirePremium, type SyncContext } from '@/stores/sync/context';
 import { ownFolderId, withdraw } from '@/stores/sync/people';
 import type { Scheduler } from '@/stores/sync/scheduler';
+import { newlyShared, sharedProject } from '@/stores/sync/sharedProject';
 import { hasUnsentWork } from '@/stores/sync/status';
 import { downloadPlan } from '@/stores/sync/syncProject';
 import type { DriveFile, LeavingRisk, NewDriveFile } from '@/types/drive.types';
@@ -52,10 +47,13 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
   const { keyValue, loading, projects, imageFiles } = context;
   const client = () => requireDrive(context).client;
 
-  function setDrive(projectId: string, drive: DriveState | null) {
+  /** The project may have been edited or deleted while Drive was answering. */
+  function update(projectId: string, change: (project: Project) => Project) {
     const project = projects.getState().loaded[projectId];
-    if (project) projects.getState().put({ ...project, drive });
+    if (project) projects.getState().put(change(project));
   }
+
+  const makeLocal = (projectId: string) => update(projectId, (each) => ({ ...each, drive: null }));
 
   async function projectIdOf(file: DriveFile): Promise<string | undefined> {
     if (file.properties.projectId) return file.properties.projectId;
@@ -112,7 +110,7 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
     const project = await loading.getState().loadProject(projectId);
     if (!project || project.drive) return;
     const location = (await findFiles(projectId, email)) ?? (await createFiles(project, email));
-    setDrive(projectId, neverSynced(location));
+    update(projectId, (latest) => newlyShared(latest, location));
   }
 
   async function takeOffDrive(projectId: string, drive: DriveState) {
@@ -163,7 +161,7 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
           risks: [...new Set([...risks, 'othersKeepAccess' as const])],
         };
       }
-      setDrive(projectId, null);
+      makeLocal(projectId);
       return { outcome: 'stopped' };
     });
   }
@@ -180,6 +178,6 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
     risksOfLeaving,
     stopSharing,
     stopSyncingHere: (projectId: string) =>
-      scheduler.inTurn(projectId, async () => setDrive(projectId, null)),
+      scheduler.inTurn(projectId, async () => makeLocal(projectId)),
   };
 }

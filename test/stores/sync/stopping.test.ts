@@ -1,6 +1,7 @@
+import { restoreConflict } from '@/planning/edits/conflicts';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { DriveError } from '@/services/drive/driveError';
-import { anImage } from '@/test/support/builders';
+import { anImage, anItem } from '@/test/support/builders';
 import { aDiskWith } from '@/test/support/projectStores';
 import { adding } from '@/test/support/sync/edits';
 import {
@@ -9,6 +10,7 @@ import {
   YURI,
   aKitchen,
   aPhone,
+  syncInTurn,
   twoPhones,
   type Phone,
 } from '@/test/support/sync/phones';
@@ -208,4 +210,50 @@ test('sharing again after it ended for everyone lets nobody back in', async () =
 
   expect(await x.state().participants(ID)).toMatchObject([{ email: XENA }]);
   expect(x.status().state).toBe('synced');
+});
+
+describe('a task that was deleted during an earlier share', () => {
+  const withChecklist = () => twoPhones(aKitchen({ checklist: [anItem('A', 'Haggle')] }));
+  const fileOf = (phone: Phone) => phone.drive.client.download(phone.project().drive!.fileId);
+
+  test('does not reach the people of the next one', async () => {
+    const { x } = await withChecklist();
+    x.edit(updateTask('A', { notes: 'Budget' }));
+    x.edit(deleteTasks(['A']));
+    await x.state().stopSharing(ID);
+
+    await x.state().share(ID);
+
+    expect(await fileOf(x)).not.toMatch(/"Budget"|"Haggle"/);
+  });
+
+  test('is not brought along by a former participant who joins again', async () => {
+    const { x, y } = await withChecklist();
+    x.edit(deleteTasks(['A']));
+    await syncInTurn(x, y);
+    await x.state().stopSharing(ID);
+    await x.state().share(ID);
+    await x.state().invite(ID, YURI);
+
+    await y.state().join(x.joinLink(), { combine: true });
+    await y.sync();
+
+    expect(await fileOf(y)).not.toContain('"Haggle"');
+  });
+
+  test('can still be restored whole from Review', async () => {
+    const { x, y } = await withChecklist();
+    x.edit(updateTask('A', { notes: 'Budget' }));
+    y.edit(deleteTasks(['A']));
+    await syncInTurn(y, x);
+    await x.state().stopSharing(ID);
+    await x.state().share(ID);
+
+    x.edit(restoreConflict(x.project().conflicts[0]));
+
+    expect(x.project()).toMatchObject({
+      checklist: [{ text: 'Haggle' }],
+      dependencies: [{ id: 'A>B' }],
+    });
+  });
 });
