@@ -2,7 +2,7 @@ import { createBackups } from '@/stores/backups';
 import { watchAwaitedHolidays } from '@/stores/awaitedHolidays';
 import { createEntitlementStore } from '@/stores/entitlement.store';
 import { calendarOf, createHolidaysStore } from '@/stores/holidays.store';
-import { clearUnusedImages } from '@/stores/imageCleanup';
+import { clearUnusedImages, eraseWithImages } from '@/stores/imageCleanup';
 import { createMessagesStore } from '@/stores/messages.store';
 import { createProjectStores } from '@/stores/projectStores';
 import type { ProjectsOptions } from '@/stores/projects.store';
@@ -38,6 +38,7 @@ export function createStores(services: Services, refuseAlso?: ProjectsOptions['r
   return {
     ...projectStores,
     backups: createBackups({ ...projectStores, imageFiles, device, ...rules }),
+    eraseProject: (id: string) => eraseWithImages({ ...projectStores, imageFiles }, id),
     entitlement,
     holidays,
     reminders: createRemindersStore({ notifier, projects, loading, device }),

@@ -1,6 +1,8 @@
+import { TEXT_LIMITS } from '@/constants/limits';
 import { writeBackup } from '@/formats/backup/write';
 import { refuseProject, type Refusal } from '@/planning/allowance';
 import { copyProject } from '@/planning/creating/copyProject';
+import { nameForCopy } from '@/planning/names';
 import { PlanError } from '@/planning/planError';
 import type { ProjectStorage } from '@/services/projectStorage.service';
 import type { LoadingStore } from '@/stores/loading.store';
@@ -37,6 +39,18 @@ export function createBackups(options: BackupOptions) {
     return refusals.find(Boolean) ?? null;
   }
 
+  /** A project whose name is in use on this device is called a copy, so the two can be told apart. */
+  function withDistinctNames(added: Project[]): Project[] {
+    const namesHere = projects.getState().summaries.map(({ name }) => name);
+    const taken = [...namesHere, ...added.map(({ settings }) => settings.name)];
+    return added.map((project) => {
+      if (!namesHere.includes(project.settings.name)) return project;
+      const name = nameForCopy(project.settings.name, taken, TEXT_LIMITS.projectName);
+      taken.push(name);
+      return { ...project, settings: { ...project.settings, name } };
+    });
+  }
+
   /** Projects get new ids and images new file names, so nothing on the device is overwritten. */
   async function restore(backup: Backup, report: ReportProgress): Promise<Refusal | null> {
     const refusal = refuseAll(backup.projects);
@@ -53,7 +67,7 @@ export function createBackups(options: BackupOptions) {
         written.push(newName);
         await report(written.length / steps);
       }
-      for (const project of backup.projects) {
+      for (const project of withDistinctNames(backup.projects)) {
         const renamed = project.images.map((image) => ({
           ...image,
           fileName: newNames.get(image.fileName)!,

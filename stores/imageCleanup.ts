@@ -24,23 +24,37 @@ function fileNamesInMemory({ projects, recentlyDeleted }: CleanupOptions): strin
   return [...Object.values(loaded), ...deleted].flatMap(imageFileNames).concat(undoable);
 }
 
+async function fileNamesInUse(options: CleanupOptions): Promise<Set<string>> {
+  return new Set([...(await options.storage.neededImages()), ...fileNamesInMemory(options)]);
+}
+
 /**
- * Deletes the image files that nothing refers to. Call it at launch: it notes which files exist
- * before it waits for the projects, so a photo picked meanwhile for an unsaved task is safe.
+ * Deletes the image files that nothing refers to. A photo picked for an unsaved task is such a file,
+ * so it notes which files exist before it waits for the projects, and after launch needs `mayDelete`.
  */
-export async function clearUnusedImages(options: CleanupOptions) {
-  const { imageFiles, loading, storage } = options;
+export async function clearUnusedImages(
+  options: CleanupOptions,
+  mayDelete: (fileName: string) => boolean = () => true,
+) {
+  const { imageFiles, loading } = options;
   try {
-    const foundAtLaunch = imageFiles.list();
-    if (foundAtLaunch.length === 0) return;
+    const candidates = imageFiles.list().filter(mayDelete);
+    if (candidates.length === 0) return;
     await loading.getState().loadRest();
     const { stage, unreadable } = loading.getState();
     if (stage !== 'complete' || unreadable.length > 0) return;
 
-    const inUse = new Set([...(await storage.neededImages()), ...fileNamesInMemory(options)]);
-    for (const fileName of foundAtLaunch) if (!inUse.has(fileName)) imageFiles.remove(fileName);
+    const inUse = await fileNamesInUse(options);
+    for (const fileName of candidates) if (!inUse.has(fileName)) imageFiles.remove(fileName);
   } catch (error) {
     // Only space is lost, and the next launch tries again.
     logError('image cleanup', error);
   }
+}
+
+/** Erases a recently deleted project, and the image files that only it referred to. */
+export async function eraseWithImages(options: CleanupOptions, projectId: string) {
+  const usedBefore = await fileNamesInUse(options);
+  await options.recentlyDeleted.getState().erase(projectId);
+  await clearUnusedImages(options, (fileName) => usedBefore.has(fileName));
 }

@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useProgress } from '@/hooks/feedback/useProgress';
 import { useSummaries } from '@/hooks/project/useProject';
-import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
+import { useIfAllowed } from '@/hooks/tiers/useUpgrade';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
@@ -25,12 +25,11 @@ interface BackupReviewProps {
 
 /** A restored project has a new id, so one that is here already is known by its name and age. */
 function choicesOf({ projects }: Backup, here: ProjectSummary[]) {
-  return projects.map(({ id, createdAt, settings: { name }, tasks, images }) => {
+  return projects.map(({ id, createdAt, settings: { name }, tasks, images, isArchived }) => {
     const isHere = here.some(
       (other) => other.id === id || (other.createdAt === createdAt && other.name === name),
     );
-    const note = isHere ? 'Already on this device' : undefined;
-    return { id, name, taskCount: tasks.length, imageCount: images.length, isHere, note };
+    return { id, name, taskCount: tasks.length, imageCount: images.length, isArchived, isHere };
   });
 }
 
@@ -38,7 +37,7 @@ function choicesOf({ projects }: Backup, here: ProjectSummary[]) {
 export function BackupReview({ backup }: BackupReviewProps) {
   const navigation = useAppNavigation();
   const { backups, messages } = useStores();
-  const showRefusal = useShowRefusal();
+  const ifAllowed = useIfAllowed();
   const dates = useDateText();
   const choices = choicesOf(backup, useSummaries());
   const [untickedIds, setUntickedIds] = useState(() =>
@@ -50,10 +49,10 @@ export function BackupReview({ backup }: BackupReviewProps) {
   const projects = backup.projects.filter(({ id }) => !untickedIds.includes(id));
   const amount = countText(projects.length, 'project');
 
-  async function restore(): Promise<void> {
+  async function restore() {
     setProblem(null);
-    const refusal = await track((report) => backups.restore({ ...backup, projects }, report));
-    if (refusal) return showRefusal(refusal, restore);
+    const addProjects = () => track((report) => backups.restore({ ...backup, projects }, report));
+    if (!(await ifAllowed(addProjects))) return;
     messages.getState().say(`Restored ${amount}`);
     if (!navigation.isFocused()) return;
     // This sheet closes by itself first, since a form under it may refuse to.

@@ -10,7 +10,9 @@ interface ProjectChoice {
   name: string;
   taskCount: number;
   imageCount: number;
-  note?: string;
+  isArchived: boolean;
+  /** Whether a project in a backup is on this device already. */
+  isHere?: boolean;
 }
 
 interface ProjectChoicesProps {
@@ -19,11 +21,11 @@ interface ProjectChoicesProps {
   onChange(untickedIds: string[]): void;
 }
 
-function detailOf({ taskCount, imageCount, note }: ProjectChoice): string {
+function detailOf({ taskCount, imageCount, isArchived, isHere }: ProjectChoice): string {
   const facts = [
     countText(taskCount, 'task'),
     imageCount > 0 && countText(imageCount, 'image'),
-    note,
+    isHere ? 'Already on this device' : isArchived && 'Archived',
   ];
   return facts.filter(Boolean).join(' · ');
 }

@@ -5,7 +5,7 @@ import { Panel } from '@/components/ui/Panel';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
-import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
+import { useIfAllowed } from '@/hooks/tiers/useUpgrade';
 import { useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
@@ -18,30 +18,29 @@ interface DeletedProjectCardProps {
 }
 
 export function DeletedProjectCard({ deleted }: DeletedProjectCardProps) {
-  const { recentlyDeleted, sync, messages } = useStores();
-  const showRefusal = useShowRefusal();
+  const { recentlyDeleted, eraseProject, sync, messages } = useStores();
+  const ifAllowed = useIfAllowed();
   const attempt = useAttempt();
   const ask = useAsk();
   const close = useClose();
   const dates = useDateText();
-  const { id, name, taskCount } = deleted.summary;
+  const { id, name, taskCount, isArchived } = deleted.summary;
 
-  async function restore(): Promise<void> {
-    const refusal = await recentlyDeleted.getState().restore(id);
-    if (refusal) return showRefusal(refusal, restore);
+  async function restore() {
+    if (!(await ifAllowed(() => recentlyDeleted.getState().restore(id)))) return;
     void sync.getState().syncNow(id);
     close();
-    messages.getState().say(`Restored “${name}”`);
+    messages.getState().say(isArchived ? `Restored “${name}” to Archived` : `Restored “${name}”`);
   }
 
   async function erase() {
     const isSure = await ask('Confirm', {
       title: `Erase “${name}”?`,
       detail:
-        'The project and its earlier versions are erased from this device. This cannot be undone.',
+        'The project, its images and its earlier versions are erased from this device. This cannot be undone.',
       action: 'Erase',
     });
-    if (isSure) await attempt(() => recentlyDeleted.getState().erase(id), "It couldn't be erased.");
+    if (isSure) await attempt(() => eraseProject(id), "It couldn't be erased.");
   }
 
   return (

@@ -61,7 +61,7 @@ export function ProjectList({ openId }: ProjectListProps) {
       {tier !== 'pro' && (
         <ActionButton
           look="link"
-          label="Upgrade or restore"
+          label="Upgrade or restore purchases"
           onPress={() => navigation.navigate('Upgrade')}
         />
       )}

@@ -9,10 +9,16 @@ import { countText } from '@/utils/countText';
 /** Of the zip's layout. Each project file names the version of its own format. */
 export const BACKUP_VERSION = 1;
 
-const FOLDER = 'Spanwise backup/';
-export const INDEX_PATH = `${FOLDER}index.json`;
-export const PROJECTS_FOLDER = `${FOLDER}projects/`;
-export const IMAGES_FOLDER = `${FOLDER}images/`;
+const FOLDER = 'Spanwise backup';
+export const INDEX_PATH = `${FOLDER}/index.json`;
+export const PROJECTS_FOLDER = `${FOLDER}/projects/`;
+export const IMAGES_FOLDER = `${FOLDER}/images/`;
+
+/** Unpacking may number the folder ("Spanwise backup 2"), or put it in one named after the zip. */
+const FOLDER_AS_UNPACKED = new RegExp(`^(${FOLDER}[^/]*/)+`);
+
+/** The path that a file was written with, also in a backup that was unpacked and zipped again. */
+export const pathAsWritten = (path: string) => path.replace(FOLDER_AS_UNPACKED, `${FOLDER}/`);
 
 export const LIMITS_MESSAGE = `A backup can hold up to ${megabytesText(BACKUP_LIMITS.bytes)} in ${countText(BACKUP_LIMITS.files, 'file')}.`;
 

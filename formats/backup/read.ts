@@ -7,6 +7,7 @@ import {
   PROJECTS_FOLDER,
   checksumOf,
   indexSchema,
+  pathAsWritten,
   refuseLargeBackup,
 } from '@/formats/backup/contents';
 import { readEnvelope } from '@/formats/envelope/read';
@@ -26,7 +27,8 @@ function readIndex(bytes: Uint8Array | undefined) {
 }
 
 async function unpack(zip: Uint8Array, report: ReportProgress): Promise<Backup> {
-  const files = await unzipWithinLimits(zip, refuseLargeBackup, (share) => report(share / 2));
+  const found = await unzipWithinLimits(zip, refuseLargeBackup, (share) => report(share / 2));
+  const files = new Map([...found].map(([path, bytes]) => [pathAsWritten(path), bytes]));
   const { madeAt, checksums, archived } = readIndex(files.get(INDEX_PATH));
 
   const projects: Project[] = [];

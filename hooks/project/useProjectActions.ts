@@ -1,10 +1,10 @@
 import { KEPT_DAYS, TEXT_LIMITS } from '@/constants/limits';
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { useAsk } from '@/hooks/feedback/useAsk';
-import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
+import { useIfAllowed, useUpgradeThen } from '@/hooks/tiers/useUpgrade';
 import { useServices, useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { allowsProjects } from '@/planning/allowance';
+import { allowsProjects, allowsTasks } from '@/planning/allowance';
 import { copyProject } from '@/planning/creating/copyProject';
 import { nameForCopy } from '@/planning/names';
 import { blankProject } from '@/planning/records';
@@ -14,6 +14,7 @@ import { afterPaint } from '@/utils/afterPaint';
 import { deleteSharedDetail } from '@/utils/sharingQuestions';
 
 const RESTORE_HINT = `You can restore it from Recently deleted for ${KEPT_DAYS.deletedProjects} days.`;
+const PREMIUM_RESTORE_HINT = `It stays in Recently deleted for ${KEPT_DAYS.deletedProjects} days, but restoring it needs Premium.`;
 
 /** Steps through the colours in strides, so that neighbouring cards look unlike. */
 const COLOUR_STRIDE = 5;
@@ -24,14 +25,16 @@ export function useProjectActions() {
   const navigation = useAppNavigation();
   const { device } = useServices();
   const { projects, recentlyDeleted, entitlement, sync } = useStores();
-  const showRefusal = useShowRefusal();
+  const upgradeThen = useUpgradeThen();
+  const ifAllowed = useIfAllowed();
   const ask = useAsk();
+  const currentTier = () => entitlement.getState().tier;
   const projectCount = () => projects.getState().summaries.length;
 
   function startNew() {
-    if (allowsProjects(entitlement.getState().tier, projectCount() + 1)) {
-      navigation.navigate('NewProject');
-    } else void showRefusal({ feature: 'moreProjects' }, startNew);
+    const openForm = () => navigation.navigate('NewProject');
+    if (allowsProjects(currentTier(), projectCount() + 1)) openForm();
+    else void upgradeThen('moreProjects', openForm);
   }
 
   function blank(name: string, settings?: Partial<ProjectSettings>): Project {
@@ -44,16 +47,15 @@ export function useProjectActions() {
     });
   }
 
-  /** Tells whether it was added, and shows why not. `onAdded` also runs after a purchase. */
-  function add(project: Project, onAdded?: OnAdded): boolean {
-    const refusal = projects.getState().add(project);
-    if (refusal) void showRefusal(refusal, () => add(project, onAdded));
-    else onAdded?.(project.id);
-    return !refusal;
+  /** Adds a project or shows why not. `onAdded` also runs after a purchase. */
+  function add(project: Project, onAdded: OnAdded) {
+    void ifAllowed(() => projects.getState().add(project)).then((wasAdded) => {
+      if (wasAdded) onAdded(project.id);
+    });
   }
 
   /** Adds the same plan under fresh ids. */
-  async function addCopy(source: Project, onAdded?: OnAdded) {
+  async function addCopy(source: Project, onAdded: OnAdded) {
     await afterPaint();
     const copy = copyProject(source, device.newId, device.now());
     add(copy, onAdded);
@@ -67,11 +69,12 @@ export function useProjectActions() {
 
   async function remove(project: Project) {
     const risks = sync.getState().risksOfLeaving(project);
+    const hint = allowsTasks(currentTier(), project.tasks.length)
+      ? RESTORE_HINT
+      : PREMIUM_RESTORE_HINT;
     const isSure = await ask('Confirm', {
       title: `Delete “${project.settings.name}”?`,
-      detail: project.drive
-        ? `${deleteSharedDetail(project.drive, risks)} ${RESTORE_HINT}`
-        : RESTORE_HINT,
+      detail: project.drive ? `${deleteSharedDetail(project.drive, risks)} ${hint}` : hint,
       action: 'Delete',
     });
     if (isSure) recentlyDeleted.getState().deleteProject(project.id);

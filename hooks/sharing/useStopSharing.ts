@@ -13,19 +13,22 @@ export function useStopSharing(projectId: string): () => Promise<void> {
   const onDrive = useDrive();
   const ask = useAsk();
 
-  async function askAndStop(drive: DriveState, risks: LeavingRisk[]): Promise<void> {
-    if (!(await ask('Confirm', stopSharingQuestion(drive, risks)))) return;
+  /** Gives the risks to ask about again if they have grown since the question, or else null. */
+  async function askAndStop(drive: DriveState, risks: LeavingRisk[]) {
+    if (!(await ask('Confirm', stopSharingQuestion(drive, risks)))) return null;
     if (risks.includes('othersKeepAccess')) {
-      return onDrive(({ stopSyncingHere }) => stopSyncingHere(projectId));
+      await onDrive(({ stopSyncingHere }) => stopSyncingHere(projectId));
+      return null;
     }
     const result = await onDrive(({ stopSharing }) => stopSharing(projectId, risks));
-    if (result?.outcome === 'askFirst') await askAndStop(drive, result.risks);
+    return result?.outcome === 'askFirst' ? result.risks : null;
   }
 
   return async () => {
     await sync.getState().syncNow(projectId);
     const project = projects.getState().loaded[projectId];
     if (!project?.drive || !navigation.isFocused()) return;
-    await askAndStop(project.drive, sync.getState().risksOfLeaving(project));
+    let risks: LeavingRisk[] | null = sync.getState().risksOfLeaving(project);
+    while (risks) risks = await askAndStop(project.drive, risks);
   };
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useTier } from '@/hooks/tiers/useTier';
-import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
+import { useIfAllowed } from '@/hooks/tiers/useUpgrade';
 import { useStores } from '@/hooks/useApp';
 import { useOpenProject } from '@/hooks/useAppNavigation';
 import type { Stores } from '@/stores/appStores';
@@ -43,13 +43,13 @@ export function useDrive(report?: (message: string) => void) {
 }
 
 /** Joins a project on Drive and opens it. */
-export function useJoin(report: (message: string) => void): (files: SharedFiles) => Promise<void> {
+export function useJoin(report: (message: string) => void) {
   const onDrive = useDrive(report);
   const openProject = useOpenProject();
-  const showRefusal = useShowRefusal();
+  const ifAllowed = useIfAllowed();
   const ask = useAsk();
 
-  return async function joinProject(files): Promise<void> {
+  async function joinAndOpen(files: SharedFiles) {
     let result = await onDrive(({ join }) => join(files));
     if (result?.outcome === 'askToCombine') {
       const isSure = await ask('Confirm', {
@@ -59,7 +59,9 @@ export function useJoin(report: (message: string) => void): (files: SharedFiles)
       });
       if (isSure) result = await onDrive(({ join }) => join(files, { combine: true }));
     }
-    if (result?.outcome === 'refused') await showRefusal(result.refusal, () => joinProject(files));
     if (result?.outcome === 'joined') openProject(result.projectId);
-  };
+    return result?.outcome === 'refused' ? result.refusal : null;
+  }
+
+  return async (files: SharedFiles) => void (await ifAllowed(() => joinAndOpen(files)));
 }

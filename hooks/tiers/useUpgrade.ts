@@ -31,3 +31,14 @@ export function useShowRefusal() {
     return undefined;
   };
 }
+
+/** Does something that may be refused, again after each purchase, and tells whether it went through. */
+export function useIfAllowed() {
+  const showRefusal = useShowRefusal();
+  return async function ifAllowed(action: () => Refusal | null | Promise<Refusal | null>) {
+    // Undefined once the user has been shown a refusal and has bought nothing.
+    let refusal: Refusal | null | undefined = await action();
+    while (refusal) refusal = await showRefusal(refusal, action);
+    return refusal === null;
+  };
+}

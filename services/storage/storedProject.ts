@@ -35,6 +35,7 @@ interface Saved {
 }
 
 const numbersOf = (parts: { number: number }[]) => parts.map(({ number }) => number);
+const isSamePlan = (a: Project, b: Project) => countChanges(diffProjects(a, b)) === 0;
 const isSameDay = (a: number, b: number) => localDay(new Date(a)) === localDay(new Date(b));
 
 export type StoredProject = ReturnType<typeof createStoredProject>;
@@ -123,8 +124,7 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
   async function write(project: Project, now: number) {
     if (saved?.project === project) return;
     // Collapsing a phase or a sync that brings nothing is saved too, but is no edit.
-    const isSamePlan = saved && countChanges(diffProjects(saved.project, project)) === 0;
-    const editedAt = saved && isSamePlan ? saved.editedAt : now;
+    const editedAt = saved && isSamePlan(saved.project, project) ? saved.editedAt : now;
     try {
       const parts = await writeParts(project);
       if (saved && !isSameDay(saved.editedAt, editedAt)) await keepAsVersion();
@@ -139,12 +139,10 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
   /** Saving a deleted project restores it. */
   async function save(project: Project, now: number) {
     if (!keys.isDeleted) return write(project, now);
-    if (saved?.project !== project) {
-      // Joining again brings Drive's copy in place of the deleted one, which may hold unsent edits.
-      await load().catch((error) => logError('project load', error));
-      await keepAsVersion();
-      await write(project, now);
-    }
+    if (!saved) await load().catch((error) => logError('project load', error));
+    // Joining again brings Drive's copy in place of the deleted one, which may hold unsent edits.
+    if (saved && !isSamePlan(saved.project, project)) await keepAsVersion();
+    await write(project, now);
     await store.multiRemove([deletionKey(id)]);
     keys.isDeleted = false;
   }

@@ -71,6 +71,18 @@ test('a backup that was unpacked and zipped again still reads', async () => {
   expect((await readBackup(zip, report)).projects).toHaveLength(1);
 });
 
+test.each(['Spanwise backup 2/', 'Spanwise backup 2027-05-03/Spanwise backup/'])(
+  'a backup that was zipped again from the folder %s is known and read',
+  async (folder) => {
+    const files = Object.entries(unzipSync(await backupOf()));
+    const moved = files.map(([path, bytes]) => [path.replace('Spanwise backup/', folder), bytes]);
+    const zip = zipSync(Object.fromEntries(moved));
+
+    expect(isBackup(zip)).toBe(true);
+    expect((await readBackup(zip, report)).images.has('tiles.jpg')).toBe(true);
+  },
+);
+
 test('another zip file is not taken for a backup', () => {
   expect(isBackup(zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }))).toBe(false);
 });

@@ -55,6 +55,19 @@ test('an overwritten edit is shown beside the winner and restored with one tap',
   expect(guest.project().tasks[0].notes).toBe('Grey grout');
 });
 
+test('Undo says that it leaves alone what the other has changed since', async () => {
+  const { owner, guest, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
+  await writeNotes(owner, 'Grey grout');
+  await syncBoth();
+  await writeNotes(guest, 'White grout');
+  await syncBoth();
+
+  await owner.press('Undo');
+
+  expect(owner.getByText('What someone else has changed since stays as it is.')).toBeOnTheScreen();
+  expect(owner.project().tasks[0].notes).toBe('White grout');
+});
+
 test('an editor that is open during a sync saves only what was changed in it', async () => {
   const { owner, guest, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
   await owner.press('Tiling');

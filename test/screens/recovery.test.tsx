@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { createFakeNotifier } from '@/test/fakes/notifier';
 import { launchApp, openProject, wait, type RunningApp } from '@/test/support/app';
-import { aProject, aReminder, aTask, anImage } from '@/test/support/builders';
+import { aProject, aReminder, aTask, anImage, anOutline } from '@/test/support/builders';
 
 const KITCHEN = aProject({
   tasks: [aTask({ name: 'Tiling', start: '2027-05-10', notes: 'Grey' })],
@@ -51,6 +51,33 @@ describe('Recently deleted', () => {
 
     expect(app.queryByText('Recently deleted')).toBeNull();
     expect([...app.services.keyValue.values.values()].join()).not.toContain('Tiling');
+  });
+
+  test("erases a project's images with it", async () => {
+    const app = await withKitchenDeleted();
+    app.services.imageFiles.files.set('tiles.jpg', btoa('tiles'));
+
+    await app.press('Recently deleted', 'Erase now', 'Erase');
+
+    expect(app.services.imageFiles.list()).toEqual([]);
+  });
+
+  test('says where an archived project has returned to', async () => {
+    const app = await launchApp({ projects: [{ ...KITCHEN, isArchived: true }] });
+    act(() => app.stores.recentlyDeleted.getState().deleteProject('Kitchen'));
+
+    await app.press('Recently deleted', 'Restore');
+
+    expect(app.getByText('Restored “Kitchen” to Archived')).toBeOnTheScreen();
+  });
+
+  test('is not promised to a free user whose project is over the task limit', async () => {
+    const projects = [aProject({ outline: anOutline('A B C D E F') })];
+    const app = await launchApp({ projects, tier: 'free' });
+
+    await app.press('Actions for Kitchen', 'Delete');
+
+    expect(app.getByText(/restoring it needs Premium/)).toBeOnTheScreen();
   });
 
   test('offers Upgrade for a second project on the free tier', async () => {
@@ -110,6 +137,23 @@ describe('a backup', () => {
     const app = await importing((await backedUp()).content, { projects: [SHED] });
 
     await app.press('Restore 1 project');
+
+    expect(namesIn(app)).toEqual(['Kitchen', 'Shed']);
+  });
+
+  test('adds a project that is on the phone already under the name of a copy', async () => {
+    const app = await importing((await backedUp()).content, { projects: [SHED] });
+
+    await app.press('Shed', 'Restore 2 projects');
+
+    expect(namesIn(app)).toEqual(['Kitchen', 'Shed', 'Shed copy']);
+  });
+
+  test('that is over the free limit is restored once Premium is bought', async () => {
+    const app = await importing((await backedUp()).content, { tier: 'free' });
+
+    await app.press('Restore 2 projects', 'Buy Premium');
+    await wait();
 
     expect(namesIn(app)).toEqual(['Kitchen', 'Shed']);
   });

@@ -7,7 +7,7 @@ const tierOf = (app: RunningApp) => app.stores.entitlement.getState().tier;
 
 async function openUpgrade(preset: Parameters<typeof createFakeBilling>[0] = {}) {
   const app = await launchApp({ billing: createFakeBilling(preset) });
-  await app.press('Upgrade or restore');
+  await app.press('Upgrade or restore purchases');
   return app;
 }
 
@@ -84,7 +84,7 @@ test('Restore says so when Pro is wanted and only Premium was bought', async () 
 test('the release billing shows "Try again later" and sells nothing', async () => {
   const app = await launchApp({ billing: unconnectedBilling });
 
-  await app.press('Upgrade or restore');
+  await app.press('Upgrade or restore purchases');
 
   expect(app.getByText('Try again later')).toBeOnTheScreen();
   expect(app.control('Buy Pro')).toBeDisabled();

@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '@/constants/time';
 import { copyProject } from '@/planning/creating/copyProject';
 import { deleteTasks } from '@/planning/edits/tasks';
 import { createProjectStorage } from '@/services/projectStorage.service';
-import { clearUnusedImages } from '@/stores/imageCleanup';
+import { clearUnusedImages, eraseWithImages } from '@/stores/imageCleanup';
 import { createFakeImageFiles } from '@/test/fakes/photos';
 import { NOW, aProject, aTask, anImage, newId } from '@/test/support/builders';
 import { aDiskWith, openProjectStores } from '@/test/support/projectStores';
@@ -40,6 +40,16 @@ test('the images of an erased project are cleared', async () => {
   await app.recentlyDeleted.getState().erase('Kitchen');
 
   expect(await filesLeftBy(app)).toEqual([]);
+});
+
+test('erasing a project spares a photo that was picked for an unsaved task', async () => {
+  const app = await launch(await aDiskWith([kitchen]));
+  app.recentlyDeleted.getState().deleteProject('Kitchen');
+  await app.imageFiles.writeBase64('picked.jpg', 'AAAA');
+
+  await eraseWithImages(app, 'Kitchen');
+
+  expect(app.imageFiles.list()).toContain('picked.jpg');
 });
 
 test('an image that only an earlier version shows is kept', async () => {

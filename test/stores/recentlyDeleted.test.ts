@@ -48,6 +48,19 @@ test('a restored project is as it was, also after a restart', async () => {
   expect((await launch({ keyValue })).loaded()).toEqual({ Kitchen: kitchen });
 });
 
+test('restoring a project and changing only how it is shown makes no earlier version', async () => {
+  const app = await launch({ keyValue: await aDiskWithKitchenDeleted() });
+
+  await app.restore('Kitchen');
+  app.projects.getState().put({ ...app.loaded().Kitchen, isArchived: true });
+  await app.flush();
+  jest.advanceTimersByTime(1000);
+  app.projects.getState().edit('Kitchen', updateTask('A', { notes: 'Grey' }));
+  await app.flush();
+
+  expect(await app.storage.listVersions('Kitchen')).toEqual([]);
+});
+
 test('an edit that was not yet saved when the project was deleted comes back with it', async () => {
   const app = await launch({ keyValue: await aDiskWith([kitchen]) });
   app.keyValue.allowWrites(0);
