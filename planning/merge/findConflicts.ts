@@ -84,7 +84,8 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     // Nobody entered the progress that a checklist sets, but a first item replaces what was entered.
     if (allChecklists(local).has(mine.id)) return false;
     if (!isDifferent && !allChecklists(merged).has(mine.id)) return false;
-    const isReplaced = compareStamps(winner, edit) > 0 && !winner.alsoBy?.[deviceId];
+    const isShared = winner.alsoBy?.[deviceId] === timeBy(deviceId, edit);
+    const isReplaced = compareStamps(winner, edit) > 0 && !isShared;
     if (isReplaced) return isUnseenBy(winner, edit);
     return everyItemOf(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
   }

@@ -52,6 +52,18 @@ describe('a change that two people made alike', () => {
     expect(x.project().conflicts).toMatchObject([{ aspect: 'progress', mine: { done: true } }]);
   });
 
+  test('does not hide that one of them has taken it back since', async () => {
+    const { x, y } = await twoPhones();
+    x.edit(setDone('A', true));
+    await x.sync();
+    x.edit(setDone('A', false));
+    y.edit(setDone('A', true));
+
+    await syncInTurn(y, x);
+
+    expect(x.project().conflicts).toMatchObject([{ aspect: 'progress', mine: { done: false } }]);
+  });
+
   test('is offered to neither when it was replaced on screen', async () => {
     const { x, y, z } = await threePhones();
     x.edit(setDone('A', true));

@@ -1,4 +1,5 @@
 import { restoreConflict } from '@/planning/edits/conflicts';
+import { setDone } from '@/planning/edits/saveDraft';
 import { updateTask } from '@/planning/edits/tasks';
 import { PlanError } from '@/planning/planError';
 import { patchRecord } from '@/planning/records';
@@ -54,7 +55,11 @@ function hasFollowedItsPhase(project: Project, put, shown): boolean {
 
 /** Tries "Restore mine" on a copy. It can take up to three taps, as when the task is gone too. */
 export function canBeRestored(phone: Phone, entered: Entered): boolean {
-  const { name, recordId, value } = entered.thing;
+  const { name, recordId, value, within } = entered.thing;
+  // Done ticks every item, also one that arrived behind the editor, and clearing it takes that back.
+  if (name === 'tick' && isIn(edited(phone.project(), setDone(within[0], false)), entered)) {
+    return true;
+  }
   // A percentage has to wait until the checklist that sets the progress is removed.
   const isPercentage = name === 'progress' && !JSON.parse(value).done;
 
