@@ -4,7 +4,6 @@ import { NEEDS_FORMULA_GUARD } from '@/formats/export/formulaGuard';
 import { printable } from '@/formats/export/printable';
 import { tableOf, type Cells, type Column } from '@/formats/export/table';
 import { isoFromDay } from '@/planning/dates/days';
-import { isPhaseRow } from '@/planning/outline/rows';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 
@@ -24,10 +23,7 @@ function cellText(cells: Cells, { key, kind }: Column): string | undefined {
 }
 
 export function writeCsv(project: Project, calendar: WorkCalendar, locale: string): string {
-  const table = tableOf(project, calendar);
-  // The reader takes the outline from the Phase column, so only an empty phase needs a row.
-  const columns = table.columns.filter(({ key }) => key !== 'level');
-  const lines = table.lines.filter(({ row }) => !isPhaseRow(row) || row.taskCount === 0);
+  const { columns, lines } = tableOf(project, calendar);
   const headers = columns.map(({ header }) => header);
   const rows = lines.map(({ cells }) => columns.map((column) => cellText(cells, column)));
   const text = unparse([headers, ...rows], {

@@ -3,7 +3,7 @@ import { parse } from 'papaparse';
 import { writeCsv } from '@/formats/export/csv';
 import { EVERY_DAY, schedulingCalendar } from '@/planning/dates/calendar';
 import { overTheWeekend, pairWithGap, projectWith, slipped } from '@/test/formats/export/plans';
-import { aProject, aTask, day, weekdaysOnly } from '@/test/support/builders';
+import { aProject, aTask, anOutline, day, weekdaysOnly } from '@/test/support/builders';
 import type { Project } from '@/types/project.types';
 
 function rowsIn(project: Project, calendar = weekdaysOnly) {
@@ -16,13 +16,21 @@ test('has a byte-order mark, ISO dates and Windows line ends', () => {
 
   expect(writeCsv(project, EVERY_DAY, 'en-GB')).toBe(
     '\ufeffTask ID,Task name,Phase,Start,End,Duration (days),Progress,Milestone,Predecessors,Notes,' +
-      'People,Colour,Fixed date,Runs on days off,Baseline start,Baseline end,Project days off\r\n' +
-      '1,Dig,,2027-05-03,2027-05-04,2,40%,No,,,,#3B82F6,No,No,,,\r\n',
+      'People,Outline level,Colour,Fixed date,Runs on days off,Baseline start,Baseline end,Project days off\r\n' +
+      '1,Dig,,2027-05-03,2027-05-04,2,40%,No,,,,1,#3B82F6,No,No,,,\r\n',
   );
 });
 
 test('uses semicolons where the comma is the decimal mark', () => {
   expect(writeCsv(projectWith({ name: 'Dig' }), EVERY_DAY, 'de-DE')).toContain('1;Dig;');
+});
+
+test('gives a phase a row that cannot be taken for a task', () => {
+  expect(rowsIn(aProject({ outline: anOutline('Build(Roof(Tile))') }))).toMatchObject([
+    { 'Task name': '', Start: '', Phase: 'Build', 'Outline level': '1' },
+    { 'Task name': '', Start: '', Phase: 'Roof', 'Outline level': '2' },
+    { 'Task name': 'Tile', Phase: 'Roof', 'Outline level': '3' },
+  ]);
 });
 
 test.each([
