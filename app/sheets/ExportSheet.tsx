@@ -14,8 +14,14 @@ export function ExportSheet() {
       <Panel isFlush>
         <MenuRow
           icon="table"
+          label="Excel workbook (.xlsx)"
+          detail="Dates, phases, people and dependencies"
+          onPress={() => sendFile('xlsx')}
+        />
+        <MenuRow
+          icon="list"
           label="Spreadsheet (.csv)"
-          detail="A row for each task, for Excel or Sheets"
+          detail="The same rows as plain text, for any tool"
           onPress={() => sendFile('csv')}
         />
         <MenuRow
@@ -28,7 +34,7 @@ export function ExportSheet() {
         <MenuRow
           icon="gantt"
           label="Microsoft Project (.xml)"
-          detail="Tasks, phases, links and the work week"
+          detail="The schedule, with its work week"
           feature="msProjectExport"
           onPress={() => sendFile('xml')}
         />

@@ -2,6 +2,7 @@ import { writeOwnFile } from '@/formats/envelope/write';
 import { writeCalendarFile } from '@/formats/export/calendarFile';
 import { writeCsv } from '@/formats/export/csv';
 import { writeMsProject } from '@/formats/export/msProject';
+import { writeWorkbook } from '@/formats/export/workbook';
 import { fileNameFor } from '@/formats/fileName';
 import { offerLink } from '@/formats/link';
 import { copyMessage } from '@/formats/linkMessage';
@@ -14,10 +15,11 @@ import { useCalendar } from '@/hooks/project/useCalendar';
 import { useProject } from '@/hooks/project/useProject';
 import { usePrintOptions } from '@/hooks/sharing/usePrintOptions';
 import { useServices } from '@/hooks/useApp';
-import type { Printer } from '@/types/sharing.types';
+import type { OutgoingFile, Printer } from '@/types/sharing.types';
 
 const MIME_TYPES = {
   json: 'application/json',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   csv: 'text/csv',
   ics: 'text/calendar',
   xml: 'application/xml',
@@ -37,8 +39,9 @@ export function useSending() {
   const calendar = useCalendar(settings);
   const printOptions = usePrintOptions(settings);
 
-  const writers: Record<Extension, () => string> = {
+  const writers: Record<Extension, () => OutgoingFile['content']> = {
     json: () => writeOwnFile(project),
+    xlsx: () => writeWorkbook(project, calendar),
     csv: () => writeCsv(project, calendar, device.locale),
     ics: () => writeCalendarFile(project, device.now()),
     xml: () => writeMsProject(project, calendar),

@@ -25,6 +25,17 @@ test.each([
   ]);
 });
 
+test.each([
+  ['Excel workbook (.xlsx)', 'Kitchen.xlsx'],
+  ['Spreadsheet (.csv)', 'Kitchen.csv'],
+])('"%s" is free', async (row, name) => {
+  const app = await openProject(KITCHEN, { tier: 'free' });
+
+  await app.press('Export', row);
+
+  expect(app.services.files.shared).toMatchObject([{ name }]);
+});
+
 test('Print opens the print dialog', async () => {
   const app = await openProject(KITCHEN);
 
