@@ -8,11 +8,14 @@ import { useView } from '@/hooks/project/useProject';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { xOf, type DateScale } from '@/planning/geometry/bars';
-import { periodsIn } from '@/planning/geometry/columns';
+import { periodsIn, yearLabel, type Unit } from '@/planning/geometry/columns';
 import { headerLinesOf } from '@/planning/geometry/headings';
-import type { Layout } from '@/planning/geometry/layout';
+import { isFitted, type Layout } from '@/planning/geometry/layout';
 import { daysInSight } from '@/planning/geometry/viewport';
 import type { Day, Span, Weekday } from '@/types/calendar.types';
+
+/** What one line of headings leaves unsaid, by its unit. */
+const CORNER_UNITS: Partial<Record<Unit, Unit>> = { day: 'month', week: 'month', month: 'year' };
 
 interface ChartHeaderProps {
   projectId: string;
@@ -23,21 +26,29 @@ interface ChartHeaderProps {
   shownDates: DerivedValue<DateScale>;
 }
 
-/** The headings of the dates, and over the name column the month that is in the middle of the grid. */
+/** The headings of the dates, and over the name column their month or year. */
 export function ChartHeader({ projectId, ...headings }: ChartHeaderProps) {
   const { layout, firstDay, lastDay, shownDates } = headings;
   const styles = useStyles();
   const { main, above } = headerLinesOf(layout, useDateText());
-  const namesMonth = layout.nameWidth > 0 && !above && ['day', 'week', 'month'].includes(main);
+  const cornerUnit = layout.nameWidth > 0 && !above ? CORNER_UNITS[main] : undefined;
   const firstDayInSight = useView(projectId, ({ middleDay }) =>
-    namesMonth || middleDay === null ? null : middleDay - daysInSight(layout) / 2,
+    cornerUnit || !isFitted(layout) || middleDay === null
+      ? null
+      : middleDay - daysInSight(layout) / 2,
   );
 
   return (
     <View aria-hidden style={[styles.header, { height: layout.headerHeight }]}>
-      {namesMonth &&
-        periodsIn({ start: firstDay, end: lastDay }, 'month', 0).map((month) => (
-          <MonthName key={month.start} {...month} layout={layout} shownDates={shownDates} />
+      {cornerUnit &&
+        periodsIn({ start: firstDay, end: lastDay }, cornerUnit, 0).map((period) => (
+          <CornerName
+            key={period.start}
+            {...period}
+            unit={cornerUnit}
+            layout={layout}
+            shownDates={shownDates}
+          />
         ))}
       <View style={[styles.headings, { left: layout.nameWidth }]}>
         <Headings {...headings} firstDayInSight={firstDayInSight} />
@@ -46,25 +57,27 @@ export function ChartHeader({ projectId, ...headings }: ChartHeaderProps) {
   );
 }
 
-interface MonthNameProps extends Span {
+interface CornerNameProps extends Span {
+  unit: Unit;
   layout: Layout;
   shownDates: DerivedValue<DateScale>;
 }
 
-/** Every mounted month has a name ready and the UI thread shows one, so scrolling renders nothing. */
-function MonthName({ start, end, layout: { nameWidth, gridWidth }, shownDates }: MonthNameProps) {
+/** Each mounted period has a name ready and the UI thread shows one, so scrolling renders nothing. */
+function CornerName({ start, end, unit, layout, shownDates }: CornerNameProps) {
   const styles = useStyles();
   const dates = useDateText();
+  // A year is read together with the month that stands next to it.
+  const x = unit === 'year' ? 0 : layout.gridWidth / 2;
   const showing = useAnimatedStyle(() => {
     const shown = shownDates.get();
-    const isInMiddle = xOf(shown, start) <= gridWidth / 2 && xOf(shown, end + 1) > gridWidth / 2;
-    return { opacity: isInMiddle ? 1 : 0 };
+    return { opacity: xOf(shown, start) <= x && x < xOf(shown, end + 1) ? 1 : 0 };
   });
 
   return (
-    <Animated.View style={[styles.month, { width: nameWidth }, showing]}>
+    <Animated.View style={[styles.corner, { width: layout.nameWidth }, showing]}>
       <Label kind="title" isChrome>
-        {dates.monthAndYear(start)}
+        {unit === 'year' ? yearLabel(start) : dates.monthAndYear(start)}
       </Label>
     </Animated.View>
   );
@@ -81,7 +94,7 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'none',
   },
   headings: { position: 'absolute', top: -1, right: 0, bottom: 0 },
-  month: {
+  corner: {
     position: 'absolute',
     top: 0,
     bottom: 0,

@@ -51,9 +51,7 @@ export function Headings({
   }));
 
   function textOf(unit: Unit, period: Span) {
-    const hasYear = above
-      ? unit === above
-      : firstDayInSight !== null && namesItsYear(period, firstDayInSight, layout, dates);
+    const hasYear = above ? unit === above : namesItsYear(period, firstDayInSight, layout, dates);
     if (unit === 'month' && hasYear) return dates.monthAndYear(period.start);
     return headingText(unit, period.start, dates);
   }

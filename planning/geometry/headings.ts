@@ -8,7 +8,7 @@ import {
   yearLabel,
   type Unit,
 } from '@/planning/geometry/columns';
-import type { Layout } from '@/planning/geometry/layout';
+import { isFitted, type Layout } from '@/planning/geometry/layout';
 import type { Day, Span } from '@/types/calendar.types';
 import type { DateText } from '@/utils/dateText';
 
@@ -54,17 +54,25 @@ export function headerLinesOf(layout: Layout, dates: DateText): HeaderLines {
     roomFor(headingText(unit, LONGEST_DATE, dates), layout),
   );
   if (!lower) return { main: upper, above: null };
-  // The month is named over the name column, and a year within the heading of a wide month.
+  // The upper unit is named over the name column, or in the first month while nothing can scroll.
+  const hasNameColumn = layout.nameWidth > 0;
+  const hasWideMonths = daysForMonthAndYear(layout, dates) <= 28;
   const isUpperNamed =
-    upper === 'month' ? layout.nameWidth > 0 : daysForMonthAndYear(layout, dates) <= 28;
+    upper === 'month' ? hasNameColumn : hasWideMonths && (hasNameColumn || isFitted(layout));
   return { main: lower, above: isUpperNamed ? null : upper };
 }
 
 /** In a line of months, January names its year, and so does the first one with the room in sight. */
-export function namesItsYear(month: Span, firstDayInSight: Day, layout: Layout, dates: DateText) {
+export function namesItsYear(
+  month: Span,
+  firstDayInSight: Day | null,
+  layout: Layout,
+  dates: DateText,
+): boolean {
+  const isJanuary = partsOf(month.start).month === 1;
+  if (firstDayInSight === null) return isJanuary;
   const day = Math.floor(firstDayInSight + daysForMonthAndYear(layout, dates));
-  if (month.end < day) return false;
-  return month.start <= day || partsOf(month.start).month === 1;
+  return month.end >= day && (month.start <= day || isJanuary);
 }
 
 /**

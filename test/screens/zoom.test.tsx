@@ -15,6 +15,8 @@ function aChain(count: number, daysEach: number) {
   return aProject({ tasks });
 }
 
+const HIDDEN = { includeHiddenElements: true };
+
 const chosenZoom = (app: RunningApp) =>
   app.queryByRole('radio', { checked: true })?.props.accessibilityLabel;
 const outOfSight = (app: RunningApp) => app.taskNames().filter((name) => !isBarInSight(app, name));
@@ -128,6 +130,30 @@ describe('Fit', () => {
     await app.press('Task 20', 'Cancel', 'Day');
 
     expect(isBarInSight(app, 'Task 20')).toBe(true);
+  });
+});
+
+describe('a line of months', () => {
+  const TABLET = { window: { width: 744, height: 1133 } };
+
+  test('names its year in the first month', async () => {
+    const app = await openProject(aChain(25, 4));
+
+    expect(app.getByText('May 2027', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('has its year above it once a pinch lets the first month scroll away', async () => {
+    const app = await openProject(aChain(25, 4));
+
+    await pinch(200, 1.3);
+
+    expect(app.getByText('2027', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('has its year over the name column, and no month that contradicts the first', async () => {
+    const app = await openProject(aChain(25, 4), TABLET);
+
+    expect(app.getByText(/^(\w+ )?2027$/, HIDDEN)).toHaveTextContent('2027');
   });
 });
 

@@ -34,8 +34,7 @@ describe('a heading', () => {
 test.each([
   [36, 'day', 'month'],
   [14, 'week', 'month'],
-  [4, 'month', null],
-  [2, 'month', 'year'],
+  [4, 'month', 'year'],
   [0.33, 'quarter', 'year'],
   [0.15, 'year', null],
   [0.03, 'fiveYears', null],
