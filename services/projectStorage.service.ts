@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { readSummary } from '@/formats/stored/project';
+import { writeFreeingSpace } from '@/services/storage/freeingSpace';
 import { headKey, keysByProject, noKeys } from '@/services/storage/keys';
-import { withRoom } from '@/services/storage/room';
 import { createStoredProject, type StoredProject } from '@/services/storage/storedProject';
 import type { Project } from '@/types/project.types';
 import type { KeyValueStore, ProjectListing } from '@/types/storage.types';
@@ -34,12 +34,12 @@ export function createProjectStorage(store: KeyValueStore, now: () => number = D
     return z.array(z.string()).parse(JSON.parse((await store.getItem(UNFINISHED_KEY)) ?? '[]'));
   }
 
-  /** They are never listed, even when erasing them fails and has to wait for the next launch. */
-  async function eraseLeftovers(ids: string[]) {
-    const leftovers = ids.map(stored);
+  /** For projects that were half added or half erased. They stay unlisted even if this fails. */
+  async function eraseIncomplete(ids: string[]) {
+    const incomplete = ids.map(stored);
     for (const id of ids) projects.delete(id);
     try {
-      for (const leftover of leftovers) await leftover.erase();
+      for (const project of incomplete) await project.erase();
       if (ids.length > 0) await store.multiRemove([UNFINISHED_KEY]);
     } catch (error) {
       logError('storage cleanup', error);
@@ -51,7 +51,7 @@ export function createProjectStorage(store: KeyValueStore, now: () => number = D
     const found = keysByProject(await store.getAllKeys());
     for (const [id, keys] of found) projects.set(id, createStoredProject(store, id, keys));
     const headless = [...found.keys()].filter((id) => !found.get(id)?.hasHead);
-    await eraseLeftovers([...headless, ...(await unfinishedIds())]);
+    await eraseIncomplete([...headless, ...(await unfinishedIds())]);
     isOpen = true;
   }
 
@@ -63,7 +63,7 @@ export function createProjectStorage(store: KeyValueStore, now: () => number = D
   }
 
   const writeInTurn = (write: () => Promise<void>) =>
-    inTurn(() => withRoom(write, [...projects.values()]));
+    inTurn(() => writeFreeingSpace(write, [...projects.values()]));
 
   async function list(): Promise<ProjectListing> {
     const ids = [...projects.keys()];
@@ -90,7 +90,7 @@ export function createProjectStorage(store: KeyValueStore, now: () => number = D
       for (const project of added) await stored(project.id).save(project, now());
       await store.multiRemove([UNFINISHED_KEY]);
     } catch (error) {
-      await eraseLeftovers(ids);
+      await eraseIncomplete(ids);
       throw error;
     }
   }
@@ -104,7 +104,7 @@ export function createProjectStorage(store: KeyValueStore, now: () => number = D
     list: () => inTurn(list),
     load: (id: string) => inTurn(() => stored(id).load()),
     save: (project: Project) => writeInTurn(() => stored(project.id).save(project, now())),
-    /** Saves new projects: all of them or, after a failure or a kill, none. No version makes way. */
+    /** Saves all of these new projects or none. It removes no earlier version to make space. */
     addAll: (added: Project[]) => inTurn(() => addAll(added)),
     saveAsDeleted: (project: Project, deletedAt: number) =>
       writeInTurn(() => stored(project.id).saveAsDeleted(project, deletedAt)),

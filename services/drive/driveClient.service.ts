@@ -23,7 +23,7 @@ const quoted = (text: string) => `'${text.replace(/['\\]/g, '\\$&')}'`;
 export function createDriveClient(tokens: AccessTokens, settings: DriveHttpSettings): DriveClient {
   const send = createDriveHttp(tokens, settings);
 
-  async function ask<T>(reply: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
+  async function fetchReply<T>(reply: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
     const answer = readBody((await send(request)).data, reply);
     if (answer === null) throw new DriveError('failed');
     return answer;
@@ -33,7 +33,10 @@ export function createDriveClient(tokens: AccessTokens, settings: DriveHttpSetti
     const items: T[] = [];
     let pageToken: string | undefined;
     do {
-      const page = await ask(reply, { url, params: { ...params, pageSize: 100, pageToken } });
+      const page = await fetchReply(reply, {
+        url,
+        params: { ...params, pageSize: 100, pageToken },
+      });
       items.push(...page.items);
       pageToken = page.nextPageToken;
     } while (pageToken);
@@ -50,16 +53,19 @@ export function createDriveClient(tokens: AccessTokens, settings: DriveHttpSetti
 
     const headers = { 'X-Upload-Content-Type': MIME_TYPES.json };
     const url = String((await send({ ...start('resumable'), headers, data: {} })).headers.location);
-    // The token goes along to this address.
+    // The upload carries the access token, so it must go to no other host.
     if (!url.startsWith(`${settings.baseUrl}/`)) throw new DriveError('failed');
     return { method: 'PUT', url };
   }
 
   return {
-    whoAmI: () => ask(replies.aboutReply, { url: '/drive/v3/about', params: { fields: 'user' } }),
+    whoAmI: () =>
+      fetchReply(replies.aboutReply, { url: '/drive/v3/about', params: { fields: 'user' } }),
 
     async reserveIds(count) {
-      return (await ask(replies.idsReply, { url: `${FILES}/generateIds`, params: { count } })).ids;
+      return (
+        await fetchReply(replies.idsReply, { url: `${FILES}/generateIds`, params: { count } })
+      ).ids;
     },
 
     async create({ id, name, type, parentId, properties }) {
@@ -80,7 +86,10 @@ export function createDriveClient(tokens: AccessTokens, settings: DriveHttpSetti
     },
 
     inspect: (fileId) =>
-      ask(replies.fileReply, { url: fileUrl(fileId), params: { fields: replies.FILE_FIELDS } }),
+      fetchReply(replies.fileReply, {
+        url: fileUrl(fileId),
+        params: { fields: replies.FILE_FIELDS },
+      }),
 
     async download(fileId) {
       const timeout = settings.transferTimeoutMs;
@@ -88,7 +97,7 @@ export function createDriveClient(tokens: AccessTokens, settings: DriveHttpSetti
     },
 
     async upload(fileId, text) {
-      const { headRevisionId } = await ask(replies.uploadReply, {
+      const { headRevisionId } = await fetchReply(replies.uploadReply, {
         ...(await uploadTarget(fileId, text.length)),
         headers: { 'Content-Type': MIME_TYPES.json },
         data: text,

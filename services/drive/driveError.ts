@@ -110,7 +110,7 @@ export function problemOf(thrown: unknown): SyncProblem {
 }
 
 /** For `catch`: turns these problems into null and throws any other. */
-export function allowing(...problems: SyncProblem[]) {
+export function nullOn(...problems: SyncProblem[]) {
   return (thrown: unknown): null => {
     if (problems.includes(problemOf(thrown))) return null;
     throw thrown;

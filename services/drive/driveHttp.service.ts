@@ -2,7 +2,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { z } from 'zod';
 
-import { DriveError, allowing } from '@/services/drive/driveError';
+import { DriveError, nullOn } from '@/services/drive/driveError';
 import type { AccessTokens, DriveFailure } from '@/types/drive.types';
 import { logError } from '@/utils/log';
 
@@ -59,7 +59,7 @@ function failureOf(error: unknown): DriveFailure {
   return FAILURES_BY_REASON.get(reasonIn(data)) ?? 'failed';
 }
 
-/** An axios error holds its request, and so the token. */
+/** An axios error holds its request with the access token, which must stay out of the log. */
 function withoutRequest(error: unknown): unknown {
   if (!isAxiosError<string>(error)) return error;
   const { name, code, response } = error;
@@ -96,7 +96,7 @@ export function createDriveHttp(tokens: AccessTokens, settings: DriveHttpSetting
   }
 
   return async function send(request: AxiosRequestConfig) {
-    const response = await sendWith(await tokens.current(), request).catch(allowing('signedOut'));
+    const response = await sendWith(await tokens.current(), request).catch(nullOn('signedOut'));
     return response ?? sendWith(await tokens.refresh(), request);
   };
 }

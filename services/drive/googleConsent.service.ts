@@ -22,7 +22,10 @@ export interface Grant {
 
 export type ConsentOptions = Pick<AuthRequestConfig, 'prompt' | 'extraParams'>;
 
-/** On Android the return to the app can overtake the redirect and be taken for a dismissal. */
+/**
+ * On Android the app can be back in front before Google's redirect arrives. The library then reports
+ * a dismissal, so this waits a moment for the redirect.
+ */
 async function prompt(request: AuthRequest): Promise<AuthSessionResult> {
   const redirects: string[] = [];
   const subscription = Linking.addEventListener('url', ({ url }) => {

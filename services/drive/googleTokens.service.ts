@@ -9,13 +9,19 @@ const KEY = 'google.refreshToken';
 const TIMEOUT_MS = 20_000;
 const REFUSALS = ['invalid_grant', 'invalid_client', 'unauthorized_client'];
 
+/** What is kept in memory for one signed-in account. */
+interface Session {
+  token?: TokenResponse;
+  refreshing?: Promise<string>;
+}
+
 function asDriveError(error: unknown): DriveError {
   if (!(error instanceof TokenError)) return new DriveError('offline', { cause: error });
   return new DriveError(REFUSALS.includes(error.code) ? 'signedOut' : 'failed', { cause: error });
 }
 
 /** The library's requests have no timeout, and one that hung would hold up every sync. */
-function answerTo(request: Promise<TokenResponse>): Promise<TokenResponse> {
+function withTimeout(request: Promise<TokenResponse>): Promise<TokenResponse> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new DriveError('offline')), TIMEOUT_MS);
     request
@@ -27,50 +33,51 @@ function answerTo(request: Promise<TokenResponse>): Promise<TokenResponse> {
 /** The refresh token lives in the keychain, and the access token only in memory. */
 export function createGoogleTokens({ clientId, redirectUri }: GoogleClient) {
   // Replaced at sign-in and sign-out, so that a refresh under way cannot revive the old account.
-  let held: { token?: TokenResponse; refreshing?: Promise<string> } = {};
+  let session: Session = {};
 
-  async function renew(holder: typeof held): Promise<string> {
+  async function renew(startedIn: Session): Promise<string> {
     const refreshToken = await SecureStore.getItemAsync(KEY);
     if (!refreshToken) throw new DriveError('signedOut');
-    const token = await answerTo(refreshAsync({ clientId, refreshToken }, TOKEN_ENDPOINT));
-    if (holder !== held) throw new DriveError('busy');
+    const token = await withTimeout(refreshAsync({ clientId, refreshToken }, TOKEN_ENDPOINT));
+    if (startedIn !== session) throw new DriveError('busy');
     await keep(token);
     return token.accessToken;
   }
 
   async function keep(token: TokenResponse) {
-    held.token = token;
+    session.token = token;
     if (!token.refreshToken) return;
     await SecureStore.setItemAsync(KEY, token.refreshToken, {
       keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
   }
 
+  /** Requests that need a new token at the same time share one refresh. */
   function refresh(): Promise<string> {
-    const holder = held;
-    holder.refreshing ??= renew(holder).finally(() => delete holder.refreshing);
-    return holder.refreshing;
+    const startedIn = session;
+    startedIn.refreshing ??= renew(startedIn).finally(() => delete startedIn.refreshing);
+    return startedIn.refreshing;
   }
 
   return {
     refresh,
 
     async current() {
-      return held.token && TokenResponse.isTokenFresh(held.token)
-        ? held.token.accessToken
+      return session.token && TokenResponse.isTokenFresh(session.token)
+        ? session.token.accessToken
         : refresh();
     },
 
     async redeem({ code, verifier }: Grant) {
       const request = { clientId, redirectUri, code, extraParams: { code_verifier: verifier } };
-      const token = await answerTo(exchangeCodeAsync(request, TOKEN_ENDPOINT));
-      held = {};
+      const token = await withTimeout(exchangeCodeAsync(request, TOKEN_ENDPOINT));
+      session = {};
       await keep(token);
     },
 
     /** Does not revoke, which would sign out the user's other devices too. */
     async forget() {
-      held = {};
+      session = {};
       await SecureStore.deleteItemAsync(KEY);
     },
   };

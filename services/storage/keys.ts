@@ -1,3 +1,4 @@
+/** A project's head holds its summary and settings, and the numbers of the parts with its records. */
 export const headKey = (projectId: string) => `project/${projectId}`;
 export const deletionKey = (projectId: string) => `deleted/${projectId}`;
 export const partKey = (projectId: string, number: number) => `part/${projectId}/${number}`;
@@ -25,7 +26,7 @@ export function noKeys(): ProjectKeys {
   };
 }
 
-/** Sorts all of storage's keys by project id, and passes over those of other things. */
+/** Sorts all of storage's keys by project id, and ignores those that belong to no project. */
 export function keysByProject(allKeys: readonly string[]): Map<string, ProjectKeys> {
   const byProject = new Map<string, ProjectKeys>();
   for (const key of allKeys) {

@@ -6,7 +6,8 @@ import type { KeyValueStore } from '@/types/storage.types';
 
 /**
  * What only this device knows about a project, by name. It is stored apart from the plan, so no
- * version, copy or backup holds it. `names` is kept in step with the keys, and none has a slash.
+ * version, copy or backup holds it. A name must have no slash. This updates `names`, by which
+ * erasing the project finds their keys.
  */
 export function createLocalValues(store: KeyValueStore, projectId: string, names: Set<string>) {
   async function read<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]> {

@@ -43,12 +43,12 @@ export type StoredProject = ReturnType<typeof createStoredProject>;
 /**
  * Keeps a project as a small head and the parts that it names. A save writes new parts beside the
  * old and then replaces the head, so the app can be killed at any point and leave one whole project.
- * An earlier version is a copy of an old head, whose parts then stay. Calls must not overlap.
+ * An earlier version is a copy of an old head, and keeps its parts. Calls must not overlap.
  */
 export function createStoredProject(store: KeyValueStore, id: string, keys: ProjectKeys) {
   const versions = createStoredVersions(store, id, keys.versionTimes);
   let saved: Saved | null = null;
-  // Never used twice, not even after a failed save, whose head may have been written after all.
+  // No number is used twice: a save that reported a failure may still have written its head.
   let lastPartNumber = [...keys.partNumbers].reduce((a, b) => Math.max(a, b), 0);
 
   /** The one way from storage to a project, whether it is current, deleted or an earlier version. */
@@ -82,9 +82,9 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
   }
 
   /** Never fails: a leftover only takes up room, and the next save tries again. */
-  async function tidyUp() {
+  async function clearLeftovers() {
     try {
-      await versions.removeSurplus();
+      await versions.removeExpired();
       await clearUnusedParts();
     } catch (error) {
       logError('storage cleanup', error);
@@ -123,7 +123,7 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
 
   async function write(project: Project, now: number) {
     if (saved?.project === project) return;
-    // Collapsing a phase or a sync that brings nothing is saved too, but is no edit.
+    // Collapsing a phase or a routine sync saves the project too, but must not start a version.
     const editedAt = saved && isSamePlan(saved.project, project) ? saved.editedAt : now;
     try {
       const parts = await writeParts(project);
@@ -132,7 +132,7 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
       await store.setItem(headKey(id), head);
       saved = { project, parts, partNumbers: numbersOf(parts), head, editedAt };
     } finally {
-      await tidyUp();
+      await clearLeftovers();
     }
   }
 
@@ -189,7 +189,7 @@ export function createStoredProject(store: KeyValueStore, id: string, keys: Proj
     keepAsVersion,
     readDeletion,
     neededImages,
-    tidyUp,
+    clearLeftovers,
     erase,
   };
 }

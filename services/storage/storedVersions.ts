@@ -7,7 +7,7 @@ import { logError } from '@/utils/log';
 
 const dayOfVersion = ({ editedAt }: StoredVersion) => localDay(new Date(editedAt));
 
-/** One project's earlier versions. `times` is kept in step with the keys that hold them. */
+/** One project's earlier versions. It updates `times`, by which erasing the project finds their keys. */
 export function createStoredVersions(store: KeyValueStore, projectId: string, times: Set<number>) {
   const keyOf = (editedAt: number) => versionKey(projectId, editedAt);
   let byTime: Map<number, StoredVersion> | undefined;
@@ -45,7 +45,7 @@ export function createStoredVersions(store: KeyValueStore, projectId: string, ti
     byTime?.delete(editedAt);
   }
 
-  async function removeSurplus() {
+  async function removeExpired() {
     const versions = await all();
     const keptDays = [...new Set(versions.map(dayOfVersion))].slice(0, KEPT_DAYS.versions);
     for (const version of versions) {
@@ -53,5 +53,5 @@ export function createStoredVersions(store: KeyValueStore, projectId: string, ti
     }
   }
 
-  return { all, add, remove, removeSurplus };
+  return { all, add, remove, removeExpired };
 }

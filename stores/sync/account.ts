@@ -11,31 +11,36 @@ const accountSchema = z.object({ email: z.string(), name: z.string() });
 export type Account = ReturnType<typeof createAccount>;
 
 /** Who is signed in. Only the name and address are cached, so that they show offline. */
-export function createAccount(context: SyncContext, show: (account: DriveAccount | null) => void) {
+export function createAccount(
+  context: SyncContext,
+  onChange: (account: DriveAccount | null) => void,
+) {
+  // Undefined until the cache has been read, and null when nobody is signed in.
   let known: DriveAccount | null | undefined;
 
   async function current(): Promise<DriveAccount | null> {
     if (known !== undefined) return known;
     const cached = await readCached(context.keyValue, KEY, accountSchema);
+    // The user may have signed in or out while the cache was being read.
     if (known === undefined) known = cached;
-    show(known);
+    onChange(known);
     return known;
   }
 
   async function remember(account: DriveAccount | null) {
     known = account;
-    show(account);
+    onChange(account);
     await writeCached(context.keyValue, KEY, account);
     return account;
   }
 
-  async function identify() {
-    // Should asking fail, the former account must not be shown beside the new one's token.
+  async function askWhoSignedIn() {
+    // Forgotten first: if the request fails, the former account must not seem to be signed in.
     await remember(null);
     return remember(await requireDrive(context).client.whoAmI());
   }
 
-  const signIn = async () => ((await requireDrive(context).signIn()) ? identify() : null);
+  const signIn = async () => ((await requireDrive(context).signIn()) ? askWhoSignedIn() : null);
 
   return {
     current,
@@ -48,8 +53,11 @@ export function createAccount(context: SyncContext, show: (account: DriveAccount
       return account;
     },
 
-    async pick({ fileId, packId }: SharedFiles, email: string) {
-      return (await requireDrive(context).pickFiles([fileId, packId], email)) ? identify() : null;
+    /** Gives the account that picked them, since the user can change account on Google's page. */
+    async pickFiles({ fileId, packId }: SharedFiles, email: string) {
+      return (await requireDrive(context).pickFiles([fileId, packId], email))
+        ? askWhoSignedIn()
+        : null;
     },
 
     async signOut() {
@@ -57,7 +65,7 @@ export function createAccount(context: SyncContext, show: (account: DriveAccount
       await remember(null);
     },
 
-    /** Once Google has refused the token, whatever the user taps next starts with signing in. */
+    /** Runs `work`. If Google refuses the token, forgets the account so that the user signs in again. */
     async forgetIfRefused<T>(work: () => Promise<T>): Promise<T> {
       const account = await current();
       try {

@@ -1,6 +1,6 @@
 import { tierIncludes, type Refusal } from '@/planning/allowance';
 import { PlanError } from '@/planning/planError';
-import { DriveError, allowing } from '@/services/drive/driveError';
+import { DriveError, nullOn } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
 import { requireDrive, type SyncContext } from '@/stores/sync/context';
 import type { Scheduler } from '@/stores/sync/scheduler';
@@ -38,25 +38,29 @@ export function createJoining(context: SyncContext, account: Account, scheduler:
     return ids;
   }
 
-  /** The project file, provided that both files are within reach. */
-  function reach({ fileId, packId }: SharedFiles): Promise<DriveFile | null> {
+  /** Gives the project file, or null unless the app may open both it and the image pack. */
+  function inspectBoth({ fileId, packId }: SharedFiles): Promise<DriveFile | null> {
     const both = Promise.all([client().inspect(fileId), client().inspect(packId)]);
-    return both.then(([file]) => file, allowing('notFound', 'notPicked'));
+    return both.then(([file]) => file, nullOn('notFound', 'notPicked'));
   }
 
-  async function pickAndReach(files: SharedFiles, email: string): Promise<DriveFile> {
-    const picker = await account.pick(files, email);
-    const file = picker && (await reach(files));
+  async function pickAndInspect(files: SharedFiles, email: string): Promise<DriveFile> {
+    const pickedBy = await account.pickFiles(files, email);
+    const file = pickedBy && (await inspectBoth(files));
     if (file) return file;
-    // Backing out gets this too: it is all one can do when the wrong account sees an empty picker.
+    // Also said after backing out, because an account that was not invited gets an empty picker.
     throw new PlanError(
-      `The project can't be opened as ${picker?.email ?? email}. Select both of its files when Google asks. If none are shown, sign in with the account that was invited.`,
+      `The project can't be opened as ${pickedBy?.email ?? email}. Select both of its files when Google asks. If none are shown, sign in with the account that was invited.`,
     );
   }
 
-  async function adopt(remote: Project, drive: DriveState, combine: boolean): Promise<JoinResult> {
+  async function addOrCombine(
+    remote: Project,
+    drive: DriveState,
+    combine: boolean,
+  ): Promise<JoinResult> {
     const { id } = remote;
-    // Projects are kept in a plain object by id.
+    // Projects are kept in a plain object by id, where an id such as `constructor` is taken.
     if (id in Object.prototype) throw new DriveError('unreadable');
     await loading.getState().loadProject(id);
     const { stage, unreadable } = loading.getState();
@@ -82,14 +86,14 @@ export function createJoining(context: SyncContext, account: Account, scheduler:
     return { outcome: 'joined', projectId: id };
   }
 
-  async function fetchAndAdopt(files: SharedFiles, combine: boolean): Promise<JoinResult> {
+  async function downloadAndAdd(files: SharedFiles, combine: boolean): Promise<JoinResult> {
     if (!tierIncludes(context.currentTier(), 'drive')) {
       return { outcome: 'refused', refusal: { feature: 'drive' } };
     }
     const me = await account.currentOrSignIn();
     if (!me) return { outcome: 'cancelled' };
 
-    const file = (await reach(files)) ?? (await pickAndReach(files, me.email));
+    const file = (await inspectBoth(files)) ?? (await pickAndInspect(files, me.email));
     if (file.isTrashed) throw new PlanError('This project is no longer shared.');
     if (file.isEmpty) {
       throw new PlanError(
@@ -99,13 +103,13 @@ export function createJoining(context: SyncContext, account: Account, scheduler:
     const remote = await downloadPlan(context, file.id);
     const drive = neverSynced({
       fileId: file.id,
-      // The file's own word counts for more than a link's, which anyone can edit.
+      // Anyone can edit a join link, so the pack that the project file names comes first.
       packId: file.properties.packId ?? files.packId,
       folderId: (file.isMine && file.properties.folderId) || null,
       email: (await account.required()).email,
     });
     return scheduler.inTurn(remote.id, () =>
-      adopt(remote, { ...drive, revision: file.revision }, combine),
+      addOrCombine(remote, { ...drive, revision: file.revision }, combine),
     );
   }
 
@@ -114,7 +118,7 @@ export function createJoining(context: SyncContext, account: Account, scheduler:
       const projectId = (await projectIdsByFile()).get(files.fileId);
       const result: JoinResult = projectId
         ? { outcome: 'joined', projectId }
-        : await fetchAndAdopt(files, combine);
+        : await downloadAndAdd(files, combine);
       // The plan can open while its images are still arriving.
       if (result.outcome === 'joined') void scheduler.sync(result.projectId);
       return result;

@@ -12,7 +12,7 @@ import { logError } from '@/utils/log';
 const AFTER_EDIT_MS = 3000;
 const CHECK_EVERY_MS = 30_000;
 
-/** Trying again soon would only use up quota or download the same file. */
+/** No timer retries after these: it would only use up quota or download the same bad file. */
 const LASTING_PROBLEMS: SyncProblem[] = ['overQuota', 'full', 'unreadable', 'newerFormat'];
 
 interface Reports {
@@ -29,7 +29,7 @@ export function createScheduler(
   { onActivity, onImageArrived }: Reports,
 ) {
   const lastInLine = new Map<string, Promise<unknown>>();
-  const waitingSyncs = new Map<string, Promise<SyncProblem | null>>();
+  const queuedSyncs = new Map<string, Promise<SyncProblem | null>>();
 
   function inTurn<T>(projectId: string, work: () => Promise<T>): Promise<T> {
     const result = (lastInLine.get(projectId) ?? Promise.resolve()).then(work, work);
@@ -37,8 +37,8 @@ export function createScheduler(
     return result;
   }
 
-  /** Drive answers alike whether a file is deleted, no longer shared, or another account's. */
-  async function explain(error: unknown, drive: DriveState): Promise<SyncProblem | null> {
+  /** Drive says "not found" whether a file is deleted, no longer shared, or another account's. */
+  async function problemBehind(error: unknown, drive: DriveState): Promise<SyncProblem | null> {
     if (error instanceof NotSharedError) return null;
     const problem = problemOf(error);
     if (problem !== 'notFound') return problem;
@@ -47,7 +47,7 @@ export function createScheduler(
   }
 
   async function attempt(projectId: string): Promise<SyncProblem | null> {
-    waitingSyncs.delete(projectId);
+    queuedSyncs.delete(projectId);
     const drive = (await context.loading.getState().loadProject(projectId))?.drive;
     if (!drive) return null;
 
@@ -60,17 +60,17 @@ export function createScheduler(
       await account.forgetIfRefused(() => syncProject({ ...context, shared, onImageArrived }));
     } catch (error) {
       logError('sync', error);
-      problem = await explain(error, drive);
+      problem = await problemBehind(error, drive);
     }
     onActivity(projectId, { isSyncing: false, problem });
     return problem;
   }
 
-  /** Never fails. All who ask during one sync share the next. */
+  /** Gives what stopped the sync, and never throws. Calls during a sync queue just one more. */
   function sync(projectId: string): Promise<SyncProblem | null> {
-    const waiting = waitingSyncs.get(projectId) ?? inTurn(projectId, () => attempt(projectId));
-    waitingSyncs.set(projectId, waiting);
-    return waiting;
+    const queued = queuedSyncs.get(projectId) ?? inTurn(projectId, () => attempt(projectId));
+    queuedSyncs.set(projectId, queued);
+    return queued;
   }
 
   async function syncAll(): Promise<void> {
@@ -82,7 +82,7 @@ export function createScheduler(
   return { inTurn, sync, syncAll };
 }
 
-interface Watched {
+interface WatchedState {
   openProjectId: string | null;
   activity: Record<string, SyncActivity | undefined>;
 }
@@ -91,13 +91,13 @@ interface Watched {
 export function watchForSync(
   { projects, loading, device }: SyncContext,
   scheduler: Scheduler,
-  read: () => Watched,
+  getState: () => WatchedState,
 ) {
   let isInForeground = true;
   let editTimer: ReturnType<typeof setTimeout> | undefined;
 
   function syncUnlessStuck(projectId: string) {
-    const problem = read().activity[projectId]?.problem;
+    const problem = getState().activity[projectId]?.problem;
     if (!problem || !LASTING_PROBLEMS.includes(problem)) void scheduler.sync(projectId);
   }
 
@@ -120,7 +120,7 @@ export function watchForSync(
 
   function check() {
     if (!isInForeground) return;
-    const { openProjectId } = read();
+    const { openProjectId } = getState();
     if (openProjectId) syncUnlessStuck(openProjectId);
     sendUnsent();
   }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { writeImagePack } from '@/formats/drive/imagePack';
 import { readCached } from '@/services/cache.service';
-import { DriveError, allowing } from '@/services/drive/driveError';
+import { DriveError, nullOn } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
 import { requireDrive, requirePremium, type SyncContext } from '@/stores/sync/context';
-import { ownFolderId, withdraw } from '@/stores/sync/people';
+import { ownFolderId, removeAccess } from '@/stores/sync/participants';
 import type { Scheduler } from '@/stores/sync/scheduler';
 import { newlyShared, sharedProject } from '@/stores/sync/sharedProject';
 import { hasUnsentWork } from '@/stores/sync/status';
@@ -41,6 +41,7 @@ const locationSchema = z.object({
 
 type OwnLocation = z.infer<typeof locationSchema>;
 
+/** Where the ids that were reserved for a project's files are kept. */
 const reservedKey = (projectId: string) => `share/${projectId}`;
 
 export function createSharing(context: SyncContext, account: Account, scheduler: Scheduler) {
@@ -58,12 +59,12 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
   async function projectIdOf(file: DriveFile): Promise<string | undefined> {
     if (file.properties.projectId) return file.properties.projectId;
     // A file that version 1 created names its project only inside.
-    const plan = downloadPlan(context, file.id).catch(allowing('unreadable', 'newerFormat'));
+    const plan = downloadPlan(context, file.id).catch(nullOn('unreadable', 'newerFormat'));
     return (await plan)?.id;
   }
 
   /** The files of a share that was never ended on Drive. Others may still be editing them. */
-  async function findFiles(projectId: string, email: string): Promise<OwnLocation | null> {
+  async function findExistingFiles(projectId: string, email: string): Promise<OwnLocation | null> {
     for (const file of await client().list(PLAN_TAG.key, PLAN_TAG.value)) {
       const { folderId, packId } = file.properties;
       if (!file.isMine || !folderId || !packId) continue;
@@ -97,7 +98,7 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
   async function createFiles(project: Project, email: string): Promise<OwnLocation> {
     const reserved = await readCached(keyValue, reservedKey(project.id), locationSchema);
     if (reserved?.email === email) {
-      const resumed = await ensureFiles(project, reserved).catch(allowing('gone', 'notFound'));
+      const resumed = await ensureFiles(project, reserved).catch(nullOn('gone', 'notFound'));
       if (resumed) return resumed;
     }
     const [folderId, fileId, packId] = await client().reserveIds(3);
@@ -109,25 +110,26 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
   async function putOnDrive(projectId: string, email: string) {
     const project = await loading.getState().loadProject(projectId);
     if (!project || project.drive) return;
-    const location = (await findFiles(projectId, email)) ?? (await createFiles(project, email));
+    const location =
+      (await findExistingFiles(projectId, email)) ?? (await createFiles(project, email));
     update(projectId, (latest) => newlyShared(latest, location));
   }
 
   async function takeOffDrive(projectId: string, drive: DriveState) {
     const folderId = await ownFolderId(account, drive);
-    const peopleOn = (id: string) => client().participants(id).catch(allowing('notFound'));
-    // Others can still open a file that is in its owner's bin.
-    const people = (await peopleOn(drive.fileId)) ?? (await peopleOn(folderId)) ?? [];
-    for (const { role, permissionId } of people) {
-      if (role !== 'owner') await withdraw(client(), { ...drive, folderId }, permissionId);
+    const whoCanOpen = (id: string) => client().participants(id).catch(nullOn('notFound'));
+    const participants = (await whoCanOpen(drive.fileId)) ?? (await whoCanOpen(folderId)) ?? [];
+    // Putting the files in the bin is not enough: others could still open them there.
+    for (const { role, permissionId } of participants) {
+      if (role !== 'owner') await removeAccess(client(), { ...drive, folderId }, permissionId);
     }
     for (const id of [drive.fileId, drive.packId]) {
-      await client().trash(id).catch(allowing('notFound'));
+      await client().trash(id).catch(nullOn('notFound'));
     }
     // Drive may refuse this when the owner has put files of their own in the folder.
     await client()
       .trash(folderId)
-      .catch(allowing('notFound', 'notPicked', 'failed'));
+      .catch(nullOn('notFound', 'notPicked', 'failed'));
     await keyValue.multiRemove([reservedKey(projectId)]);
   }
 

@@ -41,12 +41,12 @@ const SYNCED: SyncStatus = {
   remedies: ['syncNow'],
 };
 
-/** Every edit moves the project's clock on, so this comparison is the whole queue. */
+/** No queue of edits is kept: every edit raises `updatedAt`, and an upload sends the whole plan. */
 export function hasUnsentWork({ drive, updatedAt }: Project): boolean {
   return drive !== null && (drive.owesUpload || updatedAt > drive.sentUpTo);
 }
 
-/** Apart from `driveStatusOf`, so that no trouble with Drive can hide it. */
+/** Separate from `driveStatusOf`, so that Review stays in reach whatever is wrong with Drive. */
 export function reviewStatusOf(project: Project): SyncStatus | null {
   const count = project.conflicts.length;
   if (count === 0) return null;

@@ -5,7 +5,7 @@ import { DriveError } from '@/services/drive/driveError';
 import { createAccount } from '@/stores/sync/account';
 import type { SyncContext } from '@/stores/sync/context';
 import { createJoining, type DriveProject, type JoinResult } from '@/stores/sync/joining';
-import { createPeople } from '@/stores/sync/people';
+import { createParticipants } from '@/stores/sync/participants';
 import { createScheduler, watchForSync } from '@/stores/sync/scheduler';
 import { sharedProject } from '@/stores/sync/sharedProject';
 import { createSharing, type StopResult } from '@/stores/sync/sharing';
@@ -21,7 +21,7 @@ interface SyncStoreState {
   account: DriveAccount | null;
   /** By project id, for `syncStatusOf`. */
   activity: Record<string, SyncActivity | undefined>;
-  /** Rises with each image file that arrives. */
+  /** Counts the image files that have arrived, so that screens know to look for them again. */
   imagesArrived: number;
   openProjectId: string | null;
 
@@ -43,6 +43,7 @@ interface SyncStoreState {
   removeParticipant(projectId: string, permissionId: string): Promise<Participant[]>;
   join(files: SharedFiles, options?: { combine: boolean }): Promise<JoinResult>;
   listDriveProjects(): Promise<DriveProject[] | null>;
+  /** Has the user select the project's files in Google's picker, which lets the app open them. */
   pickAgain(projectId: string): Promise<boolean>;
   /** Neither of these fails: trouble shows in the project's status. */
   syncNow(projectId: string): Promise<void>;
@@ -67,10 +68,10 @@ export function createSyncStore(context: SyncContext) {
       onImageArrived: () => set({ imagesArrived: get().imagesArrived + 1 }),
     });
     const sharing = createSharing(context, account, scheduler);
-    const people = createPeople(context, account, scheduler);
+    const participants = createParticipants(context, account, scheduler);
     const joining = createJoining(context, account, scheduler);
 
-    /** Lets no raw error through, and resumes every project's sync when the action signed in. */
+    /** Turns any failure into a `PlanError`, and syncs every project if the account has changed. */
     function action<Inputs extends unknown[], Result>(
       work: (...inputs: Inputs) => Promise<Result>,
     ) {
@@ -99,14 +100,14 @@ export function createSyncStore(context: SyncContext) {
         sharing.risksOfLeaving(project, get().activity[project.id]?.problem ?? null),
       stopSharing: action(sharing.stopSharing),
       stopSyncingHere: action(sharing.stopSyncingHere),
-      participants: action(people.participants),
-      invite: action(people.invite),
-      removeParticipant: action(people.removeParticipant),
+      participants: action(participants.list),
+      invite: action(participants.invite),
+      removeParticipant: action(participants.remove),
       join: action(joining.join),
       listDriveProjects: action(joining.listDriveProjects),
       pickAgain: action(async (projectId: string) => {
         const drive = sharedProject(projects, projectId).drive();
-        return (await account.pick(drive, drive.email)) !== null;
+        return (await account.pickFiles(drive, drive.email)) !== null;
       }),
       syncNow: async (projectId) => void (await scheduler.sync(projectId)),
       syncAll: scheduler.syncAll,

@@ -5,7 +5,7 @@ import { writeEnvelope } from '@/formats/envelope/write';
 import { refuseProject } from '@/planning/allowance';
 import { holdsAllOf, mergeProjects } from '@/planning/merge/merge';
 import { byId } from '@/planning/records';
-import { DriveError, allowing } from '@/services/drive/driveError';
+import { DriveError, nullOn } from '@/services/drive/driveError';
 import { requireDrive, type SyncContext } from '@/stores/sync/context';
 import type { SharedProject } from '@/stores/sync/sharedProject';
 import { hasUnsentWork } from '@/stores/sync/status';
@@ -35,13 +35,14 @@ export async function syncProject(sync: Sync) {
 
   if (hasUnsentWork(shared.project())) {
     if (!file.canEdit) throw new DriveError('readOnly');
-    // Every upload of edits begins here. What is edited from now on waits for the next sync.
+    // What is edited during the upload waits for the next sync.
     const outgoing = shared.project();
     sync.projects.getState().markSent(outgoing.id);
-    // Images go first, so that nobody receives a record before its picture.
+    // Images go first, so that nobody receives a plan whose images are not on Drive yet.
     if (outdatedPack) await uploadImages(sync, outgoing, outdatedPack).catch(postpone);
     await uploadPlan(sync, outgoing);
-    // Our upload may have hidden another's, and with it the news that they replaced the pack.
+    // Someone may have replaced the pack meanwhile. A new plan file would tell us so, but our
+    // upload may just have overwritten theirs, so the pack is checked once more.
     if (imageErrors.length === 0) await downloadImages(sync);
   }
 
@@ -67,7 +68,10 @@ export async function downloadPlan(context: SyncContext, fileId: string): Promis
   }
 }
 
-/** Saves the images that this device lacks. Returns the pack if Drive's copy needs replacing. */
+/**
+ * Saves the images that this device lacks, from the one file on Drive that holds them all: the pack.
+ * Returns the pack if this device has images to add to it or to take out.
+ */
 async function downloadImages(sync: Sync): Promise<ImagePack | undefined> {
   const { shared } = sync;
   const { packId, pack: known } = shared.drive();
@@ -75,10 +79,10 @@ async function downloadImages(sync: Sync): Promise<ImagePack | undefined> {
   const mayBeOverwritten = known.mayHaveChanged && shared.project().images.length > 0;
   if (!expected.isOutdated && expected.missing.length === 0 && !mayBeOverwritten) return;
 
-  const file = await requireDrive(sync).client.inspect(packId).catch(allowing('notFound'));
+  const file = await requireDrive(sync).client.inspect(packId).catch(nullOn('notFound'));
   if (!file || file.isTrashed) throw new DriveError('imagesLost');
-  const hasWork = expected.toSave.length > 0 || (expected.isOutdated && file.canEdit);
-  if (file.revision === known.revision && !hasWork) {
+  const needsContents = expected.toSave.length > 0 || (expected.isOutdated && file.canEdit);
+  if (file.revision === known.revision && !needsContents) {
     shared.updateDrive({ pack: { ...known, mayHaveChanged: false } });
     return;
   }
@@ -94,6 +98,18 @@ async function downloadImages(sync: Sync): Promise<ImagePack | undefined> {
   // Others look at the pack only when the plan file changes, so the plan must follow it.
   shared.updateDrive({ owesUpload: true });
   return pack;
+}
+
+/** What must be copied from the pack (`toSave`), into it (`toAdd`) and taken out of it (`toDrop`). */
+function compareWithPack({ imageFiles }: Sync, project: Project, packedIds: string[]) {
+  const missing = project.images.filter((image) => !imageFiles.exists(image.fileName));
+  const toSave = missing.filter(({ id }) => packedIds.includes(id));
+  const toAdd = project.images.filter(
+    (image) => !missing.includes(image) && !packedIds.includes(image.id),
+  );
+  // An image that the plan does not know stays: the plan that shows it may still be on its way.
+  const toDrop = packedIds.filter((id) => byId(project.tombstones).has(id));
+  return { missing, toSave, toAdd, toDrop, isOutdated: toAdd.length + toDrop.length > 0 };
 }
 
 async function downloadPack(sync: Sync): Promise<ImagePack> {
@@ -117,27 +133,16 @@ function merge(sync: Sync, remote: Project, revision: string | null) {
   const { deviceId, put, putMerged } = projects.getState();
   const merged = mergeProjects(local, remote, { deviceId, now: device.now(), calendarFor });
   const before = shared.drive();
-  const owesUpload = !holdsAllOf(remote, merged);
+  const isDriveBehind = !holdsAllOf(remote, merged);
   const drive = {
     ...before,
     revision,
-    owesUpload: owesUpload || before.owesUpload,
-    sentUpTo: owesUpload ? before.sentUpTo : merged.updatedAt,
+    owesUpload: isDriveBehind || before.owesUpload,
+    sentUpTo: isDriveBehind ? before.sentUpTo : merged.updatedAt,
     pack: { ...before.pack, mayHaveChanged: true },
   };
   if (merged === local) put({ ...local, drive });
   else putMerged({ ...merged, drive });
-}
-
-function compareWithPack({ imageFiles }: Sync, project: Project, packedIds: string[]) {
-  const missing = project.images.filter((image) => !imageFiles.exists(image.fileName));
-  const toSave = missing.filter(({ id }) => packedIds.includes(id));
-  const toAdd = project.images.filter(
-    (image) => !missing.includes(image) && !packedIds.includes(image.id),
-  );
-  // An image with no record stays, since its record may still be on the way.
-  const toDrop = packedIds.filter((id) => byId(project.tombstones).has(id));
-  return { missing, toSave, toAdd, toDrop, isOutdated: toAdd.length + toDrop.length > 0 };
 }
 
 // Upload
@@ -158,7 +163,7 @@ function rememberPack(shared: SharedProject, pack: ImagePack, revision: string |
 async function uploadPlan(sync: Sync, project: Project) {
   const { shared } = sync;
   const text = writeEnvelope(project, 'drive');
-  // Two valid plans can merge into one beyond the reader's limits, which would lock everyone out.
+  // Two valid plans can merge into one that is over even Pro's limits, which nobody could open.
   if (text.length > IMPORT_LIMITS.fileBytes || refuseProject('pro', 0, project)) {
     throw new DriveError('tooLarge');
   }

@@ -21,7 +21,7 @@ interface StoredFile extends NewDriveFile {
 /** Drive's own side: the files, and who may do what with them under the `drive.file` scope. */
 export function createDriveFiles(accounts: readonly DriveAccount[]) {
   const files = new Map<string, StoredFile>();
-  // A preview that is reloaded forgets the files but not its projects' links to them.
+  // A preview that is reloaded forgets the files while its projects still hold their ids.
   let lastId = Date.now();
 
   const accountOf = (email: string) => accounts.find((account) => account.email === email);

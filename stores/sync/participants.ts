@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { writeJoinLink } from '@/formats/drive/joinLink';
 import { PlanError } from '@/planning/planError';
-import { DriveError, allowing } from '@/services/drive/driveError';
+import { DriveError, nullOn } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
 import { requireDrive, requirePremium, type SyncContext } from '@/stores/sync/context';
 import type { Scheduler } from '@/stores/sync/scheduler';
@@ -18,27 +18,27 @@ export async function ownFolderId(account: Account, drive: DriveState): Promise<
 }
 
 /** We invite to the folder, but in Drive itself the owner may have shared the files one by one. */
-export async function withdraw(
+export async function removeAccess(
   client: DriveClient,
   { folderId, fileId, packId }: SharedFiles & { folderId: string },
   permissionId: string,
 ) {
   const removeFrom = (id: string) =>
-    client.removeParticipant(id, permissionId).then(() => true, allowing('notFound'));
+    client.removeParticipant(id, permissionId).then(() => true, nullOn('notFound'));
   if (await removeFrom(folderId)) return;
   await removeFrom(fileId);
   await removeFrom(packId);
 }
 
-export function createPeople(context: SyncContext, account: Account, { inTurn }: Scheduler) {
+export function createParticipants(context: SyncContext, account: Account, { inTurn }: Scheduler) {
   const client = () => requireDrive(context).client;
   const driveOf = (projectId: string) => sharedProject(context.projects, projectId).drive();
 
-  /** Asks about the file, because a participant never picked the folder. */
-  async function participants(projectId: string): Promise<Participant[]> {
+  /** The owner first. It asks about the project file, since only the owner can open the folder. */
+  async function list(projectId: string): Promise<Participant[]> {
     await account.required();
-    const people = await client().participants(driveOf(projectId).fileId);
-    return people.sort((a, b) => Number(b.role === 'owner') - Number(a.role === 'owner'));
+    const participants = await client().participants(driveOf(projectId).fileId);
+    return participants.sort((a, b) => Number(b.role === 'owner') - Number(a.role === 'owner'));
   }
 
   async function invite(projectId: string, typed: string): Promise<Participant[]> {
@@ -54,23 +54,21 @@ export function createPeople(context: SyncContext, account: Account, { inTurn }:
     const message = `To join, open this link on your phone or paste it under Import in Spanwise: ${writeJoinLink(drive)}`;
     const wasSent = await inTurn(projectId, () => client().invite(folderId, email, message)).then(
       () => true,
-      allowing('inviteRefused'),
+      nullOn('inviteRefused'),
     );
-    // Drive gives the same refusal when it did share and only its e-mail failed.
-    const people = await participants(projectId);
-    if (wasSent || people.some((person) => person.email.toLowerCase() === email)) return people;
+    // Drive also answers with a refusal when it gave access and only its e-mail failed.
+    const participants = await list(projectId);
+    const hasAccess = participants.some((each) => each.email.toLowerCase() === email);
+    if (wasSent || hasAccess) return participants;
     throw new DriveError('inviteRefused');
   }
 
-  async function removeParticipant(
-    projectId: string,
-    permissionId: string,
-  ): Promise<Participant[]> {
+  async function remove(projectId: string, permissionId: string): Promise<Participant[]> {
     const drive = driveOf(projectId);
     const folderId = await ownFolderId(account, drive);
-    await inTurn(projectId, () => withdraw(client(), { ...drive, folderId }, permissionId));
-    return participants(projectId);
+    await inTurn(projectId, () => removeAccess(client(), { ...drive, folderId }, permissionId));
+    return list(projectId);
   }
 
-  return { participants, invite, removeParticipant };
+  return { list, invite, remove };
 }

@@ -1,7 +1,7 @@
 import type { StoredProject } from '@/services/storage/storedProject';
 import { logError } from '@/utils/log';
 
-/** AsyncStorage's errors have no code. These are the words of SQLite on Android, and of iOS. */
+/** AsyncStorage's errors have no code. These are the messages of SQLite on Android, and of iOS. */
 const OUT_OF_SPACE = /disk is full|NSCocoaErrorDomain Code=640|No space left on device/;
 
 async function versionsOldestFirst(projects: StoredProject[]) {
@@ -12,21 +12,21 @@ async function versionsOldestFirst(projects: StoredProject[]) {
   return versions.sort((a, b) => a.editedAt - b.editedAt);
 }
 
-/** While a write fails for lack of space, gives up the oldest earlier version and tries again. */
-export async function withRoom(write: () => Promise<void>, projects: StoredProject[]) {
-  // Listed only once, or a write that itself adds a version could go round for ever.
-  let spare;
+/** While a write fails for lack of space, removes the oldest earlier version and tries again. */
+export async function writeFreeingSpace(write: () => Promise<void>, projects: StoredProject[]) {
+  // Listed only once, or a write that itself adds a version could loop for ever.
+  let versions;
   while (true) {
     try {
       return await write();
     } catch (error) {
       if (!OUT_OF_SPACE.test(String(error))) throw error;
-      spare ??= await versionsOldestFirst(projects);
-      const oldest = spare.shift();
+      versions ??= await versionsOldestFirst(projects);
+      const oldest = versions.shift();
       if (!oldest) throw error;
       logError('project save', error);
       await oldest.project.versions.remove(oldest.editedAt);
-      await oldest.project.tidyUp();
+      await oldest.project.clearLeftovers();
     }
   }
 }
