@@ -5,6 +5,7 @@ const TO_TRANSFORM = [
   '@react-navigation',
   'standard-navigation',
   'fractional-indexing',
+  'saxen',
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!${TO_TRANSFORM.join('|')})`,

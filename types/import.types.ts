@@ -31,12 +31,18 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 export type DurationUnit =
   'minute' | 'hour' | 'day' | 'workingDay' | 'calendarDay' | 'week' | 'month' | 'year';
 
+/** The formatting by which a workbook shows its outline. */
+export interface CellLook {
+  indent: number;
+  isBold: boolean;
+}
+
 export interface SheetRow {
   /** As a spreadsheet numbers it, from 1. */
   number: number;
   cells: string[];
-  /** By column, the steps by which a workbook's formatting indents a cell. */
-  indents?: number[];
+  /** By column. Only a workbook has them. */
+  looks?: (CellLook | undefined)[];
 }
 
 export interface SheetColumn {
@@ -176,8 +182,9 @@ export interface ImportPreview {
   /** Why the project must not be added with these choices, and the fix. */
   problem: string | null;
   sheet: SheetReading | null;
-  usesStart: boolean;
-  /** Every row that could be a task. */
+  /** Where rows without dates begin. Null when none needs it. */
+  start: Day | null;
+  /** Every row that holds no others. */
   rows: RowChoice[];
   unread: string[];
   /** In row order. */

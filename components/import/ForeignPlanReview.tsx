@@ -8,6 +8,7 @@ import { Label } from '@/components/ui/Label';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { noteSentences } from '@/formats/import/noteSentences';
 import { previewPlan } from '@/formats/import/previewPlan';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import type { ImportChoices, ParsedPlan } from '@/types/import.types';
@@ -28,16 +29,13 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
   const preview = useMemo(() => previewPlan(plan, applied), [plan, applied]);
   const questions = questionsAbout(plan, preview.sheet, choices, dates);
   const openQuestion = questions.find(({ chosen }) => chosen === null);
-  const sentences = preview.notes.map(({ row, message }) =>
-    row === null ? message : `Row ${row}: ${message}`,
-  );
   const choose = (fields: Partial<ImportChoices>) =>
     setChoices((current) => ({ ...current, ...fields }));
 
   return (
     <PlanReview
       project={preview.project}
-      notes={sentences}
+      notes={noteSentences(preview.notes)}
       problem={preview.problem}
       isUpdating={applied !== choices}
       question={
@@ -58,11 +56,11 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
         )
       }
     >
-      {preview.usesStart && (
+      {preview.start !== null && (
         <Section title="Rows without dates start on">
           <DayField
             label="Start date"
-            value={choices.start ?? choices.today}
+            value={choices.start ?? preview.start}
             onChange={(start) => choose({ start })}
           />
         </Section>

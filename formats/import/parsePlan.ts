@@ -1,3 +1,4 @@
+import { PLAN_LIMITS } from '@/constants/limits';
 import { refuseLargeFile } from '@/formats/envelope/size';
 import { NOT_UTF8_MESSAGE, refuseOtherFormat } from '@/formats/import/decodeText';
 import { parseSheet } from '@/formats/import/sheet/parseSheet';
@@ -5,9 +6,9 @@ import { splitRows } from '@/formats/import/sheet/splitRows';
 import { checkTaskCount } from '@/formats/import/taskLimit';
 import { planSheetsOf } from '@/formats/import/workbook/planSheets';
 import { readWorkbook } from '@/formats/import/workbook/readWorkbook';
-import { child, parseXml } from '@/formats/import/xml/elements';
+import { child, hasChild, parseXml } from '@/formats/import/xml/elements';
 import { readGanttProject } from '@/formats/import/xml/ganttProject';
-import { readMsProject } from '@/formats/import/xml/msProject';
+import { countMsProjectTasks, readMsProject } from '@/formats/import/xml/msProject';
 import { PlanError } from '@/planning/planError';
 import type { Draft, ParsedPlan, Sheet } from '@/types/import.types';
 
@@ -16,8 +17,10 @@ const NO_PLAN_MESSAGE =
 
 function planOfSheets(sheets: Sheet[], fileName: string): ParsedPlan {
   if (sheets.length === 0) throw new PlanError(NO_PLAN_MESSAGE);
-  for (const { rows } of sheets) checkTaskCount(rows.length);
-  return { fileName, format: 'sheet', sheets };
+  checkTaskCount(sheets[0].rows.length);
+  // A long table of other data beside the plan is no reason to refuse the workbook.
+  const fitting = sheets.filter(({ rows }) => rows.length <= PLAN_LIMITS.tasks);
+  return { fileName, format: 'sheet', sheets: fitting };
 }
 
 function checked(draft: Draft): Draft {
@@ -46,15 +49,16 @@ export function parsePlan(text: string, fileName = ''): ParsedPlan {
     return planOfSheets(sheet ? [sheet] : [], fileName);
   }
 
+  checkTaskCount(countMsProjectTasks(text));
   const root = parseXml(text.trim());
-  if ('Project' in root) {
+  if (hasChild(root, 'Project')) {
     return { fileName, format: 'msProject', draft: checked(readMsProject(child(root, 'Project'))) };
   }
-  if ('project' in root) {
+  if (hasChild(root, 'project')) {
     const draft = checked(readGanttProject(child(root, 'project')));
     return { fileName, format: 'ganttProject', draft };
   }
   throw new PlanError(
-    'This is not a Microsoft Project or GanttProject file. If it is a spreadsheet, save it as “CSV UTF-8”.',
+    'This is not a Microsoft Project or GanttProject file. If it is a spreadsheet, save it as Excel (.xlsx).',
   );
 }

@@ -15,6 +15,8 @@ const TIME =
   /(?:t|,? (?:at )?)\d\d?(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?[^\d\s+-]{1,4})?(?: ?[+-]\d\d?(?::?\d\d)?)?(?: \(.*\))?$/;
 const ORDINAL = /(\d)(?:st|nd|rd|th|er|o)\b/g;
 const FILLER = /\b(?:of|the|del?)\b|\(.\)|오전|오후|[年月日년월일]/g;
+/** As Microsoft Project writes dates in every language: "пн 03.05.27". */
+const AFTER_SHORT_WEEKDAY = /^[^\d\s]{2,4} (\d\d){1,2}[./-]\d\d[./-](\d\d){1,2}$/;
 /** Two-digit years from here on lie in the last century. */
 const CENTURY_PIVOT = 70;
 
@@ -64,5 +66,6 @@ export function readDate(text: string): Readings | null {
   }
   if (words.length === 0) return readNumbers(numbers);
   const weekday = weekdayNamed(words[0]);
-  return words.length === 1 && weekday !== undefined ? readNumbers(numbers, weekday) : null;
+  const hasWeekday = weekday !== undefined || AFTER_SHORT_WEEKDAY.test(date);
+  return words.length === 1 && hasWeekday ? readNumbers(numbers, weekday) : null;
 }

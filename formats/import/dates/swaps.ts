@@ -49,7 +49,7 @@ export function withSwapsUndone(spans: WrittenSpan[], notes: ImportNote[]): Writ
   for (const cell of cells) {
     const meant = isoFromDay(swapped(cell)!.readings[order]!);
     if (meant === cell.text) continue;
-    const message = `The spreadsheet seems to have swapped day and month in ${quoted(cell.text)}, so it is read as ${meant}.`;
+    const message = `The spreadsheet seems to have swapped day and month in ${quoted(cell.text)}, so it is read as ${quoted(meant)}.`;
     notes.push({ row: cell.row, kind: 'assumed', message });
   }
   return mended;

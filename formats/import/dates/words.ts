@@ -21,7 +21,7 @@ const wordsOf = memoize((locales: typeof LOCALES) => {
     ['thur', 4],
     ['thurs', 4],
   ]);
-  const plain = (word: string) => folded(word).replace('.', '');
+  const plain = (word: string) => folded(word).split(/[.-]/)[0];
   for (const { localize } of locales) {
     for (const width of ['abbreviated', 'wide'] as const) {
       for (let month = 0; month < 12; month++) {

@@ -41,12 +41,16 @@ export function groupsAround({ parents }: Outline, row: DraftRow): DraftRow[] {
   return groups;
 }
 
+/** The tasks, and the groups that hold nothing. */
+export function leavesOf({ rows, parents }: Outline): DraftRow[] {
+  const holders = new Set(parents.values());
+  return rows.filter((row) => !holders.has(row));
+}
+
 /** Without the tasks that are switched off, and the groups that held nothing else. */
 export function includedPart(whole: Outline, choices: ImportChoices, notes: ImportNote[]): Outline {
-  const holders = new Set(whole.parents.values());
   const included = new Set<DraftRow>();
-  for (const row of whole.rows) {
-    if (holders.has(row)) continue;
+  for (const row of leavesOf(whole)) {
     if (choices.rows?.[row.number] ?? !row.leftOutBecause) {
       included.add(row);
       for (const group of groupsAround(whole, row)) included.add(group);

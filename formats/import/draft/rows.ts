@@ -32,13 +32,14 @@ export function noteOn(row: DraftRow, kind: ImportNote['kind'], rest: string): I
   return { row: row.number, kind, message: `${quoted(row.name)} ${rest}.` };
 }
 
-/** Puts each row under the nearest row above it that has a lower level. */
-export function nestByLevel(rows: DraftRow[], levels: number[]): void {
+/** For each row, the nearest row above it that has a lower level. */
+export function parentsByLevel(rows: DraftRow[], levels: number[]): (DraftRow | null)[] {
   const open: number[] = [];
-  rows.forEach((row, place) => {
-    while (open.length > 0 && levels[open[open.length - 1]] >= levels[place]) open.pop();
-    row.parent = open.length > 0 ? rows[open[open.length - 1]] : null;
+  return levels.map((level, place) => {
+    while (open.length > 0 && levels[open[open.length - 1]] >= level) open.pop();
+    const parent = open.length > 0 ? rows[open[open.length - 1]] : null;
     open.push(place);
+    return parent;
   });
 }
 

@@ -2,6 +2,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { itemsOf } from '@/formats/import/draft/items';
 import {
   includedPart,
+  leavesOf,
   outlineOf,
   projectRowOf,
   type Outline,
@@ -10,7 +11,7 @@ import { noteOn } from '@/formats/import/draft/rows';
 import { scheduleDraft } from '@/formats/import/draft/schedule';
 import { quoted, shorten } from '@/formats/import/text';
 import { YEAR_LIMIT_MESSAGE } from '@/planning/allowance';
-import { ALLOWED_DAYS } from '@/planning/dates/days';
+import { ALLOWED_DAYS, overallSpan } from '@/planning/dates/days';
 import { numberedOutline } from '@/planning/outline/outline';
 import { BASELINE_ID, UNSTAMPED, blankProject } from '@/planning/records';
 import type { Day, Span } from '@/types/calendar.types';
@@ -55,6 +56,12 @@ function baselinesOf(
   return [{ id: BASELINE_ID, stamps: UNSTAMPED, savedOn, spans }];
 }
 
+function firstDayOf(rows: DraftRow[]): Day | null {
+  const days = rows.flatMap(({ start, end }) => start ?? end ?? []);
+  const spans = days.map((day) => ({ start: day, end: day })).filter(isAllowed);
+  return overallSpan(spans)?.start ?? null;
+}
+
 function problemWith({ rows, tasks }: Outline, spans: Map<DraftRow, Span>): string | null {
   if (rows.length === 0) return 'Every row is left out. Switch at least one on under Rows.';
   const outside = tasks.find((row) => !isAllowed(spans.get(row)!));
@@ -70,11 +77,8 @@ export function draftToProject(
   const notes = draft.notes.slice();
   const whole = outlineOf(draft.rows, notes);
   const outline = includedPart(whole, choices, notes);
-  const { spans, dependencies, ...schedule } = scheduleDraft(
-    draft,
-    outline,
-    choices.start ?? choices.today,
-  );
+  const start = choices.start ?? firstDayOf(outline.rows) ?? choices.today;
+  const { spans, dependencies, ...schedule } = scheduleDraft(draft, outline, start);
   const empty = emptyProject(
     draft.name || projectRowOf(whole)?.name || fallbackName,
     draft.week,
@@ -88,8 +92,8 @@ export function draftToProject(
     // Dates far enough out cannot even be written, so such tasks never reach a screen.
     project: problem ? empty : { ...empty, ...items, dependencies, baselines },
     problem,
-    usesStart: schedule.usesStart,
-    rows: whole.tasks.map((row) => ({
+    start: schedule.usesStart ? start : null,
+    rows: leavesOf(whole).map((row) => ({
       number: row.number,
       name: row.name,
       isIncluded: outline.ids.has(row),

@@ -39,6 +39,9 @@ export function candidatesOf(headerRow: SheetRow, rows: SheetRow[]): Candidate[]
   });
 }
 
+/** A share that leaves room for a few slips. */
+export const NEARLY_ALL = 0.8;
+
 /** The share of the items that pass, and 0 of none. */
 export function shareOf<Item>(items: Item[], test: (item: Item) => unknown): number {
   return items.filter(test).length / (items.length || 1);

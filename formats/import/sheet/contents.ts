@@ -1,9 +1,11 @@
+import { weekdayNamed } from '@/formats/import/dates/words';
 import { draftWeek } from '@/formats/import/draft/rows';
 import { readAmount, unitInHeader } from '@/formats/import/sheet/amounts';
 import { mostly, shareOf, type Candidate } from '@/formats/import/sheet/candidates';
 import { peopleIn } from '@/formats/import/sheet/details';
 import { isCode, isWording } from '@/formats/import/sheet/marks';
 import { isStatus } from '@/formats/import/sheet/progress';
+import { folded } from '@/formats/import/text';
 import { EVERY_DAY, calendarWithDaysOff, durationOf } from '@/planning/dates/calendar';
 import { USUAL_WEEKEND } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
@@ -82,7 +84,10 @@ export function holdsPeople({ samples }: Candidate): boolean {
   const names = samples.flatMap(peopleIn);
   const isCapitalised = (word: string) => word[0] !== word[0].toLowerCase() && !/\d/.test(word);
   const isName = (name: string) =>
-    /^\S+( \S+){0,2}$/.test(name) && name.split(' ').every(isCapitalised) && !isStatus(name);
+    /^\S+( \S+){0,2}$/.test(name) &&
+    name.split(' ').every(isCapitalised) &&
+    !isStatus(name) &&
+    weekdayNamed(folded(name)) === undefined;
   const variety = new Set(names).size;
   return (
     variety > 1 &&

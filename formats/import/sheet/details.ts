@@ -13,11 +13,13 @@ import type { ColumnRoles, ImportNote } from '@/types/import.types';
 
 /** Microsoft Project follows a name with that person's share, as in "Jo[50%]". */
 const SHARE = /\[[\d.,]+ ?%\]/g;
+/** "Smith, J." and "R&D" are one name each. */
+const BETWEEN_PEOPLE = /,(?! ?[A-Z]\.(?:$|[,;]))|&(?![A-Z]\b)|[;/\n、，]| and | \+ /;
 
 export function peopleIn(cell: string): string[] {
   return cell
     .replace(SHARE, '')
-    .split(/[,;&/\n、，]| and | \+ /)
+    .split(BETWEEN_PEOPLE)
     .map((name) => name.trim())
     .filter(Boolean);
 }
@@ -51,7 +53,7 @@ export function readDetails(lines: Line[], roles: ColumnRoles, notes: ImportNote
     const text = withLineBreaks(roles.notes);
     const kind = cellValue(source, roles.milestone);
     const colour = cellValue(source, roles.colour);
-    row.notes = text.trim() ? text : '';
+    row.notes = isOwnSheet(roles) ? text : text.trim();
     row.isMilestone = isMilestone(kind);
     row.isHeading ||= isPhaseMark(kind);
     row.isFixed = isMarked(cellValue(source, roles.fixed));

@@ -9,8 +9,9 @@ export function keyOf(text: string): string {
   return /^#?0{0,9}(\d+)(?:\.0*)?$/.exec(key)?.[1] ?? key.replace(/\.$/, '');
 }
 
-/** Notion follows each name with the address of its page. */
-export function withoutPageAddresses(cell: string): string {
+/** Notion follows each name with the address of its page, and scripts write lists as ['A', 'B']. */
+export function bareReferences(cell: string): string {
+  if (/^\[(['"\d].*)?\]$/.test(cell)) return cell.slice(1, -1).replace(/['"]/g, '');
   return cell.replace(/ \((?:https?:\S*|\S*\.md)\)/g, '');
 }
 

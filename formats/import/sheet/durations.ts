@@ -1,6 +1,7 @@
 import { weekdayNamed } from '@/formats/import/dates/words';
 import { draftWeek, noteOn } from '@/formats/import/draft/rows';
 import { daysIn, readAmount, unitInHeader, type Amount } from '@/formats/import/sheet/amounts';
+import { NEARLY_ALL, shareOf } from '@/formats/import/sheet/candidates';
 import { cellValue, oncePerText, type Line } from '@/formats/import/sheet/cells';
 import { headerWords } from '@/formats/import/sheet/headerWords';
 import { quoted } from '@/formats/import/text';
@@ -40,6 +41,14 @@ function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
   return weekends[most * 2 > measured.length ? matches.indexOf(most) : 0];
 }
 
+/** Where a formula takes the start from the end, 0 is one day or an empty row, and no milestone. */
+function subtractsDates(lines: Line[], amounts: (Amount | null)[]): boolean {
+  const results = lines.flatMap(({ row: { start, end } }, place) =>
+    start !== null && end !== null && start < end ? end - start === amounts[place]?.count : [],
+  );
+  return shareOf(results, Boolean) > NEARLY_ALL;
+}
+
 /** Gives the rows their durations, and returns the work week in which those are counted. */
 export function readDurations(
   lines: Line[],
@@ -49,7 +58,8 @@ export function readDurations(
 ): { week: DraftWeek; durationUnit: DurationUnit | null } {
   if (!column) return { week: draftWeek([]), durationUnit: null };
   const words = headerWords(column.header).split(' ');
-  const unit = chosenUnit ?? unitInHeader(words) ?? 'day';
+  const statedUnit = chosenUnit ?? unitInHeader(words);
+  const unit = statedUnit ?? 'day';
   const texts = lines.map(({ source }) => cellValue(source, column.index));
   const written = texts.map(oncePerText(readAmount));
   const amounts = written.map(
@@ -57,9 +67,11 @@ export function readDurations(
   );
   let durationUnit: DurationUnit | null = null;
   const week = draftWeek(weekendInHeader(words) ?? weekendInRows(lines, amounts));
+  const isDifference = subtractsDates(lines, amounts);
 
   lines.forEach(({ row }, place) => {
     const amount = amounts[place];
+    if (isDifference && amount?.count === 0) return;
     const days = amount && daysIn(amount, 7 - week.weekendDays.length);
     const isNeeded = row.start === null || row.end === null;
     if (days !== null) row.duration = Math.ceil(days);
@@ -72,5 +84,9 @@ export function readDurations(
       notes.push(noteOn(row, 'assumed', `has ${quoted(texts[place])} rounded up to whole days`));
     }
   });
+  if (durationUnit && !statedUnit && words.join(' ') !== 'duration') {
+    const message = `The numbers under ${quoted(column.header)} are read as days.`;
+    notes.push({ row: null, kind: 'assumed', message });
+  }
   return { week, durationUnit };
 }

@@ -15,7 +15,7 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
   daysOff: [/^(project days off|holidays)$/],
   people: [
     /^(people|who|assignees?|assigned( to)?|resources?( names?)?)$/,
-    /\b(owners?|assign\w*|respons[ai]b\w+|res+ourc\w+|persons?|members?|in charge)( s| names?| to)?$/,
+    /\b(owners?|assign\w*|respons[ai][bv]\w+|res+ourc\w+|persons?|members?|in charge)( s| names?| to)?$/,
     /\b(lead|leader|coordinator|team|staff|pic|(done|completed|performed) by)$/,
   ],
   colour: [/\bcolou?r$/],
@@ -26,7 +26,7 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
     /\b(end|finish|due|deadline|until|to)(date)?\b/,
   ],
   predecessors: [
-    /\b(pred|predecessors?|depend[ae]n\w+|depends|prerequisites?|blocked by|waits for)\b|^(starts? )?(after|follows)$|^inward .*blocks/,
+    /\b(pred|predeces\w+|depend[ae]n\w+|depends|prerequisites?|blocked by|waits for)\b|^(starts? )?(after|follows)$|^inward .*blocks/,
   ],
   duration: [
     /^(task )?(duration|dauer|duree|duracion|durata|duracao)\b/,
@@ -50,7 +50,11 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
     /^(task|activity)$/,
     /^(name|title|summary|subject|tasks|activities|item|project name)( title| name)?$/,
   ],
-  notes: [/^notes?$/, /^description$/, /\b(notes?|description|comments?|details|remarks)$/],
+  notes: [
+    /^notes?$/,
+    /^description$/,
+    /^notes\b|\b(notes?|description|comments?|details|remarks)$/,
+  ],
 };
 
 /** Columns about the record and not the work, or that only look like another. None is ever guessed. */

@@ -9,23 +9,14 @@ interface LinkText {
   isPercent: boolean;
 }
 
-/** Microsoft Project's codes in English, Spanish, German and French. */
-const TYPE_CODES: Record<string, LinkType> = {
-  fs: 'FS',
-  fc: 'FS',
-  ea: 'FS',
-  fd: 'FS',
-  ss: 'SS',
-  cc: 'SS',
-  aa: 'SS',
-  dd: 'SS',
-  ff: 'FF',
-  ee: 'FF',
-  sf: 'SF',
-  cf: 'SF',
-  ae: 'SF',
-  df: 'SF',
+/** Microsoft Project's codes in English, Spanish, German, French, Portuguese and Italian. */
+const TYPE_CODES: Record<LinkType, RegExp> = {
+  FS: /fs|fc|ea|fd|ti|fi/i,
+  SS: /ss|cc|aa|dd|ii/i,
+  FF: /ff|ee|tt/i,
+  SF: /sf|cf|ae|df|it|if/i,
 };
+const TYPES = Object.keys(TYPE_CODES) as LinkType[];
 const LONGEST_LINK = 200;
 
 /** Reads "3FS+2 days", "3SS", "Design +2d" and GanttProject's "3-FS=P2D". */
@@ -36,7 +27,7 @@ export function readLinkText(written: string, daysPerWeek: number): LinkText | n
     .replace(/[=>]P(-?)(\d+)D$/i, (_, sign, days) => `${sign || '+'}${days}d`);
   const [, head = text, sign, lag] = /^(.+?) ?([+-]) ?(\d[\d.]* ?[^\d+-]*)$/.exec(text) ?? [];
   const [, number, code = ''] = /^(.*?(?:\d|(?=[ -])))[ -]?([a-z]{2})$/i.exec(head) ?? [];
-  const type = TYPE_CODES[code.toLowerCase()];
+  const type = TYPES.find((candidate) => TYPE_CODES[candidate].test(code));
   const link = type ? { reference: number, type } : { reference: head, type: 'FS' as const };
   if (!lag) return { ...link, lag: 0, isPercent: false };
   if (lag.endsWith('%')) return { ...link, lag: parseFloat(sign + lag), isPercent: true };

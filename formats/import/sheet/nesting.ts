@@ -1,24 +1,34 @@
-import { isUndated, nestByLevel, noteOn } from '@/formats/import/draft/rows';
-import { cellText, cellValue, filledCells, type Line } from '@/formats/import/sheet/cells';
-import { createDirectory, keyOf, withoutPageAddresses } from '@/formats/import/sheet/directory';
+import { isUndated, noteOn, parentsByLevel } from '@/formats/import/draft/rows';
+import { cellText, cellValue, type Line } from '@/formats/import/sheet/cells';
+import { bareReferences, createDirectory, keyOf } from '@/formats/import/sheet/directory';
+import { nestUnderHeadings } from '@/formats/import/sheet/headings';
 import { quoted } from '@/formats/import/text';
 import type { ColumnRoles, DraftRow, ImportNote, Sheet } from '@/types/import.types';
 
+/** One for each line. */
+type Parents = (DraftRow | null)[];
+
 const LONGEST_OUTLINE_NUMBER = 100;
 
-function nestByParent(lines: Line[], roles: ColumnRoles, notes: ImportNote[]): void {
+const rowsOf = (lines: Line[]) => lines.map(({ row }) => row);
+const nestedCount = (parents: Parents) => parents.filter(Boolean).length;
+
+function byParentColumn(lines: Line[], roles: ColumnRoles, notes: ImportNote[]): Parents | null {
+  if (roles.parent === null) return null;
   const ids = lines.map(({ source }) => cellText(source, roles.id ?? roles.outline));
   const directory = createDirectory(lines, ids, notes);
-  lines.forEach(({ source, row }, place) => {
-    const text = withoutPageAddresses(cellValue(source, roles.parent));
-    row.parent = directory.find(text, row);
-    if (text && text !== '0' && !row.parent) {
+  const parents = lines.map(({ source, row }, place) => {
+    const text = bareReferences(cellValue(source, roles.parent));
+    const parent = directory.find(text, row);
+    if (text && text !== '0' && !parent) {
       notes.push(
         noteOn(row, 'unreadable', `belongs under ${quoted(text)}, which is not in the sheet`),
       );
     }
     directory.leave(place);
+    return parent;
   });
+  return nestedCount(parents) > 0 ? parents : null;
 }
 
 function liesApart(a: DraftRow, b: DraftRow): boolean {
@@ -27,91 +37,75 @@ function liesApart(a: DraftRow, b: DraftRow): boolean {
   );
 }
 
-function nestByIndent(lines: Line[], nameColumn: number): void {
-  const rows = lines.map(({ row }) => row);
-  // One space is a slip of the thumb, and so is an indent under a row whose dates lie elsewhere.
+/** One space is a slip of the thumb, and so is an indent under a row whose dates lie elsewhere. */
+function byIndent(lines: Line[], nameColumn: number): Parents {
   const levels = lines.map(({ source }) => {
-    const spaces = (source.cells[nameColumn] ?? '').replace(/\t/g, '  ').search(/\S/);
-    return (source.indents?.[nameColumn] ?? 0) + (Math.max(0, spaces) >> 1);
+    if (!cellValue(source, nameColumn)) return 0;
+    const spaces = source.cells[nameColumn].replace(/\t/g, '  ').search(/\S/);
+    return (source.looks?.[nameColumn]?.indent ?? 0) + Math.floor(spaces / 2);
   });
-  nestByLevel(rows, levels);
-  for (const row of rows) {
-    if (row.parent && liesApart(row, row.parent)) row.parent = row.parent.parent;
-  }
+  const parents = new Map<DraftRow, DraftRow | null>();
+  parentsByLevel(rowsOf(lines), levels).forEach((parent, place) => {
+    const { row } = lines[place];
+    parents.set(row, parent && liesApart(row, parent) ? parents.get(parent)! : parent);
+  });
+  return [...parents.values()];
 }
 
-function nestByOutlineNumber(lines: Line[], numberOf: (line: Line) => string): void {
+function byOutlineNumber(lines: Line[], numberOf: (line: Line) => string): Parents {
   const above = new Map<string, DraftRow>();
-  for (const line of lines) {
+  return lines.map((line) => {
     const key = keyOf(numberOf(line).slice(0, LONGEST_OUTLINE_NUMBER));
     const parts = key.split('.');
-    for (let length = parts.length - 1; length > 0 && !line.row.parent; length--) {
-      line.row.parent = above.get(parts.slice(0, length).join('.')) ?? null;
-    }
     above.set(key, line.row);
-  }
+    for (let length = parts.length - 1; length > 0; length--) {
+      const parent = above.get(parts.slice(0, length).join('.'));
+      if (parent) return parent;
+    }
+    return null;
+  });
 }
 
 /** A phase has no dates of its own, so a numbered list in which every row has them stays a list. */
-function nestByNumberInName(lines: Line[]): void {
-  nestByOutlineNumber(lines, ({ row }) => /^\d[\d.]*(?=[\s):])/.exec(row.name)?.[0] ?? '');
-  if (lines.some(({ row }) => row.parent && isUndated(row.parent))) return;
-  for (const { row } of lines) row.parent = null;
+function byNumberInName(lines: Line[]): Parents {
+  const parents = byOutlineNumber(
+    lines,
+    ({ row }) => /^\d[\d.]*(?=[\s):])/.exec(row.name)?.[0] ?? '',
+  );
+  return parents.some((parent) => parent && isUndated(parent)) ? parents : [];
 }
 
-/** A row with nothing but a name heads the scheduled rows after it. */
-function markHeadings(lines: Line[], notes: ImportNote[]): void {
-  const isScheduled = (row?: DraftRow) => row && (!isUndated(row) || row.duration !== null);
-  lines.forEach(({ source, row }, place) => {
-    if (isScheduled(row) || !isScheduled(lines[place + 1]?.row) || filledCells(source).length > 1) {
-      return;
-    }
-    row.isHeading = true;
-    notes.push(noteOn(row, 'assumed', 'has only a name, so it is the phase of the rows below it'));
-  });
+/** A row without a level goes under the nearest row that has one. */
+function levelsIn(sheet: Sheet, lines: Line[], column: number | null): number[] | null {
+  const header = sheet.columns.find(({ index }) => index === column)?.header ?? '';
+  if (!/level/i.test(header)) return null;
+  return lines.map(({ source }) => Number(/^\d+$/.exec(cellText(source, column))?.[0] ?? Infinity));
 }
 
-function nestByHeadings(lines: Line[]): void {
-  let heading: DraftRow | null = null;
-  for (const { row } of lines) {
-    if (row.isHeading) heading = row;
-    else row.parent = heading;
-  }
-}
-
-/** Sets each row's parent, in the first of the ways of showing an outline that the sheet uses. */
+/** Sets each row's parent. Of the ways in which a sheet shows its outline, the fullest counts. */
 export function nestRows(
   sheet: Sheet,
   lines: Line[],
   roles: ColumnRoles,
   notes: ImportNote[],
 ): void {
-  const isFlat = () => lines.every(({ row }) => row.parent === null);
-  const outline = sheet.columns.find(({ index }) => index === roles.outline);
-  if (roles.parent !== null) nestByParent(lines, roles, notes);
-  if (outline && /level/i.test(outline.header) && isFlat()) {
-    const levels = lines.map(({ source }) => parseInt(cellText(source, outline.index), 10));
-    nestByLevel(
-      lines.map(({ row }) => row),
-      levels.map((level) => (Number.isNaN(level) ? Infinity : level)),
-    );
-    // Levels say all there is to say, also when they are all the same.
-    if (
-      !levels.some(Number.isNaN) &&
-      !lines.some(({ source }) => cellText(source, outline.index).includes('.'))
-    ) {
-      return;
-    }
-  }
-  if (roles.name !== null && isFlat()) nestByIndent(lines, roles.name);
-  if (outline && isFlat()) {
-    nestByOutlineNumber(lines, ({ source }) => cellValue(source, outline.index));
-  }
-  if (roles.id !== null && isFlat()) {
-    nestByOutlineNumber(lines, ({ source }) => cellValue(source, roles.id));
-  }
-  if (isFlat()) nestByNumberInName(lines);
-  if (roles.phase !== null || !isFlat()) return;
-  if (!lines.some(({ row }) => row.isHeading)) markHeadings(lines, notes);
-  nestByHeadings(lines);
+  const setParents = (parents: Parents) =>
+    parents.forEach((parent, place) => (lines[place].row.parent = parent));
+  const byNumberIn = (column: number | null) =>
+    column === null ? [] : byOutlineNumber(lines, ({ source }) => cellValue(source, column));
+  const levels = levelsIn(sheet, lines, roles.outline);
+  const byLevel = parentsByLevel(rowsOf(lines), levels ?? []);
+
+  const stated = byParentColumn(lines, roles, notes) ?? (levels?.every(Number.isFinite) && byLevel);
+  if (stated) return setParents(stated);
+
+  const shown = [
+    byLevel,
+    byIndent(lines, roles.name ?? 0),
+    byNumberIn(roles.outline),
+    byNumberIn(roles.id),
+    byNumberInName(lines),
+  ];
+  setParents(shown.reduce((best, next) => (nestedCount(next) > nestedCount(best) ? next : best)));
+  if (roles.phase === null) nestUnderHeadings(lines, roles.name ?? 0, notes);
 }

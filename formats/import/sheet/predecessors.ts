@@ -1,5 +1,5 @@
 import { isPlaceholder, type Line } from '@/formats/import/sheet/cells';
-import { createDirectory, withoutPageAddresses } from '@/formats/import/sheet/directory';
+import { createDirectory, bareReferences } from '@/formats/import/sheet/directory';
 import { readLinkText } from '@/formats/import/sheet/linkText';
 import { idsForLinks } from '@/formats/import/sheet/numbering';
 import type { ColumnRoles, Draft, DraftLink, DraftRow, Sheet } from '@/types/import.types';
@@ -15,7 +15,7 @@ export function predecessorColumns({ columns }: Sheet, roles: ColumnRoles): Set<
 
 function predecessorCells(lines: Line[], indexes: Set<number>): string[] {
   return lines.map(({ source }) =>
-    withoutPageAddresses(source.cells.filter((_, index) => indexes.has(index)).join('\n')),
+    bareReferences(source.cells.filter((_, index) => indexes.has(index)).join('\n')),
   );
 }
 

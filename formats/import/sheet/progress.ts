@@ -5,7 +5,7 @@ import { folded, quoted } from '@/formats/import/text';
 import type { ImportNote } from '@/types/import.types';
 
 const FINISHED =
-  /^\W*(done|completed?|finished|closed|resolved|erledigt|fertig|terminee?|fait|hecho|completado)\W*$/;
+  /^\W*(done|completed?|finished|closed|resolved|erledigt|fertig|terminee?|fait|hecho|completad[oa]|concluid[oa])\W*$/;
 const UNFINISHED =
   /^\W*(not started|to ?do|open|new|backlog|plann(ed|ing)|pending|in progress|doing|started|blocked|on hold)$/;
 
@@ -14,7 +14,7 @@ export function isStatus(cell: string): boolean {
 }
 
 function numberIn(text: string): number | null {
-  return /^(\d+([.,]\d+)?|[.,]\d+)$/.test(text) ? Number(text.replace(',', '.')) : null;
+  return /^(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d+)?$/.test(text) ? Number(text.replace(',', '.')) : null;
 }
 
 function percentIn(text: string, scale: number): number | null {

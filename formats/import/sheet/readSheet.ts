@@ -3,6 +3,7 @@ import { cellText, cellValue, filledCells, type Line } from '@/formats/import/sh
 import { readDates } from '@/formats/import/sheet/dates';
 import { isOwnSheet, isoDaysIn, readDetails } from '@/formats/import/sheet/details';
 import { readDurations } from '@/formats/import/sheet/durations';
+import { leaveOutFootnotes } from '@/formats/import/sheet/headings';
 import { isWording } from '@/formats/import/sheet/marks';
 import { nestRows } from '@/formats/import/sheet/nesting';
 import { withPhaseHeadings } from '@/formats/import/sheet/phaseColumn';
@@ -114,6 +115,7 @@ export function readSheet(
   const daysOff = sheet.rows.flatMap((source) => isoDaysIn(cellText(source, roles.daysOff)));
   week.extraDaysOff = [...new Set(daysOff)].sort((a, b) => a - b);
   readProgress(lines, roles.progress, notes);
+  leaveOutFootnotes(lines);
   nestRows(sheet, lines, roles, notes);
 
   const rows = withPhaseHeadings(sheet, lines, roles.phase);

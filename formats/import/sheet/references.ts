@@ -1,5 +1,5 @@
-import { shareOf, type Candidate } from '@/formats/import/sheet/candidates';
-import { keyOf, withoutPageAddresses } from '@/formats/import/sheet/directory';
+import { NEARLY_ALL, shareOf, type Candidate } from '@/formats/import/sheet/candidates';
+import { keyOf, bareReferences } from '@/formats/import/sheet/directory';
 import { readLinkText } from '@/formats/import/sheet/linkText';
 import type { Span } from '@/types/calendar.types';
 
@@ -11,8 +11,6 @@ interface Reference {
   named: number | undefined;
 }
 
-/** Leaves room for a few slips. */
-const NEARLY_ALL = 0.8;
 /** Any small numbers name rows above, but only predecessors so often name the very next one up. */
 const CHAINED = 1 / 3;
 
@@ -22,19 +20,19 @@ function referencesIn({ cells }: Candidate, keys: string[]): Reference[] {
   places.delete('');
   const find = (text: string) =>
     places.get(keyOf(text)) ?? places.get(keyOf(readLinkText(text, 7)?.reference ?? ''));
-  return cells.map(withoutPageAddresses).flatMap((cell, row) => {
+  return cells.map(bareReferences).flatMap((cell, row) => {
     if (cell === '' || (cell === '0' && !places.has('0'))) return [];
     const pieces = find(cell) === undefined ? cell.split(/[,;]/) : [cell];
     return pieces.map((piece) => ({ row, named: find(piece) }));
   });
 }
 
-/** A group has no dates of its own, or dates around those of its rows. */
+/** A group has dates around those of its rows, or stands above them without dates. */
 function namesItsGroup({ row, named }: Reference, spans: (Span | null)[]): boolean {
   const inner = spans[row];
   if (named === undefined || named === row || !inner) return false;
   const outer = spans[named];
-  if (!outer) return true;
+  if (!outer) return named < row;
   const isLonger = outer.end - outer.start > inner.end - inner.start;
   return isLonger && outer.start <= inner.start && inner.end <= outer.end;
 }

@@ -55,6 +55,8 @@ function fits(role: ColumnRole, rank: number, column: Candidate): boolean {
       // Numbered days or weeks are no dates, whatever stands above them.
       if (rank === 0 && !mostly((cell) => /^\d{1,3}$/.test(cell))(column)) return true;
       return samples.some((cell) => readDateCell(cell).length > 0);
+    case 'predecessors':
+      return !isHeaderFor('notes', column.header);
     case 'name':
       return rank === 0 || holdsWording(column);
     case 'duration':
@@ -150,6 +152,10 @@ export function guessRoles(candidates: Candidate[]): ColumnRoles {
   takeNames(free(), found, take);
   takeByHeader('notes', take);
   if (found.name) takeStructure(found.name, free(), found, take);
+  // Dependencies without dates need durations, so a lone column of numbers must hold them.
+  const needsDurations = found.predecessors && !found.start && !found.end;
+  const amounts = free().filter(mostly(readAmount));
+  if (needsDurations && amounts.length === 1) found.duration ??= amounts[0];
   take('people', (column) => !isKnownHeader(column.header) && holdsPeople(column));
 
   return Object.fromEntries(ROLES.map((role) => [role, found[role]?.index ?? null])) as ColumnRoles;

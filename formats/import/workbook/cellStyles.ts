@@ -1,9 +1,16 @@
-import { child, children, numberOf, textOf, type XmlElement } from '@/formats/import/xml/elements';
+import {
+  child,
+  children,
+  hasChild,
+  numberOf,
+  textOf,
+  type XmlElement,
+} from '@/formats/import/xml/elements';
+import type { CellLook } from '@/types/import.types';
 
-export interface CellStyle {
+export interface CellStyle extends CellLook {
   /** A cell holds only a number. Its format tells what that stands for. */
   shows: 'date' | 'percent' | 'number';
-  indent: number;
 }
 
 /** The ids of the formats that a workbook need not spell out, from ECMA-376, 18.8.30. */
@@ -18,17 +25,23 @@ function meaningOf(id: string, code: string | undefined): CellStyle['shows'] {
   return (marks?.includes('%') ?? BUILT_IN_PERCENT.test(id)) ? 'percent' : 'number';
 }
 
+function isBold(font: XmlElement = {}): boolean {
+  return hasChild(font, 'b') && !/^(0|false)$/.test(textOf(child(font, 'b'), 'val'));
+}
+
 /** In the order in which cells refer to them. */
 export function readCellStyles(styleSheet: XmlElement): CellStyle[] {
   const formats = children(child(styleSheet, 'numFmts'), 'numFmt');
   const codes = new Map(
     formats.map((format) => [textOf(format, 'numFmtId'), textOf(format, 'formatCode')]),
   );
+  const fonts = children(child(styleSheet, 'fonts'), 'font');
   return children(child(styleSheet, 'cellXfs'), 'xf').map((style) => {
     const id = textOf(style, 'numFmtId');
     return {
       shows: meaningOf(id, codes.get(id)),
       indent: numberOf(child(style, 'alignment'), 'indent') ?? 0,
+      isBold: isBold(fonts[numberOf(style, 'fontId') ?? 0]),
     };
   });
 }

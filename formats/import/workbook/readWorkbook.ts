@@ -36,15 +36,17 @@ function refuseLargeWorkbook(bytes: number): void {
   );
 }
 
+/** The attribute is usually `r:id`, but each app may choose its own prefix. */
+function relationIdOf({ attributes = {} }: XmlElement): string {
+  return Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1] ?? '';
+}
+
 function tabsIn(files: Map<string, Uint8Array>): Tab[] {
   /** Takes a path from the workbook's folder, or from the top if it begins with a slash. */
   function part(path: string, rootName: string): XmlElement {
     const bytes = files.get(path.startsWith('/') ? path.slice(1) : `xl/${path}`);
     if (!bytes?.length) return {};
-    return child(
-      parseXml(strFromU8(bytes).replace(EMPTY_CELL, ''), { keepsSpaces: true }),
-      rootName,
-    );
+    return child(parseXml(strFromU8(bytes).replace(EMPTY_CELL, '')), rootName);
   }
   if (!files.has('xl/workbook.xml')) throw new PlanError(NO_WORKBOOK);
 
@@ -63,7 +65,7 @@ function tabsIn(files: Map<string, Uint8Array>): Tab[] {
 
   const tabs = children(child(workbook, 'sheets'), 'sheet');
   // By path, so that a sheet which is listed many times is still read once.
-  const byPath = new Map(tabs.map((tab) => [paths.get(textOf(tab, 'id')) ?? '', tab]));
+  const byPath = new Map(tabs.map((tab) => [paths.get(relationIdOf(tab)) ?? '', tab]));
   return [...byPath].map(([path, tab]) => ({
     name: textOf(tab, 'name'),
     isHidden: /hidden/i.test(textOf(tab, 'state')),

@@ -1,6 +1,6 @@
 import { NEEDS_FORMULA_GUARD } from '@/formats/export/formulaGuard';
-import { SERIAL_OF_DAY_ZERO } from '@/formats/import/dates/dateCell';
-import { filledCells } from '@/formats/import/sheet/cells';
+import { SERIAL_OF_DAY_ZERO, looksLikeDate } from '@/formats/import/dates/dateCell';
+import { filledCells, oncePerText } from '@/formats/import/sheet/cells';
 import type { CellStyle } from '@/formats/import/workbook/cellStyles';
 import {
   child,
@@ -28,20 +28,19 @@ const MOST_COLUMNS = 500;
 /** Excel shows no more, and so hides that it stores 1.1 as 1.1000000000000001. */
 const SHOWN_DIGITS = 15;
 
-const contentOf = (element: XmlElement) => String(element['#text'] ?? '');
 const shownNumber = (number: number) => String(Number(number.toPrecision(SHOWN_DIGITS)));
 
 /** A text is in one piece, or in runs that each have their own font. */
 export function readText(element: XmlElement): string {
   return [element, ...children(element, 'r')]
-    .map((run) => contentOf(child(run, 't')))
+    .map((run) => child(run, 't').text ?? '')
     .join('')
     .replace(/_x([\dA-Fa-f]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
 }
 
 function cellText(cell: XmlElement, style: CellStyle | undefined, shared: Shared): string {
   const type = textOf(cell, 't') || 'n';
-  const value = contentOf(child(cell, 'v'));
+  const value = child(cell, 'v').text ?? '';
   if (type === 'inlineStr') return readText(child(cell, 'is'));
   if (value === '') return '';
   if (type === 's') return shared.texts[Number(value)] ?? '';
@@ -57,29 +56,53 @@ function cellText(cell: XmlElement, style: CellStyle | undefined, shared: Shared
   return isoFromDay(serial - SERIAL_OF_DAY_ZERO);
 }
 
-/** "C7" is in column 2. Null for a cell without an address, which follows the one before it. */
-function columnOf(cell: XmlElement): number | null {
-  const letters = /^[A-Z]+/.exec(textOf(cell, 'r'))?.[0];
-  if (!letters) return null;
+/** "C" is column 2. */
+function columnNamed(letters: string): number {
   return [...letters].reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0) - 1;
+}
+
+/** A date that is merged down beside several tasks is saved only in the row of the first. */
+function copyMergedDates(worksheet: XmlElement, rows: SheetRow[]): void {
+  const byNumber = new Map(rows.map((row) => [row.number, row]));
+  for (const merge of children(child(worksheet, 'mergeCells'), 'mergeCell')) {
+    const [, letters = '', top, bottom] =
+      /^([A-Z]+)(\d+):[A-Z]+(\d+)$/.exec(textOf(merge, 'ref')) ?? [];
+    const column = columnNamed(letters);
+    const text = byNumber.get(Number(top))?.cells[column] ?? '';
+    if (!looksLikeDate(text)) continue;
+    for (let number = Number(top) + 1; number <= Number(bottom); number++) {
+      const cells = byNumber.get(number)?.cells;
+      if (!cells || cells[column]) break;
+      put(cells, column, text);
+    }
+  }
+}
+
+function put(cells: string[], column: number, text: string): void {
+  while (cells.length < column) cells.push('');
+  cells[column] = text;
 }
 
 /** The filled rows, with each cell as the text that a CSV file would hold. */
 export function readRows(worksheet: XmlElement, shared: Shared): SheetRow[] {
+  const columnOf = oncePerText(columnNamed);
   const rows = children(child(worksheet, 'sheetData'), 'row').map((row, place) => {
     const cells: string[] = [];
-    const indents: number[] = [];
+    const looks: CellStyle[] = [];
     for (const cell of children(row, 'c')) {
-      const column = columnOf(cell) ?? cells.length;
+      const letters = textOf(cell, 'r').replace(/\d+/, '');
+      // A cell without an address follows the one before it.
+      const column = letters ? columnOf(letters) : cells.length;
       if (column >= MOST_COLUMNS) break;
-      const style = shared.styles[numberOf(cell, 's') ?? 0];
-      while (cells.length < column) cells.push('');
-      const text = cellText(cell, style, shared);
+      looks[column] = shared.styles[Number(textOf(cell, 's'))];
+      const text = cellText(cell, looks[column], shared);
       // The reader takes one apostrophe off a guarded text, but in a workbook it was typed.
-      cells[column] = text.startsWith("'") && NEEDS_FORMULA_GUARD.test(text) ? `'${text}` : text;
-      if (style?.indent) indents[column] = style.indent;
+      const looksGuarded = text.startsWith("'") && NEEDS_FORMULA_GUARD.test(text);
+      put(cells, column, looksGuarded ? `'${text}` : text);
     }
-    return { number: numberOf(row, 'r') ?? place + 1, cells, indents };
+    return { number: numberOf(row, 'r') ?? place + 1, cells, looks };
   });
-  return rows.filter((row) => filledCells(row).length > 0);
+  const filled = rows.filter((row) => filledCells(row).length > 0);
+  copyMergedDates(worksheet, filled);
+  return filled;
 }

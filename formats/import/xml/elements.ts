@@ -1,72 +1,83 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { decodeXML } from 'entities/decode';
+import { Parser } from 'saxen';
 
 import { readDate } from '@/formats/import/dates/readDate';
-import { checkTaskCount } from '@/formats/import/taskLimit';
 import { folded } from '@/formats/import/text';
 import { PlanError } from '@/planning/planError';
 import type { Day } from '@/types/calendar.types';
 
-/** Holds an element's attributes and its direct children alike, by name. */
-export type XmlElement = Record<string, unknown>;
+/** `{}` stands in for an element that is missing. */
+export interface XmlElement {
+  /** As written, with their entities. */
+  attributes?: Record<string, string>;
+  /** By name, without a namespace prefix. */
+  children?: Map<string, XmlElement[]>;
+  text?: string;
+}
 
 const SAVE_AGAIN = 'Save it again from the app that made it.';
-/** Often most of a file, and nothing in them is read. */
-const SKIPPED = [
-  'Project.Assignments.Assignment.TimephasedData',
-  'Project.Views',
-  'Project.Tables',
-];
+/** No plan nests this deep, and the readers could not follow one that did. */
+const DEEPEST_LEVEL = 100;
 
-/** Spaces around a text are dropped, unless they matter as they do in a workbook's cells. */
-export function parseXml(text: string, { keepsSpaces = false } = {}): XmlElement {
-  // Neither tool declares entities, so refusing them all leaves nothing that could expand.
+function treeOf(xml: string): XmlElement {
+  const around: XmlElement[] = [];
+  let current: XmlElement = {};
+  new Parser()
+    .on('openTag', (fullName, getAttributes) => {
+      const name = fullName.slice(fullName.indexOf(':') + 1);
+      const element = { attributes: getAttributes(), text: '' };
+      current.children ??= new Map();
+      const namesakes = current.children.get(name);
+      if (namesakes) namesakes.push(element);
+      else current.children.set(name, [element]);
+      if (around.push(current) > DEEPEST_LEVEL) throw new Error('The elements nest too deeply');
+      current = element;
+    })
+    .on('closeTag', () => (current = around.pop()!))
+    .on('text', (text) => {
+      // Between elements there are only line breaks and indents.
+      if (!current.children) current.text += withoutEntities(text);
+    })
+    .on('cdata', (text) => (current.text += text))
+    .parse(xml);
+  return current;
+}
+
+/** Returns the document, whose one child is the root. */
+export function parseXml(text: string): XmlElement {
   if (text.includes('<!ENTITY')) {
     throw new PlanError(
-      `This XML file declares entities of its own, which are not read. ${SAVE_AGAIN}`,
+      `This file declares XML entities of its own, which are not read. ${SAVE_AGAIN}`,
     );
   }
-  // A count made before the slow work, which allows for half of the rows being groups.
-  checkTaskCount(Math.floor((text.match(/<task[\s>]/gi)?.length ?? 0) / 2));
-
-  const verdict = XMLValidator.validate(text);
-  if (verdict !== true) throw new PlanError(`This XML file is damaged or cut short. ${SAVE_AGAIN}`);
   try {
-    return new XMLParser({
-      ignoreAttributes: false,
-      attributeNamePrefix: '',
-      removeNSPrefix: true,
-      parseTagValue: false,
-      trimValues: !keepsSpaces,
-      alwaysCreateTextNode: keepsSpaces,
-      // Without this, character references such as &#233; stay as they are written.
-      htmlEntities: true,
-      jPath: false,
-      stopNodes: SKIPPED,
-    }).parse(text);
-  } catch (error) {
-    throw new PlanError(`This XML file is nested too deeply or is not a plan. ${SAVE_AGAIN}`, {
-      cause: error,
-    });
+    return treeOf(text.replaceAll('\r\n', '\n'));
+  } catch (cause) {
+    throw new PlanError(`This file is damaged or was cut short. ${SAVE_AGAIN}`, { cause });
   }
 }
 
-function isElement(value: unknown): value is XmlElement {
-  return typeof value === 'object' && value !== null;
+function withoutEntities(text: string): string {
+  return text.includes('&') ? decodeXML(text) : text;
 }
 
 export function children(element: XmlElement, name: string): XmlElement[] {
-  return [element[name]].flat().filter(isElement);
+  return element.children?.get(name) ?? [];
 }
 
-/** An empty element when there is none. */
+export function hasChild(element: XmlElement, name: string): boolean {
+  return children(element, name).length > 0;
+}
+
 export function child(element: XmlElement, name: string): XmlElement {
   return children(element, name)[0] ?? {};
 }
 
+/** The attribute of this name, or else the text of the child of this name. */
 export function textOf(element: XmlElement, name: string): string {
-  const value = element[name];
-  if (isElement(value)) return textOf(value, '#text');
-  return typeof value === 'string' ? value.trim() : '';
+  const attribute = element.attributes?.[name];
+  const text = attribute ? withoutEntities(attribute) : element.children?.get(name)?.[0].text;
+  return text?.trim() ?? '';
 }
 
 export function numberOf(element: XmlElement, name: string): number | null {

@@ -3,6 +3,7 @@ import {
   child,
   children,
   dayIn,
+  hasChild,
   numberOf,
   textOf,
   type XmlElement,
@@ -41,13 +42,13 @@ export function unreadIn(project: XmlElement, tasks: XmlElement[]): string[] {
   const kinds = {
     Costs:
       tasks.some((task) => numberOf(task, 'cost-manual-value')) ||
-      peopleOf(project).some((person) => 'rate' in person),
+      peopleOf(project).some((person) => hasChild(person, 'rate')),
     'Contact details': peopleOf(project).some(
       (person) => textOf(person, 'contacts') || textOf(person, 'phone'),
     ),
     'People’s days off': children(child(project, 'vacations'), 'vacation').length > 0,
     'Earlier baselines': baselinesOf(project).length > 1,
-    'Custom fields': tasks.some((task) => 'customproperty' in task),
+    'Custom fields': tasks.some((task) => hasChild(task, 'customproperty')),
     'Web links': tasks.some((task) => textOf(task, 'webLink')),
     Priorities: new Set(tasks.map((task) => textOf(task, 'priority'))).size > 1,
   };

@@ -1,4 +1,4 @@
-import { draftRow, nestByLevel, noteOn } from '@/formats/import/draft/rows';
+import { draftRow, noteOn, parentsByLevel } from '@/formats/import/draft/rows';
 import { oneLine, quoted } from '@/formats/import/text';
 import {
   child,
@@ -103,6 +103,12 @@ function nameOf(project: XmlElement, summary: XmlElement = {}): string {
   return oneLine(names.find((name) => !/^(pro[jy]e[ck]?to? ?\d*)?$/i.test(name)) ?? '');
 }
 
+/** Counts in the text itself, so that a plan over the limit is refused before the slow parsing. */
+export function countMsProjectTasks(xml: string): number {
+  const count = (pattern: RegExp) => xml.match(pattern)?.length ?? 0;
+  return count(/<Task>/g) - count(/<(?:Summary|IsNull)>1</g);
+}
+
 export function readMsProject(project: XmlElement): Draft {
   const notes: ImportNote[] = [];
   const week = readMsProjectWeek(project, notes);
@@ -113,10 +119,8 @@ export function readMsProject(project: XmlElement): Draft {
   const tasks = listed.filter((task) => !isBlank(task) && !isProjectSummary(task));
   const rows = tasks.map((task, place) => readRow(task, place, minutesPerDay, notes));
   // Other tools get the Summary flag wrong, so only the levels say what is a group.
-  nestByLevel(
-    rows,
-    tasks.map((task) => numberOf(task, 'OutlineLevel') ?? 1),
-  );
+  const levels = tasks.map((task) => numberOf(task, 'OutlineLevel') ?? 1);
+  parentsByLevel(rows, levels).forEach((parent, place) => (rows[place].parent = parent));
 
   const name = nameOf(project, listed.find(isProjectSummary));
   const unread = unreadIn(project, tasks);

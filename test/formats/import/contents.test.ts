@@ -1,4 +1,4 @@
-import { linksOf, phaseNamesOf, previewOf } from '@/test/formats/import/previews';
+import { linksOf, phaseNamesOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
 
 const namesIn = (...sheet: Parameters<typeof previewOf>) =>
   previewOf(...sheet).project.tasks.map(({ name }) => name);
@@ -19,6 +19,16 @@ test('numbers that the predecessors speak of are the ids, whatever their header'
 test.each([
   ['names', ['Task,Days,Waiting on', 'Dig,3,', 'Pour,2,Dig', 'Cure,4,Pour']],
   ['ids', ['Lfd,Vorgang,Tage,Vorgänger', '10,Dig,3,', '20,Pour,2,10', '30,Cure,4,20']],
+  ['bracketed ids', ['Nr;Vorgang;Tage;Nach', 'A;Dig;3;', "B;Pour;2;['A']", "C;Cure;4;['B']"]],
+  [
+    'ids in Korean',
+    [
+      '번호,이름,시작일,종료일,선행 작업',
+      '0,Dig,2027-05-03,2027-05-04,',
+      '4,Pour,2027-05-05,2027-05-06,0',
+      '7,Cure,2027-05-07,2027-05-10,4',
+    ],
+  ],
   ['places', ['Vorgang,Dauer,Vorgänger', 'Dig,3,', 'Pour,2,1', 'Cure,4,2']],
 ])('the %s of rows above are predecessors under any header', (_, rows) => {
   expect(linksOf(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Cure']);
@@ -107,5 +117,35 @@ describe('rows', () => {
     expect(previewOf(rows, { rows: { 2: false, 3: false } }).problem).toMatch(
       'Every row is left out',
     );
+  });
+});
+
+test.each(['R&D', 'Smith, J.'])('%s is one person', (cell) => {
+  expect(previewOf(['Task\tDays\tOwner', `Dig\t1\t${cell}`]).project.tasks[0].people).toEqual([
+    cell,
+  ]);
+});
+
+test('the numbers beside undated dependencies are durations under any header', () => {
+  const { project } = previewOf(['Tehtävä,Kesto,Edeltäjä', 'Dig,3,', 'Pour,2,Dig']);
+
+  expect(scheduleOf(project)).toEqual(['Dig 2027-05-03 2027-05-05', 'Pour 2027-05-06 2027-05-07']);
+});
+
+test('a column of notes and dependencies is kept as notes', () => {
+  const { project } = previewOf(['Task,Days,Notes / Dependencies', 'Dig,3,Needs dry weather']);
+
+  expect(project.tasks[0].notes).toBe('Needs dry weather');
+});
+
+describe('a legend under the table', () => {
+  const rows = ['Task,Start,End,Stand', 'Dig,2027-05-03,2027-05-04,Offen', '', 'Offen', 'Fertig'];
+
+  test('is left out', () => {
+    expect(namesIn(rows)).toEqual(['Dig']);
+  });
+
+  test('gives no phases to the rows that use its words', () => {
+    expect(previewOf(rows).project.phases).toEqual([]);
   });
 });

@@ -185,5 +185,31 @@ test.each([
   ['Dig,,2', true],
   ['Dig,2027-06-01,2', false],
 ])('the row %s uses the start date: %s', (row, usesStart) => {
-  expect(previewOf(['Task,Start,Days', row]).usesStart).toBe(usesStart);
+  expect(previewOf(['Task,Start,Days', row]).start !== null).toBe(usesStart);
+});
+
+test('an undated row among dated ones begins with the plan', () => {
+  const { project } = previewOf(['Task,Start,Days', 'Dig,2029-06-04,2', 'Pour,,2']);
+
+  expect(datesOf(project, 'Pour')).toEqual(['2029-06-04', '2029-06-05']);
+});
+
+test('a date may follow a weekday in any language', () => {
+  const { project } = previewOf(['Задача;Начало', 'Монтаж;Пт 21.05.2027']);
+
+  expect(scheduleOf(project)).toEqual(['Монтаж 2027-05-21 2027-05-21']);
+});
+
+test('durations under a header with an unknown unit are said to be read as days', () => {
+  expect(previewOf(['Task,Duration (sprints)', 'Dig,2']).notes[0].message).toMatch('read as days');
+});
+
+test('0 is no milestone where durations are the end less the start', () => {
+  const { project } = previewOf([
+    'Task,Start,End,Days',
+    'Dig,2027-05-03,2027-05-09,6',
+    'Pour,2027-05-10,2027-05-10,0',
+  ]);
+
+  expect(project.tasks[1].isMilestone).toBe(false);
 });

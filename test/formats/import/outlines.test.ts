@@ -85,3 +85,21 @@ test('rows that are each other’s parent are parted and reported', () => {
 
   expect(notes[0].message).toMatch('“Dig” is nested in a circle');
 });
+
+test('outline numbers win over indents that show only the deepest level', () => {
+  const { project } = previewOf([
+    'WBS,Task,Days',
+    '1,Base,',
+    '1.1,Dig,2',
+    '1.2,Drains,',
+    '1.2.1,  Lay,1',
+  ]);
+
+  expect(phaseNamesOf(project)).toEqual(['Base', 'Drains']);
+});
+
+test('a heading holds the rows under it when some of those have indented rows', () => {
+  const { project } = previewOf(['Task,Days', 'Base,', 'Dig,2', 'Drains,1', '  Lay,1']);
+
+  expect(phaseNamesOf(project)).toEqual(['Base', 'Drains']);
+});

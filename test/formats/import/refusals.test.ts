@@ -44,6 +44,16 @@ test.each([
     `<project><tasks>${'<task id="1"/>'.repeat(20_001)}</tasks></project>`,
     'Up to 20,000 tasks',
   ],
+  [
+    'too many tasks, before the XML is parsed',
+    `<Project><Tasks>${'<Task>'.repeat(20_001)}`,
+    'Up to 20,000 tasks',
+  ],
+  [
+    'XML that nests without end',
+    `<project><tasks>${'<task>'.repeat(200)}${'</task>'.repeat(200)}</tasks></project>`,
+    'damaged',
+  ],
   ['XML that is cut short', '<Project><Tasks><Task><Name>Dig</Name></Task>', 'cut short'],
   ['XML with entities', '<!DOCTYPE p [<!ENTITY a "aa">]><project name="&a;"/>', 'entities'],
   ['XML of another kind', '<?xml version="1.0"?><Workbook/>', 'not a Microsoft Project'],

@@ -4,11 +4,13 @@ import { IMPORT_LIMITS } from '@/constants/limits';
 import { phaseNamesOf, previewOfWorkbook, scheduleOf } from '@/test/formats/import/previews';
 import {
   aWorkbook,
+  boldCell,
   dateCell,
   daysCell,
   indentedCell,
   percentCell,
 } from '@/test/formats/import/workbooks';
+import { day } from '@/test/support/builders';
 
 const HEADER = ['Task', 'Start', 'End'];
 const MAY = [dateCell('2027-05-03'), dateCell('2027-05-04')];
@@ -61,6 +63,33 @@ test.each([
   expect(
     phaseNamesOf(await projectIn({ Plan: [HEADER, ['Base', ...MAY], [name, ...MAY]] })),
   ).toEqual(['Base']);
+});
+
+describe('a bold row', () => {
+  const phasesUnder = async (...cells: (typeof MAY)[number][]) =>
+    phaseNamesOf(
+      await projectIn({ Plan: [HEADER, [boldCell('Base'), ...cells], ['Dig', ...MAY]] }),
+    );
+
+  test('is the phase of the rows that its dates span', async () => {
+    expect(await phasesUnder(dateCell('2027-05-03'), dateCell('2027-05-20'))).toEqual(['Base']);
+  });
+
+  test('stays a task when the next row lies outside its dates', async () => {
+    expect(await phasesUnder(dateCell('2027-05-01'), dateCell('2027-05-03'))).toEqual([null, null]);
+  });
+});
+
+test('a date that is merged down holds for each task beside it', async () => {
+  const project = await projectIn({ Plan: [...PLAN, ['Pour', MAY[0]]] }, { merged: 'C2:C3' });
+
+  expect(scheduleOf(project)).toEqual([...DIG, 'Pour 2027-05-03 2027-05-04']);
+});
+
+test('an emoji that is written as a character reference stays whole', async () => {
+  const { tasks } = await projectIn({ Plan: [HEADER, ['Party &#127881;', ...MAY]] });
+
+  expect(tasks[0].name).toBe('Party 🎉');
 });
 
 describe('a date cell among dates that stayed text', () => {
@@ -130,7 +159,7 @@ test.each([
 
   expect(preview.project.tasks.map(({ name }) => name)).toEqual(['Dig', 'Pour']);
   expect(preview).toMatchObject({
-    usesStart: true,
+    start: day('2027-05-03'),
     notes: [{ message: expect.stringContaining('paints its bars') }],
   });
 });

@@ -2,8 +2,9 @@ import { strToU8, zipSync } from 'fflate';
 
 import { day } from '@/test/support/builders';
 
-const STYLES = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0 &quot;days&quot;"/></numFmts><cellXfs>
-  <xf/><xf numFmtId="14"/><xf numFmtId="9"/><xf><alignment indent="1"/></xf><xf numFmtId="164"/>
+const STYLES = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0 &quot;days&quot;"/></numFmts>
+<fonts><font/><font><b/></font></fonts><cellXfs>
+  <xf/><xf numFmtId="14"/><xf numFmtId="9"/><xf><alignment indent="1"/></xf><xf numFmtId="164"/><xf fontId="1"/>
 </cellXfs></styleSheet>`;
 
 type Cell = string | number | { style: number; value: string | number };
@@ -12,11 +13,12 @@ export const dateCell = (iso: string) => ({ style: 1, value: day(iso) + 25_569 }
 export const percentCell = (value: number) => ({ style: 2, value });
 export const indentedCell = (value: string) => ({ style: 3, value });
 export const daysCell = (value: number) => ({ style: 4, value });
+export const boldCell = (value: string) => ({ style: 5, value });
 
 /** An .xlsx file with these sheets, by name. */
 export function aWorkbook(
   sheets: Record<string, Cell[][]>,
-  { hidden = '', date1904 = false } = {},
+  { hidden = '', date1904 = false, merged = '' } = {},
 ): Uint8Array {
   const texts: string[] = [];
   function cellXml(cell: Cell, address: string) {
@@ -30,7 +32,7 @@ export function aWorkbook(
 
   const parts = Object.values(sheets).map((rows) => [
     'worksheet',
-    `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`,
+    `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData><mergeCells><mergeCell ref="${merged}"/></mergeCells></worksheet>`,
   ]);
   parts.push(
     ['styles', STYLES],
