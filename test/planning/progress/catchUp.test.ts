@@ -144,6 +144,14 @@ test('the effect names a fixed date that would be missed', () => {
   );
 });
 
+test('the effect names a fixed date that an answer moves', () => {
+  const project = aProject({ settings, tasks: [{ ...wall, isFixed: true }] });
+
+  expect(effectOf({ Wall: { kind: 'notStarted' } }, project)).toContain(
+    'The fixed date of “Wall” changes.',
+  );
+});
+
 test('one more day after a Friday is the Monday', () => {
   expect(datesOf(edited(PLAN, oneMoreDay('Wall', wall.end)), 'Wall')[1]).toBe('2027-05-10');
 });
