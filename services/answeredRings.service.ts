@@ -8,7 +8,7 @@ const KEY = 'answeredRings';
 /** Android shows at most 50 notifications of an app, so no older one can be answered again. */
 const MOST_KEPT = 50;
 
-/** Remembers, also across launches, which rings of a reminder have been answered. */
+/** Each time a reminder rings it may be answered once. This remembers that across launches. */
 export function createAnsweredRings(keyValue: KeyValueStore) {
   let reading: Promise<string[]> | undefined;
   return {

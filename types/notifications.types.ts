@@ -10,7 +10,10 @@ export interface NotificationTarget {
 export type ReminderAnswer = 'done' | 'oneMoreDay';
 
 export interface NotificationTap extends NotificationTarget {
-  /** There when one of the notification's buttons was tapped. The same tap can be reported twice. */
+  /**
+   * Set when one of the notification's buttons was tapped. The same tap can be reported twice, so
+   * `ringId` identifies the reminder together with the time at which it rang.
+   */
   button?: { answer: ReminderAnswer; ringId: string };
 }
 

@@ -32,7 +32,7 @@ export function useCatchUp(projectId?: string) {
     for (const { project } of answered) editingOf(project.id).undo();
   }
 
-  /** One Undo step in each project. Tells whether all went through. */
+  /** One Undo step in each project. Returns false if any project refuses its edit. */
   function update(): boolean {
     const isUpdated = answered.every(({ project, edit }) =>
       editingOf(project.id).edit(edit, 'Plan updated'),

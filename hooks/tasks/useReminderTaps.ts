@@ -33,14 +33,14 @@ export function useReminderTaps() {
 
   function applyAnswer(projectId: string, { id, name, done }: Task, answer: ReminderAnswer) {
     if (done) return messages.getState().say(`“${name}” is already done.`, { projectId });
-    // A tap can be heard before the app learns that it is in the foreground on a new day.
+    // A tap can arrive before the app learns that it is in the foreground on a new day.
     const today = localDay(new Date(device.now()));
     const { edit } = editingOf(projectId);
     if (answer === 'done') edit(setDone(id, true), `“${name}” is done`);
     else edit(oneMoreDay(id, today), `“${name}” has one more day`);
   }
 
-  const hear = useEffectEvent(async ({ projectId, taskId, button }: NotificationTap) => {
+  const handleTap = useEffectEvent(async ({ projectId, taskId, button }: NotificationTap) => {
     if (button && !(await answeredRings.add(button.ringId))) return;
     const project = await loading.getState().loadProject(projectId);
     const country = project?.settings.holidayCountry;
@@ -57,5 +57,5 @@ export function useReminderTaps() {
     reveal(projectId, taskId);
   });
 
-  useEffect(() => notifier.watchTaps((tap) => void hear(tap)), [notifier]);
+  useEffect(() => notifier.watchTaps((tap) => void handleTap(tap)), [notifier]);
 }

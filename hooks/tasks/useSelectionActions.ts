@@ -60,7 +60,7 @@ export function useSelectionActions(project: Project, items: OutlineItem[]): Sel
     navigation.navigate('ShiftPlan', { projectId, taskIds });
   }
 
-  function link() {
+  function addDependencies() {
     edit(linkInOrder(taskIds), `Linked ${count}`);
   }
 
@@ -124,7 +124,13 @@ export function useSelectionActions(project: Project, items: OutlineItem[]): Sel
 
   return [
     { label: 'Move', icon: 'shift', fewestTasks: 1, run: move },
-    { label: 'Link in order', icon: 'link', fewestTasks: 2, feature: 'dependencies', run: link },
+    {
+      label: 'Link in order',
+      icon: 'link',
+      fewestTasks: 2,
+      feature: 'dependencies',
+      run: addDependencies,
+    },
     { label: 'Phase', icon: 'folder', fewestTasks: 0, run: choosePhase },
     { label: 'Who', icon: 'people', fewestTasks: 1, run: choosePeople },
     { label: 'Colour', icon: 'colour', fewestTasks: 1, run: chooseColour },

@@ -15,7 +15,8 @@ export function copyProject(source: Project, newId: NewId, now: number): Project
   const taskIds = freshIds(source.tasks);
   const { tasks, phases } = numberedOutline(itemsInOrder(source));
   const stamps = UNSTAMPED;
-  // Without stamps a copy cannot tell its tasks apart, so it awaits holidays for all or for none.
+  // Edit times tell which tasks were placed before their holidays arrived, and a copy has no edit
+  // times. So it keeps waiting for holidays only if that was true of every task.
   const awaited = source.awaitedHolidays;
   const awaitsForAll = awaited?.from === 0 && awaited.to === source.updatedAt;
 

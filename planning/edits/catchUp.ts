@@ -22,38 +22,39 @@ function spanUntil(task: Task, until: Day): Span {
 }
 
 /** Never 100%, which would call the task done. */
-function onTrack(project: Project, task: Task, today: Day, calendar: WorkCalendar): Task {
-  if (hasChecklist(project, task.id)) return task;
+function withExpectedProgress(task: Task, today: Day, calendar: WorkCalendar): Task {
   const expected = Math.min(expectedProgress(task, today, calendar), 99);
   return { ...task, progress: Math.max(task.progress, expected) };
 }
 
+function withTasks(project: Project, changed: Task[]): Project {
+  return { ...project, tasks: replaceRecords(project.tasks, byId(changed)) };
+}
+
 /**
- * A task that needs longer ends when it was said to, even if an answer about its predecessor
- * delays its start. So these answers are tried from the earliest on, each with its pushes.
+ * The tasks answered with "Needs longer", on their new dates. Each should end on the chosen day
+ * even if an earlier answer delays its start, so it is pushed first and given its end after that.
  */
-function spansOfLonger(
+function lengthenedTasks(
   project: Project,
   answered: Task[],
   answers: Answers,
   calendar: WorkCalendar,
-) {
-  const spans = new Map<string, Span>();
+): Task[] {
+  const lengthened: Task[] = [];
   let { tasks } = project;
   let changedIds = answered.map(({ id }) => id);
-  for (const { id } of answered.slice().sort((a, b) => a.start - b.start)) {
-    const answer = answers[id];
+  for (const task of answered.slice().sort((a, b) => a.start - b.start)) {
+    const answer = answers[task.id];
     if (answer?.kind !== 'longer') continue;
     tasks = pushTasks({ ...project, tasks }, changedIds, calendar);
-    const span = spanUntil(
-      tasks.find((task) => task.id === id)!,
-      answer.until,
-    );
-    spans.set(id, span);
-    tasks = patchRecord(tasks, id, span);
-    changedIds = [id];
+    const pushed = tasks.find(({ id }) => id === task.id)!;
+    const span = spanUntil(pushed, answer.until);
+    lengthened.push(movedTask(task, span));
+    tasks = patchRecord(tasks, task.id, span);
+    changedIds = [task.id];
   }
-  return spans;
+  return lengthened;
 }
 
 export function catchUp(answers: Answers, today: Day): Edit {
@@ -65,23 +66,18 @@ export function catchUp(answers: Answers, today: Day): Edit {
       answered.filter(({ id }) => answers[id]?.kind === kind);
 
     let updated = project;
-    const put = (tasks: Task[]) => ({
-      ...updated,
-      tasks: replaceRecords(updated.tasks, byId(tasks)),
-    });
     for (const { id } of answeredWith('done')) updated = setDone(id, true)(updated, context);
-    updated = put(
-      answeredWith('notStarted').map((task) => movedTask(task, landingFrom(calendar, task, today))),
+    const startingToday = answeredWith('notStarted').map((task) =>
+      movedTask(task, landingFrom(calendar, task, today)),
     );
+    updated = withTasks(updated, startingToday);
 
-    // Work that will end when its owner says is on track too, or it would be asked about again.
-    const spans = spansOfLonger(updated, answered, answers, calendar);
-    const longer = answeredWith('longer').map((task) => movedTask(task, spans.get(task.id)!));
-    return put(
-      [...longer, ...answeredWith('onTrack')].map((task) =>
-        onTrack(project, task, today, calendar),
-      ),
+    // A lengthened task counts as on track too, or Catch up would at once ask about it again.
+    const lengthened = lengthenedTasks(updated, answered, answers, calendar);
+    const onTrack = [...lengthened, ...answeredWith('onTrack')].map((task) =>
+      hasChecklist(project, task.id) ? task : withExpectedProgress(task, today, calendar),
     );
+    return withTasks(updated, onTrack);
   };
 }
 

@@ -45,19 +45,39 @@ test('One more day adds a working day and pushes what follows', async () => {
   expect(app.datesOf('Grout')).toEqual(['2027-05-11', '2027-05-11']);
 });
 
-test('an answer that launches the app acts once, and can be undone', async () => {
-  const { app: closed, press } = await ring();
-  await closed.quit();
-  await press('oneMoreDay');
+describe('an answer that launches the app', () => {
+  async function launchWithOneMoreDay() {
+    const { app: closed, press } = await ring();
+    await closed.quit();
+    await press('oneMoreDay');
+    return launchApp(closed.services);
+  }
 
-  const app = await launchApp(closed.services);
-  expect(app.datesOf('Tiling')[1]).toBe('2027-05-10');
+  test('opens on the result', async () => {
+    const app = await launchWithOneMoreDay();
 
-  await app.press('Undo this change');
-  expect(app.datesOf('Tiling')[1]).toBe('2027-05-07');
+    expect(app.bar('Tiling')).toHaveAccessibleName(/to 10 May 2027/);
+  });
+
+  test('can be undone', async () => {
+    const app = await launchWithOneMoreDay();
+
+    await app.press('Undo this change');
+
+    expect(app.datesOf('Tiling')[1]).toBe('2027-05-07');
+  });
 });
 
-test('a ring that was answered does nothing at the next launch', async () => {
+test('a second answer to the same notification does nothing', async () => {
+  const { app, press } = await ring();
+  await press('oneMoreDay');
+
+  await press('done');
+
+  expect(taskNamed(app.project(), 'Tiling').done).toBe(false);
+});
+
+test('a notification that was answered does nothing at the next launch', async () => {
   const { app: closed, press } = await ring();
   await press('oneMoreDay');
   await closed.quit();
