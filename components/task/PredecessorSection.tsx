@@ -51,28 +51,30 @@ export function PredecessorSection({
   const dates = useDateText();
   const today = useToday();
   const [openId, setOpenId] = useState<string | null>(null);
+  const [hasChanged, setChanged] = useState(false);
   const { task, dependencies } = draft;
   const describeGap = (gap: number) => gapText(gap, project.settings.workingDaysOnly);
 
-  // A dependency never pulls by itself, so an overlap that was just set would seem to do nothing.
+  // A dependency never pulls by itself, so one that was just added or eased would seem to do nothing.
   const allowed = decidingPredecessor({ ...project, dependencies }, task.id, calendar)?.earliest;
   const earliest = landingFrom(calendar, task, Math.max(allowed ?? task.start, today)).start;
-  const canStartSooner = openId !== null && isPushable(task) && earliest < task.start;
+  const canStartSooner =
+    (hasChanged || openId !== null) && isPushable(task) && earliest < task.start;
 
-  function change(rewrite: (links: Dependency[]) => Dependency[]) {
+  function change(rewrite: (list: Dependency[]) => Dependency[]) {
+    setChanged(true);
     onChange((current) => ({ ...current, dependencies: rewrite(current.dependencies) }));
   }
 
   async function add() {
-    const linkedIds = dependencies.map((link) => link.fromTaskId);
     const fromTaskId = await ask('PickPredecessor', {
       projectId: project.id,
       taskId: task.id,
-      linkedIds,
+      linkedIds: dependencies.map((dependency) => dependency.fromTaskId),
     });
     if (!fromTaskId) return;
-    const link = blankDependency(newId(), fromTaskId, task.id);
-    change((links) => [...links, link]);
+    const added = blankDependency(newId(), fromTaskId, task.id);
+    change((list) => [...list, added]);
   }
 
   return (

@@ -4,14 +4,17 @@ import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
 import { useStores } from '@/hooks/useApp';
 import { countChanges } from '@/planning/changes';
 import { describePushes } from '@/planning/dependencies/describePushes';
-import { countPulledIn, idsEndingSooner, pullIn } from '@/planning/edits/pullIn';
+import { hasSameCalendar } from '@/planning/edits/calendarChange';
+import { countPulledIn, idsEndingSooner, pullIn, pullInSince } from '@/planning/edits/pullIn';
 import { rowsInSight } from '@/planning/outline/rows';
 import { addedRowId, changedRowId, describeUnseen } from '@/planning/outline/showChanges';
 import type { Stores } from '@/stores/appStores';
+import { calendarOf } from '@/stores/holidays.store';
 import type { Toast } from '@/stores/messages.store';
 import type { EditResult } from '@/stores/projects.store';
 import { viewOf } from '@/stores/views.store';
 import type { Edit, EditOutcome } from '@/types/edit.types';
+import type { Project } from '@/types/project.types';
 import { countText } from '@/utils/countText';
 
 /** How screens change a project. `edit` tells whether it went through, and shows why not. */
@@ -31,7 +34,7 @@ export function useEditingOfAny() {
 
 function createEditing(
   projectId: string,
-  { projects, messages, views, today }: Stores,
+  { projects, messages, views, today, holidays }: Stores,
   showRefusal: ReturnType<typeof useShowRefusal>,
   reveal: ReturnType<typeof useReveal>,
   clashWarning: ReturnType<typeof useClashWarning>,
@@ -73,13 +76,21 @@ function createEditing(
   const undo = () => step('undo');
   const redo = () => step('redo');
 
-  /** Null unless the edit has made room for later tasks. */
-  function pullInAfter({ project, changes }: EditOutcome) {
+  /** The Pull in that would use any room that an edit has made. */
+  function pullInAfter(before: Project, { project, changes }: EditOutcome): Edit | null {
     const day = today.getState().today;
+    if (!hasSameCalendar(before.settings, project.settings)) {
+      return pullInSince(before, calendarOf(holidays.getState(), before.settings), day);
+    }
     const taskIds = idsEndingSooner(changes, day);
-    if (taskIds.length === 0) return null;
-    const pull = pullIn(taskIds, day);
-    const count = countPulledIn(projects.getState().preview(project, pull));
+    return taskIds.length > 0 ? pullIn(taskIds, day) : null;
+  }
+
+  /** Null unless the edit has made room for later tasks. */
+  function roomAfter(before: Project, outcome: EditOutcome) {
+    const pull = pullInAfter(before, outcome);
+    if (!pull) return null;
+    const count = countPulledIn(projects.getState().preview(outcome.project, pull));
     if (count === 0) return null;
     return {
       text: `${countText(count, 'task')} can start sooner`,
@@ -92,12 +103,13 @@ function createEditing(
    * `onDone` also runs when the edit goes through later, after a purchase.
    */
   function edit(change: Edit, announcement?: string, onDone?: () => void): boolean {
+    const before = projects.getState().loaded[projectId];
     const result = projects.getState().edit(projectId, change);
     if (!wentThrough(result, () => edit(change, announcement, onDone))) return false;
     goToResult(result, announcement !== undefined);
     const hasChanged = countChanges(result.changes) > 0;
     const text = withClash(describePushes(result) ?? (hasChanged ? announcement : null), result);
-    const room = pullInAfter(result);
+    const room = roomAfter(before, result);
     if (text) tell(text, { undo: hasChanged ? undo : undefined, offer: room?.offer });
     else if (room) tell(room.text, { offer: room.offer });
     onDone?.();

@@ -1,20 +1,34 @@
 import { durationOf, isWorkingDay, spanFrom } from '@/planning/dates/calendar';
 import { isSameSpan } from '@/planning/dates/days';
-import { gapOf, overrunDays } from '@/planning/dependencies/gaps';
+import { overrunDays } from '@/planning/dependencies/gaps';
+import { graphOf } from '@/planning/dependencies/graph';
 import { isPushable, landingFrom, pushTasks } from '@/planning/dependencies/pushing';
 import { updateSettings } from '@/planning/edits/settings';
 import { summarize } from '@/planning/progress/summary';
-import { byId, movedTask } from '@/planning/records';
+import { movedTask } from '@/planning/records';
 import type { CalendarEffect, WorkCalendar } from '@/types/calendar.types';
 import type { Edit, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { ProjectSettings, Task } from '@/types/records.types';
+import { isEqual } from '@/utils/isEqual';
+
+const CALENDAR_SETTINGS = [
+  'workingDaysOnly',
+  'weekendDays',
+  'extraDaysOff',
+  'holidayCountry',
+  'holidayRegion',
+] as const;
+
+export function hasSameCalendar(a: ProjectSettings, b: ProjectSettings): boolean {
+  return CALENDAR_SETTINGS.every((name) => isEqual(a[name], b[name]));
+}
 
 function followsCalendar(task: Task): boolean {
   return isPushable(task) && !task.runsOnDaysOff;
 }
 
-/** The tasks once each has, in a new calendar, the duration and the gaps that it had in the old. */
+/** Moves tasks so that each has as many working days in a new calendar as it had in the old one. */
 export function keepDurations(
   project: Project,
   before: WorkCalendar,
@@ -37,13 +51,14 @@ export function keepDurations(
     return movedTask(task, span, project.updatedAt);
   });
 
-  for (const dependency of project.dependencies) {
-    const gap = gapOf(dependency);
-    if (gap === 0) continue;
-    const from = byId(project.tasks).get(dependency.fromTaskId)!;
-    const to = byId(project.tasks).get(dependency.toTaskId)!;
-    const isNewlyBroken = overrunDays(after, from, to, gap) > overrunDays(before, from, to, gap);
-    if (isNewlyBroken) changedIds.push(to.id);
+  // A day off inside a gap or an overlap can break a dependency between tasks that did not move.
+  const edgesWithGaps = graphOf(project.dependencies).edges.filter(({ gap }) => gap !== 0);
+  for (const edge of edgesWithGaps) {
+    const from = byId(project.tasks).get(edge.from.taskId)!;
+    const to = byId(project.tasks).get(edge.to.taskId)!;
+    if (overrunDays(after, from, to, edge.gap) > overrunDays(before, from, to, edge.gap)) {
+      changedIds.push(to.id);
+    }
   }
   return pushTasks({ ...project, tasks }, changedIds, after);
 }

@@ -3,7 +3,7 @@ import { earliestStart } from '@/planning/dependencies/gaps';
 import { graphOf, taskPositions, type GraphNode } from '@/planning/dependencies/graph';
 import { isPushable, landingFrom } from '@/planning/dependencies/pushing';
 import { isPush } from '@/planning/merge/stamps';
-import { movedTask } from '@/planning/records';
+import { byId, movedTask } from '@/planning/records';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Changes, Edit, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
@@ -13,7 +13,10 @@ export function isDoneEarly(task: Task, today: Day): boolean {
   return task.done && task.end > today;
 }
 
-/** Brings forward what follows some tasks. One that was finished before its end then ends today. */
+/**
+ * Brings forward what follows some tasks. Their direct successors go to their earliest day, and later
+ * tasks keep the spare days that they had. A task that was finished before its end then ends today.
+ */
 export function pullIn(taskIds: readonly string[], today: Day): Edit {
   const ids = new Set(taskIds);
   const edit: Edit = (project) => ({
@@ -24,19 +27,42 @@ export function pullIn(taskIds: readonly string[], today: Day): Edit {
         : task,
     ),
   });
-  edit.moveAfterwards = (project, calendar) => pullSuccessors(project, ids, today, calendar);
+  edit.moveAfterwards = (project, calendar) =>
+    pullTasks(project, calendar, today, (from, to, gap) => {
+      if (ids.has(to.id)) return Infinity;
+      return ids.has(from.id) ? 0 : spareDays(calendar, from, to, gap);
+    });
   return edit;
 }
 
+/** Wins back the days that a change of calendar has freed. The spare days from before it survive. */
+export function pullInSince(before: Project, calendarBefore: WorkCalendar, today: Day): Edit {
+  const tasksBefore = byId(before.tasks);
+  const asBefore = (task: Task) => tasksBefore.get(task.id) ?? task;
+  const edit: Edit = (project) => project;
+  edit.moveAfterwards = (project, calendar) =>
+    pullTasks(project, calendar, today, (from, to, gap) =>
+      spareDays(calendarBefore, asBefore(from), asBefore(to), gap),
+    );
+  return edit;
+}
+
+/** How many days of its own calendar a task starts later than one predecessor allows. */
+function spareDays(calendar: WorkCalendar, from: Task, to: Task, gap: number): number {
+  const own = taskCalendar(calendar, to);
+  const allowed = earliestStart(calendar, from.end, gap);
+  return workingDayNumber(own, to.start) - workingDayNumber(own, allowed);
+}
+
 /**
- * The direct successors go to their earliest day. Each later task gains as many days as a
- * predecessor of it did, so that the room which was left before it survives.
+ * Moves a task earlier when one of its dependencies has more spare days than it is to keep, as far
+ * as its other dependencies and today allow. `daysToKeep` is given the tasks as they are in `project`.
  */
-function pullSuccessors(
+function pullTasks(
   project: Project,
-  taskIds: ReadonlySet<string>,
-  today: Day,
   calendar: WorkCalendar,
+  today: Day,
+  daysToKeep: (from: Task, to: Task, gap: number) => number,
 ): Task[] {
   const graph = graphOf(project.dependencies);
   const positions = taskPositions(graph, project.tasks);
@@ -45,26 +71,24 @@ function pullSuccessors(
   /** Counts in the numbers of the task's own working days. */
   function pulledStart(task: Task, { incoming }: GraphNode): Day {
     const own = taskCalendar(calendar, task);
+    let wanted = Infinity;
     let earliest = workingDayNumber(own, today);
-    let gain = 0;
     // A counted loop, because without a JIT an iterator costs more than the work in it.
     for (let edge = 0; edge < incoming.length; edge++) {
       const { from, gap } = incoming[edge];
       const position = positions[from.index];
       const allowed = workingDayNumber(own, earliestStart(calendar, tasks[position].end, gap));
-      const allowedBefore = taskIds.has(from.taskId)
-        ? Infinity
-        : workingDayNumber(own, earliestStart(calendar, project.tasks[position].end, gap));
+      const withDaysKept = allowed + daysToKeep(project.tasks[position], task, gap);
       if (allowed > earliest) earliest = allowed;
-      if (allowedBefore - allowed > gain) gain = allowedBefore - allowed;
+      if (withDaysKept < wanted) wanted = withDaysKept;
     }
-    return workingDayAt(own, Math.max(earliest, workingDayNumber(own, task.start) - gain));
+    return wanted === Infinity ? task.start : workingDayAt(own, Math.max(earliest, wanted));
   }
 
   for (const node of graph.sorted) {
     const position = positions[node.index];
     const task = tasks[position];
-    if (!isPushable(task) || task.progress > 0 || taskIds.has(task.id)) continue;
+    if (!isPushable(task) || task.progress > 0) continue;
     const start = pulledStart(task, node);
     if (start < task.start) {
       tasks[position] = movedTask(task, landingFrom(calendar, task, start), project.updatedAt);

@@ -61,6 +61,43 @@ describe('Pull in', () => {
   });
 });
 
+describe('when Saturdays become working days', () => {
+  async function workSaturdays() {
+    const app = await openProject(
+      aProject({
+        tasks: [inMay('A', 3, 10), inMay('B', 11, 18), inMay('C', 19, 20)],
+        dependencies: [aLink('A', 'B'), aLink('B', 'C')],
+        settings: { workingDaysOnly: true },
+      }),
+    );
+    await app.press('Settings', 'Sat', 'Keep durations');
+    return app;
+  }
+
+  test('no task starts sooner unasked', async () => {
+    const app = await workSaturdays();
+
+    expect(datesIn(app.project())).toEqual(['A 3–8', 'B 11–17', 'C 19–20']);
+  });
+
+  test('one Pull in wins every Saturday', async () => {
+    const app = await workSaturdays();
+
+    await app.press('Pull in');
+
+    expect(datesIn(app.project())).toEqual(['A 3–8', 'B 10–15', 'C 17–18']);
+  });
+});
+
+test('a task that is given a predecessor can start right after it', async () => {
+  const tasks = [inMay('Pour', 3, 7), inMay('Cure', 10, 12, { runsOnDaysOff: true })];
+  const app = await openProject(aProject({ tasks, settings: { workingDaysOnly: true } }));
+
+  await app.press('Cure', 'Add dependency', 'Pour', 'Start sooner, on Sat 8 May', 'Save');
+
+  expect(datesIn(app.project())).toEqual(['Pour 3–7', 'Cure 8–10']);
+});
+
 describe('the gap control', () => {
   async function openGap() {
     const app = await openProject(PLAN);

@@ -14,7 +14,7 @@ export const SEEDED = { seed: 20270503, numRuns: 200 };
 
 const nearMay = fc.integer({ min: day('2027-05-01'), max: day('2027-06-30') });
 
-const anyWorkWeek = fc.record({
+export const anyWorkWeek = fc.record({
   workingDaysOnly: fc.boolean(),
   weekendDays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 6 }),
   extraDaysOff: fc.array(nearMay, { maxLength: 12 }),

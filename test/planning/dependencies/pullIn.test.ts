@@ -1,5 +1,6 @@
 import { applyEdit } from '@/planning/applyEdit';
-import { idsEndingSooner, pullIn } from '@/planning/edits/pullIn';
+import { changeCalendar } from '@/planning/edits/calendarChange';
+import { idsEndingSooner, pullIn, pullInSince } from '@/planning/edits/pullIn';
 import { setDone } from '@/planning/edits/saveDraft';
 import { updateTask } from '@/planning/edits/tasks';
 import { mergeProjects } from '@/planning/merge/merge';
@@ -77,6 +78,29 @@ test.each([
   const plan = aChain(inMay('A', 3, 7), inMay('B', 8, 10));
 
   expect(idsEndingSooner(applyEdit(plan, edit, aContext(plan)).changes, TODAY)).toEqual(ids);
+});
+
+describe('when a week off is cancelled', () => {
+  function cancelAndPullIn(...tasks: Task[]) {
+    const extraDaysOff = [10, 11, 12, 13, 14].map((date) => day(`2027-05-${date}`));
+    const { dependencies } = aChain(...tasks);
+    const plan = aProject({
+      tasks,
+      dependencies,
+      settings: { workingDaysOnly: true, extraDaysOff },
+    });
+    const { calendar } = aContext(plan);
+    const cancelled = edited(plan, changeCalendar({ extraDaysOff: [] }, calendar));
+    return datesIn(edited(cancelled, pullInSince(plan, calendar, TODAY)));
+  }
+
+  test('a successor that waited out the week moves into it', () => {
+    expect(cancelAndPullIn(inMay('A', 3, 7), inMay('B', 17, 18))).toEqual(['A 3–7', 'B 10–11']);
+  });
+
+  test('the spare days before a successor survive', () => {
+    expect(cancelAndPullIn(inMay('A', 3, 17), inMay('B', 20, 21))).toEqual(['A 3–10', 'B 13–14']);
+  });
 });
 
 describe('in a merge', () => {
