@@ -76,7 +76,7 @@ export function TemplatesSheet({ route }: ScreenProps<'Templates'>) {
           {template.description}
         </Label>
       </Section>
-      <TemplateDateFields span={plan} endLabel={endLabel} onPick={pick} />
+      <TemplateDateFields key={template.name} span={plan} endLabel={endLabel} onPick={pick} />
       <SwitchRow
         label="Working days only"
         detail={country ? `Skips weekends and holidays (${country.name})` : 'Skips weekends'}

@@ -5,7 +5,7 @@ export const EVENT: Template = {
   name: 'Event',
   description: 'A wedding, party or conference: venue, suppliers and guests.',
   workingDaysOnly: false,
-  bigDay: { name: 'Event day', usualDays: 112, fewestDays: 28 },
+  bigDay: { name: 'Event day', usualDays: 112, fewestDays: 14 },
   phases: [
     {
       name: 'Plan',

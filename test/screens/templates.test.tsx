@@ -87,6 +87,15 @@ test('a plan reaches from its start to its big day', async () => {
   expect(app.datesOf('Moving day')).toEqual(['2027-09-04', '2027-09-04']);
 });
 
+test('choosing another template closes the date picker, which held the last one’s day', async () => {
+  const app = await openTemplates();
+  await app.press('Event', /^Event day, /);
+
+  await app.press('Moving');
+
+  expect(app.control(/^Moving day, /)).toBeCollapsed();
+});
+
 test('a big day that is too near is refused, with the dates that would do', async () => {
   const app = await openTemplates();
   await app.press('Moving');

@@ -133,6 +133,10 @@ describe('a wedding ten months away', () => {
   });
 });
 
+test.each(CALENDARS)('a wedding under three weeks away fits, counting %s', (_, calendar) => {
+  expect(layOut(EVENT, calendar, day('2027-05-22')).shortfall).toBeNull();
+});
+
 describe.each(CALENDARS)('a move that is a week away, counting %s,', (_, calendar) => {
   const { latestStart, earliestEnd } = layOut(MOVING, calendar, MONDAY + 7).shortfall!;
 
