@@ -1,6 +1,10 @@
 import { Sheet } from '@/components/layout/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Label } from '@/components/ui/Label';
+import { GlyphTile } from '@/components/ui/GlyphTile';
+import { Line } from '@/components/ui/Line';
+import { Panel } from '@/components/ui/Panel';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
+import { SPACE } from '@/constants/theme';
 import { useAnswer } from '@/hooks/feedback/useAsk';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
@@ -12,17 +16,28 @@ export function CalendarChangeSheet({ route }: ScreenProps<'CalendarChange'>) {
   const dates = useDateText();
   const ending =
     newEnd === oldEnd
-      ? `The plan still ends ${dates.day(oldEnd)}.`
-      : `The plan ends ${dates.day(newEnd)}, ${shiftText(newEnd - oldEnd)}.`;
+      ? `The plan still ends ${dates.day(oldEnd)}`
+      : `The plan ends ${dates.day(newEnd)}, ${shiftText(newEnd - oldEnd)}`;
 
   return (
     <Sheet title={`This touches ${countText(taskCount, 'task')}`}>
-      <Label ink="muted">
-        {`Each task can keep its number of days, and its dates then move. ${ending} Finished tasks and fixed dates stay.`}
-      </Label>
-      <ActionButton label="Keep durations" onPress={() => answer('durations')} />
-      <Label ink="muted">Or every date can stay, with more or fewer days of work in between.</Label>
-      <ActionButton look="plain" label="Keep dates" onPress={() => answer('dates')} />
+      <Panel>
+        <Line gap={SPACE.inset}>
+          <GlyphTile icon="calendar" tone="action" />
+          <TitleAndDetail
+            title={ending}
+            detail="Tasks move to keep their days of work. Finished tasks and fixed dates stay."
+          />
+        </Line>
+        <ActionButton label="Keep durations" onPress={() => answer('durations')} />
+      </Panel>
+      <Panel>
+        <Line gap={SPACE.inset}>
+          <GlyphTile icon="fixed" tone="action" />
+          <TitleAndDetail title="Nothing moves" detail="Tasks gain or lose days of work instead." />
+        </Line>
+        <ActionButton look="plain" label="Keep dates" onPress={() => answer('dates')} />
+      </Panel>
     </Sheet>
   );
 }

@@ -12,13 +12,28 @@ import { foldText, matcherFor } from '@/utils/searchText';
 
 const MOST_WITHOUT_SEARCH = 10;
 
+type Option = Answers['Choose'];
+
+/** Those with the query as a whole word come first, so that "UK" is not led by Ukraine. */
+function matchingOptions(options: Option[], query: string): Option[] {
+  const matches = matcherFor(query);
+  const word = foldText(query.trim());
+  const textOf = ({ label, aliases = '' }: Option) => foldText(`${label} ${aliases}`);
+  const found = options.filter((option) => matches(textOf(option)));
+  const best = found.filter((option) =>
+    textOf(option)
+      .split(/[\s,]+/)
+      .includes(word),
+  );
+  return [...new Set([...best, ...found])];
+}
+
 export function ChooseSheet({ route }: ScreenProps<'Choose'>) {
   const { title, options, chosen } = route.params;
   const answer = useAnswer<'Choose'>();
   const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
 
-  const rowFor = (option: Answers['Choose']) => (
+  const rowFor = (option: Option) => (
     <MenuRow
       key={option.value}
       label={option.label}
@@ -38,7 +53,7 @@ export function ChooseSheet({ route }: ScreenProps<'Choose'>) {
   return (
     <ListSheet
       title={title}
-      items={options.filter(({ label, aliases = '' }) => matches(foldText(`${label} ${aliases}`)))}
+      items={matchingOptions(options, query)}
       keyOf={({ value }) => String(value)}
       renderItem={rowFor}
       whenEmpty={<NoMatches />}

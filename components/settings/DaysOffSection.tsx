@@ -60,16 +60,25 @@ export function DaysOffSection() {
           <AddRow label="Add days off" feature="workingDays" onPress={() => setFirst(today)} />
         ) : (
           <View style={styles.form}>
-            <DayField label="First day off" value={first} onChange={setFirst} />
-            <Stepper
-              label="Days off"
-              min={1}
-              max={LONGEST_BREAK}
-              value={length}
-              onChange={setLength}
-              onProblem={setProblem}
-            />
-            <FieldError message={problem} />
+            <Section title="First day off">
+              <DayField label="First day off" value={first} onChange={setFirst} />
+            </Section>
+            <Section title="Days off">
+              <Stepper
+                label="Days off"
+                min={1}
+                max={LONGEST_BREAK}
+                value={length}
+                onChange={setLength}
+                onProblem={setProblem}
+              />
+              <FieldError message={problem} />
+              {length > 1 && !problem && (
+                <Label aria-live="polite" kind="caption" ink="muted">
+                  {`The last day off is ${dates.day(first + length - 1)}.`}
+                </Label>
+              )}
+            </Section>
             <Line>
               <ActionButton look="plain" label="Cancel" onPress={() => setFirst(null)} />
               <ActionButton

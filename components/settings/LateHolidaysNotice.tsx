@@ -38,7 +38,7 @@ export function LateHolidaysNotice({ project, awaited }: LateHolidaysNoticeProps
   return (
     <Notice
       icon="globe"
-      title={`The holidays have arrived, and touch ${tasksText}.`}
+      title={`New holidays touch ${tasksText}.`}
       detail={`With durations kept, the plan ends ${dates.day(effect.newEnd)}.`}
     >
       <ActionButton look="link" label="Keep dates" onPress={stopAsking} />

@@ -106,6 +106,24 @@ test.each([
   expect(app.getByText(country)).toBeOnTheScreen();
 });
 
+test('a search for UK lists the United Kingdom before Ukraine', async () => {
+  const app = await openProject(WORKING_DAYS);
+  await app.press('Settings', 'Holiday country');
+
+  await app.type('Search', 'UK');
+
+  expect(app.getAllByText(/^(Ukraine|United Kingdom)$/)[0]).toHaveTextContent('United Kingdom');
+});
+
+test('a break of several days says which is its last', async () => {
+  const app = await openProject(WORKING_DAYS);
+  await app.press('Settings', 'Add days off');
+
+  await app.type('Days off', '10');
+
+  expect(app.getByText('The last day off is Wed 12 May.')).toBeOnTheScreen();
+});
+
 describe('a holiday inside a task', () => {
   const WEEK = aProject({
     tasks: [aTask({ name: 'Tiling', start: '2027-05-03', end: '2027-05-07' })],
@@ -164,7 +182,7 @@ describe('a holiday inside a task', () => {
 
     await app.press('Keep dates');
 
-    expect(app.queryByText(/holidays have arrived/)).toBeNull();
+    expect(app.queryByText(/^New holidays/)).toBeNull();
   });
 });
 
