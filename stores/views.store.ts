@@ -41,7 +41,7 @@ export interface View extends Remembered {
   /** A row that the chart or the List should scroll to. */
   revealId: string | null;
   /** The predecessor of a dependency whose other task has yet to be tapped. */
-  linkFromId: string | null;
+  pendingPredecessorId: string | null;
 }
 
 const FIRST_VIEW: View = {
@@ -54,7 +54,7 @@ const FIRST_VIEW: View = {
   selectedId: null,
   selection: null,
   revealId: null,
-  linkFromId: null,
+  pendingPredecessorId: null,
 };
 
 interface ViewsState {

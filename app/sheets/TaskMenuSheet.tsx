@@ -72,7 +72,9 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
           label="Add dependency"
           detail="Then tap the task that starts after this one"
           feature="dependencies"
-          onPress={closeThen(() => views.getState().change(projectId, { linkFromId: taskId }))}
+          onPress={closeThen(() =>
+            views.getState().change(projectId, { pendingPredecessorId: taskId }),
+          )}
         />
         <MenuRow icon="image" label="Attach image" feature="images" onPress={attach} />
         <MenuRow

@@ -36,8 +36,10 @@ interface ProjectNoticesProps {
 export function ProjectNotices({ project }: ProjectNoticesProps) {
   const styles = useStyles();
   const { views } = useStores();
-  const linkFromId = useView(project.id, (view) => view.linkFromId);
-  const linkFrom = linkFromId ? byId(project.tasks).get(linkFromId) : undefined;
+  const pendingPredecessorId = useView(project.id, (view) => view.pendingPredecessorId);
+  const predecessor = pendingPredecessorId
+    ? byId(project.tasks).get(pendingPredecessorId)
+    : undefined;
   const today = useToday();
   const calendar = useCalendar(project.settings);
   const slack = useSlack(project);
@@ -46,22 +48,22 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
     describeSlip(project, today, calendar),
     slack && countText(criticalCount, 'critical task'),
   ].filter(Boolean);
-  const stopLinking = useCallback(
-    () => views.getState().change(project.id, { linkFromId: null }),
+  const cancelDependency = useCallback(
+    () => views.getState().change(project.id, { pendingPredecessorId: null }),
     [views, project.id],
   );
   // Out of this notice's sight, a tap on a task must open it again.
-  useFocusEffect(useCallback(() => stopLinking, [stopLinking]));
+  useFocusEffect(useCallback(() => cancelDependency, [cancelDependency]));
 
   return (
     <NoticeDock>
-      {linkFrom && (
+      {predecessor && (
         <Notice
           icon="link"
           tone="action"
-          title={`Tap the task that starts after “${linkFrom.name}”`}
+          title={`Tap the task that starts after “${predecessor.name}”`}
         >
-          <ActionButton look="link" label="Cancel" onPress={stopLinking} />
+          <ActionButton look="link" label="Cancel" onPress={cancelDependency} />
         </Notice>
       )}
       {project.id === SAMPLE_ID && <SampleHint />}

@@ -36,9 +36,9 @@ export function useRowActions(projectId: string) {
 
   /** While a dependency is being added, this completes it instead. */
   function openTask(taskId: string) {
-    const { linkFromId } = viewOf(views.getState(), projectId);
-    views.getState().change(projectId, { selectedId: taskId, linkFromId: null });
-    if (linkFromId) edit(addDependency(linkFromId, taskId), 'Dependency added');
+    const { pendingPredecessorId } = viewOf(views.getState(), projectId);
+    views.getState().change(projectId, { selectedId: taskId, pendingPredecessorId: null });
+    if (pendingPredecessorId) edit(addDependency(pendingPredecessorId, taskId), 'Dependency added');
     else navigation.navigate('TaskEditor', { projectId, taskId });
   }
 

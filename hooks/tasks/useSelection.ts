@@ -24,7 +24,11 @@ export function useSelecting(projectId: string) {
     const showsNoRows = view().mode === 'images';
     views
       .getState()
-      .change(projectId, { selection, linkFromId: null, ...(showsNoRows && { mode: 'gantt' }) });
+      .change(projectId, {
+        selection,
+        pendingPredecessorId: null,
+        ...(showsNoRows && { mode: 'gantt' }),
+      });
   }
 
   function toggle(rowId: string) {
