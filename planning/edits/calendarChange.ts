@@ -5,7 +5,7 @@ import { graphOf } from '@/planning/dependencies/graph';
 import { isPushable, landingFrom, pushTasks } from '@/planning/dependencies/pushing';
 import { updateSettings } from '@/planning/edits/settings';
 import { summarize } from '@/planning/progress/summary';
-import { movedTask } from '@/planning/records';
+import { byId, movedTask } from '@/planning/records';
 import type { CalendarEffect, WorkCalendar } from '@/types/calendar.types';
 import type { Edit, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
