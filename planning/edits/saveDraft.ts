@@ -43,7 +43,8 @@ export function hasDraftChanged(opened: TaskDraft, current: TaskDraft): boolean 
   return DRAFT_KINDS.some((kind) => changesIn(kind, before, after).length > 0);
 }
 
-function carryOver(project: Project, kind: DraftKind, changes: Change<Stamped>[]): Project {
+/** Writes the changed aspects of each record onto its latest version in the project. */
+function withChanges(project: Project, kind: DraftKind, changes: Change<Stamped>[]): Project {
   const saved = new Map<string, Stamped | undefined>();
   for (const change of changes) {
     const { before, after } = change;
@@ -55,14 +56,18 @@ function carryOver(project: Project, kind: DraftKind, changes: Change<Stamped>[]
   return withRecords(project, kind, replaceRecords(recordsOf(project, kind), saved));
 }
 
-/** A dependency that the person has just set takes the place of one that synced in meanwhile. */
-function withoutRivals(project: Project, changes: Change<Stamped>[], draft: TaskDraft): Project {
-  const set = changes.flatMap((change) => byId(draft.dependencies).get(idOf(change)) ?? []);
-  if (set.length === 0) return project;
+/** A dependency that was just entered replaces one between the same tasks that synced in meanwhile. */
+function withoutDuplicateDependencies(
+  project: Project,
+  changes: Change<Stamped>[],
+  draft: TaskDraft,
+): Project {
+  const entered = changes.flatMap((change) => byId(draft.dependencies).get(idOf(change)) ?? []);
+  if (entered.length === 0) return project;
   const dependencies = project.dependencies.filter(
     ({ id, fromTaskId, toTaskId }) =>
       toTaskId !== draft.task.id ||
-      !set.some((own) => own.fromTaskId === fromTaskId && own.id !== id),
+      !entered.some((own) => own.fromTaskId === fromTaskId && own.id !== id),
   );
   return { ...project, dependencies };
 }
@@ -70,13 +75,23 @@ function withoutRivals(project: Project, changes: Change<Stamped>[], draft: Task
 /** Done covers the items that synced in while the editor was open, too. */
 function withAllChecked(project: Project, taskId: string): Project {
   const checklist = project.checklist.map((item) =>
-    item.taskId === taskId && !item.checked ? { ...item, checked: true } : item,
+    item.taskId === taskId && !item.checked
+      ? { ...item, checked: true, isCheckedByDone: true }
+      : item,
   );
   return { ...project, checklist };
 }
 
-/** What was entered but no longer fits the plan goes to Review, as it would after a merge. */
-function withMisfitsSetAside(project: Project, opened: TaskDraft, draft: TaskDraft, newId: NewId) {
+/**
+ * Two things cannot be saved after a sync: a progress once the task has a checklist, and a
+ * dependency on a task that was deleted. They go to Review, as they would after a merge.
+ */
+function withUnsavedAsConflicts(
+  project: Project,
+  opened: TaskDraft,
+  draft: TaskDraft,
+  newId: NewId,
+) {
   const conflicts: Conflict[] = [];
   const { task } = draft;
   if (task.progress !== opened.task.progress && !task.done && hasChecklist(project, task.id)) {
@@ -127,10 +142,10 @@ export function saveDraft(openedDraft: TaskDraft, currentDraft: TaskDraft): Edit
       saved = moveToPhase([draft.task.id], draft.task.phaseId)(saved, context);
       known = { ...known, task: { ...known.task, phaseId: draft.task.phaseId } };
     }
-    saved = withoutRivals(saved, changesIn('dependencies', known, draft), draft);
-    for (const kind of DRAFT_KINDS) saved = carryOver(saved, kind, changesIn(kind, known, draft));
+    saved = withoutDuplicateDependencies(saved, changesIn('dependencies', known, draft), draft);
+    for (const kind of DRAFT_KINDS) saved = withChanges(saved, kind, changesIn(kind, known, draft));
     if (currentDraft.task.done && !opened.task.done) saved = withAllChecked(saved, draft.task.id);
-    saved = withMisfitsSetAside(saved, known, draft, context.newId);
+    saved = withUnsavedAsConflicts(saved, known, draft, context.newId);
     return saved.dependencies === project.dependencies ? saved : withoutOrphans(saved);
   });
 }

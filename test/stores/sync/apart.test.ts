@@ -187,6 +187,18 @@ describe('an open editor', () => {
 
     expect(taskA(x).done).toBe(true);
   });
+
+  test('in which Done ticked an item that arrived behind it lets clearing Done untick that', async () => {
+    const { x, y } = await twoPhones(aKitchen({ checklist: [anItem('A', 'Tape')] }));
+    const opened = draftOf(x.project(), taskA(x));
+    y.edit(adding('checklist', anItem('A', 'Sheets')));
+    await syncInTurn(y, x);
+    x.edit(saveDraft(opened, withDone(opened, true)));
+
+    x.edit(setDone('A', false));
+
+    expect(x.project().checklist).toMatchObject([{ checked: false }, { checked: false }]);
+  });
 });
 
 describe("a first checklist item on someone else's finished task", () => {
