@@ -32,6 +32,7 @@ export const ICONS = {
   import: ['square.and.arrow.down', 'file-download'],
   link: ['link', 'link'],
   list: ['list.bullet', 'format-list-bulleted'],
+  message: ['message', 'chat-bubble-outline'],
   more: ['ellipsis', 'more-vert'],
   people: ['person.2', 'people-outline'],
   print: ['printer', 'print'],

@@ -4,7 +4,7 @@ import { PixelRatio, Platform } from 'react-native';
 import type { Drawing, Pictures } from '@/types/sharing.types';
 
 const PIXELS_WIDE = 1080;
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 function sizeAt(width: number, drawing: Drawing) {
   return { width, height: Math.ceil((width * drawing.height) / drawing.width) };
@@ -20,7 +20,7 @@ export const phonePictures: Pictures = {
   makePng: (drawing, view) =>
     new Promise((resolve, reject) => {
       // Neither platform answers when it cannot find the view.
-      const timer = setTimeout(() => reject(new Error('The view did not answer')), PATIENCE_MS);
+      const timer = setTimeout(() => reject(new Error('The view did not answer')), TIMEOUT_MS);
       const size = Platform.OS === 'ios' ? sizeInPoints(drawing) : sizeInPixels(drawing);
       view.toDataURL((base64) => {
         clearTimeout(timer);

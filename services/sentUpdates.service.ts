@@ -1,14 +1,11 @@
 import { Base64 } from 'js-base64';
 
 import { sentUpdateSchema } from '@/formats/stored/localValues';
-import { personKey } from '@/planning/people/names';
+import { recipientKey } from '@/planning/updates/sent';
 import type { ProjectStorage } from '@/services/projectStorage.service';
-import type { SentUpdate } from '@/types/sharing.types';
+import type { Recipient, SentUpdate } from '@/types/sharing.types';
 
 const PREFIX = 'sent-';
-
-/** Everyone together is one recipient, who has no name. */
-export const recipientKey = (person: string | undefined) => personKey(person ?? '');
 
 /** The last update that this device sent to each of a project's recipients. */
 export function sentUpdatesOf(storage: ProjectStorage, projectId: string) {
@@ -18,11 +15,11 @@ export function sentUpdatesOf(storage: ProjectStorage, projectId: string) {
     return new Map(updates.map((update) => [recipientKey(update.person), update]));
   }
 
-  function write(person: string | undefined, update: SentUpdate | undefined) {
+  function write(person: Recipient, update: SentUpdate | undefined) {
     return storage.writeLocal(projectId, PREFIX + Base64.encodeURI(recipientKey(person)), update);
   }
 
-  /** Returns a way to take it back. */
+  /** Moves a person's last update to their new name. Returns a function that undoes it. */
   async function rename(from: string, to: string) {
     const updates = await read();
     const [old, existing] = [from, to].map((person) => updates.get(recipientKey(person)));

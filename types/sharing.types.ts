@@ -69,15 +69,18 @@ export interface Pictures {
   makePng(drawing: Drawing, view: DrawnView): Promise<Uint8Array>;
 }
 
+/** Who an update goes to: a person's name, or undefined for everyone. */
+export type Recipient = string | undefined;
+
 export type SentTask = Pick<Task, 'id' | 'name' | 'start' | 'end' | 'done'>;
 
 /** A recipient's tasks as they were last told of them. */
 export interface SentUpdate {
-  /** Undefined for everyone. */
-  person?: string;
+  person?: Recipient;
   sentOn: Day;
+  planEnd?: Day;
   tasks: SentTask[];
-  /** The most pressing task that there was no room to remember. */
+  /** The nearest task that there was no room to store. */
   firstLeftOut?: SentTask;
 }
 

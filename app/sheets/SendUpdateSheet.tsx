@@ -5,6 +5,7 @@ import { PersonChips } from '@/components/people/PersonChips';
 import { DrawingPreview } from '@/components/share/DrawingPreview';
 import { PeriodToggle } from '@/components/share/PeriodToggle';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +16,8 @@ import { useProject } from '@/hooks/project/useProject';
 import { useSentUpdates } from '@/hooks/sharing/useSentUpdates';
 import { useUpdate } from '@/hooks/sharing/useUpdate';
 import { useGate, useHasFeature } from '@/hooks/tiers/useTier';
-import { alphabetical, distinctPeople, includesPerson, peopleOn } from '@/planning/people/names';
+import { distinctPeople, peopleOn } from '@/planning/people/names';
+import { needsTellingText, recipientKey } from '@/planning/updates/sent';
 
 export function SendUpdateSheet() {
   const project = useProject();
@@ -25,9 +27,10 @@ export function SendUpdateSheet() {
   const [weeks, setWeeks] = useState<number>();
   const sent = useSentUpdates(project, person);
   const { text, drawing, viewRef, sendText, sendPicture } = useUpdate(project, person, weeks, sent);
-  // Those who had to be told come first, even if they have no task left, and keep their places.
-  const people = distinctPeople([...alphabetical(sent.untoldAtFirst), ...peopleOn(project.tasks)]);
-  const isUntold = person !== undefined && includesPerson(sent.untold, person);
+  // Those who need telling come first, and keep their places once they have been told.
+  const namesToTell = sent.toTellAtOpening.filter((name) => name !== undefined);
+  const people = distinctPeople([...namesToTell, ...peopleOn(project.tasks)]);
+  const needsTelling = sent.toTell.map(recipientKey).includes(recipientKey(person));
 
   const picturePreview = (
     <Section key="picture" title="Picture" feature="pictures">
@@ -47,14 +50,18 @@ export function SendUpdateSheet() {
       title="Send an update"
       isTall
       status={
-        sent.latest !== sent.earlier && (
+        sent.isJustSent && (
           <Notice
             icon="check"
             tone="success"
             title={`Marked as sent to ${person ?? 'everyone'}`}
-            detail={isUntold ? 'Some changes were not in it, and wait for a text.' : undefined}
+            detail={
+              needsTelling
+                ? 'Some changes were not in it. The next text will list them.'
+                : undefined
+            }
           >
-            <ActionButton look="link" label="Undo" onPress={() => sent.remember(sent.earlier)} />
+            <ActionButton look="link" label="Undo" onPress={sent.undo} />
           </Notice>
         )
       }
@@ -76,26 +83,33 @@ export function SendUpdateSheet() {
         </>
       }
     >
-      {sent.isLoaded ? (
+      {sent.problem && (
+        <BlankSlate
+          icon="warning"
+          tone="danger"
+          title="The update isn't ready"
+          detail={sent.problem}
+        />
+      )}
+      {!sent.isLoaded && !sent.problem && <Working label="Preparing the update" />}
+      {sent.isLoaded && (
         <>
           {people.length > 0 && (
             <PersonChips
               people={people}
               chosen={person}
               onChoose={setPerson}
-              untold={sent.untold}
+              toTell={sent.toTell}
             />
           )}
-          {sent.untold.length > 0 && (
+          {sent.toTell.length > 0 && (
             <Label kind="caption" ink="warning">
-              Needs telling: {alphabetical(sent.untold).join(', ')}
+              {needsTellingText(sent.toTell)}
             </Label>
           )}
           <PeriodToggle weeks={weeks} onChange={setWeeks} />
           {canSendPictures ? [picturePreview, textPreview] : [textPreview, picturePreview]}
         </>
-      ) : (
-        <Working label="Preparing the update" />
       )}
     </Sheet>
   );

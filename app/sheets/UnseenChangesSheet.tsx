@@ -2,20 +2,27 @@ import { useEffect, useState } from 'react';
 
 import { ListSheet } from '@/components/layout/ListSheet';
 import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Label } from '@/components/ui/Label';
 import { DifferenceRow } from '@/components/versions/DifferenceRow';
 import { useProject } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
+import { useDateText } from '@/hooks/useDateText';
 import { NOTHING_UNSEEN, compareWithLastSeen } from '@/planning/comparing/unseenChanges';
+import { overallSpan } from '@/planning/dates/days';
+import { planEndText } from '@/planning/updates/text';
 import { countText } from '@/utils/countText';
 
 export function UnseenChangesSheet() {
   const project = useProject();
   const { unseen } = useStores();
+  const dates = useDateText();
   // The list holds still while it is read. What arrives meanwhile raises the notice again.
   const [{ plans, differences, hasMore }] = useState(() =>
     compareWithLastSeen(project, unseen.getState().byProject[project.id] ?? NOTHING_UNSEEN),
   );
   useEffect(() => void unseen.getState().markSeen(project.id), [unseen, project.id]);
+  const before = overallSpan(plans.earlier.tasks);
+  const after = overallSpan(plans.later.tasks);
 
   return (
     <ListSheet
@@ -32,6 +39,12 @@ export function UnseenChangesSheet() {
           detail="You have seen all that others changed."
         />
       }
-    />
+    >
+      {before && after && before.end !== after.end && (
+        <Label kind="strong" ink="warning">
+          {planEndText(after.end, before.end, dates.day)}
+        </Label>
+      )}
+    </ListSheet>
   );
 }

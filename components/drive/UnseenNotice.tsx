@@ -26,7 +26,7 @@ export function UnseenNotice({ project }: UnseenNoticeProps) {
   const count = countText(differences.length, 'change');
   return (
     <Notice
-      icon="people"
+      icon="history"
       tone="action"
       title={`${hasMore ? 'Over ' : ''}${count} since you last looked`}
     >

@@ -1,23 +1,39 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { ChoicePill } from '@/components/ui/ChoicePill';
 import { Glyph } from '@/components/ui/Glyph';
 import { SPACE } from '@/constants/theme';
-import { includesPerson, isSamePerson } from '@/planning/people/names';
+import { isSamePerson } from '@/planning/people/names';
+
+/** Undefined stands for everyone. */
+type Choice = string | undefined;
 
 interface PersonChipsProps {
   people: string[];
-  /** Undefined for everyone. */
-  chosen: string | undefined;
-  onChoose(person: string | undefined): void;
-  /** Those who are marked as needing to be told of a change. */
-  untold?: string[];
+  chosen: Choice;
+  onChoose(person: Choice): void;
+  /** These get a bell. */
+  toTell?: Choice[];
 }
 
-/** Chooses whose tasks are shown. It stands in a page's gutters and scrolls out to the edges. */
-export function PersonChips({ people, chosen, onChoose, untold = [] }: PersonChipsProps) {
+/** Leaves part of the chips before the chosen one in sight, to show that the strip scrolls. */
+const ROOM_BEFORE_CHOSEN = 140;
+
+const isSame = (a: Choice, b: Choice) => isSamePerson(a ?? '', b ?? '');
+
+/** Chooses whose tasks are shown. It scrolls past the page's gutters to the screen's edges. */
+export function PersonChips({ people, chosen, onChoose, toTell = [] }: PersonChipsProps) {
+  const strip = useRef<ScrollView>(null);
+  const [chosenAtFirst] = useState(chosen);
+
+  function scrollIntoSight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    strip.current?.scrollTo({ x: Math.max(0, layout.x - ROOM_BEFORE_CHOSEN), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="radiogroup"
       aria-label="Whose tasks"
@@ -25,26 +41,25 @@ export function PersonChips({ people, chosen, onChoose, untold = [] }: PersonChi
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      <ChoicePill
-        role="radio"
-        label="Everyone"
-        isChosen={chosen === undefined}
-        onPress={() => onChoose(undefined)}
-      />
-      {people.map((name) => {
-        const isChosen = chosen !== undefined && isSamePerson(name, chosen);
-        const isUntold = includesPerson(untold, name);
+      {[undefined, ...people].map((person) => {
+        const label = person ?? 'Everyone';
+        const isChosen = isSame(person, chosen);
+        const hasBell = toTell.some((other) => isSame(person, other));
         return (
-          <ChoicePill
-            key={name}
-            role="radio"
-            label={name}
-            spokenLabel={isUntold ? `${name}, needs telling` : name}
-            isChosen={isChosen}
-            onPress={() => onChoose(name)}
+          <View
+            key={person ?? ''}
+            onLayout={isSame(person, chosenAtFirst) ? scrollIntoSight : undefined}
           >
-            {isUntold && <Glyph name="bell" size={16} ink={isChosen ? 'onAction' : 'warning'} />}
-          </ChoicePill>
+            <ChoicePill
+              role="radio"
+              label={label}
+              spokenLabel={hasBell ? `${label}, needs telling` : label}
+              isChosen={isChosen}
+              onPress={() => onChoose(person)}
+            >
+              {hasBell && <Glyph name="bell" size={16} ink={isChosen ? 'onAction' : 'warning'} />}
+            </ChoicePill>
+          </View>
         );
       })}
     </ScrollView>

@@ -17,6 +17,7 @@ const PITCHES = {
       'Unlimited projects and tasks',
       'Checklists, reminders and images',
       'Working days and public holidays',
+      'People, clashes and updates for any chat',
       'Late warnings, sharing by link or Drive',
     ],
   },
@@ -25,7 +26,7 @@ const PITCHES = {
     points: [
       'Dependencies that reschedule for you',
       'Fixed dates, critical path and baseline',
-      'Templates',
+      'Templates, and updates as pictures',
       'PDF, printing and Microsoft Project export',
     ],
   },

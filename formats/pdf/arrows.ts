@@ -1,5 +1,5 @@
 import { LIGHT } from '@/constants/theme';
-import { boxIn, type Remarks } from '@/formats/pdf/bars';
+import { boxIn, type Annotations } from '@/formats/pdf/bars';
 import { arrowHeads, arrowLines } from '@/formats/pdf/marks';
 import type { Page } from '@/formats/pdf/pagination';
 import { arrowRoute, type Point } from '@/planning/geometry/arrows';
@@ -8,7 +8,7 @@ import { isPhaseRow } from '@/planning/outline/rows';
 import type { Dependency } from '@/types/records.types';
 import { groupBy } from '@/utils/groupBy';
 
-/** For each x at which arrows run down whole pages, the page on which the longest ends. */
+/** Arrows that cross whole pages from top to bottom: for each x, the last page that one reaches. */
 type Crossings = Map<number, number>;
 
 function addCrossing(crossings: Crossings, x: number, lastPage: number): void {
@@ -52,8 +52,8 @@ function drawOnPage(scale: Scale, arrows: Arrow[], page: number): string {
 export function drawArrows(
   scale: Scale,
   pages: Page[],
-  links: Dependency[],
-  { overrunLinks }: Remarks,
+  dependencies: Dependency[],
+  { overrunDependencies }: Annotations,
 ): string[] {
   const bars = new Map<string, { page: number; box: Box; isMilestone: boolean }>();
   pages.forEach(({ rows }, page) => {
@@ -67,12 +67,12 @@ export function drawArrows(
 
   const arrows = pages.map((): Arrow[] => []);
   const entering = pages.map((): Crossings => new Map());
-  for (const link of links) {
-    const from = bars.get(link.fromTaskId);
-    const to = bars.get(link.toTaskId);
+  for (const dependency of dependencies) {
+    const from = bars.get(dependency.fromTaskId);
+    const to = bars.get(dependency.toTaskId);
     if (!from || !to) continue;
     const route = arrowRoute(scale, from.box, to.box, to.isMilestone);
-    const colour = overrunLinks.has(link) ? LIGHT.danger : LIGHT.muted;
+    const colour = overrunDependencies.has(dependency) ? LIGHT.danger : LIGHT.muted;
     const arrow = { route, colour, lastPage: to.page };
     arrows[to.page].push(arrow);
     if (from.page === to.page) continue;

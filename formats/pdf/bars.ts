@@ -22,41 +22,41 @@ export const PIN_ROOM = 8;
 const GAP = 3;
 
 /** What the chart says about tasks besides their dates. The maps are by task id. */
-export interface Remarks {
+export interface Annotations {
   showsProgress: boolean;
   lateness: Map<string, NonNullable<Lateness>>;
   baseline: Map<string, Span>;
   /** By how many days a fixed date's predecessors run past it. */
   overruns: Map<string, number>;
-  overrunLinks: Set<Dependency>;
+  overrunDependencies: Set<Dependency>;
 }
 
-export function remarksOn(project: Project, options: PrintOptions): Remarks {
-  const remarks: Remarks = {
+export function annotationsOf(project: Project, options: PrintOptions): Annotations {
+  const annotations: Annotations = {
     showsProgress: !options.isPlain,
     lateness: new Map(),
     baseline: new Map(),
     overruns: new Map(),
-    overrunLinks: new Set(),
+    overrunDependencies: new Set(),
   };
-  if (options.isPlain) return remarks;
+  if (options.isPlain) return annotations;
 
   const tasks = byId(project.tasks);
   for (const [id, span] of Object.entries(project.baselines[0]?.spans ?? {})) {
-    if (tasks.has(id)) remarks.baseline.set(id, span);
+    if (tasks.has(id)) annotations.baseline.set(id, span);
   }
   for (const task of project.tasks) {
     const lateness = latenessOf(task, options.today, options.calendar);
-    if (lateness) remarks.lateness.set(task.id, lateness);
+    if (lateness) annotations.lateness.set(task.id, lateness);
     if (!task.isFixed) continue;
     for (const { link, gap } of graphOf(project.dependencies).nodes.get(task.id)?.incoming ?? []) {
       const days = overrunDays(options.calendar, tasks.get(link.fromTaskId)!, task, gap);
       if (days === 0) continue;
-      remarks.overrunLinks.add(link);
-      remarks.overruns.set(task.id, Math.max(days, remarks.overruns.get(task.id) ?? 0));
+      annotations.overrunDependencies.add(link);
+      annotations.overruns.set(task.id, Math.max(days, annotations.overruns.get(task.id) ?? 0));
     }
   }
-  return remarks;
+  return annotations;
 }
 
 type Band = Pick<Box, 'top' | 'height'>;
@@ -68,14 +68,14 @@ export function boxIn(scale: Scale, placed: Band, span: Span, isMilestone: boole
   return box.width < THINNEST_BAR ? { ...box, width: THINNEST_BAR } : box;
 }
 
-export function drawBar(scale: Scale, row: Row, placed: Band, remarks: Remarks): string {
-  const progress = remarks.showsProgress ? row.progress : 100;
+export function drawBar(scale: Scale, row: Row, placed: Band, annotations: Annotations): string {
+  const progress = annotations.showsProgress ? row.progress : 100;
   if (isPhaseRow(row)) {
     return row.span ? phaseMark(boxIn(scale, placed, row.span, false), progress) : '';
   }
   const box = boxIn(scale, placed, row, row.isMilestone);
-  const planned = remarks.baseline.get(row.id);
-  const colour = remarks.lateness.has(row.id) ? LIGHT.alert : row.colour;
+  const planned = annotations.baseline.get(row.id);
+  const colour = annotations.lateness.has(row.id) ? LIGHT.alert : row.colour;
 
   let shapes = row.isMilestone ? diamondMark(box, colour) : barMark(box, colour, progress);
   if (planned) shapes += baselineMark(boxIn(scale, placed, planned, false));
@@ -83,9 +83,9 @@ export function drawBar(scale: Scale, row: Row, placed: Band, remarks: Remarks):
   return shapes;
 }
 
-function warningText(taskId: string, remarks: Remarks): string {
-  const lateness = remarks.lateness.get(taskId);
-  const overrun = remarks.overruns.get(taskId);
+function warningText(taskId: string, annotations: Annotations): string {
+  const lateness = annotations.lateness.get(taskId);
+  const overrun = annotations.overruns.get(taskId);
   const warnings = [];
   if (lateness) warnings.push(LATENESS_WORDS[lateness]);
   if (overrun) warnings.push(overrunText(overrun));
@@ -96,11 +96,11 @@ function warningText(taskId: string, remarks: Remarks): string {
 export function drawWarning(
   scale: Scale,
   placed: PlacedRow,
-  remarks: Remarks,
+  annotations: Annotations,
   chartWidth: number,
 ): string {
   const { row } = placed.entry;
-  const words = warningText(row.id, remarks);
+  const words = warningText(row.id, annotations);
   if (!words || isPhaseRow(row)) return '';
 
   // Before the bar, where no arrow leaves; failing that, after it or at the chart's edge.
@@ -110,8 +110,9 @@ export function drawWarning(
   const after = Math.min(box.left + box.width + GAP * 3, chartWidth - width - GAP);
   const left = before > 0 ? before : after;
   const middle = box.top + box.height / 2;
-  const ground = { left, top: middle - LINE_HEIGHT / 2, width, height: LINE_HEIGHT };
+  const background = { left, top: middle - LINE_HEIGHT / 2, width, height: LINE_HEIGHT };
   return (
-    rectangle(ground, LIGHT.dangerTint, 2) + text(left + width / 2, middle, words, 'centred danger')
+    rectangle(background, LIGHT.dangerTint, 2) +
+    text(left + width / 2, middle, words, 'centred', 'danger')
   );
 }

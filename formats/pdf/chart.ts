@@ -1,12 +1,11 @@
 import { LIGHT } from '@/constants/theme';
 import { drawArrows } from '@/formats/pdf/arrows';
-import { drawBar, drawWarning, remarksOn, type Remarks } from '@/formats/pdf/bars';
-import { fitTable } from '@/formats/pdf/fitting';
+import { drawBar, drawWarning, annotationsOf, type Annotations } from '@/formats/pdf/bars';
 import { drawLegend } from '@/formats/pdf/legend';
 import type { PrintOptions } from '@/formats/pdf/options';
-import { paginate, rowHeightFor, type Page } from '@/formats/pdf/pagination';
+import { fitTable, paginate, rowHeightFor, type Page } from '@/formats/pdf/pagination';
 import { HEADER_HEIGHT, type Paper } from '@/formats/pdf/paper';
-import { clipped, levelLine, moved, rectangle, uprightLine, zoomed } from '@/formats/pdf/svg';
+import { clipped, horizontalLine, moved, rectangle, verticalLine, zoomed } from '@/formats/pdf/svg';
 import { drawCells, drawColumnTitles, type Table } from '@/formats/pdf/table';
 import {
   chartedSpan,
@@ -25,13 +24,17 @@ const TALLEST_BAR = 18;
 interface Layout {
   table: Table;
   timeline: Timeline;
-  remarks: Remarks;
+  annotations: Annotations;
   scale: Scale;
   /** Of the table and the bars together. */
   width: number;
 }
 
-function drawRows({ table, timeline, remarks, scale, width }: Layout, page: Page, arrows: string) {
+function drawRows(
+  { table, timeline, annotations, scale, width }: Layout,
+  page: Page,
+  arrows: string,
+) {
   const area = { left: table.width, top: 0, width: width - table.width, height: page.height };
   let rows = '';
   let bars = '';
@@ -40,13 +43,13 @@ function drawRows({ table, timeline, remarks, scale, width }: Layout, page: Page
     const { entry, height } = placed;
     const top = placed.top - page.top;
     if (isPhaseRow(entry.row)) rows += rectangle({ left: 0, top, width, height }, LIGHT.actionTint);
-    rows += levelLine(0, top, width, 'rule') + drawCells(table, entry, top + height / 2);
-    bars += drawBar(scale, entry.row, placed, remarks);
-    warnings += drawWarning(scale, placed, remarks, area.width);
+    rows += horizontalLine(0, top, width, 'rule') + drawCells(table, entry, top + height / 2);
+    bars += drawBar(scale, entry.row, placed, annotations);
+    warnings += drawWarning(scale, placed, annotations, area.width);
   }
   const { today } = timeline;
   const todayLine =
-    today === null ? '' : uprightLine(middleOf(scale, today), page.top, page.height, 'today');
+    today === null ? '' : verticalLine(middleOf(scale, today), page.top, page.height, 'today');
   return (
     clipped(area, drawGrid(timeline, scale, page.height)) +
     rows +
@@ -57,8 +60,8 @@ function drawRows({ table, timeline, remarks, scale, width }: Layout, page: Page
 function drawFrame({ table, width }: Layout, page: Page): string {
   const height = HEADER_HEIGHT + page.height;
   return [
-    ...[0, HEADER_HEIGHT, height].map((y) => levelLine(0, y, width, 'frame')),
-    ...[0, table.width, width].map((x) => uprightLine(x, 0, height, 'frame')),
+    ...[0, HEADER_HEIGHT, height].map((y) => horizontalLine(0, y, width, 'frame')),
+    ...[0, table.width, width].map((x) => verticalLine(x, 0, height, 'frame')),
   ].join('');
 }
 
@@ -67,8 +70,8 @@ export function layOutChart(project: Project, rows: Row[], options: PrintOptions
   const { table, zoom } = fitTable(project, rows, options, room);
   const width = room.width / zoom;
   const height = room.height / zoom;
-  const remarks = remarksOn(project, options);
-  const span = options.period ?? chartedSpan([...project.tasks, ...remarks.baseline.values()]);
+  const annotations = annotationsOf(project, options);
+  const span = options.period ?? chartedSpan([...project.tasks, ...annotations.baseline.values()]);
   const rowHeight = rowHeightFor(table, height - HEADER_HEIGHT);
   const scale: Scale = {
     origin: span.start,
@@ -77,16 +80,16 @@ export function layOutChart(project: Project, rows: Row[], options: PrintOptions
     barHeight: Math.min(TALLEST_BAR, rowHeight * BAR_TO_ROW),
   };
   const timeline = layOutTimeline(span, scale, project.settings.weekStart, options);
-  const layout = { table, timeline, remarks, scale, width };
+  const layout = { table, timeline, annotations, scale, width };
 
   const pages = paginate(table, rowHeight, height - HEADER_HEIGHT);
-  const arrows = drawArrows(scale, pages, project.dependencies, remarks);
+  const arrows = drawArrows(scale, pages, project.dependencies, annotations);
   const header =
     rectangle({ left: 0, top: 0, width, height: HEADER_HEIGHT }, LIGHT.page) +
     drawColumnTitles(table) +
     moved(table.width, 0, drawDateHeader(timeline, scale));
   return {
-    legend: drawLegend(project, remarks, timeline),
+    legend: drawLegend(project, annotations, timeline),
     pageCount: pages.length,
     drawPage(index: number) {
       const body = moved(0, HEADER_HEIGHT, drawRows(layout, pages[index], arrows[index]));

@@ -17,11 +17,11 @@ const PROGRESS_WIDTH = 90;
 const PROGRESS_ROOM = 160;
 
 function drawTitle(name: string, room: number): string {
-  if (textWidth(name, boldSize(TITLE_SIZE)) <= room) return text(0, TITLE_Y, name, 'title bold');
+  if (textWidth(name, boldSize(TITLE_SIZE)) <= room) return text(0, TITLE_Y, name, 'title', 'bold');
   const lines = wrapText(name, room, boldSize(LONG_TITLE_SIZE));
   const first = TITLE_Y - (lines.length - 1) * TITLE_LINE;
   return lines
-    .map((line, index) => text(0, first + index * TITLE_LINE, line, 'longTitle bold'))
+    .map((line, index) => text(0, first + index * TITLE_LINE, line, 'longTitle', 'bold'))
     .join('');
 }
 
@@ -36,7 +36,7 @@ export function drawHeading(project: Project, options: PrintOptions, width: numb
   const title = drawTitle(titleOf(project, options), width - PROGRESS_ROOM);
   const asOf = isPlain
     ? ''
-    : text(width, DETAILS_Y, `As of ${dateText.withYear(today)}`, 'right muted');
+    : text(width, DETAILS_Y, `As of ${dateText.withYear(today)}`, 'right', 'muted');
   if (!span) return title + asOf;
 
   const details = [
@@ -45,13 +45,13 @@ export function drawHeading(project: Project, options: PrintOptions, width: numb
     countText(taskCount, 'task'),
   ];
   if (period) details.push(`showing ${spanText(period, dateText.withYear)}`);
-  const plain = title + text(0, DETAILS_Y, details.join(' · '), 'large muted');
+  const plain = title + text(0, DETAILS_Y, details.join(' · '), 'large', 'muted');
   if (isPlain) return plain;
 
   const bar = { left: width - PROGRESS_WIDTH, top: TITLE_Y - 4, width: PROGRESS_WIDTH, height: 6 };
   return [
     plain,
-    text(bar.left - 7, TITLE_Y, `${progress}% done`, 'large bold right'),
+    text(bar.left - 7, TITLE_Y, `${progress}% done`, 'large', 'bold', 'right'),
     barMark(bar, LIGHT.action, progress, 3),
     asOf,
   ].join('');

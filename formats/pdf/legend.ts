@@ -1,6 +1,6 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import { LIGHT } from '@/constants/theme';
-import type { Remarks } from '@/formats/pdf/bars';
+import type { Annotations } from '@/formats/pdf/bars';
 import {
   arrowHeads,
   arrowLines,
@@ -10,7 +10,7 @@ import {
   phaseMark,
   pinMark,
 } from '@/formats/pdf/marks';
-import { moved, rectangle, text, uprightLine } from '@/formats/pdf/svg';
+import { moved, rectangle, text, verticalLine } from '@/formats/pdf/svg';
 import type { Timeline } from '@/formats/pdf/timeline';
 import { textWidth } from '@/formats/pdf/wrapping';
 import type { Project } from '@/types/project.types';
@@ -27,7 +27,7 @@ const LABEL_GAP = 4;
 const ENTRY_GAP = 9;
 
 /** Explains only what this chart shows. */
-export function drawLegend(project: Project, remarks: Remarks, timeline: Timeline): string {
+export function drawLegend(project: Project, annotations: Annotations, timeline: Timeline): string {
   let shapes = '';
   let x = 0;
   function add(label: string, width: number, mark: string) {
@@ -36,11 +36,13 @@ export function drawLegend(project: Project, remarks: Remarks, timeline: Timelin
   }
 
   const { tasks, phases, dependencies } = project;
-  if (remarks.showsProgress) {
+  if (annotations.showsProgress) {
     add('Done', WIDE.width, barMark(WIDE, DEFAULT_COLOUR, 100));
     add('To do', WIDE.width, barMark(WIDE, DEFAULT_COLOUR, 0));
   }
-  if (remarks.lateness.size > 0) add('Late or overdue', WIDE.width, barMark(WIDE, LIGHT.alert, 50));
+  if (annotations.lateness.size > 0) {
+    add('Late or overdue', WIDE.width, barMark(WIDE, LIGHT.alert, 50));
+  }
   if (phases.length > 0) add('Phase', WIDE.width, phaseMark(WIDE, 100));
   if (tasks.some((task) => task.isMilestone)) {
     add('Milestone', SQUARE.width, diamondMark(SQUARE, DEFAULT_COLOUR));
@@ -52,8 +54,10 @@ export function drawLegend(project: Project, remarks: Remarks, timeline: Timelin
     );
     add('Dependency', SQUARE.width, parts.join(''));
   }
-  if (remarks.baseline.size > 0) add('Baseline', WIDE.width, baselineMark({ ...WIDE, height: 3 }));
+  if (annotations.baseline.size > 0) {
+    add('Baseline', WIDE.width, baselineMark({ ...WIDE, height: 3 }));
+  }
   if (timeline.daysOff.length > 0) add('Day off', SQUARE.width, rectangle(SQUARE, LIGHT.border));
-  if (timeline.today !== null) add('Today', 1, uprightLine(0.5, -4.5, 9, 'today'));
+  if (timeline.today !== null) add('Today', 1, verticalLine(0.5, -4.5, 9, 'today'));
   return shapes;
 }

@@ -1,11 +1,20 @@
-import { LINE_HEIGHT } from '@/formats/pdf/paper';
-import { continuedRow, type Table, type TableRow } from '@/formats/pdf/table';
-import { isPhaseRow } from '@/planning/outline/rows';
+import type { PrintOptions } from '@/formats/pdf/options';
+import { HEADER_HEIGHT, LINE_HEIGHT, type Paper } from '@/formats/pdf/paper';
+import { continuedRow, layOutTable, type Table, type TableRow } from '@/formats/pdf/table';
+import { collapsedToFit } from '@/planning/outline/excerpt';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import type { Project } from '@/types/project.types';
 
-// Heights run on from page to page, as down one long chart of which each page shows a slice.
+// The rows are placed down one long chart, and each page shows a slice of it.
 
 const ROW_HEIGHTS = { tight: 15, roomy: 64 };
 const MOST_KEPT_TOGETHER = 5;
+
+/** Text shrinks to 7 points to save a second page, and to 6 when one page is asked for. */
+const ZOOM = { least: 0.85, leastForOnePage: 0.74, most: 1.4 };
+const MOST_ROWS_ON_A_PAGE = 41;
+/** Enlarging stops before the table takes more of the page's width than this. */
+const TABLE_SHARE = 0.48;
 
 export interface PlacedRow {
   entry: TableRow;
@@ -21,8 +30,25 @@ export interface Page {
 
 const extraHeight = (entry: TableRow) => (entry.lineCount - 1) * LINE_HEIGHT;
 
-export function tightHeightOf({ rows }: Table): number {
+function tightHeightOf({ rows }: Table): number {
   return rows.reduce((sum, entry) => sum + ROW_HEIGHTS.tight + extraHeight(entry), 0);
+}
+
+/** The table, and how much the chart is enlarged to fill a page or reduced to fit on one. */
+export function fitTable(project: Project, rows: Row[], options: PrintOptions, room: Paper) {
+  function onOnePage(shown: Row[]) {
+    const table = layOutTable(project, shown, options);
+    // The extra point keeps a rounding error from sending the last row to a second page.
+    const tallest = room.height / (HEADER_HEIGHT + tightHeightOf(table) + 1);
+    const widest = Math.max(1, (room.width * TABLE_SHARE) / table.width);
+    return { table, zoom: Math.min(ZOOM.most, widest, tallest) };
+  }
+
+  const choices = options.isOnePage ? collapsedToFit(project, rows, MOST_ROWS_ON_A_PAGE) : [];
+  const chosen = choices.map(onOnePage).find(({ zoom }) => zoom >= ZOOM.leastForOnePage);
+  if (chosen) return chosen;
+  const { table, zoom } = onOnePage(rows);
+  return { table, zoom: zoom >= ZOOM.least ? zoom : 1 };
 }
 
 /** The height of a one-line row. A plan that fits on one page spreads out. */
@@ -34,7 +60,7 @@ export function rowHeightFor({ rows }: Table, pageHeight: number): number {
   );
 }
 
-/** A row, and after a phase's the rows down to its first task. */
+/** The rows that must share a page with this one: a phase stays with its first task. */
 function keptTogether(rows: TableRow[], index: number): TableRow[] {
   let end = index + 1;
   while (end < index + MOST_KEPT_TOGETHER && rows[end]?.row.phaseId === rows[end - 1].row.id) end++;

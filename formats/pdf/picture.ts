@@ -1,23 +1,22 @@
-import { remarksOn } from '@/formats/pdf/bars';
+import { annotationsOf } from '@/formats/pdf/bars';
 import { titleOf } from '@/formats/pdf/heading';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_HEIGHT, LINE_HEIGHT, LONG_TITLE_SIZE } from '@/formats/pdf/paper';
-import { MARGIN, WIDTH, drawPictureRows } from '@/formats/pdf/pictureRows';
-import { drawingOf, levelLine, moved, text } from '@/formats/pdf/svg';
+import { MARGIN, MOST_DETAILED_ROWS, WIDTH, drawPictureRows } from '@/formats/pdf/pictureRows';
+import { drawingOf, horizontalLine, moved, text, type TextStyle } from '@/formats/pdf/svg';
 import { chartedSpan, drawDateHeader, drawGrid, layOutTimeline } from '@/formats/pdf/timeline';
 import { boldSize, wrapText } from '@/formats/pdf/wrapping';
 import { overallSpan } from '@/planning/dates/days';
 import { collapsedToFit, partFor, rowsDuring } from '@/planning/outline/excerpt';
 import { isPhaseRow, type Row } from '@/planning/outline/rows';
-import { mostPressingFirst } from '@/planning/updates/sent';
-import type { Day } from '@/types/calendar.types';
+import { nearestFirst } from '@/planning/updates/sent';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 import { spanText } from '@/utils/dateText';
 
 /** About as many as one phone screen shows. */
-const MOST_ROWS = 32;
+const MOST_ROWS = 40;
 /** Fewer phases than this say less than the next tasks do. */
 const FEWEST_COLLAPSED_ROWS = 3;
 const TITLE_LINE = 15;
@@ -25,22 +24,40 @@ const TEXT_ROOM = WIDTH - MARGIN * 2;
 
 const tasksAmong = (rows: Row[]) => rows.filter((row): row is Task => !isPhaseRow(row));
 
-/** A long plan is cut down to its phases or to its next tasks, and a footnote says so. */
-function cutDown(project: Project, rows: Row[], today: Day): { rows: Row[]; footnote?: string } {
-  if (rows.length === 0) return { rows, footnote: 'Nothing is planned.' };
+interface ChosenRows {
+  rows: Row[];
+  footnote?: string;
+}
+
+function nearestTasks(tasks: Task[], most: number, { today }: PrintOptions): ChosenRows {
+  if (tasks.length <= most) return { rows: tasks };
+  const nearest = new Set(nearestFirst(tasks, today).slice(0, most));
+  return {
+    rows: tasks.filter((task) => nearest.has(task)),
+    footnote: `The nearest ${most} of ${countText(tasks.length, 'task')}`,
+  };
+}
+
+/** A long plan is cut down to its phases or to its nearest tasks, and a footnote says so. */
+function chooseRows(project: Project, options: PrintOptions): ChosenRows {
+  const rows = rowsDuring(project, options.period);
+  const tasks = tasksAmong(rows);
+  if (tasks.length === 0) return { rows: [], footnote: 'Nothing is planned.' };
+  // One person needs their dates spelt out, and a phase's bar around their tasks only repeats them.
+  if (options.person) return nearestTasks(tasks, MOST_DETAILED_ROWS, options);
   if (rows.length <= MOST_ROWS) return { rows };
 
-  const tasks = tasksAmong(rows);
-  const total = countText(tasks.length, 'task');
   const [collapsed = []] = collapsedToFit(project, rows, MOST_ROWS);
-  if (collapsed.length >= FEWEST_COLLAPSED_ROWS) {
-    return { rows: collapsed, footnote: `${total}, shown by phase` };
-  }
-  const next = new Set(mostPressingFirst(tasks, today).slice(0, MOST_ROWS));
-  return {
-    rows: tasks.filter((task) => next.has(task)),
-    footnote: `The nearest ${MOST_ROWS} of ${total}`,
-  };
+  if (collapsed.length < FEWEST_COLLAPSED_ROWS) return nearestTasks(tasks, MOST_ROWS, options);
+  return { rows: collapsed, footnote: `${countText(tasks.length, 'task')}, shown by phase` };
+}
+
+/** Unfinished work from before the period has no bar, but is still to do. */
+function overdueFootnote({ tasks }: Project, { period }: PrintOptions): string | undefined {
+  const count = tasks.filter(({ done, end }) => period && !done && end < period.start).length;
+  return count > 0
+    ? `${countText(count, 'earlier task is', 'earlier tasks are')} overdue.`
+    : undefined;
 }
 
 function drawHeading(project: Project, options: PrintOptions) {
@@ -52,14 +69,14 @@ function drawHeading(project: Project, options: PrintOptions) {
 
   let shapes = '';
   let height = MARGIN;
-  function addLines(lines: string[], lineHeight: number, looks: string) {
+  function addLines(lines: string[], lineHeight: number, ...styles: TextStyle[]) {
     for (const line of lines) {
-      shapes += text(MARGIN, height + lineHeight / 2, line, looks);
+      shapes += text(MARGIN, height + lineHeight / 2, line, ...styles);
       height += lineHeight;
     }
   }
   const title = wrapText(titleOf(project, options), TEXT_ROOM, boldSize(LONG_TITLE_SIZE));
-  addLines(title, TITLE_LINE, 'longTitle bold');
+  addLines(title, TITLE_LINE, 'longTitle', 'bold');
   addLines(wrapText(details.join(' · '), TEXT_ROOM), LINE_HEIGHT, 'muted');
   return { shapes, height: height + MARGIN };
 }
@@ -73,8 +90,8 @@ function drawChart(project: Project, rows: Row[], options: PrintOptions) {
   const scale = { origin: span.start, dayWidth, rowHeight: 15, barHeight: 8.5 };
   const timeline = layOutTimeline(span, scale, project.settings.weekStart, options);
   const shown = { ...project, tasks: tasksAmong(rows), dependencies: [], baselines: [] };
-  const remarks = remarksOn(shown, options);
-  const body = drawPictureRows(rows, { scale, remarks, options });
+  const annotations = annotationsOf(shown, options);
+  const body = drawPictureRows(rows, { project, scale, annotations, options });
   // Over months, a stripe for each weekend would make the names hard to read.
   const grid = drawGrid(
     options.period ? timeline : { ...timeline, daysOff: [] },
@@ -82,7 +99,7 @@ function drawChart(project: Project, rows: Row[], options: PrintOptions) {
     body.height,
   );
   const height = HEADER_HEIGHT + body.height;
-  const rules = [0, HEADER_HEIGHT].map((y) => levelLine(0, y, WIDTH, 'rule')).join('');
+  const rules = [0, HEADER_HEIGHT].map((y) => horizontalLine(0, y, WIDTH, 'rule')).join('');
   const shapes =
     drawDateHeader(timeline, scale) + moved(0, HEADER_HEIGHT, grid + body.shapes) + rules;
   return { shapes, height };
@@ -91,15 +108,16 @@ function drawChart(project: Project, rows: Row[], options: PrintOptions) {
 /** The PDF's chart, laid out to be read on a phone. Also gives the tasks that it has a bar for. */
 export function drawPicture(whole: Project, options: PrintOptions) {
   const project = partFor(whole, options.person);
-  const { rows, footnote } = cutDown(project, rowsDuring(project, options.period), options.today);
+  const { rows, footnote } = chooseRows(project, options);
   const heading = drawHeading(project, options);
   const chart = drawChart(project, rows, options);
 
   let shapes = heading.shapes + moved(0, heading.height, chart.shapes);
   let height = heading.height + chart.height;
-  if (footnote) {
+  for (const line of [footnote, overdueFootnote(project, options)]) {
+    if (!line) continue;
     shapes +=
-      levelLine(0, height, WIDTH, 'rule') + text(MARGIN, height + LINE_HEIGHT, footnote, 'muted');
+      horizontalLine(0, height, WIDTH, 'rule') + text(MARGIN, height + LINE_HEIGHT, line, 'muted');
     height += LINE_HEIGHT * 2;
   }
   const drawing = drawingOf({ left: 0, top: 0, width: WIDTH, height }, shapes);

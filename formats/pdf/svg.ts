@@ -3,10 +3,10 @@ import { LARGE_SIZE, LONG_TITLE_SIZE, TEXT_SIZE, TITLE_SIZE } from '@/formats/pd
 import type { Box } from '@/planning/geometry/bars';
 import type { Drawing } from '@/types/sharing.types';
 
-// react-native-svg shows these drawings too. It reads no style sheet and places no inner `svg`.
+// react-native-svg shows these drawings too, so they use no style sheet and no nested `svg`.
+// Paper is always light, whatever the theme.
 
-/** The looks that text and lines can be given. Paper is always light. */
-const LOOKS: Record<string, string> = {
+const TEXT_STYLES = {
   bold: 'font-weight="700"',
   centred: 'text-anchor="middle"',
   right: 'text-anchor="end"',
@@ -15,13 +15,17 @@ const LOOKS: Record<string, string> = {
   title: `font-size="${TITLE_SIZE}"`,
   muted: `fill="${LIGHT.muted}"`,
   danger: `fill="${LIGHT.danger}"`,
+};
+export type TextStyle = keyof typeof TEXT_STYLES;
+
+const LINE_STYLES = {
   rule: `stroke="${LIGHT.border}" stroke-width=".5"`,
   frame: `stroke="${LIGHT.outline}" stroke-width=".6"`,
   today: `stroke="${LIGHT.alert}"`,
 };
-const USUAL_LOOK = `font-family="Helvetica,Arial,sans-serif" font-size="${TEXT_SIZE}" fill="${LIGHT.text}"`;
+type LineStyle = keyof typeof LINE_STYLES;
 
-const attributesOf = (looks: string) => looks.replace(/\w+/g, (look) => LOOKS[look]);
+const BASE_TEXT_STYLE = `font-family="Helvetica,Arial,sans-serif" font-size="${TEXT_SIZE}" fill="${LIGHT.text}"`;
 
 export function escapeText(content: string): string {
   return content.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -34,9 +38,10 @@ export function unescapeText(content: string): string {
 const round = (value: number) => Math.round(value * 100) / 100;
 
 /** `y` is the middle of a line of ordinary text. */
-export function text(x: number, y: number, content: string, looks = ''): string {
+export function text(x: number, y: number, content: string, ...styles: TextStyle[]): string {
+  const attributes = styles.map((style) => TEXT_STYLES[style]).join(' ');
   const baseline = round(y + TEXT_SIZE * 0.35);
-  return `<text x="${round(x)}" y="${baseline}" ${attributesOf(looks)}>${escapeText(content)}</text>`;
+  return `<text x="${round(x)}" y="${baseline}" ${attributes}>${escapeText(content)}</text>`;
 }
 
 function boxAttributes({ left, top, width, height }: Box, radius: number): string {
@@ -53,12 +58,12 @@ export function polygon(corners: number[], fill: string): string {
   return `<polygon points="${corners.map(round).join(' ')}" fill="${escapeText(fill)}"/>`;
 }
 
-export function levelLine(x: number, y: number, length: number, looks: string): string {
-  return `<path d="M${round(x)} ${round(y)}h${round(length)}" ${attributesOf(looks)}/>`;
+export function horizontalLine(x: number, y: number, length: number, style: LineStyle): string {
+  return `<path d="M${round(x)} ${round(y)}h${round(length)}" ${LINE_STYLES[style]}/>`;
 }
 
-export function uprightLine(x: number, y: number, length: number, looks: string): string {
-  return `<path d="M${round(x)} ${round(y)}v${round(length)}" ${attributesOf(looks)}/>`;
+export function verticalLine(x: number, y: number, length: number, style: LineStyle): string {
+  return `<path d="M${round(x)} ${round(y)}v${round(length)}" ${LINE_STYLES[style]}/>`;
 }
 
 export function moved(x: number, y: number, shapes: string): string {
@@ -71,7 +76,7 @@ export function zoomed(zoom: number, shapes: string): string {
 
 /** Draws shapes from a box's corner, and cuts off whatever leaves the box. */
 export function clipped(box: Box, shapes: string): string {
-  // Pages share one document, so two outlines have the same id only when they are the same.
+  // All pages are in one document. An id made of the size is safe to repeat on each of them.
   const id = `clip-${round(box.width)}-${round(box.height)}`;
   const outline = `<clipPath id="${id}"><rect ${boxAttributes({ ...box, left: 0, top: 0 }, 0)}/></clipPath>`;
   return moved(
@@ -81,10 +86,10 @@ export function clipped(box: Box, shapes: string): string {
   );
 }
 
-/** The shapes inside a box, on white that reaches past it so that rounding leaves no clear edge. */
+/** The white background is larger than the box, so that rounding leaves no transparent edge. */
 export function drawingOf({ left, top, width, height }: Box, shapes: string): Drawing {
-  const ground = { left: left - 1, top: top - 1, width: width + 2, height: height + 2 };
-  const content = `<g ${USUAL_LOOK}>${rectangle(ground, LIGHT.card)}${shapes}</g>`;
+  const background = { left: left - 1, top: top - 1, width: width + 2, height: height + 2 };
+  const content = `<g ${BASE_TEXT_STYLE}>${rectangle(background, LIGHT.card)}${shapes}</g>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${left} ${top} ${width} ${height}">${content}</svg>`;
   return { svg, width, height };
 }

@@ -1,6 +1,6 @@
 import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_LINE, LINE_HEIGHT, TEXT_SIZE } from '@/formats/pdf/paper';
-import { text } from '@/formats/pdf/svg';
+import { text, type TextStyle } from '@/formats/pdf/svg';
 import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
 import { durationOf, taskCalendar } from '@/planning/dates/calendar';
 import { overallSpan } from '@/planning/dates/days';
@@ -16,20 +16,20 @@ const NAME_COLUMN = 1;
 const MOST_PREDECESSORS = 6;
 
 /** Each column is as wide as its widest cell, within these bounds. Wider text wraps. */
-const COLUMNS = [
-  { title: '#', least: 8, most: 30, looks: 'right muted' },
-  { title: 'Task', least: 80, most: 150, looks: '' },
-  { title: 'Who', least: 20, most: 64, looks: 'muted' },
-  { title: 'Start', least: 30, most: 80, looks: 'right' },
-  { title: 'End', least: 30, most: 80, looks: 'right' },
-  { title: 'Days', least: 20, most: 40, looks: 'right' },
-  { title: 'Done', least: 22, most: 40, looks: 'right' },
-  { title: 'After', least: 20, most: 42, looks: 'muted' },
+const COLUMNS: { title: string; least: number; most: number; styles: TextStyle[] }[] = [
+  { title: '#', least: 8, most: 30, styles: ['right', 'muted'] },
+  { title: 'Task', least: 80, most: 150, styles: [] },
+  { title: 'Who', least: 20, most: 64, styles: ['muted'] },
+  { title: 'Start', least: 30, most: 80, styles: ['right'] },
+  { title: 'End', least: 30, most: 80, styles: ['right'] },
+  { title: 'Days', least: 20, most: 40, styles: ['right'] },
+  { title: 'Done', least: 22, most: 40, styles: ['right'] },
+  { title: 'After', least: 20, most: 42, styles: ['muted'] },
 ];
 
 interface Column {
   title: string;
-  looks: string;
+  styles: TextStyle[];
   /** Where its text is anchored. */
   x: number;
   textRoom: number;
@@ -118,16 +118,16 @@ export function layOutTable(project: Project, rows: Row[], options: PrintOptions
   const texts = byTitle.map((cells) => shown.map(({ title }) => cells[title] ?? ''));
 
   let width = 0;
-  const columns = shown.map(({ title, least, most, looks }, index): Column => {
+  const columns = shown.map(({ title, least, most, styles }, index): Column => {
     let widest = least;
     for (let place = 0; place < rows.length && widest < most; place++) {
       const needed = textWidth(texts[place][index] ?? '', sizeOf(rows[place]));
       widest = Math.max(widest, indentIn(index, depths[place]) + needed);
     }
     const textRoom = Math.ceil(Math.min(widest, most));
-    const x = width + PADDING + (looks.includes('right') ? textRoom : 0);
+    const x = width + PADDING + (styles.includes('right') ? textRoom : 0);
     width += textRoom + PADDING * 2;
-    return { title, looks, x, textRoom };
+    return { title, styles, x, textRoom };
   });
   return {
     columns,
@@ -144,7 +144,10 @@ export function continuedRow({ columns }: Table, { row, depth, cells }: TableRow
 
 export function drawColumnTitles({ columns }: Table): string {
   return columns
-    .map(({ x, title, looks }) => text(x, HEADER_LINE * 1.5, title, `${looks} bold muted`))
+    .map(({ x, title, styles }) => {
+      const alignment = styles.filter((style) => style === 'right');
+      return text(x, HEADER_LINE * 1.5, title, ...alignment, 'bold', 'muted');
+    })
     .join('');
 }
 
@@ -153,13 +156,13 @@ export function drawCells(
   { row, depth, cells }: TableRow,
   middle: number,
 ): string {
-  const weight = isPhaseRow(row) ? ' bold' : '';
+  const weight: TextStyle[] = isPhaseRow(row) ? ['bold'] : [];
   let shapes = '';
-  columns.forEach(({ x, looks }, index) => {
+  columns.forEach(({ x, styles }, index) => {
     const lines = cells[index];
     for (let line = 0; line < lines.length; line++) {
       const y = middle + (line - (lines.length - 1) / 2) * LINE_HEIGHT;
-      shapes += text(x + indentIn(index, depth), y, lines[line], looks + weight);
+      shapes += text(x + indentIn(index, depth), y, lines[line], ...styles, ...weight);
     }
   });
   return shapes;

@@ -1,7 +1,7 @@
 import { LIGHT } from '@/constants/theme';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_LINE } from '@/formats/pdf/paper';
-import { rectangle, text, uprightLine } from '@/formats/pdf/svg';
+import { rectangle, text, verticalLine, type TextStyle } from '@/formats/pdf/svg';
 import { textWidth } from '@/formats/pdf/wrapping';
 import { overallSpan, startOfMonth } from '@/planning/dates/days';
 import { widthOf, xOf, type Scale } from '@/planning/geometry/bars';
@@ -104,22 +104,22 @@ export function layOutTimeline(
 }
 
 export function drawDateHeader({ upper, lower }: Timeline, scale: Scale): string {
-  function drawCell(cell: Cell, top: number, height: number, looks: string) {
+  function drawCell(cell: Cell, top: number, height: number, style: TextStyle) {
     const left = xOf(scale, cell.start);
     const width = widthOf(scale, cell);
     const label = cell.labels.find((candidate) => textWidth(candidate) < width);
-    const edge = uprightLine(left, top, height, top === 0 ? 'frame' : 'rule');
-    return edge + (label ? text(left + width / 2, top + height / 2, label, looks) : '');
+    const edge = verticalLine(left, top, height, top === 0 ? 'frame' : 'rule');
+    return edge + (label ? text(left + width / 2, top + height / 2, label, 'centred', style) : '');
   }
 
   const upperHeight = lower.length > 0 ? HEADER_LINE : HEADER_LINE * 2;
   return [
-    ...upper.map((cell) => drawCell(cell, 0, upperHeight, 'centred bold')),
-    ...lower.map((cell) => drawCell(cell, HEADER_LINE, HEADER_LINE, 'centred muted')),
+    ...upper.map((cell) => drawCell(cell, 0, upperHeight, 'bold')),
+    ...lower.map((cell) => drawCell(cell, HEADER_LINE, HEADER_LINE, 'muted')),
   ].join('');
 }
 
-/** The shading and upright rules behind the bars. */
+/** The shading and vertical lines behind the bars. */
 export function drawGrid(
   { upper, lower, daysOff }: Timeline,
   scale: Scale,
@@ -132,6 +132,6 @@ export function drawGrid(
     ),
   );
   const ruled = lower.length > 0 ? lower : upper;
-  const rules = ruled.map((cell) => uprightLine(xOf(scale, cell.start), 0, height, 'rule'));
+  const rules = ruled.map((cell) => verticalLine(xOf(scale, cell.start), 0, height, 'rule'));
   return shading.join('') + rules.join('');
 }

@@ -18,7 +18,7 @@ const BOLD_FACTOR = 1.08;
 
 const knownWidths = new Map<string, number>();
 
-function learnWidth(character: string): number {
+function estimateWidth(character: string): number {
   const width = WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? EMOJI_WIDTH;
   knownWidths.set(character, width);
   return width;
@@ -26,7 +26,7 @@ function learnWidth(character: string): number {
 
 export function textWidth(content: string, size = TEXT_SIZE): number {
   let ems = 0;
-  for (const character of content) ems += knownWidths.get(character) ?? learnWidth(character);
+  for (const character of content) ems += knownWidths.get(character) ?? estimateWidth(character);
   return ems * size;
 }
 

@@ -2,7 +2,7 @@ import { layOutChart } from '@/formats/pdf/chart';
 import { drawHeading } from '@/formats/pdf/heading';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { paperFor, type Paper } from '@/formats/pdf/paper';
-import { drawingOf, escapeText, levelLine, moved, text } from '@/formats/pdf/svg';
+import { drawingOf, escapeText, horizontalLine, moved, text } from '@/formats/pdf/svg';
 import { partFor, rowsDuring } from '@/planning/outline/excerpt';
 import { isPhaseRow } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';
@@ -29,8 +29,12 @@ section>svg{display:block;width:100%}`;
 
 function emptyChart({ width, height }: Paper, { period }: PrintOptions) {
   const words = period ? 'Nothing is planned for this period.' : 'This project has no tasks yet.';
-  const message = text(width / 2, height / 2, words, 'large centred muted');
-  return { legend: '', pageCount: 1, drawPage: () => levelLine(0, 0, width, 'frame') + message };
+  const message = text(width / 2, height / 2, words, 'large', 'centred', 'muted');
+  return {
+    legend: '',
+    pageCount: 1,
+    drawPage: () => horizontalLine(0, 0, width, 'frame') + message,
+  };
 }
 
 /** The plan as landscape pages. Each is drawn when it is asked for, since a preview needs only one. */
@@ -48,7 +52,7 @@ export function layOutPages(whole: Project, options: PrintOptions) {
   const sheet = { left: -MARGIN, top: 0, width: paper.width, height: paper.height - SPARE_HEIGHT };
 
   function drawPage(index: number): Drawing {
-    const number = text(width, 0, `Page ${index + 1} of ${pageCount}`, 'right muted');
+    const number = text(width, 0, `Page ${index + 1} of ${pageCount}`, 'right', 'muted');
     const footer = moved(0, paper.height - FOOTER_Y, legend + number);
     return drawingOf(sheet, heading + moved(0, HEADING_HEIGHT, chart.drawPage(index)) + footer);
   }

@@ -14,6 +14,7 @@ const sentTask = RECORD_SCHEMAS.tasks.pick({
 export const sentUpdateSchema: z.ZodType<SentUpdate> = z.object({
   person: z.string().optional(),
   sentOn: z.number(),
+  planEnd: z.number().optional(),
   tasks: z.array(sentTask),
   firstLeftOut: sentTask.optional(),
 });

@@ -3,23 +3,26 @@ import { useState } from 'react';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useLoaded } from '@/hooks/project/useLoaded';
 import { useStores } from '@/hooks/useApp';
-import { whoNeedsTelling } from '@/planning/updates/sent';
-import { recipientKey, sentUpdatesOf } from '@/services/sentUpdates.service';
+import { lastUpdateTo, recipientKey, whoNeedsTelling } from '@/planning/updates/sent';
+import { sentUpdatesOf } from '@/services/sentUpdates.service';
 import type { Project } from '@/types/project.types';
-import type { SentUpdate } from '@/types/sharing.types';
+import type { Recipient, SentUpdate } from '@/types/sharing.types';
 
+const READ_FAILURE = "Earlier updates couldn't be read. Close this and try again.";
 const WRITE_FAILURE =
   "The update couldn't be marked as sent. Check that the device has free space.";
 
 export type SentUpdates = ReturnType<typeof useSentUpdates>;
 
-/** What one recipient has been sent, and which people need telling. */
-export function useSentUpdates(project: Project, person: string | undefined) {
+/** What one recipient has been sent, and who needs telling. */
+export function useSentUpdates(project: Project, person: Recipient) {
   const stored = sentUpdatesOf(useStores().storage, project.id);
   const attempt = useAttempt();
-  const { loaded: atFirst } = useLoaded(stored.read, "Earlier updates couldn't be read.");
-  const [changed, setChanged] = useState<Map<string, SentUpdate>>();
-  const current = changed ?? atFirst;
+  const { loaded: atOpening, problem } = useLoaded(stored.read, READ_FAILURE);
+  const [sinceOpening, setSinceOpening] = useState<Map<string, SentUpdate>>();
+  const current = sinceOpening ?? atOpening;
+  const updatesAtOpening = [...(atOpening?.values() ?? [])];
+  const updates = [...(current?.values() ?? [])];
   const key = recipientKey(person);
 
   async function write(update: SentUpdate | undefined) {
@@ -27,16 +30,19 @@ export function useSentUpdates(project: Project, person: string | undefined) {
     const next = new Map(current);
     if (update) next.set(key, update);
     else next.delete(key);
-    setChanged(next);
+    setSinceOpening(next);
   }
 
   return {
-    isLoaded: atFirst !== undefined,
-    /** From before the sheet opened, so that a text sent after a picture still has the changes. */
-    earlier: atFirst?.get(key),
-    latest: current?.get(key),
-    untoldAtFirst: whoNeedsTelling([...(atFirst?.values() ?? [])], project),
-    untold: whoNeedsTelling([...(current?.values() ?? [])], project),
-    remember: (update: SentUpdate | undefined) => attempt(() => write(update), WRITE_FAILURE),
+    isLoaded: atOpening !== undefined,
+    problem,
+    last: lastUpdateTo(person, updates, project),
+    /** The text compares with this, so that it still lists the changes after a picture has gone. */
+    lastAtOpening: lastUpdateTo(person, updatesAtOpening, project),
+    toTell: whoNeedsTelling(updates, project),
+    toTellAtOpening: whoNeedsTelling(updatesAtOpening, project),
+    isJustSent: current?.get(key) !== atOpening?.get(key),
+    markAsSent: (update: SentUpdate) => attempt(() => write(update), WRITE_FAILURE),
+    undo: () => attempt(() => write(atOpening?.get(key)), WRITE_FAILURE),
   };
 }

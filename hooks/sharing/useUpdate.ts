@@ -13,11 +13,12 @@ import { periodOf } from '@/planning/outline/excerpt';
 import { afterPicture, afterText } from '@/planning/updates/sent';
 import { writeUpdate } from '@/planning/updates/text';
 import type { Project } from '@/types/project.types';
+import type { Recipient } from '@/types/sharing.types';
 
 /** An update as text and as a picture, and the ways to send it. `viewRef` is for the preview. */
 export function useUpdate(
   project: Project,
-  person: string | undefined,
+  person: Recipient,
   weeks: number | undefined,
   sent: SentUpdates,
 ) {
@@ -33,13 +34,13 @@ export function useUpdate(
     period,
     today,
     writeDay,
-    last: sent.earlier,
+    last: sent.lastAtOpening,
   });
   const { drawing, tasks } = drawPicture(project, options);
 
   async function shareText() {
     if (await links.shareText(text)) {
-      await sent.remember(afterText(project, person, today, leftOut));
+      await sent.markAsSent(afterText(project, person, today, leftOut));
     }
   }
 
@@ -49,9 +50,9 @@ export function useUpdate(
     const content = await pictures.makePng(drawing, viewRef.current);
     const name = fileNameFor(titleOf(project, options), 'png');
     await files.share({ name, mimeType: 'image/png', content });
-    // With a first update, no earlier change is left to tell.
-    const last = sent.latest ?? afterText(project, person, today);
-    await sent.remember(afterPicture(last, tasks, today));
+    // A first update starts from the plan as it is, or the tasks not shown would count as new.
+    const last = sent.last ?? afterText(project, person, today);
+    await sent.markAsSent(afterPicture(last, tasks, today));
   }
 
   return {

@@ -12,7 +12,7 @@ export interface Difference extends Change<RecordsByKind[RecordKind]> {
   aspects: string[];
 }
 
-/** What differs between two states of a plan. It goes by value, so either may come from storage. */
+/** What differs between two states of a plan. It compares values, so either may be read from storage. */
 export function comparePlans(earlier: Project, later: Project): Difference[] {
   const differences: Difference[] = [];
   for (const kind of RECORD_KINDS) {

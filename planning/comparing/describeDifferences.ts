@@ -10,20 +10,22 @@ export interface ComparedPlans {
   later: Project;
 }
 
+function rankOf({ before, after, aspects }: Difference): number {
+  if (!after) return 0;
+  if (!before) return 1;
+  return aspects.length === 1 && aspects[0] === 'dates' ? 3 : 2;
+}
+
 /**
- * Leaves out what only came or went with its task, such as a deleted task's checklist. Deletions and
- * additions come first, or they would be lost among the many tasks that one edit can push.
+ * Leaves out what only came or went with its task, such as a deleted task's checklist. Changes of
+ * dates alone come last, or the rest would be lost among the many tasks that one edit can push.
  */
 export function differencesToShow(differences: Difference[], { earlier, later }: ComparedPlans) {
   const shown = differences.filter(({ before, after }) => {
     const record = (before ?? after)!;
     return hasItsTasks(earlier, record) && hasItsTasks(later, record);
   });
-  return [
-    ...shown.filter(({ after }) => !after),
-    ...shown.filter(({ before }) => !before),
-    ...shown.filter(({ before, after }) => before && after),
-  ];
+  return shown.sort((a, b) => rankOf(a) - rankOf(b));
 }
 
 /** A difference in words. A record that was added or deleted has no `values`. */

@@ -14,8 +14,8 @@ const MOST_KEPT = { changes: 500, characters: 600_000 };
 
 export const NOTHING_UNSEEN: UnseenChanges = { changes: [], hasMore: false };
 
-/** Whatever the user has changed again since is theirs, and stays as it is. */
-function takenBack({ kind, before, after }: UnseenChange, current: Stamped | undefined) {
+/** A record as it would be without someone else's change. The user's later edits to it stay. */
+function withoutChange({ kind, before, after }: UnseenChange, current: Stamped | undefined) {
   if (!after) return current ?? before;
   if (!before || !current) return undefined;
   const changedAgain = changedAspects(kind, after, current);
@@ -29,7 +29,7 @@ function withoutUnseen(project: Project, { changes }: UnseenChanges): Project {
   for (const [kind, ofKind] of groupBy(changes, (change) => change.kind)) {
     const records = recordsOf(project, kind);
     const earlier = new Map(
-      ofKind.map((change) => [change.id, takenBack(change, byId(records).get(change.id))]),
+      ofKind.map((change) => [change.id, withoutChange(change, byId(records).get(change.id))]),
     );
     plan = withRecords(plan, kind, replaceRecords(records, earlier));
   }
@@ -41,7 +41,7 @@ function compared(earlier: Project, later: Project) {
   return { plans, differences: differencesToShow(comparePlans(earlier, later), plans) };
 }
 
-/** What others have changed in a plan, as far as it still stands. */
+/** What others have changed in a plan, less what the user has overwritten since. */
 export function compareWithLastSeen(project: Project, unseen: UnseenChanges) {
   return { ...compared(withoutUnseen(project, unseen), project), hasMore: unseen.hasMore };
 }
@@ -57,7 +57,7 @@ function asManyAsFit(differences: Difference[]): UnseenChange[] {
   });
 }
 
-/** Adds what a merge brought. A thing that was changed twice keeps its first old value. */
+/** Adds what a merge brought. What has changed twice is compared with its oldest value. */
 export function withMerge(unseen: UnseenChanges, local: Project, merged: Project): UnseenChanges {
   const { differences } = compared(withoutUnseen(local, unseen), merged);
   const changes = asManyAsFit(differences);

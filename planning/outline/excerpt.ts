@@ -2,7 +2,7 @@ import { overlaps, startOfWeek } from '@/planning/dates/days';
 import { depthOf } from '@/planning/outline/outline';
 import { rowsOf, type Row } from '@/planning/outline/rows';
 import { withPhasesAround } from '@/planning/people/filter';
-import { includesPerson } from '@/planning/people/names';
+import { tasksOf } from '@/planning/people/names';
 import { withoutOrphans } from '@/planning/records';
 import type { Day, Span, Weekday } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
@@ -15,16 +15,16 @@ export function periodOf(weeks: number | undefined, today: Day, weekStart: Weekd
   return weeks === undefined ? undefined : { start, end: start + weeks * 7 - 1 };
 }
 
-/** The plan as if it held only one person's tasks, so that no figure tells of anyone else's. */
+/** The plan as if it held only one person's tasks, so that no total gives away anyone else's. */
 export function partFor(project: Project, person: string | undefined): Project {
   if (person === undefined) return project;
-  const tasks = project.tasks.filter(({ people }) => includesPerson(people, person));
+  const tasks = tasksOf(person, project.tasks);
   const kept = withPhasesAround(project, tasks);
   const phases = project.phases.filter(({ id }) => kept.has(id));
   return withoutOrphans({ ...project, tasks, phases });
 }
 
-/** The tasks that touch a period, under their phases. A phase's figures stay those of all of it. */
+/** The tasks that touch a period, under their phases. A phase keeps its whole dates and progress. */
 export function rowsDuring(project: Project, period: Span | undefined): Row[] {
   if (!period) return rowsOf(project);
   const tasks = project.tasks.filter((task) => overlaps(task, period));
@@ -32,7 +32,7 @@ export function rowsDuring(project: Project, period: Span | undefined): Row[] {
   return rowsOf(project).filter(({ id }) => kept.has(id));
 }
 
-/** The rows with ever more levels of phases collapsed, fullest first, and none above a length. */
+/** Each way to fit the rows in `mostRows` by hiding the deeper levels of the outline, fullest first. */
 export function collapsedToFit(project: Project, rows: Row[], mostRows: number): Row[][] {
   const choices: Row[][] = [];
   for (let depth = 0; choices[0]?.length !== rows.length; depth++) {

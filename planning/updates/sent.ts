@@ -1,36 +1,22 @@
 import { withoutChanges } from '@/planning/changes';
 import { comparePlans } from '@/planning/comparing/comparePlans';
-import { differencesToShow } from '@/planning/comparing/describeDifferences';
-import { isSameSpan } from '@/planning/dates/days';
-import { personKey } from '@/planning/people/names';
+import { isSameSpan, overallSpan } from '@/planning/dates/days';
+import { distinctPeople, peopleOn, personKey, tasksOf } from '@/planning/people/names';
 import { blankProject, blankTask, byId } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
-import type { SentTask, SentUpdate } from '@/types/sharing.types';
-import { memoize } from '@/utils/memoize';
+import type { Recipient, SentTask, SentUpdate } from '@/types/sharing.types';
 
 /** Keeps what is stored for one recipient far below the 2 MB that Android can read back. */
-const MOST_REMEMBERED = 1000;
+const MOST_STORED = 1000;
+const MOST_NAMED = 5;
 
-const tasksByPerson = memoize((tasks: Task[]) => {
-  const byPerson = new Map<string, Task[]>();
-  for (const task of tasks) {
-    for (const key of new Set(task.people.map(personKey))) {
-      if (!byPerson.has(key)) byPerson.set(key, []);
-      byPerson.get(key)!.push(task);
-    }
-  }
-  return byPerson;
-});
-
-export function tasksFor({ tasks }: Project, person: string | undefined): Task[] {
-  return person === undefined ? tasks : (tasksByPerson(tasks).get(personKey(person)) ?? []);
-}
+export const recipientKey = (person: Recipient) => personKey(person ?? '');
 
 /** What is under way or coming, soonest first. Then what is overdue and what is done, latest first. */
-export function mostPressingFirst<T extends SentTask>(tasks: T[], today: Day): T[] {
+export function nearestFirst<T extends SentTask>(tasks: T[], today: Day): T[] {
   const open = tasks.filter(({ done }) => !done);
   const latestFirst = (a: T, b: T) => b.end - a.end;
   return [
@@ -40,46 +26,45 @@ export function mostPressingFirst<T extends SentTask>(tasks: T[], today: Day): T
   ];
 }
 
-const asSent = ({ id, name, start, end, done }: SentTask): SentTask => ({
-  id,
-  name,
-  start,
-  end,
-  done,
-});
+function asSent({ id, name, start, end, done }: SentTask): SentTask {
+  return { id, name, start, end, done };
+}
 
-function remember(tasks: SentTask[], person: string | undefined, today: Day): SentUpdate {
-  const sorted = mostPressingFirst(tasks, today);
-  const firstLeftOut = sorted.at(MOST_REMEMBERED);
+function sentUpdateOf(tasks: SentTask[], person: Recipient, today: Day): SentUpdate {
+  const sorted = nearestFirst(tasks, today);
+  const firstLeftOut = sorted.at(MOST_STORED);
   return {
     person,
     sentOn: today,
-    tasks: sorted.slice(0, MOST_REMEMBERED).map(asSent),
+    tasks: sorted.slice(0, MOST_STORED).map(asSent),
     firstLeftOut: firstLeftOut && asSent(firstLeftOut),
   };
 }
 
-/** A text tells of every change, whatever its period, except those that it had no room for. */
+/** What a recipient knows after a text: every change, except those that it had no room for. */
 export function afterText(
   project: Project,
-  person: string | undefined,
+  person: Recipient,
   today: Day,
   leftOut: Change<SentTask>[] = [],
 ): SentUpdate {
-  return remember(withoutChanges(tasksFor(project, person), leftOut), person, today);
+  const tasks = withoutChanges(tasksOf(person, project.tasks), leftOut);
+  return { ...sentUpdateOf(tasks, person, today), planEnd: overallSpan(project.tasks)?.end };
 }
 
-/** A picture tells only of the tasks that it shows, so other changes still wait to be told. */
+/** What a recipient knows after a picture: the tasks that it shows, and the rest as before. */
 export function afterPicture(last: SentUpdate, shown: Task[], today: Day): SentUpdate {
   const others = last.tasks.filter(({ id }) => !byId(shown).has(id));
-  const sent = remember([...shown, ...others], last.person, today);
-  return { ...sent, firstLeftOut: sent.firstLeftOut ?? last.firstLeftOut };
+  const sent = sentUpdateOf([...shown, ...others], last.person, today);
+  return { ...last, ...sent, firstLeftOut: sent.firstLeftOut ?? last.firstLeftOut };
 }
 
-/** A task that is not remembered is new only if it would have been remembered. */
-function isNew(task: SentTask, { firstLeftOut, sentOn }: SentUpdate): boolean {
-  if (task.done) return false;
-  return !firstLeftOut || mostPressingFirst([firstLeftOut, task], sentOn)[0] === task;
+/**
+ * Whether a task that is missing from a stored update was added since. In a huge plan it may only
+ * have been too far off to be stored.
+ */
+function wasAddedSince(task: SentTask, { firstLeftOut, sentOn }: SentUpdate): boolean {
+  return !firstLeftOut || nearestFirst([firstLeftOut, task], sentOn)[0] === task;
 }
 
 const NO_PLAN = blankProject('', 0, { name: '' });
@@ -88,29 +73,52 @@ const planOf = (tasks: SentTask[]) => ({ ...NO_PLAN, tasks: tasks.map(asSent).ma
 /** How a recipient's tasks differ from what they were last sent. One taken from them has no `after`. */
 export function changesSince(last: SentUpdate, project: Project): Change<SentTask>[] {
   const known = byId(last.tasks);
-  const tasks = tasksFor(project, last.person).filter(
-    (task) => known.has(task.id) || isNew(task, last),
+  const tasks = tasksOf(last.person, project.tasks).filter(
+    (task) => known.has(task.id) || (!task.done && wasAddedSince(task, last)),
   );
-  const plans = {
-    earlier: planOf(last.tasks),
-    later: planOf(mostPressingFirst(tasks, last.sentOn)),
-  };
-  const changes = differencesToShow(
-    comparePlans(plans.earlier, plans.later),
-    plans,
-  ) as Change<Task>[];
-  // What happens to finished work is no news, unless it is reopened.
-  return changes.filter(({ before, after }) => !before?.done || after?.done === false);
+  const now = planOf(nearestFirst(tasks, last.sentOn));
+  const changes = comparePlans(planOf(last.tasks), now) as Change<Task>[];
+  // A change to a finished task is not worth telling, unless it reopens the task.
+  const news = changes.filter(({ before, after }) => !before?.done || after?.done === false);
+  return [...news.filter(({ after }) => !after), ...news.filter(({ after }) => after)];
 }
 
-function changesDates({ before, after }: Change<SentTask>): boolean {
-  if (!after) return true;
-  return !after.done && !(before && isSameSpan(before, after));
+/** Whether unfinished work has been added, taken away or moved since an update. */
+function isOutOfDate(last: SentUpdate, project: Project): boolean {
+  return changesSince(last, project).some(
+    ({ before, after }) => !before || !after || (!after.done && !isSameSpan(before, after)),
+  );
 }
 
-/** The people who have gained or lost unfinished work since their last update, or whose has moved. */
-export function whoNeedsTelling(lastUpdates: SentUpdate[], project: Project): string[] {
-  return lastUpdates.flatMap((last) =>
-    last.person && changesSince(last, project).some(changesDates) ? last.person : [],
+/**
+ * The update that a recipient's next one is compared with. Someone who never had their own may have
+ * read the one to everyone, so that counts once it has become wrong for them.
+ */
+export function lastUpdateTo(person: Recipient, updates: SentUpdate[], project: Project) {
+  const own = updates.find((update) => recipientKey(update.person) === recipientKey(person));
+  const toEveryone = updates.find((update) => update.person === undefined);
+  if (own || !toEveryone) return own;
+
+  const sentTasks = byId(toEveryone.tasks);
+  const tasks = tasksOf(person, project.tasks).flatMap(({ id }) => sentTasks.get(id) ?? []);
+  const theirPart = { ...toEveryone, person, tasks };
+  return isOutOfDate(theirPart, project) ? theirPart : undefined;
+}
+
+/** The recipients whose last update is out of date, including any who have no task left. */
+export function whoNeedsTelling(updates: SentUpdate[], project: Project): Recipient[] {
+  const sentTo = updates.flatMap(({ person }) => person ?? []);
+  return [undefined, ...distinctPeople([...peopleOn(project.tasks), ...sentTo])].filter(
+    (person) => {
+      const last = lastUpdateTo(person, updates, project);
+      return last && isOutOfDate(last, project);
+    },
   );
+}
+
+/** "Needs telling: Everyone, Ana, Sam" */
+export function needsTellingText(recipients: Recipient[]): string {
+  const names = recipients.slice(0, MOST_NAMED).map((person) => person ?? 'Everyone');
+  const more = recipients.length - names.length;
+  return `Needs telling: ${names.join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
 }

@@ -67,6 +67,17 @@ describe('comparing', () => {
     expect(shown).toMatchObject([{ title: 'Task "B"' }, { title: 'Task "A"' }]);
   });
 
+  test('a change of dates alone stands last', () => {
+    const shown = shownAfter((plan, tools) =>
+      updateTask('B', { notes: 'Grey' })(
+        updateTask('A', { end: day('2027-05-20') })(plan, tools),
+        tools,
+      ),
+    );
+
+    expect(shown).toMatchObject([{ title: 'Task "B"' }, { title: 'Task "A"' }]);
+  });
+
   test('a deleted task is one difference, however much went with it', () => {
     expect(shownAfter(deleteTasks(['A']))).toEqual([{ title: 'Task "A"', values: [] }]);
   });

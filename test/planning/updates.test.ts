@@ -1,7 +1,7 @@
 import { shiftTasks } from '@/planning/edits/shift';
 import { afterPicture, afterText, changesSince, whoNeedsTelling } from '@/planning/updates/sent';
 import { writeUpdate } from '@/planning/updates/text';
-import { aProject, aTask, day, edited } from '@/test/support/builders';
+import { aPhase, aProject, aTask, day, edited } from '@/test/support/builders';
 import { numberedTasks } from '@/test/support/drawings';
 import { adding, changing, removing } from '@/test/support/sync/edits';
 import type { Project } from '@/types/project.types';
@@ -18,6 +18,7 @@ const KITCHEN = aProject({
   ],
 });
 const TO_SAM = afterText(KITCHEN, 'Sam', today);
+const TO_EVERYONE = afterText(KITCHEN, undefined, today);
 const TO_ANA = afterText(KITCHEN, 'Ana', today);
 
 const updateText = (...given: Parameters<typeof writeUpdate>) => writeUpdate(...given).text;
@@ -29,18 +30,18 @@ describe('the text', () => {
   test('a first update says what is coming, and who does it', () => {
     expect(updateText(KITCHEN, { today, writeDay }).split('\n')).toEqual([
       'Kitchen: update',
+      'The plan ends 1 Jun.',
       '',
       'Coming up:',
       '• Pipes: 4 May – 5 May (Sam)',
       '• Tiles: 1 Jun (Ana)',
-      '',
-      'The plan ends 1 Jun.',
     ]);
   });
 
   test.each([
     [{ end: day('2027-05-07') }, 'Pipes now ends 7 May (was 5 May)'],
     [{ start: day('2027-05-05') }, 'Pipes is now 5 May (was 4 May – 5 May)'],
+    [{ start: day('2027-05-06'), end: day('2027-05-07') }, 'Pipes now starts 6 May (was 4 May)'],
     [{ name: 'Drains' }, 'Pipes is now called Drains'],
     [{ done: true }, 'Pipes is done'],
   ])('%j is told as "%s"', (fields, line) => {
@@ -71,6 +72,39 @@ describe('the text', () => {
     );
   });
 
+  test('a task that has moved out of the period is given both its dates', () => {
+    const later = withPipes({ start: day('2027-05-20'), end: day('2027-05-21') });
+    const period = { start: today, end: today + 6 };
+
+    expect(updateText(later, { person: 'Sam', last: TO_SAM, period, today, writeDay })).toContain(
+      'Pipes is now 20 May – 21 May',
+    );
+  });
+
+  test("everyone is told first that the plan's end has moved", () => {
+    const later = withPipes({ end: day('2027-06-03') });
+
+    expect(updateText(later, { last: TO_EVERYONE, today, writeDay }).split('\n')[1]).toBe(
+      'The plan now ends 3 Jun (was 1 Jun).',
+    );
+  });
+
+  test('an overdue task is not listed as coming up', () => {
+    expect(updateText(KITCHEN, { today: day('2027-05-10'), writeDay })).toContain(
+      'Overdue:\n• Pipes: was due 5 May (Sam)\n\nComing up:\n• Tiles',
+    );
+  });
+
+  test('a task that shares its name is told apart by its phase', () => {
+    const names = ['Flat 1', 'Flat 2'];
+    const flats = aProject({
+      phases: names.map((name) => aPhase(name)),
+      tasks: names.map((phaseId) => aTask({ id: `Paint ${phaseId}`, name: 'Paint', phaseId })),
+    });
+
+    expect(updateText(flats, { today, writeDay })).toContain('• Paint (Flat 2): 3 May');
+  });
+
   test('a long list ends with how many more there are', () => {
     expect(updateText(aProject({ tasks: numberedTasks(100) }), { today, writeDay })).toContain(
       '• Job 40: 3 May\nand 60 more',
@@ -81,12 +115,24 @@ describe('the text', () => {
 describe('who needs telling', () => {
   test.each([
     [{ end: day('2027-05-07') }, ['Sam']],
-    [{ people: ['Ana'] }, ['Sam', 'Ana']],
+    [{ people: ['Ana'] }, ['Ana', 'Sam']],
     [{ people: ['SAM'] }, []],
     [{ notes: 'Gate code', name: 'Drains' }, []],
     [{ done: true }, []],
   ])('after %j it is %j', (fields, people) => {
     expect(whoNeedsTelling([TO_SAM, TO_ANA], withPipes(fields))).toEqual(people);
+  });
+
+  test('after an update to everyone it is everyone, and each person whose dates moved', () => {
+    const moved = withPipes({ end: day('2027-05-07') });
+
+    expect(whoNeedsTelling([TO_EVERYONE], moved)).toStrictEqual([undefined, 'Sam']);
+  });
+
+  test('an update to everyone does not clear the mark of someone who gets their own', () => {
+    const moved = withPipes({ end: day('2027-05-07') });
+
+    expect(whoNeedsTelling([TO_SAM, afterText(moved, undefined, today)], moved)).toEqual(['Sam']);
   });
 
   test('changes that a text had no room for wait for the next', () => {

@@ -63,6 +63,24 @@ test('someone who lost their only task still needs telling after a restart', asy
   expect(app.control('Sam, needs telling')).toBeOnTheScreen();
 });
 
+test('the Share sheet names who needs telling', async () => {
+  const app = await afterTellingSam();
+
+  changePipes(app, { end: day('2027-05-07') });
+
+  expect(app.getByText('Needs telling: Sam')).toBeOnTheScreen();
+});
+
+test('earlier updates that cannot be read are reported', async () => {
+  const app = await openProject(KITCHEN);
+  await app.press('Share');
+  jest.spyOn(app.stores.storage, 'readLocal').mockRejectedValueOnce(new Error('Disk'));
+
+  await app.press('Send an update');
+
+  expect(app.getByText(/Earlier updates couldn't be read/)).toBeOnTheScreen();
+});
+
 test('sending the text clears the mark', async () => {
   const app = await afterTellingSam();
   changePipes(app, { end: day('2027-05-07') });

@@ -53,8 +53,12 @@ describe('pages', () => {
     expect(smallest).toBeGreaterThanOrEqual(8);
   });
 
+  test('a few rows too many are fitted on the one page', () => {
+    expect(pagesOf(aProject({ tasks: numberedTasks(34) }))).toHaveLength(1);
+  });
+
   test('a phase is not left at the foot of a page without a task', () => {
-    const tasks = [...numberedTasks(29), ...numberedTasks(2, 'Fit')];
+    const tasks = [...numberedTasks(29), ...numberedTasks(10, 'Fit')];
 
     const [first, second] = pagesOf(aProject({ phases: [aPhase('Fit')], tasks })).map(textsOn);
 
