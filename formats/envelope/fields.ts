@@ -2,79 +2,82 @@ import { z } from 'zod';
 
 import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
+import { fieldSet, list, optional, refuse } from '@/formats/envelope/containers';
 import { ALLOWED_DAYS, dayFromIso } from '@/planning/dates/days';
 import { isOrder, orderAt } from '@/planning/outline/ordering';
 import { UNSTAMPED, USUAL_WEEKEND } from '@/planning/records';
 import { stampsSchema, type Fields } from '@/types/recordSchemas';
 
-// Each message ends a sentence that begins with the field's name.
+// A field that every task or dependency has is one `z.transform`, which is the quickest to read.
+// Each rule ends a sentence that begins with the field's name.
 
-export const fieldSet = <Shape extends z.ZodRawShape>(shape: Shape) =>
-  z.object(shape, 'must be a set of fields');
-
-/** Stops at the first bad entry, where `z.array` would describe each of a million. */
-export const list = <Entry>(entry: z.ZodType<Entry>) =>
-  z.custom<unknown[]>(Array.isArray, 'must be a list').transform((values, context) => {
-    const entries: Entry[] = [];
-    for (const value of values) {
-      const result = entry.safeParse(value);
-      if (!result.success) {
-        const [{ message, path }] = result.error.issues;
-        context.addIssue({ code: 'custom', message, path: [entries.length, ...path] });
-        return z.NEVER;
-      }
-      entries.push(result.data);
-    }
-    return entries;
-  });
-
-/** Other programs write `null` for a field that they have no value for. */
-const optional = <Value>(schema: z.ZodType<Value>, usual: Value) =>
-  schema.nullish().transform((value) => value ?? usual);
-
-const id = () => z.string('must be text').min(1, 'must not be empty');
+const matches = (pattern: RegExp, value: unknown): value is string =>
+  typeof value === 'string' && pattern.test(value);
 
 const matching = (pattern: RegExp, rule: string) => z.string(rule).regex(pattern, rule);
 
-function text(limit: keyof typeof TEXT_LIMITS) {
+const id = () =>
+  z.transform((value, context) => {
+    if (typeof value !== 'string') return refuse(context, 'must be text');
+    return value || refuse(context, 'must not be empty');
+  });
+
+const flag = z.transform((value, context) =>
+  typeof value === 'boolean' ? value : refuse(context, 'must be true or false'),
+);
+
+function text(limit: keyof typeof TEXT_LIMITS, { mayBeEmpty } = { mayBeEmpty: true }) {
   const most = TEXT_LIMITS[limit];
-  return z.string('must be text').max(most, `must have at most ${most} characters`);
+  return z.transform((value, context) => {
+    if (typeof value !== 'string') return refuse(context, 'must be text');
+    if (value.length > most) return refuse(context, `must have at most ${most} characters`);
+    return mayBeEmpty || value.trim() ? value : refuse(context, 'must not be empty');
+  });
 }
 
-const name = (limit: keyof typeof TEXT_LIMITS) => text(limit).regex(/\S/, 'must not be empty');
+const name = (limit: keyof typeof TEXT_LIMITS) => text(limit, { mayBeEmpty: false });
 
-function wholeNumber(least: number, most: number) {
-  const rule = `must be a whole number from ${least} to ${most}`;
-  return z.int(rule).min(least, rule).max(most, rule);
-}
-
-const day = z.iso
-  .date('must be a real date, written like 2027-05-31')
-  .transform(dayFromIso)
-  .refine(
-    (value) => value >= ALLOWED_DAYS.start && value <= ALLOWED_DAYS.end,
-    `must be in the years ${PLAN_LIMITS.firstYear} to ${PLAN_LIMITS.lastYear}`,
+const wholeNumber = (least: number, most: number) =>
+  z.transform((value, context) =>
+    typeof value === 'number' && Number.isInteger(value) && value >= least && value <= most
+      ? value
+      : refuse(context, `must be a whole number from ${least} to ${most}`),
   );
+
+const YEARS_RULE = `must be in the years ${PLAN_LIMITS.firstYear} to ${PLAN_LIMITS.lastYear}`;
+
+const day = z.transform((value, context) => {
+  if (!matches(z.regexes.date, value)) {
+    return refuse(context, 'must be a real date, written like 2027-05-31');
+  }
+  const date = dayFromIso(value);
+  return date < ALLOWED_DAYS.start || date > ALLOWED_DAYS.end ? refuse(context, YEARS_RULE) : date;
+});
 
 const MOMENT_RULE = 'must be written like 2027-05-31T09:00:00Z';
 const MOMENT = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
 
-const moment = matching(MOMENT, MOMENT_RULE)
+const moment = z.transform((value, context) => {
+  if (!matches(MOMENT, value)) return refuse(context, MOMENT_RULE);
   // Databases write a space for the T and no colon in the offset, which not every engine parses.
-  .transform((iso) => Date.parse(iso.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')))
-  .refine(Number.isFinite, MOMENT_RULE);
+  const time = Date.parse(value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
+  return Number.isFinite(time) ? time : refuse(context, MOMENT_RULE);
+});
 
-const colour = matching(/^#([\da-f]{3}){1,2}$/i, 'must be written like #3B82F6').transform((hex) =>
-  hex.length === 4 ? hex.replace(/\w/g, '$&$&') : hex,
-);
+const colour = z.transform((value, context) => {
+  if (!matches(/^#([\da-f]{3}){1,2}$/i, value)) {
+    return refuse(context, 'must be written like #3B82F6');
+  }
+  return value.length === 4 ? value.replace(/\w/g, '$&$&') : value;
+});
 
 const country = matching(/^[a-z]{2}$/i, 'must be a country code like DE').toUpperCase();
 
 /** A link or a file numbers its rows. Drive keeps each order as it is, so that copies can merge. */
-const order = z.union(
-  [z.string().refine(isOrder, 'must be a number'), z.number().transform(orderAt)],
-  'must be a number',
-);
+const order = z.transform((value, context) => {
+  if (typeof value === 'number' && Number.isFinite(value)) return orderAt(value);
+  return typeof value === 'string' && isOrder(value) ? value : refuse(context, 'must be a number');
+});
 
 const spansByTask = list(
   fieldSet({ taskId: id(), start: day, end: day }).refine(
@@ -93,7 +96,7 @@ export const FIELDS: Fields = {
   parentId: optional<string | null>(id(), null),
   order: optional(order, ''),
   stamps: optional(stampsSchema, UNSTAMPED),
-  flag: optional(z.boolean('must be true or false'), false),
+  flag: optional(flag, false),
   number: z.number('must be a number'),
   colour: optional(colour, DEFAULT_COLOUR),
   country: optional<string | null>(country, null),

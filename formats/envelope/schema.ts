@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { FIELDS, fieldSet, list } from '@/formats/envelope/fields';
+import { fieldSet, list, optional } from '@/formats/envelope/containers';
+import { FIELDS } from '@/formats/envelope/fields';
 import { LIST_KINDS } from '@/planning/records';
 import { recordSchemas, stampSchema } from '@/types/recordSchemas';
 
@@ -8,22 +9,23 @@ export const FORMAT_VERSION = 2;
 
 export const RECORD_SCHEMAS = recordSchemas(FIELDS);
 
-const { optional, matching } = FIELDS;
 const optionalList = <Entry>(entry: z.ZodType<Entry>) => optional(list(entry), []);
+const { tasks, dependencies, checklist, reminders, phases, images } = RECORD_SCHEMAS;
 
-const taskSchema = RECORD_SCHEMAS.tasks
+const taskSchema = fieldSet(tasks.shape)
   .refine((task) => task.end >= task.start, { path: ['end'], error: 'must not be before start' })
   .refine((task) => !task.isMilestone || task.end === task.start, {
     path: ['end'],
     error: 'must be the same as start for a milestone',
   });
 
-const dependencySchema = RECORD_SCHEMAS.dependencies
-  .extend({ type: matching(/^(fs|finish.?to.?start)$/i, 'must be finish-to-start').nullish() })
-  .transform(({ type: _type, ...dependency }) => dependency);
+const dependencySchema = fieldSet({
+  ...dependencies.shape,
+  type: optional(FIELDS.matching(/^(fs|finish.?to.?start)$/i, 'must be finish-to-start'), ''),
+}).transform(({ type: _type, ...dependency }) => dependency);
 
 const [firstTombstone, ...otherTombstones] = LIST_KINDS.map((kind) =>
-  fieldSet({
+  z.object({
     id: z.string('must be text'),
     kind: z.literal(kind),
     stamp: stampSchema.nullable().default(null),
@@ -35,12 +37,12 @@ export const envelopeSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION, `must be the number 1 or ${FORMAT_VERSION}`),
   project: RECORD_SCHEMAS.settings.extend({ createdAt: FIELDS.moment, updatedAt: FIELDS.moment }),
   tasks: list(taskSchema),
-  checklist: optionalList(RECORD_SCHEMAS.checklist),
+  checklist: optionalList(fieldSet(checklist.shape)),
   dependencies: optionalList(dependencySchema),
-  reminders: optionalList(RECORD_SCHEMAS.reminders),
-  phases: optionalList(RECORD_SCHEMAS.phases),
+  reminders: optionalList(fieldSet(reminders.shape)),
+  phases: optionalList(fieldSet(phases.shape)),
   baseline: RECORD_SCHEMAS.baselines.nullish(),
-  images: optionalList(RECORD_SCHEMAS.images),
+  images: optionalList(fieldSet(images.shape)),
   tombstones: optionalList(
     z.discriminatedUnion(
       'kind',

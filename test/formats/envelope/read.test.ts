@@ -173,6 +173,16 @@ describe('refusals', () => {
     ['Task "A": notes must have at most 2000 characters.', { notes: 'n'.repeat(2001) }],
     ['Task "A": order must be a number.', { order: 'first' }],
     ['Task 1: name must not be empty.', { name: ' ' }],
+    ['Task 1: name must be text.', { name: 7 }],
+    ['Task "A": id must be text.', { id: 7 }],
+    ['Task "A": id must not be empty.', { id: '' }],
+    ['Task "A": done must be true or false.', { done: 'yes' }],
+    ['Task "A": people must be a list.', { people: 'Jo' }],
+    ['Task "A": people must be text.', { people: ['Jo', 7] }],
+    [
+      'Task "A": progressBeforeDone must be a whole number from 0 to 99.',
+      { progressBeforeDone: 0.5 },
+    ],
   ])('%s', (message, fields) => {
     expect(() => read({ tasks: [task('A', fields)] })).toThrow(new PlanError(message));
   });
@@ -185,6 +195,10 @@ describe('refusals', () => {
     [
       'Dependency 1 of "B": type must be finish-to-start.',
       { dependencies: [link('A', 'B', { type: 'start-to-start' })] },
+    ],
+    [
+      "The project's createdAt must be written like 2027-05-31T09:00:00Z.",
+      settings({ createdAt: '2027-13-01T09:00Z' }),
     ],
     [
       "The project's weekendDays must leave at least one working day in the week.",
