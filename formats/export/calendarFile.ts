@@ -4,7 +4,7 @@ import { phaseOf, tasksInOrder } from '@/planning/outline/outline';
 import type { Day } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 
-// The format is RFC 5545. docs/other-tools.md says why no library writes it.
+// The format is RFC 5545. docs/exporting.md says why no library writes it.
 
 /** A line may have 75 bytes: a space and 74 ASCII characters, or 18 characters of any size. */
 const LINE_PIECE = /[ -~]{19,74}|[^]{1,18}/gu;

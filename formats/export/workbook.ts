@@ -6,7 +6,7 @@ import { XML_DECLARATION } from '@/formats/export/xml';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 
-// A workbook is a zip file of XML parts (ECMA-376). docs/other-tools.md says why no library writes it.
+// A workbook is a zip file of XML parts (ECMA-376). docs/exporting.md says why no library writes it.
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const SPREADSHEET = `${SCHEMAS}/spreadsheetml/2006/main`;

@@ -8,7 +8,7 @@ export interface Elements {
   [name: string]: string | number | Elements | Elements[] | undefined;
 }
 
-/** Without a JIT, the XML libraries that were tried take several times as long. */
+/** docs/exporting.md says why no library does this. */
 export function xmlOf(elements: Elements): string {
   let xml = '';
   for (const name in elements) {
