@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { PlanReview } from '@/components/import/PlanReview';
+import { AnsweredQuestion, OpenQuestion } from '@/components/import/QuestionChoices';
 import { ReadingChoices } from '@/components/import/ReadingChoices';
 import { questionsAbout } from '@/components/import/questions';
 import { DayField } from '@/components/ui/DayField';
 import { Label } from '@/components/ui/Label';
-import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { noteSentences } from '@/formats/import/noteSentences';
@@ -29,6 +29,7 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
   const preview = useMemo(() => previewPlan(plan, applied), [plan, applied]);
   const questions = questionsAbout(plan, preview.sheet, choices, dates);
   const openQuestion = questions.find(({ chosen }) => chosen === null);
+  const answered = questions.filter(({ chosen }) => chosen !== null);
   const choose = (fields: Partial<ImportChoices>) =>
     setChoices((current) => ({ ...current, ...fields }));
 
@@ -38,21 +39,14 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
       notes={noteSentences(preview.notes)}
       problem={preview.problem}
       isUpdating={applied !== choices}
-      question={
-        openQuestion && (
-          <Section title={openQuestion.title}>
-            <Panel isFlush>
-              {openQuestion.options.map((option) => (
-                <MenuRow
-                  key={option.value}
-                  label={option.label}
-                  detail={option.detail}
-                  isChosen={false}
-                  onPress={() => choose(option.choices)}
-                />
-              ))}
-            </Panel>
-          </Section>
+      question={openQuestion && <OpenQuestion question={openQuestion} onChoose={choose} />}
+      answers={
+        answered.length > 0 && (
+          <Panel isFlush>
+            {answered.map((question) => (
+              <AnsweredQuestion key={question.label} question={question} onChoose={choose} />
+            ))}
+          </Panel>
         )
       }
     >
@@ -72,12 +66,7 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
           </Panel>
         </Section>
       )}
-      <ReadingChoices
-        preview={preview}
-        questions={questions.filter(({ chosen }) => chosen !== null)}
-        choices={choices}
-        onChoose={choose}
-      />
+      <ReadingChoices preview={preview} choices={choices} onChoose={choose} />
     </PlanReview>
   );
 }

@@ -20,7 +20,7 @@ import { countText } from '@/utils/countText';
 import { spanText } from '@/utils/dateText';
 
 const CHART_ROWS = 10;
-const FIRST_NOTES = 3;
+const FIRST_NOTES = 4;
 const NOTES_A_PAGE = 30;
 
 interface PlanReviewProps {
@@ -31,7 +31,9 @@ interface PlanReviewProps {
   isUpdating?: boolean;
   /** Stands in for the chart, whose dates mean nothing until it is answered. */
   question?: ReactNode;
-  /** The choices that shape the project. */
+  /** The choices that decide what the chart shows, and so stand right under it. */
+  answers?: ReactNode;
+  /** The other choices. */
   children?: ReactNode;
 }
 
@@ -42,6 +44,7 @@ export function PlanReview({
   problem,
   isUpdating,
   question,
+  answers,
   children,
 }: PlanReviewProps) {
   const { addCopy } = useProjectActions();
@@ -91,6 +94,7 @@ export function PlanReview({
         </Label>
       </View>
       {question ?? (span && <PlanPreview project={project} mostRows={CHART_ROWS} />)}
+      {answers}
       {notes.length > 0 && !question && (
         <Section title={`Worth checking · ${notes.length}`}>
           <Panel>

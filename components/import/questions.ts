@@ -5,16 +5,27 @@ import type {
   DurationUnit,
   ImportChoices,
   ParsedPlan,
+  Sheet,
   SheetReading,
 } from '@/types/import.types';
+import { countText } from '@/utils/countText';
 import type { DateText } from '@/utils/dateText';
+
+interface Answer {
+  value: string;
+  label: string;
+  detail?: string;
+  /** Stands for it once it is chosen, where the label alone would say too little. */
+  summary?: string;
+  choices: Partial<ImportChoices>;
+}
 
 /** Something about a sheet that the user may choose. With nothing chosen, it holds the import up. */
 export interface Question {
   /** Names it in a row. */
   label: string;
   title: string;
-  options: { value: string; label: string; detail?: string; choices: Partial<ImportChoices> }[];
+  options: Answer[];
   chosen: string | null;
 }
 
@@ -46,10 +57,11 @@ const FRESH_SHEET: Partial<ImportChoices> = {
   rows: undefined,
 };
 
-function sheetQuestion(names: string[], chosen: string): Question {
-  const options = names.map((name) => ({
+function sheetQuestion(sheets: Sheet[], chosen: string): Question {
+  const options = sheets.map(({ name, rows }) => ({
     value: name,
     label: name,
+    detail: countText(rows.length, 'row'),
     choices: { ...FRESH_SHEET, sheetName: name },
   }));
   return { label: 'Sheet', title: 'Which sheet holds the plan?', options, chosen };
@@ -67,6 +79,7 @@ function orderQuestion(
       value: order,
       label: day === null ? 'Not a date' : write(day),
       detail: ORDER_NAMES[order],
+      summary: `${ORDER_NAMES[order]}: ${example} is ${day === null ? 'not a date' : write(day)}`,
       choices: { dateOrder: order },
     })),
     chosen: dateOrder ?? evident,
@@ -101,9 +114,8 @@ export function questionsAbout(
 ): Question[] {
   if (plan.format !== 'sheet' || !sheet) return [];
   const { name, dateQuestion, dateWithoutYear, durationUnit } = sheet;
-  const names = plan.sheets.map((other) => other.name);
   return [
-    names.length > 1 ? sheetQuestion(names, name) : null,
+    plan.sheets.length > 1 ? sheetQuestion(plan.sheets, name) : null,
     dateQuestion &&
       orderQuestion(dateQuestion, choices, dateQuestion.hasYear ? dates.spoken : dates.short),
     dateWithoutYear === null ? null : yearQuestion(dateWithoutYear, choices),

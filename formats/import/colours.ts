@@ -10,12 +10,14 @@ function hueOf(hex: string): number | null {
   return (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI;
 }
 
+const TASK_HUES = TASK_COLOURS.map(({ light }) => hueOf(light));
+
 function degreesBetween(a: number | null, b: number | null): number {
   if (a === null || b === null) return a === b ? 0 : 360;
   return Math.min(Math.abs(a - b), 360 - Math.abs(a - b));
 }
 
-/** The task colour with this name, or the nearest to a `#RRGGBB`. Others may not show, or look late. */
+/** The task colour with this name, or the nearest to a `#RRGGBB`. Any other might not show, or look late. */
 export function readColour(text: string): string | null {
   if (!/^#[\da-f]{6}$/i.test(text)) {
     return (
@@ -23,6 +25,6 @@ export function readColour(text: string): string | null {
     );
   }
   const hue = hueOf(text);
-  const distances = TASK_COLOURS.map(({ light }) => degreesBetween(hue, hueOf(light)));
+  const distances = TASK_HUES.map((taskHue) => degreesBetween(hue, taskHue));
   return TASK_COLOURS[distances.indexOf(Math.min(...distances))].light;
 }

@@ -1,4 +1,3 @@
-import { PLAN_LIMITS } from '@/constants/limits';
 import { refuseLargeFile } from '@/formats/envelope/size';
 import { NOT_UTF8_MESSAGE, refuseOtherFormat } from '@/formats/import/decodeText';
 import { parseSheet } from '@/formats/import/sheet/parseSheet';
@@ -17,10 +16,8 @@ const NO_PLAN_MESSAGE =
 
 function planOfSheets(sheets: Sheet[], fileName: string): ParsedPlan {
   if (sheets.length === 0) throw new PlanError(NO_PLAN_MESSAGE);
-  checkTaskCount(sheets[0].rows.length);
-  // A long table of other data beside the plan is no reason to refuse the workbook.
-  const fitting = sheets.filter(({ rows }) => rows.length <= PLAN_LIMITS.tasks);
-  return { fileName, format: 'sheet', sheets: fitting };
+  for (const { rows } of sheets) checkTaskCount(rows.length);
+  return { fileName, format: 'sheet', sheets };
 }
 
 function checked(draft: Draft): Draft {

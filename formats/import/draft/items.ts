@@ -23,9 +23,9 @@ export function itemsOf(
     return shorten(row[field], limit);
   }
 
-  function placeOf(row: DraftRow) {
+  function phaseIdOf(row: DraftRow): string | null {
     const parent = outline.parents.get(row);
-    return { id: outline.ids.get(row)!, phaseId: parent ? outline.ids.get(parent)! : null };
+    return parent ? outline.ids.get(parent)! : null;
   }
 
   function phaseOf(row: DraftRow) {
@@ -36,7 +36,11 @@ export function itemsOf(
     if (row.notes) noteLoss('it loses its notes');
     if (row.people.length > 0) noteLoss('its people go to those of its tasks that have none');
     if (differs('start') || differs('end')) noteLoss('its tasks’ dates replace its own');
-    return blankPhase({ ...placeOf(row), name: fitted(row, 'name', TEXT_LIMITS.phaseName) });
+    return blankPhase({
+      id: outline.ids.get(row)!,
+      phaseId: phaseIdOf(row),
+      name: fitted(row, 'name', TEXT_LIMITS.phaseName),
+    });
   }
 
   function taskOf(row: DraftRow) {
@@ -48,7 +52,8 @@ export function itemsOf(
       notes.push(noteOn(row, 'assumed', 'lasts several days, so it is a task and not a milestone'));
     }
     return blankTask({
-      ...placeOf(row),
+      id: outline.ids.get(row)!,
+      phaseId: phaseIdOf(row),
       name: fitted(row, 'name', TEXT_LIMITS.taskName),
       notes: fitted(row, 'notes', TEXT_LIMITS.notes),
       start,

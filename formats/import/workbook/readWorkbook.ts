@@ -1,7 +1,8 @@
 import { strFromU8 } from 'fflate';
 
-import { IMPORT_LIMITS } from '@/constants/limits';
+import { IMPORT_LIMITS, PLAN_LIMITS } from '@/constants/limits';
 import { megabytesText } from '@/formats/envelope/size';
+import { HEADER_REACH } from '@/formats/import/sheet/header';
 import { readCellStyles } from '@/formats/import/workbook/cellStyles';
 import { readRows, readText, type Shared } from '@/formats/import/workbook/worksheet';
 import {
@@ -19,7 +20,8 @@ import type { SheetRow } from '@/types/import.types';
 export interface Tab {
   name: string;
   isHidden: boolean;
-  rows: SheetRow[];
+  /** Null when there are more than a plan can have. */
+  rows: SheetRow[] | null;
 }
 
 const DAMAGED =
@@ -41,13 +43,25 @@ function relationIdOf({ attributes = {} }: XmlElement): string {
   return Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1] ?? '';
 }
 
+function rootOf(xml: string, name: string): XmlElement {
+  return xml ? child(parseXml(xml), name) : {};
+}
+
+/** Counts in the text itself, so that a sheet over the limit is spared the slow parsing. */
+function rowsIn(xml: string, shared: Shared): SheetRow[] | null {
+  const filled = xml.replace(EMPTY_CELL, '');
+  const rowCount = filled.match(/<\/c><\/row>/g)?.length ?? 0;
+  if (rowCount > PLAN_LIMITS.tasks + HEADER_REACH) return null;
+  return readRows(rootOf(filled, 'worksheet'), shared);
+}
+
 function tabsIn(files: Map<string, Uint8Array>): Tab[] {
   /** Takes a path from the workbook's folder, or from the top if it begins with a slash. */
-  function part(path: string, rootName: string): XmlElement {
+  function xmlAt(path: string): string {
     const bytes = files.get(path.startsWith('/') ? path.slice(1) : `xl/${path}`);
-    if (!bytes?.length) return {};
-    return child(parseXml(strFromU8(bytes).replace(EMPTY_CELL, '')), rootName);
+    return bytes ? strFromU8(bytes) : '';
   }
+  const part = (path: string, rootName: string) => rootOf(xmlAt(path), rootName);
   if (!files.has('xl/workbook.xml')) throw new PlanError(NO_WORKBOOK);
 
   const workbook = part('workbook.xml', 'workbook');
@@ -69,7 +83,7 @@ function tabsIn(files: Map<string, Uint8Array>): Tab[] {
   return [...byPath].map(([path, tab]) => ({
     name: textOf(tab, 'name'),
     isHidden: /hidden/i.test(textOf(tab, 'state')),
-    rows: readRows(part(path, 'worksheet'), shared),
+    rows: rowsIn(xmlAt(path), shared),
   }));
 }
 

@@ -133,6 +133,20 @@ describe('of several sheets', () => {
   });
 });
 
+describe('a sheet with more rows than a plan can have', () => {
+  const Log = Array(21_000).fill([1]);
+
+  test('is refused when it is the only one', async () => {
+    await expect(projectIn({ Log })).rejects.toThrow('Up to 20,000 tasks');
+  });
+
+  test('is named when another holds a plan', async () => {
+    const { notes } = await previewOfWorkbook(aWorkbook({ Log, Plan: PLAN }));
+
+    expect(notes[0].message).toMatch('“Log” has more rows');
+  });
+});
+
 test('a block of facts above the table is not its header', async () => {
   const facts = [
     ['Project name', 'Owner', 'Start', 'End'],
