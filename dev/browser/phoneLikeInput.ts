@@ -15,6 +15,10 @@ function chartUnder({ target }: Event) {
   return target instanceof Element ? target.closest('[data-testid="chart"]') : null;
 }
 
+function keepFromBrowser(event: TouchEvent) {
+  if (event.cancelable && chartUnder(event)) event.preventDefault();
+}
+
 /** On a phone, a swipe cancels the press under it. A browser still ends it with a click. */
 function dropClicksAfterSwipes() {
   let start = { x: 0, y: 0 };
@@ -40,9 +44,9 @@ export function makeInputPhoneLike() {
   dropClicksAfterSwipes();
 
   // A browser follows a touch with a click, which would land on the sheet that the touch opened.
-  addEventListener('touchend', (event) => {
-    if (event.cancelable && chartUnder(event)) event.preventDefault();
-  });
+  addEventListener('touchend', keepFromBrowser);
+  // It follows a flick with an unseen fling of its own, and takes the next tap for stopping that.
+  addEventListener('touchmove', keepFromBrowser, { passive: false });
 
   // A browser reports how far to scroll, where an iPad reports how far the fingers moved.
   addEventListener(

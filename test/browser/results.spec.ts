@@ -12,3 +12,13 @@ test('the chart follows a plan that is shifted five months', async ({ app, page 
 
   await expect(app.button(/^Task 1, 3 October/)).toBeInViewport();
 });
+
+test('a tap on a control goes through just after a fling', async ({ app, page }) => {
+  await app.createKitchen(40);
+  const fit = page.getByRole('radio', { name: 'Fit' });
+
+  await app.flick({ x: 350, y: 700 }, { x: -150, y: -400 });
+  await fit.tap();
+
+  await expect(fit).toBeChecked();
+});
