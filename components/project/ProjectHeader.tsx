@@ -12,14 +12,13 @@ import { useEditing } from '@/hooks/project/useEditing';
 import { useSelection } from '@/hooks/tasks/useSelection';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
-import { useDateText } from '@/hooks/useDateText';
+import { useDateText, useToday } from '@/hooks/useDateText';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { partsOf } from '@/planning/dates/days';
 import { summarize } from '@/planning/progress/summary';
+import type { Day, Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
-import { spanText } from '@/utils/dateText';
-
-/** There is room for the day or the year, and past this the year says more. */
-const LONG_PLAN_DAYS = 330;
+import { spanText, type DateText } from '@/utils/dateText';
 
 interface ProjectHeaderProps {
   project: Project;
@@ -49,13 +48,20 @@ export function ProjectHeader({ project, children }: ProjectHeaderProps) {
   );
 }
 
+/** Names any year but this one. With two years to name, there is no room for the days. */
+function briefSpan(span: Span, today: Day, dates: DateText): string {
+  const { year } = partsOf(span.end);
+  if (partsOf(span.start).year !== year) return spanText(span, dates.monthAndYear);
+  const writeEnd = year === partsOf(today).year ? dates.short : dates.withYear;
+  return spanText(span, (day) => (day === span.end ? writeEnd(day) : dates.short(day)));
+}
+
 function ProjectTitle({ project }: { project: Project }) {
   const { hasTwoPanes } = useWindowLayout();
   const dates = useDateText();
+  const today = useToday();
   const close = useClose();
   const { name, span, progress } = summarize(project);
-  const writeDate =
-    span && span.end - span.start > LONG_PLAN_DAYS ? dates.monthAndYear : dates.short;
 
   return (
     <>
@@ -72,7 +78,7 @@ function ProjectTitle({ project }: { project: Project }) {
           ink="muted"
           isChrome
           adjustsFontSizeToFit
-        >{`${span ? spanText(span, writeDate) : 'No tasks'} · ${progress}% done`}</Label>
+        >{`${span ? briefSpan(span, today, dates) : 'No tasks'} · ${progress}% done`}</Label>
       </View>
     </>
   );
