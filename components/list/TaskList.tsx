@@ -20,6 +20,9 @@ import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 
+/** Left to itself, the list lets the row under a dragged one show through. */
+const OPAQUE = { opacity: 1 };
+
 interface TaskListProps {
   project: Project;
 }
@@ -66,10 +69,10 @@ export function TaskList({ project }: TaskListProps) {
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
       panGesture={gripGesture}
+      cellAnimations={OPAQUE}
       onReorder={drop}
       extraData={dropCount}
       initialNumToRender={16}
-      windowSize={5}
       ListFooterComponent={
         selection ? null : (
           <ActionButton look="dashed" icon="add" label="New task" onPress={() => addTask()} />

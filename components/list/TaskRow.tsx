@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -25,12 +25,23 @@ interface TaskRowProps extends Partial<TaskState> {
   children?: ReactNode;
 }
 
+type RowRef = RefObject<SwipeableMethods | null>;
+
+let lastSwiped: RowRef | undefined;
+
+/** A swipe slides the task's name out of sight, so two open rows could not be told apart. */
+function closeOtherRow(swiped: RowRef) {
+  if (lastSwiped !== swiped) lastSwiped?.current?.close();
+  lastSwiped = swiped;
+}
+
 /** A task to tick off, open, hold for its menu, or swipe for a day's delay or Delete. */
 export function TaskRow({ projectId, task, onTick, style, children, ...line }: TaskRowProps) {
   const styles = useStyles();
   const palette = usePalette();
   const { edit } = useEditing(projectId);
   const { openTask, openTaskMenu, deleteTask } = useRowActions(projectId);
+  const row = useRef<SwipeableMethods>(null);
 
   function tick(done: boolean) {
     onTick?.(task.id);
@@ -68,7 +79,12 @@ export function TaskRow({ projectId, task, onTick, style, children, ...line }: T
   }
 
   return (
-    <Swipeable renderRightActions={renderActions} overshootRight={false}>
+    <Swipeable
+      ref={row}
+      renderRightActions={renderActions}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => closeOtherRow(row)}
+    >
       <View style={[styles.row, style]}>
         <CheckCircle label={`${task.name} done`} isChecked={task.done} onChange={tick} />
         <TaskLine

@@ -4,6 +4,7 @@ import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useView } from '@/hooks/project/useProject';
+import { useListWindow } from '@/hooks/tasks/useListWindow';
 import { useStores } from '@/hooks/useApp';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Row } from '@/planning/outline/rows';
@@ -35,6 +36,7 @@ export function useListScroll(projectId: string, rows: Row[], rowHeight: number)
   const [height, setHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isMeasured = height > 0 && contentHeight > 0;
+  const mounting = useListWindow((height || windowHeight) / rowHeight);
 
   function noteScroll(to: number) {
     offset.current = to;
@@ -73,6 +75,7 @@ export function useListScroll(projectId: string, rows: Row[], rowHeight: number)
   }, [revealId, isMeasured]);
 
   return {
+    ...mounting,
     ref: list,
     initialScrollIndex,
     getItemLayout: (_rows: unknown, index: number) => ({

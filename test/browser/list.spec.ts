@@ -1,11 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { middleOf, test } from '@/test/browser/preview';
 
 const FRAME_SECONDS = 0.016;
 
 test.beforeEach(async ({ app, page }) => {
-  await app.createKitchen(40);
+  await app.createKitchen(70);
   await app.button(/^View/).click();
   await page.getByRole('dialog').getByText('List', { exact: true }).click();
   await app.bar('Task 1').hover();
@@ -38,9 +38,9 @@ test('the List reopens at the row where it was left', async ({ app, page }) => {
   await expect(app.bar('Task 19')).not.toBeInViewport();
 });
 
-test('a dragged row that is held at the bottom edge scrolls the List', async ({ app, page }) => {
+async function holdAtBottomEdge(page: Page, grip: Locator) {
   const cdp = await page.context().newCDPSession(page);
-  const { x, y } = await middleOf(app.button('Reorder Task 3'));
+  const { x, y } = await middleOf(grip);
   const start = Date.now() / 1000;
 
   // The list takes the drag's direction from its speed, which a browser gives as zero when moves
@@ -52,8 +52,32 @@ test('a dragged row that is held at the bottom edge scrolls the List', async ({ 
       timestamp: start + frame * FRAME_SECONDS,
     });
   }
+}
 
-  await expect(app.bar('Task 40')).toBeInViewport({ timeout: 20_000 });
+test('a dragged row that is held at the bottom edge scrolls the List', async ({ app, page }) => {
+  await holdAtBottomEdge(page, app.button('Reorder Task 3'));
+
+  await expect(app.bar('Task 70')).toBeInViewport({ timeout: 20_000 });
+});
+
+test('a row stays under the finger that drags it over several screens', async ({ app, page }) => {
+  await scrollList(page, 880);
+  await app.bar('Task 22').hover();
+
+  await holdAtBottomEdge(page, app.button('Reorder Task 22'));
+  await expect(app.bar('Task 70')).toBeInViewport({ timeout: 20_000 });
+
+  await expect(app.bar('Task 22')).toBeInViewport();
+});
+
+test('a swipe on one row closes the row that was open', async ({ app }) => {
+  for (const name of ['Task 1', 'Task 2']) {
+    const { y } = await middleOf(app.bar(name));
+    await app.flick({ x: 250, y }, { x: -210, y: 0 });
+    await expect(app.bar(name)).not.toBeInViewport({ ratio: 1 });
+  }
+
+  await expect(app.bar('Task 1')).toBeInViewport({ ratio: 1 });
 });
 
 for (const [place, x] of [
