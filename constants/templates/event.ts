@@ -11,12 +11,11 @@ export const EVENT: Template = {
       name: 'Plan',
       colour: COLOURS.Blue,
       tasks: [
-        { name: 'Set format and budget', days: [5, 10] },
-        { name: 'Draft the guest list', days: [5, 10] },
+        { name: 'Set budget and guest list', days: [5, 10] },
         {
           name: 'Visit venues',
           days: [12, 28],
-          after: ['Set format and budget', 'Draft the guest list'],
+          after: ['Set budget and guest list'],
           checklist: [
             'Seated and standing capacity',
             'Step-free access',
@@ -32,13 +31,12 @@ export const EVENT: Template = {
       colour: COLOURS.Gold,
       tasks: [
         { name: 'Book the caterer', days: [14, 42], after: ['Venue booked'] },
-        { name: 'Book the photographer', days: [10, 28], after: ['Venue booked'] },
-        { name: 'Book music or speakers', days: [21, 60], after: ['Venue booked'] },
+        { name: 'Book music and photos', days: [21, 60], after: ['Venue booked'] },
         { name: 'Decor and outfits', days: [42, Infinity], after: ['Book the caterer'] },
         {
           name: 'Hire sound and furniture',
           days: [10, 28],
-          after: ['Book music or speakers'],
+          after: ['Book music and photos'],
           daysToSpare: [56, 140],
         },
         {
@@ -79,16 +77,20 @@ export const EVENT: Template = {
     },
     {
       name: 'Final weeks',
-      colour: COLOURS.Violet,
+      colour: COLOURS.Green,
       tasks: [
         {
           name: 'Write the running order',
           days: 5,
-          after: ['Hire sound and furniture', 'Book the photographer'],
+          after: ['Hire sound and furniture'],
           daysToSpare: 12,
         },
-        { name: 'Plan the seating', days: 5, after: ['Final numbers given'] },
-        { name: 'Print signs and name cards', days: 4, after: ['Plan the seating'] },
+        {
+          name: 'Plan the seating',
+          days: 9,
+          after: ['Final numbers given'],
+          checklist: ['Draw the table plan', 'Print name cards', 'Print signs'],
+        },
         {
           name: 'Confirm every supplier',
           days: 3,
@@ -104,19 +106,20 @@ export const EVENT: Template = {
         {
           name: 'Set up and rehearse',
           days: 1,
-          after: ['Confirm every supplier', 'Print signs and name cards', 'Permits and insurance'],
+          after: ['Confirm every supplier', 'Plan the seating', 'Permits and insurance'],
           daysToSpare: 0,
         },
         { name: 'Event day', after: ['Set up and rehearse'], runsOnDaysOff: true },
-      ],
-    },
-    {
-      name: 'Afterwards',
-      colour: COLOURS.Green,
-      tasks: [
-        { name: 'Clear up and return hires', days: 2, after: ['Event day'] },
-        { name: 'Send thanks and photos', days: [7, 14], after: ['Event day'] },
-        { name: 'Settle the last invoices', days: 5, after: ['Clear up and return hires'] },
+        {
+          name: 'Clear up and send thanks',
+          days: [7, 14],
+          after: ['Event day'],
+          checklist: [
+            'Return what was hired',
+            'Settle the last invoices',
+            'Send thanks and photos',
+          ],
+        },
       ],
     },
   ],

@@ -68,16 +68,11 @@ export const MOVING: Template = {
           overlap: 7,
         },
         {
-          name: 'Get boxes and tape',
-          days: 2,
-          after: ['List and measure furniture'],
-          daysToSpare: [28, 42],
-        },
-        {
           name: 'Pack what you rarely use',
           days: [14, 28],
-          after: ['Get boxes and tape', 'Sort room by room'],
+          after: ['Sort room by room'],
           daysToSpare: 14,
+          checklist: ['Get boxes and tape', 'Attic, cellar and garage', 'Books and pictures'],
         },
         {
           name: 'Pack the main rooms',
@@ -85,6 +80,7 @@ export const MOVING: Template = {
           after: ['Pack what you rarely use', 'Sell, donate and recycle'],
           daysToSpare: 4,
           notes: 'Write the new room on the side of each box, where it shows in a stack.',
+          checklist: ['Living room', 'Bedrooms', 'Take furniture apart'],
         },
       ],
     },
@@ -93,7 +89,6 @@ export const MOVING: Template = {
       colour: COLOURS.Sky,
       tasks: [
         { name: 'Pack the kitchen', days: 3, after: ['Pack the main rooms'], daysToSpare: 1 },
-        { name: 'Take furniture apart', days: 2, after: ['Pack the main rooms'], daysToSpare: 1 },
         { name: 'Defrost the freezer', days: 1, after: ['Pack the kitchen'], daysToSpare: 0 },
         {
           name: 'Pack a first-night box',
@@ -110,12 +105,7 @@ export const MOVING: Template = {
         },
         {
           name: 'Moving day',
-          after: [
-            'Take furniture apart',
-            'Defrost the freezer',
-            'Pack a first-night box',
-            'Reserve parking for the van',
-          ],
+          after: ['Defrost the freezer', 'Pack a first-night box', 'Reserve parking for the van'],
           runsOnDaysOff: true,
           checklist: [
             'Photograph the meters in both homes',

@@ -12,12 +12,16 @@ export const WEBSITE: Template = {
       colour: COLOURS.Blue,
       tasks: [
         { name: 'Agree goals and audience', days: 2 },
-        { name: 'Audit the current site', days: 3, after: ['Agree goals and audience'] },
-        { name: 'Study users and competitors', days: 5, after: ['Agree goals and audience'] },
+        {
+          name: 'Study users and competitors',
+          days: 5,
+          after: ['Agree goals and audience'],
+          checklist: ['Audit the current site', 'Talk to five users', 'Compare three competitors'],
+        },
         {
           name: 'Draw the site map',
           days: 3,
-          after: ['Audit the current site', 'Study users and competitors'],
+          after: ['Study users and competitors'],
         },
         { name: 'Scope approved', after: ['Draw the site map'] },
       ],
@@ -44,13 +48,13 @@ export const WEBSITE: Template = {
       tasks: [
         {
           name: 'Write the copy',
-          days: 15,
+          days: 18,
           after: ['Wireframes'],
           overlap: 2,
           notes: 'Give each page one owner. Late copy holds up everything after it.',
+          checklist: ['Home page', 'Inner pages', 'Privacy and legal pages'],
         },
         { name: 'Gather pictures', days: 10, after: ['Visual design'] },
-        { name: 'Privacy and legal pages', days: 3, after: ['Write the copy'] },
       ],
     },
     {
@@ -67,7 +71,7 @@ export const WEBSITE: Template = {
         {
           name: 'Load the content',
           days: 4,
-          after: ['Build page templates', 'Gather pictures', 'Privacy and legal pages'],
+          after: ['Build page templates', 'Gather pictures', 'Write the copy'],
         },
         {
           name: 'Redirects and analytics',
@@ -94,12 +98,16 @@ export const WEBSITE: Template = {
             'Broken links',
           ],
         },
-        { name: 'Client review', days: 3, after: ['Test the site'] },
+        {
+          name: 'Client review',
+          days: 3,
+          after: ['Test the site'],
+          notes: 'Train the editors now, on the site that they are reviewing.',
+        },
         { name: 'Final fixes', days: 3, after: ['Client review'], overlap: 1 },
-        { name: 'Train the editors', days: 1, after: ['Client review'] },
         {
           name: 'Go live',
-          after: ['Final fixes', 'Train the editors'],
+          after: ['Final fixes'],
           notes: 'Avoid the day before a weekend, when nobody is there to mend a fault.',
           checklist: ['Back up the old site', 'Switch DNS', 'Check HTTPS', 'Let search engines in'],
         },

@@ -19,7 +19,7 @@ test('a free user sees the plan before it is made', async () => {
     nativeEvent: { layout: { width: 356 } },
   });
 
-  expect(app.getByRole('img', { name: /^Chart of 28 tasks, 3 May/ })).toBeOnTheScreen();
+  expect(app.getByRole('img', { name: /^Chart of 21 tasks, 3 May/ })).toBeOnTheScreen();
   expect(app.getByText('Let plaster dry', hidden)).toBeOnTheScreen();
 });
 
