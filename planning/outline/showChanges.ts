@@ -70,7 +70,7 @@ export function describeUnseen({ changes, project }: EditOutcome): string | null
   if (changes.baselines.length > 0) return 'Brought back the baseline';
 
   const moved = changedIn((before, after) => !isSameSpan(before, after));
-  if (moved.length > 1) return `Moved ${tasksText(moved)}`;
+  if (moved.length > 1) return `Moved ${tasksText(moved)} back`;
 
   const ticked = changedIn((before, after) => before.done !== after.done);
   if (ticked.length > 1) {

@@ -47,7 +47,7 @@ describe('the row that shows a change', () => {
 test.each([
   ['Removed “Wire”', deleteTasks(['Wire'])],
   ['Removed 2 tasks', deleteTasks(['Wire', 'Tile'])],
-  ['Moved 3 tasks', shiftTasks(() => true, 1)],
+  ['Moved 3 tasks back', shiftTasks(() => true, 1)],
   ['Marked 2 tasks done', setAllDone(['Wire', 'Tile'], true)],
   ['Changed the notes of “Tile”', updateTask('Tile', { notes: 'Grey grout' })],
   ['Changed the project’s settings', updateSettings({ weekendDays: [5] })],
