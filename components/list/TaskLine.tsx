@@ -73,7 +73,7 @@ export function TaskLine({
       aria-label={describeTask(task, { lateness, overrun }, false, dates)}
       accessibilityHint={projectName}
       delayLongPress={TOUCH.holdMs}
-      style={styles.line}
+      style={[styles.line, hasLargeText && styles.large]}
       {...pressable}
     >
       <Line>
@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.target,
     justifyContent: 'center',
   },
+  large: { paddingVertical: SPACE.xs },
   name: { lineHeight: NAME_HEIGHT, textAlign: 'left' },
   facts: { flexDirection: 'row' },
   detail: { flexShrink: 1, lineHeight: DETAIL_HEIGHT, textAlign: 'left' },

@@ -56,5 +56,10 @@ export function PlanThumbnail({ bars, today }: PlanThumbnailProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  tile: { padding: 6, borderRadius: CORNER.bar, backgroundColor: palette.dayOff },
+  tile: {
+    alignSelf: 'flex-start',
+    padding: 6,
+    borderRadius: CORNER.bar,
+    backgroundColor: palette.dayOff,
+  },
 }));

@@ -13,6 +13,7 @@ import { useHasFeature } from '@/hooks/tiers/useTier';
 import { useAppNavigation, useOpenProject } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { bordered, themedStyles, usePalette } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { describeOverdue } from '@/planning/progress/summary';
 import type { ProjectSummary } from '@/types/project.types';
 import { shadeFor } from '@/utils/colours';
@@ -27,6 +28,7 @@ export const ProjectCard = memo(function ProjectCard({ summary, isOpen }: Projec
   const styles = useStyles();
   const dates = useDateText();
   const today = useToday();
+  const { hasLargeText } = useWindowLayout();
   const navigation = useAppNavigation();
   const openProject = useOpenProject();
   const warnsOfLateness = useHasFeature('lateWarnings') && !summary.isArchived;
@@ -48,10 +50,10 @@ export const ProjectCard = memo(function ProjectCard({ summary, isOpen }: Projec
         aria-label={spoken.join(', ')}
         onPress={() => openProject(id)}
         onLongPress={openMenu}
-        style={[styles.card, isOpen && styles.open]}
+        style={[styles.card, !hasLargeText && styles.sideBySide, isOpen && styles.open]}
       >
         <PlanThumbnail bars={miniature} today={today} />
-        <View style={[fill, styles.words]}>
+        <View style={[styles.words, !hasLargeText && fill]}>
           <Label kind="title" style={styles.name}>
             {name}
           </Label>
@@ -86,13 +88,8 @@ function tagsOf({ conflictCount, isShared }: ProjectSummary, overdue: string | n
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    ...bordered(palette),
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACE.inset,
-    padding: SPACE.inset,
-  },
+  card: { ...bordered(palette), gap: SPACE.inset, padding: SPACE.inset },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   open: { borderColor: palette.action },
   words: { gap: SPACE.xs, paddingTop: 2, paddingRight: SPACE.xs },
   name: { marginRight: SPACE.lg },

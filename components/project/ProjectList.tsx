@@ -72,10 +72,10 @@ export function ProjectList({ openId }: ProjectListProps) {
     <View style={fill}>
       <Line gap={SPACE.cards} style={styles.header}>
         <View style={fill}>
-          <Label kind="control" ink="muted" isChrome>
+          <Label kind="control" ink="muted" isChrome adjustsFontSizeToFit>
             {dates.headline(today)}
           </Label>
-          <Label role="heading" kind="page" isChrome>
+          <Label role="heading" kind="page" isChrome adjustsFontSizeToFit>
             Projects
           </Label>
         </View>

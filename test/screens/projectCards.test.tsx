@@ -50,3 +50,9 @@ test('a name that is too long reaches a template without half an emoji', async (
 
   expect(app.project().settings.name).toBe('a'.repeat(79));
 });
+
+test('at 200% text, the miniature leaves the card’s whole width to the name', async () => {
+  const app = await launchApp({ projects: [KITCHEN], window: { fontScale: 2 } });
+
+  expect(app.control(/^Kitchen, /)).not.toHaveStyle({ flexDirection: 'row' });
+});
