@@ -27,3 +27,9 @@ export function useDateText() {
       ),
   };
 }
+
+/** For two versions side by side, whose dates fit a phone only when this year is left out. */
+export function useSideBySideDateText() {
+  const dates = useDateText();
+  return { ...dates, withYear: (day: Day) => dates.span({ start: day, end: day }) };
+}

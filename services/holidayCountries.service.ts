@@ -1,3 +1,4 @@
+import { holidayCatalogue } from '@/constants/holidays/catalogue';
 import type { HolidayCountry, YearRange } from '@/types/holidays.types';
 
 const NAGER_YEARS_AHEAD = 5;
@@ -5,14 +6,9 @@ const NAGER_YEARS_AHEAD = 5;
 /** Britain's holidays are listed by nation, so with no region it would lose New Year's Day. */
 const DEFAULT_REGIONS: Record<string, string> = { GB: 'GB-ENG' };
 
-/** Required on first use, so that start-up does not pay for it. */
-function catalogue(): { tableYears: YearRange; countries: HolidayCountry[] } {
-  return require('@/constants/holidays/countries.generated.json');
-}
-
 /** Countries and their regions, both in order of their English names. */
 export function holidayCountries(): HolidayCountry[] {
-  return catalogue().countries;
+  return holidayCatalogue().countries;
 }
 
 export function findHolidayCountry(code: string | null): HolidayCountry | null {
@@ -28,7 +24,7 @@ export function yearsBySource(code: string, thisYear: number) {
   const country = findHolidayCountry(code);
   return {
     nager: country?.isInNager ? { first: thisYear, last: thisYear + NAGER_YEARS_AHEAD } : null,
-    table: country?.isInTable ? catalogue().tableYears : null,
+    table: country?.isInTable ? holidayCatalogue().tableYears : null,
   };
 }
 

@@ -7,7 +7,7 @@ import { SideBySide } from '@/components/ui/SideBySide';
 import { SPACE } from '@/constants/theme';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
-import { useDateText } from '@/hooks/useDateText';
+import { useSideBySideDateText } from '@/hooks/useDateText';
 import { dismissConflicts, restoreConflict } from '@/planning/edits/conflicts';
 import { describeConflict } from '@/planning/merge/describeConflict';
 import type { Conflict } from '@/types/sync.types';
@@ -19,7 +19,8 @@ interface ConflictCardProps {
 export function ConflictCard({ conflict }: ConflictCardProps) {
   const project = useProject();
   const { edit } = useEditing(project.id);
-  const { title, reason, differences } = describeConflict(conflict, project, useDateText());
+  const dates = useSideBySideDateText();
+  const { title, reason, differences } = describeConflict(conflict, project, dates);
 
   return (
     <View style={styles.card}>

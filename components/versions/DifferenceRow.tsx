@@ -5,10 +5,9 @@ import { Line, fill } from '@/components/ui/Line';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/theme';
-import { useDateText } from '@/hooks/useDateText';
+import { useSideBySideDateText } from '@/hooks/useDateText';
 import type { Difference } from '@/planning/comparing/comparePlans';
 import { describeDifference, type ComparedPlans } from '@/planning/comparing/describeDifferences';
-import type { Day } from '@/types/calendar.types';
 
 interface DifferenceRowProps {
   difference: Difference;
@@ -16,10 +15,8 @@ interface DifferenceRowProps {
 }
 
 export function DifferenceRow({ difference, plans }: DifferenceRowProps) {
-  const dates = useDateText();
-  // Two spans fit side by side on a phone only when the current year is left out.
-  const withYear = (day: Day) => dates.span({ start: day, end: day });
-  const { title, values } = describeDifference(difference, plans, { ...dates, withYear });
+  const dates = useSideBySideDateText();
+  const { title, values } = describeDifference(difference, plans, dates);
   return (
     <View style={styles.row}>
       <Line accessible>

@@ -1,3 +1,4 @@
+import { holidayCatalogue } from '@/constants/holidays/catalogue';
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { overallSpan, startOfWeek } from '@/planning/dates/days';
 import { gapOf } from '@/planning/dependencies/gaps';
@@ -5,7 +6,13 @@ import type { AspectOf } from '@/planning/merge/aspects';
 import { childrenOf, phaseOf, type OutlineItem } from '@/planning/outline/outline';
 import { latestVersion, taskIdsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
-import type { RecordKind, RecordsByKind, Reminder, ReminderKind } from '@/types/records.types';
+import type {
+  ProjectSettings,
+  RecordKind,
+  RecordsByKind,
+  Reminder,
+  ReminderKind,
+} from '@/types/records.types';
 import { countText, gapText } from '@/utils/countText';
 import { spanText, type DateText } from '@/utils/dateText';
 
@@ -40,7 +47,7 @@ function positionText<Row extends { id: string; order: string }>(
   nameOf: (other: Row) => string,
 ): string {
   const above = siblings.findLast((other) => other.order < row.order && other.id !== row.id);
-  return above ? `After "${nameOf(above)}"` : 'First';
+  return above ? `After “${nameOf(above)}”` : 'First';
 }
 
 function placeTexts(item: OutlineItem, project: Project): Texts {
@@ -57,6 +64,13 @@ function reminderDayText({ kind, customOffsetDays: days }: Reminder): string {
   return `${countText(Math.abs(days), 'day')} ${days < 0 ? 'before' : 'after'} the start`;
 }
 
+function holidaysText({ holidayCountry, holidayRegion }: ProjectSettings): string {
+  const country = holidayCatalogue().countries.find(({ code }) => code === holidayCountry);
+  if (!country) return holidayCountry ?? 'None';
+  const region = country.regions.find(({ code }) => code === holidayRegion);
+  return region ? `${region.name}, ${country.name}` : country.name;
+}
+
 type Writer<Kind extends RecordKind> = (
   record: RecordsByKind[Kind],
   project: Project,
@@ -70,9 +84,7 @@ const WRITERS: { [Kind in RecordKind]: Record<AspectOf<Kind>, Writer<Kind>> } = 
     name: ({ name }) => ({ Name: name }),
     colour: ({ colour }) => ({ Colour: colourText(colour) }),
     workingDays: ({ workingDaysOnly }) => ({ 'Working days only': yesOrNo(workingDaysOnly) }),
-    holidays: (settings) => ({
-      Holidays: settings.holidayRegion ?? settings.holidayCountry ?? 'None',
-    }),
+    holidays: (settings) => ({ Holidays: holidaysText(settings) }),
     weekend: ({ weekendDays }, _project, dates) => ({
       Weekend: listText(weekendDays.map((weekday) => weekdayText(dates, weekday))),
     }),
@@ -142,18 +154,18 @@ export function aspectTexts<Kind extends RecordKind>(
   return Object.assign({}, ...aspects.map((aspect) => writers[aspect](record, project, dates)));
 }
 
-/** Such as `Reminder of "Tiling"`. */
+/** Such as `Reminder of “Tiling”`. */
 export function recordTitle(
   kind: RecordKind,
   record: RecordsByKind[RecordKind],
   project: Project,
 ): string {
-  if ('name' in record) return `${KIND_NAMES[kind]} "${record.name}"`;
+  if ('name' in record) return `${KIND_NAMES[kind]} “${record.name}”`;
   const [first, second] = taskIdsOf(record).map((id) => {
     const task = latestVersion(project, 'tasks', id);
-    return task ? `"${task.name}"` : 'a deleted task';
+    return task ? `“${task.name}”` : 'a deleted task';
   });
   if (second) return `${KIND_NAMES[kind]} from ${first} to ${second}`;
-  if ('text' in record) return `${KIND_NAMES[kind]} "${record.text}" of ${first}`;
+  if ('text' in record) return `${KIND_NAMES[kind]} “${record.text}” of ${first}`;
   return first ? `${KIND_NAMES[kind]} of ${first}` : KIND_NAMES[kind];
 }

@@ -78,13 +78,13 @@ describe('storage', () => {
       .map(({ title, differences }) => `${title}: ${differences[0].label}`);
 
     expect(offered.sort()).toEqual([
-      'Checklist item "Brackets" of "Shelves": Status',
-      'Dependency from "Clean" to "Plumb": Status',
-      'Settings of "New kitchen": Name',
-      'Task "Blinds": Status',
-      'Task "Paint twice": Status',
-      'Task "Tile the floor": Name',
-      'Task "Tile the floor": Notes',
+      'Checklist item “Brackets” of “Shelves”: Status',
+      'Dependency from “Clean” to “Plumb”: Status',
+      'Settings of “New kitchen”: Name',
+      'Task “Blinds”: Status',
+      'Task “Paint twice”: Status',
+      'Task “Tile the floor”: Name',
+      'Task “Tile the floor”: Notes',
     ]);
   });
 

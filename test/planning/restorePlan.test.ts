@@ -53,7 +53,7 @@ describe('comparing', () => {
   test('only the values that changed are shown, old beside new', () => {
     expect(shownAfter(updateTask('B', { end: day('2027-05-08') }))).toEqual([
       {
-        title: 'Task "B"',
+        title: 'Task “B”',
         values: [{ label: 'Dates', before: '8 May 2027 – 9 May 2027', after: '8 May 2027' }],
       },
     ]);
@@ -64,7 +64,7 @@ describe('comparing', () => {
       deleteTasks(['B'])(updateTask('A', { notes: 'Grey' })(plan, tools), tools),
     );
 
-    expect(shown).toMatchObject([{ title: 'Task "B"' }, { title: 'Task "A"' }]);
+    expect(shown).toMatchObject([{ title: 'Task “B”' }, { title: 'Task “A”' }]);
   });
 
   test('a change of dates alone stands last', () => {
@@ -75,11 +75,11 @@ describe('comparing', () => {
       ),
     );
 
-    expect(shown).toMatchObject([{ title: 'Task "B"' }, { title: 'Task "A"' }]);
+    expect(shown).toMatchObject([{ title: 'Task “B”' }, { title: 'Task “A”' }]);
   });
 
   test('a deleted task is one difference, however much went with it', () => {
-    expect(shownAfter(deleteTasks(['A']))).toEqual([{ title: 'Task "A"', values: [] }]);
+    expect(shownAfter(deleteTasks(['A']))).toEqual([{ title: 'Task “A”', values: [] }]);
   });
 });
 

@@ -55,6 +55,19 @@ test('an overwritten edit is shown beside the winner and restored with one tap',
   expect(guest.project().tasks[0].notes).toBe('Grey grout');
 });
 
+test("Review leaves the year out of this year's dates", async () => {
+  const { owner, guest, setOffline, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
+  setOffline(true);
+  await owner.perform('Tiling', 'moveLater');
+  await guest.perform('Tiling', 'moveEarlier');
+  setOffline(false);
+  await syncBoth();
+
+  await owner.press('Review');
+
+  expect(owner.getByText('6 May')).toBeOnTheScreen();
+});
+
 test('Undo says that it leaves alone what the other has changed since', async () => {
   const { owner, guest, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
   await writeNotes(owner, 'Grey grout');

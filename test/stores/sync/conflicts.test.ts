@@ -41,7 +41,7 @@ test('an edit that was overwritten unseen is offered to its author beside the wi
   expect(onY).toEqual([]);
   expect(onX).toEqual([
     {
-      title: 'Task "Paint"',
+      title: 'Task “Paint”',
       reason: 'Someone else changed this before they saw your change.',
       differences: [{ label: 'Name', yours: 'Tile', now: 'Paint' }],
     },
@@ -127,7 +127,7 @@ test('an item added to a task that the other deleted comes back with its task', 
     adding('checklist', anItem('C', 'Seal')),
     deleteTasks(['C']),
   );
-  expect(onX).toMatchObject([{ title: 'Task "C"', reason: expect.stringMatching(/deleted this/) }]);
+  expect(onX).toMatchObject([{ title: 'Task “C”', reason: expect.stringMatching(/deleted this/) }]);
 
   await restore();
 
@@ -153,7 +153,7 @@ test('the newest link of a loop is dropped and offered to its author', async () 
   expect(x.project().dependencies).toMatchObject([{ fromTaskId: 'A' }, { fromTaskId: 'B' }]);
   expect(onX).toEqual([]);
   expect(onY).toMatchObject([
-    { title: 'Dependency from "C" to "A"', reason: expect.stringMatching(/loop/) },
+    { title: 'Dependency from “C” to “A”', reason: expect.stringMatching(/loop/) },
   ]);
 });
 
@@ -185,6 +185,15 @@ test('settings are compared in words', async () => {
   ]);
 });
 
+test('holidays are compared by the name of their place', async () => {
+  const { onX } = await clash(
+    updateSettings({ holidayCountry: 'GB', holidayRegion: 'GB-SCT' }),
+    updateSettings({ holidayCountry: 'FR' }),
+  );
+
+  expect(onX[0].differences).toMatchObject([{ yours: 'Scotland, United Kingdom', now: 'France' }]);
+});
+
 test('a reminder is named by its task', async () => {
   const { onX } = await clash(
     changing('reminders', 'alarm', { kind: 'custom', customOffsetDays: -2 }),
@@ -193,7 +202,7 @@ test('a reminder is named by its task', async () => {
   );
 
   expect(onX[0]).toMatchObject({
-    title: 'Reminder of "A"',
+    title: 'Reminder of “A”',
     differences: [{ yours: '2 days before the start', now: 'On the end date' }],
   });
 });

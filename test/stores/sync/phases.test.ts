@@ -144,7 +144,7 @@ describe('when two people put two phases inside each other', () => {
       );
       expect(onX).toEqual([]);
       expect(onY).toMatchObject([
-        { title: 'Phase "Q"', reason: expect.stringContaining('inside itself') },
+        { title: 'Phase “Q”', reason: expect.stringContaining('inside itself') },
       ]);
       expect(onY[0].differences).toContainEqual({ label: 'Phase', yours: 'P', now: 'None' });
     },
