@@ -82,8 +82,8 @@ function taskElement(task: Task, { project, calendar, uids }: Source): Elements 
     ConstraintDate: times.start,
     IgnoreResourceCalendar: task.runsOnDaysOff ? 1 : undefined,
     Notes: task.notes || undefined,
-    PredecessorLink: incoming?.map(({ link, gap }) => ({
-      PredecessorUID: uids.get(link.fromTaskId),
+    PredecessorLink: incoming?.map(({ from, gap }) => ({
+      PredecessorUID: uids.get(from.taskId),
       Type: FINISH_TO_START,
       // In tenths of a minute.
       LinkLag: gap * WORKDAY.minutes * 10,

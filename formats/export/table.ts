@@ -93,7 +93,7 @@ export function tableOf(project: Project, calendar: WorkCalendar): Table {
       isMilestone: yesOrNo(task.isMilestone),
       predecessors: nodes
         .get(task.id)
-        ?.incoming.map(({ link, gap }) => predecessorText(numbers.get(link.fromTaskId)!, gap))
+        ?.incoming.map(({ from, gap }) => predecessorText(numbers.get(from.taskId)!, gap))
         // The space keeps a spreadsheet from taking "1,234" for one number.
         .join(', '),
       notes: task.notes,
