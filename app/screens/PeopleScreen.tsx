@@ -14,15 +14,13 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { fill } from '@/components/ui/Line';
 import { Working } from '@/components/ui/Working';
 import { SPACE } from '@/constants/theme';
-import { useActivePeople } from '@/hooks/people/usePeople';
-import { usePeopleWithClashes, useSchedules } from '@/hooks/people/useSchedules';
+import { useLanes, useSchedules } from '@/hooks/people/useSchedules';
 import { useTimeline } from '@/hooks/people/useTimeline';
 import { useStores } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { overallSpan, startOfWeek } from '@/planning/dates/days';
 import type { Schedule } from '@/planning/people/jobs';
-import { inLaneOrder } from '@/planning/people/lanes';
 import { summarize } from '@/planning/progress/summary';
 import { countText } from '@/utils/countText';
 
@@ -57,9 +55,10 @@ function Lanes({ schedules }: { schedules: Schedule[] }) {
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowLayout();
   const today = useToday();
-  const people = useActivePeople();
-  // Kept from the first render, so that a lane does not jump away when its clash is solved.
-  const [withClashesAtFirst] = useState(usePeopleWithClashes(people, schedules));
+  const people = useLanes(schedules).map(({ person }) => person);
+  // The first order is kept, so that a lane does not jump away when its clash is solved.
+  const [firstOrder] = useState(people);
+  const inFirstOrder = [...people].sort((a, b) => firstOrder.indexOf(a) - firstOrder.indexOf(b));
   const { timeline, gesture, showWeekOf } = useTimeline(
     startOfWeek(today, schedules[0].project.settings.weekStart),
     overallSpan(schedules.map(({ project }) => summarize(project).span!))!,
@@ -78,7 +77,7 @@ function Lanes({ schedules }: { schedules: Schedule[] }) {
         <View collapsable={false} style={fill}>
           <WeekRuler timeline={timeline} />
           <FlatList
-            data={inLaneOrder(people, withClashesAtFirst, schedules)}
+            data={inFirstOrder}
             keyExtractor={(name) => name}
             renderItem={({ item }) => (
               <Lane

@@ -8,26 +8,26 @@ import { fill } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import { SPACE } from '@/constants/theme';
-import { useActivePeople } from '@/hooks/people/usePeople';
-import { usePeopleWithClashes, useSchedules } from '@/hooks/people/useSchedules';
+import { useLanes, useSchedules } from '@/hooks/people/useSchedules';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { inLaneOrder } from '@/planning/people/lanes';
 import { countText } from '@/utils/countText';
 
 const MOST_AVATARS = 3;
 
+function clashesText(people: string[]): string {
+  if (people.length === 0) return 'No clashes';
+  return people.length === 1 ? `${people[0]} has a clash` : `${people.length} have clashes`;
+}
+
 /** The way from the Project List to People. It appears once a task has a person. */
 export function PeopleRow() {
   const navigation = useAppNavigation();
-  const people = useActivePeople();
-  const schedules = useSchedules();
-  const withClashes = usePeopleWithClashes(people, schedules);
-  if (people.length === 0) return null;
+  const lanes = useLanes(useSchedules());
+  if (lanes.length === 0) return null;
 
-  const hasClashes = withClashes.length > 0;
-  const detail = hasClashes
-    ? countText(withClashes.length, 'has a clash', 'have clashes')
-    : 'No clashes';
+  const people = lanes.map(({ person }) => person);
+  const clashing = lanes.filter(({ hasClash }) => hasClash).map(({ person }) => person);
+  const detail = clashesText(clashing);
   return (
     <Tappable
       aria-label={`People, ${countText(people.length, 'person', 'people')}, ${detail}`}
@@ -39,11 +39,11 @@ export function PeopleRow() {
           <Label kind="title" isChrome>
             People
           </Label>
-          <Label kind="caption" ink={hasClashes ? 'warning' : 'muted'} isChrome>
+          <Label kind="caption" ink={clashing.length > 0 ? 'warning' : 'muted'} isChrome>
             {detail}
           </Label>
         </View>
-        <Avatars names={inLaneOrder(people, withClashes, schedules)} most={MOST_AVATARS} />
+        <Avatars names={people} most={MOST_AVATARS} />
         <Glyph name="forward" ink="muted" />
       </Panel>
     </Tappable>

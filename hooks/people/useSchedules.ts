@@ -1,10 +1,12 @@
 import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
+import { useActivePeople } from '@/hooks/people/usePeople';
 import { useStores } from '@/hooks/useApp';
 import { useDateText, useToday } from '@/hooks/useDateText';
-import { describeNewClash, hasClash } from '@/planning/people/clashes';
+import { describeNewClash } from '@/planning/people/clashes';
 import { booksPeople, jobsOf, type Schedule } from '@/planning/people/jobs';
+import { orderLanes } from '@/planning/people/lanes';
 import { workloadOf, type Workload } from '@/planning/people/workload';
 import { calendarOf } from '@/stores/holidays.store';
 import type { EditOutcome } from '@/types/edit.types';
@@ -30,9 +32,8 @@ export function useWorkload(person: string, schedules: Schedule[]): Workload {
   return workloadOf(jobsOf(person, schedules), today);
 }
 
-export function usePeopleWithClashes(people: string[], schedules: Schedule[]): string[] {
-  const today = useToday();
-  return people.filter((person) => hasClash(jobsOf(person, schedules), today));
+export function useLanes(schedules: Schedule[]) {
+  return orderLanes(useActivePeople(), schedules, useToday());
 }
 
 /** Returns a function that describes the clash that an edit has made, or gives null. */

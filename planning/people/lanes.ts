@@ -1,16 +1,20 @@
+import { hasClash } from '@/planning/people/clashes';
 import { jobsOf, type Schedule } from '@/planning/people/jobs';
-import { includesPerson } from '@/planning/people/names';
 import type { AgendaEntry } from '@/planning/progress/agenda';
 import type { Day } from '@/types/calendar.types';
 
 /** More would let one busy person fill the screen. Their own sheet lists every task. */
 const MOST_ROWS = 4;
+const NEVER: Day = Number.MAX_SAFE_INTEGER;
 
-/** Those with clashes, then others with unfinished tasks, then the rest. */
-export function inLaneOrder(people: string[], withClashes: string[], schedules: Schedule[]) {
-  const clashing = people.filter((person) => includesPerson(withClashes, person));
-  const busy = people.filter((person) => schedules.some((one) => jobsOf(person, [one]).length > 0));
-  return [...new Set([...clashing, ...busy, ...people])];
+/** People with a clash come first, and then those whose work is soonest. */
+export function orderLanes(people: string[], schedules: Schedule[], today: Day) {
+  const lanes = people.map((person) => {
+    const jobs = jobsOf(person, schedules);
+    const firstStart = Math.min(NEVER, ...jobs.map(({ tasks }) => tasks[0].start));
+    return { person, hasClash: hasClash(jobs, today), busyFrom: Math.max(firstStart, today) };
+  });
+  return lanes.sort((a, b) => Number(b.hasClash) - Number(a.hasClash) || a.busyFrom - b.busyFrom);
 }
 
 /** Puts each task in the first row where it overlaps no other. Takes tasks sorted by start. */

@@ -77,7 +77,7 @@ export function describeClash(clash: Clash, writeSpan: WriteSpan): string {
 /** "Free from 4 Jun", "Free until 28 May" or "Free", and any overdue work that may take that time. */
 export function describeFreeTime(workload: Workload, writeSpan: WriteSpan): string {
   const { nextBusyDay, nextFreeDay, overdueCount } = workload;
-  const overdue = overdueCount > 0 ? ` · ${overdueCount} overdue` : '';
+  const overdue = overdueCount > 0 ? ` · ${overdueCount}\u00a0overdue` : '';
   if (nextBusyDay === null) return `Free${overdue}`;
   const day = Math.max(nextBusyDay, nextFreeDay);
   const word = nextBusyDay < nextFreeDay ? 'from' : 'until';

@@ -4,7 +4,7 @@ import { isoFromDay } from '@/planning/dates/days';
 import { updateTask } from '@/planning/edits/tasks';
 import { describeNewClash, hasClash } from '@/planning/people/clashes';
 import { jobsOf } from '@/planning/people/jobs';
-import { stackInRows } from '@/planning/people/lanes';
+import { orderLanes, stackInRows } from '@/planning/people/lanes';
 import { describeClash, describeFreeTime, workloadOf } from '@/planning/people/workload';
 import { aContext, aLink, aProject, aTask, day, weekdaysOnly } from '@/test/support/builders';
 import type { Span } from '@/types/calendar.types';
@@ -77,9 +77,20 @@ test.each([
   ['Free from 10', [[work(3, 5)], [work(6, 7)]]],
   ['Free until 6', [[work(6, 7)]]],
   ['Free', [[work(3, 7, { done: true })]]],
-  ['Free · 1 overdue', [[work(-2, 0)]]],
+  ['Free · 1\u00a0overdue', [[work(-2, 0)]]],
 ])('a person is "%s"', (words, projects) => {
   expect(describeFreeTime(workloadIn(...projects), writeSpan)).toBe(words);
+});
+
+test('lanes with a clash come first, and then by how soon their work is', () => {
+  const loft = aSchedule([
+    work(3, 3, { people: ['Ann'], done: true }),
+    work(20, 20, { people: ['Bo'] }),
+    work(4, 4, { people: ['Cy'] }),
+    work(24, 24),
+  ]);
+  const lanes = orderLanes(['Ann', 'Bo', 'Cy', 'Sam'], [loft, aSchedule([work(24, 24)])], TODAY);
+  expect(lanes.map(({ person }) => person)).toEqual(['Sam', 'Cy', 'Bo', 'Ann']);
 });
 
 test('a lane stacks only the tasks that overlap', () => {
