@@ -16,7 +16,7 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
   people: [
     /^(people|who|assignees?|assigned( to)?|resources?( names?)?)$/,
     /\b(owners?|assign\w*|respons[ai][bv]\w+|res+ourc\w+|persons?|members?|in charge)( s| names?| to)?$/,
-    /\b(lead|leader|coordinator|team|staff|pic|(done|completed|performed) by)$/,
+    /^assigned\b|\b(lead|leader|coordinator|team|staff|pic|(done|completed|performed) by)$/,
   ],
   colour: [/\bcolou?r$/],
   start: [/^(planned )?(start|begin)s?( date| on)?$/, /\b(start|begin|from)(s|ing|date)?\b/],

@@ -42,9 +42,10 @@ function boldSections(lines: Line[], nameColumn: number): Map<Line, Line[]> {
 export function nestUnderHeadings(lines: Line[], nameColumn: number, notes: ImportNote[]): void {
   const parents = new Set(lines.map(({ row }) => row.parent));
   const topLines = lines.filter(({ row }) => !row.parent && !row.leftOutBecause);
+  const hasBanners = lines.some(({ row }) => row.isHeading);
 
   // Where phases are shown in another way, a row with only a name is a task without dates.
-  if (!lines.some((line) => line.row.isHeading || (parents.has(line.row) && !isScheduled(line)))) {
+  if (!hasBanners && !lines.some((line) => parents.has(line.row) && !isScheduled(line))) {
     topLines.forEach((line, place) => {
       const next = topLines[place + 1];
       if (hasOnlyName(line) && next && isScheduled(next)) {
@@ -53,8 +54,10 @@ export function nestUnderHeadings(lines: Line[], nameColumn: number, notes: Impo
     });
   }
   for (const [line, below] of boldSections(topLines, nameColumn)) {
-    const isPhase = line.row.isHeading || parents.has(line.row);
-    if (!isPhase && couldHold(line.row, below)) markHeading(line, 'is bold', notes);
+    if (line.row.isHeading) continue;
+    // A bold row with its own indented rows ends the section before it, but not a banner's.
+    if (parents.has(line.row)) line.row.isHeading = !hasBanners;
+    else if (couldHold(line.row, below)) markHeading(line, 'is bold', notes);
   }
 
   let heading: DraftRow | null = null;

@@ -43,9 +43,13 @@ function notesOnShiftedRows(header: SheetRow, rows: SheetRow[]): ImportNote[] {
 
 /** Finds the table, if there is one, and guesses what its columns are for. Only a workbook's sheets have names. */
 export function parseSheet(written: SheetRow[], name = ''): Sheet | null {
-  const allRows = withoutTimeline(written) ?? written;
+  const { rows: allRows, headingRow } = withoutTimeline(written) ?? {
+    rows: written,
+    headingRow: 0,
+  };
   const hasTimeline = allRows !== written;
-  const place = findHeader(allRows);
+  const found = findHeader(allRows);
+  const place = found >= 0 ? found : allRows.findIndex(({ number }) => number === headingRow);
   const header = headerAt(allRows, place);
   const repeatsHeader = ({ cells }: SheetRow) =>
     cells.every((cell, index) => cell === header.cells[index]);

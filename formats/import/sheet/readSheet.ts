@@ -82,7 +82,10 @@ function namedLines(sheet: Sheet, roles: ColumnRoles, notes: ImportNote[]): Line
       continue;
     }
     const cells = filledCells(source);
-    if (cells.length === 1 && cellText(source, roles.phase)) continue;
+    const labels = [roles.phase, roles.id, roles.outline].filter((column) =>
+      cellText(source, column),
+    );
+    if (cells.length === labels.length) continue;
     const message = `The row with ${quoted(cells[0])} has no task name, so it is left out.`;
     notes.push({ row: source.number, kind: 'leftOut', message });
   }

@@ -52,8 +52,8 @@ function fits(role: ColumnRole, rank: number, column: Candidate): boolean {
       return !mostly((cell) => /^[\d\s.,%-]+$/.test(cell))(column) && !holdsDates(column);
     case 'start':
     case 'end':
-      // Numbered days or weeks are no dates, whatever stands above them.
-      if (rank === 0 && !mostly((cell) => /^\d{1,3}$/.test(cell))(column)) return true;
+      // Words, and numbered days or weeks, are no dates whatever stands above them.
+      if (rank === 0 && !mostly((cell) => /^(\D+|\d{1,3})$/.test(cell))(column)) return true;
       return samples.some((cell) => readDateCell(cell).length > 0);
     case 'predecessors':
       return !isHeaderFor('notes', column.header);
@@ -94,6 +94,10 @@ function takeDates(columns: Candidate[], found: Found, take: Take): void {
 }
 
 function takeNames(free: Candidate[], found: Found, take: Take): void {
+  const { name } = found;
+  const namesakes = free.filter(({ words }) => words === name?.words);
+  if (name) found.name = likeliestNames([name, ...namesakes], Infinity) ?? name;
+
   const subtasks = free.find(
     (column) => /^sub ?tasks?$/.test(column.words) && holdsWording(column),
   );

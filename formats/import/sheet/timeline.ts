@@ -42,11 +42,12 @@ function countsOn(run: Heading[]): boolean {
 }
 
 /** The rows with their grid of days, weeks or months emptied, or null when they have none. */
-export function withoutTimeline(rows: SheetRow[]): SheetRow[] | null {
+export function withoutTimeline(rows: SheetRow[]): { rows: SheetRow[]; headingRow: number } | null {
   const placesOf = oncePerText(placesInSeries);
   const isLabel = (text: string) => /[a-z]{4}|[^ -~]{2}/i.test(text) && placesOf(text).length === 0;
   let first = Infinity;
   let last = -1;
+  let headingRow = Infinity;
 
   rows.slice(0, REACH).forEach((row, place) => {
     const headings = row.cells
@@ -64,13 +65,15 @@ export function withoutTimeline(rows: SheetRow[]): SheetRow[] | null {
     });
     if (start < 0 || headings[start].column === 0) return;
     const width = headings[start + 1].column - headings[start].column;
+    headingRow = Math.min(headingRow, row.number);
     first = Math.min(first, headings[start].column);
     last = Math.max(last, headings[headings.length - 1].column + width - 1);
   });
 
   if (last < 0) return null;
   const emptied = (cell: string, column: number) => (column < first || column > last ? cell : '');
-  return rows
+  const table = rows
     .map((row) => ({ ...row, cells: row.cells.map(emptied) }))
     .filter((row) => filledCells(row).length > 0);
+  return { rows: table, headingRow };
 }

@@ -11,6 +11,7 @@ import type { CellLook } from '@/types/import.types';
 export interface CellStyle extends CellLook {
   /** A cell holds only a number. Its format tells what that stands for. */
   shows: 'date' | 'percent' | 'number';
+  isWhiteOnWhite: boolean;
 }
 
 /** The ids of the formats that a workbook need not spell out, from ECMA-376, 18.8.30. */
@@ -25,8 +26,13 @@ function meaningOf(id: string, code: string | undefined): CellStyle['shows'] {
   return (marks?.includes('%') ?? BUILT_IN_PERCENT.test(id)) ? 'percent' : 'number';
 }
 
-function isBold(font: XmlElement = {}): boolean {
+function isBold(font: XmlElement): boolean {
   return hasChild(font, 'b') && !/^(0|false)$/.test(textOf(child(font, 'b'), 'val'));
+}
+
+function isWhite(font: XmlElement): boolean {
+  const colour = child(font, 'color');
+  return textOf(colour, 'theme') === '0' || textOf(colour, 'rgb').endsWith('FFFFFF');
 }
 
 /** In the order in which cells refer to them. */
@@ -38,10 +44,12 @@ export function readCellStyles(styleSheet: XmlElement): CellStyle[] {
   const fonts = children(child(styleSheet, 'fonts'), 'font');
   return children(child(styleSheet, 'cellXfs'), 'xf').map((style) => {
     const id = textOf(style, 'numFmtId');
+    const font = fonts[numberOf(style, 'fontId') ?? 0] ?? {};
     return {
       shows: meaningOf(id, codes.get(id)),
       indent: numberOf(child(style, 'alignment'), 'indent') ?? 0,
-      isBold: isBold(fonts[numberOf(style, 'fontId') ?? 0]),
+      isBold: isBold(font),
+      isWhiteOnWhite: isWhite(font) && !numberOf(style, 'fillId'),
     };
   });
 }

@@ -83,6 +83,13 @@ function put(cells: string[], column: number, text: string): void {
   cells[column] = text;
 }
 
+/** Microsoft's templates begin with a column of unseen instructions for screen readers. */
+function emptyInstructions(rows: { cells: string[]; looks: (CellStyle | undefined)[] }[]): void {
+  const isSeen = (column: number) =>
+    rows.some(({ cells, looks }) => cells[column] && !looks[column]?.isWhiteOnWhite);
+  if (!isSeen(0) && isSeen(1)) for (const { cells } of rows) cells[0] = '';
+}
+
 /** The filled rows, with each cell as the text that a CSV file would hold. */
 export function readRows(worksheet: XmlElement, shared: Shared): SheetRow[] {
   const columnOf = oncePerText(columnNamed);
@@ -102,6 +109,7 @@ export function readRows(worksheet: XmlElement, shared: Shared): SheetRow[] {
     }
     return { number: numberOf(row, 'r') ?? place + 1, cells, looks };
   });
+  emptyInstructions(rows);
   const filled = rows.filter((row) => filledCells(row).length > 0);
   copyMergedDates(worksheet, filled);
   return filled;

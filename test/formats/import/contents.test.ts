@@ -149,3 +149,14 @@ describe('a legend under the table', () => {
     expect(previewOf(rows).project.phases).toEqual([]);
   });
 });
+
+test('of two columns headed Task, the one that tells the rows apart has the names', () => {
+  expect(namesIn(['Task,Task,Days', 'Dig,Dig pond,1', 'Dig,Dig drain,2'])).toEqual([
+    'Dig pond',
+    'Dig drain',
+  ]);
+});
+
+test('words under the label of a timeline’s dates are names', () => {
+  expect(namesIn(['Start date:,Wk 1,Wk 2,Wk 3,Wk 4', 'Dig,x', 'Pour,,x'])).toEqual(['Dig', 'Pour']);
+});

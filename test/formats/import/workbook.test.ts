@@ -9,6 +9,7 @@ import {
   daysCell,
   indentedCell,
   percentCell,
+  whiteCell,
 } from '@/test/formats/import/workbooks';
 import { day } from '@/test/support/builders';
 
@@ -73,6 +74,20 @@ describe('a bold row', () => {
 
   test('is the phase of the rows that its dates span', async () => {
     expect(await phasesUnder(dateCell('2027-05-03'), dateCell('2027-05-20'))).toEqual(['Base']);
+  });
+
+  test('does not hold the next bold one, whose rows are indented', async () => {
+    const { phases } = await projectIn({
+      Plan: [
+        HEADER,
+        [boldCell('Base')],
+        ['Dig', ...MAY],
+        [boldCell('Roof')],
+        [indentedCell('Tile'), ...MAY],
+      ],
+    });
+
+    expect(phases).toMatchObject([{ phaseId: null }, { phaseId: null }]);
   });
 
   test('stays a task when the next row lies outside its dates', async () => {
@@ -145,6 +160,18 @@ describe('a sheet with more rows than a plan can have', () => {
 
     expect(notes[0].message).toMatch('“Log” has more rows');
   });
+});
+
+test('a template’s unseen instructions are not read', async () => {
+  const { phases } = await projectIn({
+    Plan: [
+      [whiteCell('This row holds headers'), ...HEADER],
+      [whiteCell('Keep this row')],
+      ['', 'Dig', ...MAY],
+    ],
+  });
+
+  expect(phases).toEqual([]);
 });
 
 test('a block of facts above the table is not its header', async () => {

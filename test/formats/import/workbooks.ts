@@ -3,8 +3,8 @@ import { strToU8, zipSync } from 'fflate';
 import { day } from '@/test/support/builders';
 
 const STYLES = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0 &quot;days&quot;"/></numFmts>
-<fonts><font/><font><b/></font></fonts><cellXfs>
-  <xf/><xf numFmtId="14"/><xf numFmtId="9"/><xf><alignment indent="1"/></xf><xf numFmtId="164"/><xf fontId="1"/>
+<fonts><font/><font><b/></font><font><color theme="0"/></font></fonts><cellXfs>
+  <xf/><xf numFmtId="14"/><xf numFmtId="9"/><xf><alignment indent="1"/></xf><xf numFmtId="164"/><xf fontId="1"/><xf fontId="2"/>
 </cellXfs></styleSheet>`;
 
 type Cell = string | number | { style: number; value: string | number };
@@ -14,6 +14,7 @@ export const percentCell = (value: number) => ({ style: 2, value });
 export const indentedCell = (value: string) => ({ style: 3, value });
 export const daysCell = (value: number) => ({ style: 4, value });
 export const boldCell = (value: string) => ({ style: 5, value });
+export const whiteCell = (value: string) => ({ style: 6, value });
 
 /** An .xlsx file with these sheets, by name. */
 export function aWorkbook(
