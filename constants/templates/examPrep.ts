@@ -23,7 +23,7 @@ export const EXAM_PREP: Template = {
           after: ['Read the syllabus'],
           checklist: ['Textbook and class notes', 'Past papers', 'Mark schemes'],
         },
-        { name: 'Test yourself and rank topics', days: [1, 3], after: ['Gather materials'] },
+        { name: 'Test and rank topics', days: [1, 3], after: ['Gather materials'] },
       ],
     },
     {
@@ -33,12 +33,12 @@ export const EXAM_PREP: Template = {
         {
           name: 'Study the hardest topics',
           days: [16, Infinity],
-          after: ['Test yourself and rank topics'],
+          after: ['Test and rank topics'],
         },
         {
           name: 'Daily flashcards',
           days: [45, Infinity],
-          after: ['Test yourself and rank topics'],
+          after: ['Test and rank topics'],
           daysToSpare: 4,
           notes: 'Twenty minutes a day. Answer from memory before you turn the card.',
         },
@@ -83,7 +83,7 @@ export const EXAM_PREP: Template = {
       tasks: [
         { name: 'Close the last gaps', days: [4, 14], after: ['Second mock exam'] },
         {
-          name: 'Review one-page summaries',
+          name: 'Review your summaries',
           days: 3,
           after: ['Close the last gaps', 'Daily flashcards'],
           daysToSpare: 1,
@@ -91,7 +91,7 @@ export const EXAM_PREP: Template = {
         {
           name: 'Pack and rest',
           days: 1,
-          after: ['Review one-page summaries'],
+          after: ['Review your summaries'],
           daysToSpare: 0,
           checklist: [
             'ID and admission slip',

@@ -62,13 +62,13 @@ export const MOVING: Template = {
       tasks: [
         { name: 'Sort room by room', days: [18, Infinity], after: ['List and measure furniture'] },
         {
-          name: 'Sell, donate and recycle',
+          name: 'Sell and donate',
           days: [21, Infinity],
           after: ['Sort room by room'],
           overlap: 7,
         },
         {
-          name: 'Pack what you rarely use',
+          name: 'Pack stored things',
           days: [14, 28],
           after: ['Sort room by room'],
           daysToSpare: 14,
@@ -77,7 +77,7 @@ export const MOVING: Template = {
         {
           name: 'Pack the main rooms',
           days: 9,
-          after: ['Pack what you rarely use', 'Sell, donate and recycle'],
+          after: ['Pack stored things', 'Sell and donate'],
           daysToSpare: 4,
           notes: 'Write the new room on the side of each box, where it shows in a stack.',
           checklist: ['Living room', 'Bedrooms', 'Take furniture apart'],

@@ -13,7 +13,7 @@ export const WEBSITE: Template = {
       tasks: [
         { name: 'Agree goals and audience', days: 2 },
         {
-          name: 'Study users and competitors',
+          name: 'Study users and rivals',
           days: 5,
           after: ['Agree goals and audience'],
           checklist: ['Audit the current site', 'Talk to five users', 'Compare three competitors'],
@@ -21,7 +21,7 @@ export const WEBSITE: Template = {
         {
           name: 'Draw the site map',
           days: 3,
-          after: ['Study users and competitors'],
+          after: ['Study users and rivals'],
         },
         { name: 'Scope approved', after: ['Draw the site map'] },
       ],
