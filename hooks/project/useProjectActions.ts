@@ -69,9 +69,10 @@ export function useProjectActions() {
 
   async function remove(project: Project) {
     const risks = sync.getState().risksOfLeaving(project);
-    const hint = allowsTasks(currentTier(), project.tasks.length)
-      ? RESTORE_HINT
-      : PREMIUM_RESTORE_HINT;
+    const tier = currentTier();
+    const fitsTier =
+      allowsProjects(tier, projectCount()) && allowsTasks(tier, project.tasks.length);
+    const hint = fitsTier ? RESTORE_HINT : PREMIUM_RESTORE_HINT;
     const isSure = await ask('Confirm', {
       title: `Delete “${project.settings.name}”?`,
       detail: project.drive ? `${deleteSharedDetail(project.drive, risks)} ${hint}` : hint,

@@ -71,8 +71,10 @@ describe('Recently deleted', () => {
     expect(app.getByText('Restored “Kitchen” to Archived')).toBeOnTheScreen();
   });
 
-  test('is not promised to a free user whose project is over the task limit', async () => {
-    const projects = [aProject({ outline: anOutline('A B C D E F') })];
+  test.each([
+    ['tasks', [aProject({ outline: anOutline('A B C D E F') })]],
+    ['projects', [KITCHEN, SHED]],
+  ])('is not promised to a free user who has too many %s', async (_what, projects) => {
     const app = await launchApp({ projects, tier: 'free' });
 
     await app.press('Actions for Kitchen', 'Delete');
