@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from '@/components/layout/Sheet';
 import { PersonChips } from '@/components/people/PersonChips';
@@ -34,7 +35,9 @@ export function SendUpdateSheet() {
 
   const picturePreview = (
     <Section key="picture" title="Picture" feature="pictures">
-      <DrawingPreview label="The picture, as it will be sent" drawing={drawing} ref={viewRef} />
+      <View style={styles.picture}>
+        <DrawingPreview label="The picture, as it will be sent" drawing={drawing} ref={viewRef} />
+      </View>
     </Section>
   );
   const textPreview = (
@@ -114,3 +117,8 @@ export function SendUpdateSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a tablet, it is shown at the size at which a phone will show it.
+  picture: { width: '100%', maxWidth: 410, alignSelf: 'center' },
+});
