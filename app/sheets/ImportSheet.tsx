@@ -15,11 +15,13 @@ import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
 import { useOpenText } from '@/hooks/sharing/useIncoming';
 import { useServices } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { logError } from '@/utils/log';
 
 export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   const { files, links } = useServices();
   const openText = useOpenText();
+  const { isShort } = useWindowLayout();
   const [text, setText] = useState('');
   const [pasteProblem, setPasteProblem] = useState<string | null>(null);
   const [fileProblem, setFileProblem] = useState<string | null>(null);
@@ -46,6 +48,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   return (
     <Sheet
       title="Import"
+      isTall={isShort}
       status={fileProblem && <Notice tone="danger" title={FILE_REFUSAL} detail={fileProblem} />}
     >
       <Panel isFlush>

@@ -19,6 +19,7 @@ import { useProject } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
 import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { overallSpan } from '@/planning/dates/days';
 import { forecastShift } from '@/planning/dependencies/shiftForecast';
 import {
@@ -86,6 +87,7 @@ export function ShiftPlanSheet({ route }: ScreenProps<'ShiftPlan'>) {
   const dates = useDateText();
   const today = useToday();
   const close = useClose();
+  const { isShort } = useWindowLayout();
   const [problem, setProblem] = useState<string | null>(null);
   const [choices, setChoices] = useState<Choices>({
     shift: shiftOfDays(calendar, calendar.workedPlaces.length),
@@ -112,6 +114,7 @@ export function ShiftPlanSheet({ route }: ScreenProps<'ShiftPlan'>) {
   return (
     <Sheet
       title={taskIds ? 'Move' : 'Shift the plan'}
+      isTall={isShort}
       status={
         span &&
         !problem && (

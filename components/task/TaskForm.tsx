@@ -1,5 +1,6 @@
 import { useRef } from 'react';
-import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ImageSection } from '@/components/images/ImageSection';
 import { Sheet } from '@/components/layout/Sheet';
@@ -37,7 +38,7 @@ export function TaskForm({ project, params }: TaskFormProps) {
   const navigation = useAppNavigation();
   const close = useClose();
   const say = useSay();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const nameRef = useRef<TextInput>(null);
   const { task } = draft;
   const isNew = params.taskId === undefined;
