@@ -52,7 +52,7 @@ export type Routes = {
   /** Without a `taskId` it makes a new task. */
   TaskEditor: InProject & { taskId?: string; span?: Span; phaseId?: string };
   TaskMenu: InProject & { taskId: string };
-  PickPredecessor: InProject & { taskId: string; linkedIds: string[] };
+  PickPredecessor: InProject & { taskId: string; predecessorIds: string[] };
 
   /** Without a `phaseId` it makes a new phase: of `memberIds`, or inside `parentId`, if given. */
   PhaseEditor: InProject & { phaseId?: string; parentId?: string; memberIds?: string[] };

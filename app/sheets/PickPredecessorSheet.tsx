@@ -15,13 +15,13 @@ import { likelyPredecessors, matchingTasks } from '@/planning/outline/find';
 import { pathText, tasksInOrder } from '@/planning/outline/outline';
 
 export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) {
-  const { taskId, linkedIds } = route.params;
+  const { taskId, predecessorIds } = route.params;
   const project = useProject();
   const say = useSay();
   const answer = useAnswer<'PickPredecessor'>();
   const dates = useDateText();
   const [query, setQuery] = useState('');
-  const candidates = likelyPredecessors(tasksInOrder(project), taskId, linkedIds);
+  const candidates = likelyPredecessors(tasksInOrder(project), taskId, predecessorIds);
   const found = matchingTasks(candidates, useDeferredValue(query));
 
   function choose(id: string) {

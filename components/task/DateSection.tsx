@@ -28,10 +28,10 @@ import type { Task } from '@/types/records.types';
 
 const LABELS = { start: 'Start', end: 'End' };
 
-/** "Milestone" beside the widest switch, which is iOS's. */
+/** Room for the word "Milestone" beside the widest switch, which is iOS's. */
 const SWITCH_ROW_WIDTH = 170;
 
-/** Android has no such keyboard by name, but the one for visible passwords has a row of digits. */
+/** For typing `2w`. On Android, only the keyboard for visible passwords shows digits with letters. */
 const DIGITS_AND_LETTERS = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'visible-password',
@@ -58,14 +58,14 @@ export function DateSection({
   const dates = useDateText();
   const calendar = useCalendar(project.settings);
   const [openEdge, setOpenEdge] = useState<Edge | null>(null);
-  const [durationAsBar, setDurationAsBar] = useState(1);
-  // As the switch was last set by hand, so that a day off picked by mistake does not leave it on.
+  const [durationBeforeMilestone, setDurationBeforeMilestone] = useState(1);
+  // Picking a day off turns "Runs on days off" on. Picking a working day puts it back to this.
   const [choseDaysOff, setChoseDaysOff] = useState(task.runsOnDaysOff);
   const { workingDaysOnly } = project.settings;
   const ownCalendar = taskCalendar(calendar, task);
   const duration = Math.max(1, durationOf(ownCalendar, task));
 
-  /** Goes on from the dates that are shown, which a predecessor may have made later. */
+  /** Changes the dates that are shown, which a predecessor may have made later than those entered. */
   function changeDates(change: (draft: TaskDraft) => TaskDraft) {
     onChange((draft) => change(withFields(draft, { start: task.start, end: task.end })));
   }
@@ -80,10 +80,10 @@ export function DateSection({
 
   function setMilestone(isMilestone: boolean) {
     setOpenEdge(null);
-    if (isMilestone) setDurationAsBar(duration);
+    if (isMilestone) setDurationBeforeMilestone(duration);
     changeDates((draft) => {
       const switched = withFields(draft, { isMilestone, end: draft.task.start });
-      return isMilestone ? switched : withDuration(switched, durationAsBar, calendar);
+      return isMilestone ? switched : withDuration(switched, durationBeforeMilestone, calendar);
     });
   }
 

@@ -70,7 +70,7 @@ export function PredecessorSection({
     const fromTaskId = await ask('PickPredecessor', {
       projectId: project.id,
       taskId: task.id,
-      linkedIds: dependencies.map((dependency) => dependency.fromTaskId),
+      predecessorIds: dependencies.map((dependency) => dependency.fromTaskId),
     });
     if (!fromTaskId) return;
     const added = blankDependency(newId(), fromTaskId, task.id);

@@ -17,7 +17,7 @@ interface ScheduleNoteProps {
   draft: TaskDraft;
 }
 
-/** Speaks of the task as it is saved, and so falls silent once its dates or dependencies change. */
+/** The saved task's slack or overrun. It is hidden once the draft's dates or dependencies differ. */
 export function ScheduleNote({ project, draft: { task, dependencies } }: ScheduleNoteProps) {
   const saved = byId(project.tasks).get(task.id);
   const isAsSaved =
@@ -33,12 +33,12 @@ function SavedNote({ project, task }: { project: Project; task: Task }) {
   const { overrun } = taskStateOf(project, task, null, calendar);
 
   if (overrun > 0) {
-    const holder = decidingPredecessor(project, task.id, calendar);
+    const predecessor = decidingPredecessor(project, task.id, calendar);
     return (
       <Label
         kind="control"
         ink="danger"
-      >{`“${holder?.task.name}” runs ${overrunText(overrun)}`}</Label>
+      >{`“${predecessor?.task.name}” runs ${overrunText(overrun)}`}</Label>
     );
   }
   if (!knowsSlack || !isPushable(task)) return null;

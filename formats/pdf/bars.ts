@@ -49,10 +49,11 @@ export function annotationsOf(project: Project, options: PrintOptions): Annotati
     const lateness = latenessOf(task, options.today, options.calendar);
     if (lateness) annotations.lateness.set(task.id, lateness);
     if (!task.isFixed) continue;
-    for (const { link, gap } of graphOf(project.dependencies).nodes.get(task.id)?.incoming ?? []) {
-      const days = overrunDays(options.calendar, tasks.get(link.fromTaskId)!, task, gap);
+    for (const { dependency, gap } of graphOf(project.dependencies).nodes.get(task.id)?.incoming ??
+      []) {
+      const days = overrunDays(options.calendar, tasks.get(dependency.fromTaskId)!, task, gap);
       if (days === 0) continue;
-      annotations.overrunDependencies.add(link);
+      annotations.overrunDependencies.add(dependency);
       annotations.overruns.set(task.id, Math.max(days, annotations.overruns.get(task.id) ?? 0));
     }
   }

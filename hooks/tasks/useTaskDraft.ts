@@ -13,7 +13,7 @@ import {
   type Placement,
 } from '@/planning/creating/newTasks';
 import { decidingPredecessor } from '@/planning/dependencies/pushing';
-import { withSavedDates } from '@/planning/editor/draftLanding';
+import { withSavedDates } from '@/planning/editor/savedDates';
 import { draftOf, problemsOf, type TaskDraft } from '@/planning/editor/taskDraft';
 import { hasDraftChanged, saveDraft } from '@/planning/edits/saveDraft';
 import { byId } from '@/planning/records';

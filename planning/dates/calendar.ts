@@ -6,7 +6,7 @@ import { countBelow, tallyOf } from '@/utils/tally';
 
 // Working days are numbered in sequence. A day and its number convert both ways without walking
 // the calendar, so a duration is a subtraction however long it is.
-// A worklet can call only the worklets above it.
+// The order of the functions matters, because a worklet can call only those defined above it.
 
 type WorkWeek = Pick<ProjectSettings, 'weekendDays' | 'extraDaysOff'>;
 
@@ -28,6 +28,7 @@ export function calendarWithDaysOff(week: WorkWeek, holidays: readonly Holiday[]
   };
 }
 
+/** Built once for each pair of settings and holidays. */
 const calendarsOf = memoize((week: WorkWeek) =>
   memoize((holidays: readonly Holiday[]) => calendarWithDaysOff(week, holidays)),
 );

@@ -18,7 +18,8 @@ export function withAwaitedHolidays(before: Project, after: Project, missing: nu
     return awaited === after.awaitedHolidays ? after : { ...after, awaitedHolidays: awaited };
   }
 
-  // Choosing holidays counts every task afresh, while any other edit counts only what it moves.
+  // Choosing a country concerns every task. Any other edit concerns only the tasks that it moves,
+  // which are later found by their stamps.
   const from = hasOtherHolidays ? 0 : (awaited?.from ?? after.updatedAt);
   const years = [...new Set([...(awaited?.years ?? []), ...missing])];
   return { ...after, awaitedHolidays: { years, from, to: after.updatedAt } };

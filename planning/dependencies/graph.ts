@@ -11,7 +11,7 @@ export interface GraphNode {
 }
 
 export interface GraphEdge {
-  link: Dependency;
+  dependency: Dependency;
   from: GraphNode;
   to: GraphNode;
   /** `to.index` and the dependency's gap, kept at hand because a push reads them for every edge. */
@@ -20,15 +20,15 @@ export interface GraphEdge {
 }
 
 export interface Graph {
-  /** Only tasks that have a link, by id. */
+  /** Only tasks that have a dependency, by id. */
   nodes: ReadonlyMap<string, GraphNode>;
   edges: GraphEdge[];
   /** Predecessors first. Nodes in or after a loop are missing. */
   sorted: GraphNode[];
 }
 
-/** Built once for each list of links, which most edits leave as it is. */
-export const graphOf = memoize((links: readonly Dependency[]): Graph => {
+/** Built once for each list of dependencies, which most edits leave as it is. */
+export const graphOf = memoize((dependencies: readonly Dependency[]): Graph => {
   const nodes = new Map<string, GraphNode>();
   function addNode(taskId: string): GraphNode {
     const node = { taskId, index: nodes.size, incoming: [], outgoing: [] };
@@ -36,21 +36,21 @@ export const graphOf = memoize((links: readonly Dependency[]): Graph => {
     return node;
   }
 
-  const edges = links.map((link) => {
-    const from = nodes.get(link.fromTaskId) ?? addNode(link.fromTaskId);
-    const to = nodes.get(link.toTaskId) ?? addNode(link.toTaskId);
-    const edge = { link, from, to, toIndex: to.index, gap: gapOf(link) };
+  const edges = dependencies.map((dependency) => {
+    const from = nodes.get(dependency.fromTaskId) ?? addNode(dependency.fromTaskId);
+    const to = nodes.get(dependency.toTaskId) ?? addNode(dependency.toTaskId);
+    const edge = { dependency, from, to, toIndex: to.index, gap: gapOf(dependency) };
     from.outgoing.push(edge);
     to.incoming.push(edge);
     return edge;
   });
 
   const sorted = [...nodes.values()].filter((node) => node.incoming.length === 0);
-  const arrivals = new Int32Array(nodes.size);
+  const sortedPredecessors = new Int32Array(nodes.size);
   // The list grows as it is walked: a node joins once all its predecessors have.
   for (const node of sorted) {
     for (const { to } of node.outgoing) {
-      if (++arrivals[to.index] === to.incoming.length) sorted.push(to);
+      if (++sortedPredecessors[to.index] === to.incoming.length) sorted.push(to);
     }
   }
   return { nodes, edges, sorted };
@@ -67,9 +67,9 @@ export function taskPositions(graph: Graph, tasks: readonly { id: string }[]): I
   return positions;
 }
 
-/** The task and all that wait for it. A link from any of them to the task would be a loop. */
-export function downstreamIds(links: readonly Dependency[], taskId: string): Set<string> {
-  const { nodes } = graphOf(links);
+/** The task and all that wait for it. A dependency from any of them to the task would be a loop. */
+export function downstreamIds(dependencies: readonly Dependency[], taskId: string): Set<string> {
+  const { nodes } = graphOf(dependencies);
   const reached = new Set([taskId]);
   for (const id of reached) {
     for (const { to } of nodes.get(id)?.outgoing ?? []) reached.add(to.taskId);
@@ -82,5 +82,5 @@ export function dependencyBetween(
   { fromTaskId, toTaskId }: Pick<Dependency, 'fromTaskId' | 'toTaskId'>,
 ): Dependency | undefined {
   const incoming = graphOf(dependencies).nodes.get(toTaskId)?.incoming;
-  return incoming?.find(({ from }) => from.taskId === fromTaskId)?.link;
+  return incoming?.find(({ from }) => from.taskId === fromTaskId)?.dependency;
 }

@@ -16,18 +16,19 @@ function startsEarlier(change: Change<Task>): change is Move {
   return !!change.before && !!change.after && change.after.start < change.before.start;
 }
 
-/** A start that is stretched too far stops there. Pushed instead, the task would grow at its end. */
+/**
+ * When only the start was moved, and further back than a predecessor allows, it stops on the
+ * earliest day. A push would keep the longer duration, and so move the end, which nobody asked for.
+ */
 function withStartsStopped(project: Project, moves: Move[], calendar: WorkCalendar): Project {
   const stopped = new Map<string, Task>();
   for (const { before, after } of moves) {
-    const holder =
-      after.end === before.end &&
-      isPushable(after) &&
-      decidingPredecessor(project, after.id, calendar);
-    if (!holder || holder.earliest <= after.start) continue;
-    // It will be pushed whatever its start, so it may as well keep the duration that it was given.
-    if (holder.earliest > before.start) continue;
-    const first = workingDayOnOrAfter(taskCalendar(calendar, after), holder.earliest);
+    if (after.end !== before.end || !isPushable(after)) continue;
+    const earliest = decidingPredecessor(project, after.id, calendar)?.earliest;
+    if (earliest === undefined || earliest <= after.start) continue;
+    // Even the old start is too early, so the task is pushed whole, with its new duration.
+    if (earliest > before.start) continue;
+    const first = workingDayOnOrAfter(taskCalendar(calendar, after), earliest);
     const start = Math.min(first, before.start);
     stopped.set(after.id, movedTask(after, { start, end: after.end }));
   }

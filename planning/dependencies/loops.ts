@@ -4,36 +4,39 @@ import type { Dependency } from '@/types/records.types';
 
 export const LOOP_MESSAGE = 'This would create a loop.';
 
-export function hasLoop(links: readonly Dependency[]): boolean {
-  const { nodes, sorted } = graphOf(links);
+export function hasLoop(dependencies: readonly Dependency[]): boolean {
+  const { nodes, sorted } = graphOf(dependencies);
   return sorted.length < nodes.size;
 }
 
-/** The links to leave out so that no loop remains: of each loop, the last in the list. */
-export function dependenciesClosingLoops(links: readonly Dependency[]): Set<Dependency> {
+/** The dependencies to leave out so that no loop remains: of each loop, the last in the list. */
+export function dependenciesClosingLoops(dependencies: readonly Dependency[]): Set<Dependency> {
   const dropped = new Set<Dependency>();
-  if (!hasLoop(links)) return dropped;
+  if (!hasLoop(dependencies)) return dropped;
 
-  const { nodes, edges } = graphOf(links);
+  const { nodes, edges } = graphOf(dependencies);
   const places = new Map(edges.map((edge, place) => [edge, place]));
   const later = (a: GraphEdge, b: GraphEdge) => (places.get(a)! > places.get(b)! ? a : b);
   // A depth-first walk that keeps its own stack, so that a long chain cannot overflow.
-  const edgesCleared = new Int32Array(nodes.size);
   const path: GraphEdge[] = [];
+  /** For each node on the path, where in the path its edge is. */
   const depths = new Map<GraphNode, number>();
+  /** For each node, how many of its outgoing edges are dropped or known to lead to no loop. */
+  const edgesChecked = new Int32Array(nodes.size);
 
-  function retreatTo(depth: number): GraphNode {
-    const abandoned = path.splice(depth);
-    for (const edge of abandoned) depths.delete(edge.from);
-    return abandoned[0].from;
+  /** Cuts the path back to a depth, and returns the node at which it then ends. */
+  function backtrackTo(depth: number): GraphNode {
+    const removed = path.splice(depth);
+    for (const edge of removed) depths.delete(edge.from);
+    return removed[0].from;
   }
 
   for (let node of nodes.values()) {
-    while (path.length > 0 || edgesCleared[node.index] < node.outgoing.length) {
-      const edge = node.outgoing[edgesCleared[node.index]];
+    while (path.length > 0 || edgesChecked[node.index] < node.outgoing.length) {
+      const edge = node.outgoing[edgesChecked[node.index]];
       if (!edge) {
-        node = retreatTo(path.length - 1);
-        edgesCleared[node.index]++;
+        node = backtrackTo(path.length - 1);
+        edgesChecked[node.index]++;
         continue;
       }
       depths.set(node, path.length);
@@ -41,29 +44,29 @@ export function dependenciesClosingLoops(links: readonly Dependency[]): Set<Depe
       node = edge.to;
       if (depths.has(node)) {
         const last = path.slice(depths.get(node)).reduce(later);
-        dropped.add(last.link);
-        node = retreatTo(depths.get(last.from)!);
-        edgesCleared[node.index]++;
+        dropped.add(last.dependency);
+        node = backtrackTo(depths.get(last.from)!);
+        edgesChecked[node.index]++;
       }
     }
   }
   return dropped;
 }
 
-/** Keeps the first link between each pair of tasks. */
-export function withoutRepeats(links: Dependency[]): Dependency[] {
+/** Keeps the first dependency between each pair of tasks. */
+export function withoutRepeats(dependencies: Dependency[]): Dependency[] {
   const pairs = new Set<string>();
-  return keepWhere(links, (link) => {
-    const pair = `${link.fromTaskId}\n${link.toTaskId}`;
+  return keepWhere(dependencies, (dependency) => {
+    const pair = `${dependency.fromTaskId}\n${dependency.toTaskId}`;
     if (pairs.has(pair)) return false;
     pairs.add(pair);
     return true;
   });
 }
 
-/** Later links give way to earlier ones. */
-export function withoutRepeatsOrLoops(links: Dependency[]): Dependency[] {
-  const distinct = withoutRepeats(links);
+/** Of two that repeat each other or form a loop, the later in the list is dropped. */
+export function withoutRepeatsOrLoops(dependencies: Dependency[]): Dependency[] {
+  const distinct = withoutRepeats(dependencies);
   const closing = dependenciesClosingLoops(distinct);
-  return keepWhere(distinct, (link) => !closing.has(link));
+  return keepWhere(distinct, (dependency) => !closing.has(dependency));
 }

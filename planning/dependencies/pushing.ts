@@ -22,7 +22,7 @@ export function landingFrom(calendar: WorkCalendar, task: Task, earliest: Day): 
 
 /**
  * Moves tasks later until the dependencies around the changed tasks hold, in one pass. Others are
- * left alone, so that a change of calendar never surfaces as a jump after an unrelated edit.
+ * left alone, so that one which Keep dates left broken moves nothing after an unrelated edit.
  */
 export function pushTasks(
   schedule: Schedule,

@@ -42,7 +42,7 @@ function withPhasesFollowed(project: Project, { phases }: Changes): Project {
   return withoutPhaseLoops(withContentsInPlace(project, formerPhases));
 }
 
-/** Brings about all that follows from changes that the project already holds. */
+/** Completes changes that the project already holds: sorts rows, updates progress and pushes tasks. */
 export function settle(project: Project, changes: Changes, calendar: WorkCalendar): Project {
   const tidied = tidy(withPhasesFollowed(project, changes));
   // A checklist can reopen a finished task, which must then wait for its predecessors again.

@@ -28,7 +28,7 @@ export function draftOf(project: Project, task: Task): TaskDraft {
     task,
     seen: project.seen,
     checklist: project.checklist.filter(isOwned),
-    dependencies: project.dependencies.filter((link) => link.toTaskId === task.id),
+    dependencies: project.dependencies.filter((dependency) => dependency.toTaskId === task.id),
     reminders: project.reminders.filter(isOwned),
     images: project.images.filter(isOwned),
   };
@@ -57,7 +57,7 @@ export function withRunsOnDaysOff(
 function keepingDuration(draft: TaskDraft, fields: Partial<Task>, calendar: WorkCalendar) {
   const { task } = draft;
   const changed = withFields(draft, fields);
-  // While the end is before the start there is no duration to keep, and this may be the fix.
+  // An end before the start has no duration to keep, and the new start may be what corrects it.
   if (task.end < task.start) return changed;
   return withDuration(changed, durationOf(taskCalendar(calendar, task), task), calendar);
 }
@@ -73,7 +73,7 @@ export function withDuration(
   });
 }
 
-/** A row that was added and left empty is no item. */
+/** Leaves out rows that were added and left empty. */
 export function writtenItems(checklist: ChecklistItem[]): ChecklistItem[] {
   return checklist.filter((item) => item.text.trim() !== '');
 }

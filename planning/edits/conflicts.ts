@@ -35,18 +35,18 @@ export function dismissConflicts(conflicts: Conflict[]): Edit {
 export function restoreConflict(conflict: Conflict): Edit {
   return asRestoring((project, context) => {
     const restored =
-      withHiddenRival(project, conflict) ??
+      withDeletedVersionBack(project, conflict) ??
       dismissConflicts([conflict])(withMyEdit(project, conflict, context), context);
-    const granted = restored.conflicts.filter((each) => isBackInPlan(each, restored));
-    return dismissConflicts(granted)(restored, context);
+    const resolved = restored.conflicts.filter((each) => isBackInPlan(each, restored));
+    return dismissConflicts(resolved)(restored, context);
   });
 }
 
 /**
- * Where a deletion hides the edit that restoring would replace, the first tap only brings that back.
- * The conflict stays open, and now shows the two side by side.
+ * A deleted record may hold someone else's edit, which Restore would overwrite unseen. So the first
+ * tap only brings the record back, and the conflict stays open to show both. Null in any other case.
  */
-function withHiddenRival(project: Project, conflict: Conflict): Project | null {
+function withDeletedVersionBack(project: Project, conflict: Conflict): Project | null {
   const { kind, recordId, aspect, mine } = conflict;
   const { record, stamp } = byId(project.tombstones).get(recordId) ?? {};
   if (!mine || !record) return null;

@@ -42,6 +42,7 @@ export function savePhase(
       (item) => membership.get(item.id) === false && item.phaseId === id,
     );
 
+    // Rows from above the phase join at its top and the others at its end, so they keep their order.
     saved = putAt(saved, { phaseId: id, index: 0 }, joiningFrom(0, items.indexOf(phase)), deviceId);
     saved = putAt(saved, placeAtEnd(saved, id), joiningFrom(items.indexOf(phase)), deviceId);
     saved = putAt(saved, placeAfter(saved, phase), leaving, deviceId);
@@ -60,8 +61,8 @@ export function removePhase(phaseId: string): Edit {
 /** Deletes tasks, and phases with all that is inside them. */
 export function deleteRows(ids: readonly string[]): Edit {
   return (project, context) => {
-    const doomed = byId(withContents(project, outermostOf(project, ids)));
-    const phases = keepWhere(project.phases, ({ id }) => !doomed.has(id));
-    return deleteTasks([...doomed.keys()])({ ...project, phases }, context);
+    const deleted = byId(withContents(project, outermostOf(project, ids)));
+    const phases = keepWhere(project.phases, ({ id }) => !deleted.has(id));
+    return deleteTasks([...deleted.keys()])({ ...project, phases }, context);
   };
 }

@@ -70,8 +70,10 @@ export function moveToPhase(ids: readonly string[], phaseId: string | null): Edi
     if (target && [target, ...ancestorsOf(project, target)].some(({ id }) => byId(moved).has(id))) {
       throw new PlanError('A phase cannot go inside itself.');
     }
-    const left = ancestorsOf(project, moved[0]).find((phase) => phaseOf(project, phase) === target);
-    const place = left ? placeAfter(project, left) : placeAtEnd(project, phaseId);
+    const formerPhase = ancestorsOf(project, moved[0]).find(
+      (phase) => phaseOf(project, phase) === target,
+    );
+    const place = formerPhase ? placeAfter(project, formerPhase) : placeAtEnd(project, phaseId);
     return putAt(project, place, moved, deviceId);
   };
 }

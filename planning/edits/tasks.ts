@@ -20,11 +20,11 @@ export function updateTasks(
   taskIds: readonly string[],
   fieldsFor: (task: Task) => Partial<Task>,
 ): Edit {
-  const wanted = new Set(taskIds);
+  const chosenIds = new Set(taskIds);
   return (project) => ({
     ...project,
     tasks: project.tasks.map((task) =>
-      wanted.has(task.id) ? { ...task, ...fieldsFor(task) } : task,
+      chosenIds.has(task.id) ? { ...task, ...fieldsFor(task) } : task,
     ),
   });
 }
@@ -33,10 +33,11 @@ export function updateTasks(
 export function setAllDone(taskIds: readonly string[], done: boolean): Edit {
   return (project) => {
     const checklists = checklistsOf(project.checklist);
-    const unread = { seen: project.seen, dependencies: [], reminders: [], images: [] };
+    // Done touches only the task and its checklist, so the rest of each draft can be empty.
+    const rest = { seen: project.seen, dependencies: [], reminders: [], images: [] };
     const drafts = taskIds
       .flatMap((id) => byId(project.tasks).get(id) ?? [])
-      .map((task) => withDone({ ...unread, task, checklist: checklists.get(task.id) ?? [] }, done));
+      .map((task) => withDone({ ...rest, task, checklist: checklists.get(task.id) ?? [] }, done));
     return {
       ...project,
       tasks: replaceRecords(project.tasks, byId(drafts.map(({ task }) => task))),
@@ -49,7 +50,10 @@ export function setAllDone(taskIds: readonly string[], done: boolean): Edit {
 }
 
 export function deleteTasks(taskIds: readonly string[]): Edit {
-  const doomed = new Set(taskIds);
+  const deletedIds = new Set(taskIds);
   return (project) =>
-    withoutOrphans({ ...project, tasks: keepWhere(project.tasks, (task) => !doomed.has(task.id)) });
+    withoutOrphans({
+      ...project,
+      tasks: keepWhere(project.tasks, (task) => !deletedIds.has(task.id)),
+    });
 }

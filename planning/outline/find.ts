@@ -29,13 +29,17 @@ export function findTasks(tasks: Task[], search: Search, isLate: (task: Task) =>
 }
 
 /** The tasks that one could be made to follow: those above it, nearest first, then those below. */
-export function likelyPredecessors(tasks: Task[], taskId: string, linkedIds: string[]): Task[] {
+export function likelyPredecessors(
+  tasks: Task[],
+  taskId: string,
+  predecessorIds: string[],
+): Task[] {
   const found = tasks.findIndex(({ id }) => id === taskId);
   const index = found < 0 ? tasks.length : found;
-  const linked = new Set(linkedIds);
+  const taken = new Set(predecessorIds);
   return tasks
     .slice(0, index)
     .reverse()
     .concat(tasks.slice(index + 1))
-    .filter(({ id }) => !linked.has(id));
+    .filter(({ id }) => !taken.has(id));
 }

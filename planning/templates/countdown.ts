@@ -2,7 +2,7 @@ import { addWorkingDays, durationOf, spanFrom, taskCalendar } from '@/planning/d
 import { gapOf, latestEnd } from '@/planning/dependencies/gaps';
 import { withAllPushed } from '@/planning/dependencies/pushing';
 import { byId, movedTask } from '@/planning/records';
-import { draftOf, listedTasks, rangeOf } from '@/planning/templates/draft';
+import { listedTasks, rangeOf, templateDraft } from '@/planning/templates/draft';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
@@ -16,7 +16,7 @@ function inWorkingDays(calendar: WorkCalendar, calendarDays: number): number {
   return Math.round((calendarDays * calendar.workedPlaces.length) / 7);
 }
 
-/** What a plan lacks when its big day is too near, and either date that would give it the time. */
+/** For a big day that is too near: the days needed, and the start or the big day that would do. */
 export interface Shortfall {
   fewestDays: number;
   latestStart: Day;
@@ -37,7 +37,7 @@ function endingBefore(calendar: WorkCalendar, task: Task, day: Day, daysToSpare 
   return movedTask(task, spanFrom(own, start, duration));
 }
 
-/** Moves earlier all that overruns the big day, from the last dependency to the first. */
+/** Moves tasks earlier until none runs into the big day, from the last dependency to the first. */
 function withNoOverrun(project: Project, calendar: WorkCalendar): Project {
   const tasks = new Map(byId(project.tasks));
   for (const dependency of [...project.dependencies].reverse()) {
@@ -48,7 +48,7 @@ function withNoOverrun(project: Project, calendar: WorkCalendar): Project {
   return { ...project, tasks: [...tasks.values()] };
 }
 
-/** The span must have no shortfall. */
+/** Scales the template's lengths to the span, which must have no shortfall. */
 export function countdownOf(
   template: Template,
   bigDay: BigDay,
@@ -64,7 +64,7 @@ export function countdownOf(
       return inWorkingDays(calendar, Math.min(usual * scale, most));
     }
 
-    const draft = draftOf(template, base, calendar, start, daysOf);
+    const draft = templateDraft(template, base, calendar, start, daysOf);
     const tasks = draft.tasks.map((task, place) => {
       const { name, daysToSpare } = listed[place];
       if (name === bigDay.name) return { ...task, start: end, end, isFixed: true };

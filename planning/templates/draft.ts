@@ -21,7 +21,7 @@ function draftChecklist({ name, checklist = [] }: TemplateTask): ChecklistItem[]
 }
 
 /** Fills a blank project with a template's records. Every task is still at the start. */
-export function draftOf(
+export function templateDraft(
   template: Template,
   base: Project,
   calendar: WorkCalendar,

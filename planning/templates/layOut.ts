@@ -2,7 +2,7 @@ import { EVERY_DAY } from '@/planning/dates/calendar';
 import { overallSpan } from '@/planning/dates/days';
 import { withAllPushed } from '@/planning/dependencies/pushing';
 import { countdownOf, shortfallOf, type Shortfall } from '@/planning/templates/countdown';
-import { draftOf } from '@/planning/templates/draft';
+import { templateDraft } from '@/planning/templates/draft';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Template, TemplateDates } from '@/types/template.types';
@@ -10,7 +10,7 @@ import type { Template, TemplateDates } from '@/types/template.types';
 /** Its `end` is the big day where there is one, even when tasks follow that. */
 interface TemplatePlan extends Span {
   draft: Project;
-  /** With one, the draft is the shortest plan there is, and misses the big day. */
+  /** Set when the big day is too near. The draft is then the shortest plan, which ends after it. */
   shortfall: Shortfall | null;
 }
 
@@ -30,12 +30,13 @@ export function layOutTemplate(
   }
 
   function startingOn(start: Day, countedIn = calendar): TemplatePlan {
-    const draft = withAllPushed(draftOf(template, base, countedIn, start), countedIn);
+    const draft = withAllPushed(templateDraft(template, base, countedIn, start), countedIn);
     return { ...overallSpan(draft.tasks)!, shortfall: null, draft };
   }
   if (dates.end === null) return startingOn(dates.start);
 
-  // Days off only make a plan longer, so the search goes back from its length without them.
+  // Finds the latest start that ends in time. Days off only make a plan longer, so the search
+  // begins with the start that would do without them.
   for (let start = dates.end - startingOn(0, EVERY_DAY).end; ; start--) {
     const plan = startingOn(start);
     if (plan.end <= dates.end) return plan;

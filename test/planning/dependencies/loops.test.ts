@@ -5,28 +5,31 @@ import { hasLoop, dependenciesClosingLoops } from '@/planning/dependencies/loops
 import { aLink } from '@/test/support/builders';
 import { SEEDED } from '@/test/support/schedules';
 
-const anyLinks = fc.array(
+const anyDependencies = fc.array(
   fc.tuple(fc.nat(7), fc.nat(7)).map(([from, to]) => aLink(`${from}`, `${to}`)),
   { maxLength: 25, size: 'max' },
 );
 
-test('no loop is left once the closing links are out', () => {
+test('no loop is left once the closing dependencies are out', () => {
   fc.assert(
-    fc.property(anyLinks, (links) => {
-      const closing = dependenciesClosingLoops(links);
-      expect(hasLoop(links.filter((link) => !closing.has(link)))).toBe(false);
+    fc.property(anyDependencies, (dependencies) => {
+      const closing = dependenciesClosingLoops(dependencies);
+      expect(hasLoop(dependencies.filter((dependency) => !closing.has(dependency)))).toBe(false);
     }),
     SEEDED,
   );
 });
 
-test('a link is left out only if it closes a loop of earlier links', () => {
+test('a dependency is left out only if it closes a loop of earlier dependencies', () => {
   fc.assert(
-    fc.property(anyLinks, (links) => {
-      for (const link of dependenciesClosingLoops(links)) {
-        expect(downstreamIds(links.slice(0, links.indexOf(link)), link.toTaskId)).toContain(
-          link.fromTaskId,
-        );
+    fc.property(anyDependencies, (dependencies) => {
+      for (const dependency of dependenciesClosingLoops(dependencies)) {
+        expect(
+          downstreamIds(
+            dependencies.slice(0, dependencies.indexOf(dependency)),
+            dependency.toTaskId,
+          ),
+        ).toContain(dependency.fromTaskId);
       }
     }),
     SEEDED,

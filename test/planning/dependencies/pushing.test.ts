@@ -29,7 +29,7 @@ const diamondLinks = [aLink('A', 'B'), aLink('A', 'C'), aLink('B', 'D'), aLink('
 test.each([
   ['as made', diamondLinks],
   ['reversed', [...diamondLinks].reverse()],
-])('a task reached by two paths is shifted once, with the links %s', (_, dependencies) => {
+])('a task reached by two paths is shifted once, with the dependencies %s', (_, dependencies) => {
   const tasks = [inMay('A', 3, 4), inMay('B', 5, 6), inMay('C', 5, 8), inMay('D', 9, 10)];
 
   const after = edited(
@@ -74,11 +74,11 @@ test('a pushed task keeps its stamp, because nobody edited it', () => {
 test.each([
   ['back to its predecessor', 'A'],
   ['to itself', 'B'],
-])('a link from a task %s is refused as a loop', (_, target) => {
+])('a dependency from a task %s is refused as a loop', (_, target) => {
   expect(() => edited(pair, addDependency('B', target))).toThrow('This would create a loop.');
 });
 
-test('deleting a task removes its links and does not join its neighbours', () => {
+test('deleting a task removes its dependencies and does not join its neighbours', () => {
   const chain = aProject({
     tasks: [inMay('A', 3, 3), inMay('B', 4, 4), inMay('C', 5, 5)],
     dependencies: [aLink('A', 'B'), aLink('B', 'C')],

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { applyEdit } from '@/planning/applyEdit';
 import { gapFields } from '@/planning/dependencies/gaps';
-import { withSavedDates } from '@/planning/editor/draftLanding';
+import { withSavedDates } from '@/planning/editor/savedDates';
 import {
   draftOf,
   withDuration,
