@@ -96,6 +96,17 @@ export function createLedger() {
     }
   }
 
+  /** Whoever adds a dependency for the second time knows the gap that they gave it the first time. */
+  function giveUpEarlierGaps(action: Action) {
+    const isAdded = (key: string) => action.keys.includes(key) && !action.before.has(key);
+    const gaps = entries.filter(({ key, thing }) => thing.name === 'gap' && isAdded(key));
+    const own = gaps.filter(({ authors }) => authors.has(action.phone));
+    for (const { key, thing, replacements } of gaps) {
+      const isKnown = own.some((entry) => entry.key === key && entry.thing.value === thing.value);
+      if (isKnown) replacements.push({ action, key });
+    }
+  }
+
   return {
     noteEdit(action: Action) {
       noteReplacements(action);
@@ -116,6 +127,7 @@ export function createLedger() {
     /** A Save brings back a task that was deleted behind the editor, even by the same person. */
     noteSave(action: Action, taskId: string) {
       giveUp(action, presenceKey(taskId));
+      giveUpEarlierGaps(action);
       this.noteEdit(action);
       this.noteShown(action.after, action.phone.project());
     },

@@ -1,9 +1,10 @@
+import { pushTasks } from '@/planning/dependencies/pushing';
 import { restoreConflict } from '@/planning/edits/conflicts';
 import { setDone } from '@/planning/edits/saveDraft';
 import { updateTask } from '@/planning/edits/tasks';
 import { PlanError } from '@/planning/planError';
-import { patchRecord } from '@/planning/records';
-import { edited } from '@/test/support/builders';
+import { byId, patchRecord } from '@/planning/records';
+import { aContext, edited } from '@/test/support/builders';
 import type { Phone } from '@/test/support/sync/phones';
 import { DELETED, presenceKey, screenOf, type Thing } from '@/test/support/sync/screen';
 import type { Project } from '@/types/project.types';
@@ -40,11 +41,14 @@ export function wasMovedIn(project: Project, { key, thing, values }: Entered): b
 function wasPushed(project: Project, put, shown, taskId: string): boolean {
   const hasPredecessor = project.dependencies.some(({ toTaskId }) => toTaskId === taskId);
   if (!hasPredecessor || put.start >= shown.start) return false;
-  // It may have been finished since, and a finished task is not pushed.
   const tasks = patchRecord(project.tasks, taskId, { progress: 0, done: false });
-  const putBack = edited({ ...project, tasks, checklist: [] }, updateTask(taskId, put));
-  const landed = putBack.tasks.find(({ id }) => id === taskId)!;
-  return Object.keys(shown).every((field) => landed[field] === shown[field]);
+  const unfinished = { ...project, tasks, checklist: [] };
+  const landed = byId(edited(unfinished, updateTask(taskId, put)).tasks).get(taskId)!;
+  // A task that has been finished since has missed the later pushes.
+  const expected = byId(project.tasks).get(taskId)!.done
+    ? byId(pushTasks(unfinished, [taskId], aContext(project).calendar)).get(taskId)!
+    : shown;
+  return Object.keys(shown).every((field) => landed[field] === expected[field]);
 }
 
 /** A row that is let out of a removed phase, or taken back in, keeps its own part of its order. */
