@@ -80,8 +80,14 @@ function withMyEdit(project: Project, conflict: Conflict, context: EditContext):
   if (kind !== 'tasks' || aspect !== 'progress' || !hasChecklist(restored, recordId)) {
     return restored;
   }
-  if (mine.done) return setDone(recordId, true)(withChecklistProgress(restored), context);
-  throw new PlanError('Its checklist sets its progress now. Remove the items to restore yours.');
+  if (!mine.done) {
+    throw new PlanError('Its checklist sets its progress now. Remove the items to restore yours.');
+  }
+  const finished = setDone(recordId, true)(withChecklistProgress(restored), context);
+  const checklist = finished.checklist.map((item) =>
+    item.taskId === recordId ? asEntered(item, ['checked']) : item,
+  );
+  return { ...finished, checklist };
 }
 
 function withVersion(project: Project, { kind, recordId }: Conflict, version?: Stamped): Project {

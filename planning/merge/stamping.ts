@@ -19,7 +19,7 @@ export function havingSeen(seen: Seen, edit: Edit): Edit {
 
 const ENTERED: Stamp = { at: 0, by: NOBODY };
 
-/** Has aspects stamped even where the very same value has synced in behind a form. */
+/** Makes aspects count as edited even if the plan already has the very same values. */
 export function asEntered<T extends Stamped>(record: T, aspects: string[]): T {
   const marks = Object.fromEntries(aspects.map((aspect) => [aspect, ENTERED]));
   return { ...record, stamps: { ...record.stamps, ...marks } };
@@ -65,10 +65,13 @@ export function stampChanges(
     if (!tombstone?.record) return { ...added, stamps: { added: stampOverAll(project.seen) } };
     const record = stampChanged(kind, tombstone.record, added);
     if (!tombstone.stamp) return record;
-    const restored = stampReplacing(authorsOf(tombstone.stamp));
-    // Every baseline has the same id, and whoever saves one has not seen one that was removed unseen.
+    // A form's Save can bring back a task without anyone having seen that it was deleted.
+    const { stamp } = tombstone;
+    const wasSeen = stamp.by === deviceId || edited.seen[stamp.by] >= stamp.at;
+    const restored = stampReplacing(wasSeen ? authorsOf(stamp) : {});
+    // Every baseline has the same id, so a new one also replaces one that was removed unseen.
     const { at, by } = stampOf(tombstone.record, 'dates');
-    if (kind === 'baselines' && seenUpTo(tombstone.stamp, by) < at) {
+    if (kind === 'baselines' && seenUpTo(stamp, by) < at) {
       return { ...added, stamps: { added: restored } };
     }
     return { ...record, stamps: { ...record.stamps, restored } };

@@ -1,5 +1,5 @@
 import { phaseIdOf } from '@/planning/merge/hiddenEdits';
-import { stampOf, stampsOf } from '@/planning/merge/stamps';
+import { arrivalOf, stampOf, stampsOf } from '@/planning/merge/stamps';
 import { checklistsOf } from '@/planning/progress/progress';
 import { RECORD_KINDS, byId, recordsOf, taskIdsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
@@ -56,7 +56,7 @@ const workById = memoize((project: Project) => {
   }
   const deleted = project.tombstones.flatMap(({ record }) => record ?? []);
   for (const row of [...project.tasks, ...project.phases, ...deleted]) {
-    note(phaseIdOf(row), [stampOf(row, 'place')]);
+    note(phaseIdOf(row), [stampOf(row, 'place'), arrivalOf(row)]);
   }
   return work;
 });

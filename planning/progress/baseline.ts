@@ -1,4 +1,5 @@
 import { overallSpan } from '@/planning/dates/days';
+import { asEntered } from '@/planning/merge/stamping';
 import { describeOverdue, summarize } from '@/planning/progress/summary';
 import { firstOverrun } from '@/planning/progress/taskState';
 import { BASELINE_ID, UNSTAMPED } from '@/planning/records';
@@ -14,10 +15,8 @@ export function saveBaseline(today: Day): Edit {
     const spans = Object.fromEntries(
       project.tasks.map(({ id, start, end }) => [id, { start, end }]),
     );
-    return {
-      ...project,
-      baselines: [{ id: BASELINE_ID, stamps: UNSTAMPED, savedOn: today, spans }],
-    };
+    const baseline = { id: BASELINE_ID, stamps: UNSTAMPED, savedOn: today, spans };
+    return { ...project, baselines: [asEntered(baseline, ['dates'])] };
   };
 }
 

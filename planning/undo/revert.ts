@@ -2,7 +2,7 @@ import { diffProjects, idOf, replaceRecords, withoutChanges } from '@/planning/c
 import { settle, tidy } from '@/planning/dependencies/settle';
 import { changedAspects, withAspects } from '@/planning/merge/aspects';
 import { stampChanges } from '@/planning/merge/stamping';
-import { compareStamps, nextEditTime, stampOf } from '@/planning/merge/stamps';
+import { NOBODY, compareStamps, nextEditTime, stampOf } from '@/planning/merge/stamps';
 import { withoutLoopingMoves } from '@/planning/outline/phaseLoops';
 import { withContentsInPlace } from '@/planning/outline/removedPhases';
 import { RECORD_KINDS, byId, recordsOf, taskIdsOf, withRecords } from '@/planning/records';
@@ -11,6 +11,7 @@ import type { Step } from '@/planning/undo/history';
 import type { Change, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { RecordKind, Stamped, Task } from '@/types/records.types';
+import type { Conflict } from '@/types/sync.types';
 
 /**
  * Takes a step back. Reverting the changes that it reports is Redo.
@@ -22,11 +23,17 @@ export function revert(project: Project, step: Step, context: EditContext): Edit
   const current = {
     ...project,
     updatedAt: nextEditTime(project, context.now),
-    conflicts: withoutChanges(project.conflicts, step.conflicts),
+    conflicts: withoutChanges(project.conflicts, conflictsToRevert(step)),
   };
   const reverted = step.isUnsent ? erase(current, step) : editBack(current, step, context);
   const isPartial = step.predatesMerge && !isTakenBack(reverted, step);
   return { project: reverted, changes: diffProjects(project, reverted), isPartial };
+}
+
+/** A dependency that a step dropped stays dropped unless the step is erased, so it stays on offer. */
+function conflictsToRevert({ conflicts, tombstones, isUnsent }: Step): Change<Conflict>[] {
+  const dropped = tombstones.flatMap(({ after }) => (after?.stamp?.by === NOBODY ? after : []));
+  return conflicts.filter(({ after }) => isUnsent || !after || !byId(dropped).has(after.recordId));
 }
 
 function erase(project: Project, step: Step): Project {

@@ -440,3 +440,55 @@ test('a task that is restored comes back whole after Undo and Redo', async () =>
 
   expect([taskOn(x, 'A').notes, arrowsOn(x)]).toEqual(['Keep', ['A>B']]);
 });
+
+test('a dependency that a restored task dropped stays on offer after Undo', async () => {
+  const { x, y, z } = await threePhones();
+  y.edit(addDependency('C', 'A'));
+  x.edit(addDependency('A', 'C'));
+  z.edit(deleteTasks(['C']));
+  await syncInTurn(y, z, x);
+  restoreOn(x);
+  await x.sync();
+
+  x.undo();
+
+  expect(x.project().conflicts.map(({ kind }) => kind)).toContain('dependencies');
+});
+
+test('a baseline that is saved again unchanged is an edit', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(saveBaseline(day('2027-05-01')));
+  await syncInTurn(x, y);
+  y.edit(saveBaseline(day('2027-05-02')));
+  x.edit(saveBaseline(day('2027-05-01')));
+
+  await syncInTurn(x, y);
+
+  expect(y.project().baselines).toMatchObject([{ savedOn: day('2027-05-01') }]);
+});
+
+test('a removed phase is offered to whoever had brought a task back into it', async () => {
+  const { x, y } = await twoPhones(aKitchen({ phases: [aPhase('Walls')] }));
+  x.edit(updateTask('A', { phaseId: 'Walls' }));
+  x.edit(deleteTasks(['A']));
+  await syncInTurn(x, y);
+  x.undo();
+  y.edit(removing('phases', 'Walls'));
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts).toMatchObject([{ recordId: 'Walls' }]);
+});
+
+test('a restored tick counts even if every item is ticked already', async () => {
+  const { x, y } = await twoPhones();
+  y.edit(setDone('A', true));
+  x.edit(adding('checklist', { ...anItem('A', 'Measure'), checked: true }));
+  await syncInTurn(x, y);
+  x.edit(setDone('A', false));
+  restoreOn(y);
+
+  await syncInTurn(x, y);
+
+  expect(taskOn(y, 'A').done).toBe(true);
+});

@@ -62,7 +62,10 @@ export function createLedger() {
   }
 
   function noteDeletion(action: Action, key: string, recordId: string) {
-    for (const entry of entries.filter(({ thing }) => idsOf(thing).includes(recordId))) {
+    // Two people's dependencies between the same tasks have one key and different ids.
+    const isGone = (entry: Entry) =>
+      idsOf(entry.thing).includes(recordId) || action.before.get(entry.key)?.recordId === recordId;
+    for (const entry of entries.filter(isGone)) {
       const wasShown = entry.values.includes(action.before.get(entry.key)?.value);
       // People know what they have entered themselves, even while it is set aside.
       if (!wasShown && !entry.authors.has(action.phone)) continue;
@@ -156,9 +159,9 @@ export function createLedger() {
     noteShown(before: Screen, project: Project) {
       const screen = screenOf(project);
       for (const entry of entries) {
-        const shown = screen.get(entry.key)?.value;
-        const hasChanged = shown && shown !== before.get(entry.key)?.value;
-        if (hasChanged && wasMovedIn(project, entry)) entry.values.push(shown);
+        const shown = screen.get(entry.key);
+        const isNew = shown && shown !== before.get(entry.key);
+        if (isNew && wasMovedIn(project, entry)) entry.values.push(shown.value);
       }
     },
 

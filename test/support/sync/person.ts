@@ -66,11 +66,14 @@ export function aPerson(phone: Phone, ledger: Ledger) {
     /** They have seen what the editor showed, and nothing that arrived behind it. */
     save(opened: TaskDraft, draft: TaskDraft) {
       let result;
+      const behind = screenOf(phone.project());
       const step = act('undo', () => (result = phone.edit(saveDraft(opened, draft))));
       if ('refusal' in result) return;
-      // It counts even if it changed nothing, because the same had arrived behind the editor.
+      // A value counts even if the same had arrived behind the editor, but a deletion does not.
       const [before, after] = [screenOfEditor(opened), screenOfEditor(draft)];
-      const keys = changedKeys(before, after);
+      const isRepeat = (key: string) =>
+        key.endsWith(' presence') && !after.has(key) && !behind.has(key);
+      const keys = changedKeys(before, after).filter((key) => !isRepeat(key));
       const action = Object.assign(step ?? { phone }, { before, after, keys });
       ledger.noteSave(action, draft.task.id);
     },
