@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { actionsOf, type Actions } from '@/stores/actions';
 import { createStores, type Stores } from '@/stores/appStores';
 import type { Sample } from '@/stores/sample';
 import type { Services } from '@/types/services.types';
@@ -42,4 +43,8 @@ export function useServices(): Services {
 
 export function useStores(): Stores {
   return useRuntime().stores;
+}
+
+export function useActions(): Actions {
+  return actionsOf(useStores());
 }

@@ -1,12 +1,16 @@
-import { createBackups } from '@/stores/backups';
+import { loadDeviceId } from '@/services/deviceId.service';
+import { createProjectStorage } from '@/services/projectStorage.service';
 import { watchAwaitedHolidays } from '@/stores/awaitedHolidays';
+import { createBackups } from '@/stores/backups';
 import { createEntitlementStore } from '@/stores/entitlement.store';
 import { calendarOf, createHolidaysStore } from '@/stores/holidays.store';
 import { clearUnusedImages, eraseWithImages } from '@/stores/imageCleanup';
+import { createLoadingStore } from '@/stores/loading.store';
 import { createMessagesStore } from '@/stores/messages.store';
-import { createProjectStores } from '@/stores/projectStores';
-import type { ProjectsOptions } from '@/stores/projects.store';
+import { createProjectsStore, type ProjectsOptions } from '@/stores/projects.store';
+import { createRecentlyDeletedStore } from '@/stores/recentlyDeleted.store';
 import { createRemindersStore } from '@/stores/reminders.store';
+import { createSavingStore } from '@/stores/saving.store';
 import { createSyncStore } from '@/stores/sync/sync.store';
 import { createTodayStore } from '@/stores/today.store';
 import { createUnseenStore } from '@/stores/unseen.store';
@@ -48,6 +52,28 @@ export function createStores(services: Services, refuseAlso?: ProjectsOptions['r
     views: createViewsStore(keyValue),
     messages: createMessagesStore(),
   };
+}
+
+interface StorageOptions extends Pick<Services, 'device' | 'keyValue'> {
+  pauseForDrawing?(): Promise<void>;
+}
+
+/** The projects, with the stores that carry them from and to storage. */
+export function createProjectStores(options: ProjectsOptions & StorageOptions) {
+  const { device, keyValue, pauseForDrawing } = options;
+  const storage = createProjectStorage(keyValue, device.now);
+  const projects = createProjectsStore(options);
+  const recentlyDeleted = createRecentlyDeletedStore({ storage, projects, device });
+  const readDeviceId = () => loadDeviceId(keyValue, device.newId);
+  const loading = createLoadingStore({
+    storage,
+    projects,
+    recentlyDeleted,
+    readDeviceId,
+    pauseForDrawing,
+  });
+  const saving = createSavingStore({ storage, projects, recentlyDeleted, device });
+  return { storage, projects, recentlyDeleted, loading, saving };
 }
 
 /** Reads the little that the Project List needs. */

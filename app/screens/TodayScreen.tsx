@@ -10,7 +10,7 @@ import { Working } from '@/components/ui/Working';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useActivePeople } from '@/hooks/people/usePeople';
 import { useAgenda } from '@/hooks/tasks/useAgenda';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { filterFor } from '@/planning/people/filter';
 import { distinctPeople } from '@/planning/people/names';
@@ -22,13 +22,13 @@ export function TodayScreen() {
   const agenda = useAgenda(tickedIds);
   const dates = useDateText();
   const today = useToday();
-  const { projects } = useStores();
+  const { loadedProjects } = useActions();
   const [filter, setFilter] = useState<PersonFilter>();
   // The chosen person keeps a chip when their last task is handed on.
   const people = distinctPeople([...useActivePeople(), filter?.person ?? '']);
 
   function showTasksOf(person: string | undefined) {
-    setFilter(person ? filterFor(person, Object.values(projects.getState().loaded)) : undefined);
+    setFilter(person ? filterFor(person, loadedProjects()) : undefined);
   }
 
   return (

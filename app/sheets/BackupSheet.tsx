@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useProgress } from '@/hooks/feedback/useProgress';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices, useStores } from '@/hooks/useApp';
 import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
 import { isoFromDay } from '@/planning/dates/days';
@@ -19,7 +19,8 @@ const FAILURE = 'Check that there is free space, or try another place.';
 
 export function BackupSheet({ navigation }: ScreenProps<'Backup'>) {
   const { files, imageFiles } = useServices();
-  const { projects, backups, messages } = useStores();
+  const { projects, backups } = useStores();
+  const { say } = useActions();
   const { summaries, loaded } = useStore(projects);
   const today = useToday();
   const close = useClose();
@@ -43,7 +44,7 @@ export function BackupSheet({ navigation }: ScreenProps<'Backup'>) {
     const savedName = await files[way]({ name, mimeType: 'application/zip', content });
     if (!savedName) return;
     close();
-    messages.getState().say(`Saved as “${savedName}”`);
+    say(`Saved as “${savedName}”`);
   }
 
   const buttons = (

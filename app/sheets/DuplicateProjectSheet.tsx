@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useProject } from '@/hooks/project/useProject';
 import { useProjectActions } from '@/hooks/project/useProjectActions';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { freshStart } from '@/planning/creating/freshStart';
@@ -21,7 +21,7 @@ import { missingYears } from '@/stores/holidays.store';
 
 export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProject'>) {
   const project = useProject();
-  const { holidays } = useStores();
+  const { currentHolidays } = useActions();
   const calendar = useCalendar(project.settings);
   const { duplicate } = useProjectActions();
   const dates = useDateText();
@@ -31,7 +31,7 @@ export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProj
   const span = overallSpan(source.tasks);
 
   function create() {
-    const missing = missingYears(holidays.getState(), source);
+    const missing = missingYears(currentHolidays(), source);
     const showList = () => navigation.popTo('Projects');
     return duplicate(isFresh ? placedWithoutHolidays(source, missing) : source, showList);
   }

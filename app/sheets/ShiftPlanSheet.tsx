@@ -16,7 +16,7 @@ import { SIZE } from '@/constants/theme';
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -61,18 +61,18 @@ function isChosenBy({ selectedIds, movesDone, movesFixed }: Choices) {
 }
 
 function useForecast(project: Project, latestChoices: Choices) {
-  const { projects } = useStores();
+  const { previewEdit } = useActions();
   const calendar = useCalendar(project.settings);
   // Trying a shift of thousands of tasks must not hold up typing.
   const choices = useDeferredValue(latestChoices);
   return useMemo(() => {
     const isChosen = isChosenBy(choices);
-    const outcome = projects.getState().preview(project, shiftTasksBy(isChosen, choices.shift));
+    const outcome = previewEdit(project, shiftTasksBy(isChosen, choices.shift));
     return {
       ...forecastShift(project.tasks.filter(isChosen), choices.shift, outcome, calendar),
       span: overallSpan(outcome.project.tasks),
     };
-  }, [projects, project, choices, calendar]);
+  }, [previewEdit, project, choices, calendar]);
 }
 
 /** Moves the whole plan, or the tasks ticked in Select. */

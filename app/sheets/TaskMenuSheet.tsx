@@ -10,7 +10,7 @@ import { usePickImages } from '@/hooks/images/usePickImages';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
 import { useRowActions } from '@/hooks/tasks/useRowActions';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useClose, useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { duplicateRows } from '@/planning/edits/duplicate';
@@ -22,7 +22,7 @@ import { countText } from '@/utils/countText';
 export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
   const { projectId, taskId } = route.params;
   const project = useProject();
-  const { projects, views } = useStores();
+  const { previewEdit, changeView } = useActions();
   const { edit } = useEditing(projectId);
   const { deleteTask } = useRowActions(projectId);
   const pickImages = usePickImages();
@@ -32,8 +32,8 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
   const closeThen = useCloseThen();
   const task = project.tasks.find(({ id }) => id === taskId);
   const pullCount = useMemo(
-    () => countPulledIn(projects.getState().preview(project, pullIn([taskId], today))),
-    [projects, project, taskId, today],
+    () => countPulledIn(previewEdit(project, pullIn([taskId], today))),
+    [previewEdit, project, taskId, today],
   );
 
   // The sheet stays open under the picker: iOS presents nothing while a sheet is closing.
@@ -72,9 +72,7 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
           label="Add dependency"
           detail="Then tap the task that starts after this one"
           feature="dependencies"
-          onPress={closeThen(() =>
-            views.getState().change(projectId, { pendingPredecessorId: taskId }),
-          )}
+          onPress={closeThen(() => changeView(projectId, { pendingPredecessorId: taskId }))}
         />
         <MenuRow icon="image" label="Attach image" feature="images" onPress={attach} />
         <MenuRow

@@ -5,7 +5,7 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
 import { DifferenceRow } from '@/components/versions/DifferenceRow';
 import { useProject } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
 import { NOTHING_UNSEEN, compareWithLastSeen } from '@/planning/comparing/unseenChanges';
 import { overallSpan } from '@/planning/dates/days';
@@ -14,13 +14,13 @@ import { countText } from '@/utils/countText';
 
 export function UnseenChangesSheet() {
   const project = useProject();
-  const { unseen } = useStores();
+  const { markSeen, currentUnseen } = useActions();
   const dates = useDateText();
   // The list holds still while it is read. What arrives meanwhile raises the notice again.
   const [{ plans, differences, hasMore }] = useState(() =>
-    compareWithLastSeen(project, unseen.getState().byProject[project.id] ?? NOTHING_UNSEEN),
+    compareWithLastSeen(project, currentUnseen(project.id) ?? NOTHING_UNSEEN),
   );
-  useEffect(() => void unseen.getState().markSeen(project.id), [unseen, project.id]);
+  useEffect(() => void markSeen(project.id), [markSeen, project.id]);
   const before = overallSpan(plans.earlier.tasks);
   const after = overallSpan(plans.later.tasks);
 

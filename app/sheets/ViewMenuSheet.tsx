@@ -7,27 +7,27 @@ import { Panel } from '@/components/ui/Panel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { VIEW_MODES } from '@/constants/viewModes';
 import { useProject, useView } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import { rowInPlaceOf } from '@/planning/outline/rows';
-import { viewOf, type View } from '@/stores/views.store';
+import type { View } from '@/stores/views.store';
 
 export function ViewMenuSheet() {
   const project = useProject();
   const { id, phases } = project;
-  const { projects, views } = useStores();
+  const { currentView, putProject, changeView } = useActions();
   const close = useClose();
   const { mode, showsCriticalPath } = useView(id, (view) => view);
 
   function choose(fields: Partial<View>) {
-    views.getState().change(id, fields);
+    changeView(id, fields);
     close();
   }
 
   function collapseOnly(collapsedPhaseIds: string[]) {
-    const { topRow } = viewOf(views.getState(), id);
+    const { topRow } = currentView(id);
     const changed = { ...project, collapsedPhaseIds };
-    projects.getState().put(changed);
+    putProject(changed);
     choose({ revealId: rowInPlaceOf(project, Math.round(topRow ?? 0), changed)?.id ?? null });
   }
 

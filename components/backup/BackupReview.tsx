@@ -11,7 +11,7 @@ import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useProgress } from '@/hooks/feedback/useProgress';
 import { useSummaries } from '@/hooks/project/useProject';
 import { useIfAllowed } from '@/hooks/tiers/useUpgrade';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
 import { localDay } from '@/planning/dates/days';
@@ -36,7 +36,8 @@ function choicesOf({ projects }: Backup, here: ProjectSummary[]) {
 /** What a backup holds. Nothing is added until "Restore". */
 export function BackupReview({ backup }: BackupReviewProps) {
   const navigation = useAppNavigation();
-  const { backups, messages } = useStores();
+  const { backups } = useStores();
+  const { say } = useActions();
   const ifAllowed = useIfAllowed();
   const dates = useDateText();
   const choices = choicesOf(backup, useSummaries());
@@ -53,7 +54,7 @@ export function BackupReview({ backup }: BackupReviewProps) {
     setProblem(null);
     const addProjects = () => track((report) => backups.restore({ ...backup, projects }, report));
     if (!(await ifAllowed(addProjects))) return;
-    messages.getState().say(`Restored ${amount}`);
+    say(`Restored ${amount}`);
     if (!navigation.isFocused()) return;
     // This sheet closes by itself first, since a form under it may refuse to.
     navigation.goBack();

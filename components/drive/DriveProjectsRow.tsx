@@ -1,12 +1,12 @@
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import { useDrive, useJoin } from '@/hooks/sharing/useSync';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
 import { localDay } from '@/planning/dates/days';
 
 export function DriveProjectsRow() {
-  const { say } = useStores().messages.getState();
+  const { say } = useActions();
   const onDrive = useDrive();
   const join = useJoin(say);
   const dates = useDateText();

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { compareWithLastSeen } from '@/planning/comparing/unseenChanges';
 import type { Project } from '@/types/project.types';
@@ -15,10 +15,10 @@ interface UnseenNoticeProps {
 
 export function UnseenNotice({ project }: UnseenNoticeProps) {
   const navigation = useAppNavigation();
-  const store = useStores().unseen;
+  const { loadUnseen } = useActions();
   const projectId = project.id;
-  const unseen = useStore(store, (state) => state.byProject[projectId]);
-  useEffect(() => void store.getState().load(projectId), [store, projectId]);
+  const unseen = useStore(useStores().unseen, (state) => state.byProject[projectId]);
+  useEffect(() => void loadUnseen(projectId), [loadUnseen, projectId]);
   if (!unseen?.changes.length) return null;
 
   const { differences, hasMore } = compareWithLastSeen(project, unseen);

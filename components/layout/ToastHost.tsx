@@ -8,7 +8,7 @@ import { Label } from '@/components/ui/Label';
 import { Tappable } from '@/components/ui/Tappable';
 import { CHROME_TEXT_SCALE, CORNER, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { ProjectContext } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { themedStyles } from '@/hooks/useTheme';
 
 interface ToastHostProps {
@@ -22,7 +22,8 @@ export function ToastHost({ place, onlyNew }: ToastHostProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const { messages } = useStores();
-  const [old] = useState(() => onlyNew && messages.getState().toast);
+  const { currentToast } = useActions();
+  const [old] = useState(() => onlyNew && currentToast());
   const shownProjectId = useContext(ProjectContext)?.id;
   const toast = useStore(messages, (state) => {
     const ownerId = state.toast?.projectId;

@@ -3,7 +3,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useView } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
 import { isPhaseRow, rowsInSight } from '@/planning/outline/rows';
@@ -14,15 +14,15 @@ import { countText, numberText } from '@/utils/countText';
 
 /** Shows one person's tasks, or everyone's, and goes to that person's next task. */
 function useShowTasksOf(project: Project): (person: string | undefined) => void {
-  const { projects, views } = useStores();
+  const { putProject, changeView } = useActions();
   const today = useToday();
   return (person) => {
     const personFilter = person === undefined ? undefined : filterFor(person, [project]);
     const filtered = { ...project, personFilter };
-    projects.getState().put(filtered);
+    putProject(filtered);
     const rows = rowsInSight(personFilter ? filtered : project);
     const next = rows.find((row) => !isPhaseRow(row) && row.end >= today) ?? rows.at(0);
-    views.getState().change(project.id, { revealId: next?.id ?? null });
+    changeView(project.id, { revealId: next?.id ?? null });
   };
 }
 

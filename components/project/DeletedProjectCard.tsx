@@ -6,7 +6,7 @@ import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useIfAllowed } from '@/hooks/tiers/useUpgrade';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
 import { lastDayKept } from '@/stores/recentlyDeleted.store';
@@ -18,7 +18,8 @@ interface DeletedProjectCardProps {
 }
 
 export function DeletedProjectCard({ deleted }: DeletedProjectCardProps) {
-  const { recentlyDeleted, eraseProject, sync, messages } = useStores();
+  const { eraseProject } = useStores();
+  const { restoreProject, say, syncNow } = useActions();
   const ifAllowed = useIfAllowed();
   const attempt = useAttempt();
   const ask = useAsk();
@@ -27,10 +28,10 @@ export function DeletedProjectCard({ deleted }: DeletedProjectCardProps) {
   const { id, name, taskCount, isArchived } = deleted.summary;
 
   async function restore() {
-    if (!(await ifAllowed(() => recentlyDeleted.getState().restore(id)))) return;
-    void sync.getState().syncNow(id);
+    if (!(await ifAllowed(() => restoreProject(id)))) return;
+    void syncNow(id);
     close();
-    messages.getState().say(isArchived ? `Restored “${name}” to Archived` : `Restored “${name}”`);
+    say(isArchived ? `Restored “${name}” to Archived` : `Restored “${name}”`);
   }
 
   async function erase() {

@@ -20,7 +20,7 @@ import { SPACE } from '@/constants/theme';
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useView } from '@/hooks/project/useProject';
 import { useSlack } from '@/hooks/tasks/useTaskStates';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { describeSlip } from '@/planning/progress/baseline';
@@ -35,7 +35,7 @@ interface ProjectNoticesProps {
 /** They stand under the chart, so that no row moves under a finger when one appears. */
 export function ProjectNotices({ project }: ProjectNoticesProps) {
   const styles = useStyles();
-  const { views } = useStores();
+  const { changeView } = useActions();
   const pendingPredecessorId = useView(project.id, (view) => view.pendingPredecessorId);
   const predecessor = pendingPredecessorId
     ? byId(project.tasks).get(pendingPredecessorId)
@@ -49,8 +49,8 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
     slack && countText(criticalCount, 'critical task'),
   ].filter(Boolean);
   const cancelDependency = useCallback(
-    () => views.getState().change(project.id, { pendingPredecessorId: null }),
-    [views, project.id],
+    () => changeView(project.id, { pendingPredecessorId: null }),
+    [changeView, project.id],
   );
   // Out of this notice's sight, a tap on a task must open it again.
   useFocusEffect(useCallback(() => cancelDependency, [cancelDependency]));

@@ -6,11 +6,12 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice, NoticeDock } from '@/components/ui/Notice';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { usePalette } from '@/hooks/useTheme';
 
 export function SaveNotice() {
   const { saving } = useStores();
+  const { saveNow } = useActions();
   const hasFailed = useStore(saving, (state) => state.hasFailed);
   if (!hasFailed) return null;
   return (
@@ -19,7 +20,7 @@ export function SaveNotice() {
       title="Changes are not saved yet"
       detail="Free some space on this device, and keep Spanwise open until this goes away."
     >
-      <ActionButton look="link" label="Try again" onPress={saving.getState().flush} />
+      <ActionButton look="link" label="Try again" onPress={saveNow} />
     </Notice>
   );
 }
@@ -40,14 +41,15 @@ export function DockedSaveNotice({ bottomInset = 0 }: { bottomInset?: number }) 
 }
 
 export function UnreadableNotices() {
-  const { loading, messages } = useStores();
+  const { loading } = useStores();
+  const { loadProject, discardUnreadable, say } = useActions();
   const ask = useAsk();
   const attempt = useAttempt();
   const unreadable = useStore(loading, (state) => state.unreadable);
 
   async function retry(id: string) {
-    if (!(await loading.getState().loadProject(id))) {
-      messages.getState().say("It still can't be read.");
+    if (!(await loadProject(id))) {
+      say("It still can't be read.");
     }
   }
 
@@ -58,7 +60,7 @@ export function UnreadableNotices() {
       action: 'Delete',
     };
     if (await ask('Confirm', question)) {
-      await attempt(() => loading.getState().discardUnreadable(id), "It couldn't be deleted.");
+      await attempt(() => discardUnreadable(id), "It couldn't be deleted.");
     }
   }
 

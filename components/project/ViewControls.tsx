@@ -8,7 +8,7 @@ import { ZOOMS } from '@/constants/chart';
 import { CORNER, SIZE, SPACE } from '@/constants/theme';
 import { VIEW_MODES } from '@/constants/viewModes';
 import { useView } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { bordered, themedStyles } from '@/hooks/useTheme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -21,7 +21,7 @@ interface ViewControlsProps {
 export function ViewControls({ projectId, onToday }: ViewControlsProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { views } = useStores();
+  const { changeView } = useActions();
   const { isCramped } = useWindowLayout();
   const mode = useView(projectId, (view) => view.mode);
   const zoom = useView(projectId, (view) => (view.pinchedWidth === null ? view.zoom : null));
@@ -52,9 +52,7 @@ export function ViewControls({ projectId, onToday }: ViewControlsProps) {
             label="Zoom"
             options={ZOOMS}
             value={zoom ?? undefined}
-            onChange={(value) =>
-              views.getState().change(projectId, { zoom: value, pinchedWidth: null })
-            }
+            onChange={(value) => changeView(projectId, { zoom: value, pinchedWidth: null })}
             style={fill}
           />
           <ActionButton look="small" label="Today" onPress={onToday} />

@@ -6,7 +6,7 @@ import { SampleScope } from '@/components/sample/SampleScope';
 import { Working } from '@/components/ui/Working';
 import { SAMPLE_ID } from '@/constants/samplePlan';
 import { ProjectContext } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 interface WithProjectProps {
@@ -21,12 +21,13 @@ export function WithProject(props: WithProjectProps) {
 }
 
 function LoadedProject({ projectId, children }: WithProjectProps) {
-  const { projects, loading } = useStores();
+  const { projects } = useStores();
+  const { loadProject } = useActions();
   const project = useStore(projects, (state) => state.loaded[projectId]);
   const isListed = useStore(projects, (state) =>
     state.summaries.some(({ id }) => id === projectId),
   );
-  useEffect(() => void loading.getState().loadProject(projectId), [loading, projectId]);
+  useEffect(() => void loadProject(projectId), [loadProject, projectId]);
 
   if (project) return <ProjectContext value={project}>{children}</ProjectContext>;
   return isListed ? <Working label="Opening…" /> : <Gone />;

@@ -7,7 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { DEFAULT_REMINDER_TIME } from '@/constants/reminders';
 import type { DraftProps } from '@/hooks/tasks/useTaskDraft';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices } from '@/hooks/useApp';
 import { UNSTAMPED, patchRecord } from '@/planning/records';
 import type { Reminder } from '@/types/records.types';
 
@@ -15,7 +15,7 @@ const FIRST_TIMING = { kind: 'start', time: DEFAULT_REMINDER_TIME, customOffsetD
 
 export function ReminderSection({ draft: { task, reminders }, onChange }: DraftProps) {
   const { newId } = useServices().device;
-  const stores = useStores();
+  const { askReminderPermission } = useActions();
   const [openId, setOpenId] = useState<string | null>(null);
 
   function change(rewrite: (list: Reminder[]) => Reminder[]) {
@@ -26,7 +26,7 @@ export function ReminderSection({ draft: { task, reminders }, onChange }: DraftP
     const reminder = { id: newId(), stamps: UNSTAMPED, taskId: task.id, ...FIRST_TIMING };
     change((list) => [...list, reminder]);
     setOpenId(reminder.id);
-    void stores.reminders.getState().askPermission();
+    void askReminderPermission();
   }
 
   return (

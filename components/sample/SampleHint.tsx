@@ -9,7 +9,7 @@ import { useCalendar } from '@/hooks/project/useCalendar';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
 import { useProjectActions } from '@/hooks/project/useProjectActions';
-import { useRuntime } from '@/hooks/useApp';
+import { useActions, useRuntime } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
 import { hasPulledIn } from '@/planning/creating/sample';
 import { decidingPredecessor } from '@/planning/dependencies/pushing';
@@ -34,6 +34,7 @@ function useHint(): Hint {
   const project = useProject();
   const calendar = useCalendar(project.settings);
   const { sample, stores } = useRuntime();
+  const { previewEdit } = useActions();
   const { edit } = useEditing(project.id);
   const { startNew } = useProjectActions();
   const today = useToday();
@@ -51,7 +52,7 @@ function useHint(): Hint {
     };
   }
   const pull = pullIn([deliveryId], today);
-  if (countPulledIn(stores.projects.getState().preview(project, pull)) > 0) {
+  if (countPulledIn(previewEdit(project, pull)) > 0) {
     return {
       icon: 'pullIn',
       title: 'Win the time back',

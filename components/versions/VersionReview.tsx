@@ -7,7 +7,7 @@ import { DifferenceRow } from '@/components/versions/DifferenceRow';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { comparePlans } from '@/planning/comparing/comparePlans';
 import { differencesToShow } from '@/planning/comparing/describeDifferences';
@@ -28,7 +28,8 @@ interface VersionReviewProps {
 export function VersionReview({ day, earlier }: VersionReviewProps) {
   const navigation = useAppNavigation();
   const project = useProject();
-  const { saving, storage } = useStores();
+  const { storage } = useStores();
+  const { saveNow } = useActions();
   const { edit } = useEditing(project.id);
   const attempt = useAttempt();
   const plans = { earlier, later: project };
@@ -37,7 +38,7 @@ export function VersionReview({ day, earlier }: VersionReviewProps) {
 
   async function restore() {
     // Undo lasts only until the app closes, and today's work must outlast that.
-    await saving.getState().flush();
+    await saveNow();
     await storage.keepAsVersion(project.id);
     if (!navigation.isFocused()) return;
     edit(restorePlan(earlier), `Restored the plan of ${day}`, () => navigation.pop(OPEN_SHEETS));

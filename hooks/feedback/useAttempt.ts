@@ -1,4 +1,4 @@
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { PlanError } from '@/planning/planError';
 import { afterPaint } from '@/utils/afterPaint';
 import { logError } from '@/utils/log';
@@ -8,14 +8,14 @@ import { logError } from '@/utils/log';
  * when those are for the user, and otherwise in `failure`. Reports go to a toast unless told.
  */
 export function useAttempt(report?: (message: string) => void) {
-  const { messages } = useStores();
+  const { say } = useActions();
   return async function attempt<Result>(work: () => Result | Promise<Result>, failure: string) {
     await afterPaint();
     return Promise.resolve()
       .then(work)
       .catch((error: unknown) => {
         logError('action', error);
-        (report ?? messages.getState().say)(error instanceof PlanError ? error.message : failure);
+        (report ?? say)(error instanceof PlanError ? error.message : failure);
         return undefined;
       });
   };

@@ -1,11 +1,11 @@
 import { useContext } from 'react';
 
 import { ProjectContext } from '@/hooks/project/useProject';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 
 /** Shows a toast. One that is raised within a project belongs to that project. */
 export function useSay(): (text: string) => void {
-  const { messages } = useStores();
+  const { say } = useActions();
   const projectId = useContext(ProjectContext)?.id;
-  return (text) => messages.getState().say(text, { projectId });
+  return (text) => say(text, { projectId });
 }

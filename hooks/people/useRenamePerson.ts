@@ -1,7 +1,7 @@
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useKnownPeople } from '@/hooks/people/usePeople';
 import { useClashWarning } from '@/hooks/people/useSchedules';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { renamePerson } from '@/planning/edits/people';
 import { includesPerson, isSamePerson, peopleOn } from '@/planning/people/names';
 import { sentUpdatesOf } from '@/services/sentUpdates.service';
@@ -11,16 +11,18 @@ const UPDATES_FAILURE = "What was last sent to them couldn't be kept under the n
 
 /** Renames a person in every project. That is one Undo step in each, and the toast takes back all. */
 export function useRenamePerson(): (from: string, to: string) => void {
-  const { projects, messages, storage } = useStores();
+  const { storage } = useStores();
+  const { loadedProjects, currentProject, putProject, makeEdit, undoEdit, say, dismissToast } =
+    useActions();
   const attempt = useAttempt();
   const known = useKnownPeople();
   const clashWarning = useClashWarning();
 
   /** A project that shows only this person's tasks goes on doing so. */
   function renameInFilter(projectId: string, from: string, person: string) {
-    const project = projects.getState().loaded[projectId];
+    const project = currentProject(projectId);
     if (!project?.personFilter || !isSamePerson(project.personFilter.person, from)) return;
-    projects.getState().put({ ...project, personFilter: { ...project.personFilter, person } });
+    putProject({ ...project, personFilter: { ...project.personFilter, person } });
   }
 
   function describeRename(from: string, to: string, outcomes: EditOutcome[]): string {
@@ -31,9 +33,9 @@ export function useRenamePerson(): (from: string, to: string) => void {
 
   return (from, to) => {
     const outcomes: EditOutcome[] = [];
-    for (const project of Object.values(projects.getState().loaded)) {
+    for (const project of loadedProjects()) {
       if (!includesPerson(peopleOn(project.tasks), from)) continue;
-      const result = projects.getState().edit(project.id, renamePerson(from, to));
+      const result = makeEdit(project.id, renamePerson(from, to));
       if (!('refusal' in result) && result.changes.tasks.length > 0) outcomes.push(result);
       renameInFilter(project.id, from, to);
     }
@@ -49,13 +51,13 @@ export function useRenamePerson(): (from: string, to: string) => void {
     }
 
     function undo() {
-      messages.getState().dismiss();
+      dismissToast();
       void attempt(undoInUpdates, UPDATES_FAILURE);
       for (const id of changedIds) {
-        projects.getState().undo(id);
+        undoEdit(id);
         renameInFilter(id, to, from);
       }
     }
-    messages.getState().say(describeRename(from, to, outcomes), { isAboutEdit: true, undo });
+    say(describeRename(from, to, outcomes), { isAboutEdit: true, undo });
   };
 }

@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { useActivePeople } from '@/hooks/people/usePeople';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { describeNewClash } from '@/planning/people/clashes';
 import { booksPeople, jobsOf, type Schedule } from '@/planning/people/jobs';
@@ -38,13 +38,13 @@ export function useLanes(schedules: Schedule[]) {
 
 /** Returns a function that describes the clash that an edit has made, or gives null. */
 export function useClashWarning(): (outcome: EditOutcome) => string | null {
-  const { projects, holidays, today } = useStores();
+  const { loadedProjects, currentDay, currentHolidays } = useActions();
   const dates = useDateText();
   return ({ project, changes }) => {
-    const schedules = schedulesOf(Object.values(projects.getState().loaded), holidays.getState());
+    const schedules = schedulesOf(loadedProjects(), currentHolidays());
     const edited = schedules.find((schedule) => schedule.project.id === project.id);
     if (!edited) return null;
     const others = schedules.filter((schedule) => schedule !== edited);
-    return describeNewClash(changes.tasks, edited, others, today.getState().today, dates.span);
+    return describeNewClash(changes.tasks, edited, others, currentDay(), dates.span);
   };
 }

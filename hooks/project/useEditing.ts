@@ -1,18 +1,17 @@
 import { useClashWarning } from '@/hooks/people/useSchedules';
 import { useReveal } from '@/hooks/project/useProject';
 import { useShowRefusal } from '@/hooks/tiers/useUpgrade';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { countChanges } from '@/planning/changes';
 import { describePushes } from '@/planning/dependencies/describePushes';
 import { hasSameCalendar } from '@/planning/edits/calendarChange';
 import { countPulledIn, idsEndingSooner, pullIn, pullInSince } from '@/planning/edits/pullIn';
 import { rowsInSight } from '@/planning/outline/rows';
 import { addedRowId, changedRowId, describeUnseen } from '@/planning/outline/showChanges';
-import type { Stores } from '@/stores/appStores';
+import type { Actions } from '@/stores/actions';
 import { calendarOf } from '@/stores/holidays.store';
 import type { Toast } from '@/stores/messages.store';
 import type { EditResult } from '@/stores/projects.store';
-import { viewOf } from '@/stores/views.store';
 import type { Edit, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import { countText } from '@/utils/countText';
@@ -25,32 +24,35 @@ export function useEditing(projectId: string) {
 
 /** The same, for a caller that learns which project only later. */
 export function useEditingOfAny() {
-  const stores = useStores();
+  const actions = useActions();
   const showRefusal = useShowRefusal();
   const reveal = useReveal();
   const clashWarning = useClashWarning();
-  return (projectId: string) => createEditing(projectId, stores, showRefusal, reveal, clashWarning);
+  return (projectId: string) =>
+    createEditing(projectId, actions, showRefusal, reveal, clashWarning);
 }
 
 function createEditing(
   projectId: string,
-  { projects, messages, views, today, holidays }: Stores,
+  actions: Actions,
   showRefusal: ReturnType<typeof useShowRefusal>,
   reveal: ReturnType<typeof useReveal>,
   clashWarning: ReturnType<typeof useClashWarning>,
 ) {
-  const tell = (text: string, actions?: Pick<Toast, 'undo' | 'offer'>) =>
-    messages.getState().say(text, { projectId, isAboutEdit: true, ...actions });
+  const { makeEdit, previewEdit, undoEdit, redoEdit, say, dismissToast } = actions;
+  const { currentProject, currentView, currentToast, currentDay, currentHolidays } = actions;
+  const tell = (text: string, buttons?: Pick<Toast, 'undo' | 'offer'>) =>
+    say(text, { projectId, isAboutEdit: true, ...buttons });
 
   function wentThrough(result: EditResult, tryAgain: () => void): result is EditOutcome {
     // What a toast says of one edit, and its Undo, must not outlast the next edit.
-    if (messages.getState().toast?.isAboutEdit) messages.getState().dismiss();
+    if (currentToast()?.isAboutEdit) dismissToast();
     if ('refusal' in result) void showRefusal(result.refusal, tryAgain, projectId);
     return !('refusal' in result);
   }
 
   function goToResult({ project, changes }: EditOutcome, mayBeOutOfSight: boolean) {
-    const { mode, topRow } = viewOf(views.getState(), projectId);
+    const { mode, topRow } = currentView(projectId);
     if (mode === 'images' && changes.images.length > 0) return;
     const rowId =
       addedRowId(changes) ??
@@ -62,9 +64,9 @@ function createEditing(
     return [news, clashWarning(outcome)].filter(Boolean).join('\n');
   }
 
-  function step(direction: 'undo' | 'redo') {
-    const result = projects.getState()[direction](projectId);
-    if (!wentThrough(result, () => step(direction))) return;
+  function step(undoOrRedo: typeof undoEdit) {
+    const result = undoOrRedo(projectId);
+    if (!wentThrough(result, () => step(undoOrRedo))) return;
     goToResult(result, true);
     const news = result.isPartial
       ? 'What someone else has changed since stays as it is.'
@@ -73,14 +75,14 @@ function createEditing(
     if (text) tell(text);
   }
 
-  const undo = () => step('undo');
-  const redo = () => step('redo');
+  const undo = () => step(undoEdit);
+  const redo = () => step(redoEdit);
 
   /** The Pull in that would use any room that an edit has made. */
   function pullInAfter(before: Project, { project, changes }: EditOutcome): Edit | null {
-    const day = today.getState().today;
+    const day = currentDay();
     if (!hasSameCalendar(before.settings, project.settings)) {
-      return pullInSince(before, calendarOf(holidays.getState(), before.settings), day);
+      return pullInSince(before, calendarOf(currentHolidays(), before.settings), day);
     }
     const taskIds = idsEndingSooner(changes, day);
     return taskIds.length > 0 ? pullIn(taskIds, day) : null;
@@ -90,7 +92,7 @@ function createEditing(
   function roomAfter(before: Project, outcome: EditOutcome) {
     const pull = pullInAfter(before, outcome);
     if (!pull) return null;
-    const count = countPulledIn(projects.getState().preview(outcome.project, pull));
+    const count = countPulledIn(previewEdit(outcome.project, pull));
     if (count === 0) return null;
     return {
       text: `${countText(count, 'task')} can start sooner`,
@@ -103,8 +105,8 @@ function createEditing(
    * `onDone` also runs when the edit goes through later, after a purchase.
    */
   function edit(change: Edit, announcement?: string, onDone?: () => void): boolean {
-    const before = projects.getState().loaded[projectId];
-    const result = projects.getState().edit(projectId, change);
+    const before = currentProject(projectId);
+    const result = makeEdit(projectId, change);
     if (!wentThrough(result, () => edit(change, announcement, onDone))) return false;
     goToResult(result, announcement !== undefined);
     const hasChanged = countChanges(result.changes) > 0;

@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { rowsInSight, withRowInSight, type Row } from '@/planning/outline/rows';
 import { byId } from '@/planning/records';
 import { viewOf, type View } from '@/stores/views.store';
@@ -33,13 +33,13 @@ export function useRows({ tasks, phases, collapsedPhaseIds, personFilter }: Proj
 
 /** Brings a task or a phase into sight and selects the task, with any other change of view. */
 export function useReveal() {
-  const { projects, views } = useStores();
+  const { currentProject, currentView, putProject, changeView } = useActions();
   return (projectId: string, rowId: string, view?: Partial<View>) => {
-    const project = projects.getState().loaded[projectId];
+    const project = currentProject(projectId);
     const opened = withRowInSight(project, rowId);
-    if (opened !== project) projects.getState().put(opened);
-    const showsNoRows = viewOf(views.getState(), projectId).mode === 'images';
-    views.getState().change(projectId, {
+    if (opened !== project) putProject(opened);
+    const showsNoRows = currentView(projectId).mode === 'images';
+    changeView(projectId, {
       ...(showsNoRows && { mode: 'gantt' }),
       ...view,
       selectedId: byId(project.tasks).has(rowId) ? rowId : null,

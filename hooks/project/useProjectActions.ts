@@ -2,7 +2,7 @@ import { KEPT_DAYS, TEXT_LIMITS } from '@/constants/limits';
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import { useIfAllowed, useUpgradeThen } from '@/hooks/tiers/useUpgrade';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { allowsProjects, allowsTasks } from '@/planning/allowance';
 import { copyProject } from '@/planning/creating/copyProject';
@@ -24,12 +24,11 @@ type OnAdded = (projectId: string) => void;
 export function useProjectActions() {
   const navigation = useAppNavigation();
   const { device } = useServices();
-  const { projects, recentlyDeleted, entitlement, sync } = useStores();
+  const { currentSummaries, currentTier, addProject, deleteProject, risksOfLeaving } = useActions();
   const upgradeThen = useUpgradeThen();
   const ifAllowed = useIfAllowed();
   const ask = useAsk();
-  const currentTier = () => entitlement.getState().tier;
-  const projectCount = () => projects.getState().summaries.length;
+  const projectCount = () => currentSummaries().length;
 
   function startNew() {
     const openForm = () => navigation.navigate('NewProject');
@@ -49,7 +48,7 @@ export function useProjectActions() {
 
   /** Adds a project or shows why not. `onAdded` also runs after a purchase. */
   function add(project: Project, onAdded: OnAdded) {
-    void ifAllowed(() => projects.getState().add(project)).then((wasAdded) => {
+    void ifAllowed(() => addProject(project)).then((wasAdded) => {
       if (wasAdded) onAdded(project.id);
     });
   }
@@ -62,13 +61,13 @@ export function useProjectActions() {
   }
 
   function duplicate({ settings, ...project }: Project, onAdded: OnAdded) {
-    const takenNames = projects.getState().summaries.map(({ name }) => name);
+    const takenNames = currentSummaries().map(({ name }) => name);
     const name = nameForCopy(settings.name, takenNames, TEXT_LIMITS.projectName);
     return addCopy({ ...project, settings: { ...settings, name } }, onAdded);
   }
 
   async function remove(project: Project) {
-    const risks = sync.getState().risksOfLeaving(project);
+    const risks = risksOfLeaving(project);
     const tier = currentTier();
     const fitsTier =
       allowsProjects(tier, projectCount()) && allowsTasks(tier, project.tasks.length);
@@ -78,7 +77,7 @@ export function useProjectActions() {
       detail: project.drive ? `${deleteSharedDetail(project.drive, risks)} ${hint}` : hint,
       action: 'Delete',
     });
-    if (isSure) recentlyDeleted.getState().deleteProject(project.id);
+    if (isSure) deleteProject(project.id);
   }
 
   return { startNew, blank, add, addCopy, duplicate, remove };

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useProjectActions } from '@/hooks/project/useProjectActions';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices } from '@/hooks/useApp';
 import { useOpenProject } from '@/hooks/useAppNavigation';
 import { copyProject } from '@/planning/creating/copyProject';
 import { placedWithoutHolidays } from '@/planning/dates/lateHolidays';
@@ -20,7 +20,7 @@ export interface TemplateChoice extends TemplateDates {
 export function useTemplatePlan(name: string, choice: TemplateChoice) {
   const { template, workingDaysOnly } = choice;
   const { device } = useServices();
-  const { holidays } = useStores();
+  const { requestHolidays, currentHolidays } = useActions();
   const { blank, add } = useProjectActions();
   const openProject = useOpenProject();
 
@@ -29,11 +29,14 @@ export function useTemplatePlan(name: string, choice: TemplateChoice) {
   const holidayRegion = holidayCountry && defaultRegion(holidayCountry);
   const base = blank(name, { workingDaysOnly, holidayCountry, holidayRegion });
   const calendar = useCalendar(base.settings);
-  useEffect(() => void holidays.getState().request(holidayCountry), [holidays, holidayCountry]);
+  useEffect(
+    () => void requestHolidays(holidayCountry),
+    [requestHolidays, currentHolidays, holidayCountry],
+  );
 
   function create() {
     // Laid out afresh, since holidays can arrive while Upgrade is open.
-    const known = holidays.getState();
+    const known = currentHolidays();
     const { draft } = layOutTemplate(template, base, calendarOf(known, base.settings), choice);
     const project = copyProject(draft, device.newId, device.now());
     add(placedWithoutHolidays(project, missingYears(known, project)), openProject);

@@ -1,6 +1,6 @@
 import { useAsk } from '@/hooks/feedback/useAsk';
 import { useDrive } from '@/hooks/sharing/useSync';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { LeavingRisk } from '@/types/drive.types';
 import type { DriveState } from '@/types/sync.types';
@@ -9,7 +9,7 @@ import { stopSharingQuestion } from '@/utils/sharingQuestions';
 /** Stops sharing once the user has agreed to what that would leave behind. */
 export function useStopSharing(projectId: string): () => Promise<void> {
   const navigation = useAppNavigation();
-  const { projects, sync } = useStores();
+  const { currentProject, syncNow, risksOfLeaving } = useActions();
   const onDrive = useDrive();
   const ask = useAsk();
 
@@ -25,10 +25,10 @@ export function useStopSharing(projectId: string): () => Promise<void> {
   }
 
   return async () => {
-    await sync.getState().syncNow(projectId);
-    const project = projects.getState().loaded[projectId];
+    await syncNow(projectId);
+    const project = currentProject(projectId);
     if (!project?.drive || !navigation.isFocused()) return;
-    let risks: LeavingRisk[] | null = sync.getState().risksOfLeaving(project);
+    let risks: LeavingRisk[] | null = risksOfLeaving(project);
     while (risks) risks = await askAndStop(project.drive, risks);
   };
 }

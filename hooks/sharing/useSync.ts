@@ -5,7 +5,7 @@ import { useAsk } from '@/hooks/feedback/useAsk';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useTier } from '@/hooks/tiers/useTier';
 import { useIfAllowed } from '@/hooks/tiers/useUpgrade';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { useOpenProject } from '@/hooks/useAppNavigation';
 import type { Stores } from '@/stores/appStores';
 import { driveStatusOf, reviewStatusOf, syncStatusOf } from '@/stores/sync/status';
@@ -26,11 +26,11 @@ export function useSyncStatus(project: Project) {
 
 /** The project on screen is synced as it opens, and now and then while it stays open. */
 export function useSyncWhileOpen(projectId: string) {
-  const { sync } = useStores();
+  const { setOpenProject } = useActions();
   useEffect(() => {
-    sync.getState().setOpenProject(projectId);
-    return () => sync.getState().setOpenProject(null);
-  }, [sync, projectId]);
+    setOpenProject(projectId);
+    return () => setOpenProject(null);
+  }, [setOpenProject, projectId]);
 }
 
 /** Runs one of the sync store's actions, and reports its failure as `useAttempt` does. */

@@ -2,14 +2,14 @@ import { useState } from 'react';
 
 import { useEditingOfAny } from '@/hooks/project/useEditing';
 import { useTasksBehind } from '@/hooks/tasks/useTasksBehind';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
 import { catchUp } from '@/planning/edits/catchUp';
 import type { Answer, Answers } from '@/planning/progress/catchUp';
 
 /** The answers given so far, for one project or for all, and what they would do to each plan. */
 export function useCatchUp(projectId?: string) {
-  const { projects, messages } = useStores();
+  const { previewEdit, say } = useActions();
   const today = useToday();
   const editingOf = useEditingOfAny();
   const [answersByProject, setAnswers] = useState<Record<string, Answers | undefined>>({});
@@ -19,7 +19,7 @@ export function useCatchUp(projectId?: string) {
     const edit = catchUp(answers, today);
     const earliestFirst = tasks.slice().sort((a, b) => a.start - b.start);
     const isAnswered = tasks.some(({ id }) => answers[id]);
-    const outcome = isAnswered ? projects.getState().preview(project, edit) : null;
+    const outcome = isAnswered ? previewEdit(project, edit) : null;
     return { project, calendar, tasks: earliestFirst, answers, edit, outcome };
   });
   const answered = plans.filter(({ outcome }) => outcome);
@@ -38,9 +38,7 @@ export function useCatchUp(projectId?: string) {
       editingOf(project.id).edit(edit, 'Plan updated'),
     );
     if (isUpdated && answered.length > 1) {
-      messages
-        .getState()
-        .say(`${answered.length} plans updated`, { isAboutEdit: true, undo: undoAll });
+      say(`${answered.length} plans updated`, { isAboutEdit: true, undo: undoAll });
     }
     return isUpdated;
   }

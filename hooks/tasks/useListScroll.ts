@@ -5,10 +5,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useView } from '@/hooks/project/useProject';
 import { useListWindow } from '@/hooks/tasks/useListWindow';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Row } from '@/planning/outline/rows';
-import { viewOf } from '@/stores/views.store';
 
 /** Not every kind of scroll reports its end, so a pause this long is taken for one. */
 const REST_MS = 150;
@@ -21,10 +20,10 @@ const TOAST_ROOM = 64;
  * comes to rest, and scrolls to the row that the view's `revealId` names.
  */
 export function useListScroll(projectId: string, rows: Row[], rowHeight: number) {
-  const { views } = useStores();
+  const { currentView, changeView } = useActions();
   const windowHeight = useWindowLayout().height;
   const revealId = useView(projectId, (view) => view.revealId);
-  const [openingRow] = useState(() => viewOf(views.getState(), projectId).topRow ?? 0);
+  const [openingRow] = useState(() => currentView(projectId).topRow ?? 0);
   // A FlatList draws nothing above its initial row until it has scrolled, so that must be a row
   // which it can scroll to. The exact place follows once it has been measured.
   const [initialScrollIndex] = useState(() =>
@@ -42,7 +41,7 @@ export function useListScroll(projectId: string, rows: Row[], rowHeight: number)
     offset.current = to;
     clearTimeout(restTimer.current);
     restTimer.current = setTimeout(
-      () => views.getState().change(projectId, { topRow: Math.max(0, to / rowHeight) }),
+      () => changeView(projectId, { topRow: Math.max(0, to / rowHeight) }),
       REST_MS,
     );
   }
@@ -63,7 +62,7 @@ export function useListScroll(projectId: string, rows: Row[], rowHeight: number)
   }, [isMeasured]);
 
   const reveal = useEffectEvent(() => {
-    views.getState().change(projectId, { revealId: null });
+    changeView(projectId, { revealId: null });
     const index = rows.findIndex(({ id }) => id === revealId);
     const top = index * rowHeight - offset.current;
     if (index < 0 || (top > -1 && top + rowHeight <= height - TOAST_ROOM)) return;

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useEditingOfAny } from '@/hooks/project/useEditing';
 import { useReveal } from '@/hooks/project/useProject';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices } from '@/hooks/useApp';
 import { useAppNavigation, useOpenProject } from '@/hooks/useAppNavigation';
 import { localDay } from '@/planning/dates/days';
 import { oneMoreDay } from '@/planning/edits/catchUp';
@@ -16,7 +16,7 @@ import type { Task } from '@/types/records.types';
 export function useReminderTaps() {
   const navigation = useAppNavigation();
   const { notifier, keyValue, device } = useServices();
-  const { loading, holidays, messages } = useStores();
+  const { loadProject, say, requestHolidaysBriefly } = useActions();
   const [answeredRings] = useState(() => createAnsweredRings(keyValue));
   const openProject = useOpenProject();
   const editingOf = useEditingOfAny();
@@ -32,7 +32,7 @@ export function useReminderTaps() {
   }
 
   function applyAnswer(projectId: string, { id, name, done }: Task, answer: ReminderAnswer) {
-    if (done) return messages.getState().say(`“${name}” is already done.`, { projectId });
+    if (done) return say(`“${name}” is already done.`, { projectId });
     // A tap can arrive before the app learns that it is in the foreground on a new day.
     const today = localDay(new Date(device.now()));
     const { edit } = editingOf(projectId);
@@ -42,16 +42,16 @@ export function useReminderTaps() {
 
   const handleTap = useEffectEvent(async ({ projectId, taskId, button }: NotificationTap) => {
     if (button && !(await answeredRings.add(button.ringId))) return;
-    const project = await loading.getState().loadProject(projectId);
+    const project = await loadProject(projectId);
     const country = project?.settings.holidayCountry;
     // On a cold start the holidays are not read yet, and one more day must not land on one.
-    if (button && country) await holidays.getState().requestBriefly(country);
+    if (button && country) await requestHolidaysBriefly(country);
 
     const { routes } = navigation.getState();
     const hasSheetOpen = routes.some(({ name }) => name !== 'Projects' && name !== 'Project');
     if (project && (button || !hasSheetOpen)) openProject(projectId);
     const task = project && byId(project.tasks).get(taskId);
-    if (!task) return messages.getState().say('That task has been deleted.');
+    if (!task) return say('That task has been deleted.');
     if (button) applyAnswer(projectId, task, button.answer);
     else openEditor(projectId, taskId);
     reveal(projectId, taskId);

@@ -3,10 +3,9 @@ import { useCallback, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { useView } from '@/hooks/project/useProject';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices } from '@/hooks/useApp';
 import type { OutlineItem } from '@/planning/outline/outline';
 import { selectedItems, toggleRow } from '@/planning/outline/selection';
-import { viewOf } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
 
 /** The selected tasks and phases from top to bottom, or null while the user is not selecting. */
@@ -16,43 +15,41 @@ export function useSelection(project: Project): OutlineItem[] | null {
 }
 
 export function useSelecting(projectId: string) {
-  const { projects, views } = useStores();
+  const { currentProject, currentView, changeView } = useActions();
   const { device } = useServices();
-  const view = () => viewOf(views.getState(), projectId);
+  const view = () => currentView(projectId);
 
   function selectRows(selection: string[]) {
     const showsNoRows = view().mode === 'images';
-    views
-      .getState()
-      .change(projectId, {
-        selection,
-        pendingPredecessorId: null,
-        ...(showsNoRows && { mode: 'gantt' }),
-      });
+    changeView(projectId, {
+      selection,
+      pendingPredecessorId: null,
+      ...(showsNoRows && { mode: 'gantt' }),
+    });
   }
 
   function toggle(rowId: string) {
     device.haptic('tick');
-    selectRows(toggleRow(projects.getState().loaded[projectId], view().selection ?? [], rowId));
+    selectRows(toggleRow(currentProject(projectId), view().selection ?? [], rowId));
   }
 
   return {
     selectRows,
     toggle,
     isSelecting: () => view().selection !== null,
-    stop: () => views.getState().change(projectId, { selection: null }),
+    stop: () => changeView(projectId, { selection: null }),
   };
 }
 
 /** Selecting ends with Android's back button, and when the project or its rows are left. */
 export function useEndOfSelecting(projectId: string) {
-  const { views } = useStores();
+  const { currentView, changeView } = useActions();
   const showsRows = useView(projectId, (view) => view.mode !== 'images');
   const end = useCallback(() => {
-    const wasSelecting = viewOf(views.getState(), projectId).selection !== null;
-    if (wasSelecting) views.getState().change(projectId, { selection: null });
+    const wasSelecting = currentView(projectId).selection !== null;
+    if (wasSelecting) changeView(projectId, { selection: null });
     return wasSelecting;
-  }, [views, projectId]);
+  }, [currentView, changeView, projectId]);
 
   useEffect(() => {
     if (showsRows) return () => void end();

@@ -4,7 +4,7 @@ import { useAsk } from '@/hooks/feedback/useAsk';
 import { useEditing } from '@/hooks/project/useEditing';
 import { phaseOptions } from '@/hooks/tasks/useChoosePhase';
 import { useSelecting } from '@/hooks/tasks/useSelection';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { linkInOrder } from '@/planning/edits/dependencies';
 import { duplicateRows } from '@/planning/edits/duplicate';
@@ -46,7 +46,7 @@ function sharedValue<Item, Value>(items: Item[], valueOf: (item: Item) => Value)
 export function useSelectionActions(project: Project, items: OutlineItem[]): SelectionAction[] {
   const projectId = project.id;
   const navigation = useAppNavigation();
-  const { projects } = useStores();
+  const { currentProject } = useActions();
   const { edit } = useEditing(projectId);
   const { selectRows, stop } = useSelecting(projectId);
   const ask = useAsk();
@@ -108,7 +108,7 @@ export function useSelectionActions(project: Project, items: OutlineItem[]): Sel
   // The copies stand on the originals' dates, so they are what the user will move next.
   function duplicate() {
     edit(duplicateRows(ids), `Duplicated ${itemsText(items)}`, () => {
-      const allIds = itemsInOrder(projects.getState().loaded[projectId]).map(({ id }) => id);
+      const allIds = itemsInOrder(currentProject(projectId)).map(({ id }) => id);
       selectRows(allIds.filter((id) => !itemById(project, id)));
     });
   }

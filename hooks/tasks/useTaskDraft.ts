@@ -4,7 +4,7 @@ import type { Routes } from '@/constants/routes';
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useReveal } from '@/hooks/project/useProject';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
 import {
   placementAfter,
@@ -31,7 +31,7 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
   const { newId } = useServices().device;
   const calendar = useCalendar(project.settings);
   const today = useToday();
-  const { projects } = useStores();
+  const { currentProject, previewEdit } = useActions();
   const { edit } = useEditing(project.id);
   const reveal = useReveal();
   const taskAt = (placement: Placement) => ({
@@ -48,7 +48,7 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
   });
   // The entered dates are kept, so that they are back when a dependency is removed again.
   const [entered, setDraft] = useState(opened);
-  const draft = withSavedDates(project, opened, entered, projects.getState().preview);
+  const draft = withSavedDates(project, opened, entered, previewEdit);
   const isHeld = draft.task.start !== entered.task.start;
   const [durationProblem, setDurationProblem] = useState<string | null>(null);
   const [gapProblem, setGapProblem] = useState<string | null>(null);
@@ -71,7 +71,7 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
 
   function startNext() {
     // As saved, since a predecessor may have pushed it.
-    const saved = byId(projects.getState().loaded[project.id].tasks).get(draft.task.id)!;
+    const saved = byId(currentProject(project.id).tasks).get(draft.task.id)!;
     const next = draftOf(project, taskAt(placementAfter(saved)));
     setOpened(next);
     setDraft(next);

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { TIERS, TIER_NAMES } from '@/constants/features';
 import { useAnswer } from '@/hooks/feedback/useAsk';
-import { useServices, useStores } from '@/hooks/useApp';
+import { useActions, useServices } from '@/hooks/useApp';
 import type { StoreAnswer } from '@/stores/entitlement.store';
 import type { Offer, PaidTier } from '@/types/billing.types';
 import { logError } from '@/utils/log';
@@ -12,7 +12,7 @@ type Setback = 'unreachable' | 'cancelled' | 'nothingToRestore';
 /** The Upgrade sheet's talk with the store. It closes the sheet once the tier asked for is owned. */
 export function useCheckout() {
   const { billing, device } = useServices();
-  const { entitlement, messages } = useStores();
+  const { say, buyTier, restorePurchases, currentTier } = useActions();
   const finish = useAnswer<'Upgrade'>();
   const [offers, setOffers] = useState<Offer[] | null>(null);
   const [setback, setSetback] = useState<Setback | null>(null);
@@ -33,11 +33,11 @@ export function useCheckout() {
     const answer = await request;
     setBusy(false);
     if (answer === 'unreachable') return setSetback(answer);
-    const { tier } = entitlement.getState();
+    const tier = currentTier();
     const isOwned = answer === 'unlocked' && TIERS.indexOf(tier) >= TIERS.indexOf(wanted);
     if (!isOwned) return setSetback(whenNotOwned);
     device.haptic('success');
-    messages.getState().say(`${TIER_NAMES[tier]} is unlocked`);
+    say(`${TIER_NAMES[tier]} is unlocked`);
     finish(true);
   }
 
@@ -47,7 +47,7 @@ export function useCheckout() {
     isBusy,
     isAwaitingOffers,
     retry: () => setSetback(null),
-    buy: (tier: PaidTier) => follow(entitlement.getState().buy(tier), tier, 'cancelled'),
-    restore: (tier: PaidTier) => follow(entitlement.getState().restore(), tier, 'nothingToRestore'),
+    buy: (tier: PaidTier) => follow(buyTier(tier), tier, 'cancelled'),
+    restore: (tier: PaidTier) => follow(restorePurchases(), tier, 'nothingToRestore'),
   };
 }

@@ -1,16 +1,16 @@
 import type { Feature } from '@/constants/features';
 import { useAsk } from '@/hooks/feedback/useAsk';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { tierIncludes, type Refusal } from '@/planning/allowance';
 import { afterPaint } from '@/utils/afterPaint';
 
 /** Opens Upgrade for a locked feature, and goes ahead with what was tapped once that is unlocked. */
 export function useUpgradeThen() {
   const ask = useAsk();
-  const { entitlement } = useStores();
+  const { currentTier } = useActions();
   return async function upgradeThen<Result>(feature: Feature, goAhead: () => Result) {
     await ask('Upgrade', { feature });
-    if (!tierIncludes(entitlement.getState().tier, feature)) return undefined;
+    if (!tierIncludes(currentTier(), feature)) return undefined;
     // iOS presents no picker or share sheet while a sheet is closing.
     await afterPaint();
     return await goAhead();
@@ -20,14 +20,14 @@ export function useUpgradeThen() {
 /** Says why something was refused. A locked feature opens Upgrade, and is tried again if bought. */
 export function useShowRefusal() {
   const upgradeThen = useUpgradeThen();
-  const { messages } = useStores();
+  const { say } = useActions();
   return async function showRefusal<Result>(
     refusal: Refusal,
     tryAgain: () => Result,
     projectId?: string,
   ) {
     if ('feature' in refusal) return upgradeThen(refusal.feature, tryAgain);
-    messages.getState().say(refusal.message, { projectId });
+    say(refusal.message, { projectId });
     return undefined;
   };
 }

@@ -1,6 +1,6 @@
 import { schedulingCalendar } from '@/planning/dates/calendar';
 import { createProjectStorage } from '@/services/projectStorage.service';
-import { createProjectStores } from '@/stores/projectStores';
+import { createProjectStores } from '@/stores/appStores';
 import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeKeyValue } from '@/test/fakes/keyValue';
 import type { Tier } from '@/types/billing.types';
