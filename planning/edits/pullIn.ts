@@ -1,3 +1,4 @@
+import { replaceRecords } from '@/planning/changes';
 import { taskCalendar, workingDayAt, workingDayNumber } from '@/planning/dates/calendar';
 import { earliestStart } from '@/planning/dependencies/gaps';
 import { graphOf, taskPositions, type GraphNode } from '@/planning/dependencies/graph';
@@ -19,14 +20,13 @@ export function isDoneEarly(task: Task, today: Day): boolean {
  */
 export function pullIn(taskIds: readonly string[], today: Day): Edit {
   const ids = new Set(taskIds);
-  const edit: Edit = (project) => ({
-    ...project,
-    tasks: project.tasks.map((task) =>
-      isDoneEarly(task, today) && ids.has(task.id)
-        ? movedTask(task, { start: Math.min(task.start, today), end: today })
-        : task,
-    ),
-  });
+  const edit: Edit = (project) => {
+    const endedToday = taskIds
+      .flatMap((id) => byId(project.tasks).get(id) ?? [])
+      .filter((task) => isDoneEarly(task, today))
+      .map((task) => movedTask(task, { start: Math.min(task.start, today), end: today }));
+    return { ...project, tasks: replaceRecords(project.tasks, byId(endedToday)) };
+  };
   edit.moveAfterwards = (project, calendar) =>
     pullTasks(project, calendar, today, (from, to, gap) => {
       if (ids.has(to.id)) return Infinity;
