@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
-import { useStores } from '@/hooks/useApp';
+import { useActions, useStores } from '@/hooks/useApp';
 import { areHolidaysUnavailable } from '@/stores/holidays.store';
 import type { Project } from '@/types/project.types';
 
@@ -12,11 +12,12 @@ interface HolidayNoticeProps {
 
 export function HolidayNotice({ project }: HolidayNoticeProps) {
   const { holidays } = useStores();
+  const { retryHolidays } = useActions();
   const isUnavailable = useStore(holidays, (state) => areHolidaysUnavailable(state, project));
   if (!isUnavailable) return null;
   return (
     <Notice icon="globe" title="Holidays unavailable." detail="Only weekends are skipped.">
-      <ActionButton look="link" label="Try again" onPress={holidays.getState().retry} />
+      <ActionButton look="link" label="Try again" onPress={retryHolidays} />
     </Notice>
   );
 }

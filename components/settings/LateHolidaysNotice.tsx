@@ -1,10 +1,8 @@
-import { useStore } from 'zustand';
-
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useHolidays } from '@/hooks/project/useCalendar';
 import { useEditing } from '@/hooks/project/useEditing';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
 import { makeRoomForHolidays } from '@/planning/dates/lateHolidays';
 import { effectOf } from '@/planning/edits/calendarChange';
@@ -18,21 +16,19 @@ interface LateHolidaysNoticeProps {
 }
 
 export function LateHolidaysNotice({ project, awaited }: LateHolidaysNoticeProps) {
-  const { projects, holidays } = useStores();
+  const { currentHolidays, currentProject, previewEdit, putProject } = useActions();
   const { edit } = useEditing(project.id);
   const dates = useDateText();
-  const preview = useStore(projects, (state) => state.preview);
   const makeRoom = makeRoomForHolidays(awaited, useHolidays(project.settings));
-  const effect = effectOf(project, preview(project, makeRoom));
+  const effect = effectOf(project, previewEdit(project, makeRoom));
   if (!effect) return null;
   const tasksText = countText(effect.taskCount, 'task');
 
   /** Any year that is still missing is asked about when it arrives. */
   function stopAsking() {
-    const { loaded, put } = projects.getState();
-    const answered = loaded[project.id];
-    const years = missingYears(holidays.getState(), answered);
-    put({ ...answered, awaitedHolidays: years.length > 0 ? { ...awaited, years } : null });
+    const answered = currentProject(project.id);
+    const years = missingYears(currentHolidays(), answered);
+    putProject({ ...answered, awaitedHolidays: years.length > 0 ? { ...awaited, years } : null });
   }
 
   return (
