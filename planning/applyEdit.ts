@@ -2,9 +2,11 @@ import { countChanges, diffProjects } from '@/planning/changes';
 import { holdBack } from '@/planning/dependencies/holdingBack';
 import { LOOP_MESSAGE, hasLoop } from '@/planning/dependencies/loops';
 import { settle } from '@/planning/dependencies/settle';
+import { isBackInPlan } from '@/planning/merge/findConflicts';
 import { stampChanges } from '@/planning/merge/stamping';
 import { nextEditTime } from '@/planning/merge/stamps';
 import { PlanError } from '@/planning/planError';
+import { keepWhere } from '@/planning/records';
 import type { Edit, EditContext, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
@@ -29,6 +31,7 @@ export function applyEdit(project: Project, edit: Edit, context: EditContext): E
   const stamped = stampChanges(project, { ...edited, updatedAt }, own, context.deviceId);
   const settled = settle(stamped, own, calendar);
   if (edit.moveAfterwards) settled.tasks = edit.moveAfterwards(settled, calendar);
+  settled.conflicts = keepWhere(settled.conflicts, (each) => !isBackInPlan(each, settled));
   const changes = diffProjects(project, settled);
   return { project: countChanges(changes) > 0 ? settled : project, changes, heldBy };
 }

@@ -1,7 +1,6 @@
 import { replaceRecords } from '@/planning/changes';
 import { setDone } from '@/planning/edits/saveDraft';
 import { changedAspects, withAspects } from '@/planning/merge/aspects';
-import { isBackInPlan } from '@/planning/merge/findConflicts';
 import { asEntered } from '@/planning/merge/stamping';
 import { NOBODY } from '@/planning/merge/stamps';
 import { withRoomForMove } from '@/planning/outline/phaseLoops';
@@ -33,13 +32,11 @@ export function dismissConflicts(conflicts: Conflict[]): Edit {
 
 /** Makes the set-aside edit again, and brings back whole any task that it needs. */
 export function restoreConflict(conflict: Conflict): Edit {
-  return asRestoring((project, context) => {
-    const restored =
+  return asRestoring(
+    (project, context) =>
       withDeletedVersionBack(project, conflict) ??
-      dismissConflicts([conflict])(withMyEdit(project, conflict, context), context);
-    const resolved = restored.conflicts.filter((each) => isBackInPlan(each, restored));
-    return dismissConflicts(resolved)(restored, context);
-  });
+      dismissConflicts([conflict])(withMyEdit(project, conflict, context), context),
+  );
 }
 
 /**

@@ -492,3 +492,15 @@ test('a restored tick counts even if every item is ticked already', async () => 
 
   expect(taskOn(y, 'A').done).toBe(true);
 });
+
+test('a deleted task is no longer on offer once a Save has brought it back', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(noteOnA('Keep'));
+  const opened = editorOn(x, 'A');
+  y.edit(deleteTasks(['A']));
+  await syncInTurn(y, x);
+
+  x.edit(saveDraft(opened, withFields(opened, { name: 'Dig' })));
+
+  expect(x.project().conflicts).toEqual([]);
+});

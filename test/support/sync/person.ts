@@ -3,7 +3,7 @@ import { restoreConflict } from '@/planning/edits/conflicts';
 import { saveDraft } from '@/planning/edits/saveDraft';
 import type { Action, Ledger } from '@/test/support/sync/ledger';
 import { ID, type Phone } from '@/test/support/sync/phones';
-import { changedKeys, screenOf, screenOfEditor } from '@/test/support/sync/screen';
+import { changedKeys, presenceKey, screenOf, screenOfEditor } from '@/test/support/sync/screen';
 import type { Edit } from '@/types/edit.types';
 import type { Conflict } from '@/types/sync.types';
 
@@ -72,7 +72,9 @@ export function aPerson(phone: Phone, ledger: Ledger) {
       // A value counts even if the same had arrived behind the editor, but a deletion does not.
       const [before, after] = [screenOfEditor(opened), screenOfEditor(draft)];
       const isRepeat = (key: string) =>
-        key.endsWith(' presence') && !after.has(key) && !behind.has(key);
+        key.endsWith(' presence') &&
+        !behind.has(key) &&
+        before.get(key)?.within.every((id) => behind.has(presenceKey(id)));
       const keys = changedKeys(before, after).filter((key) => !isRepeat(key));
       const action = Object.assign(step ?? { phone }, { before, after, keys });
       ledger.noteSave(action, draft.task.id);
