@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { UntilField } from '@/components/catchUp/UntilField';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoicePill } from '@/components/ui/ChoicePill';
 import { Label } from '@/components/ui/Label';
 import { Line } from '@/components/ui/Line';
 import { Panel } from '@/components/ui/Panel';
 import { SPACE } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { taskCalendar } from '@/planning/dates/calendar';
 import {
@@ -15,6 +17,7 @@ import {
   type Answer,
   type AnswerKind,
 } from '@/planning/progress/catchUp';
+import { hasChecklist } from '@/planning/progress/progress';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
@@ -46,6 +49,7 @@ function whyBehindText({ start, end, progress }: Task, today: Day, dayText: (day
 }
 
 export function BehindCard({ project, calendar, task, result, answer, onAnswer }: BehindCardProps) {
+  const navigation = useAppNavigation();
   const dates = useDateText();
   const today = useToday();
   const consequences = [
@@ -87,6 +91,15 @@ export function BehindCard({ project, calendar, task, result, answer, onAnswer }
           // An end that a predecessor has pushed past the answer cannot come any sooner.
           min={result.end > answer.until ? result.end : soonestLaterEnd(task, today, calendar)}
           onChange={(until) => onAnswer({ kind: 'longer', until })}
+        />
+      )}
+      {hasChecklist(project, task.id) && !answer && (
+        <ActionButton
+          look="link"
+          label="Under way? Tick its checklist"
+          onPress={() =>
+            navigation.navigate('TaskEditor', { projectId: project.id, taskId: task.id })
+          }
         />
       )}
       {consequences.length > 0 && (

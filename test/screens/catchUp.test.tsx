@@ -1,7 +1,7 @@
 import { within } from '@testing-library/react-native';
 
 import { launchApp, openProject } from '@/test/support/app';
-import { aLink, aProject, aTask, datesOf, taskNamed } from '@/test/support/builders';
+import { aLink, aProject, aTask, anItem, datesOf, taskNamed } from '@/test/support/builders';
 
 const KITCHEN = aProject({
   tasks: [
@@ -122,4 +122,17 @@ test('on Today one toast undoes it in every project', async () => {
   await app.press('Undo this change');
 
   expect(app.control('Catch up, 4 tasks behind')).toBeOnTheScreen();
+});
+
+test('a task with a checklist is brought up to date by ticking its items', async () => {
+  const app = await openProject(
+    aProject({
+      tasks: [aTask({ name: 'Quotes', start: '2027-04-28', end: '2027-05-28' })],
+      checklist: [anItem('Quotes', 'First'), anItem('Quotes', 'Second')],
+    }),
+  );
+
+  await app.press(/^Catch up/, 'Under way? Tick its checklist', 'First', 'Save');
+
+  expect(app.getByText('All caught up')).toBeOnTheScreen();
 });
