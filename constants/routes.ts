@@ -42,7 +42,7 @@ export type Routes = {
 
   ViewMenu: InProject;
   PlanMenu: InProject;
-  QuickAdd: InProject & { phaseId?: string };
+  QuickAdd: InProject & { phaseId?: string; text?: string };
   /** With `taskIds` it moves only those. */
   ShiftPlan: InProject & { taskIds?: string[] };
   Find: InProject;

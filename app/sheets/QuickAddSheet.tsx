@@ -6,10 +6,12 @@ import { FreePartNotice } from '@/components/quickAdd/FreePartNotice';
 import { ListPreview } from '@/components/quickAdd/ListPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoicePill } from '@/components/ui/ChoicePill';
-import { DayField } from '@/components/ui/DayField';
+import { DayPicker } from '@/components/ui/DayPicker';
 import { FieldError } from '@/components/ui/FieldError';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
+import { Pair } from '@/components/ui/Pair';
+import { PickerField } from '@/components/ui/PickerField';
 import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
@@ -24,7 +26,7 @@ import { useProject } from '@/hooks/project/useProject';
 import { useGate } from '@/hooks/tiers/useTier';
 import { useRuntime } from '@/hooks/useApp';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useToday } from '@/hooks/useDateText';
+import { useDateText, useToday } from '@/hooks/useDateText';
 import type { ListedLine } from '@/planning/creating/listedPlan';
 import { placementAtEnd } from '@/planning/creating/newTasks';
 import { countTasks, freePartOf, listProblem, quickAdd } from '@/planning/edits/quickAdd';
@@ -35,6 +37,7 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const project = useProject();
   const { edit } = useEditing(project.id);
   const today = useToday();
+  const dates = useDateText();
   const gate = useGate();
   const { dateText } = useRuntime();
   const knownPeople = useKnownPeople();
@@ -42,8 +45,9 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
     () => ({ dates: dateText, today, knownPeople }),
     [dateText, today, knownPeople],
   );
-  const [text, setText] = useState('');
+  const [text, setText] = useState(params.text ?? '');
   const [placement, setPlacement] = useState(() => placementAtEnd(project, today, params.phaseId));
+  const [isPickingStart, setPickingStart] = useState(false);
   const [duration, setDuration] = useState(1);
   const [durationProblem, setDurationProblem] = useState<string | null>(null);
   const [addsDependencies, setAddsDependencies] = useState(false);
@@ -119,25 +123,38 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
           One task a line. Add 3d or 2w, a date, or @someone.
         </Label>
       </View>
-      <ListPreview project={project} lines={lines} options={options} />
-      <Section title="The first starts">
-        <DayField
-          label="Start"
-          value={placement.start}
-          onChange={(start) => setPlacement({ ...placement, start })}
-        />
-      </Section>
-      <Section title="Days each, unless a line says">
-        <Stepper
-          label="Days each"
-          min={1}
-          max={PLAN_LIMITS.typedDays}
-          value={duration}
-          onChange={setDuration}
-          onProblem={setDurationProblem}
-        />
+      <View style={styles.field}>
+        <Pair>
+          <Section title="Start">
+            <PickerField
+              label="Start"
+              text={dates.day(placement.start)}
+              isOpen={isPickingStart}
+              onPress={() => setPickingStart(!isPickingStart)}
+            />
+          </Section>
+          <Section title="Days each">
+            <Stepper
+              label="Days each"
+              min={1}
+              max={PLAN_LIMITS.typedDays}
+              value={duration}
+              onChange={setDuration}
+              onProblem={setDurationProblem}
+            />
+          </Section>
+        </Pair>
         <FieldError message={durationProblem} />
-      </Section>
+        {isPickingStart && (
+          <DayPicker
+            label="Start"
+            value={placement.start}
+            onPick={(start) => setPlacement({ ...placement, start })}
+            onClose={() => setPickingStart(false)}
+          />
+        )}
+      </View>
+      <ListPreview project={project} lines={lines} options={options} />
     </Sheet>
   );
 }

@@ -61,6 +61,14 @@ export function TaskForm({ project, params }: TaskFormProps) {
   const saveAndClose = () => trySave(leave);
   const saveAndAddAnother = () => trySave(startAnother, `Added “${task.name.trim()}”`);
 
+  function addSeveral() {
+    const list = { projectId: project.id, phaseId: params.phaseId, text: task.name.trim() };
+    const openQuickAdd = () => navigation.replace('QuickAdd', list);
+    // Only the name goes along, so the guard still asks before anything else is dropped.
+    if (form.hasChangesBesidesName) openQuickAdd();
+    else leave(openQuickAdd);
+  }
+
   async function deleteAndClose() {
     if (await deleteTask(task)) leave();
   }
@@ -99,9 +107,7 @@ export function TaskForm({ project, params }: TaskFormProps) {
             look="link"
             icon="quickAdd"
             label="Add several at once"
-            onPress={() =>
-              navigation.replace('QuickAdd', { projectId: project.id, phaseId: params.phaseId })
-            }
+            onPress={addSeveral}
             style={styles.several}
           />
         )}

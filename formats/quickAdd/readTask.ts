@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { localeDatesOf } from '@/formats/quickAdd/localeDates';
 import { readTypedDates } from '@/formats/quickAdd/typedDates';
 import type { ListedTask } from '@/planning/creating/listedPlan';
-import { readDuration } from '@/planning/dates/durations';
+import { readDuration, type Duration } from '@/planning/dates/durations';
 import { includesPerson, spelledAsKnown } from '@/planning/people/names';
 import type { Day } from '@/types/calendar.types';
 import type { DateText } from '@/utils/dateText';
@@ -17,7 +17,10 @@ const LONGEST_LINE = 4 * TEXT_LIMITS.taskName;
 const MOST_MONTHS_WRITTEN_AS_M = 12;
 
 /** Stricter than the editor's field: "3D" and "60W" are no lengths, nor is the "3 m" of a size. */
-const LENGTH = /^(?:for |~)?(\d{1,4})([dwm]| ?(?:[Dd]ay|[Ww]eek|wk|[Mm]onth)s?)\.?$/;
+const DURATION = /^(\d{1,4})([dwm]| ?(?:[Dd]ay|[Ww]eek|wk|[Mm]onth)s?)$/;
+
+/** What stands between the parts of "1w2d", "1w 2d" or "1 week and 2 days". */
+const BETWEEN_DURATIONS = /(?<=[a-z])(?:,| and| ?\+)? ?(?=\d)/;
 
 export interface ReadingContext {
   dates: DateText;
@@ -29,18 +32,39 @@ export type TypedTask = Omit<ListedTask, 'kind' | 'lineNumber' | 'indent'>;
 
 /** What a line says besides the task's name. */
 type Details = Partial<Omit<TypedTask, 'name'>>;
-type ReadDetails = (text: string) => Details | null;
+/** `before` is the words that lead straight into the text, if any do. */
+type ReadDetails = (text: string, before?: string) => Details | null;
 
 interface Split {
   details: Details;
   rest: string;
 }
 
-function readLength(text: string): Details | null {
-  const [, count, unit] = LENGTH.exec(text) ?? [];
+function readOneDuration(text: string): Duration | null {
+  const [, count, unit] = DURATION.exec(text) ?? [];
   if (!unit || (unit === 'm' && Number(count) > MOST_MONTHS_WRITTEN_AS_M)) return null;
-  const duration = readDuration(count + unit);
-  return duration ? { duration } : { isMilestone: true };
+  return readDuration(text) ?? { count: 0, unit: 'd' };
+}
+
+function readLength(text: string): Details | null {
+  const parts = text.replace(/^(?:for |~)|\.$/g, '').split(BETWEEN_DURATIONS);
+  // The "3m" of "Cable 3m 2d" is as likely to be metres as months.
+  if (parts.length > 1 && parts.some((part) => part.endsWith('m'))) return null;
+  const durations = parts.map(readOneDuration);
+  if (!durations.every((duration) => duration !== null)) return null;
+  const repeatsUnit = new Set(durations.map(({ unit }) => unit)).size < durations.length;
+  if (repeatsUnit) return null;
+  return durations.some(({ count }) => count > 0) ? { durations } : { isMilestone: true };
+}
+
+/** Whether a length after these words would be only the end of one, as in "Dig 2 to 3 days". */
+function endsInPartOfLength(words: string): boolean {
+  const withoutJoiner = words.replace(/(?:,| and| \+| to| or)$/, '');
+  return (
+    /\d (?:to|or)$/.test(words) ||
+    /\d(?:y| years?)$/.test(withoutJoiner) ||
+    splitOffEnding(withoutJoiner, readLength) !== null
+  );
 }
 
 /** "@sam", or "@Sam Smith". Further words must be capitalised, unless the name is a known one. */
@@ -67,8 +91,10 @@ function splitOffEnding(text: string, read: ReadDetails): Split | null {
   for (let count = Math.min(words.length - 1, MOST_WORDS_IN_A_DETAIL); count > 0; count--) {
     const ending = words.slice(-count).join(' ');
     if (!/[\d@]/.test(ending)) return null;
-    const details = read(ending.replace(/^\((.*)\)$/, '$1'));
-    if (details) return { details, rest: withoutSeparator(words.slice(0, -count).join(' ')) };
+    const before = words.slice(0, -count).join(' ');
+    const inBrackets = /^\((.*)\)$/.exec(ending)?.[1];
+    const details = read(inBrackets ?? ending, /^\d/.test(ending) ? before : undefined);
+    if (details) return { details, rest: withoutSeparator(before) };
   }
   return null;
 }
@@ -87,14 +113,12 @@ export function readTask(line: string, { dates, today, knownPeople }: ReadingCon
   let task: TypedTask = { name: line, people: [] };
   const readDates = (text: string) => readTypedDates(text, localeDatesOf(dates), today);
 
-  function readMissingDetail(text: string): Details | null {
-    const hasLength = task.duration ?? task.isMilestone;
+  function readMissingDetail(text: string, before = ''): Details | null {
+    const hasLength = task.durations ?? task.isMilestone;
     const hasDates = (task.start ?? task.end) !== undefined;
-    return (
-      readPerson(text, knownPeople) ??
-      (hasLength ? null : readLength(text)) ??
-      (hasDates ? null : readDates(text))
-    );
+    const length = hasLength ? null : readLength(text);
+    if (length) return endsInPartOfLength(before) ? null : length;
+    return readPerson(text, knownPeople) ?? (hasDates ? null : readDates(text));
   }
 
   let split = splitOffBeginning(line, readDates) ?? splitOffEnding(line, readMissingDetail);

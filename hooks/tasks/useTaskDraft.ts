@@ -14,7 +14,7 @@ import {
 } from '@/planning/creating/newTasks';
 import { decidingPredecessor } from '@/planning/dependencies/pushing';
 import { withSavedDates } from '@/planning/editor/savedDates';
-import { draftOf, problemsOf, type TaskDraft } from '@/planning/editor/taskDraft';
+import { draftOf, problemsOf, withFields, type TaskDraft } from '@/planning/editor/taskDraft';
 import { hasDraftChanged, saveDraft } from '@/planning/edits/saveDraft';
 import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
@@ -82,6 +82,7 @@ export function useTaskDraft(project: Project, { taskId, span, phaseId }: Routes
     draft,
     setDraft,
     hasChanges: hasDraftChanged(opened, draft),
+    hasChangesBesidesName: hasDraftChanged(opened, withFields(draft, { name: opened.task.name })),
     /** The predecessor that makes the task start later than was entered. */
     heldBy: isHeld
       ? decidingPredecessor(

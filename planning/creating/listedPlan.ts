@@ -31,7 +31,8 @@ interface ListedPhase extends LineBase {
 /** What a line leaves out follows from the lines before it. */
 export interface ListedTask extends LineBase, Partial<Span> {
   kind: 'task';
-  duration?: Duration;
+  /** Its length is their sum, as in "1w 2d". */
+  durations?: Duration[];
   isMilestone?: boolean;
   people: string[];
 }
@@ -88,12 +89,13 @@ function datesOf(
 }
 
 function spanOf(line: ListedTask, freeDay: Day, usualDays: number, calendar: WorkCalendar): Span {
-  const { duration, end } = line;
+  const { durations, end } = line;
   const start = line.start ?? workingDayOnOrAfter(calendar, freeDay);
-  const days = duration ? daysIn(duration, calendar, start) : usualDays;
+  const days =
+    durations?.reduce((sum, each) => sum + daysIn(each, calendar, start), 0) ?? usualDays;
   if (end === undefined) return spanFrom(calendar, start, days);
   // "Pack 3d by 18 May" counts back from its end.
-  if (duration && line.start === undefined) {
+  if (durations && line.start === undefined) {
     return { start: addWorkingDays(calendar, end + 1, -days), end };
   }
   return { start: Math.min(start, end), end };

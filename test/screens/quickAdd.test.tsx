@@ -70,6 +70,51 @@ test("it is one tap from a new task's editor", async () => {
   expect(app.getByLabelText('Task names')).toBeOnTheScreen();
 });
 
+test('a name typed in the editor begins the list', async () => {
+  const app = await openProject(THREE_TASKS);
+  await app.press('Add task');
+  await app.type('Name', 'Paint');
+
+  await app.press('Add several at once');
+
+  expect(app.getByLabelText('Task names')).toHaveDisplayValue('Paint');
+});
+
+test('notes typed in the editor are not dropped without a question', async () => {
+  const app = await openProject(THREE_TASKS);
+  await app.press('Add task');
+  await app.type('Notes', 'Two coats');
+
+  await app.press('Add several at once');
+
+  expect(app.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('weeks and days add up', async () => {
+  const app = await typeList('Dig 1w 2d');
+
+  await app.press('Add 1 task');
+
+  expect(app.datesOf('Dig')).toEqual(['2027-05-03', '2027-05-11']);
+});
+
+test('the start stands above the preview, where a long list cannot hide it', async () => {
+  const app = await typeList('Dig\nPour');
+
+  const headings = app.getAllByRole('heading', { name: /^(Start|2 tasks)$/ });
+
+  expect(headings.map(({ props }) => props.children)).toEqual(['Start', '2 tasks']);
+});
+
+test('the list begins on the start that is picked', async () => {
+  const app = await typeList('Dig');
+
+  await app.pick('Start', '2027-06-01');
+  await app.press('Add 1 task');
+
+  expect(app.datesOf('Dig')).toEqual(['2027-06-01', '2027-06-01']);
+});
+
 test('an @name becomes a person', async () => {
   const app = await typeList('Pipes 3d @Plumber', aProject(), { tier: 'premium' });
 

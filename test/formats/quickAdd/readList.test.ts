@@ -33,7 +33,29 @@ test.each([
   ['Pipes, 3 days.', 3, 'd'],
   ['**Pipes** – 3 days', 3, 'd'],
 ])('"%s" has a length', (line, count, unit) => {
-  expect(read(line)).toMatchObject([{ name: 'Pipes', duration: { count, unit } }]);
+  expect(read(line)).toMatchObject([{ name: 'Pipes', durations: [{ count, unit }] }]);
+});
+
+test.each(['1w 2d', '1w2d', '(1w 2d)', '1w + 2d', '1 week, 2 days', 'for 1 week and 2 days'])(
+  '"%s" is one length',
+  (length) => {
+    const durations = [
+      { count: 1, unit: 'w' },
+      { count: 2, unit: 'd' },
+    ];
+
+    expect(read(`Dig ${length}`)).toMatchObject([{ name: 'Dig', durations }]);
+  },
+);
+
+test.each([
+  ['Skirting 25m 2d', 'Skirting 25m'],
+  ['Cable 3m (2d)', 'Cable 3m'],
+  ['Cable 3m\t2d', 'Cable 3m'],
+  ['Cable 3m for 2 days', 'Cable 3m'],
+  ['Room 12 2d', 'Room 12'],
+])('"%s" keeps a size or a number in its name', (line, name) => {
+  expect(read(line)).toMatchObject([{ name, durations: [{ count: 2, unit: 'd' }] }]);
 });
 
 test('a length of 0 is a milestone', () => {
@@ -51,6 +73,11 @@ test.each([
   'Skirting 25m',
   'Cable 3 m',
   'Cable 1.5m',
+  'Cable 3m 2d',
+  'Dig 2d 3d',
+  'Dig 2 to 3 days',
+  'Dig 3d or 1w',
+  'Build 1 year 2 months',
   'Bulbs 60W',
   'Release 2.5',
   'Release 1.2.27',
@@ -164,7 +191,7 @@ test.each(['Room 12 May 27', 'Room 12 27/05', 'Room 12 - 27 May'])(
 
 test.each(['Call May 2d 18 Jun', 'Call May, 18 Jun, 2d'])('"%s" has both', (line) => {
   expect(read(line)).toMatchObject([
-    { name: 'Call May', duration: { count: 2 }, start: day('2027-06-18') },
+    { name: 'Call May', durations: [{ count: 2 }], start: day('2027-06-18') },
   ]);
 });
 
@@ -193,7 +220,7 @@ test.each([
   ['Pipes 3d @Sam @sam', ['Sam']],
   ['Pipes 3d @May', ['May']],
 ])('"%s" has people', (line, people) => {
-  expect(read(line)).toMatchObject([{ name: 'Pipes', duration: { count: 3 }, people }]);
+  expect(read(line)).toMatchObject([{ name: 'Pipes', durations: [{ count: 3 }], people }]);
 });
 
 test.each(['Ask @Sam about tiles', 'Mail sam@example.com', 'Meet @5pm', 'Meet @ home'])(
