@@ -32,6 +32,7 @@ export const phonePrinter: Printer = {
   async print(printout, fileName) {
     // A finished PDF keeps its page breaks on any paper, and gives the print job its name.
     const uri = await makePdf(printout, jobFileName(fileName));
-    await unlessCancelled(printAsync({ uri, orientation: 'landscape' }), CANCEL_CODE);
+    const orientation = printout.height > printout.width ? 'portrait' : 'landscape';
+    await unlessCancelled(printAsync({ uri, orientation }), CANCEL_CODE);
   },
 };

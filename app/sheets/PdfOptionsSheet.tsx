@@ -56,7 +56,7 @@ export function PdfOptionsSheet() {
       <PeriodToggle weeks={weeks} onChange={setWeeks} />
       <SwitchRow
         label="Fit on one page"
-        detail="A long plan is shown by its phases"
+        detail="A long plan is shown by its phases, or on a longer page"
         value={isOnePage}
         onChange={setOnePage}
       />
@@ -74,16 +74,16 @@ export function PdfOptionsSheet() {
 function FirstPage({ choices }: { choices: PrintChoices }) {
   const project = useProject();
   const options = usePrintOptions(project.settings);
-  const { pageCount, drawPage } = layOutPages(project, { ...options, ...choices });
+  const { pageCount, drawPreview, isPreviewCut } = layOutPages(project, { ...options, ...choices });
   return (
-    <Section title={`Page 1 of ${numberText(pageCount)}`}>
+    <Section title={`${isPreviewCut ? 'The top of page' : 'Page'} 1 of ${numberText(pageCount)}`}>
       {choices.isOnePage && pageCount > 1 && (
         <Label kind="caption" ink="warning">
-          This is too long to read on one page. Choose a shorter period, or group the tasks in
+          This is longer than a PDF’s page can be. Choose a shorter period, or group the tasks in
           phases.
         </Label>
       )}
-      <DrawingPreview label="The first page of the PDF" drawing={drawPage(0)} />
+      <DrawingPreview label="The first page of the PDF" drawing={drawPreview()} />
     </Section>
   );
 }

@@ -65,14 +65,13 @@ function drawFrame({ table, width }: Layout, page: Page): string {
   ].join('');
 }
 
-/** Fits all the dates into the width, and cuts the rows into pages of at most the height. */
+/** Fits all the dates into the width, and cuts the rows into pages. */
 export function layOutChart(project: Project, rows: Row[], options: PrintOptions, room: Paper) {
-  const { table, zoom } = fitTable(project, rows, options, room);
+  const { table, zoom, height } = fitTable(project, rows, options, room);
   const width = room.width / zoom;
-  const height = room.height / zoom;
   const annotations = annotationsOf(project, options);
   const span = options.period ?? chartedSpan([...project.tasks, ...annotations.baseline.values()]);
-  const rowHeight = rowHeightFor(table, height - HEADER_HEIGHT);
+  const rowHeight = rowHeightFor(table, height / zoom - HEADER_HEIGHT);
   const scale: Scale = {
     origin: span.start,
     dayWidth: (width - table.width) / (span.end - span.start + 1),
@@ -82,18 +81,19 @@ export function layOutChart(project: Project, rows: Row[], options: PrintOptions
   const timeline = layOutTimeline(span, scale, project.settings.weekStart, options);
   const layout = { table, timeline, annotations, scale, width };
 
-  const pages = paginate(table, rowHeight, height - HEADER_HEIGHT);
-  const arrows = drawArrows(scale, pages, project.dependencies, annotations);
   const header =
     rectangle({ left: 0, top: 0, width, height: HEADER_HEIGHT }, LIGHT.page) +
     drawColumnTitles(table) +
     moved(table.width, 0, drawDateHeader(timeline, scale));
-  return {
-    legend: drawLegend(project, annotations, timeline),
-    pageCount: pages.length,
-    drawPage(index: number) {
+
+  function cutIntoPages(pageHeight: number) {
+    const pages = paginate(table, rowHeight, pageHeight / zoom - HEADER_HEIGHT);
+    const arrows = drawArrows(scale, pages, project.dependencies, annotations);
+    function drawPage(index: number) {
       const body = moved(0, HEADER_HEIGHT, drawRows(layout, pages[index], arrows[index]));
       return zoomed(zoom, header + body + drawFrame(layout, pages[index]));
-    },
-  };
+    }
+    return { pageCount: pages.length, drawPage };
+  }
+  return { legend: drawLegend(project, annotations, timeline), height, cutIntoPages };
 }

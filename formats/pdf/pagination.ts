@@ -15,6 +15,8 @@ const ZOOM = { least: 0.85, leastForOnePage: 0.74, most: 1.4 };
 const MOST_ROWS_ON_A_PAGE = 41;
 /** Enlarging stops before the table takes more of the page's width than this. */
 const TABLE_SHARE = 0.48;
+/** With its heading and footer, this stays within the 14,400 points that PDF readers allow a page. */
+const TALLEST_CHART = 14_200;
 
 export interface PlacedRow {
   entry: TableRow;
@@ -30,25 +32,34 @@ export interface Page {
 
 const extraHeight = (entry: TableRow) => (entry.lineCount - 1) * LINE_HEIGHT;
 
+/** The least height of the chart. An extra point keeps a rounding error from adding a page. */
 function tightHeightOf({ rows }: Table): number {
-  return rows.reduce((sum, entry) => sum + ROW_HEIGHTS.tight + extraHeight(entry), 0);
+  return rows.reduce(
+    (sum, entry) => sum + ROW_HEIGHTS.tight + extraHeight(entry),
+    HEADER_HEIGHT + 1,
+  );
 }
 
-/** The table, and how much the chart is enlarged to fill a page or reduced to fit on one. */
+/**
+ * The table, how much the chart is enlarged to fill a page or reduced to fit on one, and its height
+ * on a page. That is more than the room only when one page is asked for and nothing else gives it.
+ */
 export function fitTable(project: Project, rows: Row[], options: PrintOptions, room: Paper) {
   function onOnePage(shown: Row[]) {
     const table = layOutTable(project, shown, options);
-    // The extra point keeps a rounding error from sending the last row to a second page.
-    const tallest = room.height / (HEADER_HEIGHT + tightHeightOf(table) + 1);
+    const tallest = room.height / tightHeightOf(table);
     const widest = Math.max(1, (room.width * TABLE_SHARE) / table.width);
-    return { table, zoom: Math.min(ZOOM.most, widest, tallest) };
+    return { table, zoom: Math.min(ZOOM.most, widest, tallest), height: room.height };
   }
 
   const choices = options.isOnePage ? collapsedToFit(project, rows, MOST_ROWS_ON_A_PAGE) : [];
   const chosen = choices.map(onOnePage).find(({ zoom }) => zoom >= ZOOM.leastForOnePage);
   if (chosen) return chosen;
-  const { table, zoom } = onOnePage(rows);
-  return { table, zoom: zoom >= ZOOM.least ? zoom : 1 };
+  const whole = onOnePage(rows);
+  if (whole.zoom >= ZOOM.least) return whole;
+  const needed = tightHeightOf(whole.table);
+  const isLongPage = options.isOnePage && needed <= TALLEST_CHART;
+  return { table: whole.table, zoom: 1, height: isLongPage ? needed : room.height };
 }
 
 /** The height of a one-line row. A plan that fits on one page spreads out. */

@@ -18,7 +18,6 @@ import { spanText } from '@/utils/dateText';
 /** About as many as one phone screen shows. */
 const MOST_ROWS = 40;
 /** Fewer phases than this say less than the next tasks do. */
-const FEWEST_COLLAPSED_ROWS = 3;
 const TITLE_LINE = 15;
 const TEXT_ROOM = WIDTH - MARGIN * 2;
 
@@ -47,8 +46,8 @@ function chooseRows(project: Project, options: PrintOptions): ChosenRows {
   if (options.person) return nearestTasks(tasks, MOST_DETAILED_ROWS, options);
   if (rows.length <= MOST_ROWS) return { rows };
 
-  const [collapsed = []] = collapsedToFit(project, rows, MOST_ROWS);
-  if (collapsed.length < FEWEST_COLLAPSED_ROWS) return nearestTasks(tasks, MOST_ROWS, options);
+  const [collapsed] = collapsedToFit(project, rows, MOST_ROWS);
+  if (!collapsed) return nearestTasks(tasks, MOST_ROWS, options);
   return { rows: collapsed, footnote: `${countText(tasks.length, 'task')}, shown by phase` };
 }
 

@@ -16,6 +16,9 @@ const FOOTER_Y = 29;
 /** A drawing as tall as its paper can spill over by a rounding error and add a blank page. */
 const SPARE_HEIGHT = 8;
 
+/** On Android a preview is one bitmap, so it shows no more of a long page than this. */
+const TALLEST_PREVIEW = 1600;
+
 /** Each page is one drawing at full width, because iOS and Android size CSS pixels differently. */
 function pageStyle({ width, height }: Paper): string {
   return `
@@ -30,33 +33,39 @@ section>svg{display:block;width:100%}`;
 function emptyChart({ width, height }: Paper, { period }: PrintOptions) {
   const words = period ? 'Nothing is planned for this period.' : 'This project has no tasks yet.';
   const message = text(width / 2, height / 2, words, 'large', 'centred', 'muted');
-  return {
-    legend: '',
-    pageCount: 1,
-    drawPage: () => horizontalLine(0, 0, width, 'frame') + message,
-  };
+  const drawPage = () => horizontalLine(0, 0, width, 'frame') + message;
+  return { legend: '', height, cutIntoPages: () => ({ pageCount: 1, drawPage }) };
 }
 
-/** The plan as landscape pages. Each is drawn when it is asked for, since a preview needs only one. */
+/** The plan as pages. Each is drawn when it is asked for, since a preview needs only one. */
 export function layOutPages(whole: Project, options: PrintOptions) {
   const project = partFor(whole, options.person);
   const rows = rowsDuring(project, options.period);
-  const paper = paperFor(options.country);
-  const width = paper.width - MARGIN * 2;
-  const room = { width, height: paper.height - HEADING_HEIGHT - FOOTER_HEIGHT };
+  const usual = paperFor(options.country);
+  const width = usual.width - MARGIN * 2;
+  const room = { width, height: usual.height - HEADING_HEIGHT - FOOTER_HEIGHT };
   const heading = drawHeading(project, options, width);
   const chart = rows.every(isPhaseRow)
     ? emptyChart(room, options)
     : layOutChart(project, rows, options, room);
-  const { pageCount, legend } = chart;
+  const pages = chart.cutIntoPages(chart.height);
+  const { pageCount } = pages;
+  const paper = { ...usual, height: HEADING_HEIGHT + chart.height + FOOTER_HEIGHT };
   const sheet = { left: -MARGIN, top: 0, width: paper.width, height: paper.height - SPARE_HEIGHT };
 
   function drawPage(index: number): Drawing {
     const number = text(width, 0, `Page ${index + 1} of ${pageCount}`, 'right', 'muted');
-    const footer = moved(0, paper.height - FOOTER_Y, legend + number);
-    return drawingOf(sheet, heading + moved(0, HEADING_HEIGHT, chart.drawPage(index)) + footer);
+    const footer = moved(0, paper.height - FOOTER_Y, chart.legend + number);
+    return drawingOf(sheet, heading + moved(0, HEADING_HEIGHT, pages.drawPage(index)) + footer);
   }
-  return { paper, pageCount, drawPage };
+
+  const isPreviewCut = chart.height > TALLEST_PREVIEW;
+  function drawPreview(): Drawing {
+    if (!isPreviewCut) return drawPage(0);
+    const top = moved(0, HEADING_HEIGHT, chart.cutIntoPages(TALLEST_PREVIEW).drawPage(0));
+    return drawingOf({ ...sheet, height: HEADING_HEIGHT + TALLEST_PREVIEW }, heading + top);
+  }
+  return { paper, pageCount, drawPage, drawPreview, isPreviewCut };
 }
 
 /** All the pages, ready for the system to turn into a PDF. */

@@ -32,6 +32,9 @@ export function rowsDuring(project: Project, period: Span | undefined): Row[] {
   return rowsOf(project).filter(({ id }) => kept.has(id));
 }
 
+/** Fewer rows than this say nothing about a plan. */
+const FEWEST_COLLAPSED_ROWS = 3;
+
 /** Each way to fit the rows in `mostRows` by hiding the deeper levels of the outline, fullest first. */
 export function collapsedToFit(project: Project, rows: Row[], mostRows: number): Row[][] {
   const choices: Row[][] = [];
@@ -40,5 +43,5 @@ export function collapsedToFit(project: Project, rows: Row[], mostRows: number):
     if (shown.length > mostRows) break;
     choices.unshift(shown);
   }
-  return choices;
+  return choices.filter(({ length }) => length >= FEWEST_COLLAPSED_ROWS);
 }

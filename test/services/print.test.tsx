@@ -42,6 +42,12 @@ test('the print dialog gets the PDF in landscape', async () => {
   });
 });
 
+test('a long page is printed upright', async () => {
+  await phonePrinter.print({ ...printout, height: 1200 }, 'Kitchen.pdf');
+
+  expect(printAsync).toHaveBeenLastCalledWith(expect.objectContaining({ orientation: 'portrait' }));
+});
+
 test.each([
   ['My plan.pdf', 'My-plan.pdf'],
   ['Café #2.pdf', 'Cafe-2.pdf'],
