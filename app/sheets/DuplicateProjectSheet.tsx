@@ -23,7 +23,7 @@ export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProj
   const project = useProject();
   const { currentHolidays } = useActions();
   const calendar = useCalendar(project.settings);
-  const { duplicate } = useProjectActions();
+  const { addCopy } = useProjectActions();
   const dates = useDateText();
   const [isFresh, setFresh] = useState(false);
   const [start, setStart] = useState(useToday());
@@ -33,7 +33,7 @@ export function DuplicateProjectSheet({ navigation }: ScreenProps<'DuplicateProj
   function create() {
     const missing = missingYears(currentHolidays(), source);
     const showList = () => navigation.popTo('Projects');
-    return duplicate(isFresh ? placedWithoutHolidays(source, missing) : source, showList);
+    return addCopy(isFresh ? placedWithoutHolidays(source, missing) : source, showList);
   }
 
   return (

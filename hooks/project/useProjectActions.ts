@@ -29,6 +29,7 @@ export function useProjectActions() {
   const ifAllowed = useIfAllowed();
   const ask = useAsk();
   const projectCount = () => currentSummaries().length;
+  const takenNames = () => currentSummaries().map(({ name }) => name);
 
   function startNew() {
     const openForm = () => navigation.navigate('NewProject');
@@ -53,17 +54,16 @@ export function useProjectActions() {
     });
   }
 
-  /** Adds the same plan under fresh ids. */
-  async function addCopy(source: Project, onAdded: OnAdded) {
-    await afterPaint();
-    const copy = copyProject(source, device.newId, device.now());
-    add(copy, onAdded);
+  function asCopy({ settings, ...project }: Project): Project {
+    const name = nameForCopy(settings.name, takenNames(), TEXT_LIMITS.projectName);
+    return { ...project, settings: { ...settings, name } };
   }
 
-  function duplicate({ settings, ...project }: Project, onAdded: OnAdded) {
-    const takenNames = currentSummaries().map(({ name }) => name);
-    const name = nameForCopy(settings.name, takenNames, TEXT_LIMITS.projectName);
-    return addCopy({ ...project, settings: { ...settings, name } }, onAdded);
+  /** Adds the same plan under fresh ids. It is called a copy if its name is in use. */
+  async function addCopy(source: Project, onAdded: OnAdded) {
+    await afterPaint();
+    const named = takenNames().includes(source.settings.name) ? asCopy(source) : source;
+    add(copyProject(named, device.newId, device.now()), onAdded);
   }
 
   async function remove(project: Project) {
@@ -80,5 +80,5 @@ export function useProjectActions() {
     if (isSure) deleteProject(project.id);
   }
 
-  return { startNew, blank, add, addCopy, duplicate, remove };
+  return { startNew, blank, add, addCopy, remove };
 }

@@ -38,6 +38,14 @@ test('a link that launches the app shows what it holds, and adds nothing yet', a
   expect(projectCount(app)).toBe(0);
 });
 
+test('an import whose name is in use is called a copy', async () => {
+  const app = await paste(LINK, { projects: [GARDEN] });
+
+  await app.press('Add project');
+
+  expect(app.getByRole('heading', { name: 'Garden copy' })).toBeOnTheScreen();
+});
+
 test('a cut link is refused and creates nothing', async () => {
   const app = await paste(LINK.slice(0, -10));
 
