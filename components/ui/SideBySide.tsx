@@ -10,20 +10,29 @@ interface SideBySideProps {
   versions: Record<string, string>;
 }
 
-/** Versions of one value, to be compared. */
+/** Versions of one value, to be compared. The label stands over both, so they stay in line. */
 export function SideBySide({ label, versions }: SideBySideProps) {
   return (
-    <Line gap={SPACE.cards} style={styles.versions}>
-      {Object.entries(versions).map(([name, text]) => (
-        <View key={name} accessible style={fill}>
-          <Label kind="section" ink="muted">{`${label} · ${name}`}</Label>
-          <Label>{text}</Label>
-        </View>
-      ))}
-    </Line>
+    <View style={styles.value}>
+      <Label aria-hidden kind="section" ink="muted">
+        {label}
+      </Label>
+      <Line gap={SPACE.cards} style={styles.versions}>
+        {Object.entries(versions).map(([name, text]) => (
+          <View key={name} accessible aria-label={`${label}, ${name}: ${text}`} style={fill}>
+            <Label kind="small" ink="muted" style={styles.name}>
+              {name}
+            </Label>
+            <Label>{text}</Label>
+          </View>
+        ))}
+      </Line>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  value: { gap: SPACE.xs },
+  name: { textTransform: 'capitalize' },
   versions: { alignItems: 'flex-start' },
 });

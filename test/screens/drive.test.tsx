@@ -39,20 +39,39 @@ test('the same account finds its project under Import on a second device', async
   expect(tablet.bar('Tiling')).toBeOnTheScreen();
 });
 
-test('an overwritten edit is shown beside the winner and restored with one tap', async () => {
-  const { owner, guest, setOffline, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
-  setOffline(true);
-  await writeNotes(owner, 'Grey grout');
-  await writeNotes(guest, 'White grout');
-  setOffline(false);
-  await syncBoth();
-  await owner.press('Review');
-  expect(owner.getAllByText(/grout/)).toHaveLength(2);
+describe('an overwritten edit', () => {
+  async function inReview() {
+    const phones = await shareBetweenTwoPhones(KITCHEN);
+    phones.setOffline(true);
+    await writeNotes(phones.owner, 'Grey grout');
+    await writeNotes(phones.guest, 'White grout');
+    phones.setOffline(false);
+    await phones.syncBoth();
+    await phones.owner.press('Review');
+    return phones;
+  }
 
-  await owner.press('Restore mine');
-  await syncBoth();
+  test('is shown beside the winner', async () => {
+    const { owner } = await inReview();
 
-  expect(guest.project().tasks[0].notes).toBe('Grey grout');
+    expect(owner.getByLabelText('Notes, yours: Grey grout')).toBeOnTheScreen();
+    expect(owner.getByLabelText('Notes, now: White grout')).toBeOnTheScreen();
+  });
+
+  test('shares one label with the winner, so that neither is pushed out of line', async () => {
+    const { owner } = await inReview();
+
+    expect(owner.getAllByText(/^Notes/, { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test('is restored with one tap', async () => {
+    const { owner, guest, syncBoth } = await inReview();
+
+    await owner.press('Restore mine');
+    await syncBoth();
+
+    expect(guest.project().tasks[0].notes).toBe('Grey grout');
+  });
 });
 
 test("Review leaves the year out of this year's dates", async () => {
