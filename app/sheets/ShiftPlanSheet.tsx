@@ -128,7 +128,7 @@ export function ShiftPlanSheet({ route }: ScreenProps<'ShiftPlan'>) {
       }
       footer={
         <ActionButton
-          label={`Move ${count}`}
+          label={movedCount > 0 ? `Move ${count}` : 'Nothing would move'}
           disabled={movedCount === 0 || problem !== null}
           onPress={move}
           style={fill}

@@ -82,6 +82,14 @@ test('Move shifts the selected tasks and no others', async () => {
   ]);
 });
 
+test('Move says so when dependencies hold every selected task', async () => {
+  const app = await selecting(['A', 'D', 'Link in order', 'A']);
+
+  await app.press('Move', 'Earlier');
+
+  expect(app.control('Nothing would move')).toBeDisabled();
+});
+
 test('Link in order goes from top to bottom, whichever was tapped first', async () => {
   const app = await selecting(['D', 'A', 'C']);
 
