@@ -1,36 +1,28 @@
 import { Base64 } from 'js-base64';
 
-import { sentUpdateSchema } from '@/formats/stored/localValues';
-import { recipientKey } from '@/planning/updates/sent';
+import { renamingSchema, sentUpdateSchema } from '@/formats/stored/localValues';
 import type { ProjectStorage } from '@/services/projectStorage.service';
-import type { Recipient, SentUpdate } from '@/types/sharing.types';
+import type { Renaming, SentHistory, SentUpdate } from '@/types/sharing.types';
 
-const PREFIX = 'sent-';
+const UPDATE_PREFIX = 'sent-';
+const RENAMING_PREFIX = 'renamed-';
 
 /** The last update that this device sent to each of a project's recipients. */
 export function sentUpdatesOf(storage: ProjectStorage, projectId: string) {
-  /** By `recipientKey`. */
-  async function read(): Promise<Map<string, SentUpdate>> {
-    const updates = await storage.readLocal(projectId, PREFIX, sentUpdateSchema);
-    return new Map(updates.map((update) => [recipientKey(update.person), update]));
+  async function read(): Promise<SentHistory> {
+    const updates = await storage.readLocal(projectId, UPDATE_PREFIX, sentUpdateSchema);
+    const renamings = await storage.readLocal(projectId, RENAMING_PREFIX, renamingSchema);
+    return { updates, renamings };
   }
 
-  function write(person: Recipient, update: SentUpdate | undefined) {
-    return storage.writeLocal(projectId, PREFIX + Base64.encodeURI(recipientKey(person)), update);
+  function write(id: string, update: SentUpdate | undefined) {
+    return storage.writeLocal(projectId, UPDATE_PREFIX + id, update && { ...update, id });
   }
 
-  /** Moves a person's last update to their new name. Returns a function that undoes it. */
-  async function rename(from: string, to: string) {
-    const updates = await read();
-    const [old, existing] = [from, to].map((person) => updates.get(recipientKey(person)));
-    const kept = existing ?? old;
-    await write(from, undefined);
-    await write(to, kept && { ...kept, person: to });
-    return async () => {
-      await write(to, existing);
-      await write(from, old);
-    };
+  function noteRenaming(renaming: Renaming) {
+    const name = RENAMING_PREFIX + Base64.encodeURI(JSON.stringify(renaming));
+    return storage.writeLocal(projectId, name, renaming);
   }
 
-  return { read, write, rename };
+  return { read, write, noteRenaming };
 }

@@ -84,6 +84,22 @@ export interface SentUpdate {
   firstLeftOut?: SentTask;
 }
 
+/** An update is stored under an id, since its recipient's name may change. */
+export interface StoredUpdate extends SentUpdate {
+  id: string;
+}
+
+export interface Renaming {
+  from: string;
+  to: string;
+}
+
+/** Each recipient's last update, and the renamings made on this device, by which they are found. */
+export interface SentHistory {
+  updates: StoredUpdate[];
+  renamings: Renaming[];
+}
+
 export interface UnseenChange extends Partial<Change<Stamped>> {
   kind: RecordKind;
   id: string;

@@ -5,9 +5,9 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { useProject } from '@/hooks/project/useProject';
 import { useStores } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { needsTellingText, whoNeedsTelling } from '@/planning/updates/sent';
+import { byRecipient, needsTellingText, whoNeedsTelling } from '@/planning/updates/sent';
 import { sentUpdatesOf } from '@/services/sentUpdates.service';
-import type { SentUpdate } from '@/types/sharing.types';
+import type { SentHistory } from '@/types/sharing.types';
 import { logError } from '@/utils/log';
 
 /** Leads to Send an update, and names anyone who needs telling. */
@@ -16,14 +16,14 @@ export function UpdateRow() {
   const project = useProject();
   const { storage } = useStores();
   const isFocused = useIsFocused();
-  const [updates, setUpdates] = useState<SentUpdate[]>([]);
-  const toTell = whoNeedsTelling(updates, project);
+  const [history, setHistory] = useState<SentHistory>({ updates: [], renamings: [] });
+  const toTell = whoNeedsTelling([...byRecipient(history, project).values()], project);
 
   useEffect(() => {
     if (!isFocused) return;
     sentUpdatesOf(storage, project.id)
       .read()
-      .then((stored) => setUpdates([...stored.values()]))
+      .then(setHistory)
       .catch((error) => logError('reading sent updates', error));
   }, [isFocused, storage, project.id]);
 

@@ -40,19 +40,14 @@ export function useRenamePerson(): (from: string, to: string) => void {
       renameInFilter(project.id, from, to);
     }
     const changedIds = outcomes.map(({ project }) => project.id);
-
-    const renamingUpdates = attempt(
-      () => Promise.all(changedIds.map((id) => sentUpdatesOf(storage, id).rename(from, to))),
+    void attempt(
+      () =>
+        Promise.all(changedIds.map((id) => sentUpdatesOf(storage, id).noteRenaming({ from, to }))),
       UPDATES_FAILURE,
     );
 
-    async function undoInUpdates() {
-      for (const takeBack of (await renamingUpdates) ?? []) await takeBack();
-    }
-
     function undo() {
       dismissToast();
-      void attempt(undoInUpdates, UPDATES_FAILURE);
       for (const id of changedIds) {
         undoEdit(id);
         renameInFilter(id, to, from);

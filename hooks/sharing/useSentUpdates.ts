@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useLoaded } from '@/hooks/project/useLoaded';
-import { useStores } from '@/hooks/useApp';
-import { lastUpdateTo, recipientKey, whoNeedsTelling } from '@/planning/updates/sent';
+import { useServices, useStores } from '@/hooks/useApp';
+import { byRecipient, lastUpdateTo, recipientKey, whoNeedsTelling } from '@/planning/updates/sent';
 import { sentUpdatesOf } from '@/services/sentUpdates.service';
 import type { Project } from '@/types/project.types';
-import type { Recipient, SentUpdate } from '@/types/sharing.types';
+import type { Recipient, SentUpdate, StoredUpdate } from '@/types/sharing.types';
 
 const READ_FAILURE = "Earlier updates couldn't be read. Close this and try again.";
 const WRITE_FAILURE =
@@ -17,18 +17,21 @@ export type SentUpdates = ReturnType<typeof useSentUpdates>;
 /** What one recipient has been sent, and who needs telling. */
 export function useSentUpdates(project: Project, person: Recipient) {
   const stored = sentUpdatesOf(useStores().storage, project.id);
+  const { newId } = useServices().device;
   const attempt = useAttempt();
-  const { loaded: atOpening, problem } = useLoaded(stored.read, READ_FAILURE);
-  const [sinceOpening, setSinceOpening] = useState<Map<string, SentUpdate>>();
+  const read = async () => byRecipient(await stored.read(), project);
+  const { loaded: atOpening, problem } = useLoaded(read, READ_FAILURE);
+  const [sinceOpening, setSinceOpening] = useState<Map<string, StoredUpdate>>();
   const current = sinceOpening ?? atOpening;
   const updatesAtOpening = [...(atOpening?.values() ?? [])];
   const updates = [...(current?.values() ?? [])];
   const key = recipientKey(person);
 
   async function write(update: SentUpdate | undefined) {
-    await stored.write(person, update);
+    const id = current?.get(key)?.id ?? newId();
+    await stored.write(id, update);
     const next = new Map(current);
-    if (update) next.set(key, update);
+    if (update) next.set(key, { ...update, id });
     else next.delete(key);
     setSinceOpening(next);
   }

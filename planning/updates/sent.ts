@@ -1,19 +1,67 @@
 import { withoutChanges } from '@/planning/changes';
 import { comparePlans } from '@/planning/comparing/comparePlans';
 import { isSameSpan, overallSpan } from '@/planning/dates/days';
-import { distinctPeople, peopleOn, personKey, tasksOf } from '@/planning/people/names';
+import {
+  distinctPeople,
+  includesPerson,
+  peopleOn,
+  personKey,
+  tasksOf,
+} from '@/planning/people/names';
 import { blankProject, blankTask, byId } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
 import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
-import type { Recipient, SentTask, SentUpdate } from '@/types/sharing.types';
+import type {
+  Recipient,
+  Renaming,
+  SentHistory,
+  SentTask,
+  SentUpdate,
+  StoredUpdate,
+} from '@/types/sharing.types';
 
 /** Keeps what is stored for one recipient far below the 2 MB that Android can read back. */
 const MOST_STORED = 1000;
 const MOST_NAMED = 5;
 
 export const recipientKey = (person: Recipient) => personKey(person ?? '');
+
+/** A name and all the names that it has been changed to or from, in any number of steps. */
+function namesOf(person: string, renamings: Renaming[]): string[] {
+  const names = [person];
+  const addsName = ({ from, to }: Renaming) =>
+    includesPerson(names, from) !== includesPerson(names, to);
+  for (let next = renamings.find(addsName); next; next = renamings.find(addsName)) {
+    names.push(next.from, next.to);
+  }
+  return names;
+}
+
+/** Which of its recipient's names is on an update's tasks now. A renaming may have been undone. */
+function presentName({ person, tasks }: SentUpdate, renamings: Renaming[], project: Project) {
+  if (person === undefined) return undefined;
+  const people = peopleOn(tasks.flatMap(({ id }) => byId(project.tasks).get(id) ?? []));
+  const spellings = new Map(people.map((name) => [personKey(name), name]));
+  const present = namesOf(person, renamings).map((name) => spellings.get(personKey(name)));
+  return present.find(Boolean) ?? person;
+}
+
+/**
+ * Each update under its recipient's present name, by `recipientKey`. Of two people who were merged,
+ * the one whose name was kept keeps their update.
+ */
+export function byRecipient({ updates, renamings }: SentHistory, project: Project) {
+  const found = new Map<string, StoredUpdate>();
+  for (const update of updates) {
+    const person = presentName(update, renamings, project);
+    const key = recipientKey(person);
+    const keptName = key === recipientKey(update.person);
+    if (keptName || !found.has(key)) found.set(key, { ...update, person });
+  }
+  return found;
+}
 
 /** What is under way or coming, soonest first. Then what is overdue and what is done, latest first. */
 export function nearestFirst<T extends SentTask>(tasks: T[], today: Day): T[] {

@@ -71,6 +71,19 @@ test('the Share sheet names who needs telling', async () => {
   expect(app.getByText('Needs telling: Sam')).toBeOnTheScreen();
 });
 
+test("a renaming that the project's Undo takes back leaves the last update with its person", async () => {
+  const app = await afterTellingSam();
+  await app.press('Close', 'Back', /^People/, /^Sam, /, 'Rename');
+  await app.type('Name', 'Samuel');
+  await app.press('Save', 'Back', /^Kitchen, /);
+  await app.fire(app.getByLabelText('Undo'), 'press');
+  changePipes(app, { end: day('2027-05-07') });
+
+  await app.press('Share');
+
+  expect(app.getByText('Needs telling: Sam')).toBeOnTheScreen();
+});
+
 test('earlier updates that cannot be read are reported', async () => {
   const app = await openProject(KITCHEN);
   await app.press('Share');
