@@ -45,15 +45,26 @@ test('an owner who stops offline is told what is unsent and who keeps access', a
   expect(owner.getByText(/haven't been sent.*keeps their access/)).toBeOnTheScreen();
 });
 
-test('an owner is asked again when the connection drops after they agreed', async () => {
+async function stoppingWhileOffline() {
   const { owner, setOffline } = await shareBetweenTwoPhones(KITCHEN);
   await owner.press(/^Drive: /, 'Stop sharing');
   setOffline(true);
 
   await owner.press('Stop sharing');
+  return owner;
+}
+
+test('an owner is asked again when the connection drops after they agreed', async () => {
+  const owner = await stoppingWhileOffline();
+
   expect(owner.project().drive).not.toBeNull();
+});
+
+test('an owner who is asked again can stop on this device alone', async () => {
+  const owner = await stoppingWhileOffline();
 
   await owner.press('Stop here');
+
   expect(owner.project().drive).toBeNull();
 });
 

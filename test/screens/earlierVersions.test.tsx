@@ -29,14 +29,22 @@ test('a version shows the old value beside the new', async () => {
   }
 });
 
+test('restoring a version brings back its values', async () => {
+  const app = await lookingAtMonday();
+
+  await app.press('Restore this version');
+
+  expect(app.project().tasks[0].notes).toBe('Grey');
+});
+
 test('restoring a version is one Undo step', async () => {
   const app = await lookingAtMonday();
 
   await app.press('Restore this version');
-  expect(app.project().tasks[0].notes).toBe('Grey');
 
   await wait(10_000);
   await app.press('Undo');
+
   expect(app.project().tasks[0].notes).toBe('White');
 });
 

@@ -172,9 +172,14 @@ describe('the checklist', () => {
     expect(app.project().checklist.map(({ text }) => text)).toEqual(['Lay', 'Buy']);
   });
 
-  test('takes the place of the slider until its last item is removed', async () => {
+  test('takes the place of the slider', async () => {
     const app = await editTiling({ checklist });
+
     expect(app.queryByLabelText('Progress')).toBeNull();
+  });
+
+  test('gives way to the slider once its last item is removed', async () => {
+    const app = await editTiling({ checklist });
 
     await app.press('Remove Buy', 'Remove Lay');
 

@@ -100,9 +100,18 @@ test('a picked file that is not UTF-8 is told how to save it', async () => {
 });
 
 describe('cells pasted from a spreadsheet', () => {
-  test('cannot be added until an unclear date order is settled', async () => {
-    const app = await paste('Task\tStart\tEnd\nDesign\t03/05/2027\t04/05/2027');
+  function withUnclearDates() {
+    return paste('Task\tStart\tEnd\nDesign\t03/05/2027\t04/05/2027');
+  }
+
+  test('cannot be added while their date order is unclear', async () => {
+    const app = await withUnclearDates();
+
     expect(app.control('Add project')).toBeDisabled();
+  });
+
+  test('are added in the date order that is chosen', async () => {
+    const app = await withUnclearDates();
 
     await app.press('5 March 2027', 'Add project');
 

@@ -50,9 +50,14 @@ test('a tap on a bar opens the task', async () => {
   expect(app.getByDisplayValue('Lights')).toBeTruthy();
 });
 
-test('a task that is months away is not mounted, but is in the person’s list', async () => {
+test('a task that is months away is not mounted', async () => {
   const app = await openPeople();
+
   expect(app.queryByLabelText(/^Grout, /)).toBeNull();
+});
+
+test('a task that is months away is in the person’s list', async () => {
+  const app = await openPeople();
 
   await app.press(/^Tiler, /);
 

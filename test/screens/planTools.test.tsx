@@ -63,10 +63,16 @@ describe('a baseline', () => {
     expect(app.getByText('Ends 6 days later than planned')).toBeOnTheScreen();
   });
 
-  test('draws a thin bar under each task until it is undone', async () => {
+  test('draws a thin bar under each task', async () => {
     const app = await openProject(PLAN);
     await app.press('Plan actions', 'Save baseline');
+
     expect(app.getAllByTestId('baseline')).toHaveLength(4);
+  });
+
+  test('is taken away by Undo', async () => {
+    const app = await openProject(PLAN);
+    await app.press('Plan actions', 'Save baseline');
 
     await app.press('Undo this change');
 

@@ -58,11 +58,21 @@ describe('storage', () => {
     expect(app.bar('Tiling')).toHaveAccessibleName(/3 May 2027 to 7 May 2027/);
   });
 
-  test('a failed save is shown until it has worked', async () => {
+  async function afterAFailedSave() {
     const app = await openProject(KITCHEN);
     app.services.keyValue.allowWrites(0);
     await app.perform('Tiling', 'lengthen');
+    return app;
+  }
+
+  test('a failed save is shown', async () => {
+    const app = await afterAFailedSave();
+
     expect(app.getByText('Changes are not saved yet')).toBeOnTheScreen();
+  });
+
+  test('a failed save is no longer shown once it has worked', async () => {
+    const app = await afterAFailedSave();
 
     app.services.keyValue.allowWrites(Infinity);
     await app.press('Try again');

@@ -24,20 +24,36 @@ describe('Recently deleted', () => {
     return app;
   }
 
-  test('brings a project back, and is then gone from the Project List', async () => {
+  test('brings a project back', async () => {
     const app = await withKitchenDeleted();
 
     await app.press('Recently deleted', 'Restore');
 
     expect(app.control(/^Kitchen, /)).toBeOnTheScreen();
+  });
+
+  test('is gone from the Project List once it is empty', async () => {
+    const app = await withKitchenDeleted();
+
+    await app.press('Recently deleted', 'Restore');
+
     expect(app.queryByText('Recently deleted')).toBeNull();
   });
 
-  test('keeps reminders silent until the project is restored', async () => {
-    const app = await withKitchenDeleted({
+  function withRemindersAllowed() {
+    return withKitchenDeleted({
       notifier: createFakeNotifier({ permission: 'granted' }),
     });
+  }
+
+  test('keeps the project’s reminders silent', async () => {
+    const app = await withRemindersAllowed();
+
     expect(await app.services.notifier.pending()).toHaveLength(0);
+  });
+
+  test('sets the reminders again when the project is restored', async () => {
+    const app = await withRemindersAllowed();
 
     await app.press('Recently deleted', 'Restore');
 

@@ -37,10 +37,16 @@ test('a custom reminder is scheduled for the date and time that were picked', as
   ]);
 });
 
-test('permission is asked for with the first reminder and not before', async () => {
+test('permission is not asked for before there is a reminder', async () => {
   const app = await openProject(KITCHEN);
   await app.press('Tiling');
+
   expect(app.services.notifier.calls).not.toContain('request');
+});
+
+test('permission is asked for with the first reminder', async () => {
+  const app = await openProject(KITCHEN);
+  await app.press('Tiling');
 
   await app.press('Add reminder');
 
@@ -56,11 +62,21 @@ describe('with permission denied', () => {
     expect(app.services.notifier.calls).toContain('openSettings');
   });
 
-  test('the reminder is saved, and scheduled on return once it is granted', async () => {
+  async function savedWithoutPermission() {
     const notifier = createFakeNotifier({ answer: 'denied' });
     const app = await addReminder(notifier);
     await app.press('Save');
+    return { notifier, app };
+  }
+
+  test('a saved reminder is not scheduled', async () => {
+    const { notifier } = await savedWithoutPermission();
+
     expect(notifier.scheduled()).toHaveLength(0);
+  });
+
+  test('a saved reminder is scheduled on return once it is granted', async () => {
+    const { notifier, app } = await savedWithoutPermission();
 
     notifier.setPermission('granted');
     await app.returnToApp();
@@ -72,9 +88,14 @@ describe('with permission denied', () => {
 describe('where the system may hold reminders back', () => {
   const WARNING = 'Reminders may ring late';
 
-  test('the first reminder asks to ring on time, until that is allowed', async () => {
+  test('the first reminder asks to ring on time', async () => {
     const app = await addReminder();
+
     expect(app.getByText(WARNING)).toBeOnTheScreen();
+  });
+
+  test('allowing it takes the warning away', async () => {
+    const app = await addReminder();
 
     await app.press('Allow');
 

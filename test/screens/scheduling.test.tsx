@@ -198,9 +198,14 @@ describe('in working days', () => {
     expect(datesIn(app.project())).toEqual(['Cure 15–15']);
   });
 
+  test('"Runs on days off" starts folded away', async () => {
+    const app = await editTask(3, 3);
+
+    expect(app.queryByText('Runs on days off')).toBeNull();
+  });
+
   test('picking a day off unfolds "Runs on days off", turned on', async () => {
     const app = await editTask(3, 3);
-    expect(app.queryByText('Runs on days off')).toBeNull();
 
     await app.pick('Start', '2027-05-15');
 

@@ -77,10 +77,16 @@ test('a place that refuses the file is reported', async () => {
   expect(app.getByText("The file couldn't be saved there. Try another place.")).toBeOnTheScreen();
 });
 
-test('a locked row shows its tier and opens Upgrade', async () => {
+test('a locked row shows its tier', async () => {
   const app = await openProject(KITCHEN, { tier: 'premium' });
   await app.press('Share');
+
   expect(app.control('Export PDF')).toHaveTextContent(/Pro$/);
+});
+
+test('a locked row opens Upgrade', async () => {
+  const app = await openProject(KITCHEN, { tier: 'premium' });
+  await app.press('Share');
 
   await app.press('Export PDF');
 

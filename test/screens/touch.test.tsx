@@ -196,9 +196,14 @@ describe('during a drag', () => {
     expect(app.services.device.haptics).toEqual(['lift', 'tick', 'tick']);
   });
 
+  test('the store is not written during a drag', async () => {
+    const { writes } = await dragTwoDays();
+
+    expect(writes).toHaveBeenCalledTimes(0);
+  });
+
   test('the store is written once, on release', async () => {
     const { finger, writes } = await dragTwoDays();
-    expect(writes).toHaveBeenCalledTimes(0);
 
     await finger.lift();
 
@@ -231,22 +236,35 @@ test('a bar held at the right edge travels with the chart as 14 columns pass', a
   expect(Math.abs(barAt(app, 'Tiling').middle.x - 385)).toBeLessThanOrEqual(days(0.5));
 });
 
-test('a drag that pushes others says so, and its Undo takes all of it back', async () => {
+test('a drag that pushes others says so', async () => {
   const app = await openLinked();
   await holdAndDrag(barAt(app, 'Tiling').middle, days(2));
+
   expect(app.getByText('Moved 2 tasks')).toBeOnTheScreen();
+});
+
+test('the toast’s Undo takes back a drag with all that it pushed', async () => {
+  const app = await openLinked();
+  await holdAndDrag(barAt(app, 'Tiling').middle, days(2));
 
   await app.press('Undo this change');
 
   expect(app.project().tasks).toMatchObject([{ start: TILING.start }, { start: GROUT.start }]);
 });
 
-test('a successor dragged too early lands on its earliest day, and a toast names the holder', async () => {
+test('a successor dragged too early lands on its earliest day', async () => {
   const app = await openLinked();
 
   await holdAndDrag(barAt(app, 'Grout').middle, days(-2));
 
   expect(app.datesOf('Grout')).toEqual(['2027-05-06', '2027-05-07']);
+});
+
+test('a toast names the task that holds a successor back', async () => {
+  const app = await openLinked();
+
+  await holdAndDrag(barAt(app, 'Grout').middle, days(-2));
+
   expect(app.getByText('Has to wait for “Tiling”')).toBeOnTheScreen();
 });
 

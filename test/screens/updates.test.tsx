@@ -129,14 +129,31 @@ test('PDF options exports what was chosen', async () => {
   ]);
 });
 
-test("another's change is announced until it has been looked at", async () => {
+async function afterAnothersChange() {
   const { owner, guest, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
   changePipes(owner, { notes: 'Use copper' });
   await syncBoth();
+  return guest;
+}
+
+test("another's change is announced", async () => {
+  const guest = await afterAnothersChange();
+
   expect(guest.getByText('1 change since you last looked')).toBeOnTheScreen();
+});
+
+test("See what shows another's change", async () => {
+  const guest = await afterAnothersChange();
 
   await guest.press('See what');
+
   expect(guest.getByText('Use copper')).toBeOnTheScreen();
+});
+
+test('a change that has been looked at is no longer announced', async () => {
+  const guest = await afterAnothersChange();
+
+  await guest.press('See what');
   await guest.press('Close');
 
   expect(guest.queryByText(/since you last looked/)).toBeNull();

@@ -46,14 +46,25 @@ test('a cancelled purchase changes nothing', async () => {
   expect(tierOf(app)).toBe('free');
 });
 
-test('a slow purchase shows that it is working until it is through', async () => {
+async function buyingSlowly() {
   const app = await openUpgrade();
   app.services.billing.controls.setState({ behaviour: 'slow' });
 
   await app.press('Buy Pro');
+  return app;
+}
+
+test('a slow purchase shows that it is working', async () => {
+  const app = await buyingSlowly();
+
   expect(app.control('Buy Pro')).toBeBusy();
+});
+
+test('a slow purchase goes through in the end', async () => {
+  const app = await buyingSlowly();
 
   await wait(3000);
+
   expect(tierOf(app)).toBe('pro');
 });
 

@@ -63,13 +63,24 @@ test("another person's clock that runs years ahead stops no version", async () =
   expect(await keptNotes()).toEqual(['Monday']);
 });
 
-test('the last 30 days with edits are kept, however far apart, and older ones take no room', async () => {
+async function afterFortyWeeks() {
   const { writeNoteOn, keptNotes, disk } = await aStoredPlan();
 
   for (let week = 0; week <= 40; week++) await writeNoteOn(week * 7, `Week ${week}`);
 
   const notes = await keptNotes();
+  return { disk, notes };
+}
+
+test('the last 30 days with edits are kept, however far apart', async () => {
+  const { notes } = await afterFortyWeeks();
+
   expect([notes.length, notes[0], notes.at(-1)]).toEqual([30, 'Week 39', 'Week 10']);
+});
+
+test('versions that are no longer kept take no room', async () => {
+  const { disk } = await afterFortyWeeks();
+
   expect([...disk.values.keys()].filter((key) => key.startsWith('part/'))).toHaveLength(31);
 });
 

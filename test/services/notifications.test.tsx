@@ -94,13 +94,19 @@ test.each([
   expect(await createNotifier().permission()).toBe(permission);
 });
 
+test('making a notifier sets no handler yet', () => {
+  createNotifier();
+
+  expect(expo.setNotificationHandler).not.toHaveBeenCalled();
+});
+
 test('notifications show over the open app once it is prepared', async () => {
   const notifier = createNotifier();
-  expect(expo.setNotificationHandler).not.toHaveBeenCalled();
 
   await notifier.prepare();
 
   const [[handler]] = expo.setNotificationHandler.mock.calls;
+
   expect(await handler?.handleNotification(aTap(TARGET).notification)).toEqual({
     shouldShowBanner: true,
     shouldShowList: true,
@@ -151,14 +157,24 @@ test('an answerable reminder gets two buttons that open the app', async () => {
   ]);
 });
 
-test('a button is reported with its ring, and its notification is taken away', () => {
+function afterPressingDone() {
   expo.getLastNotificationResponse.mockReturnValueOnce(aTap({ ...TARGET, fireAt: 7 }, 'done'));
   const hear = jest.fn();
 
   createNotifier().watchTaps(hear);
+  return hear;
+}
+
+test('a button is reported with its ring', () => {
+  const hear = afterPressingDone();
 
   expect(hear.mock.calls).toEqual([
     [{ ...TARGET, button: { answer: 'done', ringId: 'Kitchen:1@7' } }],
   ]);
+});
+
+test('a button takes its notification away', () => {
+  afterPressingDone();
+
   expect(expo.dismissNotificationAsync).toHaveBeenCalledWith('Kitchen:1');
 });

@@ -135,12 +135,22 @@ test('the list stays the same object when another country arrives', async () => 
   expect(app.holidays()).toBe(before);
 });
 
-test('while a call is under way there are no holidays and no warning', async () => {
+async function duringASlowCall() {
   const app = open();
   const answer = app.source.hang();
   const requesting = app.request();
   await settled();
+  return { app, answer, requesting };
+}
+
+test('while a call is under way there are no holidays and no warning', async () => {
+  const { app } = await duringASlowCall();
+
   expect([app.names(), app.isUnavailable()]).toEqual([[], false]);
+});
+
+test('a slow call gives its holidays when it is answered', async () => {
+  const { app, answer, requesting } = await duringASlowCall();
 
   answer();
   await requesting;
@@ -156,12 +166,22 @@ test('a cached year needs no call after a restart', async () => {
   expect(app.source.calls).toEqual([]);
 });
 
-test('an old cached year is fetched again, and still serves when that fails', async () => {
+async function afterAFailedRefresh() {
   const app = await reopenAfterDays(31);
   app.source.setFailing(true);
   await app.request();
+  return app;
+}
+
+test('an old cached year is fetched again', async () => {
+  const app = await afterAFailedRefresh();
 
   expect(app.callsFor2027()).toEqual(['PT 2027']);
+});
+
+test('an old cached year still serves when it cannot be fetched again', async () => {
+  const app = await afterAFailedRefresh();
+
   expect([app.names(), app.isUnavailable()]).toEqual([['New Year'], false]);
 });
 

@@ -71,10 +71,17 @@ test('moving a task a week later moves its notification a week later', async () 
   expect(await app.fireTimes()).toEqual([nineOnMay(16)]);
 });
 
-test('a push moves the notification and Undo brings it back', async () => {
+test('a push moves the notification', async () => {
   const app = await launch();
   app.edit('Kitchen', updateTask('Plaster', { end: day('2027-05-12') }));
+
   expect(await app.fireTimes()).toEqual([nineOnMay(12)]);
+});
+
+test('undoing a push brings the notification back', async () => {
+  const app = await launch();
+  app.edit('Kitchen', updateTask('Plaster', { end: day('2027-05-12') }));
+  await app.fireTimes();
 
   app.undo('Kitchen');
 
@@ -120,10 +127,15 @@ test.each([
   expect(app.notifier.calls).toEqual([]);
 });
 
-test('of 120 reminders the soonest 60 are pending, and are topped up on return', async () => {
+test('of 120 reminders the soonest 60 are pending', async () => {
   const app = await launch({ project: crowded });
+
   expect(app.notifier.scheduled()).toHaveLength(60);
   expect(app.notifier.scheduled().at(-1)?.title).toBe('Task 30');
+});
+
+test('the pending reminders are topped up on return', async () => {
+  const app = await launch({ project: crowded });
 
   jest.setSystemTime(new Date(2027, 4, 15));
   app.device.setForeground(true);
@@ -134,7 +146,12 @@ test('of 120 reminders the soonest 60 are pending, and are topped up on return',
 
 test('the scheduler is left alone until every project has been read', async () => {
   const app = await launch({ isLoaded: false });
+
   expect(app.notifier.calls).toEqual([]);
+});
+
+test('reminders are scheduled once every project has been read', async () => {
+  const app = await launch({ isLoaded: false });
 
   await app.loading.getState().loadRest();
 
@@ -182,11 +199,22 @@ test('a slow call cannot overwrite a later change', async () => {
   expect(await app.fireTimes()).toEqual([nineOnMay(9)]);
 });
 
-test('a failed call holds up no other and is made good by the next pass', async () => {
+async function afterAFailedCall() {
   const app = await launch({ project: aProject() });
   app.notifier.failNextCalls(1);
   app.add(crowded);
+  return app;
+}
+
+test('a failed call holds up no other', async () => {
+  const app = await afterAFailedCall();
+
   expect(await app.fireTimes()).toHaveLength(59);
+});
+
+test('a failed call is made good by the next pass', async () => {
+  const app = await afterAFailedCall();
+  await app.fireTimes();
 
   app.device.setForeground(true);
 
@@ -216,9 +244,14 @@ describe('time zones', () => {
 });
 
 describe('permission', () => {
-  test('nothing is scheduled until it is asked for and given', async () => {
+  test('nothing is scheduled before it is asked for', async () => {
     const app = await launch({ notifier: createFakeNotifier() });
+
     expect(app.notifier.calls).toEqual(['pending']);
+  });
+
+  test('reminders are scheduled once it is given', async () => {
+    const app = await launch({ notifier: createFakeNotifier() });
 
     await app.reminders.getState().askPermission();
 

@@ -69,9 +69,14 @@ test.each(['hang', 'drop'] as const)('a connection that %ss counts as offline', 
   expect((await download([reply], 200)).result).toMatchObject({ problem: 'offline' });
 });
 
-test('a failure is in plain words and holds no token', async () => {
+test('a failure is in plain words', async () => {
   const { result } = await download([refusal(401, 'authError')]);
 
   expect(result).toBeInstanceOf(PlanError);
+});
+
+test('a failure holds no token', async () => {
+  const { result } = await download([refusal(401, 'authError')]);
+
   expect(inspect(result, { depth: null, showHidden: true })).not.toMatch(/(first|second)-token/);
 });

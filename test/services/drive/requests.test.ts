@@ -95,10 +95,16 @@ test('a file is inspected by naming the fields wanted', async () => {
   ]);
 });
 
-test('a download is given as text, and its id stays one part of the path', async () => {
+test('a download is given as text', async () => {
   drive.answer({ body: '{ "name": "基礎" }', headers: { 'content-type': 'application/json' } });
 
   expect(await drive.client.download('a/b?c')).toBe('{ "name": "基礎" }');
+});
+
+test('the id of a download stays one part of the path', async () => {
+  drive.answer({ body: '{ "name": "基礎" }', headers: { 'content-type': 'application/json' } });
+  await drive.client.download('a/b?c');
+
   expect(drive.received).toMatchObject([
     { line: 'GET /drive/v3/files/a%2Fb%3Fc', query: { alt: 'media' } },
   ]);
@@ -144,15 +150,25 @@ describe('an upload over 5 MB', () => {
   });
 });
 
-test('a listing follows its pages past an empty one, and quotes what it looks for', async () => {
+function answerWithThreePages() {
   drive.answer(
     { body: { files: [file], nextPageToken: 'two' } },
     { body: { files: [], nextPageToken: 'three' } },
     { body: { files: [{ ...file, id: 'last' }] } },
   );
+}
+
+test('a listing follows its pages past an empty one', async () => {
+  answerWithThreePages();
 
   expect(await drive.client.list('kind', "it's")).toMatchObject([{ id: 'plan' }, { id: 'last' }]);
   expect(drive.received.map(({ query }) => query.pageToken)).toEqual([undefined, 'two', 'three']);
+});
+
+test('a listing quotes what it looks for on later pages too', async () => {
+  answerWithThreePages();
+  await drive.client.list('kind', "it's");
+
   expect(drive.received[2]).toMatchObject({
     line: 'GET /drive/v3/files',
     query: {

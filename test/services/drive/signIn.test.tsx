@@ -60,7 +60,7 @@ test("there is no Drive without this platform's client id", () => {
   expect(createGoogleDrive('app.spanwise')).toBeNull();
 });
 
-test('sign-in asks for drive.file alone with PKCE, and keeps only the refresh token', async () => {
+test('sign-in asks for drive.file alone with PKCE', async () => {
   const client = { client_id: `${Platform.OS}-client`, redirect_uri: REDIRECT };
 
   expect(await aDrive().signIn()).toBe(true);
@@ -76,6 +76,11 @@ test('sign-in asks for drive.file alone with PKCE, and keeps only the refresh to
     code: 'c1',
     code_verifier: expect.stringMatching(/^\w{43,128}$/),
   });
+});
+
+test('sign-in keeps only the refresh token', async () => {
+  await aDrive().signIn();
+
   expect([...mockKeychain.values()]).toEqual(['refresh']);
 });
 

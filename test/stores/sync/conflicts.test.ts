@@ -113,21 +113,28 @@ test.each([
   expect([onX, onY]).toEqual([[], []]);
 });
 
-test('a deletion that a later edit overrode can be made again', async () => {
-  const { y, onX, restore } = await clash(deleteTasks(['B']), rename);
+test('a deletion that a later edit overrode is offered back', async () => {
+  const { onX } = await clash(deleteTasks(['B']), rename);
+
   expect(onX[0].differences).toEqual([{ label: 'Status', yours: 'Deleted', now: 'In the plan' }]);
+});
+
+test('a deletion that a later edit overrode can be made again', async () => {
+  const { y, restore } = await clash(deleteTasks(['B']), rename);
 
   await restore();
 
   expect(y.project().tasks).toMatchObject([{ name: 'A' }, { name: 'C' }]);
 });
 
-test('an item added to a task that the other deleted comes back with its task', async () => {
-  const { y, onX, restore } = await clash(
-    adding('checklist', anItem('C', 'Seal')),
-    deleteTasks(['C']),
-  );
+test('a task that the other deleted is offered back to one who added an item to it', async () => {
+  const { onX } = await clash(adding('checklist', anItem('C', 'Seal')), deleteTasks(['C']));
+
   expect(onX).toMatchObject([{ title: 'Task “C”', reason: expect.stringMatching(/deleted this/) }]);
+});
+
+test('an item added to a task that the other deleted comes back with its task', async () => {
+  const { y, restore } = await clash(adding('checklist', anItem('C', 'Seal')), deleteTasks(['C']));
 
   await restore();
 
@@ -165,9 +172,14 @@ test('restoring a dropped link opens its loop at the newest other link', async (
   expect(x.project().dependencies).toMatchObject([{ fromTaskId: 'A' }, { fromTaskId: 'C' }]);
 });
 
-test('of two links between the same tasks, the dropped one can take the place of the other', async () => {
-  const { x, onY, restore } = await clash(addDependency('B', 'C'), addDependency('B', 'C', 2));
+test('of two dependencies between the same tasks, the dropped one is offered back', async () => {
+  const { onY } = await clash(addDependency('B', 'C'), addDependency('B', 'C', 2));
+
   expect(onY[0].differences).toEqual([{ label: 'Gap', yours: '2 days’ gap', now: 'No gap' }]);
+});
+
+test('of two dependencies between the same tasks, the dropped one can replace the other', async () => {
+  const { x, restore } = await clash(addDependency('B', 'C'), addDependency('B', 'C', 2));
 
   await restore();
 

@@ -77,17 +77,28 @@ test('a pack that Drive refuses does not hold up the plan', async () => {
   expect(x.status().label).toBe('Drive full');
 });
 
-test('a deleted image leaves the pack, and Undo puts it back', async () => {
+async function afterDeletingAnImage() {
   const { x, pack } = await twoPhones();
   attach(x, 'sink');
   await x.sync();
 
   x.edit(removing('images', 'sink'));
   await x.sync();
+  return { x, pack };
+}
+
+test('a deleted image leaves the pack', async () => {
+  const { pack } = await afterDeletingAnImage();
+
   expect(pack.text).not.toContain(btoa('sink'));
+});
+
+test('Undo puts a deleted image back in the pack', async () => {
+  const { x, pack } = await afterDeletingAnImage();
 
   x.undo();
   await x.sync();
+
   expect(pack.text).toContain(btoa('sink'));
 });
 
@@ -101,13 +112,23 @@ test('editing a task transfers no image', async () => {
   expect(await requestsOf(x, x.sync)).toEqual(['inspect', 'upload', 'inspect']);
 });
 
-test('a merge keeps twelve images, and a thirteenth is refused', async () => {
+async function afterMergingTwelve() {
   const { x, y } = await twoPhones();
   for (let number = 0; number < 12; number++) attach(number < 6 ? x : y, `photo${number}`);
 
   await syncInTurn(x, y, x);
+  return x;
+}
+
+test('a merge keeps all of twelve images', async () => {
+  const x = await afterMergingTwelve();
 
   expect(picturesOn(x)).toHaveLength(12);
+});
+
+test('a thirteenth image is refused after a merge of twelve', async () => {
+  const x = await afterMergingTwelve();
+
   expect(attach(x, 'extra')).toEqual({ refusal: { message: IMAGE_LIMIT_MESSAGE } });
 });
 

@@ -107,11 +107,21 @@ describe('with a copy that has stopped syncing', () => {
   });
 });
 
-test("the owner's second device finds the project and joins it as the owner", async () => {
+async function onASecondDevice() {
   const { world } = await invited();
   const tablet = await aPhone(world, XENA);
   const [found] = (await tablet.state().listDriveProjects())!;
+  return { tablet, found };
+}
+
+test("the owner's second device finds the project", async () => {
+  const { found } = await onASecondDevice();
+
   expect(found).toMatchObject({ name: 'Kitchen', isMine: true, isOnThisDevice: false });
+});
+
+test("the owner's second device joins as the owner", async () => {
+  const { tablet, found } = await onASecondDevice();
 
   await tablet.state().join(found);
 

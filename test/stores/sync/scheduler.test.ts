@@ -43,27 +43,51 @@ test('a burst of edits is sent shortly afterwards as one upload', async () => {
   expect(await requestsWithin(120, x)).toEqual([]);
 });
 
-test('a project is synced on opening, then twice a minute until it is closed', async () => {
+test('a project is synced on opening, then twice a minute', async () => {
   const { x } = await watching();
 
   x.state().setOpenProject(ID);
+
   expect(await requestsWithin(60, x)).toEqual(['inspect', 'inspect', 'inspect']);
+});
+
+test('a project is no longer synced once it is closed', async () => {
+  const { x } = await watching();
+
+  x.state().setOpenProject(ID);
+  await requestsWithin(60, x);
 
   x.state().setOpenProject(null);
+
   expect(await requestsWithin(60, x)).toEqual([]);
 });
 
-test('leaving the app sends what waits, and nothing more happens until the return', async () => {
+async function leavingWithAnEdit() {
   const { x } = await watching();
   x.state().setOpenProject(ID);
   await requestsWithin(0, x);
   x.edit(rename);
-
   x.device.setForeground(false);
-  expect(await requestsWithin(0, x)).toEqual(['inspect', 'upload']);
+  return { x, onLeaving: await requestsWithin(0, x) };
+}
+
+test('leaving the app sends what waits', async () => {
+  const { onLeaving } = await leavingWithAnEdit();
+
+  expect(onLeaving).toEqual(['inspect', 'upload']);
+});
+
+test('nothing is requested while the app is left', async () => {
+  const { x } = await leavingWithAnEdit();
+
   expect(await requestsWithin(120, x)).toEqual([]);
+});
+
+test('returning to the app syncs at once', async () => {
+  const { x } = await leavingWithAnEdit();
 
   x.device.setForeground(true);
+
   expect(await requestsWithin(0, x)).toEqual(['inspect']);
 });
 

@@ -83,9 +83,14 @@ async function sharedButNotUploaded() {
   return { world, x, file: world.files.get(x.project().drive!.fileId)! };
 }
 
+test('a share whose first upload fails shows as offline', async () => {
+  const { x } = await sharedButNotUploaded();
+
+  expect(x.status().label).toBe('Offline');
+});
+
 test('a share whose first upload fails is completed by the next sync', async () => {
   const { x, file } = await sharedButNotUploaded();
-  expect(x.status().label).toBe('Offline');
 
   x.controls.intercept = null;
   await x.sync();
@@ -126,13 +131,18 @@ test('a full disk is reported in plain words before anything is created', async 
   expect(world.files.size).toBe(0);
 });
 
-test('a participant sees who takes part but cannot invite', async () => {
+test('a participant sees who takes part', async () => {
   const { y } = await twoPhones();
 
   expect(await y.state().participants(ID)).toMatchObject([
     { email: XENA, role: 'owner' },
     { email: YURI, role: 'editor' },
   ]);
+});
+
+test('a participant cannot invite', async () => {
+  const { y } = await twoPhones();
+
   await expect(y.state().invite(ID, ZOE)).rejects.toThrow("Only the project's owner");
 });
 
@@ -156,23 +166,40 @@ test('an invitation counts when Drive shared and only its e-mail failed', async 
   expect(await x.state().invite(ID, ZOE)).toHaveLength(3);
 });
 
-test('a removed participant loses access and keeps their copy', async () => {
+async function afterRemovingYuri() {
   const { x, y } = await twoPhones();
   const [, yuri] = await x.state().participants(ID);
 
   const left = await x.state().removeParticipant(ID, yuri.permissionId);
   await y.sync();
+  return { y, left };
+}
+
+test('a removed participant loses access', async () => {
+  const { y, left } = await afterRemovingYuri();
 
   expect(left).toMatchObject([{ email: XENA }]);
   expect(y.status().label).toBe('No access');
+});
+
+test('a removed participant keeps their copy', async () => {
+  const { y } = await afterRemovingYuri();
+
   expect(y.project().tasks).toHaveLength(3);
 });
 
-test('signing out forgets the account and stops requests', async () => {
+test('signing out stops requests', async () => {
   const { x } = await twoPhones();
 
   await x.state().signOut();
 
   expect(await requestsOf(x, x.sync)).toEqual([]);
+});
+
+test('signing out forgets the account', async () => {
+  const { x } = await twoPhones();
+
+  await x.state().signOut();
+
   expect([x.state().account, x.controls.signedInAs]).toEqual([null, null]);
 });

@@ -23,15 +23,25 @@ function fillDrive(phone: Phone) {
     call === 'upload' ? Promise.reject(new DriveError('full')) : perform();
 }
 
-test("the owner stops sharing for everyone, and keeps the others' last edits", async () => {
+async function afterTheOwnerStops() {
   const { x, y, folder } = await twoPhones();
   y.edit(updateTask('A', { name: 'Strip' }));
   await y.sync();
 
   await x.state().stopSharing(ID);
   await y.sync();
+  return { x, y, folder };
+}
+
+test("an owner who stops sharing keeps the others' last edits", async () => {
+  const { x } = await afterTheOwnerStops();
 
   expect(x.project()).toMatchObject({ drive: null, tasks: [{ name: 'Strip' }, {}, {}] });
+});
+
+test('the owner stops sharing for everyone', async () => {
+  const { y, folder } = await afterTheOwnerStops();
+
   expect(folder.isTrashed).toBe(true);
   expect(y.status().label).toBe('No access');
 });

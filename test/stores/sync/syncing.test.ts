@@ -14,11 +14,18 @@ test('a sync with nothing new is one small request', async () => {
   expect(await requestsOf(x, x.sync)).toEqual(['inspect']);
 });
 
-test('sending downloads nothing, and receiving uploads nothing', async () => {
-  const { x, y } = await twoPhones();
+test('sending downloads nothing', async () => {
+  const { x } = await twoPhones();
   x.edit(rename);
 
   expect(await requestsOf(x, x.sync)).toEqual(['inspect', 'upload']);
+});
+
+test('receiving uploads nothing', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(rename);
+  await x.sync();
+
   expect(await requestsOf(y, y.sync)).toEqual(['inspect', 'download']);
 });
 
@@ -62,34 +69,54 @@ describe.each(['inspect', 'download', 'upload'] as const)('during the %s', (call
   });
 });
 
-test.each([
+describe.each([
   ['offline', 'pending', 'syncNow'],
   ['busy', 'pending', 'syncNow'],
   ['full', 'error', 'syncNow'],
   ['notPicked', 'error', 'pickAgain'],
-] as const)(
-  '%s is shown as %s, and the edit is sent once it has passed',
-  async (failure, state, remedy) => {
+] as const)('the failure %s', (failure, state, remedy) => {
+  async function afterFailing() {
     const { x, file } = await twoPhones();
     x.edit(rename);
     x.controls.failure = failure;
     await x.sync();
+    return { x, file };
+  }
+
+  test(`is shown as ${state}`, async () => {
+    const { x } = await afterFailing();
+
     expect(x.status()).toMatchObject({ state, remedies: [remedy] });
+  });
+
+  test('holds the edit up only until it has passed', async () => {
+    const { x, file } = await afterFailing();
 
     x.controls.failure = null;
     await x.sync();
 
     expect(file.text).toContain('Strip');
     expect(x.status().state).toBe('synced');
-  },
-);
+  });
+});
 
-test('below Premium nothing is requested and the edit waits', async () => {
+async function editingOnFree() {
   const { x, file } = await twoPhones();
   x.dials.tier = 'free';
   x.edit(rename);
+  return { x, file };
+}
+
+test('below Premium an edit waits without a request', async () => {
+  const { x } = await editingOnFree();
+
   expect(await requestsOf(x, x.sync)).toEqual([]);
   expect(x.status()).toMatchObject({ state: 'pending', remedies: ['upgrade'] });
+});
+
+test('an edit that waited for Premium is sent after the purchase', async () => {
+  const { x, file } = await editingOnFree();
+  await x.sync();
 
   x.dials.tier = 'premium';
   await x.sync();
@@ -97,13 +124,23 @@ test('below Premium nothing is requested and the edit waits', async () => {
   expect(file.text).toContain('Strip');
 });
 
-test('a refused token asks for sign-in, which sends the waiting edit', async () => {
+async function afterARefusedToken() {
   const { x, file } = await twoPhones();
   x.edit(rename);
   x.controls.signedInAs = null;
   await x.sync();
+  return { x, file };
+}
+
+test('a refused token asks for sign-in', async () => {
+  const { x } = await afterARefusedToken();
+
   expect(x.status()).toMatchObject({ state: 'error', remedies: ['signIn'] });
   expect(x.state().account).toBeNull();
+});
+
+test('signing in again sends the waiting edit', async () => {
+  const { x, file } = await afterARefusedToken();
 
   await x.state().signIn();
   await new Promise((resolve) => setImmediate(resolve));
@@ -145,15 +182,25 @@ test("a viewer keeps their own edit and still receives the others'", async () =>
   expect(y.status().label).toBe('Read-only');
 });
 
-test('a file in the bin is not written to, and the local copy stays', async () => {
+async function withTheFileInTheBin() {
   const { y, file, folder } = await twoPhones();
   folder.isTrashed = true;
   y.edit(rename);
 
   await y.sync();
+  return { y, file };
+}
+
+test('a file in the bin is not written to', async () => {
+  const { y, file } = await withTheFileInTheBin();
 
   expect(y.status().label).toBe('File gone');
   expect(file.text).not.toContain('Strip');
+});
+
+test('the local copy stays when the file is in the bin', async () => {
+  const { y } = await withTheFileInTheBin();
+
   expect(y.project().tasks).toHaveLength(3);
 });
 
