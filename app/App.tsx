@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 
 import { AppProviders } from '@/app/AppProviders';
-import { CrashBoundary } from '@/app/CrashBoundary';
 import { Launch } from '@/app/Launch';
 import { Navigator } from '@/app/Navigator';
+import { CrashScreen } from '@/app/screens/CrashScreen';
 import type { Runtime } from '@/hooks/useApp';
+import { logError } from '@/utils/log';
 
 interface AppProps {
   runtime: Runtime;
@@ -23,4 +24,22 @@ export function App({ runtime, children }: AppProps) {
       </Launch>
     </AppProviders>
   );
+}
+
+/** The stores and their saving live above this, so a screen that fails loses no edit. */
+class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    logError('crash', error);
+  }
+
+  override render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    return <CrashScreen onLeave={() => this.setState({ hasCrashed: false })} />;
+  }
 }

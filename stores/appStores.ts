@@ -1,13 +1,22 @@
+import { withAwaitedHolidays } from '@/planning/dates/lateHolidays';
 import { loadDeviceId } from '@/services/deviceId.service';
 import { createProjectStorage } from '@/services/projectStorage.service';
-import { watchAwaitedHolidays } from '@/stores/awaitedHolidays';
 import { createBackups } from '@/stores/backups';
 import { createEntitlementStore } from '@/stores/entitlement.store';
-import { calendarOf, createHolidaysStore } from '@/stores/holidays.store';
+import {
+  calendarOf,
+  createHolidaysStore,
+  missingYears,
+  type HolidaysStore,
+} from '@/stores/holidays.store';
 import { clearUnusedImages, eraseWithImages } from '@/stores/imageCleanup';
 import { createLoadingStore } from '@/stores/loading.store';
 import { createMessagesStore } from '@/stores/messages.store';
-import { createProjectsStore, type ProjectsOptions } from '@/stores/projects.store';
+import {
+  createProjectsStore,
+  type ProjectsOptions,
+  type ProjectsStore,
+} from '@/stores/projects.store';
 import { createRecentlyDeletedStore } from '@/stores/recentlyDeleted.store';
 import { createRemindersStore } from '@/stores/reminders.store';
 import { createSavingStore } from '@/stores/saving.store';
@@ -100,4 +109,23 @@ export function startBackgroundWork(stores: Stores, { imageFiles }: Services): (
   void clearUnusedImages({ ...stores, imageFiles });
   void loading.getState().loadRest();
   return () => stops.forEach((stop) => stop());
+}
+
+/** Loads each project's holidays, and notes the edits that are made before they are there. */
+function watchAwaitedHolidays(projects: ProjectsStore, holidays: HolidaysStore): () => void {
+  return projects.subscribe((now, before) => {
+    for (const project of Object.values(now.loaded)) {
+      const earlier = before.loaded[project.id];
+      if (project === earlier) continue;
+      void holidays.getState().request(project.settings.holidayCountry);
+      if (!earlier || project.updatedAt === earlier.updatedAt) continue;
+
+      const noted = withAwaitedHolidays(
+        earlier,
+        project,
+        missingYears(holidays.getState(), project),
+      );
+      if (noted !== project) now.put(noted);
+    }
+  });
 }

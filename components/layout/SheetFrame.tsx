@@ -13,7 +13,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DoubleTapShield } from '@/components/layout/DoubleTapShield';
-import { SheetFooter } from '@/components/layout/SheetFooter';
 import { SheetHeader } from '@/components/layout/SheetHeader';
 import { ToastHost } from '@/components/layout/ToastHost';
 import { DockedSaveNotice } from '@/components/project/StorageNotices';
@@ -103,7 +102,7 @@ export function SheetFrame({ title, subtitle, isTall, footer, children }: SheetF
             )}
             {children}
             {!isTyping && <DockedSaveNotice />}
-            {footer && <SheetFooter>{footer}</SheetFooter>}
+            {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
@@ -129,4 +128,12 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
   },
   centredSheet: { maxHeight: 820, borderRadius: CORNER.sheet, borderWidth: 1 },
+  footer: {
+    flexDirection: 'row',
+    gap: SPACE.cards,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.inset,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
 }));

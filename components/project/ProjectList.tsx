@@ -5,19 +5,21 @@ import { PeopleRow } from '@/components/people/PeopleRow';
 import { ProjectCard } from '@/components/project/ProjectCard';
 import { RecoveryRows } from '@/components/project/RecoveryRows';
 import { UnreadableNotices } from '@/components/project/StorageNotices';
-import { TrySampleButton } from '@/components/sample/TrySampleButton';
 import { TodayCard } from '@/components/today/TodayCard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Line, fill } from '@/components/ui/Line';
+import { SAMPLE_ID } from '@/constants/samplePlan';
 import { SPACE } from '@/constants/theme';
 import { useSummaries } from '@/hooks/project/useProject';
 import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useTier } from '@/hooks/tiers/useTier';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useActions, useRuntime } from '@/hooks/useApp';
+import { useAppNavigation, useOpenProject } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
+import { createSample } from '@/stores/sample';
 
 interface ProjectListProps {
   /** The project in the pane beside the list. */
@@ -102,6 +104,21 @@ export function ProjectList({ openId }: ProjectListProps) {
       />
     </View>
   );
+}
+
+function TrySampleButton() {
+  const { services, stores, sample } = useRuntime();
+  const { dismissToast } = useActions();
+  const openProject = useOpenProject();
+
+  function openAfresh() {
+    // A toast from the previous sample would offer to undo an edit that is gone.
+    dismissToast();
+    sample.setState(createSample(services, stores));
+    openProject(SAMPLE_ID);
+  }
+
+  return <ActionButton look="link" label="Try a sample plan" onPress={openAfresh} />;
 }
 
 const styles = StyleSheet.create({

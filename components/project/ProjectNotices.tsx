@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { SyncNotice } from '@/components/drive/SyncNotice';
 import { UnseenNotice } from '@/components/drive/UnseenNotice';
 import { FilterNotice } from '@/components/people/ProjectFilter';
-import { ArchivedNotice } from '@/components/project/ArchivedNotice';
 import { OverrunNotice } from '@/components/project/OverrunNotice';
 import { SaveNotice } from '@/components/project/StorageNotices';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -17,6 +16,7 @@ import { Label } from '@/components/ui/Label';
 import { Notice, NoticeDock } from '@/components/ui/Notice';
 import { SAMPLE_ID } from '@/constants/samplePlan';
 import { SPACE } from '@/constants/theme';
+import { useArchiving } from '@/hooks/project/useArchiving';
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useView } from '@/hooks/project/useProject';
 import { useSlack } from '@/hooks/tasks/useTaskStates';
@@ -86,6 +86,20 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
         </View>
       )}
     </NoticeDock>
+  );
+}
+
+function ArchivedNotice({ projectId }: { projectId: string }) {
+  const { unarchive } = useArchiving(projectId);
+  return (
+    <Notice
+      icon="archive"
+      tone="action"
+      title="This project is archived"
+      detail="Its reminders do not ring."
+    >
+      <ActionButton look="link" label="Unarchive" onPress={unarchive} />
+    </Notice>
   );
 }
 

@@ -6,22 +6,24 @@ import { ImageSection } from '@/components/images/ImageSection';
 import { Sheet } from '@/components/layout/Sheet';
 import { ReminderSection } from '@/components/reminders/ReminderSection';
 import { DateSection } from '@/components/task/DateSection';
-import { PhaseSection } from '@/components/task/PhaseSection';
 import { PredecessorSection } from '@/components/task/PredecessorSection';
 import { ProgressSection } from '@/components/task/ProgressSection';
 import { WhoSection } from '@/components/task/WhoSection';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ColourChoice } from '@/components/ui/ColourChoice';
+import { PickerField } from '@/components/ui/PickerField';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import type { Routes } from '@/constants/routes';
 import { SPACE } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
 import { useSay } from '@/hooks/feedback/useSay';
+import { NO_PHASE, useChoosePhase } from '@/hooks/tasks/useChoosePhase';
 import { useRowActions } from '@/hooks/tasks/useRowActions';
-import { useTaskDraft } from '@/hooks/tasks/useTaskDraft';
+import { useTaskDraft, type DraftProps } from '@/hooks/tasks/useTaskDraft';
 import { useAppNavigation, useClose } from '@/hooks/useAppNavigation';
 import { withFields } from '@/planning/editor/taskDraft';
+import { pathText } from '@/planning/outline/outline';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 
@@ -151,6 +153,22 @@ export function TaskForm({ project, params }: TaskFormProps) {
         />
       )}
     </Sheet>
+  );
+}
+
+function PhaseSection({ project, draft, onChange }: DraftProps) {
+  const choosePhase = useChoosePhase(project);
+  const text = pathText(project, draft.task) ?? NO_PHASE.label;
+
+  async function choose() {
+    const phaseId = await choosePhase(draft.task);
+    if (phaseId !== undefined) onChange((current) => withFields(current, { phaseId }));
+  }
+
+  return (
+    <Section title="Phase">
+      <PickerField label="Phase" icon="folder" text={text} onPress={choose} />
+    </Section>
   );
 }
 

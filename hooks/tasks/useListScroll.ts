@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList, LayoutChangeEvent } from 'react-native';
-import { useAnimatedScrollHandler } from 'react-native-reanimated';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useView } from '@/hooks/project/useProject';
-import { useListWindow } from '@/hooks/tasks/useListWindow';
 import { useActions } from '@/hooks/useApp';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Row } from '@/planning/outline/rows';
@@ -86,4 +85,31 @@ export function useListScroll(projectId: string, rows: Row[], rowHeight: number)
     onContentSizeChange: (_width: number, measured: number) => setContentHeight(measured),
     onScroll,
   };
+}
+
+/**
+ * Props for a reorderable list, which keep one screen of rows mounted on each side of those in
+ * sight. A dragged row is drawn from the place it left, so the window widens to keep hold of that.
+ */
+function useListWindow(rowsInSight: number) {
+  const [screensDragged, setScreensDragged] = useState(0);
+  const draggedFrom = useSharedValue(0);
+
+  const onDragStart = ({ index }: { index: number }) => {
+    'worklet';
+    draggedFrom.set(index);
+  };
+
+  const onIndexChange = ({ index }: { index: number }) => {
+    'worklet';
+    const rows = Math.abs(index - draggedFrom.get());
+    scheduleOnRN(setScreensDragged, Math.floor(rows / rowsInSight));
+  };
+
+  const onDragEnd = () => {
+    'worklet';
+    scheduleOnRN(setScreensDragged, 0);
+  };
+
+  return { windowSize: 3 + 2 * screensDragged, onDragStart, onIndexChange, onDragEnd };
 }
