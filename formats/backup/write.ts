@@ -63,9 +63,9 @@ export async function writeBackup(
   const files: Zippable = {};
   const total = { bytes: 0, files: 0 };
 
-  async function add(path: string, bytes: Uint8Array, level: 0 | 1) {
+  async function add(path: string, bytes: Uint8Array) {
     refuseOverLimits((total.bytes += bytes.length), ++total.files);
-    files[path] = [bytes, { level }];
+    files[path] = bytes;
     index.checksums[path] = checksumOf(bytes);
     await report(total.files / (projects.length + imageNames.size + 1));
   }
@@ -73,18 +73,18 @@ export async function writeBackup(
   for (const [place, project] of projects.entries()) {
     const path = PROJECTS_FOLDER + fileNameFor(`${place + 1} ${project.settings.name}`, 'json');
     const images = project.images.filter(({ fileName }) => imageNames.has(fileName));
-    await add(path, projectFile({ ...project, images }), 1);
+    await add(path, projectFile({ ...project, images }));
     if (project.isArchived) index.archived.push(path);
   }
-  // A JPEG is compressed already.
   for (const name of imageNames) {
-    await add(IMAGES_FOLDER + name, await imageFiles.readBytes(name), 0);
+    await add(IMAGES_FOLDER + name, await imageFiles.readBytes(name));
   }
-  await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)), 1);
+  await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)));
 
   // Not fflate's streaming `Zip`: it leaves out each file's length, and a streaming reader then has
-  // to guess where an image ends.
-  const zip = zipSync(files, { mtime: now });
+  // to guess where an image ends. Nothing is compressed: a JPEG is already, and a large plan would
+  // hold up the app for a second or two to save a few megabytes.
+  const zip = zipSync(files, { level: 0, mtime: now });
   refuseOverLimits(zip.length);
   return zip;
 }
