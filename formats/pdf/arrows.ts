@@ -48,13 +48,13 @@ function drawOnPage(scale: Scale, arrows: Arrow[], page: number): string {
   return shapes;
 }
 
-/** The arrows of each page. One between pages is drawn on both, and each clips it at its edge. */
-export function drawArrows(
+/** Returns what draws a page's arrows. One between pages is drawn on both, and each clips it. */
+export function layOutArrows(
   scale: Scale,
   pages: Page[],
   dependencies: Dependency[],
   { overrunDependencies }: Annotations,
-): string[] {
+): (page: number) => string {
   const bars = new Map<string, { page: number; box: Box; isMilestone: boolean }>();
   pages.forEach(({ rows }, page) => {
     for (const placed of rows) {
@@ -82,7 +82,6 @@ export function drawArrows(
     const crossings = entering[Math.min(from.page, to.page) + 1];
     addCrossing(crossings, Math.round(longLeg.x), Math.max(from.page, to.page));
   }
-  return drawCrossings(scale, pages, entering).map(
-    (lines, page) => lines + drawOnPage(scale, arrows[page], page),
-  );
+  const crossingLines = drawCrossings(scale, pages, entering);
+  return (page) => crossingLines[page] + drawOnPage(scale, arrows[page], page);
 }

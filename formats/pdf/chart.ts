@@ -1,5 +1,5 @@
 import { LIGHT } from '@/constants/theme';
-import { drawArrows } from '@/formats/pdf/arrows';
+import { layOutArrows } from '@/formats/pdf/arrows';
 import { drawBar, drawWarning, annotationsOf, type Annotations } from '@/formats/pdf/bars';
 import { drawLegend } from '@/formats/pdf/legend';
 import type { PrintOptions } from '@/formats/pdf/options';
@@ -88,9 +88,9 @@ export function layOutChart(project: Project, rows: Row[], options: PrintOptions
 
   function cutIntoPages(pageHeight: number) {
     const pages = paginate(table, rowHeight, pageHeight / zoom - HEADER_HEIGHT);
-    const arrows = drawArrows(scale, pages, project.dependencies, annotations);
+    const drawArrows = layOutArrows(scale, pages, project.dependencies, annotations);
     function drawPage(index: number) {
-      const body = moved(0, HEADER_HEIGHT, drawRows(layout, pages[index], arrows[index]));
+      const body = moved(0, HEADER_HEIGHT, drawRows(layout, pages[index], drawArrows(index)));
       return zoomed(zoom, header + body + drawFrame(layout, pages[index]));
     }
     return { pageCount: pages.length, drawPage };
