@@ -10,6 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { SPACE } from '@/constants/theme';
 import { useLanes, useSchedules } from '@/hooks/people/useSchedules';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useHeldWhileCovered } from '@/hooks/useHeldWhileCovered';
 import { countText } from '@/utils/countText';
 
 const MOST_AVATARS = 3;
@@ -22,7 +23,7 @@ function clashesText(people: string[]): string {
 /** The way from the Project List to People. It appears once a task has a person. */
 export function PeopleRow() {
   const navigation = useAppNavigation();
-  const lanes = useLanes(useSchedules());
+  const lanes = useLanes(useHeldWhileCovered(useSchedules()));
   if (lanes.length === 0) return null;
 
   const people = lanes.map(({ person }) => person);

@@ -22,9 +22,10 @@ function schedulesOf(projects: Project[], holidays: HolidaysState): Schedule[] {
 
 /** The projects in which people have work. Deferred, so that it never holds up drawing an edit. */
 export function useSchedules(): Schedule[] {
-  const { projects, holidays } = useStores();
-  const loaded = useDeferredValue(useStore(projects, (state) => state.loaded));
-  return schedulesOf(Object.values(loaded), useStore(holidays));
+  const stores = useStores();
+  const holidays = useStore(stores.holidays);
+  const loaded = useDeferredValue(useStore(stores.projects, (state) => state.loaded));
+  return schedulesOf(Object.values(loaded), holidays);
 }
 
 export function useWorkload(person: string, schedules: Schedule[]): Workload {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
+import { useHeldWhileCovered } from '@/hooks/useHeldWhileCovered';
 import { agendaOf, type Agenda } from '@/planning/progress/agenda';
 
 /** Null until every project has been read. It follows an edit once that has been painted. */
@@ -10,8 +11,7 @@ export function useAgenda(keptIds?: string[]): Agenda | null {
   const { projects, loading } = useStores();
   const today = useToday();
   const isComplete = useStore(loading, (state) => state.stage === 'complete');
-  const loaded = useDeferredValue(
-    useStore(projects, (state) => (isComplete ? state.loaded : null)),
-  );
+  const latest = useStore(projects, (state) => (isComplete ? state.loaded : null));
+  const loaded = useDeferredValue(useHeldWhileCovered(latest));
   return loaded && agendaOf(Object.values(loaded), today, keptIds);
 }
