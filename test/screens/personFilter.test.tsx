@@ -1,3 +1,6 @@
+import { act } from '@testing-library/react-native';
+
+import { filterFor } from '@/planning/people/filter';
 import { openProject, type RunningApp } from '@/test/support/app';
 import { aPhase, aProject, aTask, outlineText, taskNamed } from '@/test/support/builders';
 
@@ -74,4 +77,43 @@ test('Select acts on no hidden task', async () => {
   const app = await showTiler();
   await app.press('Plan actions', 'Select', 'Select all', 'Delete', 'Delete');
   expect(outlineText(app.project())).toBe('Pipes(Drain) Walls(Paint)');
+});
+
+describe('with hundreds of people', () => {
+  const crowd = aProject({
+    tasks: Array.from({ length: 200 }, (_, index) =>
+      aTask({ name: `Job ${index}`, people: [`Worker ${100 + index}`] }),
+    ),
+  });
+
+  test('the distant chips are not drawn', async () => {
+    const app = await openProject(crowd);
+    await app.press(/^View: /);
+    expect(app.queryByRole('radio', { name: 'Worker 140' })).toBeNull();
+  });
+
+  test('scrolling the strip draws the next chips', async () => {
+    const app = await openProject(crowd);
+    await app.press(/^View: /);
+
+    await app.fire(app.getByLabelText('Whose tasks'), 'scroll', {
+      nativeEvent: {
+        contentOffset: { x: 2000 },
+        contentSize: { width: 2500 },
+        layoutMeasurement: { width: 390 },
+      },
+    });
+
+    expect(app.control('Worker 140')).toBeTruthy();
+  });
+
+  test('the chosen chip is drawn however far along it is', async () => {
+    const app = await openProject(crowd);
+    const personFilter = filterFor('Worker 180', [crowd]);
+    act(() => app.stores.projects.getState().put({ ...app.project(), personFilter }));
+
+    await app.press(/^View: /);
+
+    expect(app.getByRole('radio', { name: 'Worker 180' })).toBeChecked();
+  });
 });
