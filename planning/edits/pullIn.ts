@@ -28,7 +28,7 @@ export function pullIn(taskIds: readonly string[], today: Day): Edit {
     return { ...project, tasks: replaceRecords(project.tasks, byId(endedToday)) };
   };
   edit.moveAfterwards = (project, calendar) =>
-    pullTasks(project, calendar, today, (from, to, gap) => {
+    pullTasks(project, calendar, today, taskIds, (from, to, gap) => {
       if (ids.has(to.id)) return Infinity;
       return ids.has(from.id) ? 0 : spareDays(calendar, from, to, gap);
     });
@@ -41,7 +41,7 @@ export function pullInSince(before: Project, calendarBefore: WorkCalendar, today
   const asBefore = (task: Task) => tasksBefore.get(task.id) ?? task;
   const edit: Edit = (project) => project;
   edit.moveAfterwards = (project, calendar) =>
-    pullTasks(project, calendar, today, (from, to, gap) =>
+    pullTasks(project, calendar, today, [...tasksBefore.keys()], (from, to, gap) =>
       spareDays(calendarBefore, asBefore(from), asBefore(to), gap),
     );
   return edit;
@@ -57,11 +57,13 @@ function spareDays(calendar: WorkCalendar, from: Task, to: Task, gap: number): n
 /**
  * Moves a task earlier when one of its dependencies has more spare days than it is to keep, as far
  * as its other dependencies and today allow. `daysToKeep` is given the tasks as they are in `project`.
+ * It looks only at the tasks of `firstIds`, their successors, and those of a task that it has moved.
  */
 function pullTasks(
   project: Project,
   calendar: WorkCalendar,
   today: Day,
+  firstIds: readonly string[],
   daysToKeep: (from: Task, to: Task, gap: number) => number,
 ): Task[] {
   const graph = graphOf(project.dependencies);
@@ -85,13 +87,19 @@ function pullTasks(
     return wanted === Infinity ? task.start : workingDayAt(own, Math.max(earliest, wanted));
   }
 
+  const reached = new Set(firstIds.flatMap((id) => graph.nodes.get(id) ?? []));
+  const reachSuccessors = (node: GraphNode) => node.outgoing.forEach(({ to }) => reached.add(to));
+  [...reached].forEach(reachSuccessors);
+
   for (const node of graph.sorted) {
+    if (!reached.has(node)) continue;
     const position = positions[node.index];
     const task = tasks[position];
     if (!isPushable(task) || task.progress > 0) continue;
     const start = pulledStart(task, node);
     if (start < task.start) {
       tasks[position] = movedTask(task, landingFrom(calendar, task, start), project.updatedAt);
+      reachSuccessors(node);
     }
   }
   return tasks;
