@@ -21,8 +21,9 @@ export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) 
   const answer = useAnswer<'PickPredecessor'>();
   const dates = useDateText();
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
   const candidates = likelyPredecessors(tasksInOrder(project), taskId, predecessorIds);
-  const found = matchingTasks(candidates, useDeferredValue(query));
+  const found = matchingTasks(candidates, deferredQuery);
 
   function choose(id: string) {
     if (downstreamIds(project.dependencies, taskId).has(id)) say(LOOP_MESSAGE);

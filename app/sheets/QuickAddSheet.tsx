@@ -54,7 +54,8 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const options = { placement, parentId: params.phaseId ?? null, duration };
 
   // The preview may trail the typing, so adding reads the text afresh.
-  const lines = readList(useDeferredValue(text), context);
+  const previewed = useDeferredValue(text);
+  const lines = useMemo(() => readList(previewed, context), [previewed, context]);
   const count = countTasks(lines);
   const problem = listProblem(lines);
   const leave = useDiscardGuard(lines.length > 0);

@@ -45,6 +45,7 @@ export function WhoSheet({ route }: ScreenProps<'Who'>) {
 
   const everyone = distinctPeople([...newNames, ...known]);
   const chosen = withPeopleChange(onAll, change);
+  const stillOnSome = withPeopleChange(onSome, change);
   const matches = matcherFor(typed);
   const found = everyone.filter((name) => matches(foldText(name)));
   const isNew = typed !== '' && !problem && !includesPerson(everyone, typed);
@@ -75,7 +76,7 @@ export function WhoSheet({ route }: ScreenProps<'Who'>) {
       return <MenuRow icon="add" label={`Add “${name}”`} onPress={() => set(name, true)} />;
     }
     const isOn = includesPerson(chosen, name);
-    const isOnSome = !isOn && includesPerson(withPeopleChange(onSome, change), name);
+    const isOnSome = !isOn && includesPerson(stillOnSome, name);
     return (
       <Tappable
         role="checkbox"

@@ -8,7 +8,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { useGripGesture } from '@/components/ui/ReorderGrip';
 import { SPACE } from '@/constants/theme';
 import { useEditing } from '@/hooks/project/useEditing';
-import { useRows } from '@/hooks/project/useProject';
 import { useListScroll } from '@/hooks/tasks/useListScroll';
 import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useSelection } from '@/hooks/tasks/useSelection';
@@ -16,7 +15,7 @@ import { useTaskStates } from '@/hooks/tasks/useTaskStates';
 import { themedStyles } from '@/hooks/useTheme';
 import { moveRow } from '@/planning/edits/reorder';
 import { depthOf, phaseOf } from '@/planning/outline/outline';
-import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import { isPhaseRow, rowsInSight, type Row } from '@/planning/outline/rows';
 import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 
@@ -29,7 +28,7 @@ interface TaskListProps {
 
 export function TaskList({ project }: TaskListProps) {
   const styles = useStyles();
-  const rows = useRows(project);
+  const rows = rowsInSight(project);
   const selection = useSelection(project);
   const stateOf = useTaskStates(project);
   const { edit } = useEditing(project.id);

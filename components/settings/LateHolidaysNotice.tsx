@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useHolidays } from '@/hooks/project/useCalendar';
@@ -19,8 +21,12 @@ export function LateHolidaysNotice({ project, awaited }: LateHolidaysNoticeProps
   const { currentHolidays, currentProject, previewEdit, putProject } = useActions();
   const { edit } = useEditing(project.id);
   const dates = useDateText();
-  const makeRoom = makeRoomForHolidays(awaited, useHolidays(project.settings));
-  const effect = effectOf(project, previewEdit(project, makeRoom));
+  const holidays = useHolidays(project.settings);
+  const makeRoom = useMemo(() => makeRoomForHolidays(awaited, holidays), [awaited, holidays]);
+  const effect = useMemo(
+    () => effectOf(project, previewEdit(project, makeRoom)),
+    [project, previewEdit, makeRoom],
+  );
   if (!effect) return null;
   const tasksText = countText(effect.taskCount, 'task');
 

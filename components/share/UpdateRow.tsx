@@ -17,7 +17,6 @@ export function UpdateRow() {
   const { storage } = useStores();
   const isFocused = useIsFocused();
   const [history, setHistory] = useState<SentHistory>({ updates: [], renamings: [] });
-  const toTell = whoNeedsTelling([...byRecipient(history, project).values()], project);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -27,6 +26,7 @@ export function UpdateRow() {
       .catch((error) => logError('reading sent updates', error));
   }, [isFocused, storage, project.id]);
 
+  const toTell = whoNeedsTelling([...byRecipient(history, project).values()], project);
   return (
     <MenuRow
       icon="message"

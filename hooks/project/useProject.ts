@@ -1,8 +1,8 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import { useActions, useStores } from '@/hooks/useApp';
-import { rowsInSight, withRowInSight, type Row } from '@/planning/outline/rows';
+import { withRowInSight } from '@/planning/outline/rows';
 import { byId } from '@/planning/records';
 import { viewOf, type View } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
@@ -22,13 +22,6 @@ export function useSummaries() {
 
 export function useView<Part>(projectId: string, select: (view: View) => Part): Part {
   return useStore(useStores().views, (state) => select(viewOf(state, projectId)));
-}
-
-export function useRows({ tasks, phases, collapsedPhaseIds, personFilter }: Project): Row[] {
-  return useMemo(
-    () => rowsInSight({ tasks, phases, collapsedPhaseIds, personFilter }),
-    [tasks, phases, collapsedPhaseIds, personFilter],
-  );
 }
 
 /** Brings a task or a phase into sight and selects the task, with any other change of view. */

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import type Svg from 'react-native-svg';
 
 import { fileNameFor } from '@/formats/fileName';
@@ -27,16 +27,18 @@ export function useUpdate(
   const today = useToday();
   const writeDay = useDateText().day;
   const viewRef = useRef<Svg>(null);
-  const period = periodOf(weeks, today, project.settings.weekStart);
-  const options = { ...usePrintOptions(project.settings), person, period };
-  const { text, leftOut } = writeUpdate(project, {
-    person,
-    period,
-    today,
-    writeDay,
-    last: sent.lastAtOpening,
-  });
-  const { drawing, tasks } = drawPicture(project, options);
+  const printOptions = usePrintOptions(project.settings);
+  const { weekStart } = project.settings;
+  const { lastAtOpening } = sent;
+  const period = useMemo(() => periodOf(weeks, today, weekStart), [weeks, today, weekStart]);
+  const { text, leftOut } = useMemo(
+    () => writeUpdate(project, { person, period, today, writeDay, last: lastAtOpening }),
+    [project, person, period, today, writeDay, lastAtOpening],
+  );
+  const { drawing, tasks } = useMemo(
+    () => drawPicture(project, { ...printOptions, person, period }),
+    [project, printOptions, person, period],
+  );
 
   async function shareText() {
     if (await links.shareText(text)) {
@@ -48,7 +50,7 @@ export function useUpdate(
     // The sheet may have been closed since the tap.
     if (!viewRef.current) return;
     const content = await pictures.makePng(drawing, viewRef.current);
-    const name = fileNameFor(titleOf(project, options), 'png');
+    const name = fileNameFor(titleOf(project, { person, period }), 'png');
     await files.share({ name, mimeType: 'image/png', content });
     // A first update starts from the plan as it is, or the tasks not shown would count as new.
     const last = sent.last ?? afterText(project, person, today);

@@ -17,6 +17,7 @@ import type { Span } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Phase, Task } from '@/types/records.types';
 import { isEqual } from '@/utils/isEqual';
+import { memoize } from '@/utils/memoize';
 
 /** Its figures take in the phase's tasks at any depth. */
 export interface PhaseRow {
@@ -82,15 +83,13 @@ export function rowsOf(outline: Outline, collapsedPhaseIds: readonly string[] = 
   );
 }
 
-type Sight = Outline & Pick<Project, 'collapsedPhaseIds' | 'personFilter'>;
-
 /** The rows of the chart and the List. A phase's figures take in the tasks that a filter hides. */
-export function rowsInSight(sight: Sight): Row[] {
-  const rows = rowsOf(sight, sight.collapsedPhaseIds);
-  if (!sight.personFilter) return rows;
-  const shown = shownIds(sight, sight.personFilter);
+export const rowsInSight = memoize((project: Project): Row[] => {
+  const rows = rowsOf(project, project.collapsedPhaseIds);
+  if (!project.personFilter) return rows;
+  const shown = shownIds(project, project.personFilter);
   return rows.filter(({ id }) => shown.has(id));
-}
+});
 
 /** Opens every phase that hides a row, and lets it through the filter. */
 export function withRowInSight(project: Project, rowId: string): Project {
