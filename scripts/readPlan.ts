@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { decodeText, isZip } from '@/formats/import/decodeText';
 import { parsePlan, parseWorkbook } from '@/formats/import/parsePlan';
 import { previewPlan } from '@/formats/import/previewPlan';
+import { quoted } from '@/formats/import/text';
 import { schedulingCalendar } from '@/planning/dates/calendar';
 import { dayFromIso, isoFromDay, localDay } from '@/planning/dates/days';
 import { slackByTask } from '@/planning/dependencies/slack';
@@ -79,7 +80,14 @@ async function readPlan() {
     lagDays,
     overlapDays,
   }));
-  return { name: project.settings.name, tasks, links, unread, notes };
+  const unreadColumns = sheet?.unreadColumns.map(({ header }) => quoted(header)) ?? [];
+  return {
+    name: project.settings.name,
+    tasks,
+    links,
+    unread: [...unreadColumns, ...unread],
+    notes,
+  };
 }
 
 readPlan().then(

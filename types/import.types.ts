@@ -123,7 +123,7 @@ export interface Draft {
   links: DraftLink[];
   /** Links whose other end, as written, is no task in the file. */
   strayLinks: { row: DraftRow; reference: string }[];
-  /** The columns and kinds of data that the file has and a project cannot hold. */
+  /** The kinds of data that the file has and a project cannot hold. */
   unread: string[];
   notes: ImportNote[];
 }
@@ -163,6 +163,8 @@ export interface SheetReading {
   name: string;
   columns: SheetColumn[];
   roles: ColumnRoles;
+  /** Those that hold something and have no role. */
+  unreadColumns: SheetColumn[];
   /** Null when the dates read alike in every order. */
   dateQuestion: DateQuestion | null;
   /** The first date, when none has a year. */

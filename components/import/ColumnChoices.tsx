@@ -1,37 +1,13 @@
 import { useState } from 'react';
 
+import { ROLES, ROLE_NAMES, sampleOf } from '@/components/import/columnNames';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useAsk } from '@/hooks/feedback/useAsk';
 import type { ColumnRole, ColumnRoles, SheetColumn } from '@/types/import.types';
-import { cutToLength } from '@/utils/characters';
 
-const ROLE_NAMES: Record<ColumnRole, string> = {
-  name: 'Task name',
-  start: 'Start',
-  end: 'End',
-  duration: 'Duration',
-  progress: 'Progress',
-  milestone: 'Milestone',
-  phase: 'Phase',
-  parent: 'Parent task',
-  outline: 'Outline number',
-  id: 'ID',
-  predecessors: 'Predecessors',
-  notes: 'Notes',
-  people: 'People',
-  colour: 'Colour',
-  fixed: 'Fixed date',
-  runsOnDaysOff: 'Runs on days off',
-  baselineStart: 'Baseline start',
-  baselineEnd: 'Baseline end',
-  daysOff: 'Project days off',
-};
-
-const ROLES = Object.keys(ROLE_NAMES) as ColumnRole[];
 const ALWAYS_SHOWN: ColumnRole[] = ['name', 'start', 'end'];
 const NO_COLUMN = { value: null, label: 'No column' };
-const LONGEST_SAMPLE = 60;
 
 interface ColumnChoicesProps {
   columns: SheetColumn[];
@@ -45,10 +21,10 @@ export function ColumnChoices({ columns, roles, onChange }: ColumnChoicesProps) 
   const shown = ROLES.filter(
     (role) => showsAll || roles[role] !== null || ALWAYS_SHOWN.includes(role),
   );
-  const options = columns.map(({ index, header, sample }) => ({
-    value: String(index),
-    label: header,
-    detail: cutToLength(sample, LONGEST_SAMPLE),
+  const options = columns.map((column) => ({
+    value: String(column.index),
+    label: column.header,
+    detail: sampleOf(column),
   }));
   const optionFor = (role: ColumnRole) =>
     options.find(({ value }) => value === String(roles[role]));

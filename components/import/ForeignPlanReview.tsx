@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { LeftOut } from '@/components/import/LeftOut';
 import { PlanReview } from '@/components/import/PlanReview';
 import { AnsweredQuestion, OpenQuestion } from '@/components/import/QuestionChoices';
 import { ReadingChoices } from '@/components/import/ReadingChoices';
 import { questionsAbout } from '@/components/import/questions';
 import { DayField } from '@/components/ui/DayField';
-import { Label } from '@/components/ui/Label';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { noteSentences } from '@/formats/import/noteSentences';
@@ -59,13 +59,11 @@ export function ForeignPlanReview({ plan }: ForeignPlanReviewProps) {
           />
         </Section>
       )}
-      {preview.unread.length > 0 && (
-        <Section title="Left out">
-          <Panel>
-            <Label kind="caption">{preview.unread.join(' · ')}</Label>
-          </Panel>
-        </Section>
-      )}
+      <LeftOut
+        columns={preview.sheet?.unreadColumns ?? []}
+        kinds={preview.unread}
+        onChange={(roles) => choose({ roles: { ...choices.roles, ...roles } })}
+      />
       <ReadingChoices preview={preview} choices={choices} onChoose={choose} />
     </PlanReview>
   );

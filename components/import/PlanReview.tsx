@@ -5,14 +5,18 @@ import { Sheet } from '@/components/layout/Sheet';
 import { PlanPreview } from '@/components/project/PlanPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
-import { fill } from '@/components/ui/Line';
+import { Line, fill } from '@/components/ui/Line';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { TierTag } from '@/components/ui/TierTag';
 import { Working } from '@/components/ui/Working';
+import { FEATURES } from '@/constants/features';
 import { useProjectActions } from '@/hooks/project/useProjectActions';
+import { useTier } from '@/hooks/tiers/useTier';
 import { useOpenProject } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
+import { allowsTasks } from '@/planning/allowance';
 import { peopleOn } from '@/planning/people/names';
 import { summarize } from '@/planning/progress/summary';
 import type { Project } from '@/types/project.types';
@@ -49,6 +53,7 @@ export function PlanReview({
 }: PlanReviewProps) {
   const { addCopy } = useProjectActions();
   const openProject = useOpenProject();
+  const tier = useTier();
   const dates = useDateText();
   const [notesShown, setNotesShown] = useState(FIRST_NOTES);
   const { name, span } = summarize(project);
@@ -92,6 +97,14 @@ export function PlanReview({
         <Label kind="caption" ink="muted">
           {counts.filter(Boolean).join(' · ')}
         </Label>
+        {!allowsTasks(tier, project.tasks.length) && (
+          <Line wraps>
+            <Label kind="caption" ink="muted">
+              {`${FEATURES.moreTasks.name} need`}
+            </Label>
+            <TierTag feature="moreTasks" />
+          </Line>
+        )}
       </View>
       {question ?? (span && <PlanPreview project={project} mostRows={CHART_ROWS} />)}
       {answers}

@@ -20,7 +20,7 @@ export function quoted(text: string): string {
   return `“${shorten(oneLine(text), QUOTED_LENGTH)}”`;
 }
 
-/** For comparing words: lower case, single spaces, and no accents, full-width forms or invisible marks. */
+/** For comparing: lower case, single spaces, Western digits, and no accents or invisible marks. */
 export function folded(text: string): string {
   const lower = text.toLowerCase().replace(/\s+/g, ' ').trim();
   // Normalizing crosses into Java on Android, and most text has no need of it.
@@ -28,5 +28,6 @@ export function folded(text: string): string {
   return lower
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\u200b]/g, '')
+    .replace(/[\u0660-\u0669]/g, (arabicDigit) => String(arabicDigit.charCodeAt(0) - 0x660))
     .normalize('NFC');
 }

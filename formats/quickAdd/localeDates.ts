@@ -1,10 +1,9 @@
+import { monthNamesOf, wordsIn } from '@/formats/import/dates/words';
 import { folded } from '@/formats/import/text';
 import { dayOf } from '@/planning/dates/days';
 import type { DateOrder } from '@/types/import.types';
 import { createDateText, type DateText } from '@/utils/dateText';
 import { memoize } from '@/utils/memoize';
-
-export const WORD = /[^\d\s.,/-]+/g;
 
 /** How dates are written in a locale. */
 export interface LocaleDates {
@@ -21,21 +20,16 @@ const ENGLISH = createDateText('en-US');
 /** Its year, month and day all differ, so writing it shows the order of the three. */
 const SAMPLE_DAY = dayOf(2033, 11, 22);
 
-const wordsIn = (text: string): string[] => folded(text).match(WORD) ?? [];
-
 function orderOf(sample: string): DateOrder {
   if (sample.indexOf('33') < sample.indexOf('22')) return 'yearFirst';
   return sample.indexOf('11') < sample.indexOf('22') ? 'monthFirst' : 'dayFirst';
 }
 
-function monthNames({ short, spoken }: DateText): [string, string][] {
-  const days = Array.from({ length: 12 }, (_, month) => dayOf(2033, month + 1, 22));
-  const words = days.map((day) => wordsIn(`${short(day)} ${spoken(day)}`));
-  // A word that several months share is no name, like the "de" in "22 de junio".
-  const isName = (word: string) => words.filter((ofMonth) => ofMonth.includes(word)).length === 1;
-  return days.flatMap((day, month) =>
-    words[month].filter(isName).map((word): [string, string] => [word, folded(ENGLISH.month(day))]),
-  );
+function monthNames(dates: DateText): [string, string][] {
+  return monthNamesOf(dates).map(([word, month]) => [
+    word,
+    folded(ENGLISH.month(dayOf(2033, month, 1))),
+  ]);
 }
 
 /**

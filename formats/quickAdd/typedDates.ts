@@ -1,6 +1,7 @@
 import { readDateCell } from '@/formats/import/dates/dateCell';
+import { WORD } from '@/formats/import/dates/words';
 import { folded } from '@/formats/import/text';
-import { WORD, type LocaleDates } from '@/formats/quickAdd/localeDates';
+import type { LocaleDates } from '@/formats/quickAdd/localeDates';
 import { ALLOWED_DAYS, partsOf } from '@/planning/dates/days';
 import type { Day, Span } from '@/types/calendar.types';
 

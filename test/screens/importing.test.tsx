@@ -164,6 +164,20 @@ describe('cells pasted from a spreadsheet', () => {
 
     expect(app.getByText('“Cost”')).toBeOnTheScreen();
   });
+
+  test('can have a column that is left out used for people', async () => {
+    const app = await paste('Task\tDays\tSorumlu\nDesign\t3\tAli');
+
+    await app.press('“Sorumlu”', 'People', 'Add project');
+
+    expect(app.project().tasks[0].people).toEqual(['Ali']);
+  });
+});
+
+test('a free user is told before adding that a plan is over the limit', async () => {
+  const app = await paste(LINK, { tier: 'free' });
+
+  expect(app.getByText('More than 5 tasks need')).toBeOnTheScreen();
 });
 
 test('a free user sees the chart of a plan that is over the limit', async () => {

@@ -40,7 +40,7 @@ function readRange(from: string, to: string): DateCell {
 }
 
 function readWrittenDates(cell: string): DateCell {
-  if (cell.length > LONGEST_CELL || !/[\d０-９]/.test(cell)) return [];
+  if (cell.length > LONGEST_CELL || !/[\d０-９\u0660-\u0669]/.test(cell)) return [];
   const text = folded(cell).replace(/[\u2010-\u2015\u2212]/g, '-');
   const parts = halves(text);
   const range = parts.length === 2 ? readRange(parts[0], parts[1]) : [];

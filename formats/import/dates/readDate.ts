@@ -1,8 +1,8 @@
 import { isExists } from 'date-fns/isExists';
 
-import { monthNamed, weekdayNamed } from '@/formats/import/dates/words';
-import { dayOf, weekdayOf } from '@/planning/dates/days';
-import type { Day, Weekday } from '@/types/calendar.types';
+import { monthInFurtherLanguage, monthNamed, weekdayNamed } from '@/formats/import/dates/words';
+import { dayOf, startOfMonth, weekdayOf } from '@/planning/dates/days';
+import type { Day, Span, Weekday } from '@/types/calendar.types';
 import type { DateOrder } from '@/types/import.types';
 
 /** What a date means in each order, or null where there is no such day. */
@@ -14,7 +14,7 @@ export const NO_YEAR: Readings = { dayFirst: null, monthFirst: null, yearFirst: 
 const TIME =
   /(?:t|,? (?:at )?)\d\d?(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?[^\d\s+-]{1,4})?(?: ?[+-]\d\d?(?::?\d\d)?)?(?: \(.*\))?$/;
 const ORDINAL = /(\d)(?:st|nd|rd|th|er|o)\b/g;
-const FILLER = /\b(?:of|the|del?)\b|\(.\)|오전|오후|[年月日년월일]/g;
+const FILLER = /\b(?:of|the|del?)\b|\(.\)|오전|오후|[年月日년월일]| [гр]\.$/g;
 /** As Microsoft Project writes dates in every language: "пн 03.05.27". */
 const AFTER_SHORT_WEEKDAY = /^[^\d\s]{2,4} (\d\d){1,2}[./-]\d\d[./-](\d\d){1,2}$/;
 /** Two-digit years from here on lie in the last century. */
@@ -44,13 +44,24 @@ function readNumbers([first, second, third]: string[], weekday?: Weekday): Readi
   };
 }
 
-function readWithMonthName(numbers: string[], words: string[]): Readings | null {
-  const month = monthNamed(words[words.length - 1]);
+function readWithMonthName(text: string, numbers: string[], words: string[]): Readings | null {
+  const word = words[words.length - 1];
+  const isBetweenNumbers = text.split(word).every((side) => /\d/.test(side));
+  const month = monthNamed(word) ?? (isBetweenNumbers ? monthInFurtherLanguage(word) : undefined);
   const hasOtherWord = words.length > 1 && weekdayNamed(words[0]) === undefined;
   if (month === undefined || hasOtherWord) return null;
   if (numbers.length === 1) return numbers[0].length <= 2 ? NO_YEAR : inAnyOrder(null);
   const [date, year] = numbers[0].length === 4 ? [numbers[1], numbers[0]] : numbers;
   return inAnyOrder(dayFrom(year, month, date));
+}
+
+/** The days of a month that is written without a day, as in "Jan 2027". Takes folded text. */
+export function readMonth(text: string): Span | null {
+  const [, word = '', year] = /^([^\d\s.,/-]+)[ .,/-]+(\d{4})$/.exec(text) ?? [];
+  const month = monthNamed(word);
+  if (month === undefined) return null;
+  const start = dayOf(Number(year), month, 1);
+  return { start, end: startOfMonth(start, 1) - 1 };
 }
 
 /** Takes folded text, and drops any time of day. Null when it does not look like one date. */
@@ -61,7 +72,7 @@ export function readDate(text: string): Readings | null {
   if (numbers.length === 0 || numbers.length > 3 || words.length > 2) return null;
 
   if (numbers.length < 3) {
-    if (words.length > 0) return readWithMonthName(numbers, words);
+    if (words.length > 0) return readWithMonthName(date, numbers, words);
     return /^\d\d?(\/\d\d?|\.\d\d?\.)$/.test(date) ? NO_YEAR : null;
   }
   if (words.length === 0) return readNumbers(numbers);

@@ -99,6 +99,9 @@ export function draftToProject(
       isIncluded: outline.ids.has(row),
     })),
     unread: draft.unread,
-    notes: notes.concat(schedule.notes).sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+    notes: notes
+      .concat(schedule.notes)
+      .filter(({ row }) => row === null || choices.rows?.[row] !== false)
+      .sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
 }

@@ -38,7 +38,7 @@ export function readAmount(cell: string): Amount | null {
 }
 
 /** Null for calendar days in a week with days off, where they come to no fixed number. */
-export function daysIn({ count, unit }: Amount, daysPerWeek: number): number | null {
+export function amountInDays({ count, unit }: Amount, daysPerWeek: number): number | null {
   if (unit === 'minute') return count / 60 / HOURS_PER_DAY;
   if (unit === 'hour') return count / HOURS_PER_DAY;
   if (unit === 'week') return count * daysPerWeek;

@@ -20,13 +20,26 @@ const varietyOf = ({ cells }: Candidate) => new Set(cells.filter(Boolean)).size;
 
 export const holdsWording = mostly(isWording);
 
-/** The first column of words that tells the rows apart. Names stand before the dates if anything does. */
+function firstMostVaried(columns: Candidate[]): Candidate | undefined {
+  const most = columns.reduce((variety, column) => Math.max(variety, varietyOf(column)), 0);
+  return columns.find((column) => varietyOf(column) >= most * NEARLY);
+}
+
+/**
+ * The column of words that tells the rows apart, from before the dates if there is one. A first
+ * column that groups the rows is passed over, as there may be more rooms than kinds of job.
+ */
 export function likeliestNames(columns: Candidate[], firstDates: number): Candidate | undefined {
   const worded = columns.filter(holdsWording);
-  const before = worded.filter(({ index }) => index < firstDates);
-  const rivals = before.length > 0 ? before : worded;
-  const most = rivals.reduce((variety, column) => Math.max(variety, varietyOf(column)), 0);
-  return rivals.find((column) => varietyOf(column) >= most * NEARLY);
+  const beforeDates = worded.filter(({ index }) => index < firstDates);
+  const considered = beforeDates.length > 0 ? beforeDates : worded;
+  const [first, ...rest] = considered;
+  const inner = firstMostVaried(rest);
+  const changesEachRow = inner?.cells.every(
+    (cell, row, cells) =>
+      !cell || cell !== cells[row - 1] || first.cells[row] !== first.cells[row - 1],
+  );
+  return inner && changesEachRow && holdsGroups(first, inner) ? inner : firstMostVaried(considered);
 }
 
 /** Distinct codes, or numbers that count upwards. */
@@ -60,7 +73,7 @@ export function holdsGroups(column: Candidate, names: Candidate): boolean {
     sharesRows &&
     runs.length === variety &&
     variety > 1 &&
-    variety < varietyOf(names)
+    variety < names.cells.filter(Boolean).length * NEARLY
   );
 }
 

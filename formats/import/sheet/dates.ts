@@ -5,14 +5,14 @@ import {
   type WrittenDate,
   type WrittenSpan,
 } from '@/formats/import/dates/dateOrder';
-import { NO_YEAR, inAnyOrder } from '@/formats/import/dates/readDate';
+import { NO_YEAR, inAnyOrder, readMonth } from '@/formats/import/dates/readDate';
 import { withSwapsUndone } from '@/formats/import/dates/swaps';
 import { inYear, inYearOf, readWithoutYear } from '@/formats/import/dates/years';
 import { isUndated, noteOn } from '@/formats/import/draft/rows';
 import { cellValue, oncePerText, type Line } from '@/formats/import/sheet/cells';
-import { quoted } from '@/formats/import/text';
+import { folded, quoted } from '@/formats/import/text';
 import { partsOf } from '@/planning/dates/days';
-import type { Day } from '@/types/calendar.types';
+import type { Day, Span } from '@/types/calendar.types';
 import type {
   ColumnRoles,
   DateQuestion,
@@ -29,21 +29,24 @@ const FIRST_PARTS = { dayFirst: 'the day', monthFirst: 'the month', yearFirst: '
 /** An end without a year that lies no further than this before its start is a slip, not next year. */
 const SLIP_DAYS = 31;
 
-function readCell(text: string): Omit<WrittenDate, 'row'>[] {
-  const written = readDateCell(text);
+function readCell(text: string, edge: keyof Span): Omit<WrittenDate, 'row'>[] {
+  const month = readMonth(folded(text));
+  const written = month ? [inAnyOrder(month[edge])] : readDateCell(text);
   const hasYear = written.at(-1) !== NO_YEAR;
   const found = hasYear ? written : readWithoutYear(text);
   if (found.length === 0) return [{ text, readings: inAnyOrder(null), hasYear }];
   return found.map((readings) => ({ text, readings, hasYear }));
 }
 
-/** Kept with the sheet, so that a change of choice reads no date twice. */
-const readerFor = memoize((_: Sheet) => oncePerText(readCell));
+/** One for starts and one for ends, kept with the sheet so that a new choice reads no date again. */
+const readersFor = memoize((_: Sheet) =>
+  (['start', 'end'] as const).map((edge) => oncePerText((text) => readCell(text, edge))),
+);
 
 function writtenSpan(sheet: Sheet, source: SheetRow, columns: (number | null)[]): WrittenSpan {
-  const [starts, ends] = columns.map((column) => {
-    const text = cellValue(source, column);
-    return text ? readerFor(sheet)(text).map((date) => ({ ...date, row: source.number })) : [];
+  const [starts, ends] = readersFor(sheet).map((read, edge) => {
+    const text = cellValue(source, columns[edge]);
+    return text ? read(text).map((date) => ({ ...date, row: source.number })) : [];
   });
   return {
     start: starts[0] ?? (ends.length === 2 ? ends[0] : null),

@@ -1,14 +1,22 @@
+import { PLAN_LIMITS } from '@/constants/limits';
 import { weekdayNamed } from '@/formats/import/dates/words';
 import { draftWeek, noteOn } from '@/formats/import/draft/rows';
-import { daysIn, readAmount, unitInHeader, type Amount } from '@/formats/import/sheet/amounts';
+import {
+  amountInDays,
+  readAmount,
+  unitInHeader,
+  type Amount,
+} from '@/formats/import/sheet/amounts';
 import { NEARLY_ALL, shareOf } from '@/formats/import/sheet/candidates';
 import { cellValue, oncePerText, type Line } from '@/formats/import/sheet/cells';
 import { headerWords } from '@/formats/import/sheet/headerWords';
 import { quoted } from '@/formats/import/text';
 import { calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
-import type { Weekday } from '@/types/calendar.types';
+import { daysIn } from '@/planning/dates/durations';
+import type { Day, Weekday, WorkCalendar } from '@/types/calendar.types';
 import type { DraftWeek, DurationUnit, ImportNote, SheetColumn } from '@/types/import.types';
 
+const MOST_MONTHS = (PLAN_LIMITS.lastYear - PLAN_LIMITS.firstYear) * 12;
 const USUAL_WEEKENDS = [
   [0, 6],
   [5, 6],
@@ -34,7 +42,7 @@ function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
     const calendar = calendarWithDaysOff(draftWeek(weekend), []);
     return measured.filter(
       ({ start, end, amount }) =>
-        countWorkingDays(calendar, start, end) === daysIn(amount, 7 - weekend.length),
+        countWorkingDays(calendar, start, end) === amountInDays(amount, 7 - weekend.length),
     ).length;
   });
   const most = Math.max(...matches);
@@ -47,6 +55,15 @@ function subtractsDates(lines: Line[], amounts: (Amount | null)[]): boolean {
     start !== null && end !== null && start < end ? end - start === amounts[place]?.count : [],
   );
   return shareOf(results, Boolean) > NEARLY_ALL;
+}
+
+/** From a known start, whole months and years run to the same date, as they do in the editor. */
+function daysFrom(start: Day | null, amount: Amount, calendar: WorkCalendar): number | null {
+  const months = amount.count * (amount.unit === 'year' ? 12 : 1);
+  const isMonths = (amount.unit === 'month' || amount.unit === 'year') && Number.isInteger(months);
+  return start !== null && isMonths && months > 0 && months <= MOST_MONTHS
+    ? daysIn({ count: months, unit: 'm' }, calendar, start)
+    : amountInDays(amount, calendar.workedPlaces.length);
 }
 
 /** Gives the rows their durations, and returns the work week in which those are counted. */
@@ -67,12 +84,13 @@ export function readDurations(
   );
   let durationUnit: DurationUnit | null = null;
   const week = draftWeek(weekendInHeader(words) ?? weekendInRows(lines, amounts));
+  const calendar = calendarWithDaysOff(week, []);
   const isDifference = subtractsDates(lines, amounts);
 
   lines.forEach(({ row }, place) => {
     const amount = amounts[place];
     if (isDifference && amount?.count === 0) return;
-    const days = amount && daysIn(amount, 7 - week.weekendDays.length);
+    const days = amount && daysFrom(row.start, amount, calendar);
     const isNeeded = row.start === null || row.end === null;
     if (days !== null) row.duration = Math.ceil(days);
     if (days === 0 && (isNeeded || row.start === row.end)) row.isMilestone = true;

@@ -5,10 +5,10 @@ import type { DraftRow, ImportNote } from '@/types/import.types';
 
 // Tells the rows that are not tasks by how they stand among the others.
 
-const isScheduled = ({ row }: Line) => !isUndated(row) || row.duration !== null;
+export const isScheduled = ({ row }: Line) => !isUndated(row) || row.duration !== null;
 
 /** Formulas fill the rest of a heading's row with zeros and dashes. */
-function hasOnlyName(line: Line): boolean {
+export function hasOnlyName(line: Line): boolean {
   const saysSomething = (cell: string) => !/^0%?$/.test(cell) && !isPlaceholder(cell.trim());
   return !isScheduled(line) && filledCells(line.source).filter(saysSomething).length <= 1;
 }
@@ -64,17 +64,5 @@ export function nestUnderHeadings(lines: Line[], nameColumn: number, notes: Impo
   for (const { row } of topLines) {
     if (row.isHeading) heading = parents.has(row) ? null : row;
     else row.parent = heading;
-  }
-}
-
-/** Legends and footnotes stand under the table, after an empty row. */
-export function leaveOutFootnotes(lines: Line[]): void {
-  const lastTask = lines.findLastIndex((line) => !hasOnlyName(line));
-  if (lastTask < 0 || !lines.some(isScheduled)) return;
-  let isApart = false;
-  for (let place = lastTask + 1; place < lines.length; place++) {
-    const { row } = lines[place];
-    isApart ||= row.number > lines[place - 1].row.number + 1;
-    if (isApart) row.leftOutBecause ??= 'stands apart under the table';
   }
 }

@@ -1,4 +1,5 @@
-import { daysIn, readAmount } from '@/formats/import/sheet/amounts';
+import { amountInDays, readAmount } from '@/formats/import/sheet/amounts';
+import { isPlaceholder } from '@/formats/import/sheet/cells';
 import type { LinkType } from '@/types/import.types';
 
 interface LinkText {
@@ -18,6 +19,10 @@ const TYPE_CODES: Record<LinkType, RegExp> = {
 };
 const TYPES = Object.keys(TYPE_CODES) as LinkType[];
 const LONGEST_LINK = 200;
+/** A name in a list may hold commas itself, up to this many. */
+const MOST_COMMAS = 4;
+const BETWEEN_NAMES = / and | [&+] /i;
+const BETWEEN_IDS = /[\s&+/|]+/;
 
 /** Reads "3FS+2 days", "3SS", "Design +2d" and GanttProject's "3-FS=P2D". */
 export function readLinkText(written: string, daysPerWeek: number): LinkText | null {
@@ -34,6 +39,45 @@ export function readLinkText(written: string, daysPerWeek: number): LinkText | n
 
   const amount = readAmount(lag);
   // Without a type or a unit, "1+2" and "1-3" are not lags.
-  const days = amount && (type || amount.unit) ? daysIn(amount, daysPerWeek) : null;
+  const days = amount && (type || amount.unit) ? amountInDays(amount, daysPerWeek) : null;
   return days === null ? null : { ...link, lag: sign === '-' ? -days : days, isPercent: false };
+}
+
+/** An entry of a list as written, and what it stands for, or null if that is not known. */
+interface Entry<Found> {
+  text: string;
+  found: Found | null;
+}
+
+/** "Dig and Pour" or "1 2" are two entries, but only if each part is found and the whole is not. */
+function entriesIn<Found>(piece: string, find: (text: string) => Found | null): Entry<Found>[] {
+  const whole = { text: piece, found: find(piece) };
+  if (whole.found !== null) return [whole];
+  if (piece === '' || piece === '0' || isPlaceholder(piece)) return [];
+  const parts = piece
+    .split(BETWEEN_NAMES.test(piece) ? BETWEEN_NAMES : BETWEEN_IDS)
+    .map((text) => ({ text, found: find(text) }));
+  return parts.every(({ found }) => found !== null) ? parts : [whole];
+}
+
+/** Splits a list of predecessors. A name may hold commas, so the longest text that is found wins. */
+export function readList<Found>(
+  cell: string,
+  find: (text: string) => Found | null,
+): Entry<Found>[] {
+  const pieces = cell.match(/[^,;\n]+[,;\n]?/g) ?? [];
+  const entries: Entry<Found>[][] = [];
+  for (let first = 0; first < pieces.length;) {
+    const textOf = (count: number) =>
+      pieces
+        .slice(first, first + count)
+        .join('')
+        .replace(/[,;\n]$/, '')
+        .trim();
+    let count = Math.min(pieces.length - first, MOST_COMMAS + 1);
+    while (count > 1 && find(textOf(count)) === null) count--;
+    entries.push(entriesIn(textOf(count), find));
+    first += count;
+  }
+  return entries.flat();
 }

@@ -55,7 +55,8 @@ function byIndent(lines: Line[], nameColumn: number): Parents {
 function byOutlineNumber(lines: Line[], numberOf: (line: Line) => string): Parents {
   const above = new Map<string, DraftRow>();
   return lines.map((line) => {
-    const key = keyOf(numberOf(line).slice(0, LONGEST_OUTLINE_NUMBER));
+    // A spreadsheet takes 1.2 for a decimal, and in many countries saves it as 1,2.
+    const key = keyOf(numberOf(line).slice(0, LONGEST_OUTLINE_NUMBER).replace(',', '.'));
     const parts = key.split('.');
     above.set(key, line.row);
     for (let length = parts.length - 1; length > 0; length--) {

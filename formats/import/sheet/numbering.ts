@@ -14,13 +14,15 @@ export function idsForLinks(
 ): string[] {
   if (roles.id !== null) return lines.map(({ source }) => cellText(source, roles.id));
   const names = new Set(lines.map(({ row }) => keyOf(row.name)));
+  const outline = lines.map(({ source }) => cellText(source, roles.outline));
+  // With a decimal comma, outline number 1,2 must not be taken for tasks 1 and 2.
+  if (outline.some((number) => number.includes(','))) return outline;
   const references = cells.flatMap((cell, place) =>
     cell.split(/[,;\n]/).flatMap((piece) => {
       const number = /^\s*#?(\d[\d.]*)/.exec(piece)?.[1];
       return number && !names.has(keyOf(piece)) ? { place, key: keyOf(number) } : [];
     }),
   );
-  const outline = lines.map(({ source }) => cellText(source, roles.outline));
 
   function countFitting(ids: string[], fits: (found: number, asker: number) => boolean): number {
     const places = new Map(ids.map((id, place) => [keyOf(id), place]));

@@ -3,7 +3,7 @@ import { cellText, cellValue, filledCells, type Line } from '@/formats/import/sh
 import { readDates } from '@/formats/import/sheet/dates';
 import { isOwnSheet, isoDaysIn, readDetails } from '@/formats/import/sheet/details';
 import { readDurations } from '@/formats/import/sheet/durations';
-import { leaveOutFootnotes } from '@/formats/import/sheet/headings';
+import { leaveOutExtraRows } from '@/formats/import/sheet/extraRows';
 import { isWording } from '@/formats/import/sheet/marks';
 import { nestRows } from '@/formats/import/sheet/nesting';
 import { withPhaseHeadings } from '@/formats/import/sheet/phaseColumn';
@@ -17,11 +17,11 @@ import type {
   ImportChoices,
   ImportNote,
   Sheet,
+  SheetColumn,
   SheetReading,
   SheetRow,
 } from '@/types/import.types';
 
-const TOTAL = /^((grand |sub-?)?totals?|sum|summe|gesamt|totale|totaal)\b:?| total:?$/i;
 const PAINTED_BARS_NOTE: ImportNote = {
   row: null,
   kind: 'leftOut',
@@ -32,16 +32,6 @@ const NO_NAMES_MESSAGE = 'No row has a task name. Choose the column that holds t
 
 function hasDates(source: SheetRow, roles: ColumnRoles): boolean {
   return Boolean(cellValue(source, roles.start) || cellValue(source, roles.end));
-}
-
-/** "Total" may sum up the durations, but "Total rewire" with a duration is a task. */
-function isTotal(name: string, source: SheetRow, roles: ColumnRoles): boolean {
-  if (!TOTAL.test(name) || hasDates(source, roles) || cellValue(source, roles.predecessors)) {
-    return false;
-  }
-  return (
-    name.replace(TOTAL, '') === '' || roles.start !== null || !cellValue(source, roles.duration)
-  );
 }
 
 /** A section's name is often merged across the table, which saves it in the first column. */
@@ -77,7 +67,6 @@ function namedLines(sheet: Sheet, roles: ColumnRoles, notes: ImportNote[]): Line
     if (name) {
       const row = draftRow(source.number, name);
       row.isHeading = !taskName;
-      if (isTotal(taskName, source, roles)) row.leftOutBecause = 'is a total';
       lines.push({ source, row });
       continue;
     }
@@ -92,14 +81,11 @@ function namedLines(sheet: Sheet, roles: ColumnRoles, notes: ImportNote[]): Line
   return lines;
 }
 
-function unreadIn(sheet: Sheet, lines: Line[], roles: ColumnRoles): string[] {
+function unreadColumnsOf(sheet: Sheet, lines: Line[], roles: ColumnRoles): SheetColumn[] {
   const read = new Set([...Object.values(roles), ...predecessorColumns(sheet, roles)]);
   const holdsMore = (index: number) =>
     lines.some(({ source, row }) => !['', row.name].includes(cellValue(source, index)));
-  const headers = sheet.columns
-    .filter(({ index }) => !read.has(index) && holdsMore(index))
-    .map(({ header }) => quoted(header));
-  return [...new Set(headers), ...(sheet.hasTimeline ? ['The timeline beside the table'] : [])];
+  return sheet.columns.filter(({ index }) => !read.has(index) && holdsMore(index));
 }
 
 export function readSheet(
@@ -118,11 +104,11 @@ export function readSheet(
   const daysOff = sheet.rows.flatMap((source) => isoDaysIn(cellText(source, roles.daysOff)));
   week.extraDaysOff = [...new Set(daysOff)].sort((a, b) => a - b);
   readProgress(lines, roles.progress, notes);
-  leaveOutFootnotes(lines);
+  leaveOutExtraRows(lines, roles);
   nestRows(sheet, lines, roles, notes);
 
   const rows = withPhaseHeadings(sheet, lines, roles.phase);
-  const unread = unreadIn(sheet, lines, roles);
+  const unreadColumns = unreadColumnsOf(sheet, lines, roles);
   const draft: Draft = {
     name: sheet.title,
     isOwn: isOwnSheet(roles),
@@ -130,13 +116,13 @@ export function readSheet(
     rows,
     links: [],
     strayLinks: [],
-    unread,
+    unread: sheet.hasTimeline ? ['The timeline beside the table'] : [],
     notes,
   };
   readPredecessors(sheet, lines, roles, draft);
   return {
     draft,
-    reading: { name, columns, roles, durationUnit, ...dates },
+    reading: { name, columns, roles, unreadColumns, durationUnit, ...dates },
     problem: lines.length === 0 ? NO_NAMES_MESSAGE : problem,
   };
 }

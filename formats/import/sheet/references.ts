@@ -1,6 +1,6 @@
 import { NEARLY_ALL, shareOf, type Candidate } from '@/formats/import/sheet/candidates';
 import { keyOf, bareReferences } from '@/formats/import/sheet/directory';
-import { readLinkText } from '@/formats/import/sheet/linkText';
+import { readLinkText, readList } from '@/formats/import/sheet/linkText';
 import type { Span } from '@/types/calendar.types';
 
 // Tells the columns that speak of other rows, by following what they say.
@@ -19,12 +19,10 @@ function referencesIn({ cells }: Candidate, keys: string[]): Reference[] {
   const places = new Map(keys.map((key, place) => [keyOf(key), place]));
   places.delete('');
   const find = (text: string) =>
-    places.get(keyOf(text)) ?? places.get(keyOf(readLinkText(text, 7)?.reference ?? ''));
-  return cells.map(bareReferences).flatMap((cell, row) => {
-    if (cell === '' || (cell === '0' && !places.has('0'))) return [];
-    const pieces = find(cell) === undefined ? cell.split(/[,;]/) : [cell];
-    return pieces.map((piece) => ({ row, named: find(piece) }));
-  });
+    places.get(keyOf(text)) ?? places.get(keyOf(readLinkText(text, 7)?.reference ?? '')) ?? null;
+  return cells.flatMap((cell, row) =>
+    readList(bareReferences(cell), find).map(({ found }) => ({ row, named: found ?? undefined })),
+  );
 }
 
 /** A group has dates around those of its rows, or stands above them without dates. */

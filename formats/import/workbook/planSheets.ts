@@ -6,29 +6,63 @@ import type { Tab } from '@/formats/import/workbook/readWorkbook';
 import { PlanError } from '@/planning/planError';
 import type { Sheet } from '@/types/import.types';
 
-/** What speaks for a sheet being the plan, the weightiest first. A log has one date a row, a plan two. */
-function meritsOf({ rows, guessedRoles: roles, hasTimeline }: Sheet, { isHidden }: Tab): number[] {
+/** A sheet with this share of the most dated tasks on any sheet is as likely to be the plan. */
+const ABOUT_AS_MANY = 0.75;
+
+interface Table {
+  sheet: Sheet;
+  isHidden: boolean;
+  /** Rows with two of a start, an end, a duration and predecessors. A log has only one date a row. */
+  scheduledRows: number;
+  /** Rows with at least one of those. */
+  datedRows: number;
+  namedRows: number;
+}
+
+function tableOf(sheet: Sheet, { isHidden }: Tab): Table {
+  const roles = sheet.guessedRoles;
   const columns = [roles.start, roles.end, roles.duration, roles.predecessors];
-  const counts = rows
+  const counts = sheet.rows
     .filter((row) => cellValue(row, roles.name))
     .map((row) => columns.filter((column) => cellValue(row, column)).length);
   const rowsWith = (least: number) => counts.filter((count) => count >= least).length;
-  return [Number(!isHidden), rowsWith(2), Number(hasTimeline), rowsWith(1), rowsWith(0)];
+  return {
+    sheet,
+    isHidden,
+    scheduledRows: rowsWith(2),
+    datedRows: rowsWith(1),
+    namedRows: counts.length,
+  };
+}
+
+function likelierFirst(a: Table, b: Table): number {
+  return (
+    Number(a.isHidden) - Number(b.isHidden) ||
+    b.scheduledRows - a.scheduledRows ||
+    Number(b.sheet.hasTimeline) - Number(a.sheet.hasTimeline) ||
+    b.datedRows - a.datedRows ||
+    b.namedRows - a.namedRows
+  );
 }
 
 /** The tabs that hold a table, the likeliest plan first. */
 export function planSheetsOf(tabs: Tab[]): Sheet[] {
-  const found = tabs.flatMap((tab) => {
+  const tables = tabs.flatMap((tab) => {
     const sheet = tab.rows && parseSheet(tab.rows, tab.name);
-    return sheet ? { sheet, merits: meritsOf(sheet, tab) } : [];
+    return sheet ? tableOf(sheet, tab) : [];
   });
   // A long table of other data beside the plan is no reason to refuse the workbook.
   for (const { name } of tabs.filter(({ rows }) => rows === null)) {
-    if (found.length === 0) throw new PlanError(TOO_MANY_TASKS);
+    if (tables.length === 0) throw new PlanError(TOO_MANY_TASKS);
     const message = `The sheet ${quoted(name)} has more rows than a plan can have, so it is not read.`;
-    for (const { sheet } of found) sheet.notes.push({ row: null, kind: 'leftOut', message });
+    for (const { sheet } of tables) sheet.notes.push({ row: null, kind: 'leftOut', message });
   }
-  const lead = (a: number[], b: number[]) =>
-    a.map((merit, place) => merit - b[place]).find(Boolean) ?? 0;
-  return found.sort((a, b) => lead(b.merits, a.merits)).map(({ sheet }) => sheet);
+  const ranked = tables.slice().sort(likelierFirst);
+  const [best] = ranked;
+  // Logs and old copies stand behind the plan, so the order of the tabs settles a near tie.
+  const nearTies = tables.filter(
+    ({ isHidden, scheduledRows }) =>
+      !isHidden && scheduledRows > best.scheduledRows * ABOUT_AS_MANY,
+  );
+  return [...new Set([...nearTies, ...ranked])].map(({ sheet }) => sheet);
 }

@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 
 import { IMPORT_LIMITS, PLAN_LIMITS } from '@/constants/limits';
 import { megabytesText } from '@/formats/envelope/size';
-import { HEADER_REACH } from '@/formats/import/sheet/header';
+import { TOO_MANY_TASKS } from '@/formats/import/taskLimit';
 import { readCellStyles } from '@/formats/import/workbook/cellStyles';
 import { readRows, readText, type Shared } from '@/formats/import/workbook/worksheet';
 import {
@@ -47,12 +47,9 @@ function rootOf(xml: string, name: string): XmlElement {
   return xml ? child(parseXml(xml), name) : {};
 }
 
-/** Counts in the text itself, so that a sheet over the limit is spared the slow parsing. */
-function rowsIn(xml: string, shared: Shared): SheetRow[] | null {
-  const filled = xml.replace(EMPTY_CELL, '');
-  const rowCount = filled.match(/<\/c><\/row>/g)?.length ?? 0;
-  if (rowCount > PLAN_LIMITS.tasks + HEADER_REACH) return null;
-  return readRows(rootOf(filled, 'worksheet'), shared);
+/** Counts the rows besides a header in the text itself, to spare such a sheet the slow parsing. */
+function isTooLong(xml: string): boolean {
+  return (xml.match(/<\/c><\/row>/g)?.length ?? 0) - 1 > PLAN_LIMITS.tasks;
 }
 
 function tabsIn(files: Map<string, Uint8Array>): Tab[] {
@@ -69,6 +66,15 @@ function tabsIn(files: Map<string, Uint8Array>): Tab[] {
   const paths = new Map(
     relations.map((relation) => [textOf(relation, 'Id'), textOf(relation, 'Target')]),
   );
+  const tabs = children(child(workbook, 'sheets'), 'sheet');
+  // By path, so that a sheet which is listed many times is still read once.
+  const byPath = new Map(tabs.map((tab) => [paths.get(relationIdOf(tab)) ?? '', tab]));
+  const sheets = [...byPath].map(([path, tab]) => ({
+    tab,
+    xml: xmlAt(path).replace(EMPTY_CELL, ''),
+  }));
+  if (sheets.length === 1 && isTooLong(sheets[0].xml)) throw new PlanError(TOO_MANY_TASKS);
+
   const pathOf = (type: string) =>
     textOf(relations.find((relation) => textOf(relation, 'Type').endsWith(type)) ?? {}, 'Target');
   const shared: Shared = {
@@ -76,14 +82,10 @@ function tabsIn(files: Map<string, Uint8Array>): Tab[] {
     styles: readCellStyles(part(pathOf('/styles'), 'styleSheet')),
     countsFrom1904: flagOf(child(workbook, 'workbookPr'), 'date1904'),
   };
-
-  const tabs = children(child(workbook, 'sheets'), 'sheet');
-  // By path, so that a sheet which is listed many times is still read once.
-  const byPath = new Map(tabs.map((tab) => [paths.get(relationIdOf(tab)) ?? '', tab]));
-  return [...byPath].map(([path, tab]) => ({
+  return sheets.map(({ tab, xml }) => ({
     name: textOf(tab, 'name'),
     isHidden: /hidden/i.test(textOf(tab, 'state')),
-    rows: rowsIn(xmlAt(path), shared),
+    rows: isTooLong(xml) ? null : readRows(rootOf(xml, 'worksheet'), shared),
   }));
 }
 

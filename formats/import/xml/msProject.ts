@@ -11,7 +11,7 @@ import {
 } from '@/formats/import/xml/elements';
 import { colourFieldOf, readExtras, unreadIn } from '@/formats/import/xml/msProjectExtras';
 import { readMsProjectWeek } from '@/formats/import/xml/msProjectWeek';
-import { calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
+import { EVERY_DAY, calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
 
@@ -22,29 +22,48 @@ const PERCENT_FORMATS = [19, 20];
 const ESTIMATED = 32;
 const MINUTES_ON_THE_CLOCK = 1440;
 
+interface WorkingTime {
+  calendar: WorkCalendar;
+  minutesPerDay: number;
+}
+
 function durationIn(task: XmlElement, minutesPerDay: number): number | null {
   const parts = /^PT(\d{1,9})H(?:(\d{1,9})M)?/.exec(textOf(task, 'Duration'));
   return parts && Math.ceil((Number(parts[1]) * 60 + Number(parts[2] ?? 0)) / minutesPerDay);
 }
 
-/** Work that stops at midnight takes nothing of the day that begins then. */
-function lastDayOf(element: XmlElement, start: Day | null, finish: Day): Day {
-  return finish !== start && textOf(element, 'Finish').includes('T00:00') ? finish - 1 : finish;
+/**
+ * Work that stops at midnight takes nothing of the day that begins then. But some tools write
+ * every date as midnight, and then the duration shows that the last day is worked.
+ */
+function lastDayOf(
+  element: XmlElement,
+  start: Day | null,
+  finish: Day,
+  { calendar, minutesPerDay }: WorkingTime,
+): Day {
+  if (finish === start || !textOf(element, 'Finish').includes('T00:00')) return finish;
+  const isWorked =
+    start !== null &&
+    [calendar, EVERY_DAY].some(
+      (days) =>
+        countWorkingDays(days, start, finish - 1) + 1 === durationIn(element, minutesPerDay),
+    );
+  return isWorked ? finish : finish - 1;
 }
 
-function baselineOf(task: XmlElement): Span | null {
+function baselineOf(task: XmlElement, time: WorkingTime): Span | null {
   const baseline = children(task, 'Baseline').find((saved) => !numberOf(saved, 'Number'));
   if (!baseline) return null;
   const [start, finish] = [dayIn(baseline, 'Start'), dayIn(baseline, 'Finish')];
-  return start === null || finish === null
-    ? null
-    : { start, end: lastDayOf(baseline, start, finish) };
+  if (start === null || finish === null) return null;
+  return { start, end: lastDayOf(baseline, start, finish, time) };
 }
 
 function readRow(
   task: XmlElement,
   place: number,
-  minutesPerDay: number,
+  time: WorkingTime,
   notes: ImportNote[],
 ): DraftRow {
   const row = draftRow(numberOf(task, 'ID') ?? place + 1, oneLine(textOf(task, 'Name')));
@@ -57,12 +76,12 @@ function readRow(
     }
     return day;
   });
-  if (row.end !== null) row.end = lastDayOf(task, row.start, row.end);
+  if (row.end !== null) row.end = lastDayOf(task, row.start, row.end, time);
   row.isHeading = flagOf(task, 'Summary') && row.start === null;
-  row.baseline = baselineOf(task);
+  row.baseline = baselineOf(task, time);
   row.runsOnDaysOff = ELAPSED_FORMATS.includes((numberOf(task, 'DurationFormat') ?? 0) % ESTIMATED);
   if (textOf(task, 'Active') && !flagOf(task, 'Active')) row.leftOutBecause = 'is inactive';
-  row.duration = durationIn(task, minutesPerDay);
+  row.duration = durationIn(task, time.minutesPerDay);
   row.isMilestone = flagOf(task, 'Milestone');
   row.progress = numberOf(task, 'PercentComplete') ?? 0;
   row.notes = textOf(task, 'Notes');
@@ -70,12 +89,7 @@ function readRow(
 }
 
 /** A lag is in tenths of a minute, unless it is a percentage of the predecessor. */
-function lagOf(
-  link: XmlElement,
-  from: DraftRow,
-  minutesPerDay: number,
-  calendar: WorkCalendar,
-): number {
+function lagOf(link: XmlElement, from: DraftRow, { calendar, minutesPerDay }: WorkingTime): number {
   const lag = numberOf(link, 'LinkLag') ?? 0;
   const format = (numberOf(link, 'LagFormat') ?? 0) % ESTIMATED;
   if (PERCENT_FORMATS.includes(format)) return Math.floor((lag * (from.duration ?? 0)) / 100);
@@ -112,12 +126,14 @@ export function countMsProjectTasks(xml: string): number {
 export function readMsProject(project: XmlElement): Draft {
   const notes: ImportNote[] = [];
   const week = readMsProjectWeek(project, notes);
-  const calendar = calendarWithDaysOff(week, []);
-  const minutesPerDay = Math.max(0, numberOf(project, 'MinutesPerDay') ?? 0) || 480;
+  const time = {
+    calendar: calendarWithDaysOff(week, []),
+    minutesPerDay: Math.max(0, numberOf(project, 'MinutesPerDay') ?? 0) || 480,
+  };
 
   const listed = children(child(project, 'Tasks'), 'Task');
   const tasks = listed.filter((task) => !isBlank(task) && !isProjectSummary(task));
-  const rows = tasks.map((task, place) => readRow(task, place, minutesPerDay, notes));
+  const rows = tasks.map((task, place) => readRow(task, place, time, notes));
   // Other tools get the Summary flag wrong, so only the levels say what is a group.
   const levels = tasks.map((task) => numberOf(task, 'OutlineLevel') ?? 1);
   parentsByLevel(rows, levels).forEach((parent, place) => (rows[place].parent = parent));
@@ -138,7 +154,7 @@ export function readMsProject(project: XmlElement): Draft {
         continue;
       }
       const type = LINK_TYPES[numberOf(link, 'Type') ?? 1] ?? 'FS';
-      const lag = lagOf(link, from, minutesPerDay, calendar);
+      const lag = lagOf(link, from, time);
       const sharesDay =
         !isOwn && type === 'FS' && lag === 0 && followsOnSameDay(elements.get(from)!, task);
       draft.links.push({ from, to, type, lagDays: sharesDay ? -1 : lag });

@@ -34,6 +34,24 @@ test.each([
   expect(linksOf(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Cure']);
 });
 
+test('names joined by "and" are predecessors under any header', () => {
+  const { project } = previewOf(['Task,Days,Waiting on', 'Dig,3,', 'Buy,2,', 'Pour,4,Dig and Buy']);
+
+  expect(linksOf(project)).toEqual(['Buy>Pour', 'Dig>Pour']);
+});
+
+describe('outline numbers saved with a decimal comma', () => {
+  const rows = ['WBS;Task;Days;After', '1;Base;;', '1,1;Dig;2;', '1,2;Pour;1;1,1', '2;Roof;3;1,2'];
+
+  test('nest their rows', () => {
+    expect(phaseNamesOf(previewOf(rows).project)).toEqual(['Base', 'Base', null]);
+  });
+
+  test('name one predecessor each', () => {
+    expect(linksOf(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Roof']);
+  });
+});
+
 test.each([
   ['sprints', ['1', '1', '2', '2', '3']],
   ['a few hours', ['', '', '', '2', '1']],
@@ -63,6 +81,15 @@ describe('rooms beside jobs', () => {
     expect(namesIn(rows)).toEqual(['Strip', 'Tile', 'Paint']);
   });
 
+  test('the jobs are the tasks even when there are more rooms than kinds of job', () => {
+    const jobs = ['Kitchen', 'Hall', 'Bath'].flatMap((room) => [
+      `${room},Strip,1`,
+      `${room},Paint,2`,
+    ]);
+
+    expect(namesIn(['Room,Job,Days', ...jobs]).slice(0, 3)).toEqual(['Strip', 'Paint', 'Strip']);
+  });
+
   test('the rooms are the phases', () => {
     expect(phaseNamesOf(previewOf(rows).project)).toEqual(['Kitchen', 'Kitchen', 'Hall']);
   });
@@ -85,10 +112,9 @@ test('names that recur in lists are people under any header', () => {
 });
 
 test('every filled column that is not read is named', () => {
-  expect(previewOf(['Task,Days,Cost,Spare,', 'Dig,1,£40,,x']).unread).toEqual([
-    '“Cost”',
-    '“Column 5”',
-  ]);
+  const { sheet } = previewOf(['Task,Days,Cost,Spare,', 'Dig,1,£40,,x']);
+
+  expect(sheet?.unreadColumns.map(({ header }) => header)).toEqual(['Cost', 'Column 5']);
 });
 
 describe('rows', () => {
@@ -101,6 +127,22 @@ describe('rows', () => {
 
   test('a total is left out', () => {
     expect(namesIn(rows)).toEqual(['Dig', 'Pour']);
+  });
+
+  test('a last row that adds up the costs is a total in any language', () => {
+    expect(namesIn([...rows.slice(0, -1), 'Yhteensä,,,"£1,600",'])).toEqual(['Dig', 'Pour']);
+  });
+
+  test('a last row with a cost of its own is a task', () => {
+    expect(namesIn([...rows.slice(0, -1), 'Skip hire,,,£200,'])).toContain('Skip hire');
+  });
+
+  test('nothing is said about one that is switched off', () => {
+    expect(
+      previewOf([...rows.slice(0, -1), 'Cure,soon,,,'], { rows: { 4: false } }).notes.filter(
+        ({ row }) => row === 4,
+      ),
+    ).toEqual([]);
   });
 
   test('any can be switched off or on', () => {

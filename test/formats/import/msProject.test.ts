@@ -69,6 +69,12 @@ test('a finish at midnight ends the day before', () => {
   ]);
 });
 
+test('a finish at midnight is the last day if the duration counts that day', () => {
+  const fields = { Finish: '2027-05-06T00:00:00', Duration: 'PT30H0M0S' };
+
+  expect(scheduleOf(plan([task(1, 'Dig', fields)]).project)).toEqual(['Dig 2027-05-03 2027-05-06']);
+});
+
 test('a milestone with a length keeps its dates as a task', () => {
   expect(plan([task(1, 'Dig', { Milestone: 1 })]).project.tasks[0]).toMatchObject({
     isMilestone: false,

@@ -1,6 +1,6 @@
 import { zipSync } from 'fflate';
 
-import { IMPORT_LIMITS } from '@/constants/limits';
+import { IMPORT_LIMITS, PLAN_LIMITS } from '@/constants/limits';
 import { phaseNamesOf, previewOfWorkbook, scheduleOf } from '@/test/formats/import/previews';
 import {
   aWorkbook,
@@ -215,4 +215,23 @@ test.each([
   ['is no workbook', () => zipSync({ 'content.xml': Uint8Array.of(1) }), 'not an Excel workbook'],
 ])('a zip that %s is refused', async (_, zip, message) => {
   await expect(previewOfWorkbook(zip())).rejects.toThrow(message);
+});
+
+test('of two sheets with about as many dated tasks, the earlier is taken', async () => {
+  const sheetOf = (length: number) => [
+    ['Task', 'Start', 'Days'],
+    ...Array.from({ length }, (_, row) => [`Job ${row}`, dateCell('2027-05-03'), 2]),
+  ];
+
+  const { sheet } = await previewOfWorkbook(aWorkbook({ Plan: sheetOf(7), Log: sheetOf(8) }));
+
+  expect(sheet?.name).toBe('Plan');
+});
+
+test('a workbook with one task over the limit is refused', async () => {
+  const rows = Array.from({ length: PLAN_LIMITS.tasks + 1 }, (_, row) => [row]);
+
+  await expect(previewOfWorkbook(aWorkbook({ Plan: [['Task'], ...rows] }))).rejects.toThrow(
+    'Split this plan',
+  );
 });
