@@ -71,22 +71,24 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     conflicts.push({ id, kind, recordId, aspect, mine } as Conflict);
   }
 
-  function isOverwritten(
-    kind: RecordKind,
-    mine: Stamped,
-    current: Stamped,
-    aspect: string,
-  ): boolean {
-    const edit = stampOf(mine, aspect);
-    const winner = stampOf(current, aspect);
-    const isDifferent = looksDifferent(kind, mine, current, aspect);
-    if (aspect !== 'progress') return isDifferent && isUnseenBy(winner, edit);
-    // Nobody entered the progress that a checklist sets, but a first item replaces what was entered.
+  function isOverwritten(kind: RecordKind, mine: Stamped, current: Stamped, aspect: string) {
+    if (aspect === 'progress') return isProgressOverwritten(mine, current);
+    const isUnseen = isUnseenBy(stampOf(current, aspect), stampOf(mine, aspect));
+    return isUnseen && looksDifferent(kind, mine, current, aspect);
+  }
+
+  /** Nobody entered the progress that a checklist sets, but a first item replaces what was entered. */
+  function isProgressOverwritten(mine: Stamped, current: Stamped): boolean {
     if (allChecklists(local).has(mine.id)) return false;
-    if (!isDifferent && !allChecklists(merged).has(mine.id)) return false;
+    const hasItems = allChecklists(merged).has(mine.id);
+    if (!hasItems && !looksDifferent('tasks', mine, current, 'progress')) return false;
+
+    const edit = stampOf(mine, 'progress');
+    const winner = stampOf(current, 'progress');
     const isShared = winner.alsoBy?.[deviceId] === timeBy(deviceId, edit);
-    const isReplaced = compareStamps(winner, edit) > 0 && !isShared;
-    if (isReplaced) return isUnseenBy(winner, edit);
+    // Two different entries look alike under a checklist, and so can have come to share a stamp.
+    if (isShared && !hasItems) return true;
+    if (!isShared && compareStamps(winner, edit) > 0) return isUnseenBy(winner, edit);
     return everyItemOf(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
   }
 

@@ -2,7 +2,7 @@ import { replaceRecords } from '@/planning/changes';
 import { changedAspects, withAspects } from '@/planning/merge/aspects';
 import { withConflicts } from '@/planning/merge/findConflicts';
 import { shownOf } from '@/planning/merge/hiddenEdits';
-import { NOBODY, authorsOf, seenUpTo, stampOf } from '@/planning/merge/stamps';
+import { NOBODY, authorsOf, stampOf } from '@/planning/merge/stamps';
 import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
 import type { Changes, Edit } from '@/types/edit.types';
 import type { Project, Seen } from '@/types/project.types';
@@ -64,16 +64,13 @@ export function stampChanges(
     if (tombstone) tombstones.set(added.id, undefined);
     if (!tombstone?.record) return { ...added, stamps: { added: stampOverAll(project.seen) } };
     const record = stampChanged(kind, tombstone.record, added);
-    if (!tombstone.stamp) return record;
+    const deletion = tombstone.stamp;
+    if (!deletion) return record;
+    // Every baseline has the same id, so this one replaces the last, as far as its remover saw it.
+    if (kind === 'baselines') return { ...added, stamps: { added: stampOver(deletion) } };
     // A form's Save can bring back a task without anyone having seen that it was deleted.
-    const { stamp } = tombstone;
-    const wasSeen = stamp.by === deviceId || edited.seen[stamp.by] >= stamp.at;
-    const restored = stampReplacing(wasSeen ? authorsOf(stamp) : {});
-    // Every baseline has the same id, so a new one also replaces one that was removed unseen.
-    const { at, by } = stampOf(tombstone.record, 'dates');
-    if (kind === 'baselines' && seenUpTo(stamp, by) < at) {
-      return { ...added, stamps: { added: restored } };
-    }
+    const wasSeen = deletion.by === deviceId || edited.seen[deletion.by] >= deletion.at;
+    const restored = stampReplacing(wasSeen ? authorsOf(deletion) : {});
     return { ...record, stamps: { ...record.stamps, restored } };
   }
 

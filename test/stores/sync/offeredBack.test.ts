@@ -504,3 +504,29 @@ test('a deleted task is no longer on offer once a Save has brought it back', asy
 
   expect(x.project().conflicts).toEqual([]);
 });
+
+test('a baseline that Undo brought back is offered when a newer one replaces it', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(saveBaseline(day('2027-05-01')));
+  x.edit(removeBaseline);
+  await syncInTurn(x, y);
+  x.undo();
+  y.edit(saveBaseline(day('2027-05-02')));
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts).toMatchObject([{ mine: { savedOn: day('2027-05-01') } }]);
+});
+
+test('a tick is offered when a checklist that was undone had made it look like a percentage', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(setDone('A', true));
+  y.edit(updateTask('A', { progress: 70 }));
+  x.edit(adding('checklist', anItem('A', 'Measure')));
+  await syncInTurn(x, y);
+  x.undo();
+
+  await x.sync();
+
+  expect(x.project().conflicts).toMatchObject([{ mine: { done: true } }]);
+});

@@ -28,6 +28,8 @@ interface Entry extends Entered {
   authors: Set<Phone>;
   /** The latest action that did so. */
   action?: Action;
+  /** Whether it was in the plan that everyone joined. */
+  isOriginal: boolean;
   /** By people who had it on screen. A deletion counts only for as long as the thing is gone. */
   replacements: { action: Action; key: string; isDeletion?: boolean }[];
   /** For progress: someone who had it on screen added a first item, which may outlive their Undo. */
@@ -46,7 +48,16 @@ export function createLedger() {
 
   function addEntry(key: string, thing: Thing, action?: Action) {
     const authors = new Set(action && [action.phone]);
-    entries.push({ key, thing, values: [thing.value], authors, action, replacements: [] });
+    const isOriginal = action?.before.size === 0;
+    entries.push({
+      key,
+      thing,
+      values: [thing.value],
+      authors,
+      action,
+      isOriginal,
+      replacements: [],
+    });
   }
 
   function noteChange(action: Action, key: string) {
@@ -99,13 +110,13 @@ export function createLedger() {
     }
   }
 
-  /** Whoever adds a dependency for the second time knows the gap that they gave it the first time. */
+  /** Whoever adds a dependency again knows the gap that they gave it, or that it had on joining. */
   function giveUpEarlierGaps(action: Action) {
     const isAdded = (key: string) => action.keys.includes(key) && !action.before.has(key);
     const gaps = entries.filter(({ key, thing }) => thing.name === 'gap' && isAdded(key));
-    const own = gaps.filter(({ authors }) => authors.has(action.phone));
+    const known = gaps.filter((gap) => gap.authors.has(action.phone) || gap.isOriginal);
     for (const { key, thing, replacements } of gaps) {
-      const isKnown = own.some((entry) => entry.key === key && entry.thing.value === thing.value);
+      const isKnown = known.some((entry) => entry.key === key && entry.thing.value === thing.value);
       if (isKnown) replacements.push({ action, key });
     }
   }
@@ -127,9 +138,10 @@ export function createLedger() {
       }
     },
 
-    /** A Save brings back a task that was deleted behind the editor, even by the same person. */
+    /** A Save brings back what it edits, even if the same person had deleted it. */
     noteSave(action: Action, taskId: string) {
-      giveUp(action, presenceKey(taskId));
+      const editedIds = action.keys.flatMap((key) => action.after.get(key)?.recordId ?? []);
+      for (const id of [taskId, ...editedIds]) giveUp(action, presenceKey(id));
       giveUpEarlierGaps(action);
       this.noteEdit(action);
       this.noteShown(action.after, action.phone.project());
