@@ -3,8 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Drag } from '@/hooks/chart/useDragging';
 import { usePalette } from '@/hooks/useTheme';
-import { gapOf, overrunDays } from '@/planning/dependencies/gaps';
-import { linkGap } from '@/planning/dependencies/slack';
+import { gapOf, overrunDays, widestGap } from '@/planning/dependencies/gaps';
 import type { MovePreview } from '@/planning/edits/moveBar';
 import { arrowBandsAt, type ArrowBand, type ArrowTone } from '@/planning/geometry/arrowBands';
 import { arrowsInBand, bandsAcross, type Arrow } from '@/planning/geometry/arrowIndex';
@@ -34,9 +33,13 @@ interface ArrowsProps {
 }
 
 export function Arrows({ window: { firstRow, endRow, days }, ...shared }: ArrowsProps) {
-  return bandsAcross(firstRow, endRow).map((row) => (
-    <Band key={row} firstRow={row} firstDay={days.start} lastDay={days.end} {...shared} />
-  ));
+  return (
+    <>
+      {bandsAcross(firstRow, endRow).map((row) => (
+        <Band key={row} firstRow={row} firstDay={days.start} lastDay={days.end} {...shared} />
+      ))}
+    </>
+  );
 }
 
 interface BandProps extends Omit<ArrowsProps, 'window'> {
@@ -61,7 +64,9 @@ const Band = memo(function Band(props: BandProps) {
     const gap = gapOf(dependency);
     if (to.isFixed && overrunDays(calendar, from, to, gap) > 0) return 'overrun';
     const joinsCriticalTasks = slack?.get(from.id) === 0 && slack.get(to.id) === 0;
-    return joinsCriticalTasks && linkGap(calendar, from, to, gap) === 0 ? 'critical' : 'plain';
+    return joinsCriticalTasks && widestGap(calendar, from.end, to.start) <= gap
+      ? 'critical'
+      : 'plain';
   }
 
   const arrows = drag
@@ -72,9 +77,14 @@ const Band = memo(function Band(props: BandProps) {
       }))
     : atRest;
   const days = { start: props.firstDay, end: props.lastDay };
-  return arrowBandsAt(layout, arrows, firstRow, days, toneOf).map((band) => (
-    <Drawing key={band.tone} {...band} />
-  ));
+  const bands = arrowBandsAt(layout, arrows, firstRow, days, toneOf);
+  return (
+    <>
+      {bands.map((band) => (
+        <Drawing key={band.tone} {...band} />
+      ))}
+    </>
+  );
 });
 
 const Drawing = memo(function Drawing({ left, top, width, height, tone, lines, heads }: ArrowBand) {

@@ -11,7 +11,7 @@ import { xOf, type DateScale } from '@/planning/geometry/bars';
 import { periodsIn, yearLabel, type Unit } from '@/planning/geometry/columns';
 import { headerLinesOf } from '@/planning/geometry/headings';
 import { isFitted, type Layout } from '@/planning/geometry/layout';
-import { daysInSight } from '@/planning/geometry/viewport';
+import { daysPerScreen } from '@/planning/geometry/viewport';
 import type { Day, Span, Weekday } from '@/types/calendar.types';
 
 /** What one line of headings leaves unsaid, by its unit. */
@@ -35,7 +35,7 @@ export function ChartHeader({ projectId, ...headings }: ChartHeaderProps) {
   const firstDayInSight = useView(projectId, ({ middleDay }) =>
     cornerUnit || !isFitted(layout) || middleDay === null
       ? null
-      : middleDay - daysInSight(layout) / 2,
+      : middleDay - daysPerScreen(layout) / 2,
   );
 
   return (

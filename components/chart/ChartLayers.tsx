@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useContext, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +8,7 @@ import { BarLayer } from '@/components/chart/BarLayer';
 import { ChartHeader } from '@/components/chart/ChartHeader';
 import { DateColumns } from '@/components/chart/DateColumns';
 import { DragLabel } from '@/components/chart/DragLabel';
+import { EdgeMarkers } from '@/components/chart/EdgeMarkers';
 import { LiftedBar } from '@/components/chart/LiftedBar';
 import { NameLayer } from '@/components/chart/NameLayer';
 import { ScrollThumbs } from '@/components/chart/ScrollThumbs';
@@ -15,7 +16,7 @@ import { StretchingLayer } from '@/components/chart/StretchingLayer';
 import { sceneOf, type Scene } from '@/hooks/chart/hitTest';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import type { ChartMoves } from '@/hooks/chart/useChartMoves';
-import type { Drag } from '@/hooks/chart/useDragging';
+import { DragContext, type Drag } from '@/hooks/chart/useDragging';
 import { useDragPreview } from '@/hooks/chart/useDragPreview';
 import { useFollowPlan } from '@/hooks/chart/useFollowPlan';
 import { useMountedWindow } from '@/hooks/chart/useMountedWindow';
@@ -32,20 +33,20 @@ import { byId } from '@/planning/records';
 interface ChartLayersProps {
   viewport: Viewport;
   scene: SharedValue<Scene>;
-  drag: Drag | null;
   liveDrag: SharedValue<Drag | null>;
   actions: ChartActions;
   moves: ChartMoves;
 }
 
 /** Three layers follow one scroll: the dates move sideways, the names up and down, the bars both. */
-export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }: ChartLayersProps) {
+export function ChartLayers({ viewport, scene, liveDrag, actions, moves }: ChartLayersProps) {
   const styles = useStyles();
   const project = useProject();
   const { id, settings } = project;
   const calendar = useCalendar(settings);
   const stateOf = useTaskStates(project);
   const slack = useSlack(project);
+  const drag = useContext(DragContext);
   const preview = useDragPreview(project, drag);
   const selection = useSelection(project);
   const isSelecting = selection !== null;
@@ -55,21 +56,19 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
     id,
     useShallow((view) => layoutOf(viewport.frame, view, plan)),
   );
-  const { window, isComplete, shownDates, shownY } = useMountedWindow(id, layout, viewport);
+  const { window, isFirstFrame, shownDates, shownY } = useMountedWindow(id, layout, viewport);
   const { firstRow, endRow } = window;
-  const { start: firstDay, end: lastDay } = window.days;
 
   useFollowPlan(id, viewport, moves, layout, plan);
   useLayoutEffect(() => {
-    scene.set({ ...sceneOf(layout, plan, firstRow, endRow, selectedId), isSelecting });
+    scene.set(sceneOf(layout, plan, { firstRow, endRow }, { selectedId, isSelecting }));
   }, [scene, layout, plan, firstRow, endRow, selectedId, isSelecting]);
 
   const upAndDown = useAnimatedStyle(() => ({ transform: [{ translateY: -shownY.get() }] }));
-  const mountedRows = {
-    top: firstRow * layout.rowHeight,
-    height: (endRow - firstRow) * layout.rowHeight,
-  };
   const { rows } = plan;
+  const allRows = { height: (rows.length + 1) * layout.rowHeight };
+  const dateProps = { layout, firstDay: window.days.start, lastDay: window.days.end, shownDates };
+  const rowProps = { plan, layout, selectedId, landings: preview?.landings, stateOf, actions };
   const dragRow =
     !drag || drag.shape === 'new' ? rows.length : rows.findIndex((row) => row.id === drag.id);
   // On Fit's low rows, every arrow at once would be a tangle through the names.
@@ -79,41 +78,36 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
     <>
       <View aria-hidden style={[styles.clip, { left: layout.nameWidth }]}>
         <StretchingLayer drawn={layout} shownDates={shownDates}>
-          <DateColumns settings={settings} layout={layout} firstDay={firstDay} lastDay={lastDay} />
+          <DateColumns {...dateProps} settings={settings} />
         </StretchingLayer>
       </View>
-      <ChartHeader
-        projectId={id}
-        layout={layout}
-        weekStart={settings.weekStart}
-        firstDay={firstDay}
-        lastDay={lastDay}
-        shownDates={shownDates}
-      />
+      <ChartHeader {...dateProps} projectId={id} weekStart={settings.weekStart} />
       <View style={[styles.clip, styles.overBars, { top: layout.headerHeight }]}>
         {/* TalkBack finds a name under a finger only if it lies inside its parent's bounds. */}
-        <Animated.View testID="names" pointerEvents="box-none" style={[mountedRows, upAndDown]}>
-          <View style={{ top: -mountedRows.top }}>
-            <NameLayer
-              plan={plan}
+        <Animated.View pointerEvents="box-none" style={[allRows, upAndDown]}>
+          <NameLayer
+            {...rowProps}
+            firstRow={firstRow}
+            endRow={endRow}
+            selection={selection && byId(selection)}
+            drag={drag}
+            shownDates={shownDates}
+          />
+          {!isFirstFrame && !isFitted(layout) && (
+            <EdgeMarkers
+              rows={rows}
               firstRow={firstRow}
               endRow={endRow}
               layout={layout}
-              selectedId={selectedId}
-              selection={selection && byId(selection)}
-              drag={drag}
-              landings={preview?.landings}
-              showsMarkers={isComplete && !isFitted(layout)}
+              scene={scene}
               shownDates={shownDates}
-              stateOf={stateOf}
-              actions={actions}
             />
-          </View>
+          )}
         </Animated.View>
       </View>
       <View style={[styles.clip, { left: layout.nameWidth, top: layout.headerHeight }]}>
         <StretchingLayer testID="bars" drawn={layout} shownDates={shownDates} shownY={shownY}>
-          {isComplete && (showsAllArrows || selectedId !== null) && (
+          {(showsAllArrows || selectedId !== null) && (
             <Arrows
               rows={rows}
               dependencies={project.dependencies}
@@ -127,16 +121,11 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
             />
           )}
           <BarLayer
-            plan={plan}
-            baseline={project.baselines.at(0)?.spans}
+            {...rowProps}
             window={window}
-            layout={layout}
-            selectedId={selectedId}
+            baseline={project.baselines.at(0)?.spans}
             liftedId={drag?.id}
-            landings={preview?.landings}
             slack={slack}
-            stateOf={stateOf}
-            actions={actions}
           />
           {drag && (
             <LiftedBar
@@ -151,7 +140,7 @@ export function ChartLayers({ viewport, scene, drag, liveDrag, actions, moves }:
         </StretchingLayer>
       </View>
       {layout.nameWidth > 0 && <View style={[styles.nameRule, { left: layout.nameWidth - 1 }]} />}
-      {isComplete && <ScrollThumbs layout={layout} plan={plan} scroll={viewport.scroll} />}
+      {!isFirstFrame && <ScrollThumbs layout={layout} plan={plan} scroll={viewport.scroll} />}
       {drag && preview && (
         <DragLabel
           drag={drag}

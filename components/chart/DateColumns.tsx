@@ -1,13 +1,15 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
 
+import { DayHeadings } from '@/components/chart/DayHeadings';
 import { useHolidays } from '@/hooks/project/useCalendar';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { calendarWithDaysOff } from '@/planning/dates/calendar';
-import { widthOf, xOf } from '@/planning/geometry/bars';
+import { widthOf, xOf, type DateScale } from '@/planning/geometry/bars';
 import { daysOffIn, periodsIn, type Unit } from '@/planning/geometry/columns';
-import { headerLinesOf } from '@/planning/geometry/headings';
+import { headerLinesOf, isDaysAlone } from '@/planning/geometry/headings';
 import type { Layout } from '@/planning/geometry/layout';
 import type { Day } from '@/types/calendar.types';
 import type { ProjectSettings } from '@/types/records.types';
@@ -17,9 +19,10 @@ interface DateColumnsProps {
   layout: Layout;
   firstDay: Day;
   lastDay: Day;
+  shownDates: DerivedValue<DateScale>;
 }
 
-/** What lies behind the bars: the shading of days off, and the lines between the header's cells. */
+/** All that only moves sideways: shaded days off, the rules between periods, and Day's dates. */
 export function DateColumns(props: DateColumnsProps) {
   const { settings, layout, firstDay, lastDay } = props;
   const { main, above } = headerLinesOf(layout, useDateText());
@@ -36,14 +39,15 @@ export function DateColumns(props: DateColumnsProps) {
         height={height}
       />
     ));
-  // Of two lines, only one is ruled down the grid: weeks, or else years.
-  const rulesYears = above === 'year';
+  // Only one of a header's two lines is ruled down the grid: weeks or months, or else years.
+  const rulesYears = main === 'quarter';
 
   return (
     <>
       {layout.shadesDaysOff && <DaysOff {...props} />}
       {above && drawRules(above, 0, rulesYears ? undefined : half)}
       {drawRules(main === 'day' ? 'week' : main, above ? half : 0, rulesYears ? half : undefined)}
+      {isDaysAlone({ main, above }) && <DayHeadings {...props} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { CHART } from '@/constants/chart';
 import { useChartActions } from '@/hooks/chart/useChartActions';
 import { useChartGesture } from '@/hooks/chart/useChartGesture';
 import { useChartMoves } from '@/hooks/chart/useChartMoves';
+import { DragContext } from '@/hooks/chart/useDragging';
 import { useViewport, type Viewport } from '@/hooks/chart/useViewport';
 import { useCalendar } from '@/hooks/project/useCalendar';
 import { useProject } from '@/hooks/project/useProject';
@@ -27,12 +28,15 @@ export interface ChartHandle {
 
 interface GanttChartProps {
   width: number;
-  /** Serves until the chart is measured, so that it can be drawn at once. */
+  /** Used until the chart is measured, so that it can be drawn at once. */
   expectedHeight: number;
   ref?: Ref<ChartHandle>;
 }
 
-/** The gesture surface. It passes no tasks down, since each render makes the detector reconfigure. */
+/**
+ * The gesture surface. Each render of `GestureDetector` sends all its callbacks to the UI thread
+ * again, so nothing that changes with an edit or a drag is passed through it as a prop.
+ */
 export function GanttChart({ width, expectedHeight, ref }: GanttChartProps) {
   const styles = useStyles();
   const project = useProject();
@@ -49,26 +53,27 @@ export function GanttChart({ width, expectedHeight, ref }: GanttChartProps) {
   }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View testID="chart" collapsable={false} onLayout={viewport.onLayout} style={styles.chart}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label="Scroll the chart"
-          accessibilityActions={PAGE_TURNS}
-          onAccessibilityAction={turnPage}
-          style={styles.pager}
-        />
-        <ChartLayers
-          viewport={viewport}
-          scene={scene}
-          drag={drag}
-          liveDrag={liveDrag}
-          actions={actions}
-          moves={moves}
-        />
-      </View>
-    </GestureDetector>
+    <DragContext value={drag}>
+      <GestureDetector gesture={gesture}>
+        <View testID="chart" collapsable={false} onLayout={viewport.onLayout} style={styles.chart}>
+          <View
+            accessible
+            accessibilityRole="adjustable"
+            aria-label="Scroll the chart"
+            accessibilityActions={PAGE_TURNS}
+            onAccessibilityAction={turnPage}
+            style={styles.pager}
+          />
+          <ChartLayers
+            viewport={viewport}
+            scene={scene}
+            liveDrag={liveDrag}
+            actions={actions}
+            moves={moves}
+          />
+        </View>
+      </GestureDetector>
+    </DragContext>
   );
 }
 

@@ -10,7 +10,7 @@ interface HandlesProps {
   bar: Box;
 }
 
-/** They straddle the ends of their parent, and stand clear of a bar too narrow for that. */
+/** A handle on each end of the parent view, or just outside it when the bar is very narrow. */
 export function Handles({ bar }: HandlesProps) {
   const styles = useStyles();
   const width = Math.min(CHART.handleWidth, bar.height / 2);

@@ -16,7 +16,9 @@ import {
   headerLinesOf,
   headingLeft,
   headingText,
+  isDaysAlone,
   namesItsYear,
+  type HeaderLines,
 } from '@/planning/geometry/headings';
 import type { Layout } from '@/planning/geometry/layout';
 import type { Day, Span, Weekday } from '@/types/calendar.types';
@@ -31,18 +33,24 @@ interface HeadingsProps {
   shownDates: DerivedValue<DateScale>;
 }
 
-/** One or two lines of days, weeks, months, quarters or years. */
-export function Headings({
+/** One or two lines of days, weeks, months, quarters or years. `DateColumns` draws days alone. */
+export function Headings(props: HeadingsProps) {
+  const lines = headerLinesOf(props.layout, useDateText());
+  return isDaysAlone(lines) ? null : <SlidingHeadings {...props} {...lines} />;
+}
+
+function SlidingHeadings({
+  main,
+  above,
   layout,
   weekStart,
   firstDay,
   lastDay,
   firstDayInSight,
   shownDates,
-}: HeadingsProps) {
+}: HeadingsProps & HeaderLines) {
   const dates = useDateText();
   const today = useToday();
-  const { main, above } = headerLinesOf(layout, dates);
   const units = above ? [above, main] : [main];
   const height = layout.headerHeight / units.length;
   const { origin } = layout;
@@ -63,8 +71,6 @@ export function Headings({
         {...period}
         unit={unit}
         text={textOf(unit, period)}
-        // Any day with the same weekday has the same letter, so seven texts serve the whole chart.
-        letter={unit === 'day' && !above ? dates.weekdayLetter(period.start % 7) : null}
         isLower={line > 0}
         isToday={unit === 'day' && period.start === today}
         height={height}
@@ -80,7 +86,6 @@ export function Headings({
 interface HeadingProps extends Span {
   unit: Unit;
   text: string;
-  letter: string | null;
   isLower: boolean;
   isToday: boolean;
   height: number;
@@ -91,11 +96,11 @@ interface HeadingProps extends Span {
 
 /** The UI thread places each heading, so that a pinch does not stretch it and no edge cuts it. */
 const Heading = memo(function Heading(props: HeadingProps) {
-  const { start, end, unit, text, letter, isLower, isToday, height } = props;
+  const { start, end, unit, text, isLower, isToday, height } = props;
   const { origin, gridWidth, shownDates } = props;
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
-  // Its place in the sliding header, which a scroll leaves as it is until the heading meets an edge.
+  // The whole header slides, so this changes only in a pinch or when the heading meets an edge.
   const left = useDerivedValue(() => {
     const shown = shownDates.get();
     const inGrid = headingLeft(shown, unit, { start, end }, width.get(), gridWidth);
@@ -109,21 +114,14 @@ const Heading = memo(function Heading(props: HeadingProps) {
 
   return (
     <Animated.View
-      testID="heading"
       onLayout={onLayout}
       style={[styles.heading, { top: isLower ? height - 1 : 1, height }, placed]}
     >
-      {letter !== null && (
-        <Text maxFontSizeMultiplier={CHROME_TEXT_SCALE} style={styles.letter}>
-          {letter}
-        </Text>
-      )}
       <Text
         maxFontSizeMultiplier={CHROME_TEXT_SCALE}
         style={[
           styles.text,
           unit === 'day' && styles.date,
-          letter !== null && styles.underLetter,
           isLower && styles.lower,
           isToday && styles.today,
         ]}
@@ -135,12 +133,10 @@ const Heading = memo(function Heading(props: HeadingProps) {
 });
 
 const useStyles = themedStyles((palette) => ({
-  heading: { position: 'absolute', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  heading: { position: 'absolute', justifyContent: 'center' },
   text: { ...TYPE.tag, color: palette.text },
   lower: { fontSize: 11, fontWeight: '500', color: palette.muted },
-  letter: { fontSize: 11, color: palette.muted },
   date: { minWidth: 22, textAlign: 'center' },
-  underLetter: { lineHeight: 22 },
   today: {
     color: palette.onAction,
     backgroundColor: palette.danger,

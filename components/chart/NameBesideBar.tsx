@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 
 import type { NameProps } from '@/components/chart/NameCell';
 import { PeopleBesideBar } from '@/components/chart/PeopleBesideBar';
-import { nameAccess } from '@/components/chart/rowAccess';
+import { nameAccessibility } from '@/components/chart/rowAccessibility';
 import { TaskMarks } from '@/components/chart/TaskMarks';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
@@ -32,12 +32,12 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
   const { rowHeight, barHeight, narrowestBar, gridWidth, textScale } = layout;
-  const target = barOf(row);
-  const span = landing ? { start: landing.start, end: landing.end } : target.span;
-  const isMilestone = target.shape === 'milestone';
+  const rowBar = barOf(row);
+  const span = landing ? { start: landing.start, end: landing.end } : rowBar.span;
+  const isMilestone = rowBar.shape === 'milestone';
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
-  const access = nameAccess(props);
+  const accessibility = nameAccessibility(props);
 
   const placed = useAnimatedStyle(() => {
     const scale = { ...shownDates.get(), rowHeight, barHeight, narrowestBar };
@@ -52,8 +52,8 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
     <>
       <Animated.View
         // In Select the name becomes a wider checkbox, which has to be measured afresh.
-        key={access.role}
-        {...access}
+        key={accessibility.role}
+        {...accessibility}
         onLayout={onLayout}
         style={[styles.place, { top: index * rowHeight, height: rowHeight, maxWidth }, placed]}
       >
@@ -72,7 +72,7 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
         {isPhase && row.isCollapsed && <Glyph name="forward" size={16} ink="muted" />}
       </Animated.View>
       {!isPhase && row.people.length > 0 && (
-        <PeopleBesideBar {...props} task={row} standsClear={isSelected} nameWidth={width} />
+        <PeopleBesideBar {...props} task={row} leavesGap={isSelected} nameWidth={width} />
       )}
     </>
   );

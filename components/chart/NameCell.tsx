@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 
-import { nameAccess } from '@/components/chart/rowAccess';
+import { nameAccessibility } from '@/components/chart/rowAccessibility';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';
 import { IndentGuides } from '@/components/ui/IndentGuides';
@@ -39,7 +39,7 @@ export const NameCell = memo(function NameCell(props: NameProps) {
   const styles = useStyles();
   const dates = useDateText();
   const { rowHeight, nameWidth, textScale } = layout;
-  const target = barOf(row);
+  const { span } = barOf(row);
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
   const step = nameWidth * INDENT_TO_COLUMN;
@@ -52,7 +52,7 @@ export const NameCell = memo(function NameCell(props: NameProps) {
   return (
     <View testID="name-row" style={[styles.row, { top: index * rowHeight, height: rowHeight }]}>
       <View
-        {...nameAccess(props)}
+        {...nameAccessibility(props)}
         style={[
           styles.cell,
           isPhase && !isChecked && styles.phaseCell,
@@ -86,7 +86,7 @@ export const NameCell = memo(function NameCell(props: NameProps) {
             maxFontSizeMultiplier={CHROME_TEXT_SCALE}
             style={[styles.dates, lateness === 'overdue' && styles.overdue]}
           >
-            {target.span ? spanText(target.span, dates.short) : 'No tasks'}
+            {span ? spanText(span, dates.short) : 'No tasks'}
           </Text>
         )}
       </View>

@@ -2,11 +2,10 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
-import { EdgeMarker } from '@/components/chart/EdgeMarker';
 import { NameBesideBar } from '@/components/chart/NameBesideBar';
 import { NameCell } from '@/components/chart/NameCell';
 import { PeopleBesideBar } from '@/components/chart/PeopleBesideBar';
-import { rowAccess } from '@/components/chart/rowAccess';
+import { rowAccessibility } from '@/components/chart/rowAccessibility';
 import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { CHART } from '@/constants/chart';
@@ -27,7 +26,7 @@ import type { Task } from '@/types/records.types';
 
 /** The hint on the empty row is for someone's first few tasks. */
 const MOST_ROWS_WITH_HINT = 2;
-const NOTHING_AMISS: TaskState = { lateness: null, overrun: 0 };
+const ON_TIME: TaskState = { lateness: null, overrun: 0 };
 
 interface NameLayerProps {
   plan: Plan;
@@ -39,13 +38,12 @@ interface NameLayerProps {
   selection?: ReadonlyMap<string, unknown> | null;
   drag?: Drag | null;
   landings?: MovePreview['landings'];
-  showsMarkers: boolean;
   shownDates: DerivedValue<DateScale>;
   stateOf(task: Task): TaskState;
   actions: ChartActions;
 }
 
-/** What stays in sight in each row, however the dates scroll: its name and its edge marker. */
+/** What stays in sight in each row, however the dates scroll: its name and its people. */
 export function NameLayer({
   plan: { rows, span, phases },
   firstRow,
@@ -55,7 +53,6 @@ export function NameLayer({
   selection,
   drag,
   landings,
-  showsMarkers,
   shownDates,
   stateOf,
   actions,
@@ -74,7 +71,7 @@ export function NameLayer({
       isChecked: selection?.has(row.id),
       layout,
       actions,
-      ...(isPhaseRow(row) ? NOTHING_AMISS : stateOf(row)),
+      ...(isPhaseRow(row) ? ON_TIME : stateOf(row)),
     };
     const landing = row.id === drag?.id ? drag.to : landings?.get(row.id);
     if (layout.nameWidth > 0) {
@@ -87,7 +84,7 @@ export function NameLayer({
               index={index}
               layout={layout}
               landing={landing}
-              standsClear
+              leavesGap
               shownDates={shownDates}
             />
           )}
@@ -117,9 +114,9 @@ export function NameLayer({
       {mounted.map((row, offset) => drawName(row, firstRow + offset))}
       {!selection && firstRow <= rows.length && rows.length < endRow && (
         <View style={[styles.newRow, placeOf(rows.length)]}>
-          <View {...rowAccess('New task', NEW_ROW, actions)} style={styles.newName}>
+          <View {...rowAccessibility('New task', NEW_ROW, actions)} style={styles.newName}>
             <Glyph name="add" size={16} ink="action" />
-            <Label kind="control" ink="action" isChrome>
+            <Label kind="control" ink="action" isChrome style={styles.overTodayLine}>
               New task
             </Label>
           </View>
@@ -130,18 +127,6 @@ export function NameLayer({
           )}
         </View>
       )}
-      {showsMarkers &&
-        mounted.map((row, offset) => (
-          <EdgeMarker
-            key={slotOf(layout, firstRow + offset)}
-            row={row}
-            index={firstRow + offset}
-            rowHeight={layout.rowHeight}
-            barHeight={layout.barHeight}
-            gridWidth={layout.gridWidth}
-            shownDates={shownDates}
-          />
-        ))}
     </>
   );
 }
@@ -159,5 +144,6 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.xs,
     paddingLeft: SPACE.inset,
   },
+  overTodayLine: { backgroundColor: palette.card },
   hint: { flex: 1, textAlign: 'right', paddingRight: SPACE.md },
 }));

@@ -20,7 +20,7 @@ interface PeopleBesideBarProps {
   /** Where a drag would take the bar. */
   landing?: Span;
   /** Whether to leave room for a handle or an arrow at the bar's ends. */
-  standsClear: boolean;
+  leavesGap: boolean;
   /** The width of the task's name, where that stands beside the bar too. */
   nameWidth?: SharedValue<number>;
   shownDates: DerivedValue<DateScale>;
@@ -28,7 +28,7 @@ interface PeopleBesideBarProps {
 
 /** The initials of a task's people, which stay in sight for as long as any of its bar is. */
 export const PeopleBesideBar = memo(function PeopleBesideBar(props: PeopleBesideBarProps) {
-  const { task, index, layout, landing, standsClear, nameWidth, shownDates } = props;
+  const { task, index, layout, landing, leavesGap, nameWidth, shownDates } = props;
   const { rowHeight, barHeight, narrowestBar, gridWidth } = layout;
   const { start, end } = landing ?? task;
   const { isMilestone, people } = task;
@@ -37,7 +37,7 @@ export const PeopleBesideBar = memo(function PeopleBesideBar(props: PeopleBeside
   const placed = useAnimatedStyle(() => {
     const scale = { ...shownDates.get(), rowHeight, barHeight, narrowestBar };
     const bar = barBox(scale, { start, end }, 0, isMilestone);
-    const left = avatarsLeft(bar, nameWidth?.get() ?? 0, width, gridWidth, standsClear);
+    const left = avatarsLeft(bar, nameWidth?.get() ?? 0, width, gridWidth, leavesGap);
     return { opacity: left === null ? 0 : 1, transform: [{ translateX: left ?? 0 }] };
   });
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { BarShape } from '@/components/chart/BarShape';
-import { rowAccess } from '@/components/chart/rowAccess';
+import { rowAccessibility } from '@/components/chart/rowAccessibility';
 import type { BarProps } from '@/components/chart/TaskBar';
 import { useDateText } from '@/hooks/useDateText';
 import { usePalette } from '@/hooks/useTheme';
@@ -28,7 +28,7 @@ export const PhaseBar = memo(function PhaseBar({
   const label = describeProgress(`${row.phase.name} phase`, row.span ?? drawn, row.progress, dates);
   return (
     <BarShape
-      {...rowAccess(label, barOf(row), actions)}
+      {...rowAccessibility(label, barOf(row), actions)}
       shape="phase"
       box={barBox(layout, drawn, index, false)}
       colour={isLifted ? palette.outline : palette.phase}

@@ -1,10 +1,10 @@
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { CORNER } from '@/constants/theme';
 import type { Scroll } from '@/hooks/chart/useViewport';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Layout, Plan } from '@/planning/geometry/layout';
-import { AXES, scrollBounds, thumbOf, type Position } from '@/planning/geometry/viewport';
+import { scrollBounds, thumbOf, type Position } from '@/planning/geometry/viewport';
 
 const THICKNESS = 4;
 
@@ -15,17 +15,14 @@ interface ScrollThumbsProps {
 }
 
 export function ScrollThumbs({ layout, plan, scroll }: ScrollThumbsProps) {
-  const bounds = scrollBounds(layout, plan);
-  return AXES.map((axis) => (
-    <Thumb
-      key={axis}
-      axis={axis}
-      layout={layout}
-      scroll={scroll}
-      min={bounds[axis][0]}
-      max={bounds[axis][1]}
-    />
-  ));
+  const { middleDay, topRow } = scrollBounds(layout, plan);
+  const shared = { layout, scroll };
+  return (
+    <>
+      <Thumb {...shared} axis="middleDay" min={middleDay[0]} max={middleDay[1]} />
+      <Thumb {...shared} axis="topRow" min={topRow[0]} max={topRow[1]} />
+    </>
+  );
 }
 
 interface ThumbProps {
@@ -39,10 +36,13 @@ interface ThumbProps {
 function Thumb({ axis, layout, scroll, min, max }: ThumbProps) {
   const styles = useStyles();
   const value = scroll[axis];
-  const sliding = useAnimatedStyle(() => {
-    const { offset } = thumbOf(layout, axis, value.get(), [min, max]);
-    return { transform: [axis === 'topRow' ? { translateY: offset } : { translateX: offset }] };
-  });
+  // In a long plan a thumb moves by less than a point in most frames, which then update no view.
+  const offset = useDerivedValue(() =>
+    Math.round(thumbOf(layout, axis, value.get(), [min, max]).offset),
+  );
+  const sliding = useAnimatedStyle(() => ({
+    transform: [axis === 'topRow' ? { translateY: offset.get() } : { translateX: offset.get() }],
+  }));
 
   const { length } = thumbOf(layout, axis, min, [min, max]);
   const place =

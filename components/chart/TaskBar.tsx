@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BarShape } from '@/components/chart/BarShape';
 import { Handles } from '@/components/chart/Handles';
-import { rowAccess } from '@/components/chart/rowAccess';
+import { rowAccessibility } from '@/components/chart/rowAccessibility';
 import { TaskMarks, hasCheckInBar, hasMarks, markSizeOf } from '@/components/chart/TaskMarks';
 import { smallAvatarsWidth } from '@/components/people/Avatar';
 import { Glyph } from '@/components/ui/Glyph';
@@ -38,42 +38,45 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const styles = useStyles();
   const palette = usePalette();
   const dates = useDateText();
-  const target = barOf(task);
+  const bar = barOf(task);
   const box = barBox(layout, { start, end }, index, task.isMilestone);
   const label = describeTask(task, props, isCritical === true, dates);
   const avatarsRoom = task.people.length > 0 ? smallAvatarsWidth(task.people) + SPACE.xs : 0;
+  // Where there is no name column, the name beside the bar carries the marks.
+  const showsMarks = layout.nameWidth > 0 && hasMarks(props);
+  const showsHandles = isSelected && !isLifted && !task.isMilestone;
 
-  return (
-    <View
-      {...rowAccess(label, target, actions)}
-      style={[styles.bar, box, (isLifted || isCritical === false) && styles.faint]}
-    >
-      <BarShape
-        shape={target.shape}
-        box={{ ...box, left: 0, top: 0 }}
-        colour={props.lateness ? palette.alert : shadeFor(palette, task.colour)}
-        progress={task.progress}
-        isOutlined={isCritical === true}
-      >
-        {hasCheckInBar(task, layout) && (
-          <Glyph name="check" size={Math.min(markSizeOf(layout), box.width - 2)} ink="onAction" />
-        )}
-      </BarShape>
-      {/* A name that stands beside the bar carries the marks itself. */}
-      {layout.nameWidth > 0 && hasMarks(props) && (
+  const marksAndHandles = (showsMarks || showsHandles) && (
+    <>
+      {showsMarks && (
         <View style={[styles.afterBar, { left: box.width + avatarsRoom }]}>
           <View style={styles.marks}>
             <TaskMarks {...props} />
           </View>
         </View>
       )}
-      {isSelected && !isLifted && !task.isMilestone && <Handles bar={box} />}
-    </View>
+      {showsHandles && <Handles bar={box} />}
+    </>
+  );
+  return (
+    <BarShape
+      {...rowAccessibility(label, bar, actions)}
+      shape={bar.shape}
+      box={box}
+      colour={props.lateness ? palette.alert : shadeFor(palette, task.colour)}
+      progress={task.progress}
+      isOutlined={isCritical === true}
+      outside={marksAndHandles}
+      style={(isLifted || isCritical === false) && styles.faint}
+    >
+      {hasCheckInBar(task, layout) && (
+        <Glyph name="check" size={Math.min(markSizeOf(layout), box.width - 2)} ink="onAction" />
+      )}
+    </BarShape>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  bar: { position: 'absolute' },
   faint: { opacity: 0.4 },
   afterBar: {
     position: 'absolute',

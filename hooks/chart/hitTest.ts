@@ -5,6 +5,7 @@ import {
   leftEdge,
   scrollBounds,
   thumbOf,
+  type MountedWindow,
   type Position,
   type ScrollBounds,
 } from '@/planning/geometry/viewport';
@@ -14,13 +15,14 @@ import type { Day } from '@/types/calendar.types';
 export interface Scene {
   layout: Layout;
   firstRow: number;
-  targets: RowBar[];
+  /** One for each mounted row, from `firstRow` on. */
+  bars: RowBar[];
   bounds: ScrollBounds;
   /** The width of a day at which a pinch stops. */
   narrowestDay: number;
   selectedId: string | null;
   /** In Select, a finger ticks rows and takes hold of no bar. */
-  isSelecting?: boolean;
+  isSelecting: boolean;
 }
 
 /** In Fit a bar can be too small to aim at, so the rest of its `row` stands for it. */
@@ -34,6 +36,7 @@ export interface Hit {
 
 export const NEW_ROW: RowBar = { id: '', shape: 'new', span: null };
 
+// In points: how far from each part a finger still counts as being on it.
 const NARROWEST_BODY = 16;
 const END_REACH_INWARD = 14;
 const END_REACH_OUTWARD = 30;
@@ -46,24 +49,26 @@ const THUMB_REACH = 12;
 export function sceneOf(
   layout: Layout,
   plan: Plan,
-  firstRow: number,
-  endRow: number,
-  selectedId: string | null,
+  { firstRow, endRow }: Pick<MountedWindow, 'firstRow' | 'endRow'>,
+  selection: Pick<Scene, 'selectedId' | 'isSelecting'>,
 ): Scene {
   const { rows, span } = plan;
-  const targets = rows.slice(firstRow, endRow).map(barOf);
-  if (firstRow <= rows.length && rows.length < endRow) targets.push(NEW_ROW);
+  const bars = rows.slice(firstRow, endRow).map(barOf);
+  if (firstRow <= rows.length && rows.length < endRow) bars.push(NEW_ROW);
   return {
     layout,
     firstRow,
-    targets,
+    bars,
     bounds: scrollBounds(layout, plan),
     narrowestDay: narrowestDay(layout, span),
-    selectedId,
+    ...selection,
   };
 }
 
-/** How far each end's target reaches into a bar. Negative where the body must outgrow a tiny bar. */
+/**
+ * How far into a bar a finger counts as being on its end. For a tiny bar this is negative: the ends
+ * begin outside it, which leaves a body wide enough to take hold of.
+ */
 export function endInset({ width }: Pick<Box, 'width'>): number {
   'worklet';
   return Math.min(END_REACH_INWARD, width / 5, (width - NARROWEST_BODY) / 2);
@@ -115,9 +120,10 @@ export function hitTest(scene: Scene, position: Position, x: number, y: number):
   }
 
   const row = Math.floor(position.topRow + gridY / layout.rowHeight);
-  const target = scene.targets[row - scene.firstRow] ?? null;
+  const target = scene.bars[row - scene.firstRow] ?? null;
   const zone = target ? zoneInRow(layout, target, gridLeft, gridX) : 'grid';
   if (!scene.isSelecting || zone === 'marker') return { zone, day, target };
+  // In Select the whole row is one checkbox, apart from the chevron that folds a phase.
   const isOnChevron = zone === 'name' && target?.shape === 'phase' && x < CHEVRON_REACH;
   return {
     zone: isOnChevron ? zone : 'grid',

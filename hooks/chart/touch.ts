@@ -13,7 +13,9 @@ export interface Touch {
   isOnSelected: boolean;
   /** A finger that stops a fling was not aimed at what happened to be under it. */
   stoppedFling: boolean;
-  mode: 'undecided' | 'scrolling' | 'dragging' | 'spent';
+  /** It is `ignored` once it has opened a menu, or a second finger has arrived. */
+  mode: 'undecided' | 'scrolling' | 'dragging' | 'ignored';
+  /** Whether it lifted a bar by holding still. */
   isHeld: boolean;
   /** Whether it has scrolled the chart or taken a bar to another day. */
   hasMoved: boolean;
@@ -53,7 +55,7 @@ export function isOnlyWobbling(touch: Touch, to: Point): boolean {
   return Math.abs(to.x - touch.x) < TOUCH.restSlop || isMoreUpOrDown(touch, to);
 }
 
-/** What a finished hold takes hold of. On the empty last row, that is the end of a new bar. */
+/** The part of a bar that a hold lifts. On the empty last row, that is the end of a new bar. */
 export function gripOnHold({ zone, target }: Hit): Grip | null {
   'worklet';
   if (zone === 'body' || zone === 'start' || zone === 'end') return zone;

@@ -6,7 +6,7 @@ import { useSay } from '@/hooks/feedback/useSay';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useSelecting } from '@/hooks/tasks/useSelection';
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
 import type { Grip } from '@/planning/dates/snapping';
 import { moveBar, nudgeBar } from '@/planning/edits/moveBar';
@@ -19,9 +19,9 @@ const HOLIDAY_REACH = 12;
 
 export type ChartActions = ReturnType<typeof useChartActions>;
 
-/** What the chart's gestures do. These read the stores when called, so no edit rebuilds a gesture. */
+/** What the chart's gestures do. These read the stores when called, so no edit replaces them. */
 export function useChartActions(projectId: string, scroll: Scroll, moves: ChartMoves) {
-  const { projects, holidays } = useStores();
+  const { currentProject, currentHolidays } = useActions();
   const say = useSay();
   const dates = useDateText();
   const { edit } = useEditing(projectId);
@@ -29,9 +29,9 @@ export function useChartActions(projectId: string, scroll: Scroll, moves: ChartM
   const { isSelecting, toggle } = useSelecting(projectId);
 
   function nameHoliday(day: Day) {
-    const { settings } = projects.getState().loaded[projectId];
+    const { settings } = currentProject(projectId);
     const reach = HOLIDAY_REACH / scroll.dayWidth.get();
-    const holiday = holidaysFor(holidays.getState(), settings).find(
+    const holiday = holidaysFor(currentHolidays(), settings).find(
       (each) => Math.abs(each.day - day) <= reach,
     );
     if (holiday) say(`${holiday.name} · ${dates.day(holiday.day)}`);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, useCallback, useEffect, useState } from 'react';
 import {
   useFrameCallback,
   useSharedValue,
@@ -27,6 +27,16 @@ export interface Drag extends BarMove, Pick<RowBar, 'runsOnDaysOff'> {
   grip: Grip;
 }
 
+/** A context, so that a bar reaching another day renders the layers and not the gesture detector. */
+export const DragContext = createContext<Drag | null>(null);
+
+/** Where the finger is, and where it and the chart were when the bar was lifted. */
+interface Finger {
+  x: number;
+  firstX: number;
+  firstMiddleDay: number;
+}
+
 interface DragListeners {
   onLift(drag: Drag): void;
   onDrop(drag: Drag): void;
@@ -47,7 +57,7 @@ export function useDragging(
   const { device } = useServices();
   const [drag, setDrag] = useState<Drag | null>(null);
   const liveDrag = useSharedValue<Drag | null>(null);
-  const finger = useSharedValue({ x: 0, firstX: 0, firstMiddleDay: 0 });
+  const finger = useSharedValue<Finger | null>(null);
 
   const showLift = (lifted: Drag) => {
     device.haptic('lift');
@@ -71,12 +81,13 @@ export function useDragging(
     scheduleOnRN(showLift, lifted);
   };
 
-  /** Tells whether the bar is now away from where it was lifted. */
+  /** Takes the bar to the finger, and tells whether it is now away from where it was lifted. */
   const follow = (x: number) => {
     'worklet';
     const held = liveDrag.get();
-    if (!held) return false;
-    const { firstX, firstMiddleDay } = finger.get();
+    const before = finger.get();
+    if (!held || !before) return false;
+    const { firstX, firstMiddleDay } = before;
     finger.set({ x, firstX, firstMiddleDay });
     const days = Math.round(
       (x - firstX) / scroll.dayWidth.get() + scroll.middleDay.get() - firstMiddleDay,
@@ -95,26 +106,41 @@ export function useDragging(
     const held = liveDrag.get();
     if (!held) return;
     liveDrag.set(null);
+    finger.set(null);
     scheduleOnRN(showRelease, isDropped ? held : null);
   };
 
-  const scrollAtEdge = ({ timeSincePreviousFrame }: FrameInfo) => {
-    'worklet';
-    const { x, firstX } = finger.get();
-    const { layout } = scene.get();
-    // A bar that is lifted near an edge stays put until the finger heads for that edge.
-    const left = Math.min(layout.nameWidth + EDGE_REACH, firstX - 4);
-    const right = Math.max(layout.nameWidth + layout.gridWidth - EDGE_REACH, firstX + 4);
-    const depth = within((x - within(x, [left, right])) / EDGE_REACH, [-1, 1]);
-    if (depth === 0 || !liveDrag.get()) return;
-    const seconds = (timeSincePreviousFrame ?? 0) / 1000;
-    const points = depth * EDGE_POINTS_A_SECOND * seconds;
-    scroll.middleDay.set(scroll.middleDay.get() + points / layout.dayWidth);
-    follow(x);
-  };
-  const eachFrame = useFrameCallback(scrollAtEdge, false);
-  const isDragging = drag !== null;
-  useEffect(() => eachFrame.setActive(isDragging), [eachFrame, isDragging]);
-
+  useScrollAtEdge(drag !== null, scroll, scene, finger, follow);
   return { drag, liveDrag, dragging: { lift, follow, release } };
+}
+
+/** Scrolls the dates while a dragging finger is near a side of the grid, and takes the bar along. */
+function useScrollAtEdge(
+  isDragging: boolean,
+  scroll: Scroll,
+  scene: SharedValue<Scene>,
+  finger: SharedValue<Finger | null>,
+  follow: (x: number) => void,
+) {
+  const scrollAtEdge = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const current = finger.get();
+      if (!current) return;
+      const { x, firstX } = current;
+      const { layout } = scene.get();
+      // A bar that is lifted near an edge stays put until the finger heads for that edge.
+      const left = Math.min(layout.nameWidth + EDGE_REACH, firstX - 4);
+      const right = Math.max(layout.nameWidth + layout.gridWidth - EDGE_REACH, firstX + 4);
+      const depth = within((x - within(x, [left, right])) / EDGE_REACH, [-1, 1]);
+      if (depth === 0) return;
+      const seconds = (timeSincePreviousFrame ?? 0) / 1000;
+      const points = depth * EDGE_POINTS_A_SECOND * seconds;
+      scroll.middleDay.set(scroll.middleDay.get() + points / layout.dayWidth);
+      follow(x);
+    },
+    [finger, scene, scroll, follow],
+  );
+  const eachFrame = useFrameCallback(scrollAtEdge, false);
+  useEffect(() => eachFrame.setActive(isDragging), [eachFrame, isDragging]);
 }

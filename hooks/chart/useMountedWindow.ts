@@ -44,11 +44,11 @@ function useAnchor(projectId: string, layout: Layout, { scroll, opening }: Viewp
 export function useMountedWindow(projectId: string, layout: Layout, viewport: Viewport) {
   const { scroll, opening } = viewport;
   const anchor = useAnchor(projectId, layout, viewport);
-  // The first frame holds only the names and bars in sight. The rest follows in the background.
-  const isComplete = useDeferredValue(true, false);
-  const window = isComplete
-    ? windowAround(layout, anchor)
-    : windowInSight(layout, opening.position);
+  // So that the chart opens sooner, its first frame holds only what is in sight.
+  const isFirstFrame = useDeferredValue(false, true);
+  const window = isFirstFrame
+    ? windowInSight(layout, opening.position)
+    : windowAround(layout, anchor);
 
   // What is shown never leaves what is mounted: a fling that outruns React waits, and is not blank.
   const mounted = useSharedValue({ ...layout, ...window });
@@ -68,5 +68,5 @@ export function useMountedWindow(projectId: string, layout: Layout, viewport: Vi
     ]);
   });
 
-  return { window, isComplete, shownDates, shownY };
+  return { window, isFirstFrame, shownDates, shownY };
 }

@@ -23,12 +23,12 @@ export type Scrolling = ReturnType<typeof useScrolling>;
 export function useScrolling(
   scroll: Scroll,
   scene: SharedValue<Scene>,
-  onRest: (position: Position, wasUpOrDown: boolean) => void,
+  onRest: (position: Position, wasVertical: boolean) => void,
 ) {
-  const coastingAxes = useSharedValue(0);
-  /** By how many points the present pull has gone further up or down than sideways. */
-  const upOrDownLead = useSharedValue(0);
-  const wasUpOrDown = useSharedValue(false);
+  const flingingAxes = useSharedValue(0);
+  /** By how many points the present swipe has gone further up or down than sideways. */
+  const verticalLead = useSharedValue(0);
+  const wasVertical = useSharedValue(false);
 
   /** A drag can carry the chart past its bounds, and it must not jump back from there. */
   const rangeOf = (axis: Axis): Range => {
@@ -44,59 +44,62 @@ export function useScrolling(
 
   const reportIfResting = () => {
     'worklet';
-    if (coastingAxes.get() > 0) return;
-    scheduleOnRN(onRest, positionOf(scroll), wasUpOrDown.get());
-    wasUpOrDown.set(false);
+    if (flingingAxes.get() > 0) return;
+    scheduleOnRN(onRest, positionOf(scroll), wasVertical.get());
+    wasVertical.set(false);
   };
 
-  const coast = (axis: Axis, speed: number, unit: number) => {
+  const fling = (axis: Axis, speed: number, pointsPerUnit: number) => {
     'worklet';
     if (Math.abs(speed) < SLOWEST_FLING) return;
-    coastingAxes.set(coastingAxes.get() + 1);
+    flingingAxes.set(flingingAxes.get() + 1);
     const onEnd = (isFinished?: boolean) => {
-      coastingAxes.set(Math.max(0, coastingAxes.get() - 1));
+      flingingAxes.set(Math.max(0, flingingAxes.get() - 1));
       if (isFinished) reportIfResting();
     };
-    // A decay ends at a velocity of 1, so it is given one in multiples of the speed to end at.
-    const momentum = { velocity: -speed / RESTING_SPEED, velocityFactor: RESTING_SPEED / unit };
+    // `withDecay` stops at a velocity of 1, so the velocity is scaled to make that RESTING_SPEED.
+    const momentum = {
+      velocity: -speed / RESTING_SPEED,
+      velocityFactor: RESTING_SPEED / pointsPerUnit,
+    };
     scroll[axis].set(
       withDecay({ ...momentum, clamp: rangeOf(axis), reduceMotion: ReduceMotion.Never }, onEnd),
     );
   };
 
-  /** Stops a fling, and tells whether there was one. A glide goes on unless the finger moves. */
-  const halt = () => {
+  /** Tells whether there was a fling to stop. A move that the chart makes by itself carries on. */
+  const stopFling = () => {
     'worklet';
-    if (coastingAxes.get() === 0) return false;
+    if (flingingAxes.get() === 0) return false;
     cancelAnimation(scroll.middleDay);
     cancelAnimation(scroll.topRow);
-    coastingAxes.set(0);
+    flingingAxes.set(0);
     return true;
   };
 
-  const pull = (byX: number, byY: number) => {
+  const scrollBy = (byX: number, byY: number) => {
     'worklet';
-    upOrDownLead.set(upOrDownLead.get() + Math.abs(byY) - Math.abs(byX));
+    verticalLead.set(verticalLead.get() + Math.abs(byY) - Math.abs(byX));
     advance('middleDay', -byX / scroll.dayWidth.get());
     advance('topRow', -byY / scene.get().layout.rowHeight);
   };
 
-  const pullThumb = (axis: Axis, points: number) => {
+  const dragThumb = (axis: Axis, points: number) => {
     'worklet';
     const { layout, bounds } = scene.get();
-    wasUpOrDown.set(axis === 'topRow');
+    wasVertical.set(axis === 'topRow');
     advance(axis, points * thumbOf(layout, axis, 0, bounds[axis]).scrollPerPoint);
   };
 
   /** Lets go of the chart, which coasts on if it has the speed. */
   const release = (speedX: number, speedY: number) => {
     'worklet';
-    if (upOrDownLead.get() !== 0) wasUpOrDown.set(upOrDownLead.get() > 0);
-    upOrDownLead.set(0);
-    coast('middleDay', speedX, scroll.dayWidth.get());
-    coast('topRow', speedY, scene.get().layout.rowHeight);
+    if (verticalLead.get() !== 0) wasVertical.set(verticalLead.get() > 0);
+    verticalLead.set(0);
+    fling('middleDay', speedX, scroll.dayWidth.get());
+    fling('topRow', speedY, scene.get().layout.rowHeight);
     reportIfResting();
   };
 
-  return { halt, pull, pullThumb, release };
+  return { stopFling, scrollBy, dragThumb, release };
 }

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { useStores } from '@/hooks/useApp';
+import { useActions } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useDateText';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { layoutOf, planOf, type Frame, type Layout } from '@/planning/geometry/layout';
 import { startingPosition } from '@/planning/geometry/places';
 import type { Position } from '@/planning/geometry/viewport';
 import { summarize } from '@/planning/progress/summary';
-import { viewOf } from '@/stores/views.store';
 import type { Project } from '@/types/project.types';
 
 /** The one position and scale, on the UI thread, that the grid, the dates and the names follow. */
@@ -29,18 +28,18 @@ export function positionOf(scroll: Scroll): Position {
 }
 
 export function useViewport(project: Project, width: number, expectedHeight: number): Viewport {
-  const { views } = useStores();
+  const { currentView } = useActions();
   const { fontScale } = useWindowLayout();
   const today = useToday();
   const [origin] = useState(() => summarize(project).span?.start ?? today);
-  // Kept as a difference, so that a rotation gives a good height before it is measured.
+  // The measured height less the expected one. It still holds after a rotation changes both.
   const [extraHeight, setExtraHeight] = useState(0);
   const height = expectedHeight + extraHeight;
   const frame = { width, height, textScale: Math.max(1, fontScale), origin };
 
   const [opening] = useState(() => {
     const plan = planOf(project, today);
-    const view = viewOf(views.getState(), project.id);
+    const view = currentView(project.id);
     const layout = layoutOf(frame, view, plan);
     return { layout, position: startingPosition(layout, plan, view) };
   });

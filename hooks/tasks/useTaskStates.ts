@@ -4,10 +4,8 @@ import { useHasFeature } from '@/hooks/tiers/useTier';
 import { useToday } from '@/hooks/useDateText';
 import { slackByTask } from '@/planning/dependencies/slack';
 import { taskStateOf, type TaskState } from '@/planning/progress/taskState';
-import type { WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
-import type { Dependency, Task } from '@/types/records.types';
-import { memoize } from '@/utils/memoize';
+import type { Task } from '@/types/records.types';
 
 export function useTaskStates(project: Project): (task: Task) => TaskState {
   const calendar = useCalendar(project.settings);
@@ -16,17 +14,10 @@ export function useTaskStates(project: Project): (task: Task) => TaskState {
   return (task) => taskStateOf(project, task, warns ? today : null, calendar);
 }
 
-/** The bars and the count under the chart both ask after each edit. */
-const sharedSlack = memoize((tasks: Task[]) =>
-  memoize((dependencies: Dependency[]) =>
-    memoize((calendar: WorkCalendar) => slackByTask({ tasks, dependencies }, calendar)),
-  ),
-);
-
 /** Each task's slack while the critical path is shown, and otherwise null. */
 export function useSlack({ id, settings, tasks, dependencies }: Project) {
   const calendar = useCalendar(settings);
   const isWanted = useView(id, (view) => view.showsCriticalPath);
   const isUnlocked = useHasFeature('criticalPath');
-  return isWanted && isUnlocked ? sharedSlack(tasks)(dependencies)(calendar) : null;
+  return isWanted && isUnlocked ? slackByTask({ tasks, dependencies }, calendar) : null;
 }

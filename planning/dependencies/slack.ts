@@ -5,16 +5,11 @@ import {
   workingDayNumber,
 } from '@/planning/dates/calendar';
 import { overallSpan } from '@/planning/dates/days';
-import { latestEnd, widestGap } from '@/planning/dependencies/gaps';
+import { latestEnd } from '@/planning/dependencies/gaps';
 import { graphOf, taskPositions } from '@/planning/dependencies/graph';
-import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
+import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
-
-/** The days that a predecessor can slip before it reaches its successor. */
-export function linkGap(calendar: WorkCalendar, from: Span, to: Span, gap: number): number {
-  return Math.max(0, widestGap(calendar, from.end, to.start) - gap);
-}
 
 /**
  * By task id, how many days of its own calendar each task can slip before the project's end moves

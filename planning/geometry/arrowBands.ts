@@ -40,7 +40,8 @@ export function arrowBandsAt(
   const top = firstRow * scale.rowHeight;
   const height = BAND_ROWS * scale.rowHeight;
   const bands = new Map<ArrowTone, ArrowBand>();
-  // Ends beyond the band are drawn just outside it, so thousands of arrows from one task are a few.
+  // An end beyond the band is drawn on the row next to it. Arrows from one task to many far rows
+  // then coincide, and only one of them is drawn.
   const nearRows: Range = [firstRow - 1, firstRow + BAND_ROWS];
   const drawn = new Set<string>();
 
@@ -50,9 +51,9 @@ export function arrowBandsAt(
     const toRow = within(arrow.toRow, nearRows);
     if (fromRow === toRow) continue;
     const tone = toneOf(arrow);
-    const likeness = `${tone} ${fromRow} ${from.end} ${toRow} ${to.start} ${to.isMilestone}`;
-    if (drawn.has(likeness)) continue;
-    drawn.add(likeness);
+    const key = `${tone} ${fromRow} ${from.end} ${toRow} ${to.start} ${to.isMilestone}`;
+    if (drawn.has(key)) continue;
+    drawn.add(key);
 
     const fromBox = barBox(scale, from, fromRow, from.isMilestone);
     const route = arrowRoute(

@@ -3,9 +3,10 @@ import type { Dependency, Task } from '@/types/records.types';
 
 /** Arrows are drawn in bands of this many rows. */
 export const BAND_ROWS = 6;
-/** All dependencies are searched once for each block of rows that is scrolled to. */
+/** So that no band searches every dependency, those of each block of this many rows are kept. */
 const BLOCK_ROWS = BAND_ROWS * 16;
 
+/** A dependency with the rows of its two tasks. */
 interface Ends {
   fromRow: number;
   toRow: number;
@@ -29,7 +30,7 @@ function isSameOrder(a: Row[], b: Row[]): boolean {
   return a === b || (a.length === b.length && a.every((row, index) => row.id === b[index].id));
 }
 
-/** Most edits change no dependency and move no row, so the index outlasts them. */
+/** The index is built again only when a dependency or the order of the rows changes. */
 function indexOf(rows: Row[], dependencies: Dependency[]): ArrowIndex {
   const latest = latestIndexes.get(dependencies);
   const index =

@@ -27,6 +27,8 @@ export interface RowBar {
   id: string;
   shape: 'bar' | 'milestone' | 'phase' | 'new';
   span: Span | null;
+  /** Only a task has one. */
+  colour?: string;
   runsOnDaysOff?: boolean;
 }
 
@@ -38,6 +40,7 @@ export function barOf(row: Row): RowBar {
     id: row.id,
     shape: row.isMilestone ? 'milestone' : 'bar',
     span: { start: row.start, end: row.end },
+    colour: row.colour,
     runsOnDaysOff: row.runsOnDaysOff,
   };
 }

@@ -1,6 +1,6 @@
 import { CHROME_TEXT_SCALE } from '@/constants/theme';
 import { dayOf, partsOf } from '@/planning/dates/days';
-import { xOf, type DateScale } from '@/planning/geometry/bars';
+import { middleOf, xOf, type DateScale } from '@/planning/geometry/bars';
 import {
   dateLabel,
   headerUnits,
@@ -24,6 +24,9 @@ export interface HeaderLines {
   /** Null where the month and year can be told without a second line. */
   above: Unit | null;
 }
+
+/** Such a header has the room to put a weekday's letter over each date. */
+export const isDaysAlone = ({ main, above }: HeaderLines) => main === 'day' && above === null;
 
 export function headingText(unit: Unit, day: Day, dates: DateText): string {
   switch (unit) {
@@ -94,4 +97,11 @@ export function headingLeft(
     left = Math.min(HEADING_INSET, end - 1 - width);
   }
   return left >= 0 && left + width <= gridWidth ? left : null;
+}
+
+/** The day whose heading, centred in its column, an edge at `x` cuts through. */
+export function dayCutAt(dates: DateScale, x: number, headingWidth: number): Day | null {
+  'worklet';
+  const day = Math.floor(dates.origin + x / dates.dayWidth);
+  return Math.abs(middleOf(dates, day) - x) < headingWidth / 2 ? day : null;
 }

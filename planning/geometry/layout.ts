@@ -47,7 +47,7 @@ export interface Layout extends Scale {
 
 const WIDE_CHART = 600;
 const BAR_TO_ROW = 0.56;
-/** Under these widths of a day, shading would be stripes. Fit has no rules to break them up. */
+/** Days narrower than this are not shaded, since weekends would be a pattern of thin stripes. */
 const NARROWEST_SHADED_DAY = 3.5;
 const NARROWEST_SHADED_DAY_IN_FIT = 9;
 /** A pinch that ends within this share of a zoom's own scale lands on that zoom. */
@@ -81,15 +81,15 @@ function nameColumnWidth(width: number, zoom: Zoom, chromeScale: number): number
   return zoom === 'fit' ? 0 : Math.round(Math.min(CHART.nameWidth * chromeScale, width / 2));
 }
 
-/** A height of which only the text grows with the system's text size. */
-function grown(height: number, textHeight: number, scale: number): number {
+/** A height at the system's text size. Only the part of it that is text grows. */
+function withTextScale(height: number, textHeight: number, scale: number): number {
   return Math.round(height + textHeight * (scale - 1));
 }
 
 function rowHeightOf(zoom: Zoom, gridHeight: number, rowCount: number, textScale: number): number {
-  const full = grown(CHART.rowHeight, CHART.rowTextHeight, textScale);
+  const full = withTextScale(CHART.rowHeight, CHART.rowTextHeight, textScale);
   if (zoom !== 'fit') return full;
-  const lowest = grown(CHART.lowestRow, CHART.nameLineHeight, textScale);
+  const lowest = withTextScale(CHART.lowestRow, CHART.nameLineHeight, textScale);
   // One more for the empty row under the last.
   return Math.max(lowest, Math.min(full, Math.floor(gridHeight / (rowCount + 1))));
 }
@@ -100,7 +100,7 @@ export function layoutOf(frame: Frame, choice: ZoomChoice, plan: Plan): Layout {
   const chromeScale = Math.min(textScale, CHROME_TEXT_SCALE);
   const nameWidth = nameColumnWidth(width, zoom, chromeScale);
   const header = nameWidth > 0 ? CHART.headerHeight : CHART.lowHeaderHeight;
-  const headerHeight = grown(header, CHART.rowTextHeight, chromeScale);
+  const headerHeight = withTextScale(header, CHART.rowTextHeight, chromeScale);
   const gridWidth = width - nameWidth;
   const gridHeight = height - headerHeight;
   const rowHeight = rowHeightOf(zoom, gridHeight, plan.rows.length, textScale);
@@ -126,7 +126,7 @@ export function layoutOf(frame: Frame, choice: ZoomChoice, plan: Plan): Layout {
   };
 }
 
-/** The closest zoom that shows all of a plan. Whenever Month would, Fit is closer. */
+/** The closest zoom that shows all of a plan. That is never Month, since Fit is then closer. */
 function firstZoom(frame: Frame, plan: Plan): Zoom {
   function showsAll(zoom: Zoom) {
     const layout = layoutOf(frame, { zoom, pinchedWidth: null }, plan);
@@ -138,7 +138,7 @@ function firstZoom(frame: Frame, plan: Plan): Zoom {
   return (['day', 'week'] as const).find(showsAll) ?? 'fit';
 }
 
-/** A pinch goes out to the whole span, or to Month where that is further. */
+/** The width of a day at which a pinch stops: the whole plan, or Month if that is further out. */
 export function narrowestDay(layout: Layout, span: Span): number {
   const whole = widthShowing(span, layout.gridWidth);
   return layout.zoom === 'fit' ? whole : Math.min(whole, DAY_WIDTHS.month);

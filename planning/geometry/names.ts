@@ -51,8 +51,8 @@ export function nameLeft(
 }
 
 /**
- * After the bar and any name beside it, or else before them, or else at the bar's end. They take
- * no room from the name, so it is null where that leaves none, or the bar is out of sight.
+ * After the bar and any name beside it, or else before them, or else inside the bar's end. Null if
+ * they would cover the name even there, or if the bar is out of sight.
  */
 export function avatarsLeft(
   bar: Box,

@@ -2,8 +2,8 @@ import { CHART } from '@/constants/chart';
 import { overallSpan } from '@/planning/dates/days';
 import { middleDayOf, type Layout, type Plan } from '@/planning/geometry/layout';
 import {
-  daysInSight,
-  rowsInSight,
+  daysPerScreen,
+  rowsPerScreen,
   scrollBounds,
   within,
   withinBounds,
@@ -36,7 +36,7 @@ function countInSight(layout: Layout, middleDay: number, spans: Span[]): number 
 
 /** The middle day that shows all of a span, or the start of one too long for that. */
 function middleDayShowing(layout: Layout, span: Span): number {
-  return Math.min(middleDayOf(span), span.start + daysInSight(layout) * 0.4);
+  return Math.min(middleDayOf(span), span.start + daysPerScreen(layout) * 0.4);
 }
 
 /** The top row that shows most of the work on a day, or the work nearest to it. */
@@ -51,11 +51,11 @@ function topRowShowing(layout: Layout, rows: Row[], day: Day): number {
     if (distance === leastDistance) nearest.push(index);
   }
 
-  const above = Math.min(ROWS_ABOVE, Math.floor(rowsInSight(layout) / 3));
+  const above = Math.min(ROWS_ABOVE, Math.floor(rowsPerScreen(layout) / 3));
   let best = { row: 0, count: 0 };
   let end = 0;
   nearest.forEach((row, first) => {
-    while (nearest[end] < row + rowsInSight(layout) - above) end++;
+    while (nearest[end] < row + rowsPerScreen(layout) - above) end++;
     if (end - first > best.count) best = { row, count: end - first };
   });
   return best.row - above;
@@ -65,10 +65,10 @@ function topRowShowing(layout: Layout, rows: Row[], day: Day): number {
 function openingPosition(layout: Layout, plan: Plan): Position {
   const { span, rows, today } = plan;
   const day = within(today, [span.start, span.end]);
-  const half = daysInSight(layout) / 2;
+  const half = daysPerScreen(layout) / 2;
   let shareBefore = 0.25;
   if (today > span.start) shareBefore = today > span.end ? 0.75 : 0.45;
-  let middleDay = day - Math.floor(daysInSight(layout) * shareBefore) + half;
+  let middleDay = day - Math.floor(daysPerScreen(layout) * shareBefore) + half;
 
   const showingAll: Range = [span.end + 1 - half, span.start + half];
   if (showingAll[0] <= showingAll[1] && within(middleDay, showingAll) !== middleDay) {
@@ -105,8 +105,8 @@ export function positionShowingRow(
 ): Position {
   const bounds = scrollBounds(layout, plan);
   let { middleDay, topRow } = withinBounds(from, bounds);
-  if (index < topRow || index + 1 > topRow + rowsInSight(layout)) {
-    topRow = index - Math.floor(rowsInSight(layout) / 3);
+  if (index < topRow || index + 1 > topRow + rowsPerScreen(layout)) {
+    topRow = index - Math.floor(rowsPerScreen(layout) / 3);
   }
   const span = spanOf(plan.rows[index]);
   if (span && countInSight(layout, middleDay, [{ start: span.start, end: span.start }]) === 0) {
@@ -120,7 +120,7 @@ export function positionShowingBars(layout: Layout, plan: Plan, from: Position):
   const bounds = scrollBounds(layout, plan);
   const { middleDay, topRow } = withinBounds(from, bounds);
   const spans = plan.rows
-    .slice(Math.round(topRow), Math.round(topRow + rowsInSight(layout)))
+    .slice(Math.ceil(topRow), Math.floor(topRow + rowsPerScreen(layout)))
     .flatMap((row) => workOf(row) ?? []);
   const all = overallSpan(spans);
   if (!all || countInSight(layout, middleDay, spans) > 0) return { middleDay, topRow };
@@ -142,7 +142,8 @@ export function positionLeavingFit(
   from: Position,
   selectedId: string | null,
 ): Position {
-  const wasInSight = (row: number) => row > from.topRow - 1 && row < from.topRow + rowsInSight(fit);
+  const wasInSight = (row: number) =>
+    row > from.topRow - 1 && row < from.topRow + rowsPerScreen(fit);
   const selected = plan.rows.findIndex(({ id }) => id === selectedId);
   if (wasInSight(selected)) return positionShowingRow(layout, plan, from, selected);
   const opening = openingPosition(layout, plan);

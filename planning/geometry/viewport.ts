@@ -21,8 +21,11 @@ export interface MountedWindow {
   days: Span;
 }
 
-/** In points: the window moves in steps, and reaches past what is in sight by at least the spare. */
-const WINDOW_STEP = 144;
+/** In points, how far the chart scrolls before the mounted window moves up or down. */
+const ROW_STEP = 144;
+/** Longer sideways, because a day has few views and each move redraws every arrow. */
+const DAY_STEP = 432;
+/** In points, the least by which the mounted window reaches past what is in sight. */
 const WINDOW_SPARE = 200;
 
 /** How far outside the window a bar is cut off: further than its marks and handles reach. */
@@ -43,21 +46,21 @@ export function leftEdge(layout: Layout, middleDay: number): number {
 
 function rowsInStep(layout: Layout): number {
   'worklet';
-  return Math.ceil(WINDOW_STEP / layout.rowHeight);
+  return Math.ceil(ROW_STEP / layout.rowHeight);
 }
 
 /** The step of the scroll that a position is in. The mounted window changes only with this. */
 export function anchorOf(layout: Layout, { middleDay, topRow }: Position): Position {
   'worklet';
-  const daysInStep = WINDOW_STEP / layout.dayWidth;
+  const daysInStep = DAY_STEP / layout.dayWidth;
   return {
     middleDay: Math.round(middleDay / daysInStep) * daysInStep,
     topRow: Math.floor(topRow / rowsInStep(layout)) * rowsInStep(layout),
   };
 }
 
-export const daysInSight = (layout: Layout) => layout.gridWidth / layout.dayWidth;
-export const rowsInSight = (layout: Layout) => layout.gridHeight / layout.rowHeight;
+export const daysPerScreen = (layout: Layout) => layout.gridWidth / layout.dayWidth;
+export const rowsPerScreen = (layout: Layout) => layout.gridHeight / layout.rowHeight;
 
 function daysAround(middleDay: number, reach: number): Span {
   return { start: Math.floor(middleDay - reach), end: Math.floor(middleDay + reach) };
@@ -67,22 +70,22 @@ function daysAround(middleDay: number, reach: number): Span {
 export function windowInSight(layout: Layout, { middleDay, topRow }: Position): MountedWindow {
   return {
     firstRow: Math.floor(topRow),
-    endRow: Math.ceil(topRow + rowsInSight(layout)),
-    days: daysAround(middleDay, daysInSight(layout) / 2),
+    endRow: Math.ceil(topRow + rowsPerScreen(layout)),
+    days: daysAround(middleDay, daysPerScreen(layout) / 2),
   };
 }
 
 const spareRows = (layout: Layout) => Math.round(WINDOW_SPARE / layout.rowHeight);
 
 function mostMountedRows(layout: Layout): number {
-  return Math.floor(rowsInSight(layout)) + rowsInStep(layout) + 2 * spareRows(layout);
+  return Math.floor(rowsPerScreen(layout)) + rowsInStep(layout) + 2 * spareRows(layout);
 }
 
 /** As a key, this hands the views of a row that leaves the window to the row that enters it. */
 export const slotOf = (layout: Layout, row: number) => row % mostMountedRows(layout);
 
 export function windowAround(layout: Layout, { middleDay, topRow }: Position): MountedWindow {
-  const reach = (layout.gridWidth + WINDOW_STEP) / 2 + WINDOW_SPARE;
+  const reach = (layout.gridWidth + DAY_STEP) / 2 + WINDOW_SPARE;
   return {
     firstRow: Math.max(0, topRow - spareRows(layout)),
     endRow: topRow - spareRows(layout) + mostMountedRows(layout),
@@ -90,9 +93,10 @@ export function windowAround(layout: Layout, { middleDay, topRow }: Position): M
   };
 }
 
-/** No view may be as wide as the plan, but each row keeps its bar for screen readers to find. */
+/** A bar longer than the window is cut off outside it, so that no view is as wide as the plan. */
 export function drawnPart(layout: Layout, mountedDays: Span, span: Span): Span {
   'worklet';
+  if (span.end - span.start <= mountedDays.end - mountedDays.start) return span;
   const margin = Math.ceil(CUT_MARGIN / layout.dayWidth);
   const drawable: Range = [mountedDays.start - margin, mountedDays.end + margin];
   return { start: within(span.start, drawable), end: within(span.end, drawable) };
@@ -104,7 +108,7 @@ export function scrollBounds(layout: Layout, { span, rows, today }: Plan): Scrol
     middleDay: isFitted(layout)
       ? [middleDayOf(span), middleDayOf(span)]
       : [Math.min(today, span.start) - DAYS_PAST_PLAN, Math.max(today, span.end) + DAYS_PAST_PLAN],
-    topRow: [0, Math.max(0, rows.length + 1 - rowsInSight(layout))],
+    topRow: [0, Math.max(0, rows.length + 1 - rowsPerScreen(layout))],
   };
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Path } from 'react-native-svg';
 
 import { createFakeNotifier } from '@/test/fakes/notifier';
 import { launchApp, openProject, resizeWindow, wait, type RunningApp } from '@/test/support/app';
@@ -34,6 +35,34 @@ test('a plan that lies ahead opens on its start', async () => {
   );
 
   expect(isInSight(barAt(app, 'Tiling').middle.x)).toBe(true);
+});
+
+describe('edge markers', () => {
+  const PLAN = aProject({ tasks: [aTask({ name: 'Tiling' }), aTask({ start: '2027-09-01' })] });
+
+  function countOn(app: RunningApp, side: string) {
+    const chevrons = app
+      .UNSAFE_getAllByType(Path)
+      .find(({ props }) => props.testID === `${side}-markers`)!;
+    return chevrons.props.jestAnimatedProps.value.d.split('M').length - 1;
+  }
+
+  test('point to a bar that is out of sight', async () => {
+    const app = await openProject(PLAN);
+
+    await app.press('Day');
+
+    expect([countOn(app, 'earlier'), countOn(app, 'later')]).toEqual([0, 1]);
+  });
+
+  test('gain one when a bar is scrolled out of sight', async () => {
+    const app = await openProject(PLAN);
+    await app.press('Day');
+
+    await swipe({ x: 300, y: 400 }, -150);
+
+    expect(countOn(app, 'earlier')).toBe(1);
+  });
 });
 
 test('a tap on an edge marker scrolls to its bar', async () => {

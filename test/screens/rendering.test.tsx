@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { GanttChart } from '@/components/chart/GanttChart';
 import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { withoutOrphans } from '@/planning/records';
 import { openProject, wait, type RunningApp } from '@/test/support/app';
 import { aPhase, aProject, aTask } from '@/test/support/builders';
-import { pinch, scrollOf, swipe } from '@/test/support/finger';
+import { barAt, days, holdAndDrag, pinch, scrollOf, swipe } from '@/test/support/finger';
 import type { Project } from '@/types/project.types';
 
 const viewsIn = (app: RunningApp, testID: string) =>
@@ -114,6 +116,17 @@ test('an edit renders only the rows that it changed', async () => {
   await app.perform('B', 'lengthen');
 
   expect(renderedRows()).toEqual(['First', 'B']);
+});
+
+test('a drag and its edit do not render the gesture detector', async () => {
+  const app = await openProject(PLAN);
+  const detectorProps = () => app.UNSAFE_getByType(GanttChart).findByType(GestureDetector).props;
+  const before = detectorProps();
+
+  await holdAndDrag(barAt(app, 'B').middle, days(2));
+
+  expect(app.datesOf('B')).toEqual(['2027-05-05', '2027-05-05']);
+  expect(detectorProps() === before).toBe(true);
 });
 
 test('typing in the editor renders no chart row', async () => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { headerLinesOf, headingLeft } from '@/planning/geometry/headings';
+import { dayCutAt, headerLinesOf, headingLeft } from '@/planning/geometry/headings';
 import { layoutOf, planOf } from '@/planning/geometry/layout';
 import { nameLeft } from '@/planning/geometry/names';
 import { aProject, aTask, day } from '@/test/support/builders';
@@ -28,6 +28,18 @@ describe('a heading', () => {
 
   test('of a month waits at the edge while its cell has room', () => {
     expect(headingLeft(weekViewFrom('2027-01-20'), 'month', january, 60, 258)).toBe(5);
+  });
+});
+
+describe('an edge of the grid in Day', () => {
+  const dates = { origin: day('2027-01-25'), dayWidth: 36 };
+
+  test('cuts the date that it runs through', () => {
+    expect(dayCutAt(dates, 50, 22)).toBe(day('2027-01-26'));
+  });
+
+  test('cuts none when it runs between two dates', () => {
+    expect(dayCutAt(dates, 40, 22)).toBeNull();
   });
 });
 

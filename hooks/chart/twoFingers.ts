@@ -1,5 +1,5 @@
 import { Gesture, PointerType, type GestureTouchEvent } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DAY_WIDTHS, TOUCH } from '@/constants/chart';
@@ -12,7 +12,7 @@ import { within } from '@/planning/geometry/viewport';
 /** The UI thread stretches the bars by up to this factor before React draws them again. */
 const REDRAW_STRETCH = 1.15;
 
-interface Pinch {
+export interface Pinch {
   /** The date between the fingers, which stays there. */
   day: number;
   firstWidth: number;
@@ -25,9 +25,10 @@ interface Pinch {
 interface TwoFingerParts {
   scroll: Scroll;
   scene: SharedValue<Scene>;
+  pinch: SharedValue<Pinch | null>;
   scrolling: Scrolling;
   moves: ChartMoves;
-  interrupt(): void;
+  cancelTouch(): void;
 }
 
 function betweenFingers({ allTouches: [a, b] }: GestureTouchEvent) {
@@ -37,11 +38,12 @@ function betweenFingers({ allTouches: [a, b] }: GestureTouchEvent) {
 
 /**
  * A pinch and a pan that run together. The pinch follows the touches themselves, because Android's
- * recogniser ignores the first 24 points or so of a spread. Its scale serves only a trackpad.
+ * recogniser ignores the first 24 points or so of a spread. Only a trackpad, which reports no
+ * touches, uses the recogniser's `scale`.
  */
-export function useTwoFingers({ scroll, scene, scrolling, moves, interrupt }: TwoFingerParts) {
-  const { onPinch, onPinchEnd } = moves;
-  const pinch = useSharedValue<Pinch | null>(null);
+export function twoFingerGestures(parts: TwoFingerParts) {
+  const { scroll, scene, pinch, scrolling, cancelTouch } = parts;
+  const { onPinch, onPinchEnd } = parts.moves;
 
   const fromMiddle = (x: number) => {
     'worklet';
@@ -52,7 +54,7 @@ export function useTwoFingers({ scroll, scene, scrolling, moves, interrupt }: Tw
   const begin = (x: number, firstGap: number | null) => {
     'worklet';
     if (pinch.get()) return;
-    interrupt();
+    cancelTouch();
     const firstWidth = scroll.dayWidth.get();
     const day = scroll.middleDay.get() + fromMiddle(x) / firstWidth;
     pinch.set({ day, firstWidth, firstGap, reportedWidth: null });
@@ -113,16 +115,16 @@ export function useTwoFingers({ scroll, scene, scrolling, moves, interrupt }: Tw
     .enableTrackpadTwoFingerGesture(true)
     .onStart(() => {
       'worklet';
-      interrupt();
+      cancelTouch();
     })
     .onChange(({ changeX, changeY }) => {
       'worklet';
       // A pinch that is under way keeps its date between the fingers by itself.
-      scrolling.pull(pinch.get()?.reportedWidth ? 0 : changeX, changeY);
+      scrolling.scrollBy(pinch.get()?.reportedWidth ? 0 : changeX, changeY);
     })
     .onEnd(({ velocityX, velocityY, pointerType }) => {
       'worklet';
-      // Fingers leave the glass unevenly, which would throw the chart after every pinch.
+      // Fingers leave the glass unevenly, which would fling the chart after every pinch.
       if (pointerType === PointerType.TOUCH) scrolling.release(0, 0);
       else scrolling.release(velocityX, velocityY);
     });

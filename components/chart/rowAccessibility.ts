@@ -27,7 +27,7 @@ const ACTIONS_BY_SHAPE = {
 };
 
 /** The props that give a screen reader all that a finger can do to a name or a bar. */
-export function rowAccess(label: string, target: RowBar, actions: ChartActions): ViewProps {
+export function rowAccessibility(label: string, target: RowBar, actions: ChartActions): ViewProps {
   const hit = { zone: 'name', target, day: 0 } as const;
   return {
     accessible: true,
@@ -45,20 +45,20 @@ export function rowAccess(label: string, target: RowBar, actions: ChartActions):
 }
 
 /** A row's name for screen readers: a button, or a checkbox while the user is selecting. */
-export function nameAccess({ row, phaseName, isChecked, actions }: NameProps): ViewProps {
+export function nameAccessibility({ row, phaseName, isChecked, actions }: NameProps): ViewProps {
   const isPhase = isPhaseRow(row);
   const target = barOf(row);
-  const access = {
-    ...rowAccess(isPhase ? row.phase.name : row.name, target, actions),
+  const accessibility = {
+    ...rowAccessibility(isPhase ? row.phase.name : row.name, target, actions),
     accessibilityHint: phaseName && `In ${phaseName}`,
   };
   if (isChecked === undefined) {
-    return { ...access, 'aria-expanded': isPhase ? !row.isCollapsed : undefined };
+    return { ...accessibility, 'aria-expanded': isPhase ? !row.isCollapsed : undefined };
   }
 
   const toggle = () => actions.onTap({ zone: 'grid', target, day: 0 });
   return {
-    ...access,
+    ...accessibility,
     role: 'checkbox',
     'aria-checked': isChecked,
     accessibilityActions: [{ name: 'activate' }],

@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { Gesture, MouseButton, PointerType } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { TOUCH } from '@/constants/chart';
 import { SPACE } from '@/constants/theme';
-import type { Hit, Scene } from '@/hooks/chart/hitTest';
+import { hitTest, type Scene } from '@/hooks/chart/hitTest';
 import {
   gripOnHold,
   intentOnMove,
@@ -13,69 +13,77 @@ import {
   isScrollingAfterAll,
   type Touch,
 } from '@/hooks/chart/touch';
+import type { ChartActions } from '@/hooks/chart/useChartActions';
 import type { Dragging } from '@/hooks/chart/useDragging';
 import type { Scrolling } from '@/hooks/chart/useScrolling';
+import { positionOf, type Scroll } from '@/hooks/chart/useViewport';
 import type { Point } from '@/planning/geometry/arrows';
 
 /** The screen's edge is left to the swipe that goes back on iOS. */
-const SURFACE = { left: Platform.OS === 'ios' ? -SPACE.md : 0 };
+const HIT_SLOP = { left: Platform.OS === 'ios' ? -SPACE.md : 0 };
 
 interface OneFingerParts {
+  scroll: Scroll;
   scene: SharedValue<Scene>;
-  hitAt(x: number, y: number): Hit;
+  touch: SharedValue<Touch | null>;
   scrolling: Scrolling;
   dragging: Dragging;
-  onTap(hit: Hit): void;
-  onMenu(hit: Hit): void;
+  actions: ChartActions;
 }
 
-/** Gesture events carry no time of their own. */
+/** Gesture events continueDrag no time of their own. */
 function eventTime(): number {
   'worklet';
   return Date.now();
 }
 
-/** A pan, a hold and a tap that watch the same finger and agree through `touch` on what it does. */
-export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu }: OneFingerParts) {
-  const touch = useSharedValue<Touch | null>(null);
+/** The pan, the hold and the tap all watch the same finger, and share what they know in `touch`. */
+export function oneFingerGestures(parts: OneFingerParts) {
+  const { scroll, scene, touch, scrolling, dragging } = parts;
+  const { onTap, onMenu } = parts.actions;
 
-  const note = (facts: Partial<Touch>) => {
+  const hitAt = (x: number, y: number) => {
     'worklet';
-    const current = touch.get();
-    if (current) touch.set({ ...current, ...facts });
+    return hitTest(scene.get(), positionOf(scroll), x, y);
   };
 
-  const setOff = (current: Touch, to: Point) => {
+  const updateTouch = (fields: Partial<Touch>) => {
+    'worklet';
+    const current = touch.get();
+    if (current) touch.set({ ...current, ...fields });
+  };
+
+  const startScrollOrDrag = (current: Touch, to: Point) => {
     'worklet';
     const intent = intentOnMove(current, to, eventTime());
     const { target } = current.hit;
     if (intent === 'wait') return;
     if (intent !== 'scroll' && target?.span) {
       dragging.lift(target, target.span, intent, current.x);
-      note({ mode: 'dragging' });
+      updateTouch({ mode: 'dragging' });
     } else {
-      note({ mode: 'scrolling', hasMoved: true });
+      updateTouch({ mode: 'scrolling', hasMoved: true });
     }
   };
 
-  const carry = (current: Touch, to: Point) => {
+  const continueDrag = (current: Touch, to: Point) => {
     'worklet';
     if (isScrollingAfterAll(current, to)) {
       dragging.release(false);
-      note({ mode: 'scrolling', hasMoved: true });
+      updateTouch({ mode: 'scrolling', hasMoved: true });
     } else if (!isOnlyWobbling(current, to) && dragging.follow(to.x)) {
-      note({ hasMoved: true });
+      updateTouch({ hasMoved: true });
     }
   };
 
   const pan = Gesture.Pan()
     .withTestId('chart-pan')
-    .hitSlop(SURFACE)
+    .hitSlop(HIT_SLOP)
     .minDistance(1)
     .maxPointers(1)
     .onBegin(({ x, y, pointerType }) => {
       'worklet';
-      const stoppedFling = scrolling.halt();
+      const stoppedFling = scrolling.stopFling();
       const hit = hitAt(x, y);
       touch.set({
         hit,
@@ -93,20 +101,20 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
     .onChange(({ x, y, changeX, changeY }) => {
       'worklet';
       let current = touch.get();
-      if (current?.mode === 'undecided') setOff(current, { x, y });
+      if (current?.mode === 'undecided') startScrollOrDrag(current, { x, y });
       current = touch.get();
-      if (current?.mode === 'dragging') carry(current, { x, y });
+      if (current?.mode === 'dragging') continueDrag(current, { x, y });
       current = touch.get();
       if (current?.mode !== 'scrolling') return;
-      if (current.hit.zone === 'rowThumb') scrolling.pullThumb('topRow', changeY);
-      else if (current.hit.zone === 'dayThumb') scrolling.pullThumb('middleDay', changeX);
-      else scrolling.pull(changeX, changeY);
+      if (current.hit.zone === 'rowThumb') scrolling.dragThumb('topRow', changeY);
+      else if (current.hit.zone === 'dayThumb') scrolling.dragThumb('middleDay', changeX);
+      else scrolling.scrollBy(changeX, changeY);
     })
     .onFinalize(({ velocityX, velocityY }, isFinished) => {
       'worklet';
       const current = touch.get();
       dragging.release(isFinished && current?.hasMoved === true);
-      if (!current || current.mode === 'spent') return;
+      if (!current || current.mode === 'ignored') return;
       const isOnThumb = current.hit.zone === 'rowThumb' || current.hit.zone === 'dayThumb';
       const isThrown = isFinished && current.mode === 'scrolling' && !isOnThumb;
       if (isThrown) scrolling.release(velocityX, velocityY);
@@ -115,7 +123,7 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
 
   const hold = Gesture.LongPress()
     .withTestId('chart-hold')
-    .hitSlop(SURFACE)
+    .hitSlop(HIT_SLOP)
     .minDuration(TOUCH.holdMs)
     .maxDistance(TOUCH.slop)
     .onStart(() => {
@@ -126,9 +134,9 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
       const grip = gripOnHold(current.hit);
       if (grip) {
         dragging.lift(target, target.span ?? { start: day, end: day }, grip, current.x);
-        note({ mode: 'dragging', isHeld: true });
+        updateTouch({ mode: 'dragging', isHeld: true });
       } else if (zone === 'name') {
-        note({ mode: 'spent' });
+        updateTouch({ mode: 'ignored' });
         scheduleOnRN(onMenu, current.hit);
       }
     })
@@ -140,25 +148,34 @@ export function useOneFinger({ scene, hitAt, scrolling, dragging, onTap, onMenu 
 
   const tap = Gesture.Tap()
     .withTestId('chart-tap')
-    .hitSlop(SURFACE)
+    .hitSlop(HIT_SLOP)
     .maxDuration(TOUCH.holdMs)
     .maxDistance(TOUCH.slop)
     .onEnd((_, isFinished) => {
       'worklet';
       const current = touch.get();
-      if (!isFinished || !current || current.mode === 'spent') return;
+      if (!isFinished || !current || current.mode === 'ignored') return;
       if (!current.hasMoved && !current.isHeld && !current.stoppedFling) {
         scheduleOnRN(onTap, current.hit);
       }
     });
 
-  /** For when a second finger arrives: whatever the first had begun comes to nothing. */
-  const interrupt = () => {
+  // Gesture Handler cannot tell mouse buttons apart on iOS, where a held click opens the menu.
+  const rightClick = Gesture.Tap()
+    .enabled(Platform.OS !== 'ios')
+    .mouseButton(MouseButton.RIGHT)
+    .onEnd(({ x, y, pointerType }, isFinished) => {
+      'worklet';
+      if (isFinished && pointerType === PointerType.MOUSE) scheduleOnRN(onMenu, hitAt(x, y));
+    });
+
+  /** Called when a second finger arrives, to cancel whatever the first had begun. */
+  const cancelTouch = () => {
     'worklet';
-    note({ mode: 'spent', isHeld: false });
+    updateTouch({ mode: 'ignored', isHeld: false });
     dragging.release(false);
-    scrolling.halt();
+    scrolling.stopFling();
   };
 
-  return { gestures: [pan, hold, tap], interrupt };
+  return { gestures: [pan, hold, tap, rightClick], cancelTouch };
 }
