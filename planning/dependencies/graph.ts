@@ -14,8 +14,6 @@ export interface GraphEdge {
   dependency: Dependency;
   from: GraphNode;
   to: GraphNode;
-  /** `to.index` and the dependency's gap, kept at hand because a push reads them for every edge. */
-  toIndex: number;
   gap: number;
 }
 
@@ -39,7 +37,7 @@ export const graphOf = memoize((dependencies: readonly Dependency[]): Graph => {
   const edges = dependencies.map((dependency) => {
     const from = nodes.get(dependency.fromTaskId) ?? addNode(dependency.fromTaskId);
     const to = nodes.get(dependency.toTaskId) ?? addNode(dependency.toTaskId);
-    const edge = { dependency, from, to, toIndex: to.index, gap: gapOf(dependency) };
+    const edge = { dependency, from, to, gap: gapOf(dependency) };
     from.outgoing.push(edge);
     to.incoming.push(edge);
     return edge;

@@ -49,24 +49,18 @@ export function pushTasks(
     }
   }
 
-  // Counted loops, because without a JIT an iterator costs more than the work in it.
-  const { sorted } = graph;
-  const { updatedAt } = schedule;
-  for (let turn = 0; turn < sorted.length; turn++) {
-    const { index, outgoing } = sorted[turn];
+  for (const { index, outgoing } of graph.sorted) {
     const position = positions[index];
     const start = earliest[index];
     let task = tasks[position];
     if (start > task.start && isPushable(task)) {
-      task = movedTask(task, landingFrom(calendar, task, start), updatedAt);
+      task = movedTask(task, landingFrom(calendar, task, start), schedule.updatedAt);
       tasks[position] = task;
     } else if (!hasChanged[index]) {
       continue;
     }
-    for (let edge = 0; edge < outgoing.length; edge++) {
-      const { toIndex, gap } = outgoing[edge];
-      const allowed = earliestStart(calendar, task.end, gap);
-      if (allowed > earliest[toIndex]) earliest[toIndex] = allowed;
+    for (const { to, gap } of outgoing) {
+      earliest[to.index] = Math.max(earliest[to.index], earliestStart(calendar, task.end, gap));
     }
   }
   return tasks;

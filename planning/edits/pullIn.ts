@@ -75,14 +75,12 @@ function pullTasks(
     const own = taskCalendar(calendar, task);
     let wanted = Infinity;
     let earliest = workingDayNumber(own, today);
-    // A counted loop, because without a JIT an iterator costs more than the work in it.
-    for (let edge = 0; edge < incoming.length; edge++) {
-      const { from, gap } = incoming[edge];
+    for (const { from, gap } of incoming) {
       const position = positions[from.index];
       const allowed = workingDayNumber(own, earliestStart(calendar, tasks[position].end, gap));
       const withDaysKept = allowed + daysToKeep(project.tasks[position], task, gap);
-      if (allowed > earliest) earliest = allowed;
-      if (withDaysKept < wanted) wanted = withDaysKept;
+      earliest = Math.max(earliest, allowed);
+      wanted = Math.min(wanted, withDaysKept);
     }
     return wanted === Infinity ? task.start : workingDayAt(own, Math.max(earliest, wanted));
   }

@@ -54,11 +54,7 @@ const childrenByPhase = perOutline(({ tasks, phases }) => {
   const children = new Map<string | null, OutlineItem[]>([[null, topLevel]]);
   for (const { id } of phases) children.set(id, []);
   for (const item of [...tasks, ...phases]) (children.get(item.phaseId) ?? topLevel).push(item);
-  for (const [phaseId, siblings] of children) {
-    // Each of the two lists is in order already.
-    const isMixed = siblings.length > 1 && isTask(siblings[0]) && isPhase(siblings.at(-1)!);
-    if (isMixed) children.set(phaseId, inOrder(siblings));
-  }
+  for (const [phaseId, siblings] of children) children.set(phaseId, inOrder(siblings));
   return children;
 });
 

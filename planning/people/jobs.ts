@@ -4,7 +4,6 @@ import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
-import { countBelow } from '@/utils/tally';
 
 /** A project and the calendar of its working days. */
 export interface Schedule {
@@ -47,21 +46,12 @@ function spansAhead(tasks: readonly Task[], today: Day): Span[] {
   return spans;
 }
 
-/** Walks the days and the holidays together, which is quicker than `isWorkingDay` for each day. */
-function collectWorkingDays(calendar: WorkCalendar, { start, end }: Span, days: Day[]) {
-  const { workedPlaces, daysOff } = calendar;
-  const holidays = daysOff.values;
-  let nextHoliday = countBelow(daysOff, start);
-  for (let day = start; day <= end; day++) {
-    if (day === holidays[nextHoliday]) nextHoliday++;
-    else if (workedPlaces.includes(day % 7)) days.push(day);
-  }
-}
-
 /** Each day from today on that a job is worked, once and in no set order. */
 export function daysWorked({ tasks, calendar }: Job, today: Day): Day[] {
   const days: Day[] = [];
-  for (const span of spansAhead(tasks, today)) collectWorkingDays(calendar, span, days);
+  for (const { start, end } of spansAhead(tasks, today)) {
+    for (let day = start; day <= end; day++) if (isWorkingDay(calendar, day)) days.push(day);
+  }
   const onDaysOff = tasks.filter((task) => task.runsOnDaysOff);
   for (const { start, end } of spansAhead(onDaysOff, today)) {
     for (let day = start; day <= end; day++) if (!isWorkingDay(calendar, day)) days.push(day);

@@ -53,14 +53,9 @@ export function alphabetical(names: readonly string[]): string[] {
 }
 
 /** Everyone on some tasks, in alphabetical order. */
-export const peopleOn = memoize((tasks: readonly Task[]): string[] => {
-  const names = new Set<string>();
-  // This runs after every edit, and on Hermes an index is much quicker than `for…of`.
-  for (const { people } of tasks) {
-    for (let index = 0; index < people.length; index++) names.add(people[index]);
-  }
-  return alphabetical(distinctPeople(names));
-});
+export const peopleOn = memoize((tasks: readonly Task[]): string[] =>
+  alphabetical(distinctPeople(new Set(tasks.flatMap(({ people }) => people)))),
+);
 
 const tasksByPerson = memoize((tasks: readonly Task[]) => {
   const byKey = new Map<string, Task[]>();

@@ -1,7 +1,6 @@
 import type { Day } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
-import { groupBy } from '@/utils/groupBy';
 
 const DAYS_AHEAD = 7;
 
@@ -37,7 +36,6 @@ export function agendaOf(
 
 /** By start for tasks that have yet to begin, and by end for the rest. */
 export function mostPressingFirst(entries: AgendaEntry[], group: keyof Agenda): AgendaEntry[] {
-  // Many tasks share a date, so sorting the dates is far less work than sorting the tasks.
-  const byDay = groupBy(entries, ({ task }) => (group === 'starting' ? task.start : task.end));
-  return [...byDay].sort(([a], [b]) => a - b).flatMap(([, sameDay]) => sameDay);
+  const edge = group === 'starting' ? 'start' : 'end';
+  return entries.slice().sort((a, b) => a.task[edge] - b.task[edge]);
 }

@@ -45,13 +45,7 @@ function miniatureOf(tasks: Task[]): MiniatureBar[] {
   });
 }
 
-/** This runs on every edit, so it keeps a short sorted list instead of sorting every task. */
 function earliestUnfinishedEnds(tasks: Task[], limit: number): Day[] {
-  const ends: Day[] = [];
-  for (const { done, end } of tasks) {
-    if (done || (ends.length === limit && end >= ends[limit - 1])) continue;
-    ends.splice(ends.findLastIndex((other) => other <= end) + 1, 0, end);
-    if (ends.length > limit) ends.pop();
-  }
-  return ends;
+  const ends = tasks.filter(({ done }) => !done).map(({ end }) => end);
+  return ends.sort((a, b) => a - b).slice(0, limit);
 }
