@@ -1,5 +1,6 @@
 import { FEATURES, TIERS, type Feature } from '@/constants/features';
 import { FREE_LIMITS, PLAN_LIMITS } from '@/constants/limits';
+import { addsAny } from '@/planning/changes';
 import { ALLOWED_DAYS } from '@/planning/dates/days';
 import { summarize } from '@/planning/progress/summary';
 import type { Tier } from '@/types/billing.types';
@@ -15,8 +16,12 @@ export const IMAGE_LIMIT_MESSAGE = `Up to ${PLAN_LIMITS.images} images per proje
 export const TASK_LIMIT_MESSAGE = `Up to ${countText(PLAN_LIMITS.tasks, 'task')} per project.`;
 export const YEAR_LIMIT_MESSAGE = `Dates must lie between ${PLAN_LIMITS.firstYear} and ${PLAN_LIMITS.lastYear}.`;
 
+export function isAtLeast(tier: Tier, wanted: Tier): boolean {
+  return TIERS.indexOf(tier) >= TIERS.indexOf(wanted);
+}
+
 export function tierIncludes(tier: Tier, feature: Feature): boolean {
-  return TIERS.indexOf(tier) >= TIERS.indexOf(FEATURES[feature].tier);
+  return isAtLeast(tier, FEATURES[feature].tier);
 }
 
 export function allowsTasks(tier: Tier, count: number): boolean {
@@ -38,10 +43,15 @@ function refuseDates(project: Project): Refusal | null {
   return isOutside ? { message: YEAR_LIMIT_MESSAGE } : null;
 }
 
-/** Judges a new, copied or imported project. Its links and checklists come along at any tier. */
+/** Judges a plan by its number of tasks and its dates. */
+export function refusePlan(tier: Tier, project: Project): Refusal | null {
+  return refuseTaskCount(tier, project) ?? refuseDates(project);
+}
+
+/** Judges a new, copied or imported project. Its dependencies and checklists need no tier. */
 export function refuseProject(tier: Tier, projectCount: number, project: Project): Refusal | null {
   if (!allowsProjects(tier, projectCount + 1)) return { feature: 'moreProjects' };
-  return refuseTaskCount(tier, project) ?? refuseDates(project);
+  return refusePlan(tier, project);
 }
 
 function addsPerson({ before, after }: Change<Task>): boolean {
@@ -50,12 +60,11 @@ function addsPerson({ before, after }: Change<Task>): boolean {
 
 /** Judges only what an edit adds, so that all that exists stays editable after a drop in tier. */
 export function refuseEdit(tier: Tier, { project, changes }: EditOutcome): Refusal | null {
-  const adds = (list: Change<unknown>[]) => list.some((change) => !change.before);
   const uses: [Feature, () => boolean][] = [
-    ['checklists', () => adds(changes.checklist)],
-    ['reminders', () => adds(changes.reminders)],
-    ['images', () => adds(changes.images)],
-    ['dependencies', () => adds(changes.dependencies)],
+    ['checklists', () => addsAny(changes.checklist)],
+    ['reminders', () => addsAny(changes.reminders)],
+    ['images', () => addsAny(changes.images)],
+    ['dependencies', () => addsAny(changes.dependencies)],
     ['people', () => changes.tasks.some(addsPerson)],
     ['baseline', () => changes.baselines.some(({ after }) => after)],
     [
@@ -66,9 +75,9 @@ export function refuseEdit(tier: Tier, { project, changes }: EditOutcome): Refus
   for (const [feature, isUsed] of uses) {
     if (!tierIncludes(tier, feature) && isUsed()) return { feature };
   }
-  if (project.images.length > PLAN_LIMITS.images && adds(changes.images)) {
+  if (project.images.length > PLAN_LIMITS.images && addsAny(changes.images)) {
     return { message: IMAGE_LIMIT_MESSAGE };
   }
   const tooMany = refuseTaskCount(tier, project);
-  return tooMany && adds(changes.tasks) ? tooMany : refuseDates(project);
+  return tooMany && addsAny(changes.tasks) ? tooMany : refuseDates(project);
 }

@@ -58,6 +58,23 @@ export function idOf({ before, after }: Change<Identified>): string {
   return (after ?? before)!.id;
 }
 
+export function addsAny(changes: Change<unknown>[]): boolean {
+  return changes.some(({ before }) => !before);
+}
+
+export function addedIn<T>(changes: Change<T>[]): T[] {
+  return changes.flatMap(({ before, after }) => (after && !before ? [after] : []));
+}
+
+export function deletedIn<T>(changes: Change<T>[]): T[] {
+  return changes.flatMap(({ before, after }) => (before && !after ? [before] : []));
+}
+
+/** Each record as the change left it, or as it last was if the change deleted it. */
+export function touchedIn<T>(changes: Change<T>[]): T[] {
+  return changes.map(({ before, after }) => (after ?? before)!);
+}
+
 /** Swaps in records by id. `undefined` deletes one, and an unknown id is added at the end. */
 export function replaceRecords<T extends Identified>(
   records: T[],

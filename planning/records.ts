@@ -142,6 +142,14 @@ export function byId<T extends { id: string }>(records: readonly T[]): ReadonlyM
   return indexOnce(records) as Map<string, T>;
 }
 
+/** In the order of the ids. An id that no record has is skipped. */
+export function pickByIds<T extends { id: string }>(
+  records: readonly T[],
+  ids: readonly string[],
+): T[] {
+  return ids.flatMap((id) => byId(records).get(id) ?? []);
+}
+
 /** A record as it stands in the plan or, failing that, as it was when it was deleted. */
 export function latestVersion<Kind extends RecordKind>(project: Project, kind: Kind, id: string) {
   const record = byId(recordsOf(project, kind)).get(id) ?? byId(project.tombstones).get(id)?.record;
@@ -184,7 +192,7 @@ export function withoutOrphans(project: Project): Project {
     images: keepWhere(project.images, hasTask),
     dependencies: keepWhere(
       project.dependencies,
-      (link) => tasks.has(link.fromTaskId) && tasks.has(link.toTaskId),
+      ({ fromTaskId, toTaskId }) => tasks.has(fromTaskId) && tasks.has(toTaskId),
     ),
   };
 }

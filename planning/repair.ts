@@ -19,14 +19,14 @@ import type { Stamped, Tombstone } from '@/types/records.types';
  * dropped. All that is taken out is in the tombstones. The contents of a removed phase stay where
  * it stood, and no phase is left inside itself. No date moves.
  *
- * `sound` is the project before, if there was one: dependencies as they were there need no check.
+ * `previous` is the project before, if there was one. Its list of dependencies is known to be valid.
  */
-export function repair(project: Project, sound?: Project): Project {
+export function repair(project: Project, previous?: Project): Project {
   const tombstones = new Map<string, Tombstone | undefined>();
   const returning = project.tombstones.filter(
     ({ stamp, record }) => !stamp && record && hasItsTasks(project, record),
   );
-  let whole = project;
+  let combined = project;
   for (const kind of RECORD_KINDS) {
     const records = new Map<string, Stamped>();
     for (const { id, record } of returning.filter((tombstone) => tombstone.kind === kind)) {
@@ -34,18 +34,18 @@ export function repair(project: Project, sound?: Project): Project {
       tombstones.set(id, undefined);
     }
     // A version that is already back in the plan is the later one.
-    if (records.size > 0) for (const { id } of recordsOf(whole, kind)) records.delete(id);
-    whole = withRecords(whole, kind, replaceRecords(recordsOf(whole, kind), records));
+    if (records.size > 0) for (const { id } of recordsOf(combined, kind)) records.delete(id);
+    combined = withRecords(combined, kind, replaceRecords(recordsOf(combined, kind), records));
   }
 
-  whole = withoutPhaseLoops(withContentsInPlace(whole, sound?.phases ?? []));
+  combined = withoutPhaseLoops(withContentsInPlace(combined, previous?.phases ?? []));
 
-  const repaired = withoutOrphans(whole);
-  if (repaired.dependencies !== sound?.dependencies) {
+  const repaired = withoutOrphans(combined);
+  if (repaired.dependencies !== previous?.dependencies) {
     repaired.dependencies = withoutRepeatsOrLoops(repaired.dependencies);
   }
 
-  const removed = diffProjects(whole, repaired);
+  const removed = diffProjects(combined, repaired);
   for (const kind of RECORD_KINDS) {
     for (const { before } of removed[kind]) {
       const record = before!;

@@ -10,7 +10,7 @@ import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { stepPhase } from '@/planning/edits/reorder';
-import { childrenOf, pathText, phaseOf } from '@/planning/outline/outline';
+import { pathText, siblingsOf } from '@/planning/outline/outline';
 import { byId } from '@/planning/records';
 
 export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) {
@@ -22,7 +22,7 @@ export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) 
   const phase = byId(project.phases).get(phaseId);
 
   if (!phase) return <Gone />;
-  const siblings = childrenOf(project, phaseOf(project, phase)?.id ?? null);
+  const siblings = siblingsOf(project, phase);
   const path = pathText(project, phase);
   const step = (direction: -1 | 1) =>
     closeThen(() => edit(stepPhase(phaseId, direction), `Moved “${phase.name}”`));

@@ -29,7 +29,7 @@ import {
   shiftedSpan,
   type Shift,
 } from '@/planning/edits/shift';
-import { byId } from '@/planning/records';
+import { pickByIds } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 import { afterPaint } from '@/utils/afterPaint';
@@ -80,8 +80,7 @@ export function ShiftPlanSheet({ route }: ScreenProps<'ShiftPlan'>) {
   const { taskIds } = route.params;
   const project = useProject();
   const { id, settings } = project;
-  const tasks =
-    taskIds?.flatMap((taskId) => byId(project.tasks).get(taskId) ?? []) ?? project.tasks;
+  const tasks = taskIds ? pickByIds(project.tasks, taskIds) : project.tasks;
   const { edit } = useEditing(id);
   const calendar = useCalendar(settings);
   const dates = useDateText();

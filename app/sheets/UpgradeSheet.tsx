@@ -4,15 +4,16 @@ import { Label } from '@/components/ui/Label';
 import { Notice } from '@/components/ui/Notice';
 import { Working } from '@/components/ui/Working';
 import { TierCard } from '@/components/upgrade/TierCard';
-import { FEATURES, TIERS, TIER_NAMES } from '@/constants/features';
+import { FEATURES, TIER_NAMES } from '@/constants/features';
 import { FREE_LIMITS } from '@/constants/limits';
 import { useCheckout } from '@/hooks/tiers/useCheckout';
 import { useTier } from '@/hooks/tiers/useTier';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { isAtLeast } from '@/planning/allowance';
 import type { PaidTier } from '@/types/billing.types';
 import { countText } from '@/utils/countText';
 
-const setbackTexts = (toRestore: PaidTier) => ({
+const problemTexts = (toRestore: PaidTier) => ({
   unreachable: {
     title: 'Try again later',
     detail: "The store can't be reached. What you own stays unlocked.",
@@ -28,12 +29,12 @@ const FREE_PLAN = `The free plan holds ${countText(FREE_LIMITS.projects, 'projec
 
 export function UpgradeSheet({ route }: ScreenProps<'Upgrade'>) {
   const owned = useTier();
-  const { offers, setback, isBusy, isAwaitingOffers, retry, buy, restore } = useCheckout();
+  const { offers, problem, isBusy, isAwaitingOffers, retry, buy, restore } = useCheckout();
   const wanted = route.params && FEATURES[route.params.feature];
   const toRestore = wanted?.tier ?? (owned === 'free' ? 'premium' : 'pro');
 
-  const status = setback ? (
-    <Notice {...setbackTexts(toRestore)[setback]}>
+  const status = problem ? (
+    <Notice {...problemTexts(toRestore)[problem]}>
       {!offers && <ActionButton look="link" label="Retry" onPress={retry} />}
     </Notice>
   ) : (
@@ -51,7 +52,7 @@ export function UpgradeSheet({ route }: ScreenProps<'Upgrade'>) {
           key={tier}
           tier={tier}
           offer={offers?.find((offer) => offer.tier === tier)}
-          isOwned={TIERS.indexOf(owned) >= TIERS.indexOf(tier)}
+          isOwned={isAtLeast(owned, tier)}
           isSuggested={tier === (wanted?.tier ?? 'pro')}
           isStoreBusy={isBusy}
           onBuy={() => buy(tier)}

@@ -1,13 +1,8 @@
-import { diffProjects } from '@/planning/changes';
+import { deletedIn, diffProjects } from '@/planning/changes';
 import { dependencyBetween } from '@/planning/dependencies/graph';
 import { byId, hasItsTasks } from '@/planning/records';
-import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { Dependency } from '@/types/records.types';
-
-function leftOut<T>(changes: Change<T>[]): T[] {
-  return changes.flatMap(({ before, after }) => (before && !after ? [before] : []));
-}
 
 /** What the repair of a received plan did to it, a sentence each. */
 export function repairNotes(written: Project, repaired: Project): string[] {
@@ -24,14 +19,14 @@ export function repairNotes(written: Project, repaired: Project): string[] {
 
   const changes = diffProjects(written, repaired);
   const notes = [
-    ...leftOut(changes.dependencies).map(dependencyNote),
-    ...leftOut(changes.checklist).map(
+    ...deletedIn(changes.dependencies).map(dependencyNote),
+    ...deletedIn(changes.checklist).map(
       ({ text }) => `Left out the checklist item "${text}": its task is missing.`,
     ),
-    ...leftOut(changes.reminders).map(
+    ...deletedIn(changes.reminders).map(
       ({ time }) => `Left out a reminder at ${time}: its task is missing.`,
     ),
-    ...leftOut(changes.images).map(() => 'Left out an image: its task is missing.'),
+    ...deletedIn(changes.images).map(() => 'Left out an image: its task is missing.'),
     ...changes.phases.map(
       ({ after }) => `Moved the phase "${after!.name}" to the top level: it stood inside itself.`,
     ),

@@ -47,7 +47,7 @@ function withoutMarkers(item: string, locale: LocaleDates): string {
 }
 
 /** Markdown headings nest as if they stood left of the margin, "#" further out than "##". */
-function indentOf(line: string): number {
+function typedIndent(line: string): number {
   const level = MARKDOWN_HEADING.exec(line)?.[0].length;
   return level ? level - MARKDOWN_LEVELS - 1 : line.length - line.trimStart().length;
 }
@@ -63,7 +63,7 @@ export function readList(list: string, context: ReadingContext): ListedLine[] {
     const text = withoutMarkers(plainText(line), locale);
     const isEmptyOrRule = /^[-_=*:： ]*$/.test(text);
     if (isEmptyOrRule) return [];
-    const place = { lineNumber: index + 1, indent: indentOf(line) };
+    const place = { lineNumber: index + 1, indent: typedIndent(line) };
     if (/[:：]$/.test(text) || MARKDOWN_HEADING.test(line)) {
       return { kind: 'phase', name: text.replace(/ ?[:：]$/, ''), ...place };
     }

@@ -7,7 +7,8 @@ import { describePushes } from '@/planning/dependencies/describePushes';
 import { hasSameCalendar } from '@/planning/edits/calendarChange';
 import { countPulledIn, idsEndingSooner, pullIn, pullInSince } from '@/planning/edits/pullIn';
 import { rowsInSight } from '@/planning/outline/rows';
-import { addedRowId, changedRowId, describeUnseen } from '@/planning/outline/showChanges';
+import { addedRowId, changedRowId } from '@/planning/outline/showChanges';
+import { describeUndo } from '@/planning/undo/describeUndo';
 import type { Actions } from '@/stores/actions';
 import { calendarOf } from '@/stores/holidays.store';
 import type { Toast } from '@/stores/messages.store';
@@ -70,7 +71,7 @@ function createEditing(
     goToResult(result, true);
     const news = result.isPartial
       ? 'What someone else has changed since stays as it is.'
-      : describeUnseen(result);
+      : describeUndo(result);
     const text = withClash(news, result);
     if (text) tell(text);
   }

@@ -6,7 +6,7 @@ import { phaseOptions } from '@/hooks/tasks/useChoosePhase';
 import { useSelecting } from '@/hooks/tasks/useSelection';
 import { useActions } from '@/hooks/useApp';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { linkInOrder } from '@/planning/edits/dependencies';
+import { chainTasks } from '@/planning/edits/dependencies';
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { withPeopleChange } from '@/planning/edits/people';
 import { deleteRows } from '@/planning/edits/phases';
@@ -61,7 +61,7 @@ export function useSelectionActions(project: Project, items: OutlineItem[]): Sel
   }
 
   function addDependencies() {
-    edit(linkInOrder(taskIds), `Linked ${count}`);
+    edit(chainTasks(taskIds), `Linked ${count}`);
   }
 
   async function choosePhase() {

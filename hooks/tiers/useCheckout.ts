@@ -1,41 +1,42 @@
 import { useEffect, useState } from 'react';
 
-import { TIERS, TIER_NAMES } from '@/constants/features';
+import { TIER_NAMES } from '@/constants/features';
 import { useAnswer } from '@/hooks/feedback/useAsk';
 import { useActions, useServices } from '@/hooks/useApp';
+import { isAtLeast } from '@/planning/allowance';
 import type { StoreAnswer } from '@/stores/entitlement.store';
 import type { Offer, PaidTier } from '@/types/billing.types';
 import { logError } from '@/utils/log';
 
-type Setback = 'unreachable' | 'cancelled' | 'nothingToRestore';
+type Problem = 'unreachable' | 'cancelled' | 'nothingToRestore';
 
-/** The Upgrade sheet's talk with the store. It closes the sheet once the tier asked for is owned. */
+/** Prices, buying and restoring. It closes the Upgrade sheet once the tier asked for is owned. */
 export function useCheckout() {
   const { billing, device } = useServices();
   const { say, buyTier, restorePurchases, currentTier } = useActions();
   const finish = useAnswer<'Upgrade'>();
   const [offers, setOffers] = useState<Offer[] | null>(null);
-  const [setback, setSetback] = useState<Setback | null>(null);
+  const [problem, setProblem] = useState<Problem | null>(null);
   const [isBusy, setBusy] = useState(false);
-  const isAwaitingOffers = offers === null && setback === null;
+  const isAwaitingOffers = offers === null && problem === null;
 
   useEffect(() => {
     if (!isAwaitingOffers) return;
     billing.getOffers().then(setOffers, (error) => {
       logError('billing offers', error);
-      setSetback('unreachable');
+      setProblem('unreachable');
     });
   }, [billing, isAwaitingOffers]);
 
-  async function follow(request: Promise<StoreAnswer>, wanted: PaidTier, whenNotOwned: Setback) {
+  async function follow(request: Promise<StoreAnswer>, wanted: PaidTier, whenNotOwned: Problem) {
     setBusy(true);
-    setSetback(null);
+    setProblem(null);
     const answer = await request;
     setBusy(false);
-    if (answer === 'unreachable') return setSetback(answer);
+    if (answer === 'unreachable') return setProblem(answer);
     const tier = currentTier();
-    const isOwned = answer === 'unlocked' && TIERS.indexOf(tier) >= TIERS.indexOf(wanted);
-    if (!isOwned) return setSetback(whenNotOwned);
+    const isOwned = answer === 'unlocked' && isAtLeast(tier, wanted);
+    if (!isOwned) return setProblem(whenNotOwned);
     device.haptic('success');
     say(`${TIER_NAMES[tier]} is unlocked`);
     finish(true);
@@ -43,10 +44,10 @@ export function useCheckout() {
 
   return {
     offers,
-    setback,
+    problem,
     isBusy,
     isAwaitingOffers,
-    retry: () => setSetback(null),
+    retry: () => setProblem(null),
     buy: (tier: PaidTier) => follow(buyTier(tier), tier, 'cancelled'),
     restore: (tier: PaidTier) => follow(restorePurchases(), tier, 'nothingToRestore'),
   };

@@ -3,7 +3,7 @@ import { TASK_COLOURS } from '@/constants/taskColours';
 import { overallSpan, startOfWeek } from '@/planning/dates/days';
 import { gapOf } from '@/planning/dependencies/gaps';
 import type { AspectOf } from '@/planning/merge/aspects';
-import { childrenOf, phaseOf, type OutlineItem } from '@/planning/outline/outline';
+import { phaseOf, siblingsOf, type OutlineItem } from '@/planning/outline/outline';
 import { latestVersion, taskIdsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type {
@@ -51,7 +51,7 @@ function positionText<Row extends { id: string; order: string }>(
 }
 
 function placeTexts(item: OutlineItem, project: Project): Texts {
-  const siblings = childrenOf(project, phaseOf(project, item)?.id ?? null);
+  const siblings = siblingsOf(project, item);
   return {
     Phase: phaseOf(project, item)?.name ?? 'None',
     Position: positionText(item, siblings, ({ name }) => name),

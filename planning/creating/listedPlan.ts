@@ -108,7 +108,7 @@ function colourAfter(colour: string): string {
 }
 
 /** Empty where a dependency would move a typed date. */
-function dependencyBetween(from: Task, to: Task, newId: NewId): Dependency[] {
+function dependencyIfItFits(from: Task, to: Task, newId: NewId): Dependency[] {
   if (to.start < from.end) return [];
   const overlapsADay = to.isMilestone || to.start === from.end;
   return [{ ...blankDependency(newId(), from.id, to.id), ...gapFields(overlapsADay ? -1 : 0) }];
@@ -157,7 +157,7 @@ export function listedPlan(
       ...datesOf(line, next, duration, calendar),
     });
     plan.items.push(task);
-    if (previous) plan.dependencies.push(...dependencyBetween(previous, task, newId));
+    if (previous) plan.dependencies.push(...dependencyIfItFits(previous, task, newId));
     // A milestone that opens the list shares its day with the task after it.
     const opensList = task.isMilestone && task.start === firstDay && next.forTask <= firstDay;
     next = { forTask: opensList ? firstDay : task.end + 1, forMilestone: task.end };

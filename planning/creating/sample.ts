@@ -1,5 +1,6 @@
 import { SAMPLE_DELIVERY, SAMPLE_ID, SAMPLE_PLAN } from '@/constants/samplePlan';
 import type { Refusal } from '@/planning/allowance';
+import { addsAny } from '@/planning/changes';
 import { copyProject } from '@/planning/creating/copyProject';
 import { addWorkingDays, schedulingCalendar } from '@/planning/dates/calendar';
 import { isPush } from '@/planning/merge/stamps';
@@ -38,7 +39,7 @@ export function sampleAround(today: Day, device: Pick<Device, 'now' | 'newId' | 
 }
 
 export function refuseAdding({ changes }: EditOutcome): Refusal | null {
-  const adds = LIST_KINDS.some((kind) => changes[kind].some(({ before }) => !before));
+  const adds = LIST_KINDS.some((kind) => addsAny(changes[kind]));
   return adds ? { message: SAMPLE_LIMIT_MESSAGE } : null;
 }
 

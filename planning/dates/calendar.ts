@@ -68,6 +68,10 @@ export function isWorkingDay({ workedPlaces, daysOff }: WorkCalendar, day: Day):
   return nextDayOff !== day && workedPlaces.includes(((day % 7) + 7) % 7);
 }
 
+export function startsOrEndsOnDayOff(calendar: WorkCalendar, { start, end }: Span): boolean {
+  return !isWorkingDay(calendar, start) || !isWorkingDay(calendar, end);
+}
+
 /** Always a working day: from a Saturday, both 0 days and 1 day lead to Monday. */
 export function addWorkingDays(calendar: WorkCalendar, day: Day, days: number): Day {
   'worklet';

@@ -7,7 +7,7 @@ import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
 
-type Schedule = Pick<Project, 'tasks' | 'dependencies' | 'updatedAt'>;
+type PushedPlan = Pick<Project, 'tasks' | 'dependencies' | 'updatedAt'>;
 
 /** A fixed date is on its day on purpose, and a finished task's dates record what happened. */
 export function isPushable(task: Task): boolean {
@@ -25,15 +25,15 @@ export function landingFrom(calendar: WorkCalendar, task: Task, earliest: Day): 
  * left alone, so that one which Keep dates left broken moves nothing after an unrelated edit.
  */
 export function pushTasks(
-  schedule: Schedule,
+  plan: PushedPlan,
   changedIds: readonly string[],
   calendar: WorkCalendar,
 ): Task[] {
-  if (changedIds.length === 0) return schedule.tasks;
-  const graph = graphOf(schedule.dependencies);
-  if (!changedIds.some((id) => graph.nodes.has(id))) return schedule.tasks;
+  if (changedIds.length === 0) return plan.tasks;
+  const graph = graphOf(plan.dependencies);
+  if (!changedIds.some((id) => graph.nodes.has(id))) return plan.tasks;
 
-  const tasks = schedule.tasks.slice();
+  const tasks = plan.tasks.slice();
   const positions = taskPositions(graph, tasks);
   const hasChanged = new Uint8Array(graph.nodes.size);
   const earliest = new Int32Array(graph.nodes.size).fill(ALLOWED_DAYS.start);
@@ -54,7 +54,7 @@ export function pushTasks(
     const start = earliest[index];
     let task = tasks[position];
     if (start > task.start && isPushable(task)) {
-      task = movedTask(task, landingFrom(calendar, task, start), schedule.updatedAt);
+      task = movedTask(task, landingFrom(calendar, task, start), plan.updatedAt);
       tasks[position] = task;
     } else if (!hasChanged[index]) {
       continue;

@@ -1,4 +1,4 @@
-import { durationOf, isWorkingDay, spanFrom } from '@/planning/dates/calendar';
+import { durationOf, spanFrom, startsOrEndsOnDayOff } from '@/planning/dates/calendar';
 import { isSameSpan } from '@/planning/dates/days';
 import { overrunDays } from '@/planning/dependencies/gaps';
 import { graphOf } from '@/planning/dependencies/graph';
@@ -84,8 +84,7 @@ export function effectOf(
 }
 
 export function isOffWorkingDays(task: Task, calendar: WorkCalendar): boolean {
-  const isOff = !isWorkingDay(calendar, task.start) || !isWorkingDay(calendar, task.end);
-  return isOff && followsCalendar(task);
+  return startsOrEndsOnDayOff(calendar, task) && followsCalendar(task);
 }
 
 export const moveOntoWorkingDays: Edit = (project, { calendar }) => ({

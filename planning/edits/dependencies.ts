@@ -20,7 +20,7 @@ export function addDependency(fromTaskId: string, toTaskId: string, lagDays = 0)
 }
 
 /** Makes each task start after the one before it. A dependency that is there keeps its gap. */
-export function linkInOrder(taskIds: readonly string[]): Edit {
+export function chainTasks(taskIds: readonly string[]): Edit {
   return (project, { newId }) => {
     const ids = taskIds.filter((id) => byId(project.tasks).has(id));
     const chain = ids.slice(1).map((id, index) => blankDependency(newId(), ids[index], id));

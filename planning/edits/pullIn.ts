@@ -4,7 +4,7 @@ import { earliestStart } from '@/planning/dependencies/gaps';
 import { graphOf, taskPositions, type GraphNode } from '@/planning/dependencies/graph';
 import { isPushable, landingFrom } from '@/planning/dependencies/pushing';
 import { isPush } from '@/planning/merge/stamps';
-import { byId, movedTask } from '@/planning/records';
+import { byId, movedTask, pickByIds } from '@/planning/records';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Changes, Edit, EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
@@ -21,8 +21,7 @@ export function isDoneEarly(task: Task, today: Day): boolean {
 export function pullIn(taskIds: readonly string[], today: Day): Edit {
   const ids = new Set(taskIds);
   const edit: Edit = (project) => {
-    const endedToday = taskIds
-      .flatMap((id) => byId(project.tasks).get(id) ?? [])
+    const endedToday = pickByIds(project.tasks, taskIds)
       .filter((task) => isDoneEarly(task, today))
       .map((task) => movedTask(task, { start: Math.min(task.start, today), end: today }));
     return { ...project, tasks: replaceRecords(project.tasks, byId(endedToday)) };

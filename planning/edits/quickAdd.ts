@@ -48,15 +48,13 @@ export function quickAdd(
     const added = items.filter(({ id }) => !byId(project.phases).has(id));
 
     // Each new row goes to the end of the nearest phase around it that the plan already has.
-    const existingPhaseIds = new Map<string | null, string | null>();
+    const targetPhaseIds = new Map<string | null, string | null>();
     for (const { id, phaseId } of added) {
-      existingPhaseIds.set(
-        id,
-        existingPhaseIds.has(phaseId) ? existingPhaseIds.get(phaseId)! : phaseId,
-      );
+      const isInNewPhase = targetPhaseIds.has(phaseId);
+      targetPhaseIds.set(id, isInNewPhase ? targetPhaseIds.get(phaseId)! : phaseId);
     }
     let result = project;
-    for (const [phaseId, rows] of groupBy(added, ({ id }) => existingPhaseIds.get(id) ?? null)) {
+    for (const [phaseId, rows] of groupBy(added, ({ id }) => targetPhaseIds.get(id) ?? null)) {
       result = putAt(result, placeAtEnd(result, phaseId), rows, context.deviceId);
     }
     return addsDependencies

@@ -14,17 +14,18 @@ import type { Edit } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
 /** Where a row lands when it is dragged by some rows, or null when it goes nowhere. */
-function landingOf(project: Project, rowId: string, places: number): Place | null {
+function landingOf(project: Project, rowId: string, distance: number): Place | null {
   const rows = rowsInSight(project);
   const from = rows.findIndex((row) => row.id === rowId);
-  const to = from + places;
+  const to = from + distance;
   if (from < 0 || to < 0 || to >= rows.length) return null;
   const ownDepth = depthOf(project, rows[from]);
+  // A phase that is dragged no further than its own contents stays where it is.
   const passed = rows.slice(from + 1, to + 1);
-  if (places >= 0 && passed.every((row) => depthOf(project, row) > ownDepth)) return null;
+  if (distance >= 0 && passed.every((row) => depthOf(project, row) > ownDepth)) return null;
 
-  const gap = places < 0 ? to : to + 1;
-  const [above, below] = [rows[gap - 1], rows[gap]];
+  const indexBelow = distance < 0 ? to : to + 1;
+  const [above, below] = [rows[indexBelow - 1], rows[indexBelow]];
   if (!above) return { phaseId: null, index: 0 };
   const around = ancestorsOf(project, above).reverse();
   if (isPhaseRow(above)) around.push(above.phase);
@@ -39,9 +40,9 @@ function landingOf(project: Project, rowId: string, places: number): Place | nul
 }
 
 /** Moves a row up or down among the rows in sight. A phase takes its contents along. */
-export function moveRow(rowId: string, places: number): Edit {
+export function moveRow(rowId: string, distance: number): Edit {
   return (project, { deviceId }) => {
-    const place = landingOf(project, rowId, places);
+    const place = landingOf(project, rowId, distance);
     return place ? putAt(project, place, [itemById(project, rowId)!], deviceId) : project;
   };
 }

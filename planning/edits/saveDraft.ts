@@ -128,24 +128,25 @@ export function saveDraft(openedDraft: TaskDraft, currentDraft: TaskDraft): Edit
 
   return havingSeen(opened.seen, (project, context) => {
     let saved = project;
-    let known = opened;
+    // What the draft is compared with. It takes in each part that is saved ahead of the rest.
+    let base = opened;
     if (!project.tasks.some(({ id }) => id === draft.task.id)) {
       const deleted = latestVersion(project, 'tasks', draft.task.id);
       if (deleted) {
         saved = repair({ ...project, tasks: project.tasks.concat(deleted) }, project);
       } else {
         saved = addTasks([draft.task])(project, context);
-        known = draftOf(project, draft.task);
+        base = draftOf(project, draft.task);
       }
     }
-    if (draft.task.phaseId !== known.task.phaseId) {
+    if (draft.task.phaseId !== base.task.phaseId) {
       saved = moveToPhase([draft.task.id], draft.task.phaseId)(saved, context);
-      known = { ...known, task: { ...known.task, phaseId: draft.task.phaseId } };
+      base = { ...base, task: { ...base.task, phaseId: draft.task.phaseId } };
     }
-    saved = withoutDuplicateDependencies(saved, changesIn('dependencies', known, draft), draft);
-    for (const kind of DRAFT_KINDS) saved = withChanges(saved, kind, changesIn(kind, known, draft));
+    saved = withoutDuplicateDependencies(saved, changesIn('dependencies', base, draft), draft);
+    for (const kind of DRAFT_KINDS) saved = withChanges(saved, kind, changesIn(kind, base, draft));
     if (currentDraft.task.done && !opened.task.done) saved = withAllChecked(saved, draft.task.id);
-    saved = withUnsavedAsConflicts(saved, known, draft, context.newId);
+    saved = withUnsavedAsConflicts(saved, base, draft, context.newId);
     return saved.dependencies === project.dependencies ? saved : withoutOrphans(saved);
   });
 }

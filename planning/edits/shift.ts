@@ -1,7 +1,7 @@
 import {
   addWorkingDays,
   durationOf,
-  isWorkingDay,
+  startsOrEndsOnDayOff,
   workingDaysUntil,
 } from '@/planning/dates/calendar';
 import { landingFrom } from '@/planning/dependencies/pushing';
@@ -16,7 +16,7 @@ export interface Shift {
   calendarDays: number;
 }
 
-/** As many working days as a week has make a whole week. */
+/** With a five-day week, 5 working days are 7 calendar days, and 6 are 8. */
 export function shiftOfDays(calendar: WorkCalendar, workingDays: number): Shift {
   const perWeek = calendar.workedPlaces.length;
   const calendarDays = Math.trunc(workingDays / perWeek) * 7 + (workingDays % perWeek);
@@ -34,10 +34,11 @@ export function shiftedSpan(calendar: WorkCalendar, task: Task, shift: Shift): S
   if (shift.calendarDays % 7 !== 0) {
     return landingFrom(calendar, task, addWorkingDays(calendar, task.start, shift.workingDays));
   }
-  const wasOnDayOff = !isWorkingDay(calendar, task.start) || !isWorkingDay(calendar, task.end);
-  return wasOnDayOff && durationOf(calendar, moved) === durationOf(calendar, task)
-    ? moved
-    : landingFrom(calendar, task, moved.start);
+  // Dates that were typed onto a day off stay on one, if that keeps the duration.
+  const keepsWeekdays =
+    startsOrEndsOnDayOff(calendar, task) &&
+    durationOf(calendar, moved) === durationOf(calendar, task);
+  return keepsWeekdays ? moved : landingFrom(calendar, task, moved.start);
 }
 
 export function shiftTasksBy(isChosen: (task: Task) => boolean, shift: Shift): Edit {

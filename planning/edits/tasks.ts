@@ -2,7 +2,7 @@ import { replaceRecords } from '@/planning/changes';
 import { withDone } from '@/planning/editor/taskDraft';
 import { placeAtEnd, putAt } from '@/planning/outline/placing';
 import { checklistsOf } from '@/planning/progress/progress';
-import { byId, keepWhere, patchRecord, withoutOrphans } from '@/planning/records';
+import { byId, keepWhere, patchRecord, pickByIds, withoutOrphans } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/records.types';
 
@@ -35,9 +35,9 @@ export function setAllDone(taskIds: readonly string[], done: boolean): Edit {
     const checklists = checklistsOf(project.checklist);
     // Done touches only the task and its checklist, so the rest of each draft can be empty.
     const rest = { seen: project.seen, dependencies: [], reminders: [], images: [] };
-    const drafts = taskIds
-      .flatMap((id) => byId(project.tasks).get(id) ?? [])
-      .map((task) => withDone({ ...rest, task, checklist: checklists.get(task.id) ?? [] }, done));
+    const drafts = pickByIds(project.tasks, taskIds).map((task) =>
+      withDone({ ...rest, task, checklist: checklists.get(task.id) ?? [] }, done),
+    );
     return {
       ...project,
       tasks: replaceRecords(project.tasks, byId(drafts.map(({ task }) => task))),

@@ -1,7 +1,6 @@
 import { overlaps, startOfWeek } from '@/planning/dates/days';
-import { depthOf } from '@/planning/outline/outline';
+import { depthOf, idsWithAncestors } from '@/planning/outline/outline';
 import { rowsOf, type Row } from '@/planning/outline/rows';
-import { withPhasesAround } from '@/planning/people/filter';
 import { tasksOf } from '@/planning/people/names';
 import { withoutOrphans } from '@/planning/records';
 import type { Day, Span, Weekday } from '@/types/calendar.types';
@@ -19,7 +18,7 @@ export function periodOf(weeks: number | undefined, today: Day, weekStart: Weekd
 export function partFor(project: Project, person: string | undefined): Project {
   if (person === undefined) return project;
   const tasks = tasksOf(person, project.tasks);
-  const kept = withPhasesAround(project, tasks);
+  const kept = idsWithAncestors(project, tasks);
   const phases = project.phases.filter(({ id }) => kept.has(id));
   return withoutOrphans({ ...project, tasks, phases });
 }
@@ -28,7 +27,7 @@ export function partFor(project: Project, person: string | undefined): Project {
 export function rowsDuring(project: Project, period: Span | undefined): Row[] {
   if (!period) return rowsOf(project);
   const tasks = project.tasks.filter((task) => overlaps(task, period));
-  const kept = withPhasesAround(project, tasks);
+  const kept = idsWithAncestors(project, tasks);
   return rowsOf(project).filter(({ id }) => kept.has(id));
 }
 

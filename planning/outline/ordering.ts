@@ -13,7 +13,7 @@ const LONGEST_RUN_ORDER = 48;
 
 const FURTHEST_NUMBER = 4e15;
 
-/** An order that sorts as the number does. To the library, "p" announces 16 digits. */
+/** An order that sorts as the number does. In fractional-indexing, "p" means 16 whole digits. */
 export function orderAt(number: number): string {
   const limited = Math.min(FURTHEST_NUMBER, Math.max(-FURTHEST_NUMBER, number));
   const whole = Math.floor(limited);
@@ -25,7 +25,8 @@ export function orderAt(number: number): string {
 export function isOrder(text: string): boolean {
   const [, head, rest] = /^([a-zB-Z])([a-zA-Z\d]+)$/.exec(text) ?? [];
   if (!head) return false;
-  // The first letter announces how many digits are whole. Any after those may not end in 0.
+  // The first letter gives the number of whole digits: a and Z one, b and Y two, and so on.
+  // The rest are a fraction, which may not end in 0.
   const whole = head >= 'a' ? head.charCodeAt(0) - 96 : 91 - head.charCodeAt(0);
   return rest.length === whole || (rest.length > whole && !rest.endsWith('0'));
 }
@@ -62,7 +63,10 @@ function runBetween(above: string | null, below: string | null, authorId: string
   return start + mark;
 }
 
-/** Records with the orders that put them into a sorted list at an index, and any that make way. */
+/**
+ * The added records, with orders that put them into a sorted list at an index. They are followed by
+ * any records of the list that needed a new order to make room.
+ */
 export function orderedAt<T extends Ordered>(
   records: T[],
   index: number,

@@ -41,6 +41,24 @@ export function ancestorsOf(outline: Pick<Outline, 'phases'>, item: Member): Pha
   return ancestors;
 }
 
+/** The ids of some items and of every phase around them. */
+export function idsWithAncestors(outline: Outline, items: readonly Member[]): Set<string> {
+  const ids = new Set<string>();
+  for (const item of items) {
+    let next: Member | undefined = item;
+    while (next && !ids.has(next.id)) {
+      ids.add(next.id);
+      next = phaseOf(outline, next);
+    }
+  }
+  return ids;
+}
+
+/** Of some phases, the first that is not inside another of them. */
+export function outermostPhase(phases: Phase[]): Phase | undefined {
+  return phases.find((phase) => !phaseOf({ phases }, phase));
+}
+
 /** Computes once for each pair of lists. */
 export function perOutline<Value>(compute: (outline: Outline) => Value) {
   const answers = memoize((phases: Phase[]) =>
@@ -61,6 +79,11 @@ const childrenByPhase = perOutline(({ tasks, phases }) => {
 /** What stands directly in a phase, or at the top level for `null`. */
 export function childrenOf(outline: Outline, phaseId: string | null): OutlineItem[] {
   return childrenByPhase(outline).get(phaseId) ?? [];
+}
+
+/** What stands directly in the same phase as an item, the item included. */
+export function siblingsOf(outline: Outline, item: Member): OutlineItem[] {
+  return childrenOf(outline, phaseOf(outline, item)?.id ?? null);
 }
 
 /** The given items, each followed by all that is inside it at any depth. */

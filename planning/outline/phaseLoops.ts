@@ -6,7 +6,7 @@ import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { Phase } from '@/types/records.types';
 
-/** The rings of phases that stand inside each other, and so inside themselves. */
+/** Each loop of phases that stand inside each other, and so inside themselves. */
 function phaseLoops(phases: Phase[]): Phase[][] {
   const loops: Phase[][] = [];
   const visited = new Set<Phase>();
@@ -23,8 +23,9 @@ function phaseLoops(phases: Phase[]): Phase[][] {
 }
 
 function movedLater(a: Phase, b: Phase): Phase {
-  const lead = compareStamps(stampOf(a, 'place'), stampOf(b, 'place')) || compareText(a.id, b.id);
-  return lead > 0 ? a : b;
+  const comparison =
+    compareStamps(stampOf(a, 'place'), stampOf(b, 'place')) || compareText(a.id, b.id);
+  return comparison > 0 ? a : b;
 }
 
 /**
@@ -33,14 +34,14 @@ function movedLater(a: Phase, b: Phase): Phase {
  */
 export function withoutPhaseLoops(project: Project): Project {
   let { updatedAt } = project;
-  const freed = phaseLoops(project.phases).map((loop) => {
+  const movedOut = phaseLoops(project.phases).map((loop) => {
     const phase = loop.reduce(movedLater);
     const { at, seen } = stampOf(phase, 'place');
     const place = { at: at + 1, by: NOBODY, ...(seen && { seen }) };
     updatedAt = Math.max(updatedAt, place.at);
     return { ...phase, phaseId: null, stamps: { ...phase.stamps, place } };
   });
-  return { ...withItems(project, freed), updatedAt };
+  return { ...withItems(project, movedOut), updatedAt };
 }
 
 /** For an Undo: if its moves of phases would make a loop with later ones, none of them is made. */

@@ -13,7 +13,7 @@ import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import { groupBy } from '@/utils/groupBy';
 
-/** A gap in the outline: before the child of a phase that has this index, or after its last. */
+/** Where rows can go: before the child of a phase that has this index, or after its last. */
 export interface Place {
   phaseId: string | null;
   index: number;
@@ -56,13 +56,13 @@ export function placedAt(
   const isStaying = ({ id }: OutlineItem) => !given.has(id);
   const siblings = childrenOf(outline, phaseId);
   const staying = siblings.filter(isStaying);
-  const gap = siblings.slice(0, index).filter(isStaying).length;
+  const indexAmongStaying = siblings.slice(0, index).filter(isStaying).length;
 
   const groups = groupBy(items, (item) => (given.has(item.phaseId ?? '') ? item.phaseId : phaseId));
   return [...groups].flatMap(([parentId, group]) => {
     const members = group.map((item) => ({ ...item, phaseId: parentId }));
     return parentId === phaseId
-      ? orderedAt(staying, gap, members, deviceId)
+      ? orderedAt(staying, indexAmongStaying, members, deviceId)
       : orderedAt([], 0, members, deviceId);
   });
 }

@@ -42,7 +42,9 @@ function backInto(phasesByMark: ReadonlyMap<string, Phase>, item: OutlineItem): 
   const innermost = parts.slice(0, -1).findLastIndex((part) => phasesByMark.has(part));
   if (innermost < 0) return item;
   const own = parts.slice(innermost + 1).join(SEPARATOR);
-  const order = [own.endsWith(FILLER) ? own.slice(0, -FILLER.length) : own, own].find(isOrder);
+  const withoutFiller = own.endsWith(FILLER) ? own.slice(0, -FILLER.length) : own;
+  // An order can end in the filler's digits by itself, and is then valid only with them.
+  const order = [withoutFiller, own].find(isOrder);
   return order ? { ...item, phaseId: phasesByMark.get(parts[innermost])!.id, order } : item;
 }
 

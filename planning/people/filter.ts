@@ -1,4 +1,4 @@
-import { phaseOf, type Member, type Outline } from '@/planning/outline/outline';
+import { idsWithAncestors, type Outline } from '@/planning/outline/outline';
 import { includesPerson } from '@/planning/people/names';
 import type { PersonFilter } from '@/types/people.types';
 import type { Task } from '@/types/records.types';
@@ -17,21 +17,10 @@ export function showsTask({ person, hiddenIds }: PersonFilter, task: Task): bool
 
 /** The ids of the rows that a filter shows, with the phases around them. */
 export function shownIds(outline: Outline, filter: PersonFilter): Set<string> {
-  return withPhasesAround(outline, [
+  return idsWithAncestors(outline, [
     ...outline.tasks.filter((task) => showsTask(filter, task)),
     ...outline.phases.filter(({ id }) => !filter.hiddenIds.has(id)),
   ]);
-}
-
-/** The ids of some rows and of every phase around them. */
-export function withPhasesAround(outline: Outline, items: readonly Member[]): Set<string> {
-  const shown = new Set<string>();
-  for (const item of items) {
-    shown.add(item.id);
-    let phase = phaseOf(outline, item);
-    for (; phase && !shown.has(phase.id); phase = phaseOf(outline, phase)) shown.add(phase.id);
-  }
-  return shown;
 }
 
 export function alsoShowing(filter: PersonFilter, rowId: string): PersonFilter {

@@ -33,7 +33,7 @@ export function describeSlip(project: Project, today: Day, calendar: WorkCalenda
   if (!planned || !span) return null;
 
   const slip = span.end - planned.end;
-  // The last date stands still while work is overdue or runs into a fixed date, so it is no comfort.
+  // Overdue work and an overrun fixed date do not move the end, so "as planned" would mislead.
   if (slip <= 0) {
     const overdue = describeOverdue(summary, today);
     if (overdue) return `Behind plan: ${overdue}`;

@@ -17,7 +17,7 @@ export function tasksBehind({ tasks }: Project, today: Day, calendar: WorkCalend
   return tasks.filter((task) => latenessOf(task, today, calendar) !== null);
 }
 
-/** Of a task that is behind. Few people keep percentages current, so a low one alone is no news. */
+/** For a task that is behind. Few people keep percentages current, so a low one proves little. */
 export function isOverdueOrNotStarted(task: Task, today: Day): boolean {
   return task.end < today || task.progress === 0;
 }

@@ -23,10 +23,10 @@ export function taskStateOf(
   today: Day | null,
   calendar: WorkCalendar,
 ): TaskState {
-  const holder = task.isFixed ? decidingPredecessor(project, task.id, calendar) : null;
+  const predecessor = task.isFixed ? decidingPredecessor(project, task.id, calendar) : null;
   return {
     lateness: today === null ? null : latenessOf(task, today, calendar),
-    overrun: holder ? overrunDays(calendar, holder.task, task, holder.gap) : 0,
+    overrun: predecessor ? overrunDays(calendar, predecessor.task, task, predecessor.gap) : 0,
   };
 }
 

@@ -1,4 +1,5 @@
-import { refuseProject, type Refusal } from '@/planning/allowance';
+import { refusePlan, type Refusal } from '@/planning/allowance';
+import { addsAny } from '@/planning/changes';
 import type { Tier } from '@/types/billing.types';
 import type { Edit, EditOutcome } from '@/types/edit.types';
 
@@ -9,5 +10,5 @@ export function asRestoring(edit: Edit): Edit {
 
 /** Lost work comes back at any tier, but tasks that return count against the limit as new ones do. */
 export function refuseRestoring(tier: Tier, { project, changes }: EditOutcome): Refusal | null {
-  return changes.tasks.some(({ before }) => !before) ? refuseProject(tier, 0, project) : null;
+  return addsAny(changes.tasks) ? refusePlan(tier, project) : null;
 }

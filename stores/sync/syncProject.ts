@@ -2,7 +2,7 @@ import { IMPORT_LIMITS } from '@/constants/limits';
 import { readImagePack, writeImagePack, type ImagePack } from '@/formats/drive/imagePack';
 import { NewerFormatError, readEnvelope } from '@/formats/envelope/read';
 import { writeEnvelope } from '@/formats/envelope/write';
-import { refuseProject } from '@/planning/allowance';
+import { refusePlan } from '@/planning/allowance';
 import { holdsAllOf, mergeProjects } from '@/planning/merge/merge';
 import { byId } from '@/planning/records';
 import { DriveError, nullOn } from '@/services/drive/driveError';
@@ -164,7 +164,7 @@ async function uploadPlan(sync: Sync, project: Project) {
   const { shared } = sync;
   const text = writeEnvelope(project, 'drive');
   // Two valid plans can merge into one that is over even Pro's limits, which nobody could open.
-  if (text.length > IMPORT_LIMITS.fileBytes || refuseProject('pro', 0, project)) {
+  if (text.length > IMPORT_LIMITS.fileBytes || refusePlan('pro', project)) {
     throw new DriveError('tooLarge');
   }
   const revision = await requireDrive(sync).client.upload(shared.drive().fileId, text);

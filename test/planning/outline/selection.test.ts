@@ -1,5 +1,5 @@
 import { LOOP_MESSAGE } from '@/planning/dependencies/loops';
-import { linkInOrder } from '@/planning/edits/dependencies';
+import { chainTasks } from '@/planning/edits/dependencies';
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { setAllDone } from '@/planning/edits/tasks';
 import { selectedItems } from '@/planning/outline/selection';
@@ -24,7 +24,7 @@ test('a task that arrives in a selected phase is selected with it', () => {
 test('linking in order keeps a dependency that is there, with its gap', () => {
   const project = aProject({ outline, dependencies: [aLink('A', 'B', 2)] });
 
-  expect(edited(project, linkInOrder(['A', 'B', 'C'])).dependencies).toMatchObject([
+  expect(edited(project, chainTasks(['A', 'B', 'C'])).dependencies).toMatchObject([
     { fromTaskId: 'A', toTaskId: 'B', lagDays: 2 },
     { fromTaskId: 'B', toTaskId: 'C', lagDays: 0 },
   ]);
@@ -33,13 +33,13 @@ test('linking in order keeps a dependency that is there, with its gap', () => {
 test('linking in order refuses a loop', () => {
   const project = aProject({ outline, dependencies: [aLink('C', 'A')] });
 
-  expect(() => edited(project, linkInOrder(['A', 'B', 'C']))).toThrow(LOOP_MESSAGE);
+  expect(() => edited(project, chainTasks(['A', 'B', 'C']))).toThrow(LOOP_MESSAGE);
 });
 
 test('linking in order says so when there is nothing to add', () => {
   const project = aProject({ outline, dependencies: [aLink('A', 'B')] });
 
-  expect(() => edited(project, linkInOrder(['A', 'B']))).toThrow('already linked');
+  expect(() => edited(project, chainTasks(['A', 'B']))).toThrow('already linked');
 });
 
 test('the copies of tasks of several phases each stay in their phase', () => {

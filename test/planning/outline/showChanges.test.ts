@@ -3,7 +3,8 @@ import { deleteRows } from '@/planning/edits/phases';
 import { updateSettings } from '@/planning/edits/settings';
 import { shiftTasks } from '@/planning/edits/shift';
 import { deleteTasks, setAllDone, updateTask } from '@/planning/edits/tasks';
-import { changedRowId, describeUnseen } from '@/planning/outline/showChanges';
+import { changedRowId } from '@/planning/outline/showChanges';
+import { describeUndo } from '@/planning/undo/describeUndo';
 import { aContext, aLink, aProject, aTask, anOutline } from '@/test/support/builders';
 import type { Edit } from '@/types/edit.types';
 
@@ -52,11 +53,11 @@ test.each([
   ['Changed the notes of “Tile”', updateTask('Tile', { notes: 'Grey grout' })],
   ['Changed the project’s settings', updateSettings({ weekendDays: [5] })],
 ])('what a row cannot show is put in words: %s', (text, edit) => {
-  expect(describeUnseen(outcomeOf(edit))).toBe(text);
+  expect(describeUndo(outcomeOf(edit))).toBe(text);
 });
 
 test('a change that one row shows needs no words', () => {
-  expect(describeUnseen(outcomeOf(updateTask('Tile', { name: 'Tiling' })))).toBeNull();
+  expect(describeUndo(outcomeOf(updateTask('Tile', { name: 'Tiling' })))).toBeNull();
 });
 
 test.each([
@@ -65,5 +66,5 @@ test.each([
 ])('a removal with phases in it is put in words: %s', (text, ids) => {
   const project = aProject({ outline: anOutline('Build(Roof(A)) B') });
 
-  expect(describeUnseen(applyEdit(project, deleteRows(ids), aContext(project)))).toBe(text);
+  expect(describeUndo(applyEdit(project, deleteRows(ids), aContext(project)))).toBe(text);
 });
