@@ -98,12 +98,12 @@ export interface DraftRow {
   leftOutBecause: string | null;
 }
 
-export type LinkType = 'FS' | 'SS' | 'FF' | 'SF';
+export type DependencyType = 'FS' | 'SS' | 'FF' | 'SF';
 
-export interface DraftLink {
+export interface DraftDependency {
   from: DraftRow;
   to: DraftRow;
-  type: LinkType;
+  type: DependencyType;
   /** May be negative. */
   lagDays: number;
   /** Whether the lag stands even where the dates break it. */
@@ -120,9 +120,9 @@ export interface Draft {
   isOwn: boolean;
   week: DraftWeek;
   rows: DraftRow[];
-  links: DraftLink[];
-  /** Links whose other end, as written, is no task in the file. */
-  strayLinks: { row: DraftRow; reference: string }[];
+  dependencies: DraftDependency[];
+  /** Dependencies whose other end, as written, is no task in the file. */
+  strayDependencies: { row: DraftRow; reference: string }[];
   /** The kinds of data that the file has and a project cannot hold. */
   unread: string[];
   notes: ImportNote[];

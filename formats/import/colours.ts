@@ -17,7 +17,10 @@ function degreesBetween(a: number | null, b: number | null): number {
   return Math.min(Math.abs(a - b), 360 - Math.abs(a - b));
 }
 
-/** The task colour with this name, or the nearest to a `#RRGGBB`. Any other might not show, or look late. */
+/**
+ * The task colour with this name, or the nearest to a `#RRGGBB`. A colour outside the palette might
+ * be unreadable in one theme, or be mistaken for the red of a late task.
+ */
 export function readColour(text: string): string | null {
   if (!/^#[\da-f]{6}$/i.test(text)) {
     return (

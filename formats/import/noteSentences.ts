@@ -1,6 +1,6 @@
 import type { ImportNote } from '@/types/import.types';
 
-/** Up to so many notes of one kind each keep their own sentence. */
+/** Similar notes on more rows than this are merged into one sentence. */
 const MOST_SPELLED_OUT = 2;
 const MOST_RUNS = 12;
 

@@ -15,9 +15,9 @@ export interface WrittenSpan {
   end: WrittenDate | null;
 }
 
-/** So many rows outvote one that reads better in another order, which is then taken for a slip. */
-const ROWS_PER_SLIP = 5;
-/** Fewer rows than this could all be slips. */
+/** An order needs this many rows for it for each row against it, which is then taken for a typo. */
+const ROWS_PER_TYPO = 5;
+/** Fewer rows than this could all be typos. */
 const CONVINCING_ROWS = 3;
 /** Read in the wrong order, days become months and a plan grows at least this many times. */
 const STRETCH = 4;
@@ -54,7 +54,7 @@ function ordersToOffer(dates: WrittenDate[]): DateOrder[] {
   return mayBeginWithYear ? ['dayFirst', 'monthFirst', 'yearFirst'] : ['dayFirst', 'monthFirst'];
 }
 
-/** Whether the rows speak for one order over another so clearly that a typing slip cannot be why. */
+/** Whether the rows favour one order over another more clearly than a typo could explain. */
 function rulesOut(
   order: DateOrder,
   other: DateOrder,
@@ -64,7 +64,7 @@ function rulesOut(
   const [faults, otherFaults] = [faultsIn(spans, order), faultsIn(spans, other)];
   const rowsFor = faults.filter((count, row) => count < otherFaults[row]).length;
   const rowsAgainst = faults.filter((count, row) => count > otherFaults[row]).length;
-  if (rowsFor === 0 || rowsFor < rowsAgainst * ROWS_PER_SLIP) return false;
+  if (rowsFor === 0 || rowsFor < rowsAgainst * ROWS_PER_TYPO) return false;
   if (rowsFor >= CONVINCING_ROWS) return true;
 
   const readable = dates.filter(({ readings }) => readings[order] !== null);

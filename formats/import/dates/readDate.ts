@@ -8,7 +8,7 @@ import type { DateOrder } from '@/types/import.types';
 /** What a date means in each order, or null where there is no such day. */
 export type Readings = Record<DateOrder, Day | null>;
 
-/** Looks like a date, but is none without a year. Compared by identity. */
+/** The result for a day and month without a year, such as "3 May". Compared by identity. */
 export const NO_YEAR: Readings = { dayFirst: null, monthFirst: null, yearFirst: null };
 
 const TIME =

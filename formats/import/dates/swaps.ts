@@ -39,11 +39,11 @@ export function withSwapsUndone(spans: WrittenSpan[], notes: ImportNote[]): Writ
     cells.every(({ readings }) => partsOf(readings[order]!).date <= 12);
   if (!fitsPattern) return spans;
 
-  const mended = spans.map(({ start, end }) => ({ start: swapped(start), end: swapped(end) }));
+  const unswapped = spans.map(({ start, end }) => ({ start: swapped(start), end: swapped(end) }));
   const faultCount = (rows: WrittenSpan[]) => faultsIn(rows, order).filter(Boolean).length;
   const gain =
-    faultCount(spans) - faultCount(mended) ||
-    lengthOfPlan(dates, order) - lengthOfPlan(datesIn(mended), order);
+    faultCount(spans) - faultCount(unswapped) ||
+    lengthOfPlan(dates, order) - lengthOfPlan(datesIn(unswapped), order);
   if (gain <= 0) return spans;
 
   for (const cell of cells) {
@@ -52,5 +52,5 @@ export function withSwapsUndone(spans: WrittenSpan[], notes: ImportNote[]): Writ
     const message = `The spreadsheet seems to have swapped day and month in ${quoted(cell.text)}, so it is read as ${quoted(meant)}.`;
     notes.push({ row: cell.row, kind: 'assumed', message });
   }
-  return mended;
+  return unswapped;
 }

@@ -2,22 +2,25 @@ import type { Outline } from '@/formats/import/draft/outline';
 import { graphOf } from '@/planning/dependencies/graph';
 import { dependenciesClosingLoops } from '@/planning/dependencies/loops';
 import { blankDependency, keepWhere } from '@/planning/records';
-import type { DraftLink, DraftRow } from '@/types/import.types';
+import type { DraftDependency, DraftRow } from '@/types/import.types';
 import type { Dependency } from '@/types/records.types';
 
 export interface Network {
   /** Each row comes after its group, and after all the tasks that it waits for. */
   sorted: DraftRow[];
-  /** The links that have a say in where a row goes. */
-  incoming: Map<DraftRow, DraftLink[]>;
-  looping: Set<DraftLink>;
+  /** For each row, the dependencies on its predecessors, less any that would close a loop. */
+  incoming: Map<DraftRow, DraftDependency[]>;
+  looping: Set<DraftDependency>;
 }
 
 /**
- * A group is two nodes, one before its rows and one after them, so that a link between two groups
- * is one edge however many tasks they hold.
+ * A group is two nodes, one before its rows and one after them, so that a dependency between two
+ * groups is one edge however many tasks they hold.
  */
-export function networkOf({ rows, groups, parents, ids }: Outline, links: DraftLink[]): Network {
+export function networkOf(
+  { rows, groups, parents, ids }: Outline,
+  dependencies: DraftDependency[],
+): Network {
   const opening = (row: DraftRow) => ids.get(row)!;
   const closing = (row: DraftRow) => (groups.has(row) ? `${opening(row)}-end` : opening(row));
   const edges: Dependency[] = [];
@@ -26,25 +29,30 @@ export function networkOf({ rows, groups, parents, ids }: Outline, links: DraftL
     return edges[edges.length - 1];
   }
 
-  // A loop loses its last edge, so the outline's own edges go first, then the plainest links.
+  // A loop is broken at the edge that was added last. So the outline's edges are added first, then
+  // dependencies between tasks, finish-to-start ones leading, and last those on groups.
   parents.forEach((parent, row) => {
     addEdge(opening(parent), opening(row));
     addEdge(closing(row), closing(parent));
   });
-  const looseness = ({ from, to, type }: DraftLink) =>
+  const dropOrder = ({ from, to, type }: DraftDependency) =>
     2 * Number(groups.has(from) || groups.has(to)) + Number(type !== 'FS');
-  const placing = links.slice().sort((a, b) => looseness(a) - looseness(b));
-  const linkEdges = placing.map((link) => addEdge(closing(link.from), opening(link.to)));
+  const placing = dependencies.slice().sort((a, b) => dropOrder(a) - dropOrder(b));
+  const dependencyEdges = placing.map((dependency) =>
+    addEdge(closing(dependency.from), opening(dependency.to)),
+  );
 
   const dropped = dependenciesClosingLoops(edges);
-  const looping = new Set(placing.filter((_, place) => dropped.has(linkEdges[place])));
-  const incoming = new Map<DraftRow, DraftLink[]>();
+  const looping = new Set(placing.filter((_, position) => dropped.has(dependencyEdges[position])));
+  const incoming = new Map<DraftRow, DraftDependency[]>();
   const rowsById = new Map<string, DraftRow>();
   for (const row of rows) {
     incoming.set(row, []);
     rowsById.set(opening(row), row);
   }
-  for (const link of placing) if (!looping.has(link)) incoming.get(link.to)!.push(link);
+  for (const dependency of placing) {
+    if (!looping.has(dependency)) incoming.get(dependency.to)!.push(dependency);
+  }
 
   const graph = graphOf(keepWhere(edges, (edge) => !dropped.has(edge)));
   const alone = rows.filter((row) => !graph.nodes.has(opening(row)));

@@ -6,7 +6,7 @@ export interface Outline {
   /** The rows that are not groups. */
   tasks: DraftRow[];
   groups: Set<DraftRow>;
-  /** As the rows give them, less any that would nest without end. */
+  /** Each row's parent, unless that would nest it in a circle or too deeply. */
   parents: Map<DraftRow, DraftRow>;
   ids: Map<DraftRow, string>;
 }
@@ -15,7 +15,7 @@ const DEEPEST_LEVEL = 30;
 
 function outlineWith(rows: DraftRow[], parents: Outline['parents']): Outline {
   const groups = new Set([...parents.values(), ...rows.filter((row) => row.isHeading)]);
-  const ids = new Map(rows.map((row, place) => [row, `row-${place}`]));
+  const ids = new Map(rows.map((row, position) => [row, `row-${position}`]));
   return { rows, tasks: rows.filter((row) => !groups.has(row)), groups, parents, ids };
 }
 

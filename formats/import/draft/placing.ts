@@ -5,7 +5,7 @@ import { spanFrom, taskCalendar, workingDayAt, workingDayNumber } from '@/planni
 import { overallSpan } from '@/planning/dates/days';
 import { earliestStart } from '@/planning/dependencies/gaps';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
-import type { DraftLink, DraftRow, ImportNote } from '@/types/import.types';
+import type { DraftDependency, DraftRow, ImportNote } from '@/types/import.types';
 
 interface Placement {
   /** A group spans its tasks, and an empty one is missing. */
@@ -35,9 +35,9 @@ function doubtAbout(row: DraftRow): ImportNote | null {
   return noteOn(row, 'placed', 'has only one date, so it lasts that one day');
 }
 
-/** The first day on which a link lets a successor of this duration start. */
+/** The first day on which a dependency lets a successor of this duration start. */
 export function startAllowedBy(
-  { type, lagDays }: DraftLink,
+  { type, lagDays }: DraftDependency,
   before: Span,
   duration: number,
   calendar: WorkCalendar,
@@ -48,7 +48,7 @@ export function startAllowedBy(
   return workingDayAt(calendar, workingDayNumber(calendar, anchor) + lagDays - lead);
 }
 
-/** Gives every task its dates: those written, or else the earliest that its links allow. */
+/** Gives every task its dates: those written, or else the earliest that its dependencies allow. */
 export function placeRows(
   { groups, parents }: Outline,
   network: Network,
@@ -64,12 +64,18 @@ export function placeRows(
   // Where no row has a date, that is how the plan was written and nothing to point out.
   const hasDates = !network.sorted.every(isUndated);
 
-  function allowedBy(link: DraftLink): Day {
-    const before = spans.get(link.from);
-    if (!before || (link.type.endsWith('F') && groups.has(link.to))) return -Infinity;
+  function allowedBy(dependency: DraftDependency): Day {
+    const before = spans.get(dependency.from);
+    if (!before || (dependency.type.endsWith('F') && groups.has(dependency.to))) return -Infinity;
     // A milestone takes no time, so it is reached on its predecessor's last day.
-    const lagDays = link.lagDays - Number(link.to.isMilestone && link.type === 'FS');
-    return startAllowedBy({ ...link, lagDays }, before, link.to.duration || 1, calendar);
+    const lagDays =
+      dependency.lagDays - Number(dependency.to.isMilestone && dependency.type === 'FS');
+    return startAllowedBy(
+      { ...dependency, lagDays },
+      before,
+      dependency.to.duration || 1,
+      calendar,
+    );
   }
 
   function placeDated(row: DraftRow): Span {
@@ -97,7 +103,9 @@ export function placeRows(
 
   for (const row of network.sorted) {
     let earliest = earliestInGroup.get(parents.get(row)) ?? -Infinity;
-    for (const link of network.incoming.get(row)!) earliest = Math.max(earliest, allowedBy(link));
+    for (const dependency of network.incoming.get(row)!) {
+      earliest = Math.max(earliest, allowedBy(dependency));
+    }
     if (groups.has(row)) {
       const written = writtenSpan(row, calendar);
       datesOfGroup.set(row, written ?? datesOfGroup.get(parents.get(row)));

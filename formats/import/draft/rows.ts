@@ -32,13 +32,17 @@ export function noteOn(row: DraftRow, kind: ImportNote['kind'], rest: string): I
   return { row: row.number, kind, message: `${quoted(row.name)} ${rest}.` };
 }
 
+export function notADateNote(row: DraftRow, text: string): ImportNote {
+  return noteOn(row, 'unreadable', `has ${quoted(text)}, which is not a date`);
+}
+
 /** For each row, the nearest row above it that has a lower level. */
 export function parentsByLevel(rows: DraftRow[], levels: number[]): (DraftRow | null)[] {
   const open: number[] = [];
-  return levels.map((level, place) => {
+  return levels.map((level, position) => {
     while (open.length > 0 && levels[open[open.length - 1]] >= level) open.pop();
     const parent = open.length > 0 ? rows[open[open.length - 1]] : null;
-    open.push(place);
+    open.push(position);
     return parent;
   });
 }

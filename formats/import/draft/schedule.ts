@@ -1,4 +1,4 @@
-import { dependenciesOf, lossOf } from '@/formats/import/draft/links';
+import { dependenciesOf, lossOf } from '@/formats/import/draft/dependencies';
 import { networkOf } from '@/formats/import/draft/network';
 import type { Outline } from '@/formats/import/draft/outline';
 import { placeRows } from '@/formats/import/draft/placing';
@@ -6,32 +6,32 @@ import { noteOn } from '@/formats/import/draft/rows';
 import { quoted } from '@/formats/import/text';
 import { calendarWithDaysOff } from '@/planning/dates/calendar';
 import type { Day } from '@/types/calendar.types';
-import type { Draft, DraftLink } from '@/types/import.types';
+import type { Draft, DraftDependency } from '@/types/import.types';
 
 /** Dates the outline's tasks and joins them. No written date moves. */
 export function scheduleDraft(draft: Draft, outline: Outline, start: Day) {
   const calendar = calendarWithDaysOff(draft.week, []);
-  const links = draft.links.filter(({ to }) => outline.ids.has(to));
+  const written = draft.dependencies.filter(({ to }) => outline.ids.has(to));
   const network = networkOf(
     outline,
-    links.filter(({ from }) => outline.ids.has(from)),
+    written.filter(({ from }) => outline.ids.has(from)),
   );
   const { spans, usesStart, notes } = placeRows(outline, network, calendar, start);
 
-  function faultOf(link: DraftLink): string | null {
-    if (!outline.ids.has(link.from)) return 'that row is left out';
-    if (network.looping.has(link)) return 'it would create a loop';
-    return spans.has(link.from) && spans.has(link.to) ? null : 'the group has no tasks';
+  function faultOf(dependency: DraftDependency): string | null {
+    if (!outline.ids.has(dependency.from)) return 'that row is left out';
+    if (network.looping.has(dependency)) return 'it would create a loop';
+    return spans.has(dependency.from) && spans.has(dependency.to) ? null : 'the group has no tasks';
   }
-  const kept: DraftLink[] = [];
-  for (const link of links) {
-    const fault = faultOf(link);
+  const kept: DraftDependency[] = [];
+  for (const dependency of written) {
+    const fault = faultOf(dependency);
     // Nothing pushes a fixed or done task, so a predecessor may overrun it.
-    const mayBeOverrun = link.to.isFixed || (draft.isOwn && link.to.progress === 100);
-    if (fault) notes.push(lossOf(link, fault));
-    else kept.push({ ...link, mayBeOverrun });
+    const mayBeOverrun = dependency.to.isFixed || (draft.isOwn && dependency.to.progress === 100);
+    if (fault) notes.push(lossOf(dependency, fault));
+    else kept.push({ ...dependency, mayBeOverrun });
   }
-  for (const { row, reference } of draft.strayLinks) {
+  for (const { row, reference } of draft.strayDependencies) {
     notes.push(
       noteOn(
         row,

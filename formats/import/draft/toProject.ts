@@ -89,7 +89,7 @@ export function draftToProject(
   const problem = problemWith(outline, spans);
 
   return {
-    // Dates far enough out cannot even be written, so such tasks never reach a screen.
+    // A date far out of range would throw when it is formatted, so a faulty plan is left empty.
     project: problem ? empty : { ...empty, ...items, dependencies, baselines },
     problem,
     start: schedule.usesStart ? start : null,

@@ -25,7 +25,7 @@ function unitNamed(words: string): DurationUnit | null {
 
 /** The unit in a header's words, as in "duration working days". */
 export function unitInHeader(words: string[]): DurationUnit | null {
-  const pairs = words.slice(1).map((word, place) => `${words[place]} ${word}`);
+  const pairs = words.slice(1).map((word, position) => `${words[position]} ${word}`);
   return [...pairs, ...words].map(unitNamed).find((unit) => unit !== null) ?? null;
 }
 
@@ -37,7 +37,7 @@ export function readAmount(cell: string): Amount | null {
   return parts[2] && !unit ? null : { count: Number(parts[1].replace(',', '.')), unit };
 }
 
-/** Null for calendar days in a week with days off, where they come to no fixed number. */
+/** Null for calendar days in a plan with a weekend: their working days depend on when they start. */
 export function amountInDays({ count, unit }: Amount, daysPerWeek: number): number | null {
   if (unit === 'minute') return count / 60 / HOURS_PER_DAY;
   if (unit === 'hour') return count / HOURS_PER_DAY;

@@ -39,7 +39,7 @@ export function candidatesOf(headerRow: SheetRow, rows: SheetRow[]): Candidate[]
   });
 }
 
-/** A share that leaves room for a few slips. */
+/** A share that leaves room for a few typos. */
 export const NEARLY_ALL = 0.8;
 
 /** The share of the items that pass, and 0 of none. */

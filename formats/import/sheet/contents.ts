@@ -63,7 +63,7 @@ export function holdsOutlineNumbers({ samples }: Candidate): boolean {
   );
 }
 
-/** Words that each cover one run of rows. */
+/** Words that each label one unbroken run of rows, as phases do. */
 export function holdsGroups(column: Candidate, names: Candidate): boolean {
   const runs = column.cells.filter(Boolean).filter((cell, row, cells) => cell !== cells[row - 1]);
   const variety = varietyOf(column);

@@ -8,7 +8,7 @@ import {
 import { NO_YEAR, inAnyOrder, readMonth } from '@/formats/import/dates/readDate';
 import { withSwapsUndone } from '@/formats/import/dates/swaps';
 import { inYear, inYearOf, readWithoutYear } from '@/formats/import/dates/years';
-import { isUndated, noteOn } from '@/formats/import/draft/rows';
+import { isUndated, notADateNote, noteOn } from '@/formats/import/draft/rows';
 import { cellValue, oncePerText, type Line } from '@/formats/import/sheet/cells';
 import { folded, quoted } from '@/formats/import/text';
 import { partsOf } from '@/planning/dates/days';
@@ -26,8 +26,8 @@ import type {
 import { memoize } from '@/utils/memoize';
 
 const FIRST_PARTS = { dayFirst: 'the day', monthFirst: 'the month', yearFirst: 'the year' };
-/** An end without a year that lies no further than this before its start is a slip, not next year. */
-const SLIP_DAYS = 31;
+/** An end without a year that lies no further than this before its start is a typo, not next year. */
+const TYPO_DAYS = 31;
 
 function readCell(text: string, edge: keyof Span): Omit<WrittenDate, 'row'>[] {
   const month = readMonth(folded(text));
@@ -84,7 +84,7 @@ export function readDates(
   let neighbour = firstWithYear?.readings[order] ?? null;
 
   function withYear(day: Day, start: Day | null): Day | null {
-    if (start !== null) return inYearOf(day, start, SLIP_DAYS);
+    if (start !== null) return inYearOf(day, start, TYPO_DAYS);
     if (neighbour !== null) return inYearOf(day, neighbour);
     return inYear(day, choices.year ?? partsOf(choices.today).year);
   }
@@ -94,7 +94,7 @@ export function readDates(
     const written = date.readings[order];
     const day = written === null || date.hasYear ? written : withYear(written, start);
     if (day === null) {
-      notes.push(noteOn(row, 'unreadable', `has ${quoted(date.text)}, which is not a date`));
+      notes.push(notADateNote(row, date.text));
     } else if (!date.hasYear && !needsYear) {
       notes.push(
         noteOn(
@@ -107,12 +107,12 @@ export function readDates(
     return day;
   }
 
-  lines.forEach(({ row }, place) => {
-    row.start = dayOf(row, spans[place].start);
-    row.end = dayOf(row, spans[place].end, row.start);
+  lines.forEach(({ row }, position) => {
+    row.start = dayOf(row, spans[position].start);
+    row.end = dayOf(row, spans[position].end, row.start);
     neighbour = row.start ?? row.end ?? neighbour;
-    const start = dayOf(row, baselines[place].start);
-    const end = dayOf(row, baselines[place].end, start) ?? start;
+    const start = dayOf(row, baselines[position].start);
+    const end = dayOf(row, baselines[position].end, start) ?? start;
     if (end !== null) row.baseline = { start: start ?? end, end };
   });
 

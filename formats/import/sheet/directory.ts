@@ -15,15 +15,18 @@ export function bareReferences(cell: string): string {
   return cell.replace(/ \((?:https?:\S*|\S*\.md)\)/g, '');
 }
 
-/** Finds rows by id or by name. Visit the rows from the top, so that a repeat means the nearest above. */
+/**
+ * Finds rows by id or by name. Go through the rows from the top and call `markPassed` after each,
+ * so that a name which several rows share finds the nearest one above.
+ */
 export function createDirectory(lines: Line[], ids: string[], notes: ImportNote[]) {
   const indexes = [ids, lines.map(({ row }) => row.name)].map((texts) => {
     const keys = texts.map(keyOf);
     const rows = new Map<string, DraftRow>();
     const repeated = new Set<string>();
-    keys.forEach((key, place) => {
+    keys.forEach((key, position) => {
       if (rows.has(key)) repeated.add(key);
-      else if (key) rows.set(key, lines[place].row);
+      else if (key) rows.set(key, lines[position].row);
     });
     return { keys, rows, repeated };
   });
@@ -47,9 +50,9 @@ export function createDirectory(lines: Line[], ids: string[], notes: ImportNote[
       }
       return null;
     },
-    leave(place: number): void {
+    markPassed(position: number): void {
       for (const { keys, rows, repeated } of indexes) {
-        if (repeated.has(keys[place])) rows.set(keys[place], lines[place].row);
+        if (repeated.has(keys[position])) rows.set(keys[position], lines[position].row);
       }
     },
   };

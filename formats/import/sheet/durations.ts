@@ -30,8 +30,8 @@ function weekendInHeader(words: string[]): Weekday[] | null {
 
 /** Calendar days, unless the unit says otherwise or most durations match their dates less a weekend. */
 function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
-  const measured = lines.flatMap(({ row: { start, end, runsOnDaysOff } }, place) => {
-    const amount = amounts[place];
+  const measured = lines.flatMap(({ row: { start, end, runsOnDaysOff } }, position) => {
+    const amount = amounts[position];
     return !runsOnDaysOff && start !== null && end !== null && amount?.count
       ? { start, end, amount }
       : [];
@@ -49,10 +49,10 @@ function weekendInRows(lines: Line[], amounts: (Amount | null)[]): Weekday[] {
   return weekends[most * 2 > measured.length ? matches.indexOf(most) : 0];
 }
 
-/** Where a formula takes the start from the end, 0 is one day or an empty row, and no milestone. */
+/** Whether the durations are end minus start, so that 0 is a one-day task and not a milestone. */
 function subtractsDates(lines: Line[], amounts: (Amount | null)[]): boolean {
-  const results = lines.flatMap(({ row: { start, end } }, place) =>
-    start !== null && end !== null && start < end ? end - start === amounts[place]?.count : [],
+  const results = lines.flatMap(({ row: { start, end } }, position) =>
+    start !== null && end !== null && start < end ? end - start === amounts[position]?.count : [],
   );
   return shareOf(results, Boolean) > NEARLY_ALL;
 }
@@ -87,19 +87,21 @@ export function readDurations(
   const calendar = calendarWithDaysOff(week, []);
   const isDifference = subtractsDates(lines, amounts);
 
-  lines.forEach(({ row }, place) => {
-    const amount = amounts[place];
+  lines.forEach(({ row }, position) => {
+    const amount = amounts[position];
     if (isDifference && amount?.count === 0) return;
     const days = amount && daysFrom(row.start, amount, calendar);
     const isNeeded = row.start === null || row.end === null;
     if (days !== null) row.duration = Math.ceil(days);
     if (days === 0 && (isNeeded || row.start === row.end)) row.isMilestone = true;
-    if (!isNeeded || !texts[place]) return;
-    if (written[place]?.unit === null) durationUnit = unit;
+    if (!isNeeded || !texts[position]) return;
+    if (written[position]?.unit === null) durationUnit = unit;
     if (days === null) {
-      notes.push(noteOn(row, 'unreadable', `has ${quoted(texts[place])}, which is not a duration`));
+      notes.push(
+        noteOn(row, 'unreadable', `has ${quoted(texts[position])}, which is not a duration`),
+      );
     } else if (days !== row.duration) {
-      notes.push(noteOn(row, 'assumed', `has ${quoted(texts[place])} rounded up to whole days`));
+      notes.push(noteOn(row, 'assumed', `has ${quoted(texts[position])} rounded up to whole days`));
     }
   });
   if (durationUnit && !statedUnit && words.join(' ') !== 'duration') {

@@ -40,9 +40,9 @@ function leaveOutFootnotes(lines: Line[]): void {
   const lastTask = lines.findLastIndex((line) => !hasOnlyName(line));
   if (lastTask < 0 || !lines.some(isScheduled)) return;
   let isApart = false;
-  for (let place = lastTask + 1; place < lines.length; place++) {
-    const { row } = lines[place];
-    isApart ||= row.number > lines[place - 1].row.number + 1;
+  for (let position = lastTask + 1; position < lines.length; position++) {
+    const { row } = lines[position];
+    isApart ||= row.number > lines[position - 1].row.number + 1;
     if (isApart) row.leftOutBecause ??= 'stands apart under the table';
   }
 }

@@ -9,69 +9,74 @@ import type { SheetRow } from '@/types/import.types';
 /** How many filled rows are searched for the header. */
 export const HEADER_REACH = 50;
 
-/** The place of the first row with a value that is as full as most, which a dated title is not. */
-function firstTaskPlace(rows: SheetRow[], hasValue: boolean[]): number {
+/** A title may hold a date too, so the first task must also fill as many cells as most such rows. */
+function firstTaskPosition(rows: SheetRow[], hasValue: boolean[]): number {
   const widths = rows.map((row) => filledCells(row).length);
-  const sorted = widths.filter((_, place) => hasValue[place]).sort((a, b) => a - b);
+  const sorted = widths.filter((_, position) => hasValue[position]).sort((a, b) => a - b);
   const usual = sorted[sorted.length >> 1];
-  return widths.findIndex((width, place) => hasValue[place] && width >= usual);
+  return widths.findIndex((width, position) => hasValue[position] && width >= usual);
 }
 
-/** A block of facts about the project has a Start and one row of dates, before the table's own Start. */
-function labelsFacts(rows: SheetRow[], isDated: boolean[], place: number): boolean {
+/**
+ * Whether this row heads a block of facts about the project and not the table. Such a block has a
+ * single row of dates, and then Start and End are headers again.
+ */
+function headsProjectFacts(rows: SheetRow[], isDated: boolean[], position: number): boolean {
   const names = (role: 'start' | 'end', { cells }: SheetRow) =>
     cells.findIndex((cell) => isHeaderFor(role, cell));
   const next = rows.findIndex(
     (row, at) =>
-      at > place &&
+      at > position &&
       !isDated[at] &&
       names('start', row) >= 0 &&
       names('end', row) > names('start', row),
   );
   const datedRows = (from: number, to?: number) => isDated.slice(from, to).filter(Boolean).length;
-  const isRepeat = String(rows[next]?.cells) === String(rows[place].cells);
-  return next >= 0 && !isRepeat && datedRows(place, next) === 1 && datedRows(next) > 0;
+  const isRepeat = String(rows[next]?.cells) === String(rows[position].cells);
+  return next >= 0 && !isRepeat && datedRows(position, next) === 1 && datedRows(next) > 0;
 }
 
-/** The nearest row above a task's that holds no value itself, and a label over each of the task's. */
-function labelsAbove(rows: SheetRow[], task: number, isValue: (cell: string) => unknown): number {
+/** Finds a header in any language: the nearest row of words over each of a task's dates or amounts. */
+function headerAbove(rows: SheetRow[], task: number, isValue: (cell: string) => unknown): number {
   const labelsEveryValue = (row: SheetRow) =>
     rows[task].cells.every((cell, index) => !isValue(cell) || cellValue(row, index));
-  for (let place = task - 1; place >= 0; place--) {
-    const { cells } = rows[place];
-    if (cells.length > 1 && !cells.some(isValue) && labelsEveryValue(rows[place])) return place;
+  for (let position = task - 1; position >= 0; position--) {
+    const { cells } = rows[position];
+    if (cells.length > 1 && !cells.some(isValue) && labelsEveryValue(rows[position])) {
+      return position;
+    }
   }
   return -1;
 }
 
-/** The header's place among the rows, or -1 when the sheet has none. */
+/** The header's position among the rows, or -1 when the sheet has none. */
 export function findHeader(allRows: SheetRow[]): number {
   const rows = allRows.slice(0, HEADER_REACH);
   const dateColumns = rows.map(({ cells }) => cells.findIndex(looksLikeDate));
   const isDated = dateColumns.map((column) => column >= 0);
 
-  const scores = rows.map(({ cells }, place) => {
-    if (!isDated[place]) {
+  const scores = rows.map(({ cells }, position) => {
+    if (!isDated[position]) {
       const known = cells.filter(isKnownHeader).length;
-      return known >= 2 && labelsFacts(rows, isDated, place) ? 0 : known;
+      return known >= 2 && headsProjectFacts(rows, isDated, position) ? 0 : known;
     }
     // A header may run on into a timeline of dates, but only after its words.
-    const known = cells.slice(0, dateColumns[place]).filter(isKnownHeader).length;
+    const known = cells.slice(0, dateColumns[position]).filter(isKnownHeader).length;
     return known >= 3 ? known : 0;
   });
-  const firstTask = firstTaskPlace(
+  const firstTask = firstTaskPosition(
     rows,
-    isDated.map((dated, place) => dated && scores[place] === 0),
+    isDated.map((dated, position) => dated && scores[position] === 0),
   );
   const best = scores.indexOf(Math.max(...scores));
   const isAboveTasks = firstTask < 0 || best < firstTask;
   if (scores[best] >= (isAboveTasks ? 2 : 3)) return best;
-  if (firstTask >= 0) return labelsAbove(rows, firstTask, looksLikeDate);
+  if (firstTask >= 0) return headerAbove(rows, firstTask, looksLikeDate);
 
   const named = rows.findIndex(({ cells }) => cells.some((cell) => isHeaderFor('name', cell)));
   if (named >= 0) return named;
   const hasAmount = rows.map(({ cells }) => cells.some(readAmount));
-  return labelsAbove(rows, firstTaskPlace(rows, hasAmount), readAmount);
+  return headerAbove(rows, firstTaskPosition(rows, hasAmount), readAmount);
 }
 
 /** The project's name, from the rows above the header: one with a label, or else a lone cell. */

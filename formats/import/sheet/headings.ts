@@ -3,7 +3,7 @@ import { shareOf } from '@/formats/import/sheet/candidates';
 import { filledCells, isPlaceholder, type Line } from '@/formats/import/sheet/cells';
 import type { DraftRow, ImportNote } from '@/types/import.types';
 
-// Tells the rows that are not tasks by how they stand among the others.
+// Finds the headings in a sheet that has no column for them: bold rows, and rows with only a name.
 
 export const isScheduled = ({ row }: Line) => !isUndated(row) || row.duration !== null;
 
@@ -46,8 +46,8 @@ export function nestUnderHeadings(lines: Line[], nameColumn: number, notes: Impo
 
   // Where phases are shown in another way, a row with only a name is a task without dates.
   if (!hasBanners && !lines.some((line) => parents.has(line.row) && !isScheduled(line))) {
-    topLines.forEach((line, place) => {
-      const next = topLines[place + 1];
+    topLines.forEach((line, position) => {
+      const next = topLines[position + 1];
       if (hasOnlyName(line) && next && isScheduled(next)) {
         markHeading(line, 'has only a name', notes);
       }

@@ -17,7 +17,7 @@ function byParentColumn(lines: Line[], roles: ColumnRoles, notes: ImportNote[]):
   if (roles.parent === null) return null;
   const ids = lines.map(({ source }) => cellText(source, roles.id ?? roles.outline));
   const directory = createDirectory(lines, ids, notes);
-  const parents = lines.map(({ source, row }, place) => {
+  const parents = lines.map(({ source, row }, position) => {
     const text = bareReferences(cellValue(source, roles.parent));
     const parent = directory.find(text, row);
     if (text && text !== '0' && !parent) {
@@ -25,7 +25,7 @@ function byParentColumn(lines: Line[], roles: ColumnRoles, notes: ImportNote[]):
         noteOn(row, 'unreadable', `belongs under ${quoted(text)}, which is not in the sheet`),
       );
     }
-    directory.leave(place);
+    directory.markPassed(position);
     return parent;
   });
   return nestedCount(parents) > 0 ? parents : null;
@@ -37,7 +37,7 @@ function liesApart(a: DraftRow, b: DraftRow): boolean {
   );
 }
 
-/** One space is a slip of the thumb, and so is an indent under a row whose dates lie elsewhere. */
+/** A single space is taken for a typo, and so is an indent under a row whose dates lie elsewhere. */
 function byIndent(lines: Line[], nameColumn: number): Parents {
   const levels = lines.map(({ source }) => {
     if (!cellValue(source, nameColumn)) return 0;
@@ -45,8 +45,8 @@ function byIndent(lines: Line[], nameColumn: number): Parents {
     return (source.looks?.[nameColumn]?.indent ?? 0) + Math.floor(spaces / 2);
   });
   const parents = new Map<DraftRow, DraftRow | null>();
-  parentsByLevel(rowsOf(lines), levels).forEach((parent, place) => {
-    const { row } = lines[place];
+  parentsByLevel(rowsOf(lines), levels).forEach((parent, position) => {
+    const { row } = lines[position];
     parents.set(row, parent && liesApart(row, parent) ? parents.get(parent)! : parent);
   });
   return [...parents.values()];
@@ -83,7 +83,7 @@ function levelsIn(sheet: Sheet, lines: Line[], column: number | null): number[] 
   return lines.map(({ source }) => Number(/^\d+$/.exec(cellText(source, column))?.[0] ?? Infinity));
 }
 
-/** Sets each row's parent. Of the ways in which a sheet shows its outline, the fullest counts. */
+/** Sets each row's parent. With no column for it, indents or numbers do, whichever nest more. */
 export function nestRows(
   sheet: Sheet,
   lines: Line[],
@@ -91,7 +91,7 @@ export function nestRows(
   notes: ImportNote[],
 ): void {
   const setParents = (parents: Parents) =>
-    parents.forEach((parent, place) => (lines[place].row.parent = parent));
+    parents.forEach((parent, position) => (lines[position].row.parent = parent));
   const byNumberIn = (column: number | null) =>
     column === null ? [] : byOutlineNumber(lines, ({ source }) => cellValue(source, column));
   const levels = levelsIn(sheet, lines, roles.outline);

@@ -8,10 +8,10 @@ import { oneLine, quoted } from '@/formats/import/text';
 import type { ImportNote, Sheet, SheetRow } from '@/types/import.types';
 
 /** In a header of two rows, a cell that is merged across both is saved in the upper one. */
-function headerAt(rows: SheetRow[], place: number): SheetRow {
-  if (place < 0) return { number: 0, cells: [] };
-  const { number, cells } = rows[place];
-  const upper = rows[place - 1]?.number === number - 1 ? rows[place - 1].cells : [];
+function headerAt(rows: SheetRow[], position: number): SheetRow {
+  if (position < 0) return { number: 0, cells: [] };
+  const { number, cells } = rows[position];
+  const upper = rows[position - 1]?.number === number - 1 ? rows[position - 1].cells : [];
   const merged = (cell: string, index: number) =>
     cell === '' && isKnownHeader(upper[index] ?? '') ? upper[index] : cell;
   return { number, cells: cells.map(merged) };
@@ -49,12 +49,12 @@ export function parseSheet(written: SheetRow[], name = ''): Sheet | null {
   };
   const hasTimeline = allRows !== written;
   const found = findHeader(allRows);
-  const place = found >= 0 ? found : allRows.findIndex(({ number }) => number === headingRow);
-  const header = headerAt(allRows, place);
+  const position = found >= 0 ? found : allRows.findIndex(({ number }) => number === headingRow);
+  const header = headerAt(allRows, position);
   const repeatsHeader = ({ cells }: SheetRow) =>
     cells.every((cell, index) => cell === header.cells[index]);
   const rows = allRows
-    .slice(place + 1)
+    .slice(position + 1)
     .filter((row) => row.cells.length < 2 || !repeatsHeader(row));
 
   const candidates = candidatesOf(header, rows);
@@ -66,14 +66,14 @@ export function parseSheet(written: SheetRow[], name = ''): Sheet | null {
     header.cells.filter(isKnownHeader).length > 1;
   if (!isPlan || rows.length === 0) return null;
 
-  const above = allRows.slice(0, Math.max(0, place));
+  const above = allRows.slice(0, Math.max(0, position));
   const title = titleIn(above);
   const columns = candidates.map((column) => ({
     index: column.index,
     header: column.header || `Column ${column.index + 1}`,
     sample: column.samples[0] ?? '',
   }));
-  const shifted = place >= 0 && name === '' ? notesOnShiftedRows(header, rows) : [];
+  const shifted = position >= 0 && name === '' ? notesOnShiftedRows(header, rows) : [];
   const notes = notesOnRowsAbove(above, title).concat(shifted);
   return { name, title, columns, guessedRoles, rows, hasTimeline, notes };
 }

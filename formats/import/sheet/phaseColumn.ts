@@ -9,14 +9,14 @@ export function withPhaseHeadings(sheet: Sheet, lines: Line[], column: number | 
   const rowsBySource = new Map(lines.map(({ source, row }) => [source, row]));
   const names = sheet.rows.map((source) => cellText(source, column));
   // A sheet names the phase either on each of its rows, or once for all the blanks below.
-  const isMerged = !names.some((name, place) => name !== '' && name === names[place - 1]);
+  const isMerged = !names.some((name, position) => name !== '' && name === names[position - 1]);
 
   const headings = new Map<string, DraftRow>();
   const rows: DraftRow[] = [];
   let heading: DraftRow | null = null;
   let runsDown = false;
-  sheet.rows.forEach((source, place) => {
-    const name = names[place];
+  sheet.rows.forEach((source, position) => {
+    const name = names[position];
     const row = rowsBySource.get(source);
     // The outline has placed such a row already, or the row is that phase itself.
     if (row?.parent || (row?.isHeading && row.name === name)) {

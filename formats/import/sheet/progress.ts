@@ -41,11 +41,11 @@ export function readProgress(lines: Line[], column: number | null, notes: Import
   }
 
   const percents = texts.map(oncePerText((text) => percentIn(folded(text), scale)));
-  lines.forEach(({ row }, place) => {
-    const percent = percents[place];
+  lines.forEach(({ row }, position) => {
+    const percent = percents[position];
     if (percent === null || percent > 100) {
       notes.push(
-        noteOn(row, 'unreadable', `has ${quoted(texts[place])} as its progress, so it is at 0%`),
+        noteOn(row, 'unreadable', `has ${quoted(texts[position])} as its progress, so it is at 0%`),
       );
       return;
     }
@@ -54,7 +54,7 @@ export function readProgress(lines: Line[], column: number | null, notes: Import
         noteOn(
           row,
           'assumed',
-          `has ${quoted(texts[place])} read as a percentage, like the other rows`,
+          `has ${quoted(texts[position])} read as a percentage, like the other rows`,
         ),
       );
     }

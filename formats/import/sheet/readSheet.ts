@@ -50,7 +50,7 @@ function nameIn(source: SheetRow, roles: ColumnRoles): string {
   );
 }
 
-/** In a numbered outline, a phase's own row has a place but no id, and names no other task. */
+/** A phase's own row has an outline number but no id, and names no other task. */
 function phaseRowIn(source: SheetRow, roles: ColumnRoles): string {
   const phase = cellText(source, roles.phase);
   const isTask = roles.id === null ? hasDates(source, roles) : cellText(source, roles.id) !== '';
@@ -114,8 +114,8 @@ export function readSheet(
     isOwn: isOwnSheet(roles),
     week,
     rows,
-    links: [],
-    strayLinks: [],
+    dependencies: [],
+    strayDependencies: [],
     unread: sheet.hasTimeline ? ['The timeline beside the table'] : [],
     notes,
   };

@@ -1,25 +1,30 @@
 import { NEARLY_ALL, shareOf, type Candidate } from '@/formats/import/sheet/candidates';
 import { keyOf, bareReferences } from '@/formats/import/sheet/directory';
-import { readLinkText, readList } from '@/formats/import/sheet/linkText';
+import { readPredecessor, readList } from '@/formats/import/sheet/predecessorText';
 import type { Span } from '@/types/calendar.types';
 
-// Tells the columns that speak of other rows, by following what they say.
+// Recognises the columns of predecessors and parents by looking up the rows that their cells name.
 
-/** The places of a row and of the one it names, if there is such a row. */
+/** The positions of a row and of the one it names, if there is such a row. */
 interface Reference {
   row: number;
   named: number | undefined;
 }
 
-/** Any small numbers name rows above, but only predecessors so often name the very next one up. */
+/**
+ * Any column of small numbers seems to name rows above. It is taken for predecessors only if at
+ * least this share of its cells name the row directly above.
+ */
 const CHAINED = 1 / 3;
 
 /** `keys` says what each row is called. */
 function referencesIn({ cells }: Candidate, keys: string[]): Reference[] {
-  const places = new Map(keys.map((key, place) => [keyOf(key), place]));
-  places.delete('');
+  const positions = new Map(keys.map((key, position) => [keyOf(key), position]));
+  positions.delete('');
   const find = (text: string) =>
-    places.get(keyOf(text)) ?? places.get(keyOf(readLinkText(text, 7)?.reference ?? '')) ?? null;
+    positions.get(keyOf(text)) ??
+    positions.get(keyOf(readPredecessor(text, 7)?.reference ?? '')) ??
+    null;
   return cells.flatMap((cell, row) =>
     readList(bareReferences(cell), find).map(({ found }) => ({ row, named: found ?? undefined })),
   );
@@ -35,7 +40,8 @@ function namesItsGroup({ row, named }: Reference, spans: (Span | null)[]): boole
   return isLonger && outer.start <= inner.start && inner.end <= outer.end;
 }
 
-export function speaksOf(column: Candidate, keys: string[]): boolean {
+/** Whether most of a column's entries are the keys of other rows. */
+export function refersTo(column: Candidate, keys: string[]): boolean {
   return shareOf(referencesIn(column, keys), ({ row, named = row }) => named !== row) >= 0.5;
 }
 

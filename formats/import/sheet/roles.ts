@@ -20,11 +20,11 @@ import {
   isKnownHeader,
 } from '@/formats/import/sheet/headerWords';
 import { isMilestoneMark, isNo, isPhaseMark, isYes } from '@/formats/import/sheet/marks';
-import { namesParents, namesPredecessors, speaksOf } from '@/formats/import/sheet/references';
+import { namesParents, namesPredecessors, refersTo } from '@/formats/import/sheet/references';
 import type { ColumnRole, ColumnRoles } from '@/types/import.types';
 
 type Found = Partial<Record<ColumnRole, Candidate>>;
-/** Gives a role that has no column yet the first free one that passes. */
+/** If the role has no column yet, gives it the first unused column that passes the test. */
 type Take = (role: ColumnRole, test: (column: Candidate) => unknown) => void;
 
 const ROLES = Object.keys(HEADER_WORDS) as ColumnRole[];
@@ -32,8 +32,8 @@ const ROLES = Object.keys(HEADER_WORDS) as ColumnRole[];
 const isPrimary = ({ words }: Candidate) => !SECONDARY_HEADER.test(words);
 const holdsDates = mostly(looksLikeDate);
 
-/** Whether the cells bear out a header. Rank 0 says the role outright. */
-function fits(role: ColumnRole, rank: number, column: Candidate): boolean {
+/** Whether a column's cells suit the role. An exact header needs less proof than a vague one. */
+function fits(role: ColumnRole, isExact: boolean, column: Candidate): boolean {
   const { samples } = column;
   switch (role) {
     case 'milestone':
@@ -53,16 +53,16 @@ function fits(role: ColumnRole, rank: number, column: Candidate): boolean {
     case 'start':
     case 'end':
       // Words, and numbered days or weeks, are no dates whatever stands above them.
-      if (rank === 0 && !mostly((cell) => /^(\D+|\d{1,3})$/.test(cell))(column)) return true;
+      if (isExact && !mostly((cell) => /^(\D+|\d{1,3})$/.test(cell))(column)) return true;
       return samples.some((cell) => readDateCell(cell).length > 0);
     case 'predecessors':
       return !isHeaderFor('notes', column.header);
     case 'name':
-      return rank === 0 || holdsWording(column);
+      return isExact || holdsWording(column);
     case 'duration':
-      return rank === 0 || mostly(readAmount)(column);
+      return isExact || mostly(readAmount)(column);
     case 'progress':
-      return rank === 0 || (samples.length > 0 && !holdsDates(column));
+      return isExact || (samples.length > 0 && !holdsDates(column));
     default:
       return true;
   }
@@ -73,7 +73,7 @@ function takeByHeader(role: ColumnRole, take: Take): void {
   HEADER_WORDS[role].forEach((pattern, rank) =>
     take(
       role,
-      (column) => pattern.test(column.words) && isWanted(column) && fits(role, rank, column),
+      (column) => pattern.test(column.words) && isWanted(column) && fits(role, rank === 0, column),
     ),
   );
 }
@@ -103,8 +103,8 @@ function takeNames(free: Candidate[], found: Found, take: Take): void {
   );
   if (subtasks && !found.phase && !found.parent) [found.phase, found.name] = [found.name, subtasks];
 
-  const rivals = free.filter(({ words }) => !HEADER_WORDS.notes[0].test(words));
-  found.name ??= likeliestNames(rivals, (found.start ?? found.end)?.index ?? Infinity);
+  const others = free.filter(({ words }) => !HEADER_WORDS.notes[0].test(words));
+  found.name ??= likeliestNames(others, (found.start ?? found.end)?.index ?? Infinity);
   take('name', ({ header }) => isHeaderFor('name', header));
   // A list of phases, or a rota, has no other names.
   for (const role of ['phase', 'people'] as const) {
@@ -119,18 +119,18 @@ function takeStructure(names: Candidate, columns: Candidate[], found: Found, tak
   take('outline', holdsOutlineNumbers);
   take('parent', (column) => namesParents(column, names.cells, spans));
 
-  const places = names.cells.map((_, place) => String(place + 1));
+  const positions = names.cells.map((_, position) => String(position + 1));
   const ids = found.id ?? columns.find((column) => column.index < names.index && holdsIds(column));
-  for (const keys of [names.cells, ids?.cells ?? places, found.outline?.cells ?? []]) {
+  for (const keys of [names.cells, ids?.cells ?? positions, found.outline?.cells ?? []]) {
     take('predecessors', (column) => column !== ids && namesPredecessors(column, keys, spans));
   }
   const { predecessors } = found;
-  take('id', (column) => predecessors && holdsIds(column) && speaksOf(predecessors, column.cells));
-  take('id', (column) => column === ids && (!predecessors || speaksOf(predecessors, names.cells)));
+  take('id', (column) => predecessors && holdsIds(column) && refersTo(predecessors, column.cells));
+  take('id', (column) => column === ids && (!predecessors || refersTo(predecessors, names.cells)));
   take('phase', (column) => column.index < names.index && holdsGroups(column, names));
 }
 
-/** Goes by the headers that the cells bear out, and then by the cells alone. */
+/** Gives roles first by header, where the cells suit it, and then by the cells alone. */
 export function guessRoles(candidates: Candidate[]): ColumnRoles {
   const columns = candidates.filter(({ words }) => !DECOY_HEADER.test(words));
   const found: Found = {};

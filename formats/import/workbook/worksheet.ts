@@ -21,9 +21,9 @@ export interface Shared {
 }
 
 const DAYS_FROM_1900_TO_1904 = 1462;
-/** Below these lie durations that took on a date's format, and above them the year 10000. */
+/** A smaller number in a date's format is a duration, and a larger one is past the year 9999. */
 const DATE_SERIALS = { least: 1000, most: 2_950_000 };
-/** Only a timeline runs further, and one far cell in each row would fill the memory. */
+/** Rows are padded up to their last cell, so columns are capped. Only a timeline runs further. */
 const MOST_COLUMNS = 500;
 /** Excel shows no more, and so hides that it stores 1.1 as 1.1000000000000001. */
 const SHOWN_DIGITS = 15;
@@ -93,7 +93,7 @@ function emptyInstructions(rows: { cells: string[]; looks: (CellStyle | undefine
 /** The filled rows, with each cell as the text that a CSV file would hold. */
 export function readRows(worksheet: XmlElement, shared: Shared): SheetRow[] {
   const columnOf = oncePerText(columnNamed);
-  const rows = children(child(worksheet, 'sheetData'), 'row').map((row, place) => {
+  const rows = children(child(worksheet, 'sheetData'), 'row').map((row, position) => {
     const cells: string[] = [];
     const looks: CellStyle[] = [];
     for (const cell of children(row, 'c')) {
@@ -107,7 +107,7 @@ export function readRows(worksheet: XmlElement, shared: Shared): SheetRow[] {
       const looksGuarded = text.startsWith("'") && NEEDS_FORMULA_GUARD.test(text);
       put(cells, column, looksGuarded ? `'${text}` : text);
     }
-    return { number: numberOf(row, 'r') ?? place + 1, cells, looks };
+    return { number: numberOf(row, 'r') ?? position + 1, cells, looks };
   });
   emptyInstructions(rows);
   const filled = rows.filter((row) => filledCells(row).length > 0);

@@ -1,7 +1,7 @@
 import { readColour } from '@/formats/import/colours';
 import { readDate } from '@/formats/import/dates/readDate';
-import { draftRow, noteOn } from '@/formats/import/draft/rows';
-import { oneLine, quoted } from '@/formats/import/text';
+import { draftRow, notADateNote } from '@/formats/import/draft/rows';
+import { oneLine } from '@/formats/import/text';
 import {
   child,
   children,
@@ -16,9 +16,9 @@ import { readGanttProjectWeek } from '@/formats/import/xml/ganttProjectWeek';
 import { calendarWithDaysOff, spanFrom } from '@/planning/dates/calendar';
 import { overallSpan } from '@/planning/dates/days';
 import type { Span } from '@/types/calendar.types';
-import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
+import type { Draft, DraftRow, ImportNote, DependencyType } from '@/types/import.types';
 
-const LINK_TYPES: Record<number, LinkType> = { 1: 'SS', 2: 'FS', 3: 'FF', 4: 'SF' };
+const DEPENDENCY_TYPES: Record<number, DependencyType> = { 1: 'SS', 2: 'FS', 3: 'FF', 4: 'SF' };
 const DEFAULT_NAME = 'Untitled Gantt Project';
 /** Holidays are brought along for this long after the plan, in case it slips. */
 const SPARE_DAYS = 730;
@@ -40,7 +40,7 @@ function readRows(project: XmlElement, notes: ImportNote[]): Map<DraftRow, XmlEl
     const duration = numberOf(task, 'duration');
     row.start = writesDayFirst ? (readDate(start)?.dayFirst ?? null) : dayIn(task, 'start');
     if (start && row.start === null) {
-      notes.push(noteOn(row, 'unreadable', `has ${quoted(start)}, which is not a date`));
+      notes.push(notADateNote(row, start));
     }
     row.isMilestone = flagOf(task, 'meeting') || duration === 0;
     if (duration !== null && duration > 0 && !row.isMilestone) row.duration = Math.ceil(duration);
@@ -77,21 +77,21 @@ export function readGanttProject(project: XmlElement): Draft {
     isOwn: false,
     week,
     rows,
-    links: [],
-    strayLinks: [],
+    dependencies: [],
+    strayDependencies: [],
     unread: unreadIn(project, [...elements.values()]),
     notes,
   };
   const byId = new Map(rows.map((row) => [textOf(elements.get(row)!, 'id'), row]));
   readExtras(project, byId, calendarWithDaysOff(week, []));
   for (const [from, task] of elements) {
-    for (const link of children(task, 'depend')) {
-      const reference = textOf(link, 'id');
+    for (const dependency of children(task, 'depend')) {
+      const reference = textOf(dependency, 'id');
       const to = byId.get(reference);
-      const type = LINK_TYPES[numberOf(link, 'type') ?? 2] ?? 'FS';
-      const lagDays = Math.floor(numberOf(link, 'difference') ?? 0);
-      if (to) draft.links.push({ from, to, type, lagDays });
-      else draft.strayLinks.push({ row: from, reference });
+      const type = DEPENDENCY_TYPES[numberOf(dependency, 'type') ?? 2] ?? 'FS';
+      const lagDays = Math.floor(numberOf(dependency, 'difference') ?? 0);
+      if (to) draft.dependencies.push({ from, to, type, lagDays });
+      else draft.strayDependencies.push({ row: from, reference });
     }
   }
   return draft;

@@ -1,5 +1,5 @@
-import { draftRow, noteOn, parentsByLevel } from '@/formats/import/draft/rows';
-import { oneLine, quoted } from '@/formats/import/text';
+import { draftRow, notADateNote, parentsByLevel } from '@/formats/import/draft/rows';
+import { oneLine } from '@/formats/import/text';
 import {
   child,
   children,
@@ -13,9 +13,9 @@ import { colourFieldOf, readExtras, unreadIn } from '@/formats/import/xml/msProj
 import { readMsProjectWeek } from '@/formats/import/xml/msProjectWeek';
 import { EVERY_DAY, calendarWithDaysOff, countWorkingDays } from '@/planning/dates/calendar';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
-import type { Draft, DraftRow, ImportNote, LinkType } from '@/types/import.types';
+import type { Draft, DraftRow, ImportNote, DependencyType } from '@/types/import.types';
 
-const LINK_TYPES: LinkType[] = ['FF', 'FS', 'SF', 'SS'];
+const DEPENDENCY_TYPES: DependencyType[] = ['FF', 'FS', 'SF', 'SS'];
 const ELAPSED_FORMATS = [4, 6, 8, 10, 12];
 const PERCENT_FORMATS = [19, 20];
 /** Added to a format that is marked as an estimate. */
@@ -62,17 +62,15 @@ function baselineOf(task: XmlElement, time: WorkingTime): Span | null {
 
 function readRow(
   task: XmlElement,
-  place: number,
+  position: number,
   time: WorkingTime,
   notes: ImportNote[],
 ): DraftRow {
-  const row = draftRow(numberOf(task, 'ID') ?? place + 1, oneLine(textOf(task, 'Name')));
+  const row = draftRow(numberOf(task, 'ID') ?? position + 1, oneLine(textOf(task, 'Name')));
   [row.start, row.end] = ['Start', 'Finish'].map((name) => {
     const day = dayIn(task, name);
     if (day === null && textOf(task, name)) {
-      notes.push(
-        noteOn(row, 'unreadable', `has ${quoted(textOf(task, name))}, which is not a date`),
-      );
+      notes.push(notADateNote(row, textOf(task, name)));
     }
     return day;
   });
@@ -89,9 +87,13 @@ function readRow(
 }
 
 /** A lag is in tenths of a minute, unless it is a percentage of the predecessor. */
-function lagOf(link: XmlElement, from: DraftRow, { calendar, minutesPerDay }: WorkingTime): number {
-  const lag = numberOf(link, 'LinkLag') ?? 0;
-  const format = (numberOf(link, 'LagFormat') ?? 0) % ESTIMATED;
+function lagOf(
+  dependency: XmlElement,
+  from: DraftRow,
+  { calendar, minutesPerDay }: WorkingTime,
+): number {
+  const lag = numberOf(dependency, 'LinkLag') ?? 0;
+  const format = (numberOf(dependency, 'LagFormat') ?? 0) % ESTIMATED;
   if (PERCENT_FORMATS.includes(format)) return Math.floor((lag * (from.duration ?? 0)) / 100);
   if (!ELAPSED_FORMATS.includes(format)) return Math.floor(lag / 10 / minutesPerDay);
   const days = Math.floor(lag / 10 / MINUTES_ON_THE_CLOCK);
@@ -133,31 +135,40 @@ export function readMsProject(project: XmlElement): Draft {
 
   const listed = children(child(project, 'Tasks'), 'Task');
   const tasks = listed.filter((task) => !isBlank(task) && !isProjectSummary(task));
-  const rows = tasks.map((task, place) => readRow(task, place, time, notes));
+  const rows = tasks.map((task, position) => readRow(task, position, time, notes));
   // Other tools get the Summary flag wrong, so only the levels say what is a group.
   const levels = tasks.map((task) => numberOf(task, 'OutlineLevel') ?? 1);
-  parentsByLevel(rows, levels).forEach((parent, place) => (rows[place].parent = parent));
+  parentsByLevel(rows, levels).forEach((parent, position) => (rows[position].parent = parent));
 
   const name = nameOf(project, listed.find(isProjectSummary));
   const unread = unreadIn(project, tasks);
   const isOwn = colourFieldOf(project) !== '';
-  const draft: Draft = { name, isOwn, week, rows, links: [], strayLinks: [], unread, notes };
-  const byUid = new Map(tasks.map((task, place) => [textOf(task, 'UID'), rows[place]]));
-  const elements = new Map(rows.map((row, place) => [row, tasks[place]]));
+  const draft: Draft = {
+    name,
+    isOwn,
+    week,
+    rows,
+    dependencies: [],
+    strayDependencies: [],
+    unread,
+    notes,
+  };
+  const byUid = new Map(tasks.map((task, position) => [textOf(task, 'UID'), rows[position]]));
+  const elements = new Map(rows.map((row, position) => [row, tasks[position]]));
   readExtras(project, tasks, byUid);
   for (const [to, task] of elements) {
-    for (const link of children(task, 'PredecessorLink')) {
-      const reference = textOf(link, 'PredecessorUID');
+    for (const dependency of children(task, 'PredecessorLink')) {
+      const reference = textOf(dependency, 'PredecessorUID');
       const from = byUid.get(reference);
       if (!from) {
-        draft.strayLinks.push({ row: to, reference });
+        draft.strayDependencies.push({ row: to, reference });
         continue;
       }
-      const type = LINK_TYPES[numberOf(link, 'Type') ?? 1] ?? 'FS';
-      const lag = lagOf(link, from, time);
+      const type = DEPENDENCY_TYPES[numberOf(dependency, 'Type') ?? 1] ?? 'FS';
+      const lag = lagOf(dependency, from, time);
       const sharesDay =
         !isOwn && type === 'FS' && lag === 0 && followsOnSameDay(elements.get(from)!, task);
-      draft.links.push({ from, to, type, lagDays: sharesDay ? -1 : lag });
+      draft.dependencies.push({ from, to, type, lagDays: sharesDay ? -1 : lag });
     }
   }
   return draft;

@@ -14,7 +14,7 @@ import type { DraftRow } from '@/types/import.types';
 const WORK_RESOURCE = 1;
 /** Must start on, and must finish on. */
 const FIXING_CONSTRAINTS = [2, 3];
-/** As late as possible, and start or finish no later than. The others hold, as nothing moves earlier. */
+/** As late as possible, and no later than. "No earlier than" holds anyway, as pushes only go later. */
 const UNKEPT_CONSTRAINTS = [1, 5, 7];
 const NO_CALENDAR = ['', '-1'];
 

@@ -1,4 +1,9 @@
-import { linksOf, phaseNamesOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
+import {
+  dependenciesIn,
+  phaseNamesOf,
+  previewOf,
+  scheduleOf,
+} from '@/test/formats/import/previews';
 
 const namesIn = (...sheet: Parameters<typeof previewOf>) =>
   previewOf(...sheet).project.tasks.map(({ name }) => name);
@@ -13,7 +18,7 @@ test('numbers that the predecessors speak of are the ids, whatever their header'
     '5,Roof,5,4',
   ]);
 
-  expect(linksOf(project)).toEqual(['Dig>Pour', 'Frame>Roof', 'Pour>Frame']);
+  expect(dependenciesIn(project)).toEqual(['Dig>Pour', 'Frame>Roof', 'Pour>Frame']);
 });
 
 test.each([
@@ -29,15 +34,15 @@ test.each([
       '7,Cure,2027-05-07,2027-05-10,4',
     ],
   ],
-  ['places', ['Vorgang,Dauer,Vorgänger', 'Dig,3,', 'Pour,2,1', 'Cure,4,2']],
+  ['positions', ['Vorgang,Dauer,Vorgänger', 'Dig,3,', 'Pour,2,1', 'Cure,4,2']],
 ])('the %s of rows above are predecessors under any header', (_, rows) => {
-  expect(linksOf(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Cure']);
+  expect(dependenciesIn(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Cure']);
 });
 
 test('names joined by "and" are predecessors under any header', () => {
   const { project } = previewOf(['Task,Days,Waiting on', 'Dig,3,', 'Buy,2,', 'Pour,4,Dig and Buy']);
 
-  expect(linksOf(project)).toEqual(['Buy>Pour', 'Dig>Pour']);
+  expect(dependenciesIn(project)).toEqual(['Buy>Pour', 'Dig>Pour']);
 });
 
 describe('outline numbers saved with a decimal comma', () => {
@@ -48,7 +53,7 @@ describe('outline numbers saved with a decimal comma', () => {
   });
 
   test('name one predecessor each', () => {
-    expect(linksOf(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Roof']);
+    expect(dependenciesIn(previewOf(rows).project)).toEqual(['Dig>Pour', 'Pour>Roof']);
   });
 });
 

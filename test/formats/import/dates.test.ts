@@ -94,21 +94,21 @@ test('a sheet that mixes both orders is asked about', () => {
 test.each([
   ['runs backwards', '12/02/2027'],
   ['does not exist', '03/13/2027'],
-])('one date that %s does not decide the order', (_, slip) => {
+])('one date that %s does not decide the order', (_, typo) => {
   const { problem } = previewOf([
     'Task,Start,End',
     'Strip,01/03/2027,03/03/2027',
     'Wire,04/03/2027,09/03/2027',
-    `Skim,10/03/2027,${slip}`,
+    `Skim,10/03/2027,${typo}`,
   ]);
 
   expect(problem).toMatch('begin with the day or the month?');
 });
 
-describe('thirty rows that are month first, and one slip', () => {
+describe('thirty rows that are month first, and one typo', () => {
   const rows = ['Task,Start', ...Array(30).fill('Dig,05/20/2027'), 'Pour,21/05/2027'];
 
-  test('are read month first, with the slip named', () => {
+  test('are read month first, with the typo named', () => {
     const { problem, notes } = previewOf(rows);
 
     expect(problem).toBeNull();

@@ -1,4 +1,9 @@
-import { linksOf, phaseNamesOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
+import {
+  dependenciesIn,
+  phaseNamesOf,
+  previewOf,
+  scheduleOf,
+} from '@/test/formats/import/previews';
 import { day } from '@/test/support/builders';
 
 const DIG = '<task id="0" name="Dig" start="2027-05-06" duration="3"/>';
@@ -46,11 +51,11 @@ test('a task that holds others is a phase', () => {
   expect(phaseNamesOf(plan(`<task id="1" name="Base">${DIG}</task>`))).toEqual(['Base']);
 });
 
-test('a link is stored on its predecessor', () => {
+test('a dependency is stored on its predecessor', () => {
   const permit =
     '<task id="5" name="Permit" start="2027-05-03" duration="1"><depend id="0" type="2" difference="2"/></task>';
 
-  expect(linksOf(plan(permit + DIG))).toEqual(['Permit>Dig+2']);
+  expect(dependenciesIn(plan(permit + DIG))).toEqual(['Permit>Dig+2']);
 });
 
 test('a meeting is a milestone, with its progress and notes', () => {

@@ -1,4 +1,9 @@
-import { linksOf, phaseNamesOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
+import {
+  dependenciesIn,
+  phaseNamesOf,
+  previewOf,
+  scheduleOf,
+} from '@/test/formats/import/previews';
 import { day } from '@/test/support/builders';
 
 const tags = (fields: Record<string, string | number>) =>
@@ -97,7 +102,7 @@ test.each([
     }),
   ]);
 
-  expect(linksOf(project)).toEqual(['Dig>Pour+2']);
+  expect(dependenciesIn(project)).toEqual(['Dig>Pour+2']);
 });
 
 test('an inactive task is left out, and said to be', () => {
@@ -137,7 +142,7 @@ test('a fixed milestone at the end of its predecessor’s last day is not overru
     PredecessorLink,
   });
 
-  expect(linksOf(plan([task(1, 'Dig'), keys]).project)).toEqual(['Dig>Keys-1']);
+  expect(dependenciesIn(plan([task(1, 'Dig'), keys]).project)).toEqual(['Dig>Keys-1']);
 });
 
 test('the baseline comes along', () => {

@@ -30,7 +30,7 @@ export function scheduleOf({ tasks }: Project): string[] {
 }
 
 /** Such as "Dig>Pour", "Pour>Frame+2" and "Frame>Roof-1", sorted. */
-export function linksOf({ tasks, dependencies }: Project): string[] {
+export function dependenciesIn({ tasks, dependencies }: Project): string[] {
   const nameOf = (id: string) => byId(tasks).get(id)!.name;
   return dependencies
     .map((dependency) => {

@@ -8,17 +8,17 @@ import { gapFields, gapOf, widestGap } from '@/planning/dependencies/gaps';
 import { withoutRepeats } from '@/planning/dependencies/loops';
 import { blankDependency } from '@/planning/records';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
-import type { DraftLink, DraftRow, ImportNote } from '@/types/import.types';
+import type { DraftDependency, DraftRow, ImportNote } from '@/types/import.types';
 import type { Dependency } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 type Spans = Map<DraftRow, Span>;
 
 const OTHER_TYPES = { SS: 'start-to-start', FF: 'finish-to-finish', SF: 'start-to-finish' };
-/** Dependencies on groups multiply, so together they get this many for each row, and some to spare. */
-const GROUP_LINKS = { perRow: 4, spare: 2000 };
+/** A dependency between two groups becomes one for each pair of tasks, so their total is capped. */
+const GROUP_DEPENDENCIES = { perRow: 4, spare: 2000 };
 
-export function lossOf({ from, to }: DraftLink, cause: string): ImportNote {
+export function lossOf({ from, to }: DraftDependency, cause: string): ImportNote {
   return noteOn(to, 'leftOut', `loses its dependency on ${quoted(from.name)}: ${cause}`);
 }
 
@@ -38,20 +38,23 @@ function tasksAtEdge({ tasks, parents }: Outline, spans: Spans, edge: keyof Span
 }
 
 /** The finish-to-start gap that allows the same earliest start, narrowed until the dates hold. */
-function gapBetween(link: DraftLink, spans: Spans, calendar: WorkCalendar): number {
-  const from = spans.get(link.from)!;
-  const to = spans.get(link.to)!;
+function gapBetween(dependency: DraftDependency, spans: Spans, calendar: WorkCalendar): number {
+  const from = spans.get(dependency.from)!;
+  const to = spans.get(dependency.to)!;
   const gapUntil = (start: number) => widestGap(calendar, from.end, start);
-  const written =
-    link.type === 'FS'
-      ? link.lagDays
-      : gapUntil(startAllowedBy(link, from, durationOf(calendar, to), calendar));
-  return link.mayBeOverrun ? written : Math.min(written, gapUntil(to.start));
+  const gap =
+    dependency.type === 'FS'
+      ? dependency.lagDays
+      : gapUntil(startAllowedBy(dependency, from, durationOf(calendar, to), calendar));
+  return dependency.mayBeOverrun ? gap : Math.min(gap, gapUntil(to.start));
 }
 
-/** Takes no loops. An end on a group goes to the tasks that start or finish the group. */
+/**
+ * Turns the file's dependencies, which must hold no loop, into the project's. Only tasks can have
+ * one, so one on a group is given to the tasks that start or finish that group.
+ */
 export function dependenciesOf(
-  links: DraftLink[],
+  written: DraftDependency[],
   outline: Outline,
   spans: Spans,
   calendar: WorkCalendar,
@@ -62,14 +65,14 @@ export function dependenciesOf(
   const tasksAt = (row: DraftRow, edge: string) =>
     (edge === 'S' ? firstTasks : lastTasks).get(row) ?? [row];
   const dependencies: Dependency[] = [];
-  let room = outline.rows.length * GROUP_LINKS.perRow + GROUP_LINKS.spare;
+  let room = outline.rows.length * GROUP_DEPENDENCIES.perRow + GROUP_DEPENDENCIES.spare;
 
-  function add(link: DraftLink) {
-    const { from, to, type, lagDays } = link;
-    const gap = gapBetween(link, spans, calendar);
+  function add(dependency: DraftDependency) {
+    const { from, to, type, lagDays } = dependency;
+    const gap = gapBetween(dependency, spans, calendar);
     if (Math.abs(gap) > PLAN_LIMITS.lagDays) {
       notes.push(
-        lossOf(link, `its lag or overlap is over ${countText(PLAN_LIMITS.lagDays, 'day')}`),
+        lossOf(dependency, `its lag or overlap is over ${countText(PLAN_LIMITS.lagDays, 'day')}`),
       );
       return;
     }
@@ -81,25 +84,25 @@ export function dependenciesOf(
         noteOn(to, 'shortened', `has its lag after ${quoted(from.name)} cut to fit its dates`),
       );
     }
-    const id = `link-${dependencies.length}`;
+    const id = `dependency-${dependencies.length}`;
     dependencies.push({
       ...blankDependency(id, outline.ids.get(from)!, outline.ids.get(to)!),
       ...gapFields(gap),
     });
   }
 
-  for (const link of links) {
-    const sources = tasksAt(link.from, link.type[0]);
-    const targets = tasksAt(link.to, link.type[1]);
+  for (const dependency of written) {
+    const sources = tasksAt(dependency.from, dependency.type[0]);
+    const targets = tasksAt(dependency.to, dependency.type[1]);
     const extra = sources.length * targets.length - 1;
     if (extra > room) {
-      add({ ...link, from: sources[sources.length - 1], to: targets[0] });
-      const change = `follows ${quoted(link.from.name)} by one dependency, as there are too many tasks to join each`;
-      notes.push(noteOn(link.to, 'shortened', change));
+      add({ ...dependency, from: sources[sources.length - 1], to: targets[0] });
+      const change = `follows ${quoted(dependency.from.name)} by one dependency, as there are too many tasks to join each`;
+      notes.push(noteOn(dependency.to, 'shortened', change));
       continue;
     }
     room -= extra;
-    for (const from of sources) for (const to of targets) add({ ...link, from, to });
+    for (const from of sources) for (const to of targets) add({ ...dependency, from, to });
   }
   // Of two between the same tasks the first stays, and that must be the stricter.
   return withoutRepeats(dependencies.sort((a, b) => gapOf(b) - gapOf(a)));

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { schedulingCalendar } from '@/planning/dates/calendar';
 import { hasLoop } from '@/planning/dependencies/loops';
 import { pushTasks } from '@/planning/dependencies/pushing';
-import { linksOf, previewOf, scheduleOf } from '@/test/formats/import/previews';
+import { dependenciesIn, previewOf, scheduleOf } from '@/test/formats/import/previews';
 import { datesOf } from '@/test/support/builders';
 
 const HEADER = 'ID\tTask\tDays\tPredecessors';
@@ -25,8 +25,8 @@ test.each([
   ['1SS+1d', ['Dig>Pour-3']],
   ['1FF', ['Dig>Pour-2']],
   ['1SF', ['Dig>Pour-6']],
-])('the predecessors %s are %j', (cell, links) => {
-  expect(linksOf(pourAfter(cell).project)).toEqual(links);
+])('the predecessors %s are %j', (cell, dependencies) => {
+  expect(dependenciesIn(pourAfter(cell).project)).toEqual(dependencies);
 });
 
 test.each([
@@ -41,7 +41,7 @@ test.each([
 test.each([
   ['9', 'there is no such task'],
   ['3', 'it would create a loop'],
-])('the link %s is left out because %s', (cell, reason) => {
+])('the dependency %s is left out because %s', (cell, reason) => {
   const preview = pourAfter(cell);
 
   expect(preview.project.dependencies).toEqual([]);
@@ -53,16 +53,16 @@ test.each([
 });
 
 test.each([
-  ['places', '1', '2'],
+  ['positions', '1', '2'],
   ['rows of the sheet', '2', '3'],
 ])('without ids, predecessors may be %s', (_, first, second) => {
   const { project } = previewOf(['Task,After', 'Dig,', `Pour,${first}`, `Cure,${second}`]);
 
-  expect(linksOf(project)).toEqual(['Dig>Pour', 'Pour>Cure']);
+  expect(dependenciesIn(project)).toEqual(['Dig>Pour', 'Pour>Cure']);
 });
 
 test('ids are found under an unknown header', () => {
-  expect(linksOf(previewOf(['Jalon,Task,After', 'J1,Dig,', 'J2,Pour,J1']).project)).toEqual([
+  expect(dependenciesIn(previewOf(['Jalon,Task,After', 'J1,Dig,', 'J2,Pour,J1']).project)).toEqual([
     'Dig>Pour',
   ]);
 });
@@ -73,7 +73,7 @@ test('a repeated name means the nearest row above', () => {
   expect(datesOf(project, 'Pour')[0]).toBe('2027-05-08');
 });
 
-test('a start-to-start link is said to have become finish-to-start', () => {
+test('a start-to-start dependency is said to have become finish-to-start', () => {
   expect(pourAfter('1SS').notes[0].message).toMatch(
     'start-to-start dependency on “Dig” made finish-to-start',
   );
@@ -87,23 +87,26 @@ describe('a successor that starts before its predecessor ends', () => {
       `2,Paint,2027-05-06,2027-05-11,${cell},${fixed}`,
     ]);
 
-  test.each(['1', '1FS-2d', '1FS+3d'])('keeps its dates and the link %s, as an overlap', (cell) => {
-    const { project } = paintAfter(cell);
+  test.each(['1', '1FS-2d', '1FS+3d'])(
+    'keeps its dates and the dependency %s, as an overlap',
+    (cell) => {
+      const { project } = paintAfter(cell);
 
-    expect(datesOf(project, 'Paint')).toEqual(['2027-05-06', '2027-05-11']);
-    expect(linksOf(project)).toEqual(['Plaster>Paint-2']);
-  });
+      expect(datesOf(project, 'Paint')).toEqual(['2027-05-06', '2027-05-11']);
+      expect(dependenciesIn(project)).toEqual(['Plaster>Paint-2']);
+    },
+  );
 
   test('is told of a lag that its dates do not leave room for', () => {
     expect(paintAfter('1FS+3d').notes).toMatchObject([{ row: 3, kind: 'shortened' }]);
   });
 
   test('stays overrun when its date is fixed', () => {
-    expect(linksOf(paintAfter('1', 'Yes').project)).toEqual(['Plaster>Paint']);
+    expect(dependenciesIn(paintAfter('1', 'Yes').project)).toEqual(['Plaster>Paint']);
   });
 });
 
-test('part-day tasks on one day keep their links', () => {
+test('part-day tasks on one day keep their dependencies', () => {
   const { project } = previewOf([
     'Task,Date,After',
     'Sand,2027-05-03,',
@@ -111,7 +114,7 @@ test('part-day tasks on one day keep their links', () => {
     'Paint,2027-05-03,Prime',
   ]);
 
-  expect(linksOf(project)).toEqual(['Prime>Paint-1', 'Sand>Prime-1']);
+  expect(dependenciesIn(project)).toEqual(['Prime>Paint-1', 'Sand>Prime-1']);
 });
 
 test('an undated milestone takes no day', () => {
@@ -129,7 +132,7 @@ test('an undated milestone takes no day', () => {
   ]);
 });
 
-test('a link between groups joins the last tasks of one to the first of the other', () => {
+test('a dependency between groups joins the last tasks of one to the first of the other', () => {
   const { project } = previewOf([
     'Task,Days,After',
     'Base,,',
@@ -141,10 +144,10 @@ test('a link between groups joins the last tasks of one to the first of the othe
     '  Render,1,North',
   ]);
 
-  expect(linksOf(project)).toEqual(['North>Render', 'Pour>North', 'Pour>South']);
+  expect(dependenciesIn(project)).toEqual(['North>Render', 'Pour>North', 'Pour>South']);
 });
 
-test('a link between two large groups does not multiply', () => {
+test('a dependency between two large groups does not multiply', () => {
   const jobs = Array.from({ length: 200 }, () => '  Job,1,');
 
   const { project } = previewOf(['Task,Days,After', 'Base,,', ...jobs, 'Walls,,Base', ...jobs]);
@@ -152,7 +155,7 @@ test('a link between two large groups does not multiply', () => {
   expect(project.dependencies).toHaveLength(1);
 });
 
-test('whatever the links, those kept hold', () => {
+test('whatever the dependencies, those kept hold', () => {
   const row = fc.tuple(
     fc.constantFrom('Job', '  Job', '    Job'),
     fc.constantFrom('', '2027-05-03', '2027-05-08', '2027-05-20'),
@@ -160,7 +163,7 @@ test('whatever the links, those kept hold', () => {
     fc.array(
       fc
         .tuple(fc.nat(8), fc.constantFrom('', '', 'FS+2d', 'FS-1d', 'SS', 'FF', 'SF'))
-        .map((link) => link.join('')),
+        .map((dependency) => dependency.join('')),
       { maxLength: 2 },
     ),
   );
