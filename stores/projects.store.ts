@@ -61,6 +61,7 @@ export interface ProjectsState {
 
 export type ProjectsStore = ReturnType<typeof createProjectsStore>;
 
+const NO_STEP_MESSAGES = { undo: 'Nothing to undo.', redo: 'Nothing to redo.' };
 const GONE = { refusal: { message: 'This project is no longer on this device.' } };
 
 export function newestFirst(a: ProjectSummary, b: ProjectSummary): number {
@@ -101,18 +102,19 @@ export function createProjectsStore({
       const project = get().loaded[projectId];
       const history = historyOf(projectId);
       const step = history[from].at(-1);
-      if (!step) return { refusal: { message: `Nothing to ${from}.` } };
+      if (!step) return { refusal: { message: NO_STEP_MESSAGES[from] } };
 
       const outcome = revert(project, step, contextFor(project));
       // Undo only returns to what the user had, so no limit stands in its way.
       const refusal = from === 'redo' && refuseEdit(currentTier(), outcome);
       if (refusal) return { refusal };
-      // Erasing a step makes no stamps, so taking that back has to be a new edit.
-      const moved = {
+      // An unsent step has been erased, which made no stamps. So its reverse cannot be erased in turn.
+      const reverse = stepOf(project, outcome, !step.isUnsent);
+      commit(outcome.project, {
+        ...history,
         [from]: history[from].slice(0, -1),
-        [to]: withStep(history[to], stepOf(project, outcome, !step.isUnsent)),
-      };
-      commit(outcome.project, { ...history, ...moved });
+        [to]: withStep(history[to], reverse),
+      });
       return outcome;
     }
 

@@ -80,6 +80,7 @@ function withMyEdit(project: Project, conflict: Conflict, context: EditContext):
   if (!mine.done) {
     throw new PlanError('Its checklist sets its progress now. Remove the items to restore yours.');
   }
+  // A checklist sets the progress now, so Done is restored by checking every item.
   const finished = setDone(recordId, true)(withChecklistProgress(restored), context);
   const checklist = finished.checklist.map((item) =>
     item.taskId === recordId ? asEntered(item, ['checked']) : item,

@@ -19,25 +19,28 @@ export interface ConflictDescription {
 }
 
 /** What stands in the plan in place of the set-aside version. */
-function rivalOf({ kind, mine, recordId }: Conflict, project: Project): AnyRecord | undefined {
+function versionInPlan(
+  { kind, mine, recordId }: Conflict,
+  project: Project,
+): AnyRecord | undefined {
   if (kind === 'dependencies' && mine) return dependencyBetween(project.dependencies, mine);
   return byId(recordsOf(project, kind)).get(recordId) as AnyRecord | undefined;
 }
 
-function reasonFor(conflict: Conflict, rival: AnyRecord | undefined, project: Project): string {
+function reasonFor(conflict: Conflict, current: AnyRecord | undefined, project: Project): string {
   const { kind, mine, aspect, recordId } = conflict;
   if (!mine) return 'Someone else changed this before they saw that you had deleted it.';
   if (!hasItsTasks(project, mine)) {
     return 'Someone else deleted its task. Restoring yours brings the task back.';
   }
-  if (rival && rival.id !== recordId) return 'Someone else added the same dependency first.';
+  if (current && current.id !== recordId) return 'Someone else added the same dependency first.';
   if (aspect === 'progress' && hasChecklist(project, recordId)) {
     return 'Someone else gave it a checklist, which now sets its progress.';
   }
   if (kind === 'phases' && aspect === 'place' && byId(ancestorsOf(project, mine)).has(recordId)) {
     return "With someone else's move, it would stand inside itself. Restoring yours takes their phase out of it.";
   }
-  if (rival) return 'Someone else changed this before they saw your change.';
+  if (current) return 'Someone else changed this before they saw your change.';
   const closesLoop =
     kind === 'dependencies' &&
     downstreamIds(project.dependencies, mine.toTaskId).has(mine.fromTaskId);
@@ -52,20 +55,20 @@ export function describeConflict(
   dates: DateText,
 ): ConflictDescription {
   const { kind, mine, aspect, recordId } = conflict;
-  const rival = rivalOf(conflict, project);
+  const current = versionInPlan(conflict, project);
   const named = latestVersion(project, kind, recordId) ?? mine;
 
   function textsOf(record: AnyRecord | null | undefined): Texts {
     if (!record) return { Status: 'Deleted' };
-    if (!mine || !rival) return { Status: 'In the plan' };
-    const aspects = aspect ? [aspect] : changedAspects(kind, mine, rival);
+    if (!mine || !current) return { Status: 'In the plan' };
+    const aspects = aspect ? [aspect] : changedAspects(kind, mine, current);
     return aspectTexts(kind, record, aspects, project, dates);
   }
 
-  const [yours, now] = [textsOf(mine), textsOf(rival)];
+  const [yours, now] = [textsOf(mine), textsOf(current)];
   return {
     title: named ? recordTitle(kind, named, project) : 'Something that you deleted',
-    reason: reasonFor(conflict, rival, project),
+    reason: reasonFor(conflict, current, project),
     differences: Object.keys(yours)
       .filter((label) => yours[label] !== now[label])
       .map((label) => ({ label, yours: yours[label], now: now[label] })),

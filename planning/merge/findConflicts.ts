@@ -1,6 +1,6 @@
 import { diffProjects, diffRecords } from '@/planning/changes';
 import { editedAspects, looksDifferent } from '@/planning/merge/aspects';
-import { twinOf, withSharedEdits } from '@/planning/merge/sharedEdits';
+import { keptDuplicateOf, withSharedEdits } from '@/planning/merge/sharedEdits';
 import {
   NOBODY,
   arrivalOf,
@@ -10,7 +10,7 @@ import {
   stampOf,
   timeBy,
 } from '@/planning/merge/stamps';
-import { allChecklists, everyItemOf, workOn } from '@/planning/merge/work';
+import { undeletedChecklists, itemsEverAddedTo, workOn } from '@/planning/merge/work';
 import { RECORD_KINDS, byId, keepWhere, latestVersion, recordsOf } from '@/planning/records';
 import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
@@ -20,7 +20,7 @@ import type { Conflict } from '@/types/sync.types';
 /** Keeps the conflicts that are still open, and adds those that this merge has caused. */
 export function withConflicts(local: Project, merged: Project, deviceId: string): Project {
   const found = findConflicts(local, merged, deviceId);
-  const open = keepWhere(local.conflicts, (conflict) => !isSettled(conflict, merged, found));
+  const open = keepWhere(local.conflicts, (conflict) => !isResolved(conflict, merged, found));
   // Of two conflicts over one edit, the first holds it as it was entered.
   const known = byId(open);
   const added = found.filter(({ id }) => !known.has(id));
@@ -28,11 +28,11 @@ export function withConflicts(local: Project, merged: Project, deviceId: string)
   return { ...withSharedEdits(local, merged, deviceId), conflicts };
 }
 
-function isSettled(conflict: Conflict, merged: Project, found: Conflict[]): boolean {
+function isResolved(conflict: Conflict, merged: Project, found: Conflict[]): boolean {
   const { kind, recordId, aspect, mine } = conflict;
   // Only the latest set-aside baseline is kept, since several could outgrow a stored value.
-  const isLater = (other: Conflict) => other.kind === kind && other.aspect === aspect;
-  if (kind === 'baselines' && found.some(isLater)) return true;
+  const replacesIt = (other: Conflict) => other.kind === kind && other.aspect === aspect;
+  if (kind === 'baselines' && found.some(replacesIt)) return true;
   // Someone else has since restored what this person wanted kept, or deleted what they wanted gone.
   return mine ? isBackInPlan(conflict, merged) : !!byId(merged.tombstones).get(recordId)?.stamp;
 }
@@ -50,6 +50,7 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
   const conflicts: Conflict[] = [];
   const checked = new Set<string>();
 
+  /** Whether this device made `edit`, and whoever made `winner` did not know of it. */
   function isUnseenBy(winner: Stamp, edit: Stamp): boolean {
     const madeAt = timeBy(deviceId, edit);
     if (madeAt === 0) return false;
@@ -79,8 +80,8 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
 
   /** Nobody entered the progress that a checklist sets, but a first item replaces what was entered. */
   function isProgressOverwritten(mine: Stamped, current: Stamped): boolean {
-    if (allChecklists(local).has(mine.id)) return false;
-    const hasItems = allChecklists(merged).has(mine.id);
+    if (undeletedChecklists(local).has(mine.id)) return false;
+    const hasItems = undeletedChecklists(merged).has(mine.id);
     if (!hasItems && !looksDifferent('tasks', mine, current, 'progress')) return false;
 
     const edit = stampOf(mine, 'progress');
@@ -89,7 +90,7 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     // Two different entries look alike under a checklist, and so can have come to share a stamp.
     if (isShared && !hasItems) return true;
     if (!isShared && compareStamps(winner, edit) > 0) return isUnseenBy(winner, edit);
-    return everyItemOf(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
+    return itemsEverAddedTo(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
   }
 
   function checkAspects(kind: RecordKind, mine: Stamped | null, current: Stamped | null) {
@@ -112,10 +113,12 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
 
     const oldDeletion = before?.stamp;
     const newDeletion = after?.stamp;
+    // This device deleted it, and someone else's edit has brought it back.
     if (oldDeletion && !newDeletion && isUnseenBy(arrivalOf(current), oldDeletion)) {
       report(kind, id, oldDeletion, null, null);
     }
-    if (mine && newDeletion && !oldDeletion && !twinOf(kind, mine, merged)) {
+    // The merge has deleted it, perhaps with work of this device's in it.
+    if (mine && newDeletion && !oldDeletion && !keptDuplicateOf(kind, mine, merged)) {
       const edit = workOn(local, id).find((stamp) => isUnseenBy(newDeletion, stamp));
       // A dependency from a template or an import has no author, so its drop is told to everyone.
       const hasNoAuthor = newDeletion.by === NOBODY && lastEditTime(mine) === 0;
@@ -134,8 +137,8 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
   for (const { before, after } of changes.tasks) {
     if (before && after && before.progress !== after.progress) checkAspects('tasks', before, after);
   }
-  for (const id of allChecklists(merged).keys()) {
-    if (allChecklists(local).has(id)) continue;
+  for (const id of undeletedChecklists(merged).keys()) {
+    if (undeletedChecklists(local).has(id)) continue;
     checkAspects('tasks', latestVersion(local, 'tasks', id), latestVersion(merged, 'tasks', id));
   }
   diffRecords(local.tombstones, merged.tombstones).forEach(checkDeleted);

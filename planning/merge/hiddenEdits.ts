@@ -16,6 +16,7 @@ export function phaseIdOf(record: Stamped & { phaseId?: string | null }): string
 const firstHiddenEdits = memoize((tombstones: Tombstone[]) => {
   const firsts = new Map<string, Seen>();
 
+  /** Notes edits under each of `ownerIds`, unless whoever deleted one of `hiddenWith` had seen them. */
   function note(edits: Stamp[], hiddenWith: string[], ownerIds: string[]) {
     const deletions = hiddenWith.flatMap((id) => byId(tombstones).get(id)?.stamp ?? []);
     for (const [device, at] of edits.flatMap((edit) => Object.entries(authorsOf(edit)))) {
@@ -37,7 +38,7 @@ const firstHiddenEdits = memoize((tombstones: Tombstone[]) => {
 });
 
 /** By device, the time up to which its work on a record has been on this device's screen. */
-export function shownOf(project: Project, recordId: string): Seen {
+export function seenOnScreen(project: Project, recordId: string): Seen {
   const hidden = firstHiddenEdits(project.tombstones).get(recordId);
   if (!hidden) return project.seen;
   const justBefore = Object.entries(hidden).map(([device, at]) => [device, at - 1]);

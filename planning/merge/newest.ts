@@ -25,16 +25,19 @@ function mergeStamps(kind: RecordKind, ours: Stamped, theirs: Stamped, changed: 
       (aspect) =>
         (aspect === name || name === 'added') && looksDifferent(kind, ours, theirs, aspect),
     );
-    const stamp = (isDisputed ? newerStamp : sharedStamp)(stamps[name], theirStamp);
+    // Where both sides entered the same value, the stamp names both as its authors.
+    const stamp = isDisputed
+      ? newerStamp(stamps[name], theirStamp)
+      : sharedStamp(stamps[name], theirStamp);
     if (theirStamp && stamp !== stamps[name]) stamps = { ...stamps, [name]: stamp };
   }
   return stamps;
 }
 
 /** Above 0 when their version of an aspect is the newer. A push counts only under the same edit. */
-function leadOf(theirs: Version, ours: Version, aspect: string): number {
-  const lead = compareStamps(stampOf(theirs, aspect), stampOf(ours, aspect));
-  return lead || (aspect === 'dates' ? (theirs.pushedAt ?? 0) - (ours.pushedAt ?? 0) : 0);
+function compareVersions(theirs: Version, ours: Version, aspect: string): number {
+  const comparison = compareStamps(stampOf(theirs, aspect), stampOf(ours, aspect));
+  return comparison || (aspect === 'dates' ? (theirs.pushedAt ?? 0) - (ours.pushedAt ?? 0) : 0);
 }
 
 /**
@@ -47,7 +50,7 @@ export function newestOfEach(local: Project, remote: Project): Project {
    * phones restored from one backup. Progress that stands on its own beats any that a checklist
    * will set again, and otherwise any rule will do that every device follows.
    */
-  function winsTie(kind: RecordKind, theirs: Version, ours: Version, aspect: string): boolean {
+  function theyWinTie(kind: RecordKind, theirs: Version, ours: Version, aspect: string): boolean {
     if (aspect === 'progress' && hasChecklist(remote, theirs.id)) return false;
     if (aspect === 'progress' && hasChecklist(local, ours.id)) return true;
     const textOf = (version: Version) => JSON.stringify(valuesOf(kind, version, aspect));
@@ -57,16 +60,17 @@ export function newestOfEach(local: Project, remote: Project): Project {
   function mergeRecord(kind: RecordKind, ours: Version, theirs: Version): Version {
     const changed = changedAspects(kind, ours, theirs);
     const stamps = mergeStamps(kind, ours, theirs, changed);
-    const won = changed.filter((aspect) => {
-      const lead = leadOf(theirs, ours, aspect);
-      return lead === 0 ? winsTie(kind, theirs, ours, aspect) : lead > 0;
+    const taken = changed.filter((aspect) => {
+      const comparison = compareVersions(theirs, ours, aspect);
+      return comparison === 0 ? theyWinTie(kind, theirs, ours, aspect) : comparison > 0;
     });
-    const hasNewPush = theirs.pushedAt !== ours.pushedAt && leadOf(theirs, ours, 'dates') > 0;
-    if (stamps === ours.stamps && won.length === 0 && !hasNewPush) return ours;
-    const isAllTheirs = won.length === changed.length && theirs.pushedAt === ours.pushedAt;
+    const hasNewPush =
+      theirs.pushedAt !== ours.pushedAt && compareVersions(theirs, ours, 'dates') > 0;
+    if (stamps === ours.stamps && taken.length === 0 && !hasNewPush) return ours;
+    const isAllTheirs = taken.length === changed.length && theirs.pushedAt === ours.pushedAt;
     if (isAllTheirs && stamps !== ours.stamps && isEqual(stamps, theirs.stamps)) return theirs;
 
-    const merged = withAspects(kind, ours, theirs, won);
+    const merged = withAspects(kind, ours, theirs, taken);
     merged.stamps = stamps;
     if (hasNewPush) merged.pushedAt = theirs.pushedAt;
     return merged;

@@ -6,11 +6,15 @@ import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { Dependency, RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
 
-/** When two people add the same dependency, one is dropped and its twin stands for both. */
-export function twinOf(kind: RecordKind, dropped: Stamped, project: Project): Dependency | null {
+/** When two people add the same dependency, one is dropped. This gives the one that was kept. */
+export function keptDuplicateOf(
+  kind: RecordKind,
+  dropped: Stamped,
+  project: Project,
+): Dependency | null {
   if (kind !== 'dependencies') return null;
-  const twin = dependencyBetween(project.dependencies, dropped as Dependency);
-  return twin && looksAlike(kind, twin, dropped) ? twin : null;
+  const kept = dependencyBetween(project.dependencies, dropped as Dependency);
+  return kept && looksAlike(kind, kept, dropped) ? kept : null;
 }
 
 /**
@@ -18,29 +22,34 @@ export function twinOf(kind: RecordKind, dropped: Stamped, project: Project): De
  * author too, so that it is told if that edit is set aside in turn.
  */
 export function withSharedEdits(local: Project, merged: Project, deviceId: string): Project {
-  function shared(stamp: Stamp): Stamp {
+  function withThisDevice(stamp: Stamp): Stamp {
     if (stamp.by === deviceId) return stamp;
     return { ...stamp, alsoBy: { ...stamp.alsoBy, [deviceId]: local.updatedAt } };
   }
 
+  // A record whose deletion awaits Review here, and which someone else has now deleted too.
   const deletions = new Map<string, Tombstone>();
   for (const { recordId, mine } of local.conflicts) {
     const tombstone = byId(merged.tombstones).get(recordId);
     if (mine || !tombstone?.stamp) continue;
-    deletions.set(recordId, { ...tombstone, stamp: shared(tombstone.stamp) });
+    deletions.set(recordId, { ...tombstone, stamp: withThisDevice(tombstone.stamp) });
   }
 
-  const twins = new Map<string, Dependency>();
+  // A dependency of this device's that the merge dropped as a duplicate.
+  const dependencies = new Map<string, Dependency>();
   for (const { before, after } of diffRecords(local.tombstones, merged.tombstones)) {
     if (before?.stamp || after?.stamp?.by !== NOBODY || !after.record) continue;
-    const twin = twinOf(after.kind, after.record, merged);
-    if (!twin || timeBy(deviceId, stampOf(after.record, 'gap')) === 0) continue;
-    twins.set(twin.id, { ...twin, stamps: { ...twin.stamps, gap: shared(stampOf(twin, 'gap')) } });
+    const kept = keptDuplicateOf(after.kind, after.record, merged);
+    if (!kept || timeBy(deviceId, stampOf(after.record, 'gap')) === 0) continue;
+    dependencies.set(kept.id, {
+      ...kept,
+      stamps: { ...kept.stamps, gap: withThisDevice(stampOf(kept, 'gap')) },
+    });
   }
 
   return {
     ...merged,
     tombstones: replaceRecords(merged.tombstones, deletions),
-    dependencies: replaceRecords(merged.dependencies, twins),
+    dependencies: replaceRecords(merged.dependencies, dependencies),
   };
 }

@@ -1,7 +1,7 @@
-import { replaceRecords } from '@/planning/changes';
+import { addsAny, replaceRecords } from '@/planning/changes';
 import { changedAspects, withAspects } from '@/planning/merge/aspects';
 import { withConflicts } from '@/planning/merge/findConflicts';
-import { shownOf } from '@/planning/merge/hiddenEdits';
+import { seenOnScreen } from '@/planning/merge/hiddenEdits';
 import { NOBODY, authorsOf, stampOf } from '@/planning/merge/stamps';
 import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
 import type { Changes, Edit } from '@/types/edit.types';
@@ -17,6 +17,7 @@ export function havingSeen(seen: Seen, edit: Edit): Edit {
   return (project, context) => ({ ...edit(project, context), seen });
 }
 
+/** A marker, known by its identity, that `stampChanges` replaces with a real stamp. */
 const ENTERED: Stamp = { at: 0, by: NOBODY };
 
 /** Makes aspects count as edited even if the plan already has the very same values. */
@@ -36,6 +37,7 @@ export function stampChanges(
   changes: Changes,
   deviceId: string,
 ): Project {
+  /** This edit's stamp. It claims to have seen only as much of `replaced` as had arrived here. */
   function stampReplacing(replaced: Seen): Stamp {
     const stamp = { at: edited.updatedAt, by: deviceId };
     const seen = Object.entries(replaced)
@@ -43,6 +45,7 @@ export function stampChanges(
       .map(([device, at]) => [device, Math.min(at, edited.seen[device] ?? 0)]);
     return seen.length > 0 ? { ...stamp, seen: Object.fromEntries(seen) } : stamp;
   }
+  // Memoised so that the thousands of records of one edit share a few stamp objects.
   const stampOver = memoize((old: Stamp) => stampReplacing({ ...old.seen, ...authorsOf(old) }));
   const stampOverAll = memoize(stampReplacing);
   const tombstones = new Map<string, Tombstone | undefined>();
@@ -75,7 +78,9 @@ export function stampChanges(
   }
 
   function stampDeleted(kind: RecordKind, deleted: Stamped) {
-    const stamp = hasItsTasks(edited, deleted) ? stampOverAll(shownOf(project, deleted.id)) : null;
+    const stamp = hasItsTasks(edited, deleted)
+      ? stampOverAll(seenOnScreen(project, deleted.id))
+      : null;
     // What was deleted in private must not reach Drive if the project is shared later.
     const record = project.drive ? deleted : null;
     if (stamp || record) tombstones.set(deleted.id, { id: deleted.id, kind, stamp, record });
@@ -92,10 +97,10 @@ export function stampChanges(
     stamped = withRecords(stamped, kind, replaceRecords(recordsOf(stamped, kind), records));
   }
 
-  // An edit that brings a task back without something that went with it has deleted that thing,
-  // unless it was the repair that dropped it. Then its author is told, as after a merge.
+  // When a task comes back but, say, one of its reminders does not, this edit has deleted that
+  // reminder. The exception is a dependency that `repair` dropped, which is offered to its author.
   const dropped = new Map<string, Tombstone>();
-  if (changes.tasks.some(({ before }) => !before)) {
+  if (addsAny(changes.tasks)) {
     for (const { id, kind, stamp, record } of project.tombstones) {
       if (stamp || !record || tombstones.has(id) || !hasItsTasks(edited, record)) continue;
       const drop = byId(edited.tombstones).get(id);

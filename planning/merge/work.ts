@@ -12,30 +12,35 @@ import type {
 } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
+// Looks up what people have entered in a project, including what is now in its tombstones.
+
+/** The records that left the plan only because their task was deleted. */
 export function goneWithTasks<Kind extends RecordKind>(project: Project, kind: Kind) {
   return project.tombstones.flatMap((tombstone) =>
     tombstone.kind === kind && !tombstone.stamp ? (tombstone.record ?? []) : [],
   ) as RecordsByKind[Kind][];
 }
 
-/** The records of a kind that nobody has deleted themselves. */
+/** The records of a kind that are in the plan, or would return to it with their task. */
 function undeleted(project: Project, kind: RecordKind): Stamped[] {
   return recordsOf(project, kind).concat(goneWithTasks(project, kind));
 }
 
 /** By task id, for deleted tasks too. */
-export const allChecklists = memoize((project: Project) =>
+export const undeletedChecklists = memoize((project: Project) =>
   checklistsOf(undeleted(project, 'checklist') as ChecklistItem[]),
 );
 
-const everyItem = memoize(({ checklist, tombstones }: Project) => {
-  const former = tombstones.flatMap(({ kind, record }) => (kind === 'checklist' && record) || []);
+const itemsEverAdded = memoize(({ checklist, tombstones }: Project) => {
+  const former = tombstones.flatMap(({ kind, record }) =>
+    kind === 'checklist' && record ? record : [],
+  );
   return checklistsOf(checklist.concat(former as ChecklistItem[]));
 });
 
-/** Removed items too, since the progress that they set outlasts them. */
-export const everyItemOf = (project: Project, taskId: string) =>
-  everyItem(project).get(taskId) ?? [];
+/** A task's checklist items, deleted ones included, since the progress that they set outlasts them. */
+export const itemsEverAddedTo = (project: Project, taskId: string) =>
+  itemsEverAdded(project).get(taskId) ?? [];
 
 /** By id, the edits of each record and of anything in it, which deleting it would undo. */
 const workById = memoize((project: Project) => {
@@ -51,9 +56,12 @@ const workById = memoize((project: Project) => {
   // Bringing a task back is work on the tasks at the other end of its dependencies too.
   for (const dependency of project.dependencies) {
     const taskIds = taskIdsOf(dependency);
-    const returns = taskIds.flatMap((id) => byId(project.tasks).get(id)!.stamps.restored ?? []);
-    for (const id of taskIds) note(id, returns);
+    const restorations = taskIds.flatMap(
+      (id) => byId(project.tasks).get(id)!.stamps.restored ?? [],
+    );
+    for (const id of taskIds) note(id, restorations);
   }
+  // Putting a row into a phase is work on that phase.
   const deleted = project.tombstones.flatMap(({ record }) => record ?? []);
   for (const row of [...project.tasks, ...project.phases, ...deleted]) {
     note(phaseIdOf(row), [stampOf(row, 'place'), arrivalOf(row)]);

@@ -30,7 +30,10 @@ export function revert(project: Project, step: Step, context: EditContext): Edit
   return { project: reverted, changes: diffProjects(project, reverted), isPartial };
 }
 
-/** A dependency that a step dropped stays dropped unless the step is erased, so it stays on offer. */
+/**
+ * The step's changes to the Review list, less any conflict that it added for a dependency that it
+ * dropped. Only erasing the step brings such a dependency back, so otherwise the conflict is needed.
+ */
 function conflictsToRevert({ conflicts, tombstones, isUnsent }: Step): Change<Conflict>[] {
   const dropped = tombstones.flatMap(({ after }) => (after?.stamp?.by === NOBODY ? after : []));
   return conflicts.filter(({ after }) => isUnsent || !after || !byId(dropped).has(after.recordId));
@@ -62,21 +65,24 @@ function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditC
     : tidy(reverted);
 }
 
-function isEditedByOthers(current: Stamped, left: Stamped, aspect: string, deviceId: string) {
+function isEditedByOthers(current: Stamped, afterStep: Stamped, aspect: string, deviceId: string) {
   const stamp = stampOf(current, aspect);
-  return stamp.by !== deviceId && compareStamps(stamp, stampOf(left, aspect)) !== 0;
+  return stamp.by !== deviceId && compareStamps(stamp, stampOf(afterStep, aspect)) !== 0;
 }
 
 /** Those of some aspects that are still as a step left them. */
-function untouched(
+function untouchedAspects(
+  kind: RecordKind,
   aspects: string[],
-  [kind, current, left]: [RecordKind, Stamped, Stamped],
+  current: Stamped,
+  afterStep: Stamped,
   deviceId: string,
 ): string[] {
-  if (current === left) return aspects;
-  const changed = changedAspects(kind, left, current);
+  if (current === afterStep) return aspects;
+  const changed = changedAspects(kind, afterStep, current);
   return aspects.filter(
-    (aspect) => !changed.includes(aspect) && !isEditedByOthers(current, left, aspect, deviceId),
+    (aspect) =>
+      !changed.includes(aspect) && !isEditedByOthers(current, afterStep, aspect, deviceId),
   );
 }
 
@@ -84,9 +90,10 @@ function untouched(
 function withoutEdits(project: Project, kind: RecordKind, step: Step, deviceId: string): Stamped[] {
   const records = recordsOf(project, kind);
   const reverted = new Map<string, Stamped | undefined>();
-  const leftByStep = byId(step.tombstones.flatMap(({ after }) => after ?? []));
+  const tombstonesOfStep = byId(step.tombstones.flatMap(({ after }) => after ?? []));
   for (const change of step[kind] as Change<Stamped>[]) {
     const { before, after } = change;
+    // A change with no new stamp is a side effect, which `withoutSideEffects` takes back.
     if (before?.stamps === after?.stamps) continue;
     const id = idOf(change);
     const current = byId(records).get(id);
@@ -95,7 +102,7 @@ function withoutEdits(project: Project, kind: RecordKind, step: Step, deviceId: 
       const edited = changedAspects(kind, before, after).filter(
         (aspect) => before.stamps[aspect] !== after.stamps[aspect],
       );
-      const aspects = untouched(edited, [kind, current, after], deviceId);
+      const aspects = untouchedAspects(kind, edited, current, after, deviceId);
       reverted.set(id, withAspects(kind, current, before, aspects));
     } else if (!before && after && current) {
       const isInUse = Object.keys(current.stamps).some((aspect) =>
@@ -107,7 +114,7 @@ function withoutEdits(project: Project, kind: RecordKind, step: Step, deviceId: 
       const isDeletedSince =
         tombstone?.stamp &&
         tombstone.stamp.by !== deviceId &&
-        tombstone.stamp.at !== leftByStep.get(id)?.stamp?.at;
+        tombstone.stamp.at !== tombstonesOfStep.get(id)?.stamp?.at;
       if (!isDeletedSince) reverted.set(id, tombstone?.record ?? before);
     }
   }
@@ -124,7 +131,7 @@ function withoutSideEffects(project: Project, changes: Change<Task>[], deviceId:
     const unstamped = changedAspects('tasks', before, after).filter(
       (aspect) => before.stamps[aspect] === after.stamps[aspect],
     );
-    const aspects = untouched(unstamped, ['tasks', current, after], deviceId);
+    const aspects = untouchedAspects('tasks', unstamped, current, after, deviceId);
     if (aspects.length === 0) continue;
     const task = withAspects('tasks', current, before, aspects);
     if (aspects.includes('dates')) task.pushedAt = project.updatedAt;
@@ -150,7 +157,7 @@ function isTakenBack(project: Project, step: Step): boolean {
     step[kind].every((change: Change<Stamped>) => {
       const { before, after } = change;
       const current = byId(recordsOf(project, kind)).get(idOf(change));
-      if (!before || !after || !current) return !before === !current;
+      if (!before || !after || !current) return Boolean(before) === Boolean(current);
       const remaining = changedAspects(kind, before, current);
       return !changedAspects(kind, before, after).some((aspect) => remaining.includes(aspect));
     }),

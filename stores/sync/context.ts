@@ -2,6 +2,7 @@ import { tierIncludes } from '@/planning/allowance';
 import { DriveError } from '@/services/drive/driveError';
 import type { LoadingStore } from '@/stores/loading.store';
 import type { ProjectsStore } from '@/stores/projects.store';
+import type { SharedProject } from '@/stores/sync/sharedProject';
 import type { Tier } from '@/types/billing.types';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Device } from '@/types/device.types';
@@ -21,6 +22,12 @@ export interface SyncContext {
   device: Pick<Device, 'now' | 'watchForeground'>;
   currentTier(): Tier;
   calendarFor(settings: ProjectSettings): WorkCalendar;
+}
+
+/** What one sync of one project works with. */
+export interface Sync extends SyncContext {
+  shared: SharedProject;
+  onImageArrived(): void;
 }
 
 export function requireDrive({ drive }: SyncContext): Drive {

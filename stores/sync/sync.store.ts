@@ -6,10 +6,11 @@ import { createAccount } from '@/stores/sync/account';
 import type { SyncContext } from '@/stores/sync/context';
 import { createJoining, type DriveProject, type JoinResult } from '@/stores/sync/joining';
 import { createParticipants } from '@/stores/sync/participants';
-import { createScheduler, watchForSync } from '@/stores/sync/scheduler';
+import { createScheduler } from '@/stores/sync/scheduler';
 import { sharedProject } from '@/stores/sync/sharedProject';
 import { createSharing, type StopResult } from '@/stores/sync/sharing';
 import { IDLE, type SyncActivity } from '@/stores/sync/status';
+import { watchForSync } from '@/stores/sync/watchForSync';
 import type { DriveAccount, LeavingRisk, Participant, SharedFiles } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
 
