@@ -24,12 +24,13 @@ export function duplicateRows(ids: readonly string[]): Edit {
 
     function copyOf(item: OutlineItem): OutlineItem {
       const phaseId = copyIds.get(item.phaseId ?? '') ?? null;
+      const copy = { ...item, id: copyIds.get(item.id)!, phaseId };
       // Phases are chosen by name, so two side by side must not share one.
-      const isRenamed = isPhase(item) && !phaseId;
-      const name = isRenamed
-        ? nameForCopy(item.name, phaseNames, TEXT_LIMITS.phaseName)
-        : item.name;
-      return { ...item, id: copyIds.get(item.id)!, name, phaseId };
+      if (isPhase(item) && !phaseId) {
+        copy.name = nameForCopy(item.name, phaseNames, TEXT_LIMITS.phaseName);
+        phaseNames.push(copy.name);
+      }
+      return copy;
     }
 
     function withCopies<T extends Stamped & { taskId: string }>(records: T[]): T[] {

@@ -127,6 +127,14 @@ describe("a phase's copy", () => {
     expect(after('P(A Q(B)) C', duplicateRows(['P']))).toBe('P(A Q(B)) P copy(A Q(B)) C');
   });
 
+  test('is named apart from another copy that is made with it', () => {
+    const once = edited(aProject({ outline: anOutline('P(A)') }), duplicateRows(['P']));
+
+    const twice = edited(once, duplicateRows(once.phases.map(({ id }) => id)));
+
+    expect(twice.phases.map(({ name }) => name)).toEqual(['P', 'P copy', 'P copy 2', 'P copy 3']);
+  });
+
   test('has the dependencies inside it, and none that lead out', () => {
     const dependencies = [aLink('A', 'B', 2), aLink('B', 'C')];
     const project = aProject({ outline: anOutline('P(A Q(B)) C'), dependencies });
