@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
@@ -8,10 +9,10 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { usePickImages } from '@/hooks/images/usePickImages';
 import { useEditing } from '@/hooks/project/useEditing';
-import { useProject } from '@/hooks/project/useProject';
+import { useProject, useReveal } from '@/hooks/project/useProject';
 import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useActions } from '@/hooks/useApp';
-import { useClose, useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useClose, useCloseThen, useOpenProject, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { addImages } from '@/planning/edits/images';
@@ -30,6 +31,11 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
   const today = useToday();
   const close = useClose();
   const closeThen = useCloseThen();
+  const openProject = useOpenProject();
+  const reveal = useReveal();
+  const isOverToday = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'Today'),
+  );
   const task = project.tasks.find(({ id }) => id === taskId);
   const pullCount = useMemo(
     () => countPulledIn(previewEdit(project, pullIn([taskId], today))),
@@ -42,8 +48,23 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
     if (images.length > 0 && edit(addImages(images))) close();
   }
 
+  /** Selecting and adding a dependency go on among the project's rows, which Today does not show. */
+  function goToProject() {
+    if (!isOverToday) return;
+    openProject(projectId);
+    reveal(projectId, taskId);
+  }
+
+  function beginDependency() {
+    changeView(projectId, { pendingPredecessorId: taskId });
+    goToProject();
+  }
+
   if (!task) return <Gone />;
-  const pullVerb = isDoneEarly(task, today) ? 'Ends this today and starts' : 'Starts';
+  const laterTasks = countText(pullCount, 'later task');
+  const pullDetail = isDoneEarly(task, today)
+    ? `Ends this today and starts ${laterTasks} sooner`
+    : `Starts ${laterTasks} sooner`;
   return (
     <Sheet title={task.name} subtitle={dates.span(task)}>
       <Panel isFlush>
@@ -56,7 +77,7 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
           <MenuRow
             icon="pullIn"
             label="Pull in"
-            detail={`${pullVerb} ${countText(pullCount, 'later task')} sooner`}
+            detail={pullDetail}
             onPress={closeThen(() => edit(pullIn([taskId], today)))}
           />
         )}
@@ -66,13 +87,13 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
           onPress={closeThen(() => edit(duplicateRows([taskId])))}
         />
         <MoveToPhaseRow item={task} />
-        <SelectRow rowId={taskId} />
+        <SelectRow rowId={taskId} onSelected={goToProject} />
         <MenuRow
           icon="link"
           label="Add dependency"
           detail="Then tap the task that starts after this one"
           feature="dependencies"
-          onPress={closeThen(() => changeView(projectId, { pendingPredecessorId: taskId }))}
+          onPress={closeThen(beginDependency)}
         />
         <MenuRow icon="image" label="Attach image" feature="images" onPress={attach} />
         <MenuRow

@@ -1,4 +1,6 @@
-import { launchApp, openProject } from '@/test/support/app';
+import { fireEvent } from '@testing-library/react-native';
+
+import { launchApp, openProject, wait, type RunningApp } from '@/test/support/app';
 import { aProject, aTask } from '@/test/support/builders';
 
 const KITCHEN = aProject({
@@ -63,6 +65,11 @@ describe('Today', () => {
     return app;
   }
 
+  async function holdRow(app: RunningApp, name: RegExp) {
+    fireEvent(app.control(name), 'longPress');
+    await wait();
+  }
+
   test('groups the tasks of every project', async () => {
     const app = await openToday();
 
@@ -98,6 +105,24 @@ describe('Today', () => {
     await app.press('Mow done');
 
     expect(app.control('Mow done')).toBeChecked();
+  });
+
+  test("Select in a task's menu goes to its project, with the task selected", async () => {
+    const app = await openToday();
+    await holdRow(app, /^Sow, /);
+
+    await app.press('Select');
+
+    expect(app.control('Sow')).toBeChecked();
+  });
+
+  test("Add dependency in a task's menu goes to its project, and asks for the other task", async () => {
+    const app = await openToday();
+    await holdRow(app, /^Sow, /);
+
+    await app.press('Add dependency');
+
+    expect(app.getByText('Tap the task that starts after “Sow”')).toBeOnTheScreen();
   });
 
   test('opens a task', async () => {
