@@ -1,6 +1,7 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { Weekday, getCalendars, getLocales } from 'expo-localization';
+import { fromUint8Array } from 'js-base64';
 import { AppState } from 'react-native';
 
 import type { Device, HapticCue } from '@/types/device.types';
@@ -22,6 +23,10 @@ export function createDevice(): Device {
     uses24HourClock: calendar.uses24hourClock,
     now: () => Date.now(),
     newId: () => randomUUID(),
+    async sha256(bytes) {
+      const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+      return fromUint8Array(new Uint8Array(hash));
+    },
     // A computer or a tablet may have nothing to vibrate.
     haptic: (cue) => void HAPTICS[cue]().catch((error) => logError('haptics', error)),
     watchForeground(listener) {

@@ -7,11 +7,13 @@ import { PlanError } from '@/planning/planError';
 import type { ProjectStorage } from '@/services/projectStorage.service';
 import type { LoadingStore } from '@/stores/loading.store';
 import type { ProjectsOptions, ProjectsStore } from '@/stores/projects.store';
+import type { Device } from '@/types/device.types';
 import type { ImageFiles } from '@/types/photos.types';
 import type { Project } from '@/types/project.types';
 import type { Backup, ReportProgress } from '@/types/storage.types';
 
-interface BackupOptions extends Pick<ProjectsOptions, 'device' | 'currentTier'> {
+interface BackupOptions extends Pick<ProjectsOptions, 'currentTier'> {
+  device: Pick<Device, 'now' | 'newId' | 'sha256'>;
   storage: ProjectStorage;
   projects: ProjectsStore;
   loading: LoadingStore;
@@ -29,7 +31,7 @@ export function createBackups(options: BackupOptions) {
       if (!project) throw new PlanError("A project can't be read. Try again to back up the rest.");
       chosen.push(project);
     }
-    return writeBackup(chosen, { imageFiles, now: device.now(), report });
+    return writeBackup(chosen, { imageFiles, device, report });
   }
 
   /** The limits count the projects together, so that none is added unless all can be. */

@@ -10,6 +10,8 @@ export interface Device {
   uses24HourClock: boolean | null;
   now(): number;
   newId(): string;
+  /** In base64. The system works it out, since JavaScript would take seconds over a few photos. */
+  sha256(bytes: Uint8Array): Promise<string>;
   haptic(cue: HapticCue): void;
   /** Reports each time that the app leaves or returns to the foreground. Returns a way to stop. */
   watchForeground(listener: (isForeground: boolean) => void): () => void;

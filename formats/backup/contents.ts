@@ -1,4 +1,3 @@
-import { ZipPassThrough } from 'fflate';
 import { z } from 'zod';
 
 import { BACKUP_LIMITS } from '@/constants/limits';
@@ -25,8 +24,8 @@ export const LIMITS_MESSAGE = `A backup can hold up to ${megabytesText(BACKUP_LI
 export const indexSchema = z.object({
   formatVersion: z.number(),
   madeAt: z.iso.datetime(),
-  /** The CRC-32 of every other file by its path, since fflate does not check the zip's own. */
-  checksums: z.record(z.string(), z.number()),
+  /** The SHA-256 of every other file by its path, since fflate does not check the zip's CRC-32. */
+  checksums: z.record(z.string(), z.string()),
   /** The paths of the projects that were archived, which a project's own file does not say. */
   archived: z.array(z.string()).default([]),
 });
@@ -49,12 +48,4 @@ export function isWithinLimits(bytes: number, files = 1): boolean {
 
 export function refuseLargeBackup(bytes: number, files?: number): void {
   if (!isWithinLimits(bytes, files)) throw new PlanError(`It is too large. ${LIMITS_MESSAGE}`);
-}
-
-/** fflate offers its CRC-32 only as part of an entry that is being written. */
-export function checksumOf(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
 }

@@ -5,7 +5,6 @@ import {
   IMAGES_FOLDER,
   INDEX_PATH,
   PROJECTS_FOLDER,
-  checksumOf,
   indexSchema,
   pathAsWritten,
   refuseLargeBackup,
@@ -13,6 +12,7 @@ import {
 import { readEnvelope } from '@/formats/envelope/read';
 import { unzipWithinLimits } from '@/formats/unzip';
 import { PlanError } from '@/planning/planError';
+import type { Device } from '@/types/device.types';
 import type { Project } from '@/types/project.types';
 import type { Backup, ReportProgress } from '@/types/storage.types';
 
@@ -26,7 +26,11 @@ function readIndex(bytes: Uint8Array | undefined) {
   return indexSchema.parse(json);
 }
 
-async function unpack(zip: Uint8Array, report: ReportProgress): Promise<Backup> {
+async function unpack(
+  zip: Uint8Array,
+  report: ReportProgress,
+  device: Pick<Device, 'sha256'>,
+): Promise<Backup> {
   const found = await unzipWithinLimits(zip, refuseLargeBackup, (share) => report(share / 2));
   const files = new Map([...found].map(([path, bytes]) => [pathAsWritten(path), bytes]));
   const { madeAt, checksums, archived } = readIndex(files.get(INDEX_PATH));
@@ -35,7 +39,9 @@ async function unpack(zip: Uint8Array, report: ReportProgress): Promise<Backup> 
   const images = new Map<string, Uint8Array>();
   for (const [path, checksum] of Object.entries(checksums)) {
     const bytes = files.get(path);
-    if (!bytes || checksumOf(bytes) !== checksum) throw new Error(`${path} is missing or changed`);
+    if (!bytes || (await device.sha256(bytes)) !== checksum) {
+      throw new Error(`${path} is missing or changed`);
+    }
     if (path.startsWith(PROJECTS_FOLDER)) {
       const { project } = readEnvelope(strFromU8(bytes));
       projects.push({ ...project, isArchived: archived.includes(path) });
@@ -51,8 +57,12 @@ async function unpack(zip: Uint8Array, report: ReportProgress): Promise<Backup> 
 }
 
 /** Reads and checks all of a backup. Throws a `PlanError` that says why it cannot be restored. */
-export function readBackup(zip: Uint8Array, report: ReportProgress): Promise<Backup> {
-  return unpack(zip, report).catch((cause: unknown) => {
+export function readBackup(
+  zip: Uint8Array,
+  report: ReportProgress,
+  device: Pick<Device, 'sha256'>,
+): Promise<Backup> {
+  return unpack(zip, report, device).catch((cause: unknown) => {
     throw cause instanceof PlanError ? cause : new PlanError(DAMAGED, { cause });
   });
 }

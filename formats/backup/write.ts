@@ -6,7 +6,6 @@ import {
   INDEX_PATH,
   LIMITS_MESSAGE,
   PROJECTS_FOLDER,
-  checksumOf,
   isWithinLimits,
   type BackupIndex,
 } from '@/formats/backup/contents';
@@ -14,13 +13,14 @@ import { readEnvelope } from '@/formats/envelope/read';
 import { writeEnvelope } from '@/formats/envelope/write';
 import { fileNameFor } from '@/formats/fileName';
 import { PlanError } from '@/planning/planError';
+import type { Device } from '@/types/device.types';
 import type { ImageFiles } from '@/types/photos.types';
 import type { Project } from '@/types/project.types';
 import type { ReportProgress } from '@/types/storage.types';
 
 interface BackupTools {
   imageFiles: Pick<ImageFiles, 'exists' | 'readBytes'>;
-  now: number;
+  device: Pick<Device, 'now' | 'sha256'>;
   report: ReportProgress;
 }
 
@@ -47,13 +47,14 @@ function projectFile(project: Project): Uint8Array {
 /** One zip of the projects and their images. An image that has not arrived from Drive is left out. */
 export async function writeBackup(
   projects: Project[],
-  { imageFiles, now, report }: BackupTools,
+  { imageFiles, device, report }: BackupTools,
 ): Promise<Uint8Array> {
   const imageNames = new Set(
     projects
       .flatMap(({ images }) => images.map(({ fileName }) => fileName))
       .filter((fileName) => imageFiles.exists(fileName)),
   );
+  const now = device.now();
   const index: BackupIndex = {
     formatVersion: BACKUP_VERSION,
     madeAt: new Date(now).toISOString(),
@@ -66,7 +67,7 @@ export async function writeBackup(
   async function add(path: string, bytes: Uint8Array) {
     refuseOverLimits((total.bytes += bytes.length), ++total.files);
     files[path] = bytes;
-    index.checksums[path] = checksumOf(bytes);
+    index.checksums[path] = await device.sha256(bytes);
     await report(total.files / (projects.length + imageNames.size + 1));
   }
 

@@ -9,13 +9,15 @@ import type { Backup } from '@/types/storage.types';
 
 /** Reads what was received. `percent` tells how much of a backup has been read. */
 export function useReceived(source: Routes['ImportPreview']) {
-  const { files } = useServices();
+  const { files, device } = useServices();
   const { percent, track } = useProgress();
 
   async function read(): Promise<Received | { backup: Backup }> {
     if ('text' in source) return readReceived(source);
     const { name, bytes } = await files.open(source.fileUrl);
-    if (isBackup(bytes)) return { backup: await track((report) => readBackup(bytes, report)) };
+    if (isBackup(bytes)) {
+      return { backup: await track((report) => readBackup(bytes, report, device)) };
+    }
     return readReceivedFile({ name: source.fileName ?? name, bytes });
   }
   const { loaded, problem } = useLoaded(

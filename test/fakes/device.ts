@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { Device, HapticCue } from '@/types/device.types';
 
 export function createFakeDevice(overrides: Partial<Device> = {}) {
@@ -11,6 +13,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
     uses24HourClock: true,
     now: () => Date.now(),
     newId: () => crypto.randomUUID(),
+    sha256: async (bytes) => createHash('sha256').update(bytes).digest('base64'),
     haptic: (cue) => void haptics.push(cue),
     watchForeground(listener) {
       listeners.add(listener);

@@ -4,10 +4,12 @@ import { isBackup } from '@/formats/backup/contents';
 import { readBackup } from '@/formats/backup/read';
 import { writeBackup } from '@/formats/backup/write';
 import { readReceived } from '@/formats/received';
+import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeImageFiles } from '@/test/fakes/photos';
 import { NOW, aProject, aTask, anImage } from '@/test/support/builders';
 
 const INDEX = 'Spanwise backup/index.json';
+const device = createFakeDevice({ now: () => NOW });
 const report = async () => {};
 
 const kitchen = aProject({
@@ -20,7 +22,7 @@ function backupOf(
   images: Record<string, string> = { 'tiles.jpg': btoa('grey tiles') },
 ) {
   const imageFiles = createFakeImageFiles(new Map(Object.entries(images)));
-  return writeBackup(projects, { imageFiles, now: NOW, report });
+  return writeBackup(projects, { imageFiles, device, report });
 }
 
 /** A zip of 20 MB of zeros whose directory states another size. */
@@ -54,13 +56,14 @@ test("an image that holds a zip's own markers comes back byte for byte", async (
   const { images } = await readBackup(
     await backupOf([kitchen], { 'tiles.jpg': btoa(image) }),
     report,
+    device,
   );
 
   expect(strFromU8(images.get('tiles.jpg')!, true)).toBe(image);
 });
 
 test('an image that has not arrived from Drive is left out, and the backup still reads', async () => {
-  const { projects } = await readBackup(await backupOf([kitchen], {}), report);
+  const { projects } = await readBackup(await backupOf([kitchen], {}), report, device);
 
   expect(projects).toMatchObject([{ tasks: [{ name: 'Task' }], images: [] }]);
 });
@@ -68,7 +71,7 @@ test('an image that has not arrived from Drive is left out, and the backup still
 test('a backup that was unpacked and zipped again still reads', async () => {
   const zip = zipSync({ ...unzipSync(await backupOf()), 'Spanwise backup/.DS_Store': strToU8('') });
 
-  expect((await readBackup(zip, report)).projects).toHaveLength(1);
+  expect((await readBackup(zip, report, device)).projects).toHaveLength(1);
 });
 
 test.each(['Spanwise backup 2/', 'Spanwise backup 2027-05-03/Spanwise backup/'])(
@@ -79,7 +82,7 @@ test.each(['Spanwise backup 2/', 'Spanwise backup 2027-05-03/Spanwise backup/'])
     const zip = zipSync(Object.fromEntries(moved));
 
     expect(isBackup(zip)).toBe(true);
-    expect((await readBackup(zip, report)).images.has('tiles.jpg')).toBe(true);
+    expect((await readBackup(zip, report, device)).images.has('tiles.jpg')).toBe(true);
   },
 );
 
@@ -92,7 +95,9 @@ describe('reading refuses a backup', () => {
     const zip = await backupOf();
 
     for (let length = 0; length < zip.length; length += 7) {
-      await expect(readBackup(zip.subarray(0, length), report)).rejects.toThrow('cut short');
+      await expect(readBackup(zip.subarray(0, length), report, device)).rejects.toThrow(
+        'cut short',
+      );
     }
   });
 
@@ -100,7 +105,7 @@ describe('reading refuses a backup', () => {
     const zip = Buffer.from(await backupOf());
     zip.write('p', zip.indexOf('grey tiles'));
 
-    await expect(readBackup(zip, report)).rejects.toThrow('damaged');
+    await expect(readBackup(zip, report, device)).rejects.toThrow('damaged');
   });
 
   test.each([INDEX, 'Spanwise backup/images/tiles.jpg', 'Spanwise backup/projects/1 Kitchen.json'])(
@@ -108,24 +113,26 @@ describe('reading refuses a backup', () => {
     async (path) => {
       const { [path]: _lost, ...rest } = unzipSync(await backupOf());
 
-      await expect(readBackup(zipSync(rest), report)).rejects.toThrow('damaged');
+      await expect(readBackup(zipSync(rest), report, device)).rejects.toThrow('damaged');
     },
   );
 
   test('of a newer format', async () => {
     const zip = zipSync({ [INDEX]: strToU8('{"formatVersion":2}') });
 
-    await expect(readBackup(zip, report)).rejects.toThrow('Update the app');
+    await expect(readBackup(zip, report, device)).rejects.toThrow('Update the app');
   });
 
   test('that would unpack to over 200 MB', async () => {
-    await expect(readBackup(zipStating(201 * 2 ** 20, 0), report)).rejects.toThrow('up to 200 MB');
+    await expect(readBackup(zipStating(201 * 2 ** 20, 0), report, device)).rejects.toThrow(
+      'up to 200 MB',
+    );
   });
 
   test('that unpacks to more than it states, within its first slice', async () => {
     const onSlice = jest.fn(report);
 
-    await expect(readBackup(zipStating(100), onSlice)).rejects.toThrow('damaged');
+    await expect(readBackup(zipStating(100), onSlice, device)).rejects.toThrow('damaged');
     expect(onSlice).not.toHaveBeenCalled();
   });
 });

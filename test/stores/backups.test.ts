@@ -2,6 +2,7 @@ import { readBackup } from '@/formats/backup/read';
 import { writeEnvelope } from '@/formats/envelope/write';
 import { copyProject } from '@/planning/creating/copyProject';
 import { createBackups } from '@/stores/backups';
+import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeKeyValue } from '@/test/fakes/keyValue';
 import { createFakeImageFiles } from '@/test/fakes/photos';
 import IMAGES from '@/test/fixtures/version1/imageFiles.json';
@@ -9,6 +10,7 @@ import STORAGE from '@/test/fixtures/version1/storage.json';
 import { NOW, aProject, aTask, newId } from '@/test/support/builders';
 import { openProjectStores } from '@/test/support/projectStores';
 
+const device = createFakeDevice();
 const report = async () => {};
 
 async function aPhone(options: Parameters<typeof openProjectStores>[0] = {}, images = {}) {
@@ -41,7 +43,7 @@ async function aBackedUpPhone() {
   const phone = await aPhone({ keyValue: createFakeKeyValue(values) }, IMAGES);
   return {
     phone,
-    backup: await readBackup(await phone.make(['Kitchen', 'Garden'], report), report),
+    backup: await readBackup(await phone.make(['Kitchen', 'Garden'], report), report, device),
   };
 }
 
@@ -59,7 +61,10 @@ test('a task keeps its people', async () => {
   const [phone, fresh] = [await aPhone(), await aPhone()];
   phone.projects.getState().add(aProject({ tasks: [aTask({ people: ['Tiler', '田中'] })] }));
 
-  await fresh.restore(await readBackup(await phone.make(['Kitchen'], report), report), report);
+  await fresh.restore(
+    await readBackup(await phone.make(['Kitchen'], report), report, device),
+    report,
+  );
 
   expect(fresh.all()[0].tasks[0].people).toEqual(['Tiler', '田中']);
 });
@@ -114,7 +119,7 @@ test('an archived project comes back archived', async () => {
   const { phone } = await aBackedUpPhone();
   const { loaded, put } = phone.projects.getState();
   put({ ...loaded.Garden, isArchived: true });
-  const backup = await readBackup(await phone.make(['Kitchen', 'Garden'], report), report);
+  const backup = await readBackup(await phone.make(['Kitchen', 'Garden'], report), report, device);
   const fresh = await aPhone();
 
   await fresh.restore(backup, report);
