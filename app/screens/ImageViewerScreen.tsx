@@ -14,8 +14,8 @@ import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
 import { useClose, type ScreenProps } from '@/hooks/useAppNavigation';
 import { removeImage } from '@/planning/edits/images';
-import { within } from '@/planning/geometry/viewport';
 import { byId } from '@/planning/records';
+import { clamp } from '@/utils/clamp';
 
 const QUESTION = {
   title: 'Delete this image?',
@@ -32,7 +32,7 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   const [wanted, setWanted] = useState(
     images.findIndex((each) => each.id === route.params.imageId),
   );
-  const index = within(wanted, [0, images.length - 1]);
+  const index = clamp(wanted, [0, images.length - 1]);
   const image = images.at(index);
   const turn = (step: number) => setWanted(index + step);
 

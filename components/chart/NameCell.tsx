@@ -74,6 +74,7 @@ export const NameCell = memo(function NameCell(props: NameProps) {
           numberOfLines={Math.max(1, linesOverDates)}
           style={[
             styles.name,
+            linesOverDates < 1 && styles.nameOnLowRow,
             isPhase ? styles.phaseName : row.done && styles.doneName,
             isChecked !== undefined && styles.besideCheck,
           ]}
@@ -121,6 +122,7 @@ const useStyles = themedStyles((palette) => ({
     color: palette.text,
     textAlign: 'left',
   },
+  nameOnLowRow: { ...TYPE.small, fontWeight: '500' },
   phaseName: { fontWeight: '800' },
   doneName: { color: palette.muted },
   dates: { fontSize: 11, color: palette.muted },

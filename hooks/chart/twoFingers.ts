@@ -7,7 +7,7 @@ import type { Scene } from '@/hooks/chart/hitTest';
 import type { ChartMoves } from '@/hooks/chart/useChartMoves';
 import type { Scrolling } from '@/hooks/chart/useScrolling';
 import { positionOf, type Scroll } from '@/hooks/chart/useViewport';
-import { within } from '@/planning/geometry/viewport';
+import { clamp } from '@/utils/clamp';
 
 /** The UI thread stretches the bars by up to this factor before React draws them again. */
 const REDRAW_STRETCH = 1.15;
@@ -62,7 +62,7 @@ export function twoFingerGestures(parts: TwoFingerParts) {
 
   const zoom = (current: Pinch, x: number, scale: number) => {
     'worklet';
-    const width = within(current.firstWidth * scale, [scene.get().narrowestDay, DAY_WIDTHS.day]);
+    const width = clamp(current.firstWidth * scale, [scene.get().narrowestDay, DAY_WIDTHS.day]);
     scroll.dayWidth.set(width);
     scroll.middleDay.set(current.day - fromMiddle(x) / width);
     const { reportedWidth } = current;

@@ -15,8 +15,8 @@ import { isSameSpan } from '@/planning/dates/days';
 import { dragSpan, type Grip } from '@/planning/dates/snapping';
 import type { BarMove } from '@/planning/edits/moveBar';
 import type { RowBar } from '@/planning/geometry/bars';
-import { within } from '@/planning/geometry/viewport';
 import type { Span, WorkCalendar } from '@/types/calendar.types';
+import { clamp } from '@/utils/clamp';
 
 /** Within this many points of the grid's side, a drag scrolls the chart, faster the nearer it is. */
 const EDGE_REACH = 36;
@@ -132,7 +132,7 @@ function useScrollAtEdge(
       // A bar that is lifted near an edge stays put until the finger heads for that edge.
       const left = Math.min(layout.nameWidth + EDGE_REACH, firstX - 4);
       const right = Math.max(layout.nameWidth + layout.gridWidth - EDGE_REACH, firstX + 4);
-      const depth = within((x - within(x, [left, right])) / EDGE_REACH, [-1, 1]);
+      const depth = clamp((x - clamp(x, [left, right])) / EDGE_REACH, [-1, 1]);
       if (depth === 0) return;
       const seconds = (timeSincePreviousFrame ?? 0) / 1000;
       const points = depth * EDGE_POINTS_A_SECOND * seconds;

@@ -6,16 +6,11 @@ import { positionOf, type Viewport } from '@/hooks/chart/useViewport';
 import { useView } from '@/hooks/project/useProject';
 import type { DateScale } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
-import {
-  anchorOf,
-  windowAround,
-  windowInSight,
-  within,
-  type Position,
-} from '@/planning/geometry/viewport';
+import { anchorOf, windowAround, windowInSight, type Position } from '@/planning/geometry/viewport';
 import type { View } from '@/stores/views.store';
+import { clamp } from '@/utils/clamp';
 
-/** The step of the scroll that the chart is in, as the UI thread last reported it. */
+/** The chart's position in whole steps. The UI thread reports it only when it changes. */
 function useAnchor(projectId: string, layout: Layout, { scroll, opening }: Viewport): Position {
   const { dayWidth } = layout;
   const [reported, setReported] = useState({ ...anchorOf(layout, opening.position), dayWidth });
@@ -30,7 +25,8 @@ function useAnchor(projectId: string, layout: Layout, { scroll, opening }: Viewp
     },
   );
 
-  // A step at one scale can be months out at another, so a new scale starts from the stored place.
+  // A step in Month is many screens long in Day. So after a zoom, until the UI thread reports
+  // again, the anchor comes from the position in the views store.
   function anchorFor({ middleDay, topRow }: View): Position {
     if (reported.dayWidth === dayWidth || middleDay === null || topRow === null) return reported;
     return anchorOf(layout, { middleDay, topRow });
@@ -56,13 +52,13 @@ export function useMountedWindow(projectId: string, layout: Layout, viewport: Vi
   const shownDates = useDerivedValue((): DateScale => {
     const { days, gridWidth, dayWidth: drawnWidth } = mounted.get();
     const half = gridWidth / 2 / drawnWidth;
-    const middleDay = within(scroll.middleDay.get(), [days.start + half, days.end + 1 - half]);
+    const middleDay = clamp(scroll.middleDay.get(), [days.start + half, days.end + 1 - half]);
     const dayWidth = scroll.dayWidth.get();
     return { origin: middleDay - gridWidth / 2 / dayWidth, dayWidth };
   });
   const shownY = useDerivedValue(() => {
     const { firstRow, endRow, rowHeight, gridHeight } = mounted.get();
-    return within(scroll.topRow.get() * rowHeight, [
+    return clamp(scroll.topRow.get() * rowHeight, [
       firstRow * rowHeight,
       endRow * rowHeight - gridHeight,
     ]);

@@ -9,7 +9,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Scene } from '@/hooks/chart/hitTest';
 import { positionOf, type Scroll } from '@/hooks/chart/useViewport';
-import { thumbOf, within, type Position, type Range } from '@/planning/geometry/viewport';
+import { thumbOf, type Position } from '@/planning/geometry/viewport';
+import { clamp, type Range } from '@/utils/clamp';
 
 type Axis = keyof Position;
 
@@ -39,7 +40,7 @@ export function useScrolling(
 
   const advance = (axis: Axis, amount: number) => {
     'worklet';
-    scroll[axis].set(within(scroll[axis].get() + amount, rangeOf(axis)));
+    scroll[axis].set(clamp(scroll[axis].get() + amount, rangeOf(axis)));
   };
 
   const reportIfResting = () => {

@@ -3,7 +3,7 @@ import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { within } from '@/planning/geometry/viewport';
+import { clamp } from '@/utils/clamp';
 
 const MOST_ZOOM = 5;
 const TAP_ZOOM = 2.5;
@@ -20,14 +20,14 @@ export function useZoomAndSwipe(onSwipe: (step: number) => void) {
     'worklet';
     const spare = (scale - 1) / 2;
     zoom.set(withTiming(scale));
-    x.set(withTiming(within(x.get(), [-spare * width, spare * width])));
-    y.set(withTiming(within(y.get(), [-spare * height, spare * height])));
+    x.set(withTiming(clamp(x.get(), [-spare * width, spare * width])));
+    y.set(withTiming(clamp(y.get(), [-spare * height, spare * height])));
   };
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => {
       'worklet';
-      zoom.set(within(zoom.get() * scaleChange, [1, MOST_ZOOM]));
+      zoom.set(clamp(zoom.get() * scaleChange, [1, MOST_ZOOM]));
     })
     .onEnd(() => {
       'worklet';

@@ -11,8 +11,8 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { LANE } from '@/constants/lanes';
-import { within } from '@/planning/geometry/viewport';
 import type { Day, Span } from '@/types/calendar.types';
+import { clamp } from '@/utils/clamp';
 
 /** How many days are rendered on each side of those in sight. */
 const SPARE_DAYS = 14;
@@ -54,7 +54,7 @@ export function useTimeline(thisWeek: Day, work: Span, width: number) {
     })
     .onChange(({ changeX }) => {
       'worklet';
-      leftDay.set(within(leftDay.get() - changeX / LANE.dayWidth, bounds));
+      leftDay.set(clamp(leftDay.get() - changeX / LANE.dayWidth, bounds));
     })
     .onEnd(({ velocityX }) => {
       'worklet';
@@ -62,7 +62,7 @@ export function useTimeline(thisWeek: Day, work: Span, width: number) {
     });
 
   function showWeekOf(day: Day) {
-    const week = within(thisWeek + 7 * Math.floor((day - thisWeek) / 7), bounds);
+    const week = clamp(thisWeek + 7 * Math.floor((day - thisWeek) / 7), bounds);
     // A longer move jumps, since an animation would pass over days that are not rendered.
     leftDay.set(Math.abs(week - leftDay.get()) <= SPARE_DAYS ? withTiming(week) : week);
   }

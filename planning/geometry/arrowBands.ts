@@ -1,8 +1,8 @@
 import { BAND_ROWS, type Arrow } from '@/planning/geometry/arrowIndex';
 import { arrowHeadPath, arrowLinePath, arrowRoute, type Point } from '@/planning/geometry/arrows';
 import { barBox, xOf, type Box, type Scale } from '@/planning/geometry/bars';
-import { within, type Range } from '@/planning/geometry/viewport';
 import type { Span } from '@/types/calendar.types';
+import { clamp, type Range } from '@/utils/clamp';
 
 export type ArrowTone = 'plain' | 'critical' | 'overrun';
 
@@ -47,8 +47,8 @@ export function arrowBandsAt(
 
   for (const arrow of arrows) {
     const { from, to } = arrow;
-    const fromRow = within(arrow.fromRow, nearRows);
-    const toRow = within(arrow.toRow, nearRows);
+    const fromRow = clamp(arrow.fromRow, nearRows);
+    const toRow = clamp(arrow.toRow, nearRows);
     if (fromRow === toRow) continue;
     const tone = toneOf(arrow);
     const key = `${tone} ${fromRow} ${from.end} ${toRow} ${to.start} ${to.isMilestone}`;
@@ -62,7 +62,7 @@ export function arrowBandsAt(
       barBox(scale, to, toRow, to.isMilestone),
       to.isMilestone,
     );
-    const [left, right] = reachOf(scale, route, top, top + height).map((x) => within(x, xRange));
+    const [left, right] = reachOf(scale, route, top, top + height).map((x) => clamp(x, xRange));
     if (left >= right) continue;
 
     const band = bands.get(tone) ?? { tone, left, width: 0, top, height, lines: '', heads: '' };

@@ -62,7 +62,10 @@ export function planOf(project: Project, today: Day): Plan {
   };
 }
 
-export const isFitted = (layout: Layout) => layout.zoom === 'fit' && !layout.isPinched;
+export function isFitted(layout: Layout): boolean {
+  'worklet';
+  return layout.zoom === 'fit' && !layout.isPinched;
+}
 
 export const middleDayOf = (span: Span) => (span.start + span.end + 1) / 2;
 

@@ -1,9 +1,9 @@
 import { CHART } from '@/constants/chart';
 import { barBox, barOf, offScreenSide, type Box } from '@/planning/geometry/bars';
 import { fittedDates, type Layout } from '@/planning/geometry/layout';
-import { within } from '@/planning/geometry/viewport';
 import type { Row } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
+import { clamp } from '@/utils/clamp';
 
 // Where a name stands when there is no name column. Every x counts from the grid's left edge.
 
@@ -47,7 +47,7 @@ export function nameLeft(
   if (after <= last) return after;
   const before = Math.min(last, bar.left - gap - width);
   if (before >= first) return before;
-  return within(bar.left + (bar.width - width) / 2, [EDGE_GAP, gridWidth - EDGE_GAP - width]);
+  return clamp(bar.left + (bar.width - width) / 2, [EDGE_GAP, gridWidth - EDGE_GAP - width]);
 }
 
 /**

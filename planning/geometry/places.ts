@@ -5,13 +5,12 @@ import {
   daysPerScreen,
   rowsPerScreen,
   scrollBounds,
-  within,
   withinBounds,
   type Position,
-  type Range,
 } from '@/planning/geometry/viewport';
 import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { Day, Span } from '@/types/calendar.types';
+import { clamp, type Range } from '@/utils/clamp';
 
 // Where the chart scrolls to by itself.
 
@@ -64,14 +63,14 @@ function topRowShowing(layout: Layout, rows: Row[], day: Day): number {
 /** On today or the plan's nearer end, with most of the room on the side where the work is. */
 function openingPosition(layout: Layout, plan: Plan): Position {
   const { span, rows, today } = plan;
-  const day = within(today, [span.start, span.end]);
+  const day = clamp(today, [span.start, span.end]);
   const half = daysPerScreen(layout) / 2;
   let shareBefore = 0.25;
   if (today > span.start) shareBefore = today > span.end ? 0.75 : 0.45;
   let middleDay = day - Math.floor(daysPerScreen(layout) * shareBefore) + half;
 
   const showingAll: Range = [span.end + 1 - half, span.start + half];
-  if (showingAll[0] <= showingAll[1] && within(middleDay, showingAll) !== middleDay) {
+  if (showingAll[0] <= showingAll[1] && clamp(middleDay, showingAll) !== middleDay) {
     middleDay = middleDayOf(span);
   }
   const topRow = topRowShowing(layout, rows, day);

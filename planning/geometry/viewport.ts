@@ -1,6 +1,7 @@
 import { xOf } from '@/planning/geometry/bars';
 import { isFitted, middleDayOf, type Layout, type Plan } from '@/planning/geometry/layout';
 import type { Span } from '@/types/calendar.types';
+import { clamp, type Range } from '@/utils/clamp';
 
 /** In days and rows and not in points, so that zooming and rotating keep the middle date. */
 export interface Position {
@@ -9,8 +10,6 @@ export interface Position {
 }
 
 export const AXES = ['middleDay', 'topRow'] as const;
-
-export type Range = [min: number, max: number];
 
 export type ScrollBounds = Record<keyof Position, Range>;
 
@@ -21,22 +20,20 @@ export interface MountedWindow {
   days: Span;
 }
 
-/** In points, how far the chart scrolls before the mounted window moves up or down. */
-const ROW_STEP = 144;
-/** Longer sideways, because a day has few views and each move redraws every arrow. */
-const DAY_STEP = 432;
-/** In points, the least by which the mounted window reaches past what is in sight. */
-const WINDOW_SPARE = 200;
+/**
+ * In points. The mounted window moves each time the chart scrolls by a `step`, and reaches past
+ * what is in sight by at least the `spare`.
+ */
+const UP_AND_DOWN = { step: 144, spare: 200 };
+/** The step is long, because a day has few views and each move redraws every arrow. */
+const SIDEWAYS = { step: 432, spare: 200 };
+/** Fit scrolls sideways only while a bar is dragged to an edge, and then slowly. */
+const SIDEWAYS_IN_FIT = { step: 144, spare: 72 };
 
 /** How far outside the window a bar is cut off: further than its marks and handles reach. */
 const CUT_MARGIN = 144;
 
 const DAYS_PAST_PLAN = 45;
-
-export function within(value: number, [min, max]: Range): number {
-  'worklet';
-  return Math.max(min, Math.min(max, value));
-}
 
 /** The x, on the chart's scale, of the grid's left edge. */
 export function leftEdge(layout: Layout, middleDay: number): number {
@@ -44,15 +41,20 @@ export function leftEdge(layout: Layout, middleDay: number): number {
   return xOf(layout, middleDay) - layout.gridWidth / 2;
 }
 
-function rowsInStep(layout: Layout): number {
+function sidewaysOf(layout: Layout) {
   'worklet';
-  return Math.ceil(ROW_STEP / layout.rowHeight);
+  return isFitted(layout) ? SIDEWAYS_IN_FIT : SIDEWAYS;
 }
 
-/** The step of the scroll that a position is in. The mounted window changes only with this. */
+function rowsInStep(layout: Layout): number {
+  'worklet';
+  return Math.ceil(UP_AND_DOWN.step / layout.rowHeight);
+}
+
+/** A position rounded to whole steps. The mounted window lies around this anchor. */
 export function anchorOf(layout: Layout, { middleDay, topRow }: Position): Position {
   'worklet';
-  const daysInStep = DAY_STEP / layout.dayWidth;
+  const daysInStep = sidewaysOf(layout).step / layout.dayWidth;
   return {
     middleDay: Math.round(middleDay / daysInStep) * daysInStep,
     topRow: Math.floor(topRow / rowsInStep(layout)) * rowsInStep(layout),
@@ -75,7 +77,7 @@ export function windowInSight(layout: Layout, { middleDay, topRow }: Position): 
   };
 }
 
-const spareRows = (layout: Layout) => Math.round(WINDOW_SPARE / layout.rowHeight);
+const spareRows = (layout: Layout) => Math.round(UP_AND_DOWN.spare / layout.rowHeight);
 
 function mostMountedRows(layout: Layout): number {
   return Math.floor(rowsPerScreen(layout)) + rowsInStep(layout) + 2 * spareRows(layout);
@@ -85,7 +87,8 @@ function mostMountedRows(layout: Layout): number {
 export const slotOf = (layout: Layout, row: number) => row % mostMountedRows(layout);
 
 export function windowAround(layout: Layout, { middleDay, topRow }: Position): MountedWindow {
-  const reach = (layout.gridWidth + DAY_STEP) / 2 + WINDOW_SPARE;
+  const { step, spare } = sidewaysOf(layout);
+  const reach = (layout.gridWidth + step) / 2 + spare;
   return {
     firstRow: Math.max(0, topRow - spareRows(layout)),
     endRow: topRow - spareRows(layout) + mostMountedRows(layout),
@@ -99,7 +102,7 @@ export function drawnPart(layout: Layout, mountedDays: Span, span: Span): Span {
   if (span.end - span.start <= mountedDays.end - mountedDays.start) return span;
   const margin = Math.ceil(CUT_MARGIN / layout.dayWidth);
   const drawable: Range = [mountedDays.start - margin, mountedDays.end + margin];
-  return { start: within(span.start, drawable), end: within(span.end, drawable) };
+  return { start: clamp(span.start, drawable), end: clamp(span.end, drawable) };
 }
 
 /** Reaches today, both ends of the plan, and the empty row under the last one. */
@@ -113,7 +116,7 @@ export function scrollBounds(layout: Layout, { span, rows, today }: Plan): Scrol
 }
 
 export function withinBounds({ middleDay, topRow }: Position, bounds: ScrollBounds): Position {
-  return { middleDay: within(middleDay, bounds.middleDay), topRow: within(topRow, bounds.topRow) };
+  return { middleDay: clamp(middleDay, bounds.middleDay), topRow: clamp(topRow, bounds.topRow) };
 }
 
 const SHORTEST_THUMB = 44;
@@ -127,5 +130,5 @@ export function thumbOf(layout: Layout, axis: keyof Position, value: number, [mi
   if (max - min < inSight / 4) return { offset: 0, length: 0, scrollPerPoint: 0 };
   const length = Math.max(SHORTEST_THUMB, (track * inSight) / (max - min + inSight));
   const scrollPerPoint = (max - min) / (track - length);
-  return { offset: (within(value, [min, max]) - min) / scrollPerPoint, length, scrollPerPoint };
+  return { offset: (clamp(value, [min, max]) - min) / scrollPerPoint, length, scrollPerPoint };
 }

@@ -137,7 +137,7 @@ describe('Undo', () => {
     expect((await openProject(TODAY)).control('Undo')).toBeDisabled();
   });
 
-  test('restores in one step every task that a drag pushed, and their reminders', async () => {
+  async function undoAPush() {
     const tasks = [
       aTask({ name: 'A', start: '2027-05-03', end: '2027-05-04' }),
       aTask({ name: 'B', start: '2027-05-05', end: '2027-05-06' }),
@@ -153,8 +153,18 @@ describe('Undo', () => {
     expect(app.datesOf('D')).toEqual(['2027-05-12', '2027-05-13']);
 
     await app.fire(app.getByLabelText('Undo'), 'press');
+    return { app, tasks };
+  }
+
+  test('restores in one step every task that a drag pushed', async () => {
+    const { app, tasks } = await undoAPush();
 
     expect(app.project().tasks).toMatchObject(tasks.map(({ start, end }) => ({ start, end })));
+  });
+
+  test('restores the reminder of a task that a drag pushed', async () => {
+    const { app } = await undoAPush();
+
     expect(app.services.notifier.scheduled()).toMatchObject([
       { fireAt: Date.parse('2027-05-09T09:00') },
     ]);

@@ -96,9 +96,16 @@ describe('Fit', () => {
     expect(barAt(app, 'Task 25').end.x).toBeCloseTo(378);
   });
 
-  test('draws arrows only once their task is selected', async () => {
-    const app = await openProject({ ...aChain(25, 4), dependencies: [aLink('Task 1', 'Task 2')] });
+  const WITH_DEPENDENCY = { ...aChain(25, 4), dependencies: [aLink('Task 1', 'Task 2')] };
+
+  test('draws no arrows while no task is selected', async () => {
+    const app = await openProject(WITH_DEPENDENCY);
+
     expect(app.queryByTestId('plain-arrows')).toBeNull();
+  });
+
+  test('draws the arrows of the selected task', async () => {
+    const app = await openProject(WITH_DEPENDENCY);
 
     await app.press('Task 2', 'Cancel');
 
