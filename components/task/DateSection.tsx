@@ -63,7 +63,8 @@ export function DateSection({
   const [choseDaysOff, setChoseDaysOff] = useState(task.runsOnDaysOff);
   const { workingDaysOnly } = project.settings;
   const ownCalendar = taskCalendar(calendar, task);
-  const duration = Math.max(1, durationOf(ownCalendar, task));
+  const countedDays = durationOf(ownCalendar, task);
+  const duration = Math.max(1, countedDays);
 
   /** Changes the dates that are shown, which a predecessor may have made later than those entered. */
   function changeDates(change: (draft: TaskDraft) => TaskDraft) {
