@@ -42,7 +42,7 @@ function findLink(text: string): RegExpExecArray | null {
   return LINK_PATTERN.exec(text.replace(WRAPPING, ''));
 }
 
-export function holdsImportLink(text: string): boolean {
+export function hasImportLink(text: string): boolean {
   return findLink(text) !== null;
 }
 

@@ -1,7 +1,7 @@
 import { readEnvelope } from '@/formats/envelope/read';
 import { decodeText, isZip } from '@/formats/import/decodeText';
 import { parsePlan, parseWorkbook } from '@/formats/import/parsePlan';
-import { holdsImportLink, readLink } from '@/formats/link';
+import { hasImportLink, readLink } from '@/formats/link';
 import type { ParsedPlan } from '@/types/import.types';
 import type { IncomingFile, ReceivedPlan } from '@/types/sharing.types';
 
@@ -24,7 +24,7 @@ const CELL_BREAK = /[\t\r\n]/;
 export function isMeantAsLink({ text, fileName }: ReceivedText): boolean {
   // In a file, a link further in is just a note that mentions one.
   if (fileName !== undefined || JSON_START.test(text)) return LINK_START.test(text);
-  return holdsImportLink(text) || !CELL_BREAK.test(text.trim());
+  return hasImportLink(text) || !CELL_BREAK.test(text.trim());
 }
 
 /** Lets the content decide the format. Throws a `PlanError` that gives the cause. */

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { useRuntime } from '@/hooks/useApp';
-import { partsOf } from '@/planning/dates/days';
+import { isSameYear } from '@/planning/dates/days';
 import type { Day, Span } from '@/types/calendar.types';
 import { spanText } from '@/utils/dateText';
 
@@ -16,7 +16,7 @@ export function useToday(): Day {
 export function useDateText() {
   const { dateText } = useRuntime();
   const today = useToday();
-  const isThisYear = (day: Day) => partsOf(day).year === partsOf(today).year;
+  const isThisYear = (day: Day) => isSameYear(day, today);
   return {
     ...dateText,
     day: (day: Day) => (isThisYear(day) ? dateText.withWeekday(day) : dateText.withYear(day)),

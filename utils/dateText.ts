@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '@/constants/time';
 import type { Day, Span } from '@/types/calendar.types';
+import { shiftText } from '@/utils/countText';
 
 export type DateText = ReturnType<typeof createDateText>;
 
@@ -66,4 +67,10 @@ export function createDateText(locale: string, uses24HourClock: boolean | null =
 /** "6 May – 10 May", or the one date of a one-day span. */
 export function spanText({ start, end }: Span, write: (day: Day) => string): string {
   return start === end ? write(start) : `${write(start)} – ${write(end)}`;
+}
+
+/** What a change would do to a plan's last day. */
+export function endShiftText(formerEnd: Day, end: Day, write: (day: Day) => string): string {
+  if (end === formerEnd) return `The plan still ends ${write(end)}`;
+  return `The plan ends ${write(end)}, ${shiftText(end - formerEnd)}`;
 }

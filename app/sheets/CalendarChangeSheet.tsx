@@ -8,16 +8,14 @@ import { SPACE } from '@/constants/theme';
 import { useAnswer } from '@/hooks/feedback/useAsk';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
-import { countText, shiftText } from '@/utils/countText';
+import { countText } from '@/utils/countText';
+import { endShiftText } from '@/utils/dateText';
 
 export function CalendarChangeSheet({ route }: ScreenProps<'CalendarChange'>) {
   const { taskCount, oldEnd, newEnd } = route.params;
   const answer = useAnswer<'CalendarChange'>();
   const dates = useDateText();
-  const ending =
-    newEnd === oldEnd
-      ? `The plan still ends ${dates.day(oldEnd)}`
-      : `The plan ends ${dates.day(newEnd)}, ${shiftText(newEnd - oldEnd)}`;
+  const ending = endShiftText(oldEnd, newEnd, dates.day);
 
   return (
     <Sheet title={`This touches ${countText(taskCount, 'task')}`}>

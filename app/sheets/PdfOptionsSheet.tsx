@@ -75,8 +75,9 @@ function FirstPage({ choices }: { choices: PrintChoices }) {
   const project = useProject();
   const options = usePrintOptions(project.settings);
   const { pageCount, drawPreview, isPreviewCut } = layOutPages(project, { ...options, ...choices });
+  const pages = numberText(pageCount);
   return (
-    <Section title={`${isPreviewCut ? 'The top of page' : 'Page'} 1 of ${numberText(pageCount)}`}>
+    <Section title={isPreviewCut ? `The top of page 1 of ${pages}` : `Page 1 of ${pages}`}>
       {choices.isOnePage && pageCount > 1 && (
         <Label kind="caption" ink="warning">
           This is longer than a PDF’s page can be. Choose a shorter period, or group the tasks in

@@ -42,11 +42,12 @@ export function PhaseEditorSheet({ route }: ScreenProps<'PhaseEditor'>) {
 
   function save() {
     setTried(true);
+    if (problem) return;
     const memberIds = [...membership.keys()].filter((id) => membership.get(id));
     const change = opened
       ? savePhase(opened, name.trim(), membership)
       : addPhase(name.trim(), memberIds, parentId);
-    if (!problem && edit(havingSeen(seen, change))) leave();
+    if (edit(havingSeen(seen, change))) leave();
   }
 
   function rowFor(item: OutlineItem) {

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { ListSheet } from '@/components/layout/ListSheet';
-import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
-import { DifferenceRow } from '@/components/versions/DifferenceRow';
+import { DifferencesSheet } from '@/components/versions/DifferencesSheet';
 import { useProject } from '@/hooks/project/useProject';
 import { useActions } from '@/hooks/useApp';
 import { useDateText } from '@/hooks/useDateText';
@@ -21,30 +19,23 @@ export function UnseenChangesSheet() {
     compareWithLastSeen(project, currentUnseen(project.id) ?? NOTHING_UNSEEN),
   );
   useEffect(() => void markSeen(project.id), [markSeen, project.id]);
+  const count = countText(differences.length, 'change');
   const before = overallSpan(plans.earlier.tasks);
   const after = overallSpan(plans.later.tasks);
 
   return (
-    <ListSheet
+    <DifferencesSheet
       title="Since you last looked"
-      subtitle={`${hasMore ? 'The first ' : ''}${countText(differences.length, 'change')} by others`}
-      items={differences}
-      keyOf={({ kind, id }) => `${kind}/${id}`}
-      renderItem={(difference) => <DifferenceRow difference={difference} plans={plans} />}
-      whenEmpty={
-        <BlankSlate
-          icon="check"
-          tone="success"
-          title="Nothing new"
-          detail="You have seen all that others changed."
-        />
-      }
+      subtitle={hasMore ? `The first ${count} by others` : `${count} by others`}
+      differences={differences}
+      plans={plans}
+      whenEmpty={{ title: 'Nothing new', detail: 'You have seen all that others changed.' }}
     >
       {before && after && before.end !== after.end && (
         <Label kind="strong" ink="warning">
           {planEndText(after.end, before.end, dates.day)}
         </Label>
       )}
-    </ListSheet>
+    </DifferencesSheet>
   );
 }

@@ -40,12 +40,15 @@ interface BehindCardProps {
 }
 
 function whyBehindText({ start, end, progress }: Task, today: Day, dayText: (day: Day) => string) {
-  const done = progress > 0 ? ` · ${progress}% done` : '';
-  if (end < today) return `Was due ${end === today - 1 ? 'yesterday' : dayText(end)}${done}`;
-  if (progress === 0) {
-    return `Should have started ${start === today - 1 ? 'yesterday' : dayText(start)}`;
+  function when(day: Day) {
+    if (day === today - 1) return 'yesterday';
+    if (day === today) return 'today';
+    return day === today + 1 ? 'tomorrow' : dayText(day);
   }
-  return `Due ${['today', 'tomorrow'][end - today] ?? dayText(end)}${done}`;
+
+  const done = progress > 0 ? ` · ${progress}% done` : '';
+  if (end < today) return `Was due ${when(end)}${done}`;
+  return progress === 0 ? `Should have started ${when(start)}` : `Due ${when(end)}${done}`;
 }
 
 export function BehindCard({ project, calendar, task, result, answer, onAnswer }: BehindCardProps) {

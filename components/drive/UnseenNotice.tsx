@@ -28,7 +28,7 @@ export function UnseenNotice({ project }: UnseenNoticeProps) {
     <Notice
       icon="history"
       tone="action"
-      title={`${hasMore ? 'Over ' : ''}${count} since you last looked`}
+      title={hasMore ? `Over ${count} since you last looked` : `${count} since you last looked`}
     >
       <ActionButton
         look="link"

@@ -17,7 +17,7 @@ interface ToastHostProps {
   onlyNew?: boolean;
 }
 
-/** Each route has one and the top one speaks, because iOS draws a sheet above all else. */
+/** iOS draws a sheet above all else, so each route has a host and only the top one shows toasts. */
 export function ToastHost({ place, onlyNew }: ToastHostProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();

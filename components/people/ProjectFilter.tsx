@@ -20,6 +20,7 @@ function useShowTasksOf(project: Project): (person: string | undefined) => void 
     const personFilter = person === undefined ? undefined : filterFor(person, [project]);
     const filtered = { ...project, personFilter };
     putProject(filtered);
+    // When the filter is cleared, the view stays at the next task of the person who was shown.
     const rows = rowsInSight(personFilter ? filtered : project);
     const next = rows.find((row) => !isPhaseRow(row) && row.end >= today) ?? rows.at(0);
     changeView(project.id, { revealId: next?.id ?? null });

@@ -44,7 +44,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
   const calendar = useCalendar(project.settings);
   const slack = useSlack(project);
   const criticalCount = [...(slack?.values() ?? [])].filter((days) => days === 0).length;
-  const verdicts = [
+  const planFacts = [
     describeSlip(project, today, calendar),
     slack && countText(criticalCount, 'critical task'),
   ].filter(Boolean);
@@ -52,7 +52,7 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
     () => changeView(project.id, { pendingPredecessorId: null }),
     [changeView, project.id],
   );
-  // Out of this notice's sight, a tap on a task must open it again.
+  // Leaving the screen cancels it, since nothing elsewhere says that a tap would add a dependency.
   useFocusEffect(useCallback(() => cancelDependency, [cancelDependency]));
 
   return (
@@ -78,10 +78,10 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       {project.awaitedHolidays && (
         <LateHolidaysNotice project={project} awaited={project.awaitedHolidays} />
       )}
-      {verdicts.length > 0 && (
-        <View style={styles.verdicts}>
+      {planFacts.length > 0 && (
+        <View style={styles.planFacts}>
           <Label kind="tag" ink="muted" isChrome>
-            {verdicts.join(' · ')}
+            {planFacts.join(' · ')}
           </Label>
         </View>
       )}
@@ -104,7 +104,7 @@ function ArchivedNotice({ projectId }: { projectId: string }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  verdicts: {
+  planFacts: {
     alignItems: 'center',
     padding: SPACE.sm,
     borderTopWidth: 1,

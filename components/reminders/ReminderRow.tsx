@@ -29,12 +29,14 @@ export function ReminderRow({ task, reminder, onChange, ...row }: ReminderRowPro
   const fireAt = fireTime(task, reminder);
   const time = dates.time(reminder.time);
 
-  let detail = `${dates.day(day)} at ${time}`;
-  if (task.done) detail = 'Silent, because the task is done';
-  else if (!isSchedulable(fireAt, device.now())) detail += ' has passed';
+  function detail() {
+    if (task.done) return 'Silent, because the task is done';
+    const when = `${dates.day(day)} at ${time}`;
+    return isSchedulable(fireAt, device.now()) ? when : `${when} has passed`;
+  }
 
   return (
-    <UnfoldingRow icon="bell" title={REMINDER_NAMES[reminder.kind]} detail={detail} {...row}>
+    <UnfoldingRow icon="bell" title={REMINDER_NAMES[reminder.kind]} detail={detail()} {...row}>
       <Line wraps role="radiogroup" aria-label="When">
         {REMINDER_KINDS.map((kind) => (
           <ChoicePill

@@ -24,7 +24,7 @@ export function WorkWeekSection() {
   const calendar = useCalendar(settings);
   const dates = useDateText();
   const gate = useGate();
-  const strays = project.tasks.filter((task) => isOffWorkingDays(task, calendar)).length;
+  const onDaysOffCount = project.tasks.filter((task) => isOffWorkingDays(task, calendar)).length;
   const oneWeek = Array.from(
     { length: 7 },
     (_, offset) => startOfWeek(0, settings.weekStart) + offset,
@@ -47,11 +47,11 @@ export function WorkWeekSection() {
         value={settings.workingDaysOnly}
         onChange={(workingDaysOnly) => change({ workingDaysOnly })}
       />
-      {strays > 0 && (
+      {onDaysOffCount > 0 && (
         <ActionButton
           look="dashed"
-          label={`Move ${countText(strays, 'task')} onto working days`}
-          onPress={() => edit(moveOntoWorkingDays, `Moved ${countText(strays, 'task')}`)}
+          label={`Move ${countText(onDaysOffCount, 'task')} onto working days`}
+          onPress={() => edit(moveOntoWorkingDays, `Moved ${countText(onDaysOffCount, 'task')}`)}
         />
       )}
       <Section title="Weekend" feature="workingDays">

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { TSpan, parse, type XmlAST } from 'react-native-svg';
 
-import { unescapeText } from '@/formats/pdf/svg';
+import { unescapeText } from '@/formats/escaping';
 import type { Drawing } from '@/types/sharing.types';
 
 /** Wider than any line, so that none wraps. */

@@ -10,17 +10,15 @@ interface GlyphProps {
   name: IconName;
   size?: number;
   ink?: Ink;
-  /** A task's own colour, in place of an ink. */
-  colour?: string;
 }
 
 /** Material icons come with a margin, and SF Symbols fill their box. */
 const SYMBOL_MARGIN = 0.12;
 
-export function Glyph({ name, size = 20, ink = 'text', colour }: GlyphProps) {
+export function Glyph({ name, size = 20, ink = 'text' }: GlyphProps) {
   const palette = usePalette();
   const [symbol, material] = ICONS[name];
-  const tint = colour ?? palette[ink];
+  const tint = palette[ink];
 
   if (Platform.OS !== 'ios') {
     return <MaterialIcons aria-hidden name={material} size={size} color={tint} />;

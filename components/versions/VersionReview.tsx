@@ -1,9 +1,7 @@
-import { ListSheet } from '@/components/layout/ListSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Label } from '@/components/ui/Label';
 import { fill } from '@/components/ui/Line';
-import { DifferenceRow } from '@/components/versions/DifferenceRow';
+import { DifferencesSheet } from '@/components/versions/DifferencesSheet';
 import { useAttempt } from '@/hooks/feedback/useAttempt';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
@@ -45,20 +43,12 @@ export function VersionReview({ day, earlier }: VersionReviewProps) {
   }
 
   return (
-    <ListSheet
+    <DifferencesSheet
       title={day}
       subtitle={differs ? `${countText(differences.length, 'difference')} from now` : undefined}
-      items={differences}
-      keyOf={({ kind, id }) => `${kind}/${id}`}
-      renderItem={(difference) => <DifferenceRow difference={difference} plans={plans} />}
-      whenEmpty={
-        <BlankSlate
-          icon="check"
-          tone="success"
-          title="No differences"
-          detail="The plan is just as it was then."
-        />
-      }
+      differences={differences}
+      plans={plans}
+      whenEmpty={{ title: 'No differences', detail: 'The plan is just as it was then.' }}
       footer={
         differs && (
           <ActionButton
@@ -76,6 +66,6 @@ export function VersionReview({ day, earlier }: VersionReviewProps) {
             : 'If you restore it, the plan as it is now is kept as a version too.'}
         </Label>
       )}
-    </ListSheet>
+    </DifferencesSheet>
   );
 }

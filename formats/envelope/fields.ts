@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PLAN_LIMITS, TEXT_LIMITS } from '@/constants/limits';
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import { fieldSet, list, optional, refuse } from '@/formats/envelope/containers';
-import { ALLOWED_DAYS, dayFromIso } from '@/planning/dates/days';
+import { ALLOWED_DAYS, dayFromIso, includesDay } from '@/planning/dates/days';
 import { isOrder, orderAt } from '@/planning/outline/ordering';
 import { UNSTAMPED, USUAL_WEEKEND } from '@/planning/records';
 import { stampsSchema, type Fields } from '@/types/recordSchemas';
@@ -51,7 +51,7 @@ const day = z.transform((value, context) => {
     return refuse(context, 'must be a real date, written like 2027-05-31');
   }
   const date = dayFromIso(value);
-  return date < ALLOWED_DAYS.start || date > ALLOWED_DAYS.end ? refuse(context, YEARS_RULE) : date;
+  return includesDay(ALLOWED_DAYS, date) ? date : refuse(context, YEARS_RULE);
 });
 
 const MOMENT_RULE = 'must be written like 2027-05-31T09:00:00Z';

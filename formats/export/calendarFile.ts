@@ -1,4 +1,4 @@
-import { printable } from '@/formats/export/printable';
+import { printable } from '@/formats/escaping';
 import { isoFromDay } from '@/planning/dates/days';
 import { phaseOf, tasksInOrder } from '@/planning/outline/outline';
 import type { Day } from '@/types/calendar.types';

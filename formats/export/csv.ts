@@ -1,7 +1,7 @@
 import { unparse } from 'papaparse';
 
+import { printable } from '@/formats/escaping';
 import { NEEDS_FORMULA_GUARD } from '@/formats/export/formulaGuard';
-import { printable } from '@/formats/export/printable';
 import { tableOf, type Cells, type Column } from '@/formats/export/table';
 import { isoFromDay } from '@/planning/dates/days';
 import type { WorkCalendar } from '@/types/calendar.types';

@@ -32,18 +32,17 @@ interface Source {
   uids: Map<string, number>;
 }
 
-/** Only a row in manual mode may go without dates, as an empty phase does. */
 function phaseElement(row: PhaseRow, { project, calendar, uids }: Source): Elements {
-  const times = row.span && timesOf(calendar, row.span);
+  const times = timesOf(calendar, row.span!);
   return {
     UID: uids.get(row.id),
     ID: uids.get(row.id),
     Name: row.phase.name,
-    Manual: Number(!times),
+    Manual: 0,
     OutlineLevel: depthOf(project, row) + 1,
-    Start: times?.start,
-    Finish: times?.finish,
-    Duration: times?.duration,
+    Start: times.start,
+    Finish: times.finish,
+    Duration: times.duration,
     DurationFormat: IN_DAYS,
     Summary: 1,
     PercentComplete: row.progress,
@@ -101,7 +100,7 @@ function taskElement(task: Task, { project, calendar, uids }: Source): Elements 
 }
 
 export function writeMsProject(project: Project, calendar: WorkCalendar): string {
-  // Project has no summary without tasks.
+  // Microsoft Project has no summary row without tasks, so an empty phase is left out.
   const rows = rowsOf(project).filter((row) => !isPhaseRow(row) || row.span);
   const uids = new Map(rows.map(({ id }, place) => [id, place + 1]));
   const source = { project, calendar, uids };

@@ -1,5 +1,5 @@
 import { durationOf, taskCalendar } from '@/planning/dates/calendar';
-import { isoFromDay, overallSpan } from '@/planning/dates/days';
+import { includesDay, isoFromDay, overallSpan } from '@/planning/dates/days';
 import { graphOf } from '@/planning/dependencies/graph';
 import { depthOf, phaseOf, tasksInOrder } from '@/planning/outline/outline';
 import { isPhaseRow, rowsOf, type Row } from '@/planning/outline/rows';
@@ -70,7 +70,7 @@ function daysOffText({ settings, tasks }: Project, calendar: WorkCalendar): stri
   const own = new Set(settings.extraDaysOff);
   const span = overallSpan(tasks);
   return calendar.daysOff.values
-    .filter((day) => own.has(day) || (span && day >= span.start && day <= span.end))
+    .filter((day) => own.has(day) || (span && includesDay(span, day)))
     .map(isoFromDay)
     .join(', ');
 }

@@ -1,6 +1,6 @@
+import { escapeText } from '@/formats/escaping';
 import type { Cells, Column, Table } from '@/formats/export/table';
 import { createStyles } from '@/formats/export/workbookStyles';
-import { escapeText } from '@/formats/pdf/svg';
 import { dayOf } from '@/planning/dates/days';
 import { isPhaseRow, type PhaseRow } from '@/planning/outline/rows';
 import { PlanError } from '@/planning/planError';

@@ -1,5 +1,4 @@
-import { printable } from '@/formats/export/printable';
-import { escapeText } from '@/formats/pdf/svg';
+import { escapeText, printable } from '@/formats/escaping';
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 

@@ -8,7 +8,7 @@ import { chartedSpan, drawDateHeader, drawGrid, layOutTimeline } from '@/formats
 import { boldSize, wrapText } from '@/formats/pdf/wrapping';
 import { overallSpan } from '@/planning/dates/days';
 import { collapsedToFit, partFor, rowsDuring } from '@/planning/outline/excerpt';
-import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import { isPhaseRow, spanOfRow, type Row } from '@/planning/outline/rows';
 import { nearestFirst } from '@/planning/updates/sent';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
@@ -17,7 +17,6 @@ import { spanText } from '@/utils/dateText';
 
 /** About as many as one phone screen shows. */
 const MOST_ROWS = 40;
-/** Fewer phases than this say less than the next tasks do. */
 const TITLE_LINE = 15;
 const TEXT_ROOM = WIDTH - MARGIN * 2;
 
@@ -81,7 +80,7 @@ function drawHeading(project: Project, options: PrintOptions) {
 }
 
 function drawChart(project: Project, rows: Row[], options: PrintOptions) {
-  const spans = rows.flatMap((row) => (isPhaseRow(row) ? (row.span ?? []) : row));
+  const spans = rows.flatMap((row) => spanOfRow(row) ?? []);
   if (spans.length === 0) return { shapes: '', height: 0 };
 
   const span = options.period ?? chartedSpan(spans);

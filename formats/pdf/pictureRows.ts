@@ -4,10 +4,10 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { LINE_HEIGHT, TEXT_SIZE } from '@/formats/pdf/paper';
 import { polygon, text, verticalLine, type TextStyle } from '@/formats/pdf/svg';
 import { boldSize, textWidth, wrapText } from '@/formats/pdf/wrapping';
-import { partsOf } from '@/planning/dates/days';
+import { isSameYear } from '@/planning/dates/days';
 import { middleOf, type Scale } from '@/planning/geometry/bars';
 import { phaseOf } from '@/planning/outline/outline';
-import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import { isPhaseRow, spanOfRow, type Row } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';
 import { spanText } from '@/utils/dateText';
 
@@ -45,19 +45,17 @@ function detailAfterDates(row: Row, { project, options }: Layout): string | unde
 }
 
 function detailLines(row: Row, layout: Layout) {
-  const span = isPhaseRow(row) ? row.span : row;
+  const span = spanOfRow(row);
   if (!span) return [];
   const { dateText, today } = layout.options;
-  const isThisYear = [span.start, span.end].every(
-    (day) => partsOf(day).year === partsOf(today).year,
-  );
+  const isThisYear = isSameYear(span.start, today) && isSameYear(span.end, today);
   const dates = spanText(span, isThisYear ? dateText.short : dateText.withYear);
   return linesOf([dates, detailAfterDates(row, layout)].filter(Boolean).join(' · '), 'muted');
 }
 
 /** After the bar, or else before it. Where neither side has room, the label stands above it. */
 function placeLabel(row: Row, scale: Scale, width: number) {
-  const span = isPhaseRow(row) ? row.span : row;
+  const span = spanOfRow(row);
   if (!span) return { left: MARGIN, side: 'after' };
   const task = isPhaseRow(row) ? undefined : row;
   const box = boxIn(scale, { top: 0, height: 0 }, span, task?.isMilestone ?? false);

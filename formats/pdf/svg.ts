@@ -1,4 +1,5 @@
 import { LIGHT } from '@/constants/theme';
+import { escapeText } from '@/formats/escaping';
 import { LARGE_SIZE, LONG_TITLE_SIZE, TEXT_SIZE, TITLE_SIZE } from '@/formats/pdf/paper';
 import type { Box } from '@/planning/geometry/bars';
 import type { Drawing } from '@/types/sharing.types';
@@ -26,14 +27,6 @@ const LINE_STYLES = {
 type LineStyle = keyof typeof LINE_STYLES;
 
 const BASE_TEXT_STYLE = `font-family="Helvetica,Arial,sans-serif" font-size="${TEXT_SIZE}" fill="${LIGHT.text}"`;
-
-export function escapeText(content: string): string {
-  return content.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
-export function unescapeText(content: string): string {
-  return content.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)));
-}
 
 const round = (value: number) => Math.round(value * 100) / 100;
 

@@ -7,7 +7,7 @@ import { overallSpan } from '@/planning/dates/days';
 import { graphOf } from '@/planning/dependencies/graph';
 import { indentOf } from '@/planning/outline/indent';
 import { depthOf } from '@/planning/outline/outline';
-import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import { isPhaseRow, spanOfRow, type Row } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';
 
 const PADDING = 4;
@@ -70,7 +70,7 @@ function cellTexts(project: Project, rows: Row[], { dateText, calendar }: PrintO
   for (const row of rows) if (!isPhaseRow(row)) numbers.set(row.id, numbers.size + 1);
 
   return rows.map((row): Record<string, string | undefined> => {
-    const span = isPhaseRow(row) ? row.span : row;
+    const span = spanOfRow(row);
     const isMilestone = !isPhaseRow(row) && row.isMilestone;
     const own = isPhaseRow(row) ? calendar : taskCalendar(calendar, row);
     const days = span && !isMilestone ? String(durationOf(own, span)) : '–';

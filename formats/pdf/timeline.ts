@@ -3,7 +3,7 @@ import type { PrintOptions } from '@/formats/pdf/options';
 import { HEADER_LINE } from '@/formats/pdf/paper';
 import { rectangle, text, verticalLine, type TextStyle } from '@/formats/pdf/svg';
 import { textWidth } from '@/formats/pdf/wrapping';
-import { overallSpan, startOfMonth } from '@/planning/dates/days';
+import { includesDay, overallSpan, startOfMonth } from '@/planning/dates/days';
 import { widthOf, xOf, type Scale } from '@/planning/geometry/bars';
 import {
   dateLabel,
@@ -97,7 +97,7 @@ export function layOutTimeline(
   { today, dateText, shadingCalendar, isPlain }: PrintOptions,
 ): Timeline {
   return {
-    today: !isPlain && today >= span.start && today <= span.end ? today : null,
+    today: !isPlain && includesDay(span, today) ? today : null,
     ...headerLines(span, dayWidth, weekStart, dateText),
     daysOff: dayWidth >= NARROWEST_SHADED_DAY ? daysOffIn(span, shadingCalendar) : [],
   };

@@ -1,8 +1,9 @@
+import { escapeText } from '@/formats/escaping';
 import { layOutChart } from '@/formats/pdf/chart';
 import { drawHeading } from '@/formats/pdf/heading';
 import type { PrintOptions } from '@/formats/pdf/options';
 import { paperFor, type Paper } from '@/formats/pdf/paper';
-import { drawingOf, escapeText, horizontalLine, moved, text } from '@/formats/pdf/svg';
+import { drawingOf, horizontalLine, moved, text } from '@/formats/pdf/svg';
 import { partFor, rowsDuring } from '@/planning/outline/excerpt';
 import { isPhaseRow } from '@/planning/outline/rows';
 import type { Project } from '@/types/project.types';

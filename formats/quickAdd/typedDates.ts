@@ -2,7 +2,7 @@ import { readDateCell } from '@/formats/import/dates/dateCell';
 import { WORD } from '@/formats/import/dates/words';
 import { folded } from '@/formats/import/text';
 import type { LocaleDates } from '@/formats/quickAdd/localeDates';
-import { ALLOWED_DAYS, partsOf } from '@/planning/dates/days';
+import { ALLOWED_DAYS, includesDay, partsOf } from '@/planning/dates/days';
 import type { Day, Span } from '@/types/calendar.types';
 
 /** A date without a year is the next such day, unless it was at most this many days ago. */
@@ -75,8 +75,7 @@ export function readTypedDates(
   if (!DATE_OR_RANGE.test(text) || isInDoubt(plain, locale)) return null;
 
   const days = readDays(text, locale, today);
-  const isAllowed = (day: Day | null): day is Day =>
-    day !== null && day >= ALLOWED_DAYS.start && day <= ALLOWED_DAYS.end;
+  const isAllowed = (day: Day | null): day is Day => day !== null && includesDay(ALLOWED_DAYS, day);
   if (days.length === 0 || !days.every(isAllowed)) return null;
   const [start, end] = days;
   if (days.length === 1) return endWord ? { end: start } : { start };

@@ -4,8 +4,8 @@ import { afterPaint } from '@/utils/afterPaint';
 import { logError } from '@/utils/log';
 
 /**
- * Runs work that the outside world can refuse, and reports why it did: in the refusal's own words
- * when those are for the user, and otherwise in `failure`. Reports go to a toast unless told.
+ * Runs work that may fail, and gives undefined if it does. A `PlanError` is reported by its own
+ * message and any other error by `failure`, to `report` or else in a toast.
  */
 export function useAttempt(report?: (message: string) => void) {
   const { say } = useActions();

@@ -2,8 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useRef, useState } from 'react';
 
 /**
- * Makes a double tap act once. The control is busy while a press's promise is pending, and deaf once
- * a press has closed or covered its route.
+ * Makes a double tap act once. The control is busy while a press's promise is pending, and ignores
+ * taps once a press has closed or covered its route.
  */
 export function useBusyPress(onPress: () => unknown) {
   const navigation = useContext(NavigationContext);

@@ -61,18 +61,18 @@ function createEditing(
     if (rowId) reveal(projectId, rowId);
   }
 
-  function withClash(news: string | null | undefined, outcome: EditOutcome): string {
-    return [news, clashWarning(outcome)].filter(Boolean).join('\n');
+  function withClash(message: string | null | undefined, outcome: EditOutcome): string {
+    return [message, clashWarning(outcome)].filter(Boolean).join('\n');
   }
 
   function step(undoOrRedo: typeof undoEdit) {
     const result = undoOrRedo(projectId);
     if (!wentThrough(result, () => step(undoOrRedo))) return;
     goToResult(result, true);
-    const news = result.isPartial
+    const message = result.isPartial
       ? 'What someone else has changed since stays as it is.'
       : describeUndo(result);
-    const text = withClash(news, result);
+    const text = withClash(message, result);
     if (text) tell(text);
   }
 
@@ -90,7 +90,7 @@ function createEditing(
   }
 
   /** Null unless the edit has made room for later tasks. */
-  function roomAfter(before: Project, outcome: EditOutcome) {
+  function pullInOffer(before: Project, outcome: EditOutcome) {
     const pull = pullInAfter(before, outcome);
     if (!pull) return null;
     const count = countPulledIn(previewEdit(outcome.project, pull));
@@ -112,9 +112,9 @@ function createEditing(
     goToResult(result, announcement !== undefined);
     const hasChanged = countChanges(result.changes) > 0;
     const text = withClash(describePushes(result) ?? (hasChanged ? announcement : null), result);
-    const room = roomAfter(before, result);
-    if (text) tell(text, { undo: hasChanged ? undo : undefined, offer: room?.offer });
-    else if (room) tell(room.text, { offer: room.offer });
+    const sooner = pullInOffer(before, result);
+    if (text) tell(text, { undo: hasChanged ? undo : undefined, offer: sooner?.offer });
+    else if (sooner) tell(sooner.text, { offer: sooner.offer });
     onDone?.();
     return true;
   }

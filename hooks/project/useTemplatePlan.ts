@@ -29,10 +29,7 @@ export function useTemplatePlan(name: string, choice: TemplateChoice) {
   const holidayRegion = holidayCountry && defaultRegion(holidayCountry);
   const base = blank(name, { workingDaysOnly, holidayCountry, holidayRegion });
   const calendar = useCalendar(base.settings);
-  useEffect(
-    () => void requestHolidays(holidayCountry),
-    [requestHolidays, currentHolidays, holidayCountry],
-  );
+  useEffect(() => void requestHolidays(holidayCountry), [requestHolidays, holidayCountry]);
 
   function create() {
     // Laid out afresh, since holidays can arrive while Upgrade is open.

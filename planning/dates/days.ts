@@ -79,6 +79,14 @@ export function overlaps(a: Span, b: Span): boolean {
   return a.start <= b.end && b.start <= a.end;
 }
 
+export function includesDay({ start, end }: Span, day: Day): boolean {
+  return start <= day && day <= end;
+}
+
+export function isSameYear(a: Day, b: Day): boolean {
+  return partsOf(a).year === partsOf(b).year;
+}
+
 /** Joins neighbouring days into spans. */
 export function runsOf(days: readonly Day[]): Span[] {
   const runs: Span[] = [];

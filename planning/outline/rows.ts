@@ -39,6 +39,11 @@ export function isPhaseRow(row: Row): row is PhaseRow {
   return 'phase' in row;
 }
 
+/** Null for a phase with no tasks. */
+export function spanOfRow(row: Row): Span | null {
+  return isPhaseRow(row) ? row.span : row;
+}
+
 type Totals = Work & Pick<PhaseRow, 'taskCount' | 'span'>;
 
 /** Inner phases are added up first, so that each task is counted once however deep it stands. */

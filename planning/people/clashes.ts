@@ -1,4 +1,4 @@
-import { overallSpan, overlaps } from '@/planning/dates/days';
+import { includesDay, overallSpan, overlaps } from '@/planning/dates/days';
 import { daysWorked, jobsOf, type Job, type Schedule } from '@/planning/people/jobs';
 import { peopleOn } from '@/planning/people/names';
 import { workloadOf } from '@/planning/people/workload';
@@ -52,7 +52,7 @@ function newClashesOf(
   const daysNow = daysWorked(job, today).sort((a, b) => a - b);
 
   return workloadOf([job, ...otherJobs], today).clashes.flatMap((clash) => {
-    const days = daysNow.filter((day) => clash.start <= day && day <= clash.end);
+    const days = daysNow.filter((day) => includesDay(clash, day));
     if (days.every((day) => daysBefore.has(day))) return [];
     const clashDays = new Set(days);
     const otherProjectNames = jobsDuring(clash, otherJobs)

@@ -74,12 +74,15 @@ export function describeClash(clash: Clash, writeSpan: WriteSpan): string {
   return `${SMALL_COUNTS[clash.jobCount] ?? clash.jobCount} jobs ${writeSpan(clash)}`;
 }
 
-/** "Free from 4 Jun", "Free until 28 May" or "Free", and any overdue work that may take that time. */
+function freeText({ nextBusyDay, nextFreeDay }: Workload, writeSpan: WriteSpan): string {
+  const writeDay = (day: Day) => writeSpan({ start: day, end: day });
+  if (nextBusyDay === null) return 'Free';
+  if (nextBusyDay < nextFreeDay) return `Free from ${writeDay(nextFreeDay)}`;
+  return `Free until ${writeDay(nextBusyDay)}`;
+}
+
+/** When a person is free, and any overdue work that may take that time. */
 export function describeFreeTime(workload: Workload, writeSpan: WriteSpan): string {
-  const { nextBusyDay, nextFreeDay, overdueCount } = workload;
-  const overdue = overdueCount > 0 ? ` · ${overdueCount}\u00a0overdue` : '';
-  if (nextBusyDay === null) return `Free${overdue}`;
-  const day = Math.max(nextBusyDay, nextFreeDay);
-  const word = nextBusyDay < nextFreeDay ? 'from' : 'until';
-  return `Free ${word} ${writeSpan({ start: day, end: day })}${overdue}`;
+  const free = freeText(workload, writeSpan);
+  return workload.overdueCount > 0 ? `${free} · ${workload.overdueCount}\u00a0overdue` : free;
 }

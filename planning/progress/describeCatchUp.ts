@@ -5,7 +5,8 @@ import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { EditOutcome } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 import type { Task } from '@/types/records.types';
-import { countText, shiftText } from '@/utils/countText';
+import { countText } from '@/utils/countText';
+import { endShiftText } from '@/utils/dateText';
 
 type DayText = (day: Day) => string;
 
@@ -43,14 +44,12 @@ export function describeCatchUp(
 ): CatchUpEffect {
   const moved = movesIn(changes).map(({ after }) => after!);
   const { end } = overallSpan(project.tasks)!;
-  const slip = end - overallSpan(before.tasks)!.end;
+  const formerEnd = overallSpan(before.tasks)!.end;
   const sentences = [
     moved.length === 0
       ? 'Nothing moves.'
       : `${countText(moved.length, 'task moves', 'tasks move')}.`,
-    slip === 0
-      ? `The plan still ends ${dayText(end)}.`
-      : `The plan ends ${dayText(end)}, ${shiftText(slip)}.`,
+    `${endShiftText(formerEnd, end, dayText)}.`,
   ];
 
   const misses = [
@@ -60,5 +59,5 @@ export function describeCatchUp(
   ];
   if (misses.length > 0) return { text: [...sentences, ...misses].join(' '), tone: 'danger' };
   if (project.tasks.some(isStillFixed)) sentences.push('No fixed date is missed.');
-  return { text: sentences.join(' '), tone: slip > 0 ? 'warning' : 'success' };
+  return { text: sentences.join(' '), tone: end > formerEnd ? 'warning' : 'success' };
 }

@@ -44,8 +44,9 @@ function changeLine({ before, after }: Change<SentTask>, context: TextContext): 
   if (!before) return `${nameOf(after!)} is new: ${dates(after!)}`;
   if (!after) {
     // Only what was sent is repeated, since the task may now be someone else's.
-    const fate = person ? 'is no longer on your list' : 'is no longer planned';
-    return `${before.name} ${fate} (was ${dates(before)})`;
+    return person
+      ? `${before.name} is no longer on your list (was ${dates(before)})`
+      : `${before.name} is no longer planned (was ${dates(before)})`;
   }
 
   const formerly = before.name === after.name ? '' : ` (formerly ${before.name})`;
@@ -95,7 +96,11 @@ function changesText(changes: Change<SentTask>[], sentOn: Day, context: TextCont
 
 function comingText(tasks: Task[], context: TextContext): string {
   const lastDay = context.period && context.writeDay(context.period.end);
-  if (tasks.length === 0) return `Nothing is planned from now ${lastDay ? `to ${lastDay}` : 'on'}.`;
+  if (tasks.length === 0) {
+    return lastDay
+      ? `Nothing is planned from now to ${lastDay}.`
+      : 'Nothing is planned from now on.';
+  }
   const heading = lastDay ? `From now to ${lastDay}:` : 'Coming up:';
   return listText(heading, tasks, (task) => taskLine(task, context));
 }

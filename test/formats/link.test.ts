@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 
 import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { writeEnvelope } from '@/formats/envelope/write';
-import { holdsImportLink, offerLink, readLink } from '@/formats/link';
+import { hasImportLink, offerLink, readLink } from '@/formats/link';
 import { PlanError } from '@/planning/planError';
 import { arbitraryProject, asImported } from '@/test/formats/envelope/arbitraryProject';
 import { aProject, aTask } from '@/test/support/builders';
@@ -67,7 +67,7 @@ describe('finding a link in pasted text', () => {
     ['with a capital from autocorrect', link.replace('s', 'S')],
     ['pasted twice', link + link],
   ])('%s', (_, text) => {
-    expect(holdsImportLink(text)).toBe(true);
+    expect(hasImportLink(text)).toBe(true);
     expect(namesIn(text)).toEqual(NAMES);
   });
 
@@ -81,7 +81,7 @@ describe('finding a link in pasted text', () => {
   });
 
   test.each(['See you on Monday', 'spanwise://join#abc'])('"%s" holds none', (text) => {
-    expect(holdsImportLink(text)).toBe(false);
+    expect(hasImportLink(text)).toBe(false);
     expect(() => readLink(text)).toThrow(PlanError);
   });
 });

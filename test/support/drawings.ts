@@ -1,5 +1,5 @@
+import { unescapeText } from '@/formats/escaping';
 import type { PrintOptions } from '@/formats/pdf/options';
-import { unescapeText } from '@/formats/pdf/svg';
 import { EVERY_DAY } from '@/planning/dates/calendar';
 import { aTask, day, weekdaysOnly } from '@/test/support/builders';
 import { createDateText } from '@/utils/dateText';
