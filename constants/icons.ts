@@ -18,6 +18,7 @@ export const ICONS = {
   copy: ['doc.on.doc', 'content-copy'],
   critical: ['bolt', 'bolt'],
   delete: ['trash', 'delete-outline'],
+  dependency: ['link', 'link'],
   document: ['doc.text', 'description'],
   down: ['chevron.down', 'expand-more'],
   edit: ['pencil', 'edit'],

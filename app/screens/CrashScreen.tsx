@@ -29,7 +29,7 @@ export function CrashScreen({ onLeave }: { onLeave(): void }) {
     >
       <ActionButton label="Back to projects" onPress={onLeave} />
       <ActionButton
-        look="link"
+        look="text"
         label="Copy details"
         onPress={() => attempt(copyDetails, "The details couldn't be copied.")}
       />

@@ -40,7 +40,7 @@ export function DeletePhaseSheet({ route }: ScreenProps<'DeletePhase'>) {
         label={isEmpty ? 'Delete' : `Delete the ${kind} too`}
         onPress={deleteBy(deleteRows([phaseId]))}
       />
-      <ActionButton look="link" label="Cancel" onPress={close} />
+      <ActionButton look="text" label="Cancel" onPress={close} />
     </Sheet>
   );
 }

@@ -47,7 +47,7 @@ export function PickPredecessorSheet({ route }: ScreenProps<'PickPredecessor'>) 
           <NoMatches />
         ) : (
           <BlankSlate
-            icon="link"
+            icon="dependency"
             title="No other task to follow"
             detail="Add another task first, then link the two."
           />

@@ -64,7 +64,7 @@ export function SendUpdateSheet() {
                 : undefined
             }
           >
-            <ActionButton look="link" label="Undo" onPress={sent.undo} />
+            <ActionButton look="text" label="Undo" onPress={sent.undo} />
           </Notice>
         )
       }

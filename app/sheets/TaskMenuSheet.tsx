@@ -89,7 +89,7 @@ export function TaskMenuSheet({ route }: ScreenProps<'TaskMenu'>) {
         <MoveToPhaseRow item={task} />
         <SelectRow rowId={taskId} onSelected={goToProject} />
         <MenuRow
-          icon="link"
+          icon="dependency"
           label="Add dependency"
           detail="Then tap the task that starts after this one"
           feature="dependencies"

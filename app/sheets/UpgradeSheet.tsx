@@ -35,7 +35,7 @@ export function UpgradeSheet({ route }: ScreenProps<'Upgrade'>) {
 
   const status = problem ? (
     <Notice {...problemTexts(toRestore)[problem]}>
-      {!offers && <ActionButton look="link" label="Retry" onPress={retry} />}
+      {!offers && <ActionButton look="text" label="Retry" onPress={retry} />}
     </Notice>
   ) : (
     isAwaitingOffers && <Working label="Asking the store for prices…" />
@@ -59,7 +59,7 @@ export function UpgradeSheet({ route }: ScreenProps<'Upgrade'>) {
         />
       ))}
       <ActionButton
-        look="link"
+        look="text"
         label="Restore purchases"
         disabled={isBusy}
         onPress={() => restore(toRestore)}

@@ -52,7 +52,7 @@ export function ProjectChoices({ choices, untickedIds, onChange }: ProjectChoice
       ))}
       {choices.length > MOST_WITHOUT_SHORTCUT && (
         <ActionButton
-          look="link"
+          look="text"
           label={areAllTicked ? 'Untick all' : 'Tick all'}
           onPress={() => onChange(areAllTicked ? choices.map(({ id }) => id) : [])}
         />

@@ -98,7 +98,7 @@ export function BehindCard({ project, calendar, task, result, answer, onAnswer }
       )}
       {hasChecklist(project, task.id) && !answer && (
         <ActionButton
-          look="link"
+          look="text"
           label="Under way? Tick its checklist"
           onPress={() =>
             navigation.navigate('TaskEditor', { projectId: project.id, taskId: task.id })

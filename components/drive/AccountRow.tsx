@@ -14,7 +14,7 @@ export function AccountRow() {
     <Line>
       <Label kind="caption" ink="muted" style={fill}>{`Signed in as ${account.email}`}</Label>
       <ActionButton
-        look="link"
+        look="text"
         label="Sign out"
         onPress={() => onDrive((sync) => sync.signOut())}
       />

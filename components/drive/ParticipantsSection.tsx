@@ -50,7 +50,7 @@ export function ParticipantsSection({ projectId, drive }: ParticipantsSectionPro
       <Panel isFlush>
         {!participants && !problem && <Working label="Asking Google Drive…" />}
         {!participants && problem && (
-          <ActionButton look="link" label="Load participants" onPress={load} />
+          <ActionButton look="text" label="Load participants" onPress={load} />
         )}
         {participants?.map((participant) => (
           <Line key={participant.permissionId} gap={SPACE.inset} style={styles.participant}>

@@ -40,7 +40,7 @@ export function SyncNotice({ project, onlyWhenStuck }: SyncNoticeProps) {
     return (
       <Notice icon="sync" tone={SYNC_TONES[state]} title={label} detail={sentence}>
         {remedies.map((remedy) => (
-          <ActionButton key={remedy} look="link" {...buttons[remedy]} />
+          <ActionButton key={remedy} look="text" {...buttons[remedy]} />
         ))}
       </Notice>
     );

@@ -31,7 +31,7 @@ export function UnseenNotice({ project }: UnseenNoticeProps) {
       title={hasMore ? `Over ${count} since you last looked` : `${count} since you last looked`}
     >
       <ActionButton
-        look="link"
+        look="text"
         label="See what"
         onPress={() => navigation.navigate('UnseenChanges', { projectId })}
       />

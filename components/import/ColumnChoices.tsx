@@ -53,7 +53,7 @@ export function ColumnChoices({ columns, roles, onChange }: ColumnChoicesProps) 
         );
       })}
       {shown.length < ROLES.length && (
-        <ActionButton look="link" label="Use more columns" onPress={() => setShowsAll(true)} />
+        <ActionButton look="text" label="Use more columns" onPress={() => setShowsAll(true)} />
       )}
     </>
   );

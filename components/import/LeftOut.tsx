@@ -52,7 +52,7 @@ export function LeftOut({ columns, kinds, onChange }: LeftOutProps) {
           ))}
           {columns.length > shownCount && (
             <ActionButton
-              look="link"
+              look="text"
               label={`and ${countText(columns.length - shownCount, 'more column')}`}
               onPress={() => setShownCount(shownCount + COLUMNS_A_PAGE)}
             />

@@ -118,7 +118,7 @@ export function PlanReview({
             ))}
             {notes.length > notesShown && (
               <ActionButton
-                look="link"
+                look="text"
                 label="Show more"
                 onPress={() => setNotesShown(notesShown + NOTES_A_PAGE)}
               />

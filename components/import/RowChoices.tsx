@@ -35,13 +35,13 @@ export function RowChoices({ rows, chosen, onChange }: RowChoicesProps) {
       })}
       {first > 0 && (
         <ActionButton
-          look="link"
+          look="text"
           label="Earlier rows"
           onPress={() => setFirst(first - ROWS_A_PAGE)}
         />
       )}
       {end < rows.length && (
-        <ActionButton look="link" label="Later rows" onPress={() => setFirst(end)} />
+        <ActionButton look="text" label="Later rows" onPress={() => setFirst(end)} />
       )}
     </>
   );

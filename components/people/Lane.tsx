@@ -71,7 +71,7 @@ export function Lane({ person, schedules, timeline, onShowDay }: LaneProps) {
           ))}
       </Track>
       {leftOut > 0 && (
-        <ActionButton look="link" label={countText(leftOut, 'more task')} onPress={open} />
+        <ActionButton look="text" label={countText(leftOut, 'more task')} onPress={open} />
       )}
     </Panel>
   );

@@ -63,7 +63,7 @@ export function FilterNotice({ project }: { project: Project }) {
       title={`Only ${filter.person}`}
       detail={others > 0 ? `${theirs}, and ${countText(others, 'other')}` : theirs}
     >
-      <ActionButton look="link" label="Show all" onPress={() => showTasksOf(undefined)} />
+      <ActionButton look="text" label="Show all" onPress={() => showTasksOf(undefined)} />
     </Notice>
   );
 }

@@ -22,7 +22,7 @@ export function FirstTaskPrompt({ projectId }: FirstTaskPromptProps) {
         </Label>
         <ActionButton label="Add the first task" onPress={() => addTask()} />
         <ActionButton
-          look="link"
+          look="text"
           label="Type or paste a list"
           onPress={() => navigation.navigate('QuickAdd', { projectId })}
         />

@@ -23,7 +23,7 @@ export function OverrunNotice({ project }: OverrunNoticeProps) {
       title={`The plan runs ${countText(overrun.days, 'day')} past a fixed date`}
     >
       <ActionButton
-        look="link"
+        look="text"
         label="Show"
         onPress={() => reveal(project.id, overrun.task.id, { mode: 'gantt' })}
       />

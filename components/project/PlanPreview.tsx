@@ -69,7 +69,7 @@ export function PlanPreview({ project, mostRows = ROWS_AT_A_TIME }: PlanPreviewP
       {hiddenCount > 0 && (
         <View style={styles.rest}>
           <ActionButton
-            look="link"
+            look="text"
             label={`and ${countText(hiddenCount, 'more row')}`}
             onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
           />

@@ -62,7 +62,7 @@ export function ProjectList({ openId }: ProjectListProps) {
       <RecoveryRows />
       {tier !== 'pro' && (
         <ActionButton
-          look="link"
+          look="text"
           label="Upgrade or restore purchases"
           onPress={() => navigation.navigate('Upgrade')}
         />
@@ -118,7 +118,7 @@ function TrySampleButton() {
     openProject(SAMPLE_ID);
   }
 
-  return <ActionButton look="link" label="Try a sample plan" onPress={openAfresh} />;
+  return <ActionButton look="text" label="Try a sample plan" onPress={openAfresh} />;
 }
 
 const styles = StyleSheet.create({

@@ -59,11 +59,11 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
     <NoticeDock>
       {predecessor && (
         <Notice
-          icon="link"
+          icon="dependency"
           tone="action"
           title={`Tap the task that starts after “${predecessor.name}”`}
         >
-          <ActionButton look="link" label="Cancel" onPress={cancelDependency} />
+          <ActionButton look="text" label="Cancel" onPress={cancelDependency} />
         </Notice>
       )}
       {project.id === SAMPLE_ID && <SampleHint />}
@@ -98,7 +98,7 @@ function ArchivedNotice({ projectId }: { projectId: string }) {
       title="This project is archived"
       detail="Its reminders do not ring."
     >
-      <ActionButton look="link" label="Unarchive" onPress={unarchive} />
+      <ActionButton look="text" label="Unarchive" onPress={unarchive} />
     </Notice>
   );
 }

@@ -20,7 +20,7 @@ export function SaveNotice() {
       title="Changes are not saved yet"
       detail="Free some space on this device, and keep Spanwise open until this goes away."
     >
-      <ActionButton look="link" label="Try again" onPress={saveNow} />
+      <ActionButton look="text" label="Try again" onPress={saveNow} />
     </Notice>
   );
 }
@@ -70,8 +70,8 @@ export function UnreadableNotices() {
       title={name ? `“${name}” can't be read` : "A project can't be read"}
       detail="It has been set aside unchanged. A newer version of Spanwise may open it."
     >
-      <ActionButton look="link" label="Delete" onPress={() => void discard(id)} />
-      <ActionButton look="link" label="Try again" onPress={() => retry(id)} />
+      <ActionButton look="text" label="Delete" onPress={() => void discard(id)} />
+      <ActionButton look="text" label="Try again" onPress={() => retry(id)} />
     </Notice>
   ));
 }

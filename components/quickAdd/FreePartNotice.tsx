@@ -29,7 +29,7 @@ export function FreePartNotice({ project, lines, onAdd }: FreePartNoticeProps) {
     : [`Free has room for ${room} of these`, `Add the first ${room === 1 ? 'one' : room}`];
   return (
     <Notice icon={allFit ? 'people' : 'quickAdd'} tone="action" title={title}>
-      <ActionButton look="link" label={action} onPress={() => onAdd(room)} />
+      <ActionButton look="text" label={action} onPress={() => onAdd(room)} />
     </Notice>
   );
 }

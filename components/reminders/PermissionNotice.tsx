@@ -26,9 +26,9 @@ export function PermissionNotice({ asksToRingOnTime = true }) {
 
   return (
     <Notice icon="bell" tone="action" {...(isOff ? OFF : LATE)}>
-      <ActionButton look="link" label="Not now" onPress={() => setPutOff(true)} />
+      <ActionButton look="text" label="Not now" onPress={() => setPutOff(true)} />
       <ActionButton
-        look="link"
+        look="text"
         label={permission === 'denied' ? 'Open settings' : 'Allow'}
         onPress={isOff ? allowNotifications : allowRingingOnTime}
       />

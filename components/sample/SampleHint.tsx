@@ -91,7 +91,7 @@ export function SampleHint() {
 
   return (
     <Notice icon={icon} tone="action" title={title} detail={detail}>
-      <ActionButton look="link" label={action} onPress={onPress} />
+      <ActionButton look="text" label={action} onPress={onPress} />
     </Notice>
   );
 }

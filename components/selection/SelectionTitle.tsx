@@ -31,10 +31,10 @@ export function SelectionTitle({ project, items }: SelectionTitleProps) {
         </Label>
       </View>
       {items.length > 0 ? (
-        <ActionButton look="link" label="Clear" onPress={() => selectRows([])} />
+        <ActionButton look="text" label="Clear" onPress={() => selectRows([])} />
       ) : (
         <ActionButton
-          look="link"
+          look="text"
           label="Select all"
           onPress={() => selectRows(idsOf(selectedItems(project, idsOf(itemsInOrder(project)))))}
         />

@@ -17,7 +17,7 @@ export function HolidayNotice({ project }: HolidayNoticeProps) {
   if (!isUnavailable) return null;
   return (
     <Notice icon="globe" title="Holidays unavailable." detail="Only weekends are skipped.">
-      <ActionButton look="link" label="Try again" onPress={retryHolidays} />
+      <ActionButton look="text" label="Try again" onPress={retryHolidays} />
     </Notice>
   );
 }

@@ -43,9 +43,9 @@ export function LateHolidaysNotice({ project, awaited }: LateHolidaysNoticeProps
       title={`New holidays touch ${tasksText}.`}
       detail={`With durations kept, the plan ends ${dates.day(effect.newEnd)}.`}
     >
-      <ActionButton look="link" label="Keep dates" onPress={stopAsking} />
+      <ActionButton look="text" label="Keep dates" onPress={stopAsking} />
       <ActionButton
-        look="link"
+        look="text"
         label="Keep durations"
         onPress={() => edit(makeRoom, `Moved ${tasksText}`, stopAsking)}
       />

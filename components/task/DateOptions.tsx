@@ -21,7 +21,7 @@ export function DateOptions({ task, hasDaysOff, onFix, onRunOnDaysOff }: DateOpt
   if (!isOpen) {
     return (
       <ActionButton
-        look="link"
+        look="text"
         label="More date options"
         onPress={() => setOpen(true)}
         style={styles.more}

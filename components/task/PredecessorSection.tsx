@@ -83,7 +83,7 @@ export function PredecessorSection({
         {dependencies.map(({ id, fromTaskId, ...dependency }) => (
           <UnfoldingRow
             key={id}
-            icon="link"
+            icon="dependency"
             title={byId(project.tasks).get(fromTaskId)?.name ?? 'A deleted task'}
             detail={describeGap(gapOf(dependency))}
             isOpen={openId === id}

@@ -106,7 +106,7 @@ export function TaskForm({ project, params }: TaskFormProps) {
         />
         {isNew && (
           <ActionButton
-            look="link"
+            look="text"
             icon="quickAdd"
             label="Add several at once"
             onPress={addSeveral}

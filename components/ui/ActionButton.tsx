@@ -13,7 +13,7 @@ const INKS = {
   plain: 'text',
   danger: 'danger',
   dashed: 'action',
-  link: 'action',
+  text: 'action',
   small: 'text',
 } as const;
 
@@ -77,7 +77,7 @@ const useStyles = themedStyles((palette) => ({
   plain: bordered(palette),
   danger: { backgroundColor: palette.dangerTint, borderWidth: 1, borderColor: palette.danger },
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.outline },
-  link: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm },
+  text: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm },
   small: {
     ...bordered(palette, CORNER.field),
     minHeight: SIZE.target,

@@ -126,7 +126,7 @@ export function useSelectionActions(project: Project, items: OutlineItem[]): Sel
     { label: 'Move', icon: 'shift', fewestTasks: 1, run: move },
     {
       label: 'Link in order',
-      icon: 'link',
+      icon: 'dependency',
       fewestTasks: 2,
       feature: 'dependencies',
       run: addDependencies,
