@@ -2,7 +2,7 @@ import { HttpStatusCode, create as createHttpClient } from 'axios';
 import { z } from 'zod';
 
 import { dayFromIso } from '@/planning/dates/days';
-import { yearsBySource } from '@/services/holidayCountries.service';
+import { yearsBySource } from '@/planning/dates/holidayCountries';
 import { completedFromTable, tableRows } from '@/services/holidayTable.service';
 import type { HolidayRow, HolidaySource, YearRange } from '@/types/holidays.types';
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ZoomableImage } from '@/components/images/ZoomableImage';
+import { Gone } from '@/components/layout/Gone';
 import { Page } from '@/components/layout/Page';
-import { Gone } from '@/components/project/WithProject';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Label } from '@/components/ui/Label';
 import { Line } from '@/components/ui/Line';

@@ -1,6 +1,6 @@
+import { Gone } from '@/components/layout/Gone';
 import { Sheet } from '@/components/layout/Sheet';
 import { ProjectCard } from '@/components/project/ProjectCard';
-import { Gone } from '@/components/project/WithProject';
 import { useSummaries } from '@/hooks/project/useProject';
 
 export function ArchivedSheet() {

@@ -1,7 +1,7 @@
 import { ConflictCard } from '@/components/drive/ConflictCard';
 import { DoubleTapShield } from '@/components/layout/DoubleTapShield';
+import { Gone } from '@/components/layout/Gone';
 import { ListSheet } from '@/components/layout/ListSheet';
-import { Gone } from '@/components/project/WithProject';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { fill } from '@/components/ui/Line';
 import { useAsk } from '@/hooks/feedback/useAsk';

@@ -1,5 +1,5 @@
+import { Gone } from '@/components/layout/Gone';
 import { Sheet } from '@/components/layout/Sheet';
-import { Gone } from '@/components/project/WithProject';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Label } from '@/components/ui/Label';
 import { useEditing } from '@/hooks/project/useEditing';

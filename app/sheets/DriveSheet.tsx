@@ -1,8 +1,8 @@
 import { AccountRow } from '@/components/drive/AccountRow';
 import { ParticipantsSection } from '@/components/drive/ParticipantsSection';
 import { SyncNotice } from '@/components/drive/SyncNotice';
+import { Gone } from '@/components/layout/Gone';
 import { Sheet } from '@/components/layout/Sheet';
-import { Gone } from '@/components/project/WithProject';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useProject } from '@/hooks/project/useProject';
 import { useStopSharing } from '@/hooks/sharing/useStopSharing';

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
+import { Gone } from '@/components/layout/Gone';
 import { Sheet } from '@/components/layout/Sheet';
 import { DeletedProjectCard } from '@/components/project/DeletedProjectCard';
-import { Gone } from '@/components/project/WithProject';
 import { KEPT_DAYS } from '@/constants/limits';
 import { useStores } from '@/hooks/useApp';
 

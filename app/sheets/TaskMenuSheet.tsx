@@ -1,9 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { Gone } from '@/components/layout/Gone';
 import { Sheet } from '@/components/layout/Sheet';
 import { MoveToPhaseRow } from '@/components/project/MoveToPhaseRow';
-import { Gone } from '@/components/project/WithProject';
 import { SelectRow } from '@/components/selection/SelectRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';

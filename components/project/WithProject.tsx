@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { Gone } from '@/components/layout/Gone';
 import { SampleScope } from '@/components/sample/SampleScope';
 import { Working } from '@/components/ui/Working';
 import { SAMPLE_ID } from '@/constants/samplePlan';
 import { ProjectContext } from '@/hooks/project/useProject';
 import { useActions, useStores } from '@/hooks/useApp';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 interface WithProjectProps {
   projectId: string;
@@ -31,14 +30,4 @@ function LoadedProject({ projectId, children }: WithProjectProps) {
 
   if (project) return <ProjectContext value={project}>{children}</ProjectContext>;
   return isListed ? <Working label="Opening…" /> : <Gone />;
-}
-
-/** Stands in a route whose subject has been deleted, here or on another device, and closes it. */
-export function Gone() {
-  const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isFocused && navigation.canGoBack()) navigation.goBack();
-  }, [isFocused, navigation]);
-  return null;
 }

@@ -15,7 +15,7 @@ import {
   defaultRegion,
   findHolidayCountry,
   holidayCountries,
-} from '@/services/holidayCountries.service';
+} from '@/planning/dates/holidayCountries';
 import type { HolidayRegion } from '@/types/holidays.types';
 
 const NO_COUNTRY = { value: null, label: 'No holidays' };

@@ -5,9 +5,9 @@ import { useProjectActions } from '@/hooks/project/useProjectActions';
 import { useActions, useServices } from '@/hooks/useApp';
 import { useOpenProject } from '@/hooks/useAppNavigation';
 import { copyProject } from '@/planning/creating/copyProject';
+import { defaultRegion, findHolidayCountry } from '@/planning/dates/holidayCountries';
 import { placedWithoutHolidays } from '@/planning/dates/lateHolidays';
 import { layOutTemplate } from '@/planning/templates/layOut';
-import { defaultRegion, findHolidayCountry } from '@/services/holidayCountries.service';
 import { calendarOf, missingYears } from '@/stores/holidays.store';
 import type { Template, TemplateDates } from '@/types/template.types';
 

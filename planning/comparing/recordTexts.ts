@@ -1,6 +1,6 @@
-import { holidayCatalogue } from '@/constants/holidays/catalogue';
 import { TASK_COLOURS } from '@/constants/taskColours';
 import { overallSpan, startOfWeek } from '@/planning/dates/days';
+import { findHolidayCountry } from '@/planning/dates/holidayCountries';
 import { gapOf } from '@/planning/dependencies/gaps';
 import type { AspectOf } from '@/planning/merge/aspects';
 import { phaseOf, siblingsOf, type OutlineItem } from '@/planning/outline/outline';
@@ -65,7 +65,7 @@ function reminderDayText({ kind, customOffsetDays: days }: Reminder): string {
 }
 
 function holidaysText({ holidayCountry, holidayRegion }: ProjectSettings): string {
-  const country = holidayCatalogue().countries.find(({ code }) => code === holidayCountry);
+  const country = findHolidayCountry(holidayCountry);
   if (!country) return holidayCountry ?? 'None';
   const region = country.regions.find(({ code }) => code === holidayRegion);
   return region ? `${region.name}, ${country.name}` : country.name;

@@ -1,8 +1,8 @@
 import { weekdayOf } from '@/planning/dates/days';
+import { countBelow, tallyOf } from '@/planning/dates/tally';
 import type { Day, Holiday, Span, WorkCalendar } from '@/types/calendar.types';
 import type { ProjectSettings, Task } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
-import { countBelow, tallyOf } from '@/utils/tally';
 
 // Working days are numbered in sequence. A day and its number convert both ways without walking
 // the calendar, so a duration is a subtraction however long it is.

@@ -19,8 +19,10 @@ export function forecastShift(
     const asked = Math.abs(shiftedSpan(calendar, task, shift).start - task.start);
     const moved = Math.abs(byId(project.tasks).get(task.id)!.start - task.start);
     if (moved > 0) movedCount++;
-    if (moved > asked) counts.further++;
-    else if (moved < asked) counts[moved === 0 ? 'stay' : 'less']++;
+    if (moved === asked) continue;
+    if (moved === 0) counts.stay++;
+    else if (moved < asked) counts.less++;
+    else counts.further++;
   }
 
   const effects = [
@@ -28,12 +30,16 @@ export function forecastShift(
     counts.less > 0 && countText(counts.less, 'task moves less', 'tasks move less'),
     counts.further > 0 && countText(counts.further, 'task moves further', 'tasks move further'),
   ].filter(Boolean);
-  const example = heldBy ? `, such as the wait for “${heldBy.name}”` : '';
   const overrun = firstOverrun(project, calendar);
 
   const warnings: string[] = [];
   if (effects.length > 0) {
-    warnings.push(`${effects.join(' and ')} because of dependencies${example}.`);
+    const listed = effects.join(' and ');
+    warnings.push(
+      heldBy
+        ? `${listed} because of dependencies, such as the wait for “${heldBy.name}”.`
+        : `${listed} because of dependencies.`,
+    );
   }
   if (overrun) {
     const days = countText(overrun.days, 'day');

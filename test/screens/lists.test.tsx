@@ -59,8 +59,8 @@ test('a task in the List can be delayed a day without swiping', async () => {
 });
 
 describe('Today', () => {
-  async function openToday() {
-    const app = await launchApp({ projects: [KITCHEN, GARDEN] });
+  async function openToday(window = {}) {
+    const app = await launchApp({ projects: [KITCHEN, GARDEN], window });
     await app.press('Today, 1 under way · 1 due · 1 overdue');
     return app;
   }
@@ -107,8 +107,11 @@ describe('Today', () => {
     expect(app.control('Mow done')).toBeChecked();
   });
 
-  test("Select in a task's menu goes to its project, with the task selected", async () => {
-    const app = await openToday();
+  test.each([
+    ['phone', {}],
+    ['tablet', { width: 1024, height: 768 }],
+  ])("on a %s, Select in a task's menu goes to its project", async (_device, window) => {
+    const app = await openToday(window);
     await holdRow(app, /^Sow, /);
 
     await app.press('Select');

@@ -6,7 +6,7 @@ import {
   coveredYears,
   findHolidayCountry,
   holidayCountries,
-} from '@/services/holidayCountries.service';
+} from '@/planning/dates/holidayCountries';
 import { createHolidaySource } from '@/services/holidays.service';
 import { areHolidaysUnavailable, createHolidaysStore, holidaysFor } from '@/stores/holidays.store';
 import { createFakeDevice } from '@/test/fakes/device';
