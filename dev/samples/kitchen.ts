@@ -1,4 +1,5 @@
 import { TASK_COLOURS } from '@/constants/taskColours';
+import { numberedOutline } from '@/planning/outline/outline';
 import { progressFields } from '@/planning/progress/progress';
 import { blankDependency, blankProject, blankTask } from '@/planning/records';
 import type { Day } from '@/types/calendar.types';
@@ -35,5 +36,9 @@ export function kitchenSample(today: Day): Project {
   const dependencies = TASKS.flatMap(([name, , , , , after]) =>
     after ? blankDependency(name, after, name) : [],
   );
-  return { ...blankProject('kitchen', 0, { name: 'Kitchen' }), tasks, dependencies };
+  return {
+    ...blankProject('kitchen', 0, { name: 'Kitchen' }),
+    ...numberedOutline(tasks),
+    dependencies,
+  };
 }

@@ -1,12 +1,13 @@
 import { spanFrom, taskCalendar } from '@/planning/dates/calendar';
 import { gapFields } from '@/planning/dependencies/gaps';
+import { numberedOutline } from '@/planning/outline/outline';
 import { blankItem, blankDependency, blankPhase, blankTask } from '@/planning/records';
 import type { Day, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type { ChecklistItem, Dependency, Task } from '@/types/records.types';
 import type { Template, TemplateLength, TemplateTask } from '@/types/template.types';
 
-// A draft's records have names for ids. Copying it gives them real ids and their order.
+// A draft's records have names for ids. Copying it gives them real ids.
 
 export function rangeOf(length: TemplateLength): [usual: number, most: number] {
   return typeof length === 'number' ? [length, length] : length;
@@ -43,12 +44,13 @@ export function templateDraft(
     }));
   }
 
+  const rows = template.phases.flatMap(({ name, colour, tasks }) => [
+    blankPhase({ id: name, name }),
+    ...tasks.map((task) => ({ ...draftTask(task), colour, phaseId: name })),
+  ]);
   return {
     ...base,
-    phases: template.phases.map(({ name }) => blankPhase({ id: name, name })),
-    tasks: template.phases.flatMap(({ name, colour, tasks }) =>
-      tasks.map((task) => ({ ...draftTask(task), colour, phaseId: name })),
-    ),
+    ...numberedOutline(rows),
     dependencies: listedTasks(template).flatMap(draftDependencies),
     checklist: listedTasks(template).flatMap(draftChecklist),
   };

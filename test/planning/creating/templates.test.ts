@@ -8,6 +8,7 @@ import { EVERY_DAY, calendarWithDaysOff, isWorkingDay } from '@/planning/dates/c
 import { overallSpan } from '@/planning/dates/days';
 import { gapOf, overrunDays } from '@/planning/dependencies/gaps';
 import { updateTask } from '@/planning/edits/tasks';
+import { itemsInOrder } from '@/planning/outline/outline';
 import { byId } from '@/planning/records';
 import { layOutTemplate } from '@/planning/templates/layOut';
 import { NOW, aProject, datesOf, day, edited, newId, taskNamed } from '@/test/support/builders';
@@ -53,6 +54,14 @@ describe.each(TEMPLATES)('$name', (template) => {
 
   test('has no more than the 25 rows that Fit shows on a phone', () => {
     expect(tasks.length + phases.length).toBeLessThanOrEqual(25);
+  });
+
+  test('keeps its rows in the order in which they are written', () => {
+    const written = template.phases.flatMap((phase) => [phase, ...phase.tasks]);
+
+    expect(itemsInOrder({ tasks, phases }).map(({ name }) => name)).toEqual(
+      written.map(({ name }) => name),
+    );
   });
 
   test('has several milestones and checklists', () => {
