@@ -46,7 +46,7 @@ export function restoreConflict(conflict: Conflict): Edit {
 function withDeletedVersionBack(project: Project, conflict: Conflict): Project | null {
   const { kind, recordId, aspect, mine } = conflict;
   const { record, stamp } = byId(project.tombstones).get(recordId) ?? {};
-  if (!mine || !record) return null;
+  if (!mine || !record || kind === 'baselines') return null;
 
   const withTasks = withTasksOf(record, project);
   const isDeletedItself = stamp && stamp.by !== NOBODY;
@@ -67,7 +67,8 @@ function withMyEdit(project: Project, conflict: Conflict, context: EditContext):
     return repair(withVersion(project, conflict, undefined), project);
   }
 
-  const latest = latestVersion(project, kind, recordId) ?? mine;
+  // Every baseline has the same id, so the latest under that id may be another baseline altogether.
+  const latest = kind === 'baselines' ? mine : (latestVersion(project, kind, recordId) ?? mine);
   const aspects = aspect ? [aspect] : [];
   const version = asEntered(withAspects(kind, latest, mine, aspects), aspects);
   const withTasks = withTasksOf(version, project);

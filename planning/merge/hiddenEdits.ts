@@ -37,7 +37,11 @@ const firstHiddenEdits = memoize((tombstones: Tombstone[]) => {
   return firsts;
 });
 
-/** By device, the time up to which its work on a record has been on this device's screen. */
+/**
+ * By device, the time up to which its work on a record has been on this device's screen. One time
+ * stands for all that work, so edits after a hidden one count as unseen too. At worst their author
+ * is offered something that was deleted knowingly.
+ */
 export function seenOnScreen(project: Project, recordId: string): Seen {
   const hidden = firstHiddenEdits(project.tombstones).get(recordId);
   if (!hidden) return project.seen;

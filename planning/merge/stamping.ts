@@ -69,11 +69,11 @@ export function stampChanges(
     const record = stampChanged(kind, tombstone.record, added);
     const deletion = tombstone.stamp;
     if (!deletion) return record;
-    // Every baseline has the same id, so this one replaces the last, as far as its remover saw it.
-    if (kind === 'baselines') return { ...added, stamps: { added: stampOver(deletion) } };
     // A form's Save can bring back a task without anyone having seen that it was deleted.
     const wasSeen = deletion.by === deviceId || edited.seen[deletion.by] >= deletion.at;
     const restored = stampReplacing(wasSeen ? authorsOf(deletion) : {});
+    // Every baseline has the same id, so this is a new one and not the removed one coming back.
+    if (kind === 'baselines') return { ...added, stamps: { added: restored } };
     return { ...record, stamps: { ...record.stamps, restored } };
   }
 
