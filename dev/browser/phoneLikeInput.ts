@@ -19,11 +19,15 @@ function keepFromBrowser(event: TouchEvent) {
   if (event.cancelable && chartUnder(event)) event.preventDefault();
 }
 
-/** On a phone, a swipe cancels the press under it. A browser still ends it with a click. */
-function dropClicksAfterSwipes() {
-  let start = { x: 0, y: 0 };
+/** A browser ends a swipe with a click, and a hold with one on the sheet that the hold opened. */
+function dropStrayClicks() {
+  let start = { x: 0, y: 0, path: [] as EventTarget[] };
   let wasSwipe = false;
-  addEventListener('pointerdown', ({ x, y }) => (start = { x, y }), true);
+  addEventListener(
+    'pointerdown',
+    (event) => (start = { x: event.x, y: event.y, path: event.composedPath() }),
+    true,
+  );
   addEventListener(
     'pointerup',
     ({ x, y }) => (wasSwipe = Math.hypot(x - start.x, y - start.y) > TOUCH.slop),
@@ -33,7 +37,8 @@ function dropClicksAfterSwipes() {
     'click',
     (event) => {
       const isFromKeyboard = event.detail === 0;
-      if (wasSwipe && !isFromKeyboard) event.stopPropagation();
+      const isElsewhere = !start.path.includes(event.target!);
+      if ((wasSwipe || isElsewhere) && !isFromKeyboard) event.stopPropagation();
     },
     true,
   );
@@ -41,7 +46,7 @@ function dropClicksAfterSwipes() {
 
 /** Makes a browser's input reach the app as a phone's or an iPad's does. */
 export function makeInputPhoneLike() {
-  dropClicksAfterSwipes();
+  dropStrayClicks();
 
   // A browser follows a touch with a click, which would land on the sheet that the touch opened.
   addEventListener('touchend', keepFromBrowser);
