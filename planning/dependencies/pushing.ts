@@ -44,6 +44,8 @@ export function pushTasks(
     const { index, incoming } = node;
     hasChanged[index] = 1;
     for (const { from, gap } of incoming) {
+      // The pass below starts from every changed task.
+      if (hasChanged[from.index]) continue;
       const allowed = earliestStart(calendar, tasks[positions[from.index]].end, gap);
       earliest[index] = Math.max(earliest[index], allowed);
     }

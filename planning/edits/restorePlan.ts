@@ -1,5 +1,6 @@
 import { replaceRecords } from '@/planning/changes';
 import { comparePlans } from '@/planning/comparing/comparePlans';
+import { withAspects } from '@/planning/merge/aspects';
 import { recordsOf, withRecords } from '@/planning/records';
 import { asRestoring } from '@/planning/undo/restoring';
 import type { Edit } from '@/types/edit.types';
@@ -14,7 +15,12 @@ export function restorePlan(earlier: Project): Edit {
       comparePlans(earlier, project),
       (each) => each.kind,
     )) {
-      const records = new Map(differences.map(({ id, before }) => [id, before]));
+      const records = new Map(
+        differences.map(({ id, before, after, aspects }) => [
+          id,
+          before && after ? withAspects(kind, after, before, aspects) : before,
+        ]),
+      );
       restored = withRecords(restored, kind, replaceRecords(recordsOf(project, kind), records));
     }
     return restored;

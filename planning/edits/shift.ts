@@ -36,8 +36,8 @@ export function shiftedSpan(calendar: WorkCalendar, task: Task, shift: Shift): S
   }
   // Dates that were typed onto a day off stay on one, if that keeps the duration.
   const keepsWeekdays =
-    startsOrEndsOnDayOff(calendar, task) &&
-    durationOf(calendar, moved) === durationOf(calendar, task);
+    durationOf(calendar, moved) === durationOf(calendar, task) &&
+    (!startsOrEndsOnDayOff(calendar, moved) || startsOrEndsOnDayOff(calendar, task));
   return keepsWeekdays ? moved : landingFrom(calendar, task, moved.start);
 }
 

@@ -1,5 +1,5 @@
 import { addsAny, replaceRecords } from '@/planning/changes';
-import { changedAspects, withAspects } from '@/planning/merge/aspects';
+import { changedAspects } from '@/planning/merge/aspects';
 import { withConflicts } from '@/planning/merge/findConflicts';
 import { seenOnScreen } from '@/planning/merge/hiddenEdits';
 import { NOBODY, authorsOf, stampOf } from '@/planning/merge/stamps';
@@ -56,10 +56,9 @@ export function stampChanges(
       aspects.push(...Object.keys(after.stamps).filter((name) => after.stamps[name] === ENTERED));
     }
     if (aspects.length === 0) return before;
-    const record = withAspects(kind, before, after, aspects);
-    record.stamps = { ...before.stamps };
-    for (const aspect of aspects) record.stamps[aspect] = stampOver(stampOf(before, aspect));
-    return record;
+    const stamps = { ...before.stamps };
+    for (const aspect of aspects) stamps[aspect] = stampOver(stampOf(before, aspect));
+    return { ...after, stamps };
   }
 
   function stampAdded(kind: RecordKind, added: Stamped): Stamped {

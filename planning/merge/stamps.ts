@@ -58,7 +58,8 @@ export function sharedStamp(a = NEVER_EDITED, b = NEVER_EDITED): Stamp {
 
 /** The edit that gave an aspect its value. Adding a record sets all of its aspects. */
 export function stampOf({ stamps }: Stamped, aspect: string): Stamp {
-  return newerStamp(stamps[aspect], stamps.added);
+  const edit = stamps[aspect] ?? NEVER_EDITED;
+  return stamps.added ? newerStamp(edit, stamps.added) : edit;
 }
 
 /** The edit that last put a record into the plan. */

@@ -40,6 +40,7 @@ function compareOrder(a: Ordered, b: Ordered): number {
 /** Gives back the same list when it is sorted already. */
 export function inOrder<T extends Ordered>(records: T[]): T[] {
   for (let index = 1; index < records.length; index++) {
+    if (records[index - 1].order < records[index].order) continue;
     if (compareOrder(records[index - 1], records[index]) > 0) {
       return records.slice().sort(compareOrder);
     }

@@ -61,6 +61,7 @@ export function withContentsInPlace(project: Project, formerPhases: Phase[]): Pr
   const removed = byId(
     [...formerPhases, ...deleted].filter(({ id }) => !byId(project.phases).has(id)),
   );
+  if (removed.size === 0 && project.phases.length === 0) return project;
   const phasesByMark = new Map(project.phases.map((phase) => [markOf(phase), phase]));
   const moved: OutlineItem[] = [];
   for (const item of [...project.tasks, ...project.phases]) {

@@ -47,5 +47,5 @@ function miniatureOf(tasks: Task[]): MiniatureBar[] {
 
 function earliestUnfinishedEnds(tasks: Task[], limit: number): Day[] {
   const ends = tasks.filter(({ done }) => !done).map(({ end }) => end);
-  return ends.sort((a, b) => a - b).slice(0, limit);
+  return [...new Int32Array(ends).sort().slice(0, limit)];
 }
