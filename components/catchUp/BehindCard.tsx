@@ -96,6 +96,11 @@ export function BehindCard({ project, calendar, task, result, answer, onAnswer }
           onChange={(until) => onAnswer({ kind: 'longer', until })}
         />
       )}
+      {consequences.length > 0 && (
+        <Label kind="caption" ink="muted">
+          {consequences.join(' · ')}
+        </Label>
+      )}
       {hasChecklist(project, task.id) && !answer && (
         <ActionButton
           look="text"
@@ -104,11 +109,6 @@ export function BehindCard({ project, calendar, task, result, answer, onAnswer }
             navigation.navigate('TaskEditor', { projectId: project.id, taskId: task.id })
           }
         />
-      )}
-      {consequences.length > 0 && (
-        <Label kind="caption" ink="muted">
-          {consequences.join(' · ')}
-        </Label>
       )}
     </Panel>
   );

@@ -27,4 +27,5 @@ export const ROLES = Object.keys(ROLE_NAMES) as ColumnRole[];
 
 const LONGEST_SAMPLE = 60;
 
-export const sampleOf = ({ sample }: SheetColumn) => shorten(sample, LONGEST_SAMPLE);
+export const sampleOf = ({ sample }: SheetColumn) =>
+  sample && `Such as ${shorten(sample, LONGEST_SAMPLE)}`;
