@@ -3,6 +3,7 @@ import { comparePlans, type Difference } from '@/planning/comparing/comparePlans
 import { differencesToShow } from '@/planning/comparing/describeDifferences';
 import { tidy } from '@/planning/dependencies/settle';
 import { changedAspects, withAspects } from '@/planning/merge/aspects';
+import { compareStamps, stampOf } from '@/planning/merge/stamps';
 import { byId, recordsOf, withRecords } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { Stamped } from '@/types/records.types';
@@ -18,8 +19,11 @@ export const NOTHING_UNSEEN: UnseenChanges = { changes: [], hasMore: false };
 function withoutChange({ kind, before, after }: UnseenChange, current: Stamped | undefined) {
   if (!after) return current ?? before;
   if (!before || !current) return undefined;
-  const changedAgain = changedAspects(kind, after, current);
-  const theirs = changedAspects(kind, before, after).filter((each) => !changedAgain.includes(each));
+  // A push leaves no stamp and overwrites nothing: a task that they lengthened is still longer.
+  const overwritten = changedAspects(kind, after, current).filter(
+    (aspect) => compareStamps(stampOf(current, aspect), stampOf(after, aspect)) !== 0,
+  );
+  const theirs = changedAspects(kind, before, after).filter((each) => !overwritten.includes(each));
   return withAspects(kind, current, before, theirs);
 }
 

@@ -69,6 +69,17 @@ test('a change that the user has overwritten is no longer listed', async () => {
   expect(await unseen()).toEqual([]);
 });
 
+test('a change stays listed when the user only pushes its task', async () => {
+  const { x, otherEdits, unseen } = await aSharedPlan();
+  await otherEdits(changing('tasks', 'B', { end: day('2027-05-12') }));
+
+  x.edit(changing('tasks', 'A', { end: day('2027-05-06') }));
+
+  expect(await unseen()).toMatchObject([
+    { id: 'B', before: { end: day('2027-05-07') }, after: { end: day('2027-05-13') } },
+  ]);
+});
+
 test('two changes of one thing are one, from the first value to the last', async () => {
   const { otherEdits, unseen } = await aSharedPlan();
 
