@@ -1,6 +1,7 @@
 import type { Difference } from '@/planning/comparing/comparePlans';
 import { aspectTexts, recordTitle } from '@/planning/comparing/recordTexts';
-import { hasItsTasks } from '@/planning/records';
+import { itemsInOrder } from '@/planning/outline/outline';
+import { hasItsTasks, taskIdsOf } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { DateText } from '@/utils/dateText';
 
@@ -19,13 +20,18 @@ function rankOf({ before, after, aspects }: Difference): number {
 /**
  * Leaves out what only came or went with its task, such as a deleted task's checklist. Changes of
  * dates alone come last, or the rest would be lost among the many tasks that one edit can push.
+ * Differences of the same sort follow the outline.
  */
 export function differencesToShow(differences: Difference[], { earlier, later }: ComparedPlans) {
   const shown = differences.filter(({ before, after }) => {
     const record = (before ?? after)!;
     return hasItsTasks(earlier, record) && hasItsTasks(later, record);
   });
-  return shown.sort((a, b) => rankOf(a) - rankOf(b));
+  const rows = [...itemsInOrder(earlier), ...itemsInOrder(later)];
+  const places = new Map(rows.map(({ id }, place) => [id, place]));
+  const placeOf = ({ id, before, after }: Difference) =>
+    places.get(taskIdsOf((before ?? after)!).at(-1) ?? id) ?? -1;
+  return shown.sort((a, b) => rankOf(a) - rankOf(b) || placeOf(a) - placeOf(b));
 }
 
 /** A difference in words. A record that was added or deleted has no `values`. */

@@ -3,10 +3,12 @@ import { comparePlans } from '@/planning/comparing/comparePlans';
 import { describeDifference, differencesToShow } from '@/planning/comparing/describeDifferences';
 import { restorePlan } from '@/planning/edits/restorePlan';
 import { updateSettings } from '@/planning/edits/settings';
+import { shiftTasks } from '@/planning/edits/shift';
 import { addTasks, deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { saveBaseline } from '@/planning/progress/baseline';
 import {
   aLink,
+  aPhase,
   aProject,
   aReminder,
   aTask,
@@ -37,8 +39,8 @@ const kitchen = aProject({
 const asIfStored = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 
 describe('comparing', () => {
-  function shownAfter(edit: Edit) {
-    const plans = { earlier: asIfStored(kitchen), later: edited(kitchen, edit) };
+  function shownAfter(edit: Edit, plan = kitchen) {
+    const plans = { earlier: asIfStored(plan), later: edited(plan, edit) };
     return differencesToShow(comparePlans(plans.earlier, plans.later), plans).map((difference) =>
       describeDifference(difference, plans, createDateText('en-GB')),
     );
@@ -76,6 +78,20 @@ describe('comparing', () => {
     );
 
     expect(shown).toMatchObject([{ title: 'Task “B”' }, { title: 'Task “A”' }]);
+  });
+
+  test('tasks stand as they do in the outline', () => {
+    const plan = aProject({
+      phases: [aPhase('First'), aPhase('Second')],
+      tasks: [aTask({ name: 'B', phaseId: 'Second' }), aTask({ name: 'A', phaseId: 'First' })],
+    });
+
+    const shown = shownAfter(
+      shiftTasks(() => true, 7),
+      plan,
+    );
+
+    expect(shown).toMatchObject([{ title: 'Task “A”' }, { title: 'Task “B”' }]);
   });
 
   test('a deleted task is one difference, however much went with it', () => {
