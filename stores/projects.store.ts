@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { refuseEdit, refuseProject, type Refusal } from '@/planning/allowance';
 import { applyEdit } from '@/planning/applyEdit';
+import { withFilterRenamed } from '@/planning/people/filter';
 import { PlanError } from '@/planning/planError';
 import { summarize } from '@/planning/progress/summary';
 import {
@@ -81,8 +82,9 @@ export function createProjectsStore({
 
     // Saving, reminders and sync each watch for this, from `startBackgroundWork`.
     function commit(project: Project, history: History) {
+      const { loaded } = get();
       set({
-        loaded: { ...get().loaded, [project.id]: project },
+        loaded: { ...loaded, [project.id]: withFilterRenamed(project, loaded[project.id]) },
         histories: { ...get().histories, [project.id]: history },
         summaries: [...othersThan(project.id), summarize(project)].sort(newestFirst),
       });

@@ -10,7 +10,8 @@ import { useRowActions } from '@/hooks/tasks/useRowActions';
 import { useCloseThen, type ScreenProps } from '@/hooks/useAppNavigation';
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { stepPhase } from '@/planning/edits/reorder';
-import { pathText, siblingsOf } from '@/planning/outline/outline';
+import { pathText } from '@/planning/outline/outline';
+import { siblingsInSight } from '@/planning/outline/rows';
 import { byId } from '@/planning/records';
 
 export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) {
@@ -22,7 +23,7 @@ export function PhaseMenuSheet({ route, navigation }: ScreenProps<'PhaseMenu'>) 
   const phase = byId(project.phases).get(phaseId);
 
   if (!phase) return <Gone />;
-  const siblings = siblingsOf(project, phase);
+  const siblings = siblingsInSight(project, phase);
   const path = pathText(project, phase);
   const step = (direction: -1 | 1) =>
     closeThen(() => edit(stepPhase(phaseId, direction), `Moved “${phase.name}”`));

@@ -6,8 +6,8 @@ import { useView } from '@/hooks/project/useProject';
 import { useActions } from '@/hooks/useApp';
 import { useClose } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useDateText';
-import { isPhaseRow, rowsInSight } from '@/planning/outline/rows';
-import { filterFor, showsTask } from '@/planning/people/filter';
+import { isPhaseRow, rowsInSight, withPersonInSight } from '@/planning/outline/rows';
+import { showsTask } from '@/planning/people/filter';
 import { includesPerson, peopleOn } from '@/planning/people/names';
 import type { Project } from '@/types/project.types';
 import { countText, numberText } from '@/utils/countText';
@@ -17,11 +17,10 @@ function useShowTasksOf(project: Project): (person: string | undefined) => void 
   const { putProject, changeView } = useActions();
   const today = useToday();
   return (person) => {
-    const personFilter = person === undefined ? undefined : filterFor(person, [project]);
-    const filtered = { ...project, personFilter };
-    putProject(filtered);
+    const filtered = person === undefined ? undefined : withPersonInSight(project, person);
+    putProject(filtered ?? { ...project, personFilter: undefined });
     // When the filter is cleared, the view stays at the next task of the person who was shown.
-    const rows = rowsInSight(personFilter ? filtered : project);
+    const rows = rowsInSight(filtered ?? project);
     const next = rows.find((row) => !isPhaseRow(row) && row.end >= today) ?? rows.at(0);
     changeView(project.id, { revealId: next?.id ?? null });
   };

@@ -12,18 +12,10 @@ const UPDATES_FAILURE = "What was last sent to them couldn't be kept under the n
 /** Renames a person in every project. That is one Undo step in each, and the toast takes back all. */
 export function useRenamePerson(): (from: string, to: string) => void {
   const { storage } = useStores();
-  const { loadedProjects, currentProject, putProject, makeEdit, undoEdit, say, dismissToast } =
-    useActions();
+  const { loadedProjects, makeEdit, undoEdit, say, dismissToast } = useActions();
   const attempt = useAttempt();
   const known = useKnownPeople();
   const clashWarning = useClashWarning();
-
-  /** A project that shows only this person's tasks goes on doing so. */
-  function renameInFilter(projectId: string, from: string, person: string) {
-    const project = currentProject(projectId);
-    if (!project?.personFilter || !isSamePerson(project.personFilter.person, from)) return;
-    putProject({ ...project, personFilter: { ...project.personFilter, person } });
-  }
 
   function describeRename(from: string, to: string, outcomes: EditOutcome[]): string {
     if (isSamePerson(from, to) || !includesPerson(known, to)) return `Renamed “${from}” to “${to}”`;
@@ -37,7 +29,6 @@ export function useRenamePerson(): (from: string, to: string) => void {
       if (!includesPerson(peopleOn(project.tasks), from)) continue;
       const result = makeEdit(project.id, renamePerson(from, to));
       if (!('refusal' in result) && result.changes.tasks.length > 0) outcomes.push(result);
-      renameInFilter(project.id, from, to);
     }
     const changedIds = outcomes.map(({ project }) => project.id);
     void attempt(
@@ -48,10 +39,7 @@ export function useRenamePerson(): (from: string, to: string) => void {
 
     function undo() {
       dismissToast();
-      for (const id of changedIds) {
-        undoEdit(id);
-        renameInFilter(id, to, from);
-      }
+      for (const id of changedIds) undoEdit(id);
     }
     say(describeRename(from, to, outcomes), { isAboutEdit: true, undo });
   };

@@ -1,13 +1,6 @@
-import {
-  ancestorsOf,
-  childrenOf,
-  depthOf,
-  itemById,
-  outermostOf,
-  phaseOf,
-} from '@/planning/outline/outline';
+import { ancestorsOf, depthOf, itemById, outermostOf, phaseOf } from '@/planning/outline/outline';
 import { placeAfter, placeAtEnd, placeBefore, putAt, type Place } from '@/planning/outline/placing';
-import { isPhaseRow, rowsInSight } from '@/planning/outline/rows';
+import { isPhaseRow, rowsInSight, siblingsInSight } from '@/planning/outline/rows';
 import { PlanError } from '@/planning/planError';
 import { byId } from '@/planning/records';
 import type { Edit } from '@/types/edit.types';
@@ -47,13 +40,13 @@ export function moveRow(rowId: string, distance: number): Edit {
   };
 }
 
-/** Moves a phase past its neighbour at the same level. */
+/** Moves a phase past its neighbour in sight at the same level. */
 export function stepPhase(id: string, direction: -1 | 1): Edit {
   return (project, { deviceId }) => {
     const phase = byId(project.phases).get(id);
     if (!phase) return project;
-    const { phaseId, index } = placeBefore(project, phase);
-    const neighbour = childrenOf(project, phaseId)[index + direction];
+    const siblings = siblingsInSight(project, phase);
+    const neighbour = siblings[siblings.indexOf(phase) + direction];
     const side = direction < 0 ? placeBefore : placeAfter;
     return neighbour ? putAt(project, side(project, neighbour), [phase], deviceId) : project;
   };

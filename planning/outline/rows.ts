@@ -6,11 +6,13 @@ import {
   itemById,
   perOutline,
   phasesInOrder,
+  siblingsOf,
   withContents,
   type Member,
   type Outline,
+  type OutlineItem,
 } from '@/planning/outline/outline';
-import { alsoShowing, shownIds } from '@/planning/people/filter';
+import { alsoShowing, filterFor, shownIds } from '@/planning/people/filter';
 import { percentOf, workOf, type Work } from '@/planning/progress/progress';
 import { byId, keepWhere } from '@/planning/records';
 import type { Span } from '@/types/calendar.types';
@@ -95,6 +97,20 @@ export const rowsInSight = memoize((project: Project): Row[] => {
   const shown = shownIds(project, project.personFilter);
   return rows.filter(({ id }) => shown.has(id));
 });
+
+/** What stands directly in the same phase as an item, less what a filter hides. */
+export function siblingsInSight(project: Project, item: Member): OutlineItem[] {
+  const shown = project.personFilter && shownIds(project, project.personFilter);
+  return siblingsOf(project, item).filter(({ id }) => !shown || shown.has(id));
+}
+
+/** Shows only one person's tasks, and opens the phases around them. */
+export function withPersonInSight(project: Project, person: string): Project {
+  const personFilter = filterFor(person, [project]);
+  const shown = shownIds(project, personFilter);
+  const collapsedPhaseIds = keepWhere(project.collapsedPhaseIds, (id) => !shown.has(id));
+  return { ...project, collapsedPhaseIds, personFilter };
+}
 
 /** Opens every phase that hides a row, and lets it through the filter. */
 export function withRowInSight(project: Project, rowId: string): Project {

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { renamePerson } from '@/planning/edits/people';
 import { filterFor } from '@/planning/people/filter';
 import { openProject, type RunningApp } from '@/test/support/app';
 import { aPhase, aProject, aTask, outlineText, taskNamed } from '@/test/support/builders';
@@ -37,6 +38,28 @@ test('the chart shows one person’s tasks in their phases, and says so', async 
   expect(app.getByText('Only Tiler')).toBeTruthy();
 });
 
+test('choosing a person opens the phases around their tasks', async () => {
+  const app = await openProject(kitchen);
+  await app.press(/^View: /, 'Collapse all', /^View: /, 'Tiler');
+  expect(rowsOn(app)).toEqual(['Walls phase', 'Tiles', 'Grout']);
+});
+
+test('the project’s Undo of a renaming brings the old name back', async () => {
+  const app = await showTiler();
+  act(() => void app.stores.projects.getState().edit(kitchen.id, renamePerson('Tiler', 'Ana')));
+  expect(app.getByText('Only Ana')).toBeTruthy();
+
+  await app.press('Undo');
+
+  expect(app.getByText('Only Tiler')).toBeTruthy();
+});
+
+test('handing over one of their tasks leaves the person shown', async () => {
+  const app = await showTiler();
+  await app.press(/^Tiles, /, 'Tiler', 'Plumber', 'Save');
+  expect(app.getByText('Only Tiler')).toBeTruthy();
+});
+
 test('Show all brings every row back', async () => {
   const app = await showTiler();
   await app.press('Show all');
@@ -71,6 +94,22 @@ test('a row moves past its neighbour in sight, and hidden rows keep their order'
   await app.perform('Reorder Tiles', 'moveDown');
 
   expect(outlineText(app.project())).toBe('Pipes(Drain) Walls(Paint Grout Tiles)');
+});
+
+test('a phase moves past its neighbour in sight', async () => {
+  const app = await openProject(
+    aProject({
+      phases: [aPhase('Bath'), aPhase('Roof'), aPhase('Hall')],
+      tasks: [
+        aTask({ name: 'Tiles', phaseId: 'Bath', people: ['Tiler'] }),
+        aTask({ name: 'Floor', phaseId: 'Hall', people: ['Tiler'] }),
+      ],
+    }),
+  );
+
+  await app.press(/^View: /, 'Tiler', /^View: /, 'List', 'Actions for Hall', 'Move up');
+
+  expect(outlineText(app.project())).toBe('Hall(Floor) Bath(Tiles) Roof()');
 });
 
 test('Select acts on no hidden task', async () => {
