@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { BehindCard } from '@/components/catchUp/BehindCard';
@@ -15,6 +16,7 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
 import { describeCatchUp } from '@/planning/progress/describeCatchUp';
 import { byId } from '@/planning/records';
+import { afterPaint } from '@/utils/afterPaint';
 
 const PROMPT = 'Say how each task stands, and see here what it does to the plan.';
 
@@ -23,6 +25,14 @@ export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
   const { plans, hasAnswers, answer, update } = useCatchUp(projectId);
   const leave = useDiscardGuard(hasAnswers);
   const dates = useDateText();
+  const list = useRef<SectionList>(null);
+
+  /** "Needs longer" unfolds a date field, which on a low card would lie out of sight. */
+  async function centreCard(sectionIndex: number, index: number) {
+    await afterPaint();
+    // A section's heading counts as its first item.
+    list.current?.scrollToLocation({ sectionIndex, itemIndex: index + 1, viewPosition: 0.5 });
+  }
 
   const effects = plans.map(({ project, outcome, calendar }) => {
     if (!outcome) return null;
@@ -47,7 +57,13 @@ export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
         <BlankSlate icon="check" tone="success" title="All caught up" detail="Nothing is behind." />
       ) : (
         <SectionList
-          sections={plans.map((plan) => ({ ...plan, key: plan.project.id, data: plan.tasks }))}
+          ref={list}
+          sections={plans.map((plan, sectionIndex) => ({
+            ...plan,
+            sectionIndex,
+            key: plan.project.id,
+            data: plan.tasks,
+          }))}
           renderSectionHeader={({ section }) =>
             projectId ? null : (
               <Label role="heading" kind="section" ink="muted" style={styles.heading}>
@@ -55,7 +71,11 @@ export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
               </Label>
             )
           }
-          renderItem={({ item: task, section: { project, calendar, answers, outcome } }) => (
+          renderItem={({
+            item: task,
+            index,
+            section: { project, calendar, answers, outcome, sectionIndex },
+          }) => (
             <View style={styles.card}>
               <BehindCard
                 project={project}
@@ -64,9 +84,12 @@ export function CatchUpSheet({ route }: ScreenProps<'CatchUp'>) {
                 result={(outcome && byId(outcome.project.tasks).get(task.id)) ?? task}
                 answer={answers[task.id]}
                 onAnswer={(given) => answer(project.id, task.id, given)}
+                onUnfold={() => void centreCard(sectionIndex, index)}
               />
             </View>
           )}
+          // A card that is not laid out yet is left where it is.
+          onScrollToIndexFailed={() => {}}
           stickySectionHeadersEnabled={false}
           initialNumToRender={8}
           windowSize={5}

@@ -37,6 +37,8 @@ interface BehindCardProps {
   result: Task;
   answer: Answer | undefined;
   onAnswer(answer: Answer | undefined): void;
+  /** Called when an answer makes the card show its date field. */
+  onUnfold(): void;
 }
 
 function whyBehindText({ start, end, progress }: Task, today: Day, dayText: (day: Day) => string) {
@@ -51,7 +53,15 @@ function whyBehindText({ start, end, progress }: Task, today: Day, dayText: (day
   return progress === 0 ? `Should have started ${when(start)}` : `Due ${when(end)}${done}`;
 }
 
-export function BehindCard({ project, calendar, task, result, answer, onAnswer }: BehindCardProps) {
+export function BehindCard({
+  project,
+  calendar,
+  task,
+  result,
+  answer,
+  onAnswer,
+  onUnfold,
+}: BehindCardProps) {
   const navigation = useAppNavigation();
   const dates = useDateText();
   const today = useToday();
@@ -62,7 +72,9 @@ export function BehindCard({ project, calendar, task, result, answer, onAnswer }
 
   /** A second tap takes an answer back. */
   function choose(kind: AnswerKind) {
-    onAnswer(kind === answer?.kind ? undefined : defaultAnswer(kind, task, today, calendar));
+    const given = kind === answer?.kind ? undefined : defaultAnswer(kind, task, today, calendar);
+    onAnswer(given);
+    if (given?.kind === 'longer') onUnfold();
   }
 
   return (

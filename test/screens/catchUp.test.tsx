@@ -1,4 +1,5 @@
-import { within } from '@testing-library/react-native';
+import { waitFor, within } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
 
 import { launchApp, openProject } from '@/test/support/app';
 import { aLink, aProject, aTask, anItem, datesOf, taskNamed } from '@/test/support/builders';
@@ -42,6 +43,17 @@ async function catchUpFromToday() {
   await app.press('Update the plan');
   return app;
 }
+
+test('a card that needs longer scrolls to the middle, so that its date is in sight', async () => {
+  const scroll = jest.spyOn(SectionList.prototype, 'scrollToLocation');
+  const app = await openCatchUp();
+
+  await answer(app, 'Order', 'Needs longer');
+
+  await waitFor(() =>
+    expect(scroll).toHaveBeenLastCalledWith({ sectionIndex: 0, itemIndex: 3, viewPosition: 0.5 }),
+  );
+});
 
 describe('with one task half way through its dates', () => {
   const openAt = (progress: number) =>
