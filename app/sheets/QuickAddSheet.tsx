@@ -21,6 +21,7 @@ import { SPACE } from '@/constants/theme';
 import { readList } from '@/formats/quickAdd/readList';
 import { useDiscardGuard } from '@/hooks/feedback/useDiscardGuard';
 import { useKnownPeople } from '@/hooks/people/usePeople';
+import { useCalendar } from '@/hooks/project/useCalendar';
 import { useEditing } from '@/hooks/project/useEditing';
 import { useProject } from '@/hooks/project/useProject';
 import { useGate } from '@/hooks/tiers/useTier';
@@ -29,6 +30,7 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import type { ListedLine } from '@/planning/creating/listedPlan';
 import { placementAtEnd } from '@/planning/creating/newTasks';
+import { workingDayOnOrAfter } from '@/planning/dates/calendar';
 import { countTasks, freePartOf, listProblem, quickAdd } from '@/planning/edits/quickAdd';
 import { afterPaint } from '@/utils/afterPaint';
 import { countText } from '@/utils/countText';
@@ -36,6 +38,7 @@ import { countText } from '@/utils/countText';
 export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
   const project = useProject();
   const { edit } = useEditing(project.id);
+  const calendar = useCalendar(project.settings);
   const today = useToday();
   const dates = useDateText();
   const gate = useGate();
@@ -46,7 +49,10 @@ export function QuickAddSheet({ route: { params } }: ScreenProps<'QuickAdd'>) {
     [dateText, today, knownPeople],
   );
   const [text, setText] = useState(params.text ?? '');
-  const [placement, setPlacement] = useState(() => placementAtEnd(project, today, params.phaseId));
+  const [placement, setPlacement] = useState(() => {
+    const atEnd = placementAtEnd(project, today, params.phaseId);
+    return { ...atEnd, start: workingDayOnOrAfter(calendar, atEnd.start) };
+  });
   const [isPickingStart, setPickingStart] = useState(false);
   const [duration, setDuration] = useState(1);
   const [durationProblem, setDurationProblem] = useState<string | null>(null);

@@ -21,6 +21,13 @@ test('a pasted list becomes tasks in sequence', async () => {
   expect(app.datesOf('Paint')).toEqual(['2027-05-08', '2027-05-09']);
 });
 
+test('after a Friday, a plan of working days offers Monday as the start', async () => {
+  const tasks = [aTask({ start: '2027-05-07' })];
+  const app = await typeList('Paint', aProject({ tasks, settings: { workingDaysOnly: true } }));
+
+  expect(app.control('Start, Mon 10 May')).toBeOnTheScreen();
+});
+
 test('the preview shows each line as it was read', async () => {
   const app = await typeList('Bathroom:\nPipes 3d\nSign-off 0d 18 Jun');
 
