@@ -94,6 +94,12 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: SHADOW.floating,
   },
   message: { flexShrink: 1, paddingVertical: SPACE.inset, justifyContent: 'center' },
-  action: { minHeight: SIZE.target, paddingLeft: SPACE.xs, justifyContent: 'center' },
+  // Beside the last line, so that it does not break into a message of several lines.
+  action: {
+    minHeight: SIZE.target,
+    paddingLeft: SPACE.xs,
+    paddingBottom: SPACE.inset,
+    justifyContent: 'flex-end',
+  },
   underlined: { textDecorationLine: 'underline' },
 }));
