@@ -25,6 +25,50 @@ function reachOf(scale: Scale, route: Point[], top: number, bottom: number): Ran
   return [Math.min(...xs) - margin, Math.max(...xs) + margin];
 }
 
+interface RoutedArrow {
+  tone: ArrowTone;
+  route: Point[];
+  reach: Range;
+}
+
+function routeArrows(
+  scale: Scale,
+  arrows: Arrow[],
+  firstRow: number,
+  toneOf: (arrow: Arrow) => ArrowTone,
+): RoutedArrow[] {
+  const top = firstRow * scale.rowHeight;
+  const bottom = top + BAND_ROWS * scale.rowHeight;
+  // An end beyond the band is drawn on the row next to it. Arrows from one task to many far rows
+  // then coincide, and only one of them is drawn.
+  const nearRows: Range = [firstRow - 1, firstRow + BAND_ROWS];
+  const routed = new Map<string, RoutedArrow>();
+
+  for (const arrow of arrows) {
+    const { from, to } = arrow;
+    const fromRow = clamp(arrow.fromRow, nearRows);
+    const toRow = clamp(arrow.toRow, nearRows);
+    if (fromRow === toRow) continue;
+    const tone = toneOf(arrow);
+    const key = `${tone} ${fromRow} ${from.end} ${toRow} ${to.start} ${to.isMilestone}`;
+    if (routed.has(key)) continue;
+
+    const fromBox = barBox(scale, from, fromRow, from.isMilestone);
+    const toBox = barBox(scale, to, toRow, to.isMilestone);
+    const route = arrowRoute(scale, fromBox, toBox, to.isMilestone);
+    routed.set(key, { tone, route, reach: reachOf(scale, route, top, bottom) });
+  }
+  return [...routed.values()];
+}
+
+/** A band no wider than the mounted days is drawn whole, so that it stays as it is when they move. */
+function drawnRange(routed: RoutedArrow[], mounted: Range): Range {
+  const left = routed.reduce((least, { reach }) => Math.min(least, reach[0]), Infinity);
+  const right = routed.reduce((most, { reach }) => Math.max(most, reach[1]), -Infinity);
+  const isMounted = left < mounted[1] && right > mounted[0];
+  return isMounted && right - left <= mounted[1] - mounted[0] ? [left, right] : mounted;
+}
+
 /**
  * On Android an SVG is a bitmap. Cutting the arrows into bands keeps each one small, and a scroll
  * or an edit redraws only the bands that it changes.
@@ -36,33 +80,14 @@ export function arrowBandsAt(
   days: Span,
   toneOf: (arrow: Arrow) => ArrowTone,
 ): ArrowBand[] {
-  const xRange: Range = [xOf(scale, days.start), xOf(scale, days.end + 1)];
+  const routed = routeArrows(scale, arrows, firstRow, toneOf);
+  const xRange = drawnRange(routed, [xOf(scale, days.start), xOf(scale, days.end + 1)]);
   const top = firstRow * scale.rowHeight;
   const height = BAND_ROWS * scale.rowHeight;
   const bands = new Map<ArrowTone, ArrowBand>();
-  // An end beyond the band is drawn on the row next to it. Arrows from one task to many far rows
-  // then coincide, and only one of them is drawn.
-  const nearRows: Range = [firstRow - 1, firstRow + BAND_ROWS];
-  const drawn = new Set<string>();
 
-  for (const arrow of arrows) {
-    const { from, to } = arrow;
-    const fromRow = clamp(arrow.fromRow, nearRows);
-    const toRow = clamp(arrow.toRow, nearRows);
-    if (fromRow === toRow) continue;
-    const tone = toneOf(arrow);
-    const key = `${tone} ${fromRow} ${from.end} ${toRow} ${to.start} ${to.isMilestone}`;
-    if (drawn.has(key)) continue;
-    drawn.add(key);
-
-    const fromBox = barBox(scale, from, fromRow, from.isMilestone);
-    const route = arrowRoute(
-      scale,
-      fromBox,
-      barBox(scale, to, toRow, to.isMilestone),
-      to.isMilestone,
-    );
-    const [left, right] = reachOf(scale, route, top, top + height).map((x) => clamp(x, xRange));
+  for (const { tone, route, reach } of routed) {
+    const [left, right] = reach.map((x) => clamp(x, xRange));
     if (left >= right) continue;
 
     const band = bands.get(tone) ?? { tone, left, width: 0, top, height, lines: '', heads: '' };

@@ -5,7 +5,7 @@ import { arrowsInBand } from '@/planning/geometry/arrowIndex';
 import { arrowRoute } from '@/planning/geometry/arrows';
 import { barBox, xOf } from '@/planning/geometry/bars';
 import { periodsIn } from '@/planning/geometry/columns';
-import { aTask, day } from '@/test/support/builders';
+import { aLink, aTask, day } from '@/test/support/builders';
 
 const dayView = {
   origin: day('2027-05-03'),
@@ -81,5 +81,29 @@ describe('an arrow', () => {
     );
 
     expect(band.lines.match(/M/g)).toHaveLength(7);
+  });
+});
+
+describe('a band of arrows', () => {
+  const tasks = [
+    aTask({ name: 'A', start: '2027-05-03' }),
+    aTask({ name: 'B', start: '2027-05-20' }),
+  ];
+  const arrows = arrowsInBand(tasks, [aLink('A', 'B')], 0);
+  const bandsFor = (start: string, end: string) =>
+    arrowBandsAt(dayView, arrows, 0, { start: day(start), end: day(end) }, () => 'plain');
+
+  test('stays the same as the mounted days move along it', () => {
+    const [before] = bandsFor('2027-04-10', '2027-05-10');
+
+    expect(bandsFor('2027-05-10', '2027-06-10')).toEqual([before]);
+  });
+
+  test('is never wider than the mounted days', () => {
+    expect(bandsFor('2027-05-06', '2027-05-15')).toMatchObject([{ width: 10 * 36 }]);
+  });
+
+  test('is not drawn outside the mounted days', () => {
+    expect(bandsFor('2027-06-01', '2027-06-30')).toEqual([]);
   });
 });
