@@ -10,8 +10,13 @@ import { themedStyles } from '@/hooks/useTheme';
 import type { MovePreview } from '@/planning/edits/moveBar';
 import { barBox, middleOf } from '@/planning/geometry/bars';
 import type { Layout, Plan } from '@/planning/geometry/layout';
-import { drawnPart, slotOf, type MountedWindow } from '@/planning/geometry/viewport';
-import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import {
+  drawnPart,
+  rowSlots,
+  type MountedWindow,
+  type RowSlot,
+} from '@/planning/geometry/viewport';
+import { isPhaseRow } from '@/planning/outline/rows';
 import type { TaskState } from '@/planning/progress/taskState';
 import type { Span } from '@/types/calendar.types';
 import type { Task } from '@/types/records.types';
@@ -48,19 +53,18 @@ export function BarLayer({
   const styles = useStyles();
   const { rows, today } = plan;
   const { firstRow, endRow, days } = window;
-  const mounted = rows.slice(firstRow, endRow);
+  const mounted = rowSlots(layout, rows, firstRow, endRow);
   const cut = (span: Span) => drawnPart(layout, days, span);
 
-  function drawBar(row: Row, index: number) {
-    const key = slotOf(layout, index);
+  function drawBar({ row, index, slot }: RowSlot) {
     const shared = { index, layout, actions, isLifted: row.id === liftedId };
     if (isPhaseRow(row)) {
-      return row.span && <PhaseBar key={key} row={row} {...cut(row.span)} {...shared} />;
+      return row.span && <PhaseBar key={slot} row={row} {...cut(row.span)} {...shared} />;
     }
     const isCritical = slack && slack.get(row.id) === 0;
     return (
       <TaskBar
-        key={key}
+        key={slot}
         task={row}
         isSelected={row.id === selectedId}
         isCritical={isCritical}
@@ -71,14 +75,14 @@ export function BarLayer({
     );
   }
 
-  function drawBaseline({ id }: Row, index: number) {
-    const planned = baseline?.[id];
+  function drawBaseline({ row, index, slot }: RowSlot) {
+    const planned = baseline?.[row.id];
     if (!planned) return null;
     const { left, width, top, height } = barBox(layout, cut(planned), index, false);
     const thickness = Math.round(height * BASELINE_TO_BAR);
     return (
       <View
-        key={id}
+        key={slot}
         testID="baseline"
         style={[
           styles.baseline,
@@ -88,13 +92,13 @@ export function BarLayer({
     );
   }
 
-  function drawLanding({ id }: Row, index: number) {
-    const landing = landings?.get(id);
+  function drawLanding({ row, index, slot }: RowSlot) {
+    const landing = landings?.get(row.id);
     if (!landing) return null;
     const box = barBox(layout, cut(landing), index, landing.isMilestone);
     return (
       <View
-        key={id}
+        key={slot}
         testID="landing"
         style={[
           styles.landing,
@@ -117,9 +121,9 @@ export function BarLayer({
       {today >= days.start && today <= days.end && (
         <View testID="today" style={[styles.today, todayLine]} />
       )}
-      {mounted.map((row, offset) => drawBaseline(row, firstRow + offset))}
-      {mounted.map((row, offset) => drawBar(row, firstRow + offset))}
-      {mounted.map((row, offset) => drawLanding(row, firstRow + offset))}
+      {mounted.map(drawBaseline)}
+      {mounted.map(drawBar)}
+      {mounted.map(drawLanding)}
     </>
   );
 }

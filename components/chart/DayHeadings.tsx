@@ -10,9 +10,10 @@ import { CHROME_TEXT_SCALE, CORNER, TYPE } from '@/constants/theme';
 import { useDateText, useToday } from '@/hooks/useDateText';
 import { themedStyles } from '@/hooks/useTheme';
 import { middleOf, xOf, type DateScale } from '@/planning/geometry/bars';
-import { dateLabel, periodsIn } from '@/planning/geometry/columns';
-import { dayCutAt } from '@/planning/geometry/headings';
+import { dateLabel } from '@/planning/geometry/columns';
+import { firstDayPast } from '@/planning/geometry/headings';
 import type { Layout } from '@/planning/geometry/layout';
+import { daySlots } from '@/planning/geometry/viewport';
 import type { Day } from '@/types/calendar.types';
 
 /** The text is scaled here and not by the system, so that today's disc stays behind its date. */
@@ -43,9 +44,9 @@ export function DayHeadings({ layout, firstDay, lastDay, shownDates }: DayHeadin
 
   return (
     <>
-      {periodsIn({ start: firstDay, end: lastDay }, 'day', 0).map(({ start: day }) => (
+      {daySlots(layout, { start: firstDay, end: lastDay }).map(({ day, slot }) => (
         <DayHeading
-          key={day}
+          key={slot}
           day={day}
           // Formatting a date is slow, and any day with the same weekday has the same letter.
           letter={dates.weekdayLetter(day % 7)}
@@ -53,8 +54,8 @@ export function DayHeadings({ layout, firstDay, lastDay, shownDates }: DayHeadin
           layout={layout}
         />
       ))}
-      <EdgeCover x={0} layout={layout} shownDates={shownDates} />
-      <EdgeCover x={layout.gridWidth} layout={layout} shownDates={shownDates} />
+      <EdgeCover side={-1} layout={layout} shownDates={shownDates} />
+      <EdgeCover side={1} layout={layout} shownDates={shownDates} />
     </>
   );
 }
@@ -86,25 +87,19 @@ const DayHeading = memo(function DayHeading({ day, letter, isToday, layout }: Da
 });
 
 interface EdgeCoverProps {
-  /** The edge, counted from the grid's left. */
-  x: number;
+  side: -1 | 1;
   layout: Layout;
   shownDates: DerivedValue<DateScale>;
 }
 
 /** Hides the date that an edge of the grid cuts through, since "25" would read as "5". */
-function EdgeCover({ x, layout, shownDates }: EdgeCoverProps) {
+function EdgeCover({ side, layout, shownDates }: EdgeCoverProps) {
   const styles = useStyles();
   const { width } = sizesOf(layout);
+  const { gridWidth } = layout;
   // Derived first, so that the view is updated when the day changes and not on every frame.
-  const cutDay = useDerivedValue(() => dayCutAt(shownDates.get(), x, width));
-  const placed = useAnimatedStyle(() => {
-    const day = cutDay.get();
-    return {
-      opacity: day === null ? 0 : 1,
-      transform: [{ translateX: day === null ? 0 : xOf(layout, day) }],
-    };
-  });
+  const day = useDerivedValue(() => firstDayPast(shownDates.get(), side, gridWidth, width));
+  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: xOf(layout, day.get()) }] }));
   return (
     <Animated.View
       style={[styles.cover, { width: layout.dayWidth - 1, height: layout.headerHeight }, placed]}

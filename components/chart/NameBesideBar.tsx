@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
-import type { NameProps } from '@/components/chart/NameCell';
 import { PeopleBesideBar } from '@/components/chart/PeopleBesideBar';
-import { nameAccessibility } from '@/components/chart/rowAccessibility';
+import { nameAccessibility, type NameProps } from '@/components/chart/rowAccessibility';
 import { TaskMarks } from '@/components/chart/TaskMarks';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Glyph } from '@/components/ui/Glyph';

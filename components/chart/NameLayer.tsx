@@ -6,6 +6,7 @@ import { NameBesideBar } from '@/components/chart/NameBesideBar';
 import { NameCell } from '@/components/chart/NameCell';
 import { PeopleBesideBar } from '@/components/chart/PeopleBesideBar';
 import { rowAccessibility } from '@/components/chart/rowAccessibility';
+import { RowRules } from '@/components/chart/RowRules';
 import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
 import { CHART } from '@/constants/chart';
@@ -18,7 +19,7 @@ import type { MovePreview } from '@/planning/edits/moveBar';
 import type { DateScale } from '@/planning/geometry/bars';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import { roomForName } from '@/planning/geometry/names';
-import { slotOf } from '@/planning/geometry/viewport';
+import { rowSlots, type RowSlot } from '@/planning/geometry/viewport';
 import { depthOf, phaseOf } from '@/planning/outline/outline';
 import { isPhaseRow, type Row } from '@/planning/outline/rows';
 import type { TaskState } from '@/planning/progress/taskState';
@@ -58,11 +59,11 @@ export function NameLayer({
   actions,
 }: NameLayerProps) {
   const styles = useStyles();
-  const mounted = rows.slice(firstRow, endRow);
+  const mounted = rowSlots(layout, rows, firstRow, endRow);
   const isTinted = ({ id }: Row) => selection?.has(id) ?? id === selectedId;
   const placeOf = (index: number) => ({ top: index * layout.rowHeight, height: layout.rowHeight });
 
-  function drawName(row: Row, index: number) {
+  function drawName({ row, index, slot }: RowSlot) {
     const shared = {
       row,
       index,
@@ -76,7 +77,7 @@ export function NameLayer({
     const landing = row.id === drag?.id ? drag.to : landings?.get(row.id);
     if (layout.nameWidth > 0) {
       return (
-        <Fragment key={slotOf(layout, index)}>
+        <Fragment key={slot}>
           <NameCell {...shared} />
           {!isPhaseRow(row) && row.people.length > 0 && (
             <PeopleBesideBar
@@ -106,12 +107,13 @@ export function NameLayer({
   return (
     <>
       {mounted.map(
-        (row, offset) =>
-          isTinted(row) && (
-            <View key={row.id} style={[styles.selected, placeOf(firstRow + offset)]} />
-          ),
+        ({ row, index }) =>
+          isTinted(row) && <View key={row.id} style={[styles.selected, placeOf(index)]} />,
       )}
-      {mounted.map((row, offset) => drawName(row, firstRow + offset))}
+      {layout.nameWidth > 0 && (
+        <RowRules firstRow={firstRow} rowCount={mounted.length} rowHeight={layout.rowHeight} />
+      )}
+      {mounted.map(drawName)}
       {!selection && firstRow <= rows.length && rows.length < endRow && (
         <View style={[styles.newRow, placeOf(rows.length)]}>
           <View {...rowAccessibility('New task', NEW_ROW, actions)} style={styles.newName}>

@@ -1,9 +1,10 @@
 import type { ViewProps } from 'react-native';
 
-import type { NameProps } from '@/components/chart/NameCell';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { barOf, type RowBar } from '@/planning/geometry/bars';
-import { isPhaseRow } from '@/planning/outline/rows';
+import type { Layout } from '@/planning/geometry/layout';
+import { isPhaseRow, type Row } from '@/planning/outline/rows';
+import type { TaskState } from '@/planning/progress/taskState';
 
 const OPEN = { name: 'activate', label: 'Open' };
 const MENU = { name: 'longpress', label: 'More actions' };
@@ -42,6 +43,18 @@ export function rowAccessibility(label: string, target: RowBar, actions: ChartAc
       else actions.onTap(hit);
     },
   };
+}
+
+export interface NameProps extends TaskState {
+  row: Row;
+  index: number;
+  depth: number;
+  /** For screen readers, which cannot see the indent. */
+  phaseName: string | undefined;
+  /** Undefined while the user is not selecting. */
+  isChecked: boolean | undefined;
+  layout: Layout;
+  actions: ChartActions;
 }
 
 /** A row's name for screen readers: a button, or a checkbox while the user is selecting. */

@@ -31,7 +31,7 @@ interface OneFingerParts {
   actions: ChartActions;
 }
 
-/** Gesture events continueDrag no time of their own. */
+/** Gesture events carry no time of their own. */
 function eventTime(): number {
   'worklet';
   return Date.now();

@@ -1,6 +1,6 @@
 import { CHROME_TEXT_SCALE } from '@/constants/theme';
 import { dayOf, partsOf } from '@/planning/dates/days';
-import { middleOf, xOf, type DateScale } from '@/planning/geometry/bars';
+import { xOf, type DateScale } from '@/planning/geometry/bars';
 import {
   dateLabel,
   headerUnits,
@@ -99,9 +99,15 @@ export function headingLeft(
   return left >= 0 && left + width <= gridWidth ? left : null;
 }
 
-/** The day whose heading, centred in its column, an edge at `x` cuts through. */
-export function dayCutAt(dates: DateScale, x: number, headingWidth: number): Day | null {
+/** Going out by the grid's left (-1) or right (1), the first day whose heading is not whole. */
+export function firstDayPast(
+  { origin, dayWidth }: DateScale,
+  side: -1 | 1,
+  gridWidth: number,
+  headingWidth: number,
+): Day {
   'worklet';
-  const day = Math.floor(dates.origin + x / dates.dayWidth);
-  return Math.abs(middleOf(dates, day) - x) < headingWidth / 2 ? day : null;
+  const lastWholeMiddle = side < 0 ? headingWidth / 2 : gridWidth - headingWidth / 2;
+  const dayCentredThere = origin + lastWholeMiddle / dayWidth - 0.5;
+  return side < 0 ? Math.ceil(dayCentredThere) - 1 : Math.floor(dayCentredThere) + 1;
 }

@@ -1,5 +1,6 @@
 import { xOf } from '@/planning/geometry/bars';
 import { isFitted, middleDayOf, type Layout, type Plan } from '@/planning/geometry/layout';
+import type { Row } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
 import { clamp, type Range } from '@/utils/clamp';
 
@@ -20,12 +21,18 @@ export interface MountedWindow {
   days: Span;
 }
 
+export interface RowSlot {
+  row: Row;
+  index: number;
+  slot: number;
+}
+
 /**
  * In points. The mounted window moves each time the chart scrolls by a `step`, and reaches past
  * what is in sight by at least the `spare`.
  */
 const UP_AND_DOWN = { step: 144, spare: 200 };
-/** The step is long, because a day has few views and each move redraws every arrow. */
+/** The step is long, because a day has few views and each move redraws the longest arrows. */
 const SIDEWAYS = { step: 432, spare: 200 };
 /** Fit scrolls sideways only while a bar is dragged to an edge, and then slowly. */
 const SIDEWAYS_IN_FIT = { step: 144, spare: 72 };
@@ -83,17 +90,39 @@ function mostMountedRows(layout: Layout): number {
   return Math.floor(rowsPerScreen(layout)) + rowsInStep(layout) + 2 * spareRows(layout);
 }
 
-/** As a key, this hands the views of a row that leaves the window to the row that enters it. */
-export const slotOf = (layout: Layout, row: number) => row % mostMountedRows(layout);
+/** How many days are mounted on each side of the anchor. */
+function reachOf(layout: Layout): number {
+  const { step, spare } = sidewaysOf(layout);
+  return ((layout.gridWidth + step) / 2 + spare) / layout.dayWidth;
+}
 
 export function windowAround(layout: Layout, { middleDay, topRow }: Position): MountedWindow {
-  const { step, spare } = sidewaysOf(layout);
-  const reach = (layout.gridWidth + step) / 2 + spare;
   return {
     firstRow: Math.max(0, topRow - spareRows(layout)),
     endRow: topRow - spareRows(layout) + mostMountedRows(layout),
-    days: daysAround(middleDay, reach / layout.dayWidth),
+    days: daysAround(middleDay, reachOf(layout)),
   };
+}
+
+/**
+ * With its slot as its key, a row that enters the window takes over the views of one that left.
+ * They come in the order of the slots, because React Native moves a first child to the end by
+ * detaching all the others. Screen readers go by where a view stands.
+ */
+export function rowSlots(layout: Layout, rows: Row[], firstRow: number, endRow: number): RowSlot[] {
+  const slotCount = mostMountedRows(layout);
+  return rows
+    .slice(firstRow, endRow)
+    .map((row, at) => ({ row, index: firstRow + at, slot: (firstRow + at) % slotCount }))
+    .sort((a, b) => a.slot - b.slot);
+}
+
+/** The same for the mounted days. */
+export function daySlots(layout: Layout, { start, end }: Span) {
+  const slotCount = Math.floor(2 * reachOf(layout)) + 2;
+  return Array.from({ length: end - start + 1 }, (_, at) => start + at)
+    .map((day) => ({ day, slot: day % slotCount }))
+    .sort((a, b) => a.slot - b.slot);
 }
 
 /** A bar longer than the window is cut off outside it, so that no view is as wide as the plan. */

@@ -100,6 +100,18 @@ test('a scroll hands the views of the rows that leave to the rows that enter', a
   expect(app.getAllByTestId('name-row').filter((row) => !before.has(row))).toHaveLength(0);
 });
 
+test('a scroll leaves the views of the rows in the same order', async () => {
+  const app = await openProject(generatedPlan(100));
+  await app.press('Day');
+  await swipe({ x: 60, y: 400 }, 0, { y: -500 });
+  const before = app.getAllByTestId('name-row');
+
+  await swipe({ x: 60, y: 400 }, 0, { y: -300 });
+
+  const places = app.getAllByTestId('name-row').map((row) => before.indexOf(row));
+  expect(places).toEqual([...before.keys()]);
+});
+
 test('a pinch mounts no bar afresh', async () => {
   const app = await openProject(PLAN);
   const before = app.bar('B');

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { dayCutAt, headerLinesOf, headingLeft } from '@/planning/geometry/headings';
+import { firstDayPast, headerLinesOf, headingLeft } from '@/planning/geometry/headings';
 import { layoutOf, planOf } from '@/planning/geometry/layout';
 import { nameLeft } from '@/planning/geometry/names';
 import { aProject, aTask, day } from '@/test/support/builders';
@@ -34,12 +34,24 @@ describe('a heading', () => {
 describe('an edge of the grid in Day', () => {
   const dates = { origin: day('2027-01-25'), dayWidth: 36 };
 
-  test('cuts the date that it runs through', () => {
-    expect(dayCutAt(dates, 50, 22)).toBe(day('2027-01-26'));
+  test('on the right hides the date that it runs through', () => {
+    expect(firstDayPast(dates, 1, 50, 22)).toBe(day('2027-01-26'));
   });
 
-  test('cuts none when it runs between two dates', () => {
-    expect(dayCutAt(dates, 40, 22)).toBeNull();
+  test('on the right leaves a date that just fits', () => {
+    expect(firstDayPast(dates, 1, 66, 22)).toBe(day('2027-01-27'));
+  });
+
+  test('on the left hides the date that it runs through', () => {
+    const scrolled = { ...dates, origin: dates.origin + 0.25 };
+
+    expect(firstDayPast(scrolled, -1, 200, 22)).toBe(day('2027-01-25'));
+  });
+
+  test('on the left leaves a date that just fits', () => {
+    const scrolled = { ...dates, origin: dates.origin + 0.15 };
+
+    expect(firstDayPast(scrolled, -1, 200, 22)).toBe(day('2027-01-24'));
   });
 });
 
