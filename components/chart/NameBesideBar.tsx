@@ -11,13 +11,13 @@ import { CHART } from '@/constants/chart';
 import { SPACE, TYPE } from '@/constants/theme';
 import { useMeasuredWidth } from '@/hooks/chart/useMeasuredWidth';
 import { themedStyles } from '@/hooks/useTheme';
-import { barBox, barOf, type DateScale } from '@/planning/geometry/bars';
-import { nameLeft } from '@/planning/geometry/names';
+import { barOf, type DateScale } from '@/planning/geometry/bars';
+import { boxToClear, nameLeft } from '@/planning/geometry/names';
 import { isPhaseRow } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
 
 interface NameBesideBarProps extends NameProps {
-  /** Where a drag would take the bar. The name goes along, so that it does not hide the place. */
+  /** Where a drag would take the bar. The name hides neither that place nor the bar. */
   landing?: Span;
   maxWidth: number;
   isSelected: boolean;
@@ -31,16 +31,16 @@ export const NameBesideBar = memo(function NameBesideBar(props: NameBesideBarPro
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
   const { rowHeight, barHeight, narrowestBar, gridWidth, textScale } = layout;
-  const rowBar = barOf(row);
-  const span = landing ? { start: landing.start, end: landing.end } : rowBar.span;
-  const isMilestone = rowBar.shape === 'milestone';
+  const { span, shape } = barOf(row);
+  const landingSpan = landing && { start: landing.start, end: landing.end };
+  const isMilestone = shape === 'milestone';
   const isPhase = isPhaseRow(row);
   const name = isPhase ? row.phase.name : row.name;
   const accessibility = nameAccessibility(props);
 
   const placed = useAnimatedStyle(() => {
     const scale = { ...shownDates.get(), rowHeight, barHeight, narrowestBar };
-    const bar = span && barBox(scale, span, 0, isMilestone);
+    const bar = span && boxToClear(scale, span, landingSpan ?? span, isMilestone);
     return {
       opacity: width.get() > 0 ? 1 : 0,
       transform: [{ translateX: nameLeft(bar, width.get(), gridWidth, isSelected) }],

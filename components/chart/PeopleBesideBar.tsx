@@ -7,9 +7,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Avatars, smallAvatarsWidth } from '@/components/people/Avatar';
-import { barBox, type DateScale } from '@/planning/geometry/bars';
+import type { DateScale } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
-import { avatarsLeft } from '@/planning/geometry/names';
+import { avatarsLeft, boxToClear } from '@/planning/geometry/names';
 import type { Span } from '@/types/calendar.types';
 import type { Task } from '@/types/records.types';
 
@@ -30,13 +30,14 @@ interface PeopleBesideBarProps {
 export const PeopleBesideBar = memo(function PeopleBesideBar(props: PeopleBesideBarProps) {
   const { task, index, layout, landing, leavesGap, nameWidth, shownDates } = props;
   const { rowHeight, barHeight, narrowestBar, gridWidth } = layout;
-  const { start, end } = landing ?? task;
   const { isMilestone, people } = task;
+  const span = { start: task.start, end: task.end };
+  const landingSpan = landing ? { start: landing.start, end: landing.end } : span;
   const width = smallAvatarsWidth(people);
 
   const placed = useAnimatedStyle(() => {
     const scale = { ...shownDates.get(), rowHeight, barHeight, narrowestBar };
-    const bar = barBox(scale, { start, end }, 0, isMilestone);
+    const bar = boxToClear(scale, span, landingSpan, isMilestone);
     const left = avatarsLeft(bar, nameWidth?.get() ?? 0, width, gridWidth, leavesGap);
     return { opacity: left === null ? 0 : 1, transform: [{ translateX: left ?? 0 }] };
   });

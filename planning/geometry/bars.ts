@@ -33,6 +33,8 @@ export interface RowBar {
 }
 
 const DIAMOND_TO_BAR = 6 / 7;
+/** In points. So little of a bar is easily missed at an edge, or lies under the scroll thumb. */
+const SLIVER = 8;
 
 export function barOf(row: Row): RowBar {
   if (isPhaseRow(row)) return { id: row.id, shape: 'phase', span: row.span };
@@ -74,9 +76,9 @@ export function barBox(scale: Scale, span: Span, row: number, isMilestone: boole
   return { left: xOf(scale, span.start), top, width, height };
 }
 
-/** -1 for a bar wholly off the grid's left, 1 for one off its right, and otherwise 0. */
+/** -1 for a bar off the grid's left but for a sliver, 1 for one off its right, and otherwise 0. */
 export function offScreenSide(bar: Box, gridLeft: number, gridWidth: number): -1 | 0 | 1 {
   'worklet';
-  if (bar.left + bar.width <= gridLeft + 1) return -1;
-  return bar.left >= gridLeft + gridWidth - 1 ? 1 : 0;
+  if (bar.left + bar.width <= gridLeft + SLIVER) return -1;
+  return bar.left >= gridLeft + gridWidth - SLIVER ? 1 : 0;
 }

@@ -1,5 +1,5 @@
 import { CHART } from '@/constants/chart';
-import { barBox, barOf, offScreenSide, type Box } from '@/planning/geometry/bars';
+import { barBox, barOf, offScreenSide, type Box, type Scale } from '@/planning/geometry/bars';
 import { fittedDates, type Layout } from '@/planning/geometry/layout';
 import type { Row } from '@/planning/outline/rows';
 import type { Span } from '@/types/calendar.types';
@@ -27,6 +27,15 @@ export function roomForName(layout: Layout, planSpan: Span, row: Row, hasHandles
   const beside = Math.max(bar.left, gridWidth - bar.left - bar.width) - gap - EDGE_GAP;
   // A point less, since a measured width is rounded.
   return Math.floor(Math.max(beside, bar.width - 2 * HANDLE_GAP)) - 1;
+}
+
+/** What a name must not cover: its bar, the place where a drag would land it, and all between. */
+export function boxToClear(scale: Scale, span: Span, landing: Span, isMilestone: boolean): Box {
+  'worklet';
+  const from = barBox(scale, span, 0, isMilestone);
+  const to = barBox(scale, landing, 0, isMilestone);
+  const left = Math.min(from.left, to.left);
+  return { ...from, left, width: Math.max(from.left + from.width, to.left + to.width) - left };
 }
 
 /** After its bar, or else before it, or else inside it, and always wholly in the grid. */

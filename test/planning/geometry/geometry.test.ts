@@ -3,8 +3,9 @@ import { generatedPlan } from '@/dev/samples/generatedPlan';
 import { arrowBandsAt } from '@/planning/geometry/arrowBands';
 import { arrowsInBand } from '@/planning/geometry/arrowIndex';
 import { arrowRoute } from '@/planning/geometry/arrows';
-import { barBox, xOf } from '@/planning/geometry/bars';
+import { barBox, offScreenSide, xOf } from '@/planning/geometry/bars';
 import { periodsIn } from '@/planning/geometry/columns';
+import { boxToClear } from '@/planning/geometry/names';
 import { aLink, aTask, day } from '@/test/support/builders';
 
 const dayView = {
@@ -32,6 +33,27 @@ test.each(['2027-07-31', '2028-02-29'])(
     expect(left + width).toBe(xOf(monthView, april.start));
   },
 );
+
+test.each([
+  [297, 1],
+  [280, 0],
+  [-80, 0],
+  [-97, -1],
+])('a bar 100 wide at %i in a grid of 300 is off side %i', (left, side) => {
+  expect(offScreenSide({ left, width: 100, top: 0, height: 28 }, 0, 300)).toBe(side);
+});
+
+describe('during a drag, a name keeps clear of', () => {
+  const [earlier, later] = [aTask({ start: '2027-05-04' }), aTask({ start: '2027-05-07' })];
+
+  test('a bar and its landing', () => {
+    expect(boxToClear(dayView, earlier, later, false)).toMatchObject({ left: 36, width: 4 * 36 });
+  });
+
+  test('a diamond and its landing, which are wider than their days', () => {
+    expect(boxToClear(monthView, later, earlier, true)).toMatchObject({ left: -6, width: 36 });
+  });
+});
 
 describe('an arrow', () => {
   test('comes down onto a successor below', () => {
