@@ -1,5 +1,5 @@
 import { diffProjects, diffRecords } from '@/planning/changes';
-import { editedAspects, looksDifferent } from '@/planning/merge/aspects';
+import { editedAspects, looksAlike, looksDifferent } from '@/planning/merge/aspects';
 import { keptDuplicateOf, withSharedEdits } from '@/planning/merge/sharedEdits';
 import {
   NOBODY,
@@ -31,7 +31,8 @@ export function withConflicts(local: Project, merged: Project, deviceId: string)
 function isResolved(conflict: Conflict, merged: Project, found: Conflict[]): boolean {
   const { kind, recordId, aspect, mine } = conflict;
   // Only the latest set-aside baseline is kept, since several could outgrow a stored value.
-  const replacesIt = (other: Conflict) => other.kind === kind && other.aspect === aspect;
+  const replacesIt = (other: Conflict) =>
+    other.kind === kind && (other.aspect === aspect || other.mine === mine);
   if (kind === 'baselines' && found.some(replacesIt)) return true;
   // Someone else has since restored what this person wanted kept, or deleted what they wanted gone.
   return mine ? isBackInPlan(conflict, merged) : !!byId(merged.tombstones).get(recordId)?.stamp;
@@ -42,7 +43,9 @@ export function isBackInPlan(
   { kind, recordId, aspect, mine }: Conflict,
   project: Project,
 ): boolean {
-  return !aspect && mine !== null && byId(recordsOf(project, kind)).has(recordId);
+  if (aspect || !mine) return false;
+  const current = byId(recordsOf(project, kind)).get(recordId);
+  return !!current && (kind !== 'baselines' || looksAlike(kind, mine, current));
 }
 
 /** This device's edits in `local` that others set aside in `merged` without having seen them. */

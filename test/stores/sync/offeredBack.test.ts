@@ -530,3 +530,17 @@ test('a tick is offered when a checklist that was undone had made it look like a
 
   expect(x.project().conflicts).toMatchObject([{ mine: { done: true } }]);
 });
+
+test('a removed baseline stays on offer when another takes its place', async () => {
+  const { x, y } = await twoPhones();
+  y.edit(saveBaseline(day('2027-05-01')));
+  await syncInTurn(y, x);
+  x.edit(saveBaseline(day('2027-05-02')));
+  y.edit(removeBaseline);
+  await syncInTurn(y, x);
+  y.edit(saveBaseline(day('2027-05-03')));
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts).toMatchObject([{ mine: { savedOn: day('2027-05-02') } }]);
+});
