@@ -70,10 +70,12 @@ function openingPosition(layout: Layout, plan: Plan): Position {
   let middleDay = day - Math.floor(daysPerScreen(layout) * shareBefore) + half;
 
   const showingAll: Range = [span.end + 1 - half, span.start + half];
-  if (showingAll[0] <= showingAll[1] && clamp(middleDay, showingAll) !== middleDay) {
+  const showsAll = showingAll[0] <= showingAll[1];
+  if (showsAll && clamp(middleDay, showingAll) !== middleDay) {
     middleDay = middleDayOf(span);
   }
-  const topRow = topRowShowing(layout, rows, day);
+  // A plan that is over has no current work to go to.
+  const topRow = showsAll && today > span.end ? 0 : topRowShowing(layout, rows, day);
   return withinBounds({ middleDay, topRow }, scrollBounds(layout, plan));
 }
 
