@@ -164,9 +164,10 @@ export function whoNeedsTelling(updates: SentUpdate[], project: Project): Recipi
   );
 }
 
-/** "Needs telling: Everyone, Ana, Sam" */
+/** "Needs telling: Ana, Sam", or "Everyone" when no one person's work has changed. */
 export function needsTellingText(recipients: Recipient[]): string {
-  const names = recipients.slice(0, MOST_NAMED).map((person) => person ?? 'Everyone');
-  const more = recipients.length - names.length;
+  const people = recipients.filter((person) => person !== undefined);
+  const names = people.length > 0 ? people.slice(0, MOST_NAMED) : ['Everyone'];
+  const more = people.length - names.length;
   return `Needs telling: ${names.join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
 }

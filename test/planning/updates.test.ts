@@ -1,5 +1,11 @@
 import { shiftTasks } from '@/planning/edits/shift';
-import { afterPicture, afterText, changesSince, whoNeedsTelling } from '@/planning/updates/sent';
+import {
+  afterPicture,
+  afterText,
+  changesSince,
+  needsTellingText,
+  whoNeedsTelling,
+} from '@/planning/updates/sent';
 import { writeUpdate } from '@/planning/updates/text';
 import { aPhase, aProject, aTask, day, edited } from '@/test/support/builders';
 import { numberedTasks } from '@/test/support/drawings';
@@ -183,4 +189,8 @@ describe('at 20,000 tasks', () => {
 
     expect(changesSince(sent, later).map(({ after }) => after?.name)).toEqual(['Survey']);
   });
+});
+
+test('Everyone is not listed among the people who need telling', () => {
+  expect(needsTellingText([undefined, 'Ana', 'Sam'])).toBe('Needs telling: Ana, Sam');
 });
