@@ -64,7 +64,8 @@ export function anchorOf(layout: Layout, { middleDay, topRow }: Position): Posit
   const daysInStep = sidewaysOf(layout).step / layout.dayWidth;
   return {
     middleDay: Math.round(middleDay / daysInStep) * daysInStep,
-    topRow: Math.floor(topRow / rowsInStep(layout)) * rowsInStep(layout),
+    // A long glide can begin or end above the first row, and a negative row would count from the end.
+    topRow: Math.floor(Math.max(0, topRow) / rowsInStep(layout)) * rowsInStep(layout),
   };
 }
 
