@@ -85,6 +85,7 @@ export function blankTask(
     progress: 0,
     done: false,
     progressBeforeDone: 0,
+    enteredProgress: null,
     colour: DEFAULT_COLOUR,
     notes: '',
     people: [],

@@ -99,6 +99,8 @@ export function recordSchemas(field: Fields) {
       done: field.flag,
       /** What clearing Done goes back to. */
       progressBeforeDone: field.optional(field.wholeNumber(0, 99), 0),
+      /** What a person last entered, while a checklist sets something else. */
+      enteredProgress: field.optional<number | null>(field.wholeNumber(0, 100).nullable(), null),
       colour: field.colour,
       notes: field.optional(field.text('notes'), ''),
       people: field.people,

@@ -1,4 +1,5 @@
-import type { RecordKind, RecordsByKind, Stamped } from '@/types/records.types';
+import { enteredProgressOf } from '@/planning/progress/progress';
+import type { RecordKind, RecordsByKind, Stamped, Task } from '@/types/records.types';
 import { isEqual } from '@/utils/isEqual';
 
 type EditableField<Kind extends RecordKind> = Exclude<
@@ -32,6 +33,7 @@ const ASPECTS = {
     progress: 'progress',
     done: 'progress',
     progressBeforeDone: 'progress',
+    enteredProgress: 'progress',
     colour: 'colour',
     notes: 'notes',
     people: 'people',
@@ -83,8 +85,9 @@ export function changedAspects(kind: RecordKind, before: Stamped, after: Stamped
 
 /** Whether a person would see that two versions of a record differ in an aspect. */
 export function looksDifferent(kind: RecordKind, a: Stamped, b: Stamped, aspect: string): boolean {
-  // The other fields of these two aspects only remember how to clear Done.
-  const fields = aspect === 'progress' || aspect === 'checked' ? [aspect] : FIELDS[kind][aspect];
+  if (aspect === 'progress') return enteredProgressOf(a as Task) !== enteredProgressOf(b as Task);
+  // A tick's other field only remembers how to clear Done.
+  const fields = aspect === 'checked' ? [aspect] : FIELDS[kind][aspect];
   return fields.some((field) => !isEqual((a as Values)[field], (b as Values)[field]));
 }
 

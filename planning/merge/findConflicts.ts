@@ -90,8 +90,6 @@ function findConflicts(local: Project, merged: Project, deviceId: string): Confl
     const edit = stampOf(mine, 'progress');
     const winner = stampOf(current, 'progress');
     const isShared = winner.alsoBy?.[deviceId] === timeBy(deviceId, edit);
-    // Two different entries look alike under a checklist, and so can have come to share a stamp.
-    if (isShared && !hasItems) return true;
     if (!isShared && compareStamps(winner, edit) > 0) return isUnseenBy(winner, edit);
     return itemsEverAddedTo(merged, mine.id).some((item) => isUnseenBy(arrivalOf(item), edit));
   }

@@ -6,7 +6,7 @@ import { NOBODY, authorsOf, stampOf } from '@/planning/merge/stamps';
 import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
 import type { Changes, Edit } from '@/types/edit.types';
 import type { Project, Seen } from '@/types/project.types';
-import type { RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
+import type { RecordKind, Stamp, Stamped, Task, Tombstone } from '@/types/records.types';
 import { memoize } from '@/utils/memoize';
 
 /**
@@ -57,7 +57,11 @@ export function stampChanges(
     }
     if (aspects.length === 0) return before;
     const stamps = { ...before.stamps };
-    for (const aspect of aspects) stamps[aspect] = stampOver(stampOf(before, aspect));
+    for (const aspect of aspects) {
+      // Progress that a checklist covers has not been on screen.
+      const wasCovered = aspect === 'progress' && (before as Task).enteredProgress !== null;
+      stamps[aspect] = wasCovered ? stampReplacing({}) : stampOver(stampOf(before, aspect));
+    }
     return { ...after, stamps };
   }
 

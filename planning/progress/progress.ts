@@ -9,9 +9,13 @@ import { memoize } from '@/utils/memoize';
 export type Lateness = 'late' | 'overdue' | null;
 
 /** Progress and the checkmark always change together. */
-export function progressFields(progress: number): Pick<Task, 'progress' | 'done'> {
-  return { progress, done: progress === 100 };
+export function progressFields(
+  progress: number,
+): Pick<Task, 'progress' | 'done' | 'enteredProgress'> {
+  return { progress, done: progress === 100, enteredProgress: null };
 }
+
+export const enteredProgressOf = (task: Task) => task.enteredProgress ?? task.progress;
 
 /** Rounded, but never up to 100, which would call unfinished work done. */
 export function roundPercent(percent: number): number {
@@ -75,14 +79,21 @@ const progressByTask = memoize((checklist: ChecklistItem[]) => {
   return new Map(lists.map(([taskId, items]) => [taskId, checklistProgress(items)]));
 });
 
-/** Sets the progress of every task that has a checklist. */
+/**
+ * Sets the progress of every task that has a checklist. That is nobody's edit, so what a person
+ * entered is kept, and counts again if a merge or an Undo takes the checklist away.
+ */
 export function withChecklistProgress(project: Project): Project {
-  if (project.checklist.length === 0) return project;
+  const isCovered = (task: Task) => task.enteredProgress !== null;
+  if (project.checklist.length === 0 && !project.tasks.some(isCovered)) return project;
   const wanted = progressByTask(project.checklist);
   const updated = new Map<string, Task>();
   for (const task of project.tasks) {
-    const progress = wanted.get(task.id) ?? task.progress;
-    if (progress !== task.progress) updated.set(task.id, { ...task, ...progressFields(progress) });
+    const entered = enteredProgressOf(task);
+    const progress = wanted.get(task.id) ?? entered;
+    if (progress === task.progress) continue;
+    const enteredProgress = progress === entered ? null : entered;
+    updated.set(task.id, { ...task, ...progressFields(progress), enteredProgress });
   }
   return { ...project, tasks: replaceRecords(project.tasks, updated) };
 }

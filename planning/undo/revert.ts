@@ -1,4 +1,5 @@
-import { diffProjects, idOf, replaceRecords, withoutChanges } from '@/planning/changes';
+import { deletedIn, diffProjects, idOf, replaceRecords, withoutChanges } from '@/planning/changes';
+import { isSameSpan } from '@/planning/dates/days';
 import { settle, tidy } from '@/planning/dependencies/settle';
 import { changedAspects, withAspects } from '@/planning/merge/aspects';
 import { stampChanges } from '@/planning/merge/stamping';
@@ -60,7 +61,11 @@ function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditC
   const stamped = stampChanges(project, edited, diffProjects(project, edited), deviceId);
   const tasks = withoutSideEffects(stamped, step.tasks, deviceId);
   const reverted = withContentsInPlace({ ...stamped, tasks }, project.phases);
-  return step.predatesMerge
+  // A deleted task returns with the dates that it was deleted with, which may be from before a push.
+  const hasOtherDates = deletedIn(step.tasks).some(
+    (task) => !isSameSpan(task, byId(reverted.tasks).get(task.id) ?? task),
+  );
+  return step.predatesMerge || hasOtherDates
     ? settle(reverted, diffProjects(project, reverted), calendarFor(reverted.settings))
     : tidy(reverted);
 }

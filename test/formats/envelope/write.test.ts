@@ -57,6 +57,7 @@ test('a file spells out every field of a task', () => {
       progress: 0,
       done: false,
       progressBeforeDone: 0,
+      enteredProgress: null,
       colour: '#3B82F6',
       notes: '',
       people: [],

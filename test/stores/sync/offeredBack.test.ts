@@ -1,4 +1,4 @@
-import { draftOf, withFields } from '@/planning/editor/taskDraft';
+import { draftOf, withChecklist, withFields } from '@/planning/editor/taskDraft';
 import { restoreConflict } from '@/planning/edits/conflicts';
 import { addDependency } from '@/planning/edits/dependencies';
 import { saveDraft, setDone } from '@/planning/edits/saveDraft';
@@ -543,4 +543,42 @@ test('a removed baseline stays on offer when another takes its place', async () 
   await syncInTurn(y, x);
 
   expect(x.project().conflicts).toMatchObject([{ mine: { savedOn: day('2027-05-02') } }]);
+});
+
+test('a percentage counts again once the checklist that covered it is undone', async () => {
+  const { x, y } = await twoPhones();
+  y.edit(updateTask('A', { progress: 12 }));
+  x.edit(adding('checklist', anItem('A', 'Measure')));
+  await syncInTurn(y, x);
+
+  x.undo();
+
+  expect(taskOn(x, 'A').progress).toBe(12);
+});
+
+test('a task that an item reopened stays open for everyone when that item is removed', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(setDone('A', true));
+  await syncInTurn(x, y);
+  x.edit(adding('checklist', anItem('A', 'Measure')));
+  const opened = editorOn(x, 'A');
+  x.edit(saveDraft(opened, withChecklist(opened, [])));
+
+  await syncInTurn(x, y, x);
+
+  expect([taskOn(x, 'A').done, taskOn(y, 'A').done]).toEqual([false, false]);
+});
+
+test('a restored task is pushed again after Undo and Redo', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(updateTask('B', { notes: 'Keep' }));
+  y.edit(deleteTasks(['B']));
+  await syncInTurn(y, x);
+  x.edit(updateTask('A', { end: day('2027-05-10') }));
+  restoreOn(x);
+
+  x.undo();
+  x.projects.getState().redo(ID);
+
+  expect(taskOn(x, 'B').start).toBe(day('2027-05-11'));
 });

@@ -84,8 +84,11 @@ export function aPerson(phone: Phone, ledger: Ledger) {
     restore(conflict: Conflict) {
       const action = make(restoreConflict(conflict));
       if (!action) return;
+      const { before, after } = action;
+      const wasUnderChecklist = (key: string) =>
+        before.get(key)?.isComputed && after.get(key)?.isComputed === false;
       action.keys = action.keys.filter(
-        (key) => action.before.has(key) || key.endsWith(' presence'),
+        (key) => (before.has(key) && !wasUnderChecklist(key)) || key.endsWith(' presence'),
       );
       ledger.noteEdit(action);
     },
