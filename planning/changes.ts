@@ -83,7 +83,8 @@ export function replaceRecords<T extends Identified>(
   if (replacements.size === 0) return records;
   const result: (T | undefined)[] = records.slice();
   let unplaced = replacements.size;
-  for (let index = 0; index < records.length && unplaced > 0; index++) {
+  // From the end, which is where new records are.
+  for (let index = records.length - 1; index >= 0 && unplaced > 0; index--) {
     const { id } = records[index];
     if (!replacements.has(id)) continue;
     result[index] = replacements.get(id);

@@ -51,7 +51,9 @@ export function pushTasks(
     }
   }
 
-  for (const { index, outgoing } of graph.sorted) {
+  // Counted loops, because without a JIT an iterator costs more than the work in it.
+  for (let turn = 0; turn < graph.sorted.length; turn++) {
+    const { index, outgoing } = graph.sorted[turn];
     const position = positions[index];
     const start = earliest[index];
     let task = tasks[position];
@@ -61,7 +63,8 @@ export function pushTasks(
     } else if (!hasChanged[index]) {
       continue;
     }
-    for (const { to, gap } of outgoing) {
+    for (let edge = 0; edge < outgoing.length; edge++) {
+      const { to, gap } = outgoing[edge];
       earliest[to.index] = Math.max(earliest[to.index], earliestStart(calendar, task.end, gap));
     }
   }

@@ -56,7 +56,7 @@ export function placedAt(
   const isStaying = ({ id }: OutlineItem) => !given.has(id);
   const siblings = childrenOf(outline, phaseId);
   const staying = siblings.filter(isStaying);
-  const indexAmongStaying = siblings.slice(0, index).filter(isStaying).length;
+  const indexAmongStaying = staying.length - siblings.slice(index).filter(isStaying).length;
 
   const groups = groupBy(items, (item) => (given.has(item.phaseId ?? '') ? item.phaseId : phaseId));
   return [...groups].flatMap(([parentId, group]) => {

@@ -36,7 +36,8 @@ export interface Work {
 export function workOf(tasks: readonly Task[]): Work {
   let days = 0;
   let percentDays = 0;
-  for (const task of tasks) {
+  for (let index = 0; index < tasks.length; index++) {
+    const task = tasks[index];
     const length = task.end - task.start + 1;
     days += length;
     percentDays += task.progress * length;
