@@ -14,7 +14,11 @@ interface Placement {
   notes: ImportNote[];
 }
 
-function writtenSpan({ start, end, duration }: DraftRow, calendar: WorkCalendar): Span | null {
+/** The dates that a row's own cells give it, or null if they give none. */
+export function writtenSpan(
+  { start, end, duration }: DraftRow,
+  calendar: WorkCalendar,
+): Span | null {
   if (start !== null && end !== null) return { start, end: Math.max(start, end) };
   const only = start ?? end;
   if (only === null) return null;

@@ -2,7 +2,9 @@ import { isUndated, noteOn, parentsByLevel } from '@/formats/import/draft/rows';
 import { cellText, cellValue, type Line } from '@/formats/import/sheet/cells';
 import { bareReferences, createDirectory, keyOf } from '@/formats/import/sheet/directory';
 import { nestUnderHeadings } from '@/formats/import/sheet/headings';
+import { readIndents } from '@/formats/import/sheet/indents';
 import { quoted } from '@/formats/import/text';
+import type { WorkCalendar } from '@/types/calendar.types';
 import type { ColumnRoles, DraftRow, ImportNote, Sheet } from '@/types/import.types';
 
 /** One for each line. */
@@ -29,27 +31,6 @@ function byParentColumn(lines: Line[], roles: ColumnRoles, notes: ImportNote[]):
     return parent;
   });
   return nestedCount(parents) > 0 ? parents : null;
-}
-
-function liesApart(a: DraftRow, b: DraftRow): boolean {
-  return (
-    (a.start ?? -Infinity) > (b.end ?? Infinity) || (b.start ?? -Infinity) > (a.end ?? Infinity)
-  );
-}
-
-/** A single space is taken for a typo, and so is an indent under a row whose dates lie elsewhere. */
-function byIndent(lines: Line[], nameColumn: number): Parents {
-  const levels = lines.map(({ source }) => {
-    if (!cellValue(source, nameColumn)) return 0;
-    const spaces = source.cells[nameColumn].replace(/\t/g, '  ').search(/\S/);
-    return (source.looks?.[nameColumn]?.indent ?? 0) + Math.floor(spaces / 2);
-  });
-  const parents = new Map<DraftRow, DraftRow | null>();
-  parentsByLevel(rowsOf(lines), levels).forEach((parent, position) => {
-    const { row } = lines[position];
-    parents.set(row, parent && liesApart(row, parent) ? parents.get(parent)! : parent);
-  });
-  return [...parents.values()];
 }
 
 function byOutlineNumber(lines: Line[], numberOf: (line: Line) => string): Parents {
@@ -88,6 +69,7 @@ export function nestRows(
   sheet: Sheet,
   lines: Line[],
   roles: ColumnRoles,
+  calendar: WorkCalendar,
   notes: ImportNote[],
 ): void {
   const setParents = (parents: Parents) =>
@@ -100,13 +82,18 @@ export function nestRows(
   const stated = byParentColumn(lines, roles, notes) ?? (levels?.every(Number.isFinite) && byLevel);
   if (stated) return setParents(stated);
 
-  const shown = [
-    byLevel,
-    byIndent(lines, roles.name ?? 0),
-    byNumberIn(roles.outline),
-    byNumberIn(roles.id),
-    byNumberInName(lines),
-  ];
-  setParents(shown.reduce((best, next) => (nestedCount(next) > nestedCount(best) ? next : best)));
+  const indents = readIndents(lines, roles.name ?? 0, calendar);
+  const byNumbers = [byNumberIn(roles.outline), byNumberIn(roles.id), byNumberInName(lines)];
+  // The first wins a tie, so indents that leave a doubt come last.
+  const shown =
+    indents.notes.length > 0
+      ? [byLevel, ...byNumbers, indents.parents]
+      : [byLevel, indents.parents, ...byNumbers];
+  const parents = shown.reduce((best, next) =>
+    nestedCount(next) > nestedCount(best) ? next : best,
+  );
+  setParents(parents);
+  const wentByIndents = parents === indents.parents || nestedCount(parents) === 0;
+  if (wentByIndents) indents.notes.forEach((note) => notes.push(note));
   if (roles.phase === null) nestUnderHeadings(lines, roles.name ?? 0, notes);
 }

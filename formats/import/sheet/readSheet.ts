@@ -11,6 +11,7 @@ import { predecessorColumns, readPredecessors } from '@/formats/import/sheet/pre
 import { readProgress } from '@/formats/import/sheet/progress';
 import { chosenRoles } from '@/formats/import/sheet/roles';
 import { quoted } from '@/formats/import/text';
+import { calendarWithDaysOff } from '@/planning/dates/calendar';
 import type {
   ColumnRoles,
   Draft,
@@ -105,7 +106,7 @@ export function readSheet(
   week.extraDaysOff = [...new Set(daysOff)].sort((a, b) => a - b);
   readProgress(lines, roles.progress, notes);
   leaveOutExtraRows(lines, roles);
-  nestRows(sheet, lines, roles, notes);
+  nestRows(sheet, lines, roles, calendarWithDaysOff(week, []), notes);
 
   const rows = withPhaseHeadings(sheet, lines, roles.phase);
   const unreadColumns = unreadColumnsOf(sheet, lines, roles);
