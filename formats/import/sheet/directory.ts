@@ -16,8 +16,8 @@ export function bareReferences(cell: string): string {
 }
 
 /**
- * Finds rows by id or by name. Go through the rows from the top and call `markPassed` after each,
- * so that a name which several rows share finds the nearest one above.
+ * Finds rows by id or by name. Go through the rows in turn and call `markPassed` after each, so
+ * that a name which several rows share finds the one that was passed last.
  */
 export function createDirectory(lines: Line[], ids: string[], notes: ImportNote[]) {
   const indexes = [ids, lines.map(({ row }) => row.name)].map((texts) => {

@@ -57,7 +57,7 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
   ],
 };
 
-/** Columns about the record and not the work, or that only look like another. None is ever guessed. */
+/** Columns about the record and not the work, or that only look like another. None is given a role. */
 export const DECOY_HEADER =
   /\b(created|creation|added|modified|updated|edited|changed|resolved|viewed|timestamp|blocking|successors?|reporter|creator|reviewers?|watchers|tags|labels|priority)\b|^completed (at|on)$/;
 
@@ -72,11 +72,18 @@ export function headerWords(header: string): string {
     .trim();
 }
 
+export function isSuccessorsHeader(cell: string): boolean {
+  return /^(immediate |task )?successors?( s| ids?| tasks?| activit(y|ies))?$/.test(
+    headerWords(cell),
+  );
+}
+
 export function isKnownHeader(cell: string): boolean {
   const words = headerWords(cell);
   if (words === '' || /\d/.test(words)) return false;
-  return Object.values(HEADER_WORDS).some((patterns) =>
-    patterns.some((pattern) => pattern.test(words)),
+  return (
+    isSuccessorsHeader(cell) ||
+    Object.values(HEADER_WORDS).some((patterns) => patterns.some((pattern) => pattern.test(words)))
   );
 }
 

@@ -1,13 +1,13 @@
 import { draftRow } from '@/formats/import/draft/rows';
 import { cellText, cellValue, filledCells, type Line } from '@/formats/import/sheet/cells';
 import { readDates } from '@/formats/import/sheet/dates';
+import { dependencyColumns, readDependencies } from '@/formats/import/sheet/dependencyColumns';
 import { isOwnSheet, isoDaysIn, readDetails } from '@/formats/import/sheet/details';
 import { readDurations } from '@/formats/import/sheet/durations';
 import { leaveOutExtraRows } from '@/formats/import/sheet/extraRows';
 import { isWording } from '@/formats/import/sheet/marks';
 import { nestRows } from '@/formats/import/sheet/nesting';
 import { withPhaseHeadings } from '@/formats/import/sheet/phaseColumn';
-import { predecessorColumns, readPredecessors } from '@/formats/import/sheet/predecessors';
 import { readProgress } from '@/formats/import/sheet/progress';
 import { chosenRoles } from '@/formats/import/sheet/roles';
 import { quoted } from '@/formats/import/text';
@@ -83,7 +83,7 @@ function namedLines(sheet: Sheet, roles: ColumnRoles, notes: ImportNote[]): Line
 }
 
 function unreadColumnsOf(sheet: Sheet, lines: Line[], roles: ColumnRoles): SheetColumn[] {
-  const read = new Set([...Object.values(roles), ...predecessorColumns(sheet, roles)]);
+  const read = new Set([...Object.values(roles), ...dependencyColumns(sheet, roles)]);
   const holdsMore = (index: number) =>
     lines.some(({ source, row }) => !['', row.name].includes(cellValue(source, index)));
   return sheet.columns.filter(({ index }) => !read.has(index) && holdsMore(index));
@@ -120,7 +120,7 @@ export function readSheet(
     unread: sheet.hasTimeline ? ['The timeline beside the table'] : [],
     notes,
   };
-  readPredecessors(sheet, lines, roles, draft);
+  readDependencies(sheet, lines, roles, draft);
   return {
     draft,
     reading: { name, columns, roles, unreadColumns, durationUnit, ...dates },

@@ -18,12 +18,13 @@ import {
   SECONDARY_HEADER,
   isHeaderFor,
   isKnownHeader,
+  isSuccessorsHeader,
 } from '@/formats/import/sheet/headerWords';
 import { isMilestoneMark, isNo, isPhaseMark, isYes } from '@/formats/import/sheet/marks';
 import { namesParents, namesPredecessors, refersTo } from '@/formats/import/sheet/references';
 import type { ColumnRole, ColumnRoles } from '@/types/import.types';
 
-type Found = Partial<Record<ColumnRole, Candidate>>;
+type Found = Partial<Record<ColumnRole | 'successors', Candidate>>;
 /** If the role has no column yet, gives it the first unused column that passes the test. */
 type Take = (role: ColumnRole, test: (column: Candidate) => unknown) => void;
 
@@ -124,16 +125,16 @@ function takeStructure(names: Candidate, columns: Candidate[], found: Found, tak
   for (const keys of [names.cells, ids?.cells ?? positions, found.outline?.cells ?? []]) {
     take('predecessors', (column) => column !== ids && namesPredecessors(column, keys, spans));
   }
-  const { predecessors } = found;
-  take('id', (column) => predecessors && holdsIds(column) && refersTo(predecessors, column.cells));
-  take('id', (column) => column === ids && (!predecessors || refersTo(predecessors, names.cells)));
+  const links = found.predecessors ?? found.successors;
+  take('id', (column) => links && holdsIds(column) && refersTo(links, column.cells));
+  take('id', (column) => column === ids && (!links || refersTo(links, names.cells)));
   take('phase', (column) => column.index < names.index && holdsGroups(column, names));
 }
 
 /** Gives roles first by header, where the cells suit it, and then by the cells alone. */
 export function guessRoles(candidates: Candidate[]): ColumnRoles {
   const columns = candidates.filter(({ words }) => !DECOY_HEADER.test(words));
-  const found: Found = {};
+  const found: Found = { successors: candidates.find(({ header }) => isSuccessorsHeader(header)) };
   function free(): Candidate[] {
     const taken = Object.values(found);
     return columns.filter((column) => !taken.includes(column));
@@ -157,7 +158,7 @@ export function guessRoles(candidates: Candidate[]): ColumnRoles {
   takeByHeader('notes', take);
   if (found.name) takeStructure(found.name, free(), found, take);
   // Dependencies without dates need durations, so a lone column of numbers must hold them.
-  const needsDurations = found.predecessors && !found.start && !found.end;
+  const needsDurations = (found.predecessors ?? found.successors) && !found.start && !found.end;
   const amounts = free().filter(mostly(readAmount));
   if (needsDurations && amounts.length === 1) found.duration ??= amounts[0];
   take('people', (column) => !isKnownHeader(column.header) && holdsPeople(column));
