@@ -1,4 +1,10 @@
-import { NO_YEAR, inAnyOrder, readDate, type Readings } from '@/formats/import/dates/readDate';
+import {
+  NO_YEAR,
+  inAnyOrder,
+  readDate,
+  readQuarter,
+  type Readings,
+} from '@/formats/import/dates/readDate';
 import { folded } from '@/formats/import/text';
 
 /** No date, one date, or the two ends of a range. */
@@ -51,6 +57,11 @@ function readWrittenDates(cell: string): DateCell {
 
 export function looksLikeDate(cell: string): boolean {
   return readWrittenDates(cell).length > 0;
+}
+
+/** Apart from `looksLikeDate`, since a quarter is as often the name of a phase or a timeline's heading. */
+export function isQuarter(cell: string): boolean {
+  return cell.length <= LONGEST_CELL && readQuarter(folded(cell)) !== null;
 }
 
 /** For a column known to hold dates, where five digits are a date that has lost its format. */

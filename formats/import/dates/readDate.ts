@@ -55,13 +55,23 @@ function readWithMonthName(text: string, numbers: string[], words: string[]): Re
   return inAnyOrder(dayFrom(year, month, date));
 }
 
+function monthsFrom(year: string, month: number, count: number): Span {
+  const start = dayOf(Number(year), month, 1);
+  return { start, end: startOfMonth(start, count) - 1 };
+}
+
 /** The days of a month that is written without a day, as in "Jan 2027". Takes folded text. */
 export function readMonth(text: string): Span | null {
   const [, word = '', year] = /^([^\d\s.,/-]+)[ .,/-]+(\d{4})$/.exec(text) ?? [];
   const month = monthNamed(word);
-  if (month === undefined) return null;
-  const start = dayOf(Number(year), month, 1);
-  return { start, end: startOfMonth(start, 1) - 1 };
+  return month === undefined ? null : monthsFrom(year, month, 1);
+}
+
+/** The days of a calendar quarter, as in "Q4 2027" or "2027 Q4". Takes folded text. */
+export function readQuarter(text: string): Span | null {
+  const quarterFirst = text.replace(/^(\d{4})[ .,/-]*(q\d)$/, '$2 $1');
+  const [, quarter, year] = /^q([1-4])[ .,/-]*(\d{4})$/.exec(quarterFirst) ?? [];
+  return quarter ? monthsFrom(year, Number(quarter) * 3 - 2, 3) : null;
 }
 
 /** Takes folded text, and drops any time of day. Null when it does not look like one date. */

@@ -5,7 +5,7 @@ import {
   type WrittenDate,
   type WrittenSpan,
 } from '@/formats/import/dates/dateOrder';
-import { NO_YEAR, inAnyOrder, readMonth } from '@/formats/import/dates/readDate';
+import { NO_YEAR, inAnyOrder, readMonth, readQuarter } from '@/formats/import/dates/readDate';
 import { withSwapsUndone } from '@/formats/import/dates/swaps';
 import { inYear, inYearOf, readWithoutYear } from '@/formats/import/dates/years';
 import { isUndated, notADateNote, noteOn } from '@/formats/import/draft/rows';
@@ -30,8 +30,9 @@ const FIRST_PARTS = { dayFirst: 'the day', monthFirst: 'the month', yearFirst: '
 const TYPO_DAYS = 31;
 
 function readCell(text: string, edge: keyof Span): Omit<WrittenDate, 'row'>[] {
-  const month = readMonth(folded(text));
-  const written = month ? [inAnyOrder(month[edge])] : readDateCell(text);
+  const plain = folded(text);
+  const period = readMonth(plain) ?? readQuarter(plain);
+  const written = period ? [inAnyOrder(period[edge])] : readDateCell(text);
   const hasYear = written.at(-1) !== NO_YEAR;
   const found = hasYear ? written : readWithoutYear(text);
   if (found.length === 0) return [{ text, readings: inAnyOrder(null), hasYear }];

@@ -1,4 +1,4 @@
-import { looksLikeDate } from '@/formats/import/dates/dateCell';
+import { isQuarter, looksLikeDate } from '@/formats/import/dates/dateCell';
 import { readAmount } from '@/formats/import/sheet/amounts';
 import { cellValue, filledCells } from '@/formats/import/sheet/cells';
 import { headerWords, isHeaderFor, isKnownHeader } from '@/formats/import/sheet/headerWords';
@@ -75,8 +75,9 @@ export function findHeader(allRows: SheetRow[]): number {
 
   const named = rows.findIndex(({ cells }) => cells.some((cell) => isHeaderFor('name', cell)));
   if (named >= 0) return named;
-  const hasAmount = rows.map(({ cells }) => cells.some(readAmount));
-  return headerAbove(rows, firstTaskPosition(rows, hasAmount), readAmount);
+  const isValue = (cell: string) => readAmount(cell) || isQuarter(cell);
+  const hasValue = rows.map(({ cells }) => cells.some(isValue));
+  return headerAbove(rows, firstTaskPosition(rows, hasValue), isValue);
 }
 
 /** The project's name, from the rows above the header: one with a label, or else a lone cell. */

@@ -1,5 +1,5 @@
 import { readColour } from '@/formats/import/colours';
-import { looksLikeDate, readDateCell } from '@/formats/import/dates/dateCell';
+import { isQuarter, looksLikeDate, readDateCell } from '@/formats/import/dates/dateCell';
 import { readAmount } from '@/formats/import/sheet/amounts';
 import { mostly, roughSpans, shareOf, type Candidate } from '@/formats/import/sheet/candidates';
 import {
@@ -32,6 +32,7 @@ const ROLES = Object.keys(HEADER_WORDS) as ColumnRole[];
 
 const isPrimary = ({ words }: Candidate) => !SECONDARY_HEADER.test(words);
 const holdsDates = mostly(looksLikeDate);
+const holdsQuarters = mostly(isQuarter);
 
 /** Whether a column's cells suit the role. An exact header needs less proof than a vague one. */
 function fits(role: ColumnRole, isExact: boolean, column: Candidate): boolean {
@@ -55,7 +56,7 @@ function fits(role: ColumnRole, isExact: boolean, column: Candidate): boolean {
     case 'end':
       // Words, and numbered days or weeks, are no dates whatever stands above them.
       if (isExact && !mostly((cell) => /^(\D+|\d{1,3})$/.test(cell))(column)) return true;
-      return samples.some((cell) => readDateCell(cell).length > 0);
+      return samples.some((cell) => readDateCell(cell).length > 0 || isQuarter(cell));
     case 'predecessors':
       return !isHeaderFor('notes', column.header);
     case 'name':
@@ -82,8 +83,12 @@ function takeByHeader(role: ColumnRole, take: Take): void {
 function takeDates(columns: Candidate[], found: Found, take: Take): void {
   const hasHeaders = Boolean(found.start ?? found.end);
   const hasPrimaryDates = hasHeaders || columns.filter(isPrimary).some(holdsDates);
+  // A single column of quarters, or any beside exact dates, only labels the rows.
+  const countsInQuarters =
+    !hasHeaders && !columns.some(holdsDates) && columns.filter(holdsQuarters).length > 1;
   const isDates = (column: Candidate) =>
-    (isPrimary(column) || !hasPrimaryDates) && holdsDates(column);
+    (isPrimary(column) || !hasPrimaryDates) &&
+    (countsInQuarters ? holdsQuarters(column) : holdsDates(column));
   take('start', (column) => column.index < (found.end?.index ?? Infinity) && isDates(column));
   take('end', (column) => column.index > (found.start?.index ?? Infinity) && isDates(column));
 

@@ -229,6 +229,38 @@ test('months without a day run from the first day to the last', () => {
   expect(scheduleOf(project)).toEqual(['Dig 2027-11-01 2028-02-29']);
 });
 
+describe('quarters', () => {
+  test.each([
+    ['Q4 2027', '2027-10-01 2027-12-31'],
+    ['2027 Q4', '2027-10-01 2027-12-31'],
+    ['q1/2028', '2028-01-01 2028-03-31'],
+    ['2027-Q2', '2027-04-01 2027-06-30'],
+    ['2027Q3', '2027-07-01 2027-09-30'],
+  ])('%s runs from its first day to its last', (quarter, dates) => {
+    const { project } = previewOf(['Task,Start,End', `Dig,${quarter},${quarter}`]);
+
+    expect(scheduleOf(project)).toEqual([`Dig ${dates}`]);
+  });
+
+  test('are found under headers in another language', () => {
+    const { project } = previewOf(['Aufgabe;Anfang;Schluss', 'Graben;Q4 2027;Q1 2028']);
+
+    expect(scheduleOf(project)).toEqual(['Graben 2027-10-01 2028-03-31']);
+  });
+
+  test('beside exact dates are not taken for the end', () => {
+    const { project } = previewOf(['Task,Start,Days,Quarter', 'Dig,2027-05-03,2,Q2 2027']);
+
+    expect(scheduleOf(project)).toEqual(['Dig 2027-05-03 2027-05-04']);
+  });
+
+  test.each(['Q5 2027', 'Q1 FY2028'])('%s is named as no date', (text) => {
+    const { notes } = previewOf(['Task,Start,End', `Dig,Q4 2027,${text}`]);
+
+    expect(notes[0].message).toBe(`“Dig” has “${text}”, which is not a date.`);
+  });
+});
+
 test('a duration of countless years is refused with its row', () => {
   expect(previewOf(['Task,Start,Duration', 'Dig,2027-05-03,999999 years']).problem).toMatch(
     'in row 2',
