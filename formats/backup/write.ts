@@ -82,9 +82,10 @@ export async function writeBackup(
   }
   await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)));
 
-  // Not fflate's streaming `Zip`: it leaves out each file's length, and a streaming reader then has
-  // to guess where an image ends. Nothing is compressed: a JPEG is already, and a large plan would
-  // hold up the app for a second or two to save a few megabytes.
+  // Not fflate's streaming `Zip`, which puts each file's length after the file. `unzipWithinLimits`
+  // would cut an image short at any bytes that look like a zip's own markers, and unzip apps built
+  // on Java's `ZipInputStream` refuse such files when they are not compressed. Nothing is: a JPEG is
+  // already, and a large plan would hold up the app for a second or two to save a few megabytes.
   const zip = zipSync(files, { level: 0, mtime: now });
   refuseOverLimits(zip.length);
   return zip;
