@@ -26,8 +26,8 @@ export interface Action {
 interface Entry extends Entered {
   /** Whoever entered it, or brought it back with Undo or Redo. */
   authors: Set<Phone>;
-  /** The latest action that did so. */
-  action?: Action;
+  /** The actions by which the latest of them did so. */
+  actions: Action[];
   /** Whether it was in the plan that everyone joined. */
   isOriginal: boolean;
   /** By people who had it on screen. A deletion counts only for as long as the thing is gone. */
@@ -54,7 +54,7 @@ export function createLedger() {
       thing,
       values: [thing.value],
       authors,
-      action,
+      actions: action ? [action] : [],
       isOriginal,
       replacements: [],
     });
@@ -155,14 +155,14 @@ export function createLedger() {
       for (const entry of entries) {
         const { key, replacements } = entry;
         const isDeletedNow = action.before.has(key) && !undone.before.has(key);
-        if (entry.action === undone && !isDeletedNow) replacements.push({ action, key });
+        if (entry.actions.includes(undone) && !isDeletedNow) replacements.push({ action, key });
 
         const lifted = replacements.filter((each) => each.action === undone);
         if (lifted.length === 0 || !isIn(action.phone.project(), entry)) continue;
         if (!action.keys.includes(key) || !thingAfter(action.before, action.after, key)) continue;
         entry.replacements = replacements.filter((each) => !lifted.includes(each));
         entry.authors.add(action.phone);
-        entry.action = action;
+        entry.actions = [...entry.actions.filter(({ phone }) => phone === action.phone), action];
       }
       noteReplacements(action);
     },

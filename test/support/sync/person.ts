@@ -90,6 +90,12 @@ export function aPerson(phone: Phone, ledger: Ledger) {
       action.keys = action.keys.filter(
         (key) => (before.has(key) && !wasUnderChecklist(key)) || key.endsWith(' presence'),
       );
+      // Review names the thing in dispute, so it is chosen even where it lands as it already was.
+      const disputed = `${conflict.recordId} ${conflict.aspect}`;
+      const isSettled = !phone.project().conflicts.includes(conflict);
+      if (isSettled && before.has(disputed) && !changedKeys(before, after).includes(disputed)) {
+        action.keys.push(disputed);
+      }
       ledger.noteEdit(action);
     },
   };
