@@ -1,6 +1,7 @@
 import { DEFAULT_COLOUR } from '@/constants/taskColours';
 import { orderAt } from '@/planning/outline/ordering';
-import type { Span, Weekday } from '@/types/calendar.types';
+import { movedTask } from '@/planning/taskFields';
+import type { Weekday } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';
 import type {
   ChecklistItem,
@@ -110,10 +111,6 @@ export function blankItem(fields: Pick<ChecklistItem, 'id' | 'taskId' | 'text'>)
   };
 }
 
-export function movedTask(task: Task, { start, end }: Span, pushedAt = task.pushedAt): Task {
-  return { ...task, start, end, pushedAt };
-}
-
 export function blankDependency(
   id: string,
   fromTaskId: string,
@@ -121,6 +118,13 @@ export function blankDependency(
   lagDays = 0,
 ): Dependency {
   return { id, stamps: UNSTAMPED, fromTaskId, toTaskId, lagDays, overlapDays: 0 };
+}
+
+/** A copy to set fields on before it goes into a project. */
+export function copyOf<T extends Stamped>(kind: RecordKind, record: T): T {
+  if (kind !== 'tasks') return { ...record };
+  const task = record as T & Task;
+  return movedTask(task, task) as T & Task;
 }
 
 /** Lets code that treats all kinds alike see the settings as a list of one. */

@@ -1,7 +1,8 @@
 import { replaceRecords } from '@/planning/changes';
 import { taskCalendar, workingDayOnOrAfter } from '@/planning/dates/calendar';
 import { decidingPredecessor, isPushable, pushTasks } from '@/planning/dependencies/pushing';
-import { byId, movedTask } from '@/planning/records';
+import { byId } from '@/planning/records';
+import { movedTask } from '@/planning/taskFields';
 import type { WorkCalendar } from '@/types/calendar.types';
 import type { Change } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';

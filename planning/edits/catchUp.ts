@@ -9,7 +9,8 @@ import {
   type Answers,
 } from '@/planning/progress/catchUp';
 import { expectedProgress, hasChecklist } from '@/planning/progress/progress';
-import { byId, movedTask, patchRecord } from '@/planning/records';
+import { byId, patchRecord } from '@/planning/records';
+import { movedTask } from '@/planning/taskFields';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';

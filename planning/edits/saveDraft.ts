@@ -130,7 +130,7 @@ export function saveDraft(openedDraft: TaskDraft, currentDraft: TaskDraft): Edit
     let saved = project;
     // What the draft is compared with. It takes in each part that is saved ahead of the rest.
     let base = opened;
-    if (!project.tasks.some(({ id }) => id === draft.task.id)) {
+    if (!byId(project.tasks).has(draft.task.id)) {
       const deleted = latestVersion(project, 'tasks', draft.task.id);
       if (deleted) {
         saved = repair({ ...project, tasks: project.tasks.concat(deleted) }, project);

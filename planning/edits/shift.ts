@@ -5,7 +5,7 @@ import {
   workingDaysUntil,
 } from '@/planning/dates/calendar';
 import { landingFrom } from '@/planning/dependencies/pushing';
-import { movedTask } from '@/planning/records';
+import { movedTask } from '@/planning/taskFields';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Edit } from '@/types/edit.types';
 import type { Task } from '@/types/records.types';

@@ -1,4 +1,7 @@
+import { isSameSpan } from '@/planning/dates/days';
 import { enteredProgressOf } from '@/planning/progress/progress';
+import { copyOf } from '@/planning/records';
+import { isAlikeButForSpan } from '@/planning/taskFields';
 import type { RecordKind, RecordsByKind, Stamped, Task } from '@/types/records.types';
 import { isEqual } from '@/utils/isEqual';
 
@@ -70,9 +73,12 @@ type Values = Stamped & Record<string, unknown>;
 
 /** The aspects in which two versions of a record differ. */
 export function changedAspects(kind: RecordKind, before: Stamped, after: Stamped): string[] {
+  if (before === after) return [];
+  if (kind === 'tasks' && isAlikeButForSpan(before as Task, after as Task)) {
+    return isSameSpan(before as Task, after as Task) ? [] : ['dates'];
+  }
   const aspects: Record<string, string> = ASPECTS[kind];
   const changed: string[] = [];
-  if (before === after) return changed;
   for (const field in after) {
     const old = (before as Values)[field];
     const current = (after as Values)[field];
@@ -111,7 +117,7 @@ export function withAspects<T extends Stamped>(
   source: Stamped,
   taken: readonly string[],
 ): T {
-  const result = { ...record };
+  const result = copyOf(kind, record);
   for (const aspect of taken) {
     for (const field of FIELDS[kind][aspect]) (result as Values)[field] = (source as Values)[field];
   }

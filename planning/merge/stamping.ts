@@ -3,7 +3,14 @@ import { changedAspects } from '@/planning/merge/aspects';
 import { withConflicts } from '@/planning/merge/findConflicts';
 import { seenOnScreen } from '@/planning/merge/hiddenEdits';
 import { NOBODY, authorsOf, stampOf } from '@/planning/merge/stamps';
-import { RECORD_KINDS, byId, hasItsTasks, recordsOf, withRecords } from '@/planning/records';
+import {
+  RECORD_KINDS,
+  byId,
+  copyOf,
+  hasItsTasks,
+  recordsOf,
+  withRecords,
+} from '@/planning/records';
 import type { Changes, Edit } from '@/types/edit.types';
 import type { Project, Seen } from '@/types/project.types';
 import type { RecordKind, Stamp, Stamped, Task, Tombstone } from '@/types/records.types';
@@ -62,7 +69,9 @@ export function stampChanges(
       const wasCovered = aspect === 'progress' && (before as Task).enteredProgress !== null;
       stamps[aspect] = wasCovered ? stampReplacing({}) : stampOver(stampOf(before, aspect));
     }
-    return { ...after, stamps };
+    const stamped = copyOf(kind, after);
+    stamped.stamps = stamps;
+    return stamped;
   }
 
   function stampAdded(kind: RecordKind, added: Stamped): Stamped {

@@ -49,6 +49,20 @@ export function inOrder<T extends Ordered>(records: T[]): T[] {
 }
 
 /**
+ * Adds records that have their orders to a sorted list. Only the stretch in which they land is
+ * sorted again, since Hermes sorts a list that is nearly in order no faster than any other.
+ */
+export function mergeInOrder<T extends Ordered>(sorted: T[], records: T[]): T[] {
+  if (records.length === 0) return sorted;
+  const placeOf = (record: T) => sorted.findLastIndex((each) => compareOrder(each, record) < 0) + 1;
+
+  const added = inOrder(records);
+  const [from, to] = [placeOf(added[0]), placeOf(added.at(-1)!)];
+  const stretch = inOrder(sorted.slice(from, to).concat(added));
+  return sorted.slice(0, from).concat(stretch, sorted.slice(to));
+}
+
+/**
  * What the orders of new rows between two others begin with. It ends in a mark of their author's,
  * so that two people who add rows at the same place get a run each, and not their rows in turns.
  */
@@ -65,22 +79,21 @@ function runBetween(above: string | null, below: string | null, authorId: string
 }
 
 /**
- * The added records, with orders that put them into a sorted list at an index. They are followed by
- * any records of the list that needed a new order to make room.
+ * The added records, with orders that put them after the order `above` and before the rows `below`.
+ * They are followed by any of those rows that needed a new order to make room.
  */
-export function orderedAt<T extends Ordered>(
-  records: T[],
-  index: number,
+export function orderedBetween<T extends Ordered>(
+  above: string | null,
+  below: T[],
   added: T[],
   authorId: string,
 ): T[] {
-  const above = records[index - 1]?.order ?? null;
   // Nothing fits between rows of the same order, so those below are given new ones too.
-  let next = index;
-  while (records[next]?.order === above) next++;
-  const placed = added.concat(records.slice(index, next));
+  let next = 0;
+  while (below[next]?.order === above) next++;
+  const placed = added.concat(below.slice(0, next));
 
-  const run = runBetween(above, records[next]?.order ?? null, authorId);
+  const run = runBetween(above, below[next]?.order ?? null, authorId);
   const low = above?.startsWith(run) ? above : run;
   const orders = generateNKeysBetween(low, `${run}z`, placed.length);
   return placed.map((record, place) => ({ ...record, order: orders[place] }));
@@ -92,7 +105,8 @@ export function insertInOrder<T extends Ordered>(
   added: T[],
   authorId: string,
 ): T[] {
-  const ordered = orderedAt(records, index, added, authorId);
+  const above = records[index - 1]?.order ?? null;
+  const ordered = orderedBetween(above, records.slice(index), added, authorId);
   const below = records.slice(index + ordered.length - added.length);
   return records.slice(0, index).concat(ordered, below);
 }

@@ -1,5 +1,4 @@
-import { replaceRecords } from '@/planning/changes';
-import { inOrder, orderedAt } from '@/planning/outline/ordering';
+import { mergeInOrder, orderedBetween } from '@/planning/outline/ordering';
 import {
   childrenOf,
   isPhase,
@@ -36,12 +35,18 @@ export function placeAtEnd(outline: Outline, wantedPhaseId: string | null): Plac
   return { phaseId, index: childrenOf(outline, phaseId).length };
 }
 
+function replaceInOrder<T extends OutlineItem>(sorted: T[], items: T[]): T[] {
+  const replaced = new Set(items.flatMap(({ id }) => byId(sorted).get(id) ?? []));
+  const others = replaced.size === 0 ? sorted : sorted.filter((item) => !replaced.has(item));
+  return mergeInOrder(others, items);
+}
+
 /** Adds or replaces tasks and phases, and keeps both lists sorted. */
 export function withItems(project: Project, items: OutlineItem[]): Project {
   return {
     ...project,
-    tasks: inOrder(replaceRecords(project.tasks, byId(items.filter(isTask)))),
-    phases: inOrder(replaceRecords(project.phases, byId(items.filter(isPhase)))),
+    tasks: replaceInOrder(project.tasks, items.filter(isTask)),
+    phases: replaceInOrder(project.phases, items.filter(isPhase)),
   };
 }
 
@@ -55,15 +60,15 @@ export function placedAt(
   const given = byId(items);
   const isStaying = ({ id }: OutlineItem) => !given.has(id);
   const siblings = childrenOf(outline, phaseId);
-  const staying = siblings.filter(isStaying);
-  const indexAmongStaying = staying.length - siblings.slice(index).filter(isStaying).length;
+  const above = siblings.slice(0, index).findLast(isStaying)?.order ?? null;
+  const below = siblings.slice(index).filter(isStaying);
 
   const groups = groupBy(items, (item) => (given.has(item.phaseId ?? '') ? item.phaseId : phaseId));
   return [...groups].flatMap(([parentId, group]) => {
     const members = group.map((item) => ({ ...item, phaseId: parentId }));
     return parentId === phaseId
-      ? orderedAt(staying, indexAmongStaying, members, deviceId)
-      : orderedAt([], 0, members, deviceId);
+      ? orderedBetween(above, below, members, deviceId)
+      : orderedBetween(null, [], members, deviceId);
   });
 }
 

@@ -45,7 +45,17 @@ function miniatureOf(tasks: Task[]): MiniatureBar[] {
   });
 }
 
+/** Runs after every edit, so it sorts a few ends at a time and skips those that are too late. */
 function earliestUnfinishedEnds(tasks: Task[], limit: number): Day[] {
-  const ends = tasks.filter(({ done }) => !done).map(({ end }) => end);
-  return [...new Int32Array(ends).sort().slice(0, limit)];
+  const earliestOf = (days: Day[]) => [...new Int32Array(days).sort().slice(0, limit)];
+  let ends: Day[] = [];
+  let tooLate = Infinity;
+  for (const { done, end } of tasks) {
+    if (end >= tooLate || done) continue;
+    ends.push(end);
+    if (ends.length < 2 * limit) continue;
+    ends = earliestOf(ends);
+    tooLate = ends[limit - 1];
+  }
+  return earliestOf(ends);
 }

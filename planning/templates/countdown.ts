@@ -1,7 +1,8 @@
 import { addWorkingDays, durationOf, spanFrom, taskCalendar } from '@/planning/dates/calendar';
 import { gapOf, latestEnd } from '@/planning/dependencies/gaps';
 import { withAllPushed } from '@/planning/dependencies/pushing';
-import { byId, movedTask } from '@/planning/records';
+import { byId } from '@/planning/records';
+import { movedTask } from '@/planning/taskFields';
 import { listedTasks, rangeOf, templateDraft } from '@/planning/templates/draft';
 import type { Day, Span, WorkCalendar } from '@/types/calendar.types';
 import type { Project } from '@/types/project.types';

@@ -2,7 +2,13 @@ import * as fc from 'fast-check';
 
 import { duplicateRows } from '@/planning/edits/duplicate';
 import { addTasks } from '@/planning/edits/tasks';
-import { inOrder, insertInOrder, isOrder, orderAt } from '@/planning/outline/ordering';
+import {
+  inOrder,
+  insertInOrder,
+  isOrder,
+  mergeInOrder,
+  orderAt,
+} from '@/planning/outline/ordering';
 import { aProject, aTask, edited } from '@/test/support/builders';
 
 test('duplicating a task 16 times changes no other task', () => {
@@ -46,4 +52,17 @@ test('rows land where they are put, whoever puts them and also between equal ord
   });
 
   fc.assert(holds, { seed: 3, numRuns: 200 });
+});
+
+test('merging rows into a sorted list gives what sorting them all would', () => {
+  const places = fc.array(fc.nat(20));
+  const holds = fc.property(places, places, (oldPlaces, newPlaces) => {
+    const [old, added] = [oldPlaces, newPlaces].map((list, side) =>
+      list.map((place, number) => ({ id: `${number} ${side}`, order: orderAt(place) })),
+    );
+
+    expect(mergeInOrder(inOrder(old), added)).toEqual(inOrder([...old, ...added]));
+  });
+
+  fc.assert(holds, { seed: 1 });
 });
