@@ -55,7 +55,9 @@ const day = z.transform((value, context) => {
 });
 
 const MOMENT_RULE = 'must be written like 2027-05-31T09:00:00Z';
-const MOMENT = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
+/** It checks each part's range, since Hermes would read month 13 as January of the next year. */
+const MOMENT =
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])[T ]([01]\d|2[0-4]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
 
 const moment = z.transform((value, context) => {
   if (!matches(MOMENT, value)) return refuse(context, MOMENT_RULE);
