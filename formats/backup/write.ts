@@ -1,4 +1,5 @@
-import { strToU8, zipSync, type Zippable } from 'fflate';
+import { strToU8 } from 'fflate';
+import JSZip from 'jszip';
 
 import {
   BACKUP_VERSION,
@@ -44,6 +45,22 @@ function projectFile(project: Project): Uint8Array {
   return strToU8(text);
 }
 
+/**
+ * Not by fflate: `zipSync` cannot report progress, and `Zip` puts each file's length after the file,
+ * which `unzipWithinLimits` and some unzip apps cannot follow. Nothing is compressed, as a JPEG is
+ * already.
+ */
+function pack(files: JSZip, report: ReportProgress): Promise<Uint8Array> {
+  const stream = files.generateInternalStream({ type: 'uint8array' });
+  return new Promise((resolve, reject) => {
+    function pauseToReport({ percent }: JSZip.JSZipMetadata) {
+      stream.pause();
+      report(percent / 100).then(() => stream.resume(), reject);
+    }
+    stream.accumulate(pauseToReport).then(resolve, reject);
+  });
+}
+
 /** One zip of the projects and their images. An image that has not arrived from Drive is left out. */
 export async function writeBackup(
   projects: Project[],
@@ -61,14 +78,14 @@ export async function writeBackup(
     checksums: {},
     archived: [],
   };
-  const files: Zippable = {};
+  const files = new JSZip();
   const total = { bytes: 0, files: 0 };
 
   async function add(path: string, bytes: Uint8Array) {
     refuseOverLimits((total.bytes += bytes.length), ++total.files);
-    files[path] = bytes;
+    files.file(path, bytes, { date: new Date(now), createFolders: false });
     index.checksums[path] = await device.sha256(bytes);
-    await report(total.files / (projects.length + imageNames.size + 1));
+    await report(total.files / (projects.length + imageNames.size + 1) / 2);
   }
 
   for (const [place, project] of projects.entries()) {
@@ -82,11 +99,7 @@ export async function writeBackup(
   }
   await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)));
 
-  // Not fflate's streaming `Zip`, which puts each file's length after the file. `unzipWithinLimits`
-  // would cut an image short at any bytes that look like a zip's own markers, and unzip apps built
-  // on Java's `ZipInputStream` refuse such files when they are not compressed. Nothing is: a JPEG is
-  // already, and a large plan would hold up the app for a second or two to save a few megabytes.
-  const zip = zipSync(files, { level: 0, mtime: now });
+  const zip = await pack(files, (share) => report((1 + share) / 2));
   refuseOverLimits(zip.length);
   return zip;
 }

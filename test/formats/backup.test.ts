@@ -62,6 +62,19 @@ test("an image that holds a zip's own markers comes back byte for byte", async (
   expect(strFromU8(images.get('tiles.jpg')!, true)).toBe(image);
 });
 
+test('progress keeps moving while one large image is packed', async () => {
+  const imageFiles = createFakeImageFiles(new Map([['tiles.jpg', btoa('x'.repeat(2 ** 20))]]));
+  const percents = new Set<number>();
+
+  await writeBackup([kitchen], {
+    imageFiles,
+    device,
+    report: async (share) => void percents.add(Math.floor(share * 100)),
+  });
+
+  expect([...percents]).toEqual(expect.arrayContaining([70, 75, 80]));
+});
+
 test('an image that has not arrived from Drive is left out, and the backup still reads', async () => {
   const { projects } = await readBackup(await backupOf([kitchen], {}), report, device);
 

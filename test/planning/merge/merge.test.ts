@@ -26,6 +26,13 @@ test('an older copy changes nothing, not even the identity of the project', () =
   expect(merge(local, base)).toBe(local);
 });
 
+test("the progress that an older copy's checklist set is nothing new", () => {
+  const older = edited(base, changing('checklist', 'C:Measure', { checked: true }));
+  const local = edited(older, changing('checklist', 'C:Measure', { checked: false }));
+
+  expect(merge(local, older)).toBe(local);
+});
+
 test('records and lists that the other did not change keep their identity', () => {
   const merged = merge(base, edited(base, updateTask('B', { name: 'Tile' }), onTablet));
 
