@@ -3,7 +3,9 @@ import { draftOf, withDone, writtenItems, type TaskDraft } from '@/planning/edit
 import { moveToPhase } from '@/planning/edits/reorder';
 import { addTasks } from '@/planning/edits/tasks';
 import { changedAspects, looksAlike, withAspects } from '@/planning/merge/aspects';
+import { seenBefore } from '@/planning/merge/hiddenEdits';
 import { asEntered, havingSeen } from '@/planning/merge/stamping';
+import { authorsOf, stampsOf } from '@/planning/merge/stamps';
 import { hasChecklist } from '@/planning/progress/progress';
 import {
   byId,
@@ -56,7 +58,10 @@ function withChanges(project: Project, kind: DraftKind, changes: Change<Stamped>
   return withRecords(project, kind, replaceRecords(recordsOf(project, kind), saved));
 }
 
-/** A dependency that was just entered replaces one between the same tasks that synced in meanwhile. */
+/**
+ * A dependency that was just entered replaces one between the same tasks that synced in meanwhile.
+ * That one counts as unseen even if it is older than the form, as when it came back with its task.
+ */
 function withoutDuplicateDependencies(
   project: Project,
   changes: Change<Stamped>[],
@@ -64,12 +69,17 @@ function withoutDuplicateDependencies(
 ): Project {
   const entered = changes.flatMap((change) => byId(draft.dependencies).get(idOf(change)) ?? []);
   if (entered.length === 0) return project;
-  const dependencies = project.dependencies.filter(
+  const replaced = project.dependencies.filter(
     ({ id, fromTaskId, toTaskId }) =>
-      toTaskId !== draft.task.id ||
-      !entered.some((own) => own.fromTaskId === fromTaskId && own.id !== id),
+      toTaskId === draft.task.id &&
+      entered.some((own) => own.fromTaskId === fromTaskId && own.id !== id),
   );
-  return { ...project, dependencies };
+  const unseen = replaced.filter(({ id }) => !changes.some((change) => idOf(change) === id));
+  return {
+    ...project,
+    dependencies: project.dependencies.filter((each) => !replaced.includes(each)),
+    seen: unseen.flatMap(stampsOf).map(authorsOf).reduce(seenBefore, project.seen),
+  };
 }
 
 /** Done covers the items that synced in while the editor was open, too. */

@@ -38,13 +38,20 @@ const firstHiddenEdits = memoize((tombstones: Tombstone[]) => {
 });
 
 /**
- * By device, the time up to which its work on a record has been on this device's screen. One time
- * stands for all that work, so edits after a hidden one count as unseen too. At worst their author
- * is offered something that was deleted knowingly.
+ * `seen` without some edits, given by their device and time. One time stands for all of a device's
+ * work, so its later edits count as unseen too. At worst their author is offered something that was
+ * replaced knowingly.
  */
+export function seenBefore(seen: Seen, unseen: Seen): Seen {
+  const earlier = Object.entries(seen).map(([device, at]) => [
+    device,
+    Math.min(at, (unseen[device] ?? Infinity) - 1),
+  ]);
+  return Object.fromEntries(earlier);
+}
+
+/** By device, the time up to which its work on a record has been on this device's screen. */
 export function seenOnScreen(project: Project, recordId: string): Seen {
   const hidden = firstHiddenEdits(project.tombstones).get(recordId);
-  if (!hidden) return project.seen;
-  const justBefore = Object.entries(hidden).map(([device, at]) => [device, at - 1]);
-  return { ...project.seen, ...Object.fromEntries(justBefore) };
+  return hidden ? seenBefore(project.seen, hidden) : project.seen;
 }

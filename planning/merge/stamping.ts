@@ -21,7 +21,7 @@ import { memoize } from '@/utils/memoize';
  * behind the form then counts as replaced unknowingly, and is offered back to its author.
  */
 export function havingSeen(seen: Seen, edit: Edit): Edit {
-  return (project, context) => ({ ...edit(project, context), seen });
+  return (project, context) => edit({ ...project, seen }, context);
 }
 
 /** A marker, known by its identity, that `stampChanges` replaces with a real stamp. */

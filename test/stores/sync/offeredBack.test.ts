@@ -3,7 +3,7 @@ import { addDependency } from '@/planning/edits/dependencies';
 import { saveDraft, setDone } from '@/planning/edits/saveDraft';
 import { deleteTasks, updateTask } from '@/planning/edits/tasks';
 import { aLink, aPhase, anItem } from '@/test/support/builders';
-import { adding, removing } from '@/test/support/sync/edits';
+import { adding, changing, removing } from '@/test/support/sync/edits';
 import {
   arrowsOn,
   editorOn,
@@ -131,6 +131,21 @@ describe('what is saved from an editor that a sync has overtaken', () => {
     x.edit(saveDraft(opened, { ...opened, dependencies: [] }));
 
     expect(x.project().conflicts).toMatchObject([{ recordId: 'A>B', mine: null }]);
+  });
+
+  test('has not seen a dependency that came back with its task behind the editor', async () => {
+    const { x, y } = await twoPhones();
+    y.edit(changing('dependencies', 'A>B', { lagDays: 2 }));
+    x.edit(deleteTasks(['A']));
+    await syncInTurn(y, x);
+    const opened = editorOn(x, 'B');
+    y.edit(noteOnA('Keep'));
+    await syncInTurn(y, x);
+
+    x.edit(saveDraft(opened, { ...opened, dependencies: [{ ...aLink('A', 'B'), id: 'again' }] }));
+    await syncInTurn(x, y);
+
+    expect(y.project().conflicts).toMatchObject([{ recordId: 'A>B', mine: { lagDays: 2 } }]);
   });
 
   test('can be restored when it is a dependency on a task that has been deleted', async () => {

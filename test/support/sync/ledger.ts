@@ -10,7 +10,7 @@ import {
 import { canBeRestored, has, isIn, wasMovedIn, type Entered } from '@/test/support/sync/search';
 import type { Project } from '@/types/project.types';
 
-const BASELINE_KEY = 'baseline spans';
+export const BASELINE_KEY = 'baseline spans';
 
 /** One thing that a person did, told by their screen before and after. */
 export interface Action {

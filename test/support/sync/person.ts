@@ -1,7 +1,7 @@
 import type { TaskDraft } from '@/planning/editor/taskDraft';
 import { restoreConflict } from '@/planning/edits/conflicts';
 import { saveDraft } from '@/planning/edits/saveDraft';
-import type { Action, Ledger } from '@/test/support/sync/ledger';
+import { BASELINE_KEY, type Action, type Ledger } from '@/test/support/sync/ledger';
 import { ID, type Phone } from '@/test/support/sync/phones';
 import { changedKeys, presenceKey, screenOf, screenOfEditor } from '@/test/support/sync/screen';
 import type { Edit } from '@/types/edit.types';
@@ -32,11 +32,16 @@ export function aPerson(phone: Phone, ledger: Ledger) {
   }
 
   function make(edit: Edit): Action | null {
-    let asked = phone.project();
+    const plan = phone.project();
+    let asked = plan;
     const watched: Edit = (project, context) => (asked = edit(project, context));
     const action = act('undo', () => phone.edit(Object.assign(watched, edit)));
     if (!action) return null;
     action.keys = withoutSideEffects(action, changedKeys(action.before, screenOf(asked)));
+    // A new baseline replaces the one on screen even when it holds the same dates.
+    if (asked.baselines !== plan.baselines) {
+      action.keys = [...new Set([...action.keys, BASELINE_KEY])];
+    }
     action.movesTasks = 'moveAfterwards' in edit;
     return action;
   }
