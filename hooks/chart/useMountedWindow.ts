@@ -1,7 +1,8 @@
-import { useDeferredValue, useLayoutEffect, useState } from 'react';
+import { startTransition, useContext, useDeferredValue, useLayoutEffect, useState } from 'react';
 import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { DragContext } from '@/hooks/chart/useDragging';
 import { positionOf, type Viewport } from '@/hooks/chart/useViewport';
 import { useView } from '@/hooks/project/useProject';
 import type { DateScale } from '@/planning/geometry/bars';
@@ -14,6 +15,13 @@ import { clamp } from '@/utils/clamp';
 function useAnchor(projectId: string, layout: Layout, { scroll, opening }: Viewport): Position {
   const { dayWidth } = layout;
   const [reported, setReported] = useState({ ...anchorOf(layout, opening.position), dayWidth });
+  const isDragging = useContext(DragContext) !== null;
+  function report(anchor: typeof reported) {
+    // React draws a transition in slices, between frames and taps. But it lets every other update
+    // go first, and a dragged bar sends those without a pause.
+    if (isDragging) setReported(anchor);
+    else startTransition(() => setReported(anchor));
+  }
   useAnimatedReaction(
     () => ({ ...anchorOf(layout, positionOf(scroll)), dayWidth }),
     (now, before) => {
@@ -21,7 +29,7 @@ function useAnchor(projectId: string, layout: Layout, { scroll, opening }: Viewp
         now.middleDay === before?.middleDay &&
         now.topRow === before.topRow &&
         now.dayWidth === before.dayWidth;
-      if (!isSame) scheduleOnRN(setReported, now);
+      if (!isSame) scheduleOnRN(report, now);
     },
   );
 
