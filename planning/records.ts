@@ -28,7 +28,10 @@ export const LIST_KINDS = [
 
 export const RECORD_KINDS = ['settings', ...LIST_KINDS] as const;
 
-/** A project has one of each, so their ids are the same on every device. */
+/**
+ * A project has one of each, so their ids are the same on every device. With ids of their own, all
+ * replaced baselines would stay in a shared project as deleted records.
+ */
 export const SETTINGS_ID = 'settings';
 export const BASELINE_ID = 'baseline';
 

@@ -44,7 +44,32 @@ export function stampChanges(
   changes: Changes,
   deviceId: string,
 ): Project {
-  /** This edit's stamp. It claims to have seen only as much of `replaced` as had arrived here. */
+  const stamping = stampingOf(project, edited, deviceId);
+  const tombstones = new Map<string, Tombstone | undefined>();
+  let stamped = { ...edited, seen: project.seen };
+  for (const kind of RECORD_KINDS) {
+    const records = new Map<string, Stamped>();
+    for (const { before, after } of changes[kind]) {
+      if (before && after) {
+        records.set(after.id, stampChanged(stamping, kind, before, after));
+      } else if (after) {
+        records.set(after.id, stampAdded(stamping, kind, after));
+        if (byId(project.tombstones).has(after.id)) tombstones.set(after.id, undefined);
+      } else if (before) {
+        tombstones.set(before.id, tombstoneFor(stamping, kind, before));
+      }
+    }
+    stamped = withRecords(stamped, kind, replaceRecords(recordsOf(stamped, kind), records));
+  }
+  stamped.tombstones = replaceRecords(project.tombstones, tombstones);
+  return addsAny(changes.tasks) ? withUnreturnedDeleted(stamping, stamped) : stamped;
+}
+
+type Stamping = ReturnType<typeof stampingOf>;
+
+/** One edit, with the ways to make its stamps. */
+function stampingOf(project: Project, edited: Project, deviceId: string) {
+  /** It claims to have seen only as much of `replaced` as had arrived here. */
   function stampReplacing(replaced: Seen): Stamp {
     const stamp = { at: edited.updatedAt, by: deviceId };
     const seen = Object.entries(replaced)
@@ -52,80 +77,77 @@ export function stampChanges(
       .map(([device, at]) => [device, Math.min(at, edited.seen[device] ?? 0)]);
     return seen.length > 0 ? { ...stamp, seen: Object.fromEntries(seen) } : stamp;
   }
-  // Memoised so that the thousands of records of one edit share a few stamp objects.
-  const stampOver = memoize((old: Stamp) => stampReplacing({ ...old.seen, ...authorsOf(old) }));
-  const stampOverAll = memoize(stampReplacing);
-  const tombstones = new Map<string, Tombstone | undefined>();
 
-  function stampChanged(kind: RecordKind, before: Stamped, after: Stamped): Stamped {
-    const aspects = changedAspects(kind, before, after);
-    if (after.stamps !== before.stamps) {
-      aspects.push(...Object.keys(after.stamps).filter((name) => after.stamps[name] === ENTERED));
-    }
-    if (aspects.length === 0) return before;
-    const stamps = { ...before.stamps };
-    for (const aspect of aspects) {
-      // Progress that a checklist covers has not been on screen.
-      const wasCovered = aspect === 'progress' && (before as Task).enteredProgress !== null;
-      stamps[aspect] = wasCovered ? stampReplacing({}) : stampOver(stampOf(before, aspect));
-    }
-    const stamped = copyOf(kind, after);
-    stamped.stamps = stamps;
-    return stamped;
-  }
-
-  function stampAdded(kind: RecordKind, added: Stamped): Stamped {
-    const tombstone = byId(project.tombstones).get(added.id);
-    if (tombstone) tombstones.set(added.id, undefined);
-    if (!tombstone?.record) return { ...added, stamps: { added: stampOverAll(project.seen) } };
-    const record = stampChanged(kind, tombstone.record, added);
-    const deletion = tombstone.stamp;
-    if (!deletion) return record;
-    // A form's Save can bring back a task without anyone having seen that it was deleted.
-    const wasSeen = deletion.by === deviceId || edited.seen[deletion.by] >= deletion.at;
-    const restored = stampReplacing(wasSeen ? authorsOf(deletion) : {});
-    // Every baseline has the same id, so this is a new one and not the removed one coming back.
-    if (kind === 'baselines') return { ...added, stamps: { added: restored } };
-    return { ...record, stamps: { ...record.stamps, restored } };
-  }
-
-  function stampDeleted(kind: RecordKind, deleted: Stamped) {
-    const stamp = hasItsTasks(edited, deleted)
-      ? stampOverAll(seenOnScreen(project, deleted.id))
-      : null;
-    // What was deleted in private must not reach Drive if the project is shared later.
-    const record = project.drive ? deleted : null;
-    if (stamp || record) tombstones.set(deleted.id, { id: deleted.id, kind, stamp, record });
-  }
-
-  let stamped = edited;
-  for (const kind of RECORD_KINDS) {
-    const records = new Map<string, Stamped>();
-    for (const { before, after } of changes[kind]) {
-      if (before && after) records.set(after.id, stampChanged(kind, before, after));
-      else if (after) records.set(after.id, stampAdded(kind, after));
-      else if (before) stampDeleted(kind, before);
-    }
-    stamped = withRecords(stamped, kind, replaceRecords(recordsOf(stamped, kind), records));
-  }
-
-  // When a task comes back but, say, one of its reminders does not, this edit has deleted that
-  // reminder. The exception is a dependency that `repair` dropped, which is offered to its author.
-  const dropped = new Map<string, Tombstone>();
-  if (addsAny(changes.tasks)) {
-    for (const { id, kind, stamp, record } of project.tombstones) {
-      if (stamp || !record || tombstones.has(id) || !hasItsTasks(edited, record)) continue;
-      const drop = byId(edited.tombstones).get(id);
-      if (drop?.stamp) dropped.set(id, drop);
-      else stampDeleted(kind, record);
-    }
-  }
-  stamped = {
-    ...stamped,
-    seen: project.seen,
-    tombstones: replaceRecords(project.tombstones, tombstones),
+  return {
+    project,
+    edited,
+    deviceId,
+    // Memoised so that the thousands of records of one edit share a few stamp objects.
+    stampReplacing: memoize(stampReplacing),
+    stampOver: memoize((old: Stamp) => stampReplacing({ ...old.seen, ...authorsOf(old) })),
   };
-  if (dropped.size === 0) return stamped;
-  const withDrops = { ...stamped, tombstones: replaceRecords(stamped.tombstones, dropped) };
-  return withConflicts(stamped, withDrops, deviceId);
+}
+
+function stampChanged(stamping: Stamping, kind: RecordKind, before: Stamped, after: Stamped) {
+  const { stampReplacing, stampOver } = stamping;
+  const aspects = changedAspects(kind, before, after);
+  if (after.stamps !== before.stamps) {
+    aspects.push(...Object.keys(after.stamps).filter((name) => after.stamps[name] === ENTERED));
+  }
+  if (aspects.length === 0) return before;
+  const stamps = { ...before.stamps };
+  for (const aspect of aspects) {
+    // Progress that a checklist covers has not been on screen.
+    const wasCovered = aspect === 'progress' && (before as Task).enteredProgress !== null;
+    stamps[aspect] = wasCovered ? stampReplacing({}) : stampOver(stampOf(before, aspect));
+  }
+  const stamped = copyOf(kind, after);
+  stamped.stamps = stamps;
+  return stamped;
+}
+
+function stampAdded(stamping: Stamping, kind: RecordKind, added: Stamped): Stamped {
+  const { project, edited, deviceId, stampReplacing } = stamping;
+  const tombstone = byId(project.tombstones).get(added.id);
+  if (!tombstone?.record) return { ...added, stamps: { added: stampReplacing(project.seen) } };
+  const record = stampChanged(stamping, kind, tombstone.record, added);
+  const deletion = tombstone.stamp;
+  if (!deletion) return record;
+  // A form's Save can bring back a task without anyone having seen that it was deleted.
+  const wasSeen = deletion.by === deviceId || edited.seen[deletion.by] >= deletion.at;
+  const restored = stampReplacing(wasSeen ? authorsOf(deletion) : {});
+  // Every baseline has the same id, so this is a new one and not the removed one coming back.
+  if (kind === 'baselines') return { ...added, stamps: { added: restored } };
+  return { ...record, stamps: { ...record.stamps, restored } };
+}
+
+/** What only went with its task has no stamp of its own, and so comes back with it. */
+function tombstoneFor(stamping: Stamping, kind: RecordKind, deleted: Stamped) {
+  const { project, edited, stampReplacing } = stamping;
+  const { id } = deleted;
+  const stamp = hasItsTasks(edited, deleted) ? stampReplacing(seenOnScreen(project, id)) : null;
+  // What was deleted in private must not reach Drive if the project is shared later.
+  const record = project.drive ? deleted : null;
+  return stamp || record ? { id, kind, stamp, record } : undefined;
+}
+
+/**
+ * When a task comes back but, say, one of its reminders does not, this edit has deleted that
+ * reminder. The exception is a dependency that `repair` dropped, which is offered to its author.
+ */
+function withUnreturnedDeleted(stamping: Stamping, stamped: Project): Project {
+  const { edited, deviceId } = stamping;
+  const deleted = new Map<string, Tombstone | undefined>();
+  const dropped = new Map<string, Tombstone>();
+  for (const { id, kind, stamp, record } of stamped.tombstones) {
+    if (stamp || !record || !hasItsTasks(edited, record)) continue;
+    const drop = byId(edited.tombstones).get(id);
+    if (drop?.stamp) dropped.set(id, drop);
+    else deleted.set(id, tombstoneFor(stamping, kind, record));
+  }
+
+  const beforeDrops = { ...stamped, tombstones: replaceRecords(stamped.tombstones, deleted) };
+  if (dropped.size === 0) return beforeDrops;
+  const tombstones = replaceRecords(beforeDrops.tombstones, dropped);
+  return withConflicts(beforeDrops, { ...beforeDrops, tombstones }, deviceId);
 }
