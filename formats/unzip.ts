@@ -6,15 +6,15 @@ import type { ReportProgress } from '@/types/storage.types';
 const SLICE_BYTES = 4 * 1024;
 
 /** Throws when a zip of this size, packed or unpacked, is too large. */
-type RefuseLarge = (bytes: number, files?: number) => void;
+type CheckSize = (bytes: number, files?: number) => void;
 
 /** By path, the sizes that the zip's directory states. Nothing is unpacked for this. */
-function statedSizes(zip: Uint8Array, refuseLarge: RefuseLarge): Map<string, number> {
+function statedSizes(zip: Uint8Array, checkSize: CheckSize): Map<string, number> {
   const sizes = new Map<string, number>();
   const total = { bytes: 0, files: 0 };
   unzipSync(zip, {
     filter({ name, originalSize }) {
-      refuseLarge((total.bytes += originalSize), ++total.files);
+      checkSize((total.bytes += originalSize), ++total.files);
       sizes.set(name, originalSize);
       return false;
     },
@@ -25,11 +25,11 @@ function statedSizes(zip: Uint8Array, refuseLarge: RefuseLarge): Map<string, num
 /** A zip's files by path. Unpacks in slices, to stop as soon as a file outgrows its stated size. */
 export async function unzipWithinLimits(
   zip: Uint8Array,
-  refuseLarge: RefuseLarge,
+  checkSize: CheckSize,
   report?: ReportProgress,
 ) {
-  refuseLarge(zip.length);
-  const sizes = statedSizes(zip, refuseLarge);
+  checkSize(zip.length);
+  const sizes = statedSizes(zip, checkSize);
   const files = new Map<string, Uint8Array>();
 
   function collect(file: UnzipFile) {

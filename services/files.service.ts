@@ -3,8 +3,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { IMPORT_LIMITS } from '@/constants/limits';
-import { BYTES_TO_RECOGNISE, isBackup, refuseLargeBackup } from '@/formats/backup/contents';
-import { refuseLargeFile } from '@/formats/envelope/size';
+import { BYTES_TO_RECOGNISE, isBackup, checkBackupSize } from '@/formats/backup/contents';
+import { checkFileSize } from '@/formats/envelope/size';
 import type { Files, OutgoingFile } from '@/types/sharing.types';
 
 const SLICE_BYTES = 4 * 2 ** 20;
@@ -43,12 +43,12 @@ function isInboxCopy(file: File): boolean {
  * go, and cannot read another app's file in slices, so it is copied first.
  */
 async function readLargeBackup(file: File): Promise<Uint8Array> {
-  refuseLargeBackup(file.size);
+  checkBackupSize(file.size);
   const copy = new File(Paths.cache, 'incoming.zip');
   await file.copy(copy, { overwrite: true });
   const handle = copy.open(FileMode.ReadOnly);
   try {
-    if (!isBackup(handle.readBytes(BYTES_TO_RECOGNISE))) refuseLargeFile(file.size);
+    if (!isBackup(handle.readBytes(BYTES_TO_RECOGNISE))) checkFileSize(file.size);
     const bytes = new Uint8Array(file.size);
     handle.offset = 0;
     for (let start = 0; start < bytes.length; start += SLICE_BYTES) {

@@ -46,6 +46,6 @@ export function isWithinLimits(bytes: number, files = 1): boolean {
   return bytes <= BACKUP_LIMITS.bytes && files <= BACKUP_LIMITS.files;
 }
 
-export function refuseLargeBackup(bytes: number, files?: number): void {
+export function checkBackupSize(bytes: number, files?: number): void {
   if (!isWithinLimits(bytes, files)) throw new PlanError(`It is too large. ${LIMITS_MESSAGE}`);
 }

@@ -7,7 +7,7 @@ import {
   PROJECTS_FOLDER,
   indexSchema,
   pathAsWritten,
-  refuseLargeBackup,
+  checkBackupSize,
 } from '@/formats/backup/contents';
 import { readEnvelope } from '@/formats/envelope/read';
 import { unzipWithinLimits } from '@/formats/unzip';
@@ -31,7 +31,7 @@ async function unpack(
   report: ReportProgress,
   device: Pick<Device, 'sha256'>,
 ): Promise<Backup> {
-  const found = await unzipWithinLimits(zip, refuseLargeBackup, (share) => report(share / 2));
+  const found = await unzipWithinLimits(zip, checkBackupSize, (share) => report(share / 2));
   const files = new Map([...found].map(([path, bytes]) => [pathAsWritten(path), bytes]));
   const { madeAt, checksums, archived } = readIndex(files.get(INDEX_PATH));
 

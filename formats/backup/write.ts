@@ -25,7 +25,7 @@ interface BackupTools {
   report: ReportProgress;
 }
 
-function refuseOverLimits(bytes: number, files?: number) {
+function checkLimits(bytes: number, files?: number) {
   if (isWithinLimits(bytes, files)) return;
   throw new PlanError(`${LIMITS_MESSAGE} Untick some projects, and back them up separately.`);
 }
@@ -82,7 +82,7 @@ export async function writeBackup(
   const total = { bytes: 0, files: 0 };
 
   async function add(path: string, bytes: Uint8Array) {
-    refuseOverLimits((total.bytes += bytes.length), ++total.files);
+    checkLimits((total.bytes += bytes.length), ++total.files);
     files.file(path, bytes, { date: new Date(now), createFolders: false });
     index.checksums[path] = await device.sha256(bytes);
     await report(total.files / (projects.length + imageNames.size + 1) / 2);
@@ -100,6 +100,6 @@ export async function writeBackup(
   await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)));
 
   const zip = await pack(files, (share) => report((1 + share) / 2));
-  refuseOverLimits(zip.length);
+  checkLimits(zip.length);
   return zip;
 }

@@ -2,7 +2,7 @@ import { PLAN_LIMITS } from '@/constants/limits';
 import { describeProblem, valueAt } from '@/formats/envelope/problems';
 import { repairNotes } from '@/formats/envelope/repairNotes';
 import { FORMAT_VERSION, envelopeSchema, type Envelope } from '@/formats/envelope/schema';
-import { refuseLargeFile } from '@/formats/envelope/size';
+import { checkFileSize } from '@/formats/envelope/size';
 import { toProject } from '@/formats/envelope/toProject';
 import { envelopeFromVersion1 } from '@/formats/version1/envelope';
 import { tidy } from '@/planning/dependencies/settle';
@@ -66,7 +66,7 @@ function checkIds(envelope: Envelope): void {
 
 /** Keeps the ids and stamps that are written. Throws a `PlanError` that gives the cause. */
 export function readEnvelope(text: string): ReceivedPlan {
-  refuseLargeFile(text.length);
+  checkFileSize(text.length);
   const json = upToDate(parseJson(text));
   const result = envelopeSchema.safeParse(json);
   if (!result.success) throw new PlanError(describeProblem(json, result.error.issues[0]));

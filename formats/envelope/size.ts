@@ -5,7 +5,7 @@ export function megabytesText(bytes: number): string {
   return `${bytes / 2 ** 20} MB`;
 }
 
-export function refuseLargeFile(bytes: number): void {
+export function checkFileSize(bytes: number): void {
   const limit = IMPORT_LIMITS.fileBytes;
   if (bytes <= limit) return;
   throw new PlanError(`Files can be up to ${megabytesText(limit)}, and this one is larger.`);

@@ -1,4 +1,4 @@
-import { refuseLargeFile } from '@/formats/envelope/size';
+import { checkFileSize } from '@/formats/envelope/size';
 import { PlanError } from '@/planning/planError';
 
 const SAVE_AS_CSV = 'choose Save As, then “CSV UTF-8”';
@@ -31,14 +31,14 @@ export function isZip(bytes: Uint8Array): boolean {
   return beginningOf(bytes).startsWith('PK\x03\x04');
 }
 
-export function refuseOtherFormat(text: string): void {
+export function checkFormat(text: string): void {
   const format = OTHER_FORMATS.find(({ signature }) => signature.test(text));
   if (format) throw new PlanError(format.message);
 }
 
 export function decodeText(bytes: Uint8Array): string {
-  refuseLargeFile(bytes.length);
-  refuseOtherFormat(beginningOf(bytes));
+  checkFileSize(bytes.length);
+  checkFormat(beginningOf(bytes));
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {

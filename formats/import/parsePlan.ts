@@ -1,5 +1,5 @@
-import { refuseLargeFile } from '@/formats/envelope/size';
-import { NOT_UTF8_MESSAGE, refuseOtherFormat } from '@/formats/import/decodeText';
+import { checkFileSize } from '@/formats/envelope/size';
+import { NOT_UTF8_MESSAGE, checkFormat } from '@/formats/import/decodeText';
 import { parseSheet } from '@/formats/import/sheet/parseSheet';
 import { splitRows } from '@/formats/import/sheet/splitRows';
 import { checkTaskCount } from '@/formats/import/taskLimit';
@@ -35,8 +35,8 @@ export async function parseWorkbook(zip: Uint8Array, fileName = ''): Promise<Par
 
 /** The slow step, done once. The file's name only names the project, and pasted text has none. */
 export function parsePlan(text: string, fileName = ''): ParsedPlan {
-  refuseLargeFile(text.length);
-  refuseOtherFormat(text);
+  checkFileSize(text.length);
+  checkFormat(text);
   // JSON has commas and dates enough to pass for a sheet.
   if (/^\s*(\[\s*)?\{\s*"/.test(text)) throw new PlanError(NO_PLAN_MESSAGE);
   // UTF-16 without a byte-order mark decodes as UTF-8, with a null beside each letter.

@@ -31,7 +31,7 @@ const NO_WORKBOOK =
 /** A painted timeline is mostly cells with a colour and no value, which are slow to parse. */
 const EMPTY_CELL = /<c r="\w+"(?: s="\d+")?\/>/g;
 
-function refuseLargeWorkbook(bytes: number): void {
+function checkWorkbookSize(bytes: number): void {
   if (bytes <= IMPORT_LIMITS.fileBytes) return;
   throw new PlanError(
     `A workbook can unpack to ${megabytesText(IMPORT_LIMITS.fileBytes)}, and this one is larger. Save the sheet with the plan by itself.`,
@@ -91,7 +91,7 @@ function tabsIn(files: Map<string, Uint8Array>): Tab[] {
 
 /** The sheets of an .xlsx file, in the order of their tabs. A formula gives its saved result. */
 export async function readWorkbook(zip: Uint8Array): Promise<Tab[]> {
-  const files = await unzipWithinLimits(zip, refuseLargeWorkbook).catch((cause: unknown) => {
+  const files = await unzipWithinLimits(zip, checkWorkbookSize).catch((cause: unknown) => {
     throw cause instanceof PlanError ? cause : new PlanError(DAMAGED, { cause });
   });
   return tabsIn(files);
