@@ -1,4 +1,3 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Share } from 'react-native';
 
@@ -22,11 +21,5 @@ export const phoneLinks: Links = {
     // Android ignores `url`, so a link goes as the message.
     const { action } = await Share.share({ message: text });
     return action !== Share.dismissedAction;
-  },
-
-  readClipboard: () => getStringAsync(),
-
-  async writeClipboard(text) {
-    await setStringAsync(text);
   },
 };

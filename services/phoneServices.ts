@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { expo } from '@/app.json';
 import { unconnectedBilling } from '@/services/billing.service';
+import { phoneClipboard } from '@/services/clipboard.service';
 import { createDevice } from '@/services/device.service';
 import { createGoogleDrive } from '@/services/drive/googleDrive.service';
 import { phoneFiles } from '@/services/files.service';
@@ -30,6 +31,7 @@ export function createPhoneServices(): Services {
     printer: phonePrinter,
     pictures: phonePictures,
     links: phoneLinks,
+    clipboard: phoneClipboard,
     drive: createGoogleDrive(expo.ios.bundleIdentifier),
   };
 }

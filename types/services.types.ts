@@ -6,7 +6,7 @@ import type { Drive } from '@/types/drive.types';
 import type { HolidaySource } from '@/types/holidays.types';
 import type { Notifier } from '@/types/notifications.types';
 import type { ImageFiles, PhotoPicker } from '@/types/photos.types';
-import type { Files, Links, Pictures, Printer } from '@/types/sharing.types';
+import type { Clipboard, Files, Links, Pictures, Printer } from '@/types/sharing.types';
 import type { KeyValueStore } from '@/types/storage.types';
 
 /** Everything outside the app. An entry point builds one set and hands it in. */
@@ -23,6 +23,7 @@ export interface Services {
   printer: Printer;
   pictures: Pictures;
   links: Links;
+  clipboard: Clipboard;
   /** Null in a build with no Google client id. */
   drive: Drive | null;
 }

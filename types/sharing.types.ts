@@ -112,12 +112,16 @@ export interface UnseenChanges {
   hasMore: boolean;
 }
 
+/** A link arrives as a URL, and leaves in a text message. */
 export interface Links {
   /** Reports each URL that opens the app, whole, to one listener. Returns a way to stop. */
   watch(listener: (url: string) => void): () => void;
   /** False when the share sheet was closed unused, which only iOS reports. */
   shareText(text: string): Promise<boolean>;
+}
+
+export interface Clipboard {
   /** Only on a tap, since iOS asks the user. Empty when they refuse. */
-  readClipboard(): Promise<string>;
-  writeClipboard(text: string): Promise<void>;
+  read(): Promise<string>;
+  write(text: string): Promise<void>;
 }

@@ -10,13 +10,13 @@ import { useServices } from '@/hooks/useApp';
 import { recentErrors } from '@/utils/log';
 
 export function CrashScreen({ onLeave }: { onLeave(): void }) {
-  const { links } = useServices();
+  const { clipboard } = useServices();
   const [note, setNote] = useState('The details hold nothing from your plans.');
   const attempt = useAttempt(setNote);
 
   async function copyDetails() {
     const build = `${expo.name} ${expo.version} on ${Platform.OS} ${Platform.Version}`;
-    await links.writeClipboard(`${build}\n\n${recentErrors()}`);
+    await clipboard.write(`${build}\n\n${recentErrors()}`);
     setNote('Copied. Paste them into your report.');
   }
 

@@ -19,7 +19,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { logError } from '@/utils/log';
 
 export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
-  const { files, links } = useServices();
+  const { files, clipboard } = useServices();
   const openText = useOpenText();
   const { isShort } = useWindowLayout();
   const [text, setText] = useState('');
@@ -37,7 +37,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   }
 
   async function paste() {
-    const pasted = await links.readClipboard().catch((error) => {
+    const pasted = await clipboard.read().catch((error) => {
       logError('clipboard', error);
       return '';
     });

@@ -13,8 +13,6 @@ function takeIncomingUrl(): string | null {
   return url;
 }
 
-const copyText = (text: string) => navigator.clipboard.writeText(text);
-
 /** `#<payload>` or `?open=<url>` on the page's address is an incoming link. Sharing copies. */
 export const browserLinks: Links = {
   watch(listener) {
@@ -27,7 +25,5 @@ export const browserLinks: Links = {
     deliver();
     return () => window.removeEventListener('hashchange', deliver);
   },
-  shareText: (text) => copyText(text).then(() => true),
-  readClipboard: () => navigator.clipboard.readText(),
-  writeClipboard: copyText,
+  shareText: (text) => navigator.clipboard.writeText(text).then(() => true),
 };

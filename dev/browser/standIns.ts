@@ -21,5 +21,9 @@ export function createBrowserStandIns(): Partial<Services> {
     printer: browserPrinter,
     pictures: browserPictures,
     links: browserLinks,
+    clipboard: {
+      read: () => navigator.clipboard.readText(),
+      write: (text) => navigator.clipboard.writeText(text),
+    },
   };
 }

@@ -11,7 +11,7 @@ import { createFakeImageFiles, createFakePhotoPicker } from '@/test/fakes/photos
 import { createFakePrinter } from '@/test/fakes/printer';
 import type { MomentPickerProps } from '@/types/device.types';
 import type { Drive } from '@/types/drive.types';
-import type { Pictures } from '@/types/sharing.types';
+import type { Clipboard, Pictures } from '@/types/sharing.types';
 
 function FakeMomentPicker(props: MomentPickerProps) {
   return <View testID="moment-picker" {...props} />;
@@ -19,6 +19,11 @@ function FakeMomentPicker(props: MomentPickerProps) {
 
 /** Gives the drawing's own text in place of a PNG, so that a test can read it. */
 const fakePictures: Pictures = { makePng: async ({ svg }) => Buffer.from(svg) };
+
+function createFakeClipboard(): Clipboard {
+  let held = '';
+  return { read: async () => held, write: async (text) => void (held = text) };
+}
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -37,6 +42,7 @@ export function createFakeServices() {
     printer: createFakePrinter(),
     pictures: fakePictures,
     links: createFakeLinks(),
+    clipboard: createFakeClipboard(),
     drive: null as Drive | null,
   };
 }

@@ -55,7 +55,7 @@ test("the crash screen copies the app's version and what went wrong", async () =
 
   await app.press('Tiling', /^Start, /, 'Copy details');
 
-  expect(app.services.links.clipboard.text).toMatch(
+  expect(await app.services.clipboard.read()).toMatch(
     /^Spanwise \d.*\[crash\] Error The picker is broken/s,
   );
 });

@@ -21,7 +21,7 @@ async function receive(app: RunningApp, url: string) {
 
 async function paste(text: string, options: Parameters<typeof launchApp>[0] = {}) {
   const app = await launchApp(options);
-  app.services.links.clipboard.text = text;
+  await app.services.clipboard.write(text);
   await app.press('Import', 'Paste');
   return app;
 }
