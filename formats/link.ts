@@ -1,7 +1,7 @@
 import { fromUint8Array, toUint8Array } from 'js-base64';
 
 import { IMPORT_LIMITS } from '@/constants/limits';
-import { gunzipWithin, gzipWithin } from '@/formats/envelope/gzip';
+import { gunzipWithin, gzipWithin } from '@/formats/compression';
 import { readEnvelope } from '@/formats/envelope/read';
 import { megabytesText } from '@/formats/envelope/size';
 import { writeEnvelope } from '@/formats/envelope/write';

@@ -16,8 +16,9 @@ export const IMAGES_FOLDER = `${FOLDER}/images/`;
 /** Unpacking may number the folder ("Spanwise backup 2"), or put it in one named after the zip. */
 const FOLDER_AS_UNPACKED = new RegExp(`^(${FOLDER}[^/]*/)+`);
 
-/** The path that a file was written with, also in a backup that was unpacked and zipped again. */
-export const pathAsWritten = (path: string) => path.replace(FOLDER_AS_UNPACKED, `${FOLDER}/`);
+/** The same for a file after its backup was unpacked and zipped again. A Mac splits é into e and ´. */
+export const comparablePath = (path: string) =>
+  path.replace(FOLDER_AS_UNPACKED, `${FOLDER}/`).normalize('NFC');
 
 export const LIMITS_MESSAGE = `A backup can hold up to ${megabytesText(BACKUP_LIMITS.bytes)} in ${countText(BACKUP_LIMITS.files, 'file')}.`;
 

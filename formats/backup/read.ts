@@ -5,9 +5,9 @@ import {
   IMAGES_FOLDER,
   INDEX_PATH,
   PROJECTS_FOLDER,
-  indexSchema,
-  pathAsWritten,
   checkBackupSize,
+  comparablePath,
+  indexSchema,
 } from '@/formats/backup/contents';
 import { readEnvelope } from '@/formats/envelope/read';
 import { unzipWithinLimits } from '@/formats/unzip';
@@ -32,15 +32,15 @@ async function unpack(
   device: Pick<Device, 'sha256'>,
 ): Promise<Backup> {
   const found = await unzipWithinLimits(zip, checkBackupSize, (share) => report(share / 2));
-  const files = new Map([...found].map(([path, bytes]) => [pathAsWritten(path), bytes]));
+  const files = new Map([...found].map(([path, bytes]) => [comparablePath(path), bytes]));
   const { madeAt, checksums, archived } = readIndex(files.get(INDEX_PATH));
 
   const projects: Project[] = [];
   const images = new Map<string, Uint8Array>();
   for (const [path, checksum] of Object.entries(checksums)) {
-    const bytes = files.get(path);
+    const bytes = files.get(comparablePath(path));
     if (!bytes || (await device.sha256(bytes)) !== checksum) {
-      throw new Error(`${path} is missing or changed`);
+      throw new Error(`A file is missing or changed: ${path}`);
     }
     if (path.startsWith(PROJECTS_FOLDER)) {
       const { project } = readEnvelope(strFromU8(bytes));
@@ -51,7 +51,7 @@ async function unpack(
 
   if (projects.length === 0) throw new Error('There is no project');
   for (const { fileName } of projects.flatMap((project) => project.images)) {
-    if (!images.has(fileName)) throw new Error(`${fileName} is missing`);
+    if (!images.has(fileName)) throw new Error(`An image is missing: ${fileName}`);
   }
   return { madeAt: Date.parse(madeAt), projects, images };
 }

@@ -47,8 +47,7 @@ function projectFile(project: Project): Uint8Array {
 
 /**
  * Not by fflate: `zipSync` cannot report progress, and `Zip` puts each file's length after the file,
- * which `unzipWithinLimits` and some unzip apps cannot follow. Nothing is compressed, as a JPEG is
- * already.
+ * which some unzip apps cannot follow. Nothing is compressed, as a JPEG is already.
  */
 function pack(files: JSZip, report: ReportProgress): Promise<Uint8Array> {
   const stream = files.generateInternalStream({ type: 'uint8array' });

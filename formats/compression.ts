@@ -17,6 +17,8 @@ const DEFLATE_METHOD = 8;
 const MEMORY_LEVEL = 7;
 /** The largest window, 15, plus 16 to ask for gzip. */
 const GZIP_WINDOW_BITS = 31;
+/** Negative to ask for no header at all, as inside a zip. */
+const RAW_WINDOW_BITS = -15;
 
 /** Past this a link is long however hard it is squeezed, so speed counts for more. */
 const THOROUGH_BYTES = 96 * 1024;
@@ -47,14 +49,23 @@ export function gzipWithin(bytes: Uint8Array, limit: number): Uint8Array | null 
   return isWhole ? stream.output.subarray(0, stream.total_out) : null;
 }
 
-export function gunzipWithin(
+function unpackWithin(
   bytes: Uint8Array,
   limit: number,
+  windowBits: number,
 ): Uint8Array | 'cut' | 'damaged' | 'tooLarge' {
   const stream = streamOf(bytes, limit + 1);
-  zlibInflateInit2(stream, GZIP_WINDOW_BITS);
+  zlibInflateInit2(stream, windowBits);
   const status = zlibInflate(stream, Z_FINISH);
   if (stream.total_out > limit) return 'tooLarge';
   if (status === Z_STREAM_END) return stream.output.subarray(0, stream.total_out);
   return status === Z_BUF_ERROR ? 'cut' : 'damaged';
+}
+
+export function gunzipWithin(bytes: Uint8Array, limit: number) {
+  return unpackWithin(bytes, limit, GZIP_WINDOW_BITS);
+}
+
+export function inflateWithin(bytes: Uint8Array, limit: number) {
+  return unpackWithin(bytes, limit, RAW_WINDOW_BITS);
 }
