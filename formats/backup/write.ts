@@ -51,12 +51,20 @@ function projectFile(project: Project): Uint8Array {
  */
 function pack(files: JSZip, report: ReportProgress): Promise<Uint8Array> {
   const stream = files.generateInternalStream({ type: 'uint8array' });
+  let isPaused = false;
+
+  async function pauseToReport(percent: number) {
+    // A file's chunks come all at once. A wait for each would end the later pauses early.
+    if (isPaused) return;
+    isPaused = true;
+    stream.pause();
+    await report(percent / 100);
+    isPaused = false;
+    stream.resume();
+  }
+
   return new Promise((resolve, reject) => {
-    function pauseToReport({ percent }: JSZip.JSZipMetadata) {
-      stream.pause();
-      report(percent / 100).then(() => stream.resume(), reject);
-    }
-    stream.accumulate(pauseToReport).then(resolve, reject);
+    stream.accumulate(({ percent }) => pauseToReport(percent).catch(reject)).then(resolve, reject);
   });
 }
 

@@ -8,6 +8,7 @@ import { readReceived } from '@/formats/received';
 import { createFakeDevice } from '@/test/fakes/device';
 import { createFakeImageFiles } from '@/test/fakes/photos';
 import { NOW, aProject, aTask, anImage } from '@/test/support/builders';
+import type { ReportProgress } from '@/types/storage.types';
 
 const INDEX = 'Spanwise backup/index.json';
 const device = createFakeDevice({ now: () => NOW });
@@ -63,17 +64,37 @@ test("an image that holds a zip's own markers comes back byte for byte", async (
   expect(strFromU8(images.get('tiles.jpg')!, true)).toBe(image);
 });
 
-test('progress keeps moving while one large image is packed', async () => {
-  const imageFiles = createFakeImageFiles(new Map([['tiles.jpg', btoa('x'.repeat(2 ** 20))]]));
-  const percents = new Set<number>();
+describe('while a backup is packed', () => {
+  function packTenImages(onProgress: ReportProgress) {
+    const images = Array.from({ length: 10 }, (_, place) =>
+      anImage('Task', { id: `image-${place}`, fileName: `${place}.jpg` }),
+    );
+    const imageFiles = createFakeImageFiles(
+      new Map(images.map(({ fileName }) => [fileName, btoa('x'.repeat(100_000))])),
+    );
+    return writeBackup([{ ...kitchen, images }], { imageFiles, device, report: onProgress });
+  }
 
-  await writeBackup([kitchen], {
-    imageFiles,
-    device,
-    report: async (share) => void percents.add(Math.floor(share * 100)),
+  test('progress moves with every file', async () => {
+    const shares: number[] = [];
+
+    await packTenImages(async (share) => void shares.push(share));
+
+    const steps = [...shares, 1].map((share, place) => share - (shares[place - 1] ?? 0));
+    expect(Math.max(...steps)).toBeLessThan(0.05);
   });
 
-  expect([...percents]).toEqual(expect.arrayContaining([70, 75, 80]));
+  test('each report is awaited before the next is made', async () => {
+    const events: string[] = [];
+
+    await packTenImages(async () => {
+      events.push('report');
+      await new Promise(setImmediate);
+      events.push('drawn');
+    });
+
+    expect(events.join()).not.toContain('report,report');
+  });
 });
 
 test('an image that has not arrived from Drive is left out, and the backup still reads', async () => {
