@@ -51,8 +51,8 @@ type Totals = Work & Pick<PhaseRow, 'taskCount' | 'span'>;
 /** Inner phases are added up first, so that each task is counted once however deep it stands. */
 const totalsByPhase = perOutline((outline) => {
   const totals = new Map<string, Totals>();
-  for (const item of phasesInOrder(outline.phases).slice().reverse()) {
-    const children = childrenOf(outline, item.id);
+  for (const phase of phasesInOrder(outline.phases).slice().reverse()) {
+    const children = childrenOf(outline, phase.id);
     const tasks = children.filter(isTask);
     const sum = { ...workOf(tasks), taskCount: tasks.length, span: overallSpan(tasks) };
     for (const child of children) {
@@ -63,7 +63,7 @@ const totalsByPhase = perOutline((outline) => {
       sum.taskCount += inner.taskCount;
       sum.span = overallSpan([inner.span, sum.span ?? inner.span]);
     }
-    totals.set(item.id, sum);
+    totals.set(phase.id, sum);
   }
   return totals;
 });

@@ -34,6 +34,7 @@ function emptiedTombstones({ tombstones, conflicts }: Project): Tombstone[] {
   );
   return tombstones.flatMap((tombstone) => {
     const { id, stamp, record } = tombstone;
+    // With no stamp, nobody deleted the record itself: it went with its task, and returns with it.
     const returnsWithIds = !stamp && record ? taskIdsOf(record) : [id];
     if (returnsWithIds.some((each) => idsToReview.has(each))) return tombstone;
     return stamp ? { ...tombstone, record: null } : [];
