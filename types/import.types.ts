@@ -14,6 +14,7 @@ export type ColumnRole =
   | 'outline'
   | 'id'
   | 'predecessors'
+  | 'successors'
   | 'people'
   | 'colour'
   | 'fixed'

@@ -9,6 +9,7 @@ export const ROLE_NAMES: Record<ColumnRole, string> = {
   people: 'People',
   progress: 'Progress',
   predecessors: 'Predecessors',
+  successors: 'Successors',
   notes: 'Notes',
   milestone: 'Milestone',
   phase: 'Phase',

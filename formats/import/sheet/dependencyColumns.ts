@@ -1,6 +1,5 @@
 import { cellText, type Line } from '@/formats/import/sheet/cells';
 import { bareReferences, createDirectory, keyOf } from '@/formats/import/sheet/directory';
-import { isSuccessorsHeader } from '@/formats/import/sheet/headerWords';
 import { readPredecessor, readList } from '@/formats/import/sheet/predecessorText';
 import type {
   ColumnRoles,
@@ -24,22 +23,18 @@ function endsOf<Row>(side: Side, own: Row, named: Row): Ends<Row> {
   return side === 'predecessor' ? { from: named, to: own } : { from: own, to: named };
 }
 
-/** Jira repeats the column for each further dependency. */
-function predecessorColumns({ columns }: Sheet, roles: ColumnRoles): number[] {
-  const header = columns.find(({ index }) => index === roles.predecessors)?.header;
-  return columns.filter((column) => column.header === header).map(({ index }) => index);
-}
-
-/** They are known by their header alone, unless the user has given them another use. */
-function successorColumns({ columns }: Sheet, roles: ColumnRoles): number[] {
-  const taken = Object.values(roles);
+/** A side's column and its repeats, since Jira repeats a column for each further dependency. */
+function columnsOf(side: Side, { columns }: Sheet, roles: ColumnRoles): number[] {
+  const own = side === 'predecessor' ? roles.predecessors : roles.successors;
+  const header = columns.find(({ index }) => index === own)?.header;
+  const usedOtherwise = Object.values(roles).filter((index) => index !== own);
   return columns
-    .filter(({ header, index }) => isSuccessorsHeader(header) && !taken.includes(index))
+    .filter((column) => column.header === header && !usedOtherwise.includes(column.index))
     .map(({ index }) => index);
 }
 
 export function dependencyColumns(sheet: Sheet, roles: ColumnRoles): number[] {
-  return [...predecessorColumns(sheet, roles), ...successorColumns(sheet, roles)];
+  return SIDES.flatMap((side) => columnsOf(side, sheet, roles));
 }
 
 function cellsIn(lines: Line[], columns: number[]): string[] {
@@ -123,8 +118,8 @@ export function readDependencies(
 ): void {
   if (dependencyColumns(sheet, roles).length === 0) return;
   const cells = {
-    predecessor: cellsIn(lines, predecessorColumns(sheet, roles)),
-    successor: cellsIn(lines, successorColumns(sheet, roles)),
+    predecessor: cellsIn(lines, columnsOf('predecessor', sheet, roles)),
+    successor: cellsIn(lines, columnsOf('successor', sheet, roles)),
   };
   const ids = rowIds(lines, cells, roles, draft.notes);
   const daysPerWeek = 7 - draft.week.weekendDays.length;

@@ -28,7 +28,9 @@ function addsUpRowsAbove(line: Line, lines: Line[], roles: ColumnRoles): boolean
 function leaveOutTotals(lines: Line[], roles: ColumnRoles): void {
   for (const line of lines) {
     const { source, row } = line;
-    if (row.isHeading || !isUndated(row) || cellValue(source, roles.predecessors)) continue;
+    const hasDependency =
+      cellValue(source, roles.predecessors) || cellValue(source, roles.successors);
+    if (row.isHeading || !isUndated(row) || hasDependency) continue;
     if (isNamedTotal(line, roles) || addsUpRowsAbove(line, lines, roles)) {
       row.leftOutBecause = 'is a total';
     }

@@ -28,6 +28,7 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
   predecessors: [
     /\b(pred|predeces\w+|depend[ae]n\w+|depends|prerequisites?|blocked by|waits for)\b|^(starts? )?(after|follows)$|^inward .*blocks/,
   ],
+  successors: [/^(immediate |task )?successors?( s| ids?| tasks?| activit(y|ies))?$/],
   duration: [
     /^(task )?(duration|dauer|duree|duracion|durata|duracao)\b/,
     /\b(duration|length|(work)?days|weeks)\b/,
@@ -57,7 +58,7 @@ export const HEADER_WORDS: Record<ColumnRole, RegExp[]> = {
   ],
 };
 
-/** Columns about the record and not the work, or that only look like another. None is given a role. */
+/** Columns about the record and not the work, or whose cells look like those of another role. */
 export const DECOY_HEADER =
   /\b(created|creation|added|modified|updated|edited|changed|resolved|viewed|timestamp|blocking|successors?|reporter|creator|reviewers?|watchers|tags|labels|priority)\b|^completed (at|on)$/;
 
@@ -72,18 +73,11 @@ export function headerWords(header: string): string {
     .trim();
 }
 
-export function isSuccessorsHeader(cell: string): boolean {
-  return /^(immediate |task )?successors?( s| ids?| tasks?| activit(y|ies))?$/.test(
-    headerWords(cell),
-  );
-}
-
 export function isKnownHeader(cell: string): boolean {
   const words = headerWords(cell);
   if (words === '' || /\d/.test(words)) return false;
-  return (
-    isSuccessorsHeader(cell) ||
-    Object.values(HEADER_WORDS).some((patterns) => patterns.some((pattern) => pattern.test(words)))
+  return Object.values(HEADER_WORDS).some((patterns) =>
+    patterns.some((pattern) => pattern.test(words)),
   );
 }
 

@@ -18,13 +18,12 @@ import {
   SECONDARY_HEADER,
   isHeaderFor,
   isKnownHeader,
-  isSuccessorsHeader,
 } from '@/formats/import/sheet/headerWords';
 import { isMilestoneMark, isNo, isPhaseMark, isYes } from '@/formats/import/sheet/marks';
 import { namesParents, namesPredecessors, refersTo } from '@/formats/import/sheet/references';
 import type { ColumnRole, ColumnRoles } from '@/types/import.types';
 
-type Found = Partial<Record<ColumnRole | 'successors', Candidate>>;
+type Found = Partial<Record<ColumnRole, Candidate>>;
 /** If the role has no column yet, gives it the first unused column that passes the test. */
 type Take = (role: ColumnRole, test: (column: Candidate) => unknown) => void;
 
@@ -139,7 +138,10 @@ function takeStructure(names: Candidate, columns: Candidate[], found: Found, tak
 /** Gives roles first by header, where the cells suit it, and then by the cells alone. */
 export function guessRoles(candidates: Candidate[]): ColumnRoles {
   const columns = candidates.filter(({ words }) => !DECOY_HEADER.test(words));
-  const found: Found = { successors: candidates.find(({ header }) => isSuccessorsHeader(header)) };
+  // Successors are among the decoys, so that they are never taken for predecessors or parents.
+  const found: Found = {
+    successors: candidates.find(({ header }) => isHeaderFor('successors', header)),
+  };
   function free(): Candidate[] {
     const taken = Object.values(found);
     return columns.filter((column) => !taken.includes(column));

@@ -12,7 +12,7 @@ const ABOUT_AS_MANY = 0.75;
 interface Table {
   sheet: Sheet;
   isHidden: boolean;
-  /** Rows with two of a start, an end, a duration and predecessors. A log has only one date a row. */
+  /** Rows with two of a start, an end, a duration and dependencies. A log has only one date a row. */
   scheduledRows: number;
   /** Rows with at least one of those. */
   datedRows: number;
@@ -21,7 +21,7 @@ interface Table {
 
 function tableOf(sheet: Sheet, { isHidden }: Tab): Table {
   const roles = sheet.guessedRoles;
-  const columns = [roles.start, roles.end, roles.duration, roles.predecessors];
+  const columns = [roles.start, roles.end, roles.duration, roles.predecessors ?? roles.successors];
   const counts = sheet.rows
     .filter((row) => cellValue(row, roles.name))
     .map((row) => columns.filter((column) => cellValue(row, column)).length);

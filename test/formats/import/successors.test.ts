@@ -28,6 +28,36 @@ test('a successors column that is given another use makes no dependencies', () =
   expect(previewOf(digBefore('2'), { roles: { notes: 3 } }).project.dependencies).toEqual([]);
 });
 
+test('a successors column can be switched off', () => {
+  const { project, sheet } = previewOf(digBefore('2'), { roles: { successors: null } });
+
+  expect(project.dependencies).toEqual([]);
+  expect(sheet?.unreadColumns).toMatchObject([{ header: 'Successors' }]);
+});
+
+test('a column under any header can be chosen as the successors', () => {
+  const rows = ['ID,Task,Days,Leads into', '1,Dig,4,2', '2,Pour,2,'];
+
+  const { project } = previewOf(rows, { roles: { successors: 3 } });
+
+  expect(dependenciesIn(project)).toEqual(['Dig>Pour']);
+});
+
+test('two columns under one header can be chosen as predecessors and as successors', () => {
+  const rows = ['ID,Task,Link,Link', '1,Dig,,', '2,Pour,1,3', '3,Cure,,'];
+
+  const { project, notes } = previewOf(rows, { roles: { predecessors: 2, successors: 3 } });
+
+  expect(dependenciesIn(project)).toEqual(['Dig>Pour', 'Pour>Cure']);
+  expect(notes.filter(({ kind }) => kind === 'leftOut')).toEqual([]);
+});
+
+test('a row that has a successor is no total', () => {
+  const { project } = previewOf(['ID,Task,Successors', '1,Total rewire,2', '2,Plaster,']);
+
+  expect(dependenciesIn(project)).toEqual(['Total rewire>Plaster']);
+});
+
 test.each([
   ['positions', ['Task,Successor', 'Dig,2', 'Pour,3', 'Cure,']],
   ['rows of the sheet', ['Task,Successor(s)', 'Dig,3', 'Pour,4', 'Cure,']],
