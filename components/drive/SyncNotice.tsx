@@ -28,7 +28,7 @@ export function SyncNotice({ project, onlyWhenStuck }: SyncNoticeProps) {
       label: 'Select the files',
       onPress: () => onDrive((sync) => sync.pickAgain(projectId)),
     },
-    stopSharing: { label: 'Stop syncing', onPress: stopSharing },
+    stopSharing: { label: 'Stop sharing', onPress: stopSharing },
     upgrade: {
       label: 'See Premium',
       onPress: () => navigation.navigate('Upgrade', { feature: 'drive' }),

@@ -158,12 +158,12 @@ test('an expired authorisation prompts for sign-in, after which the project sync
   expect(owner.control('Drive: Synced')).toBeOnTheScreen();
 });
 
-test('a participant who is removed in Settings keeps a copy and can stop syncing', async () => {
+test('a participant who is removed in Settings keeps a copy and can stop sharing', async () => {
   const { owner, guest, syncBoth } = await shareBetweenTwoPhones(KITCHEN);
   await owner.press('Settings', `Remove ${DRIVE_LOGINS[1].name}`, 'Remove');
   await syncBoth();
 
-  await guest.press('Stop syncing', 'Stop sharing');
+  await guest.press('Stop sharing', 'Stop sharing');
 
   expect(guest.project()).toMatchObject({ drive: null, tasks: [{ name: 'Tiling' }] });
 });

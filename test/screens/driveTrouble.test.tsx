@@ -68,13 +68,13 @@ test('an owner who is asked again can stop on this device alone', async () => {
   expect(owner.project().drive).toBeNull();
 });
 
-test("an owner's Stop syncing asks, and then ends the others' access", async () => {
+test("an owner's Stop sharing on a notice asks, and then ends the others' access", async () => {
   const { owner, drives } = await shareBetweenTwoPhones(KITCHEN);
   const { fileId } = owner.project().drive!;
   await drives[0].client.upload(fileId, 'damaged');
   await owner.returnToApp();
 
-  await owner.press('Stop syncing', 'Stop sharing');
+  await owner.press('Stop sharing', 'Stop sharing');
 
   expect(await drives[0].client.participants(fileId)).toMatchObject([DRIVE_LOGINS[0]]);
 });
