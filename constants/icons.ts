@@ -47,6 +47,7 @@ export const ICONS = {
   shift: ['arrow.left.and.right', 'swap-horiz'],
   subtract: ['minus', 'remove'],
   sync: ['arrow.triangle.2.circlepath', 'sync'],
+  synced: ['cloud.fill', 'cloud-done'],
   table: ['tablecells', 'grid-on'],
   template: ['square.grid.2x2', 'dashboard'],
   undo: ['arrow.uturn.backward', 'undo'],

@@ -1,10 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Glyph } from '@/components/ui/Glyph';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
-import { SIZE, SPACE, type Tone } from '@/constants/theme';
+import type { IconName } from '@/constants/icons';
+import { CORNER, SIZE, SPACE, type Tone } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/sharing/useSync';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePalette } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Project } from '@/types/project.types';
 import type { SyncState } from '@/types/sync.types';
 
@@ -16,20 +20,41 @@ export const SYNC_TONES: Record<SyncState, Tone> = {
   error: 'danger',
 };
 
+const SYNC_ICONS: Record<SyncState, IconName> = {
+  local: 'sync',
+  synced: 'synced',
+  pending: 'sync',
+  conflict: 'people',
+  error: 'warning',
+};
+
+const ICON_SIZE = 14;
+const DISC_SIZE = ICON_SIZE + 2 * SPACE.xs;
+
 interface SyncTagProps {
   project: Project;
 }
 
+/** In a cramped window it is an icon, which leaves the room to the project's name. */
 export function SyncTag({ project }: SyncTagProps) {
   const navigation = useAppNavigation();
+  const palette = usePalette();
+  const { isCramped } = useWindowLayout();
   const { state, label } = useSyncStatus(project).overall;
+  const tone = SYNC_TONES[state];
   return (
     <Tappable
       aria-label={`Drive: ${label}`}
       onPress={() => navigation.navigate('Drive', { projectId: project.id })}
-      style={styles.target}
+      style={[styles.target, isCramped && styles.iconTarget]}
     >
-      <Tag label={label} tone={SYNC_TONES[state]} />
+      {isCramped ? (
+        <View style={[styles.disc, { backgroundColor: palette[`${tone}Tint`] }]}>
+          <Glyph name={SYNC_ICONS[state]} size={ICON_SIZE} ink={tone} />
+        </View>
+      ) : (
+        <Tag label={label} tone={tone} />
+      )}
     </Tappable>
   );
 }
@@ -41,4 +66,7 @@ const styles = StyleSheet.create({
     maxWidth: '60%',
     justifyContent: 'center',
   },
+  // The target reaches back over the end of the name, so that it takes only the disc's room.
+  iconTarget: { width: SIZE.target, marginLeft: DISC_SIZE - SIZE.target, alignItems: 'flex-end' },
+  disc: { padding: SPACE.xs, borderRadius: CORNER.pill },
 });

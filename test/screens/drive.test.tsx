@@ -1,6 +1,6 @@
 import { DRIVE_LOGINS } from '@/dev/driveLogins';
 import { createFakeDrive } from '@/test/fakes/drive';
-import { launchApp, openProject, type RunningApp } from '@/test/support/app';
+import { launchApp, openProject, resizeWindow, type RunningApp } from '@/test/support/app';
 import { aPhase, aProject, aReminder, aTask } from '@/test/support/builders';
 import { shareBetweenTwoPhones } from '@/test/support/twoPhones';
 
@@ -166,6 +166,15 @@ test('a participant who is removed in Settings keeps a copy and can stop sharing
   await guest.press('Stop sharing', 'Stop sharing');
 
   expect(guest.project()).toMatchObject({ drive: null, tasks: [{ name: 'Tiling' }] });
+});
+
+test('on a narrow phone the sync tag gives up its words but keeps its name', async () => {
+  const { owner } = await shareBetweenTwoPhones(KITCHEN);
+  expect(owner.control('Drive: Synced')).toHaveTextContent('Synced');
+
+  await resizeWindow({ width: 320 });
+
+  expect(owner.control('Drive: Synced')).not.toHaveTextContent('Synced');
 });
 
 test('Stop sharing leaves the owner with a local project', async () => {
