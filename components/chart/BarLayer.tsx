@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
 
 import { cornerOf } from '@/components/chart/BarShape';
 import { PhaseBar } from '@/components/chart/PhaseBar';
@@ -8,7 +9,7 @@ import { CORNER } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { themedStyles } from '@/hooks/useTheme';
 import type { MovePreview } from '@/planning/edits/moveBar';
-import { barBox, middleOf } from '@/planning/geometry/bars';
+import { barBox, middleOf, type DateScale } from '@/planning/geometry/bars';
 import type { Layout, Plan } from '@/planning/geometry/layout';
 import {
   drawnPart,
@@ -35,6 +36,7 @@ interface BarLayerProps {
   slack: ReadonlyMap<string, number> | null;
   stateOf(task: Task): TaskState;
   actions: ChartActions;
+  shownDates: DerivedValue<DateScale>;
 }
 
 /** The today line, and each row's bar with its baseline and where a drag would land it. */
@@ -49,6 +51,7 @@ export function BarLayer({
   slack,
   stateOf,
   actions,
+  shownDates,
 }: BarLayerProps) {
   const styles = useStyles();
   const { rows, today } = plan;
@@ -68,6 +71,7 @@ export function BarLayer({
         task={row}
         isSelected={row.id === selectedId}
         isCritical={isCritical}
+        shownDates={shownDates}
         {...stateOf(row)}
         {...cut(row)}
         {...shared}

@@ -99,6 +99,7 @@ export function ChartLayers({ viewport, scene, liveDrag, actions, moves }: Chart
               firstRow={firstRow}
               endRow={endRow}
               layout={layout}
+              liftedId={drag?.id}
               scene={scene}
               shownDates={shownDates}
             />
@@ -126,6 +127,7 @@ export function ChartLayers({ viewport, scene, liveDrag, actions, moves }: Chart
             baseline={project.baselines.at(0)?.spans}
             liftedId={drag?.id}
             slack={slack}
+            shownDates={shownDates}
           />
           {drag && (
             <LiftedBar

@@ -34,6 +34,7 @@ interface EdgeMarkersProps {
   firstRow: number;
   endRow: number;
   layout: Layout;
+  liftedId?: string;
   scene: SharedValue<Scene>;
   shownDates: DerivedValue<DateScale>;
 }
@@ -47,12 +48,13 @@ export function EdgeMarkers({
   firstRow,
   endRow,
   layout,
+  liftedId,
   scene,
   shownDates,
 }: EdgeMarkersProps) {
   const markers = useSharedValue<Marker[]>([]);
   useAnimatedReaction(
-    () => markersOf(scene.get(), shownDates.get()),
+    () => markersOf(scene.get(), shownDates.get(), liftedId),
     (now, before) => {
       if (!before || !areSameMarkers(now, before)) markers.set(now);
     },

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { BarShape } from '@/components/chart/BarShape';
 import { Handles } from '@/components/chart/Handles';
@@ -11,7 +12,7 @@ import { CORNER, SPACE } from '@/constants/theme';
 import type { ChartActions } from '@/hooks/chart/useChartActions';
 import { useDateText } from '@/hooks/useDateText';
 import { themedStyles, usePalette } from '@/hooks/useTheme';
-import { barBox, barOf } from '@/planning/geometry/bars';
+import { barBox, barOf, offScreenSide, type DateScale } from '@/planning/geometry/bars';
 import type { Layout } from '@/planning/geometry/layout';
 import { describeTask, type TaskState } from '@/planning/progress/taskState';
 import type { Span } from '@/types/calendar.types';
@@ -31,6 +32,7 @@ interface TaskBarProps extends BarProps, TaskState {
   isSelected: boolean;
   /** Null while the critical path is not shown. */
   isCritical: boolean | null;
+  shownDates: DerivedValue<DateScale>;
 }
 
 export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
@@ -41,20 +43,13 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const bar = barOf(task);
   const box = barBox(layout, { start, end }, index, task.isMilestone);
   const label = describeTask(task, props, isCritical === true, dates);
-  const avatarsRoom = task.people.length > 0 ? smallAvatarsWidth(task.people) + SPACE.xs : 0;
   // Where there is no name column, the name beside the bar carries the marks.
   const showsMarks = layout.nameWidth > 0 && hasMarks(props);
   const showsHandles = isSelected && !isLifted && !task.isMilestone;
 
   const marksAndHandles = (showsMarks || showsHandles) && (
     <>
-      {showsMarks && (
-        <View style={[styles.afterBar, { left: box.width + avatarsRoom }]}>
-          <View style={styles.marks}>
-            <TaskMarks {...props} />
-          </View>
-        </View>
-      )}
+      {showsMarks && <MarksAfterBar {...props} barWidth={box.width} />}
       {showsHandles && <Handles bar={box} />}
     </>
   );
@@ -75,6 +70,29 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     </BarShape>
   );
 });
+
+/** They go out of sight with their bar, whose edge marker then stands where they would. */
+function MarksAfterBar(props: TaskBarProps & { barWidth: number }) {
+  const { task, layout, barWidth, shownDates } = props;
+  const { start, end, isMilestone, people } = task;
+  const styles = useStyles();
+  const avatarsRoom = people.length > 0 ? smallAvatarsWidth(people) + SPACE.xs : 0;
+  const whileInSight = useAnimatedStyle(() => {
+    const bar = barBox({ ...layout, ...shownDates.get() }, { start, end }, 0, isMilestone);
+    return { opacity: offScreenSide(bar, 0, layout.gridWidth) === 0 ? 1 : 0 };
+  });
+
+  return (
+    <Animated.View
+      testID="marks"
+      style={[styles.afterBar, { left: barWidth + avatarsRoom }, whileInSight]}
+    >
+      <View style={styles.marks}>
+        <TaskMarks {...props} />
+      </View>
+    </Animated.View>
+  );
+}
 
 const useStyles = themedStyles((palette) => ({
   faint: { opacity: 0.4 },

@@ -104,7 +104,7 @@ function FittedPlan({ project, plan, width }: { project: Project; plan: Plan; wi
       <View style={[styles.header, { height: layout.headerHeight }]} />
       <View style={[styles.rows, { height: layout.gridHeight }]}>
         <View style={grid}>
-          <BarLayer {...rows} window={window} slack={null} />
+          <BarLayer {...rows} window={window} slack={null} shownDates={shownDates} />
         </View>
         <NameLayer {...rows} firstRow={0} endRow={plan.rows.length} shownDates={shownDates} />
       </View>

@@ -11,15 +11,17 @@ export interface Marker {
   colour: RowBar['colour'];
 }
 
+/** A lifted bar has none, since it is under the finger and no longer at its stored dates. */
 export function markersOf(
   { layout, firstRow, bars }: { layout: Layout; firstRow: number; bars: RowBar[] },
   shownDates: DateScale,
+  liftedId?: string,
 ): Marker[] {
   'worklet';
   const scale = { ...layout, ...shownDates };
   const markers: Marker[] = [];
-  bars.forEach(({ span, shape, colour }, offset) => {
-    if (!span) return;
+  bars.forEach(({ id, span, shape, colour }, offset) => {
+    if (!span || id === liftedId) return;
     const box = barBox(scale, span, firstRow + offset, shape === 'milestone');
     const side = offScreenSide(box, 0, layout.gridWidth);
     if (side !== 0) markers.push({ side, y: box.top + box.height / 2, colour });

@@ -63,6 +63,31 @@ describe('edge markers', () => {
 
     expect(countOn(app, 'earlier')).toBe(1);
   });
+
+  test('gain none for a lifted bar whose old place is scrolled out of sight', async () => {
+    const app = await openProject(PLAN);
+    await app.press('Day');
+    const { middle } = barAt(app, 'Tiling');
+
+    const finger = touchDown(middle);
+    await finger.hold();
+    await finger.moveBy(385 - middle.x, 0);
+    await wait(2000);
+
+    expect(isInSight(barAt(app, 'Tiling').middle.x)).toBe(false);
+    expect(countOn(app, 'earlier')).toBe(0);
+  });
+
+  test('take the place of the marks after a bar', async () => {
+    const tasks = [aTask({ name: 'Tiling', isFixed: true }), aTask({ start: '2027-09-01' })];
+    const app = await openProject(aProject({ tasks }));
+    await app.press('Day');
+    expect(app.getByTestId('marks')).toHaveAnimatedStyle({ opacity: 1 });
+
+    await swipe({ x: 300, y: 400 }, -150);
+
+    expect(app.getByTestId('marks')).toHaveAnimatedStyle({ opacity: 0 });
+  });
 });
 
 test('a tap on an edge marker scrolls to its bar', async () => {
