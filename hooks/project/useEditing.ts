@@ -65,19 +65,19 @@ function createEditing(
     return [message, clashWarning(outcome)].filter(Boolean).join('\n');
   }
 
-  function step(undoOrRedo: typeof undoEdit) {
-    const result = undoOrRedo(projectId);
-    if (!wentThrough(result, () => step(undoOrRedo))) return;
+  function step(direction: 'undo' | 'redo') {
+    const result = direction === 'undo' ? undoEdit(projectId) : redoEdit(projectId);
+    if (!wentThrough(result, () => step(direction))) return;
     goToResult(result, true);
     const message = result.isPartial
       ? 'What someone else has changed since stays as it is.'
-      : describeUndo(result);
+      : describeUndo(result, direction);
     const text = withClash(message, result);
     if (text) tell(text);
   }
 
-  const undo = () => step(undoEdit);
-  const redo = () => step(redoEdit);
+  const undo = () => step('undo');
+  const redo = () => step('redo');
 
   /** The Pull in that would use any room that an edit has made. */
   function pullInAfter(before: Project, { project, changes }: EditOutcome): Edit | null {

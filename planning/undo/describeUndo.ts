@@ -6,7 +6,10 @@ import type { Task } from '@/types/records.types';
 import { countText } from '@/utils/countText';
 
 /** What an Undo or Redo did that a single row cannot show, or null when one row shows it all. */
-export function describeUndo({ changes, project }: EditOutcome): string | null {
+export function describeUndo(
+  { changes, project }: EditOutcome,
+  direction: 'undo' | 'redo',
+): string | null {
   const tasksText = (tasks: Task[]) =>
     tasks.length === 1 ? `“${tasks[0].name}”` : countText(tasks.length, 'task');
   const changedIn = (differs: (before: Task, after: Task) => boolean) =>
@@ -33,7 +36,11 @@ export function describeUndo({ changes, project }: EditOutcome): string | null {
   if (changes.baselines.length > 0) return 'Brought back the baseline';
 
   const moved = changedIn((before, after) => !isSameSpan(before, after));
-  if (moved.length > 1) return `Moved ${tasksText(moved)} back`;
+  if (moved.length > 1) {
+    return direction === 'undo'
+      ? `Moved ${tasksText(moved)} back`
+      : `Moved ${tasksText(moved)} again`;
+  }
 
   const ticked = changedIn((before, after) => before.done !== after.done);
   if (ticked.length > 1) {

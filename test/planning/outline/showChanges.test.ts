@@ -53,11 +53,11 @@ test.each([
   ['Changed the notes of “Tile”', updateTask('Tile', { notes: 'Grey grout' })],
   ['Changed the project’s settings', updateSettings({ weekendDays: [5] })],
 ])('what a row cannot show is put in words: %s', (text, edit) => {
-  expect(describeUndo(outcomeOf(edit))).toBe(text);
+  expect(describeUndo(outcomeOf(edit), 'undo')).toBe(text);
 });
 
 test('a change that one row shows needs no words', () => {
-  expect(describeUndo(outcomeOf(updateTask('Tile', { name: 'Tiling' })))).toBeNull();
+  expect(describeUndo(outcomeOf(updateTask('Tile', { name: 'Tiling' })), 'undo')).toBeNull();
 });
 
 test.each([
@@ -66,5 +66,11 @@ test.each([
 ])('a removal with phases in it is put in words: %s', (text, ids) => {
   const project = aProject({ outline: anOutline('Build(Roof(A)) B') });
 
-  expect(describeUndo(applyEdit(project, deleteRows(ids), aContext(project)))).toBe(text);
+  expect(describeUndo(applyEdit(project, deleteRows(ids), aContext(project)), 'undo')).toBe(text);
+});
+
+test('a Redo does not say that tasks moved back', () => {
+  const outcome = outcomeOf(shiftTasks(() => true, 1));
+
+  expect(describeUndo(outcome, 'redo')).toBe('Moved 3 tasks again');
 });
