@@ -1,3 +1,4 @@
+import { leadingSpaces, meantIndents } from '@/formats/import/sheet/indentWidths';
 import { folded } from '@/formats/import/text';
 import { localeDatesOf, type LocaleDates } from '@/formats/quickAdd/localeDates';
 import { readTask, type ReadingContext, type TypedTask } from '@/formats/quickAdd/readTask';
@@ -49,7 +50,16 @@ function withoutMarkers(item: string, locale: LocaleDates): string {
 /** Markdown headings nest as if they stood left of the margin, "#" further out than "##". */
 function typedIndent(line: string): number {
   const level = MARKDOWN_HEADING.exec(line)?.[0].length;
-  return level ? level - MARKDOWN_LEVELS - 1 : line.length - line.trimStart().length;
+  return level ? level - MARKDOWN_LEVELS - 1 : leadingSpaces(line);
+}
+
+/** A single space is a slip, unless the list goes in by one space at a time to a second level. */
+function withoutStraySpaces(lines: ListedLine[]): ListedLine[] {
+  const spaces = lines.map(({ indent }) => Math.max(indent, 0));
+  const hasWiderStep = spaces.slice(1).some((count, above) => count > spaces[above] + 1);
+  if (spaces.includes(1) && spaces.includes(2) && !hasWiderStep) return lines;
+  const meant = meantIndents(spaces);
+  return lines.map((line, index) => (line.indent > 0 ? { ...line, indent: meant[index] } : line));
 }
 
 /** By the text of a line. The list is read again at every keystroke, which changes only one. */
@@ -59,7 +69,7 @@ const cacheFor = memoize((_context: ReadingContext) => new Map<string, TypedTask
 export function readList(list: string, context: ReadingContext): ListedLine[] {
   const cache = cacheFor(context);
   const locale = localeDatesOf(context.dates);
-  return list.split(/\r\n|[\n\r\u2028\u2029]/).flatMap((line, index): ListedLine | [] => {
+  const lines = list.split(/\r\n|[\n\r\u2028\u2029]/).flatMap((line, index): ListedLine | [] => {
     const text = withoutMarkers(plainText(line), locale);
     const isEmptyOrRule = /^[-_=*:： ]*$/.test(text);
     if (isEmptyOrRule) return [];
@@ -71,4 +81,5 @@ export function readList(list: string, context: ReadingContext): ListedLine[] {
     cache.set(text, task);
     return { kind: 'task', ...task, ...place };
   });
+  return withoutStraySpaces(lines);
 }

@@ -6,15 +6,17 @@ const STEP = 2;
 /** A row is looked at once for each lesser indent above it, so this bounds the work. */
 const WIDEST_INDENT = 240;
 
+export const leadingSpaces = (text: string) => text.replace(/\t/g, ' '.repeat(STEP)).search(/\S/);
+
 /** In spaces. */
 export function typedIndent(source: SheetRow, column: number): number {
   if (!cellValue(source, column)) return 0;
-  const spaces = source.cells[column].replace(/\t/g, ' '.repeat(STEP)).search(/\S/);
+  const spaces = leadingSpaces(source.cells[column]);
   return Math.min(spaces + STEP * (source.looks?.[column]?.indent ?? 0), WIDEST_INDENT);
 }
 
-/** The indents that stand for levels. One that is a space away from a commoner one is a typo. */
-export function meantIndents(typed: number[]): Set<number> {
+/** Each indent as it was meant. One that is a space away from a commoner one is a typo for it. */
+export function meantIndents(typed: number[]): number[] {
   const counts = new Map<number, number>();
   for (const indent of typed) counts.set(indent, (counts.get(indent) ?? 0) + 1);
   const commonestFirst = [...counts.keys()].sort(
@@ -24,7 +26,9 @@ export function meantIndents(typed: number[]): Set<number> {
   for (const indent of commonestFirst) {
     if (!meant.has(indent - 1) && !meant.has(indent + 1)) meant.add(indent);
   }
-  return meant;
+  return typed.map(
+    (spaces) => [spaces, spaces - 1].find((indent) => meant.has(indent)) ?? spaces + 1,
+  );
 }
 
 /** Whether every step inwards is the same, and every step outwards is a whole number of them. */

@@ -104,12 +104,10 @@ function markPhases(lines: IndentedLine[], typed: number[], notes: ImportNote[])
 export function readIndents(written: Line[], nameColumn: number, calendar: WorkCalendar) {
   const typed = written.map(({ source }) => typedIndent(source, nameColumn));
   const meant = meantIndents(typed);
-  const nearestMeant = (spaces: number) =>
-    [spaces, spaces - 1].find((indent) => meant.has(indent)) ?? spaces + 1;
   const lines = written.map(({ source, row }, position) => ({
     source,
     row,
-    indent: nearestMeant(typed[position]),
+    indent: meant[position],
     hasSpaces: /^\t*[^\S\t]/.test(source.cells[nameColumn] ?? ''),
     span: writtenSpan(row, calendar),
     isPhase: false,

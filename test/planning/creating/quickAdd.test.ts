@@ -104,6 +104,28 @@ test('an indented heading nests', () => {
   );
 });
 
+test.each([
+  'Walls:\nA\n Roof:\nB',
+  'Walls:\n  A\n Roof:\n  B',
+  'Walls:\n A\n Roof:\n B',
+  'Walls:\n\tA\n Roof:\n\tB',
+])('a stray space nests no heading in %j', (list) => {
+  expect(outlineText(added(list))).toBe('Walls(A) Roof(B)');
+});
+
+test('a stray space leaves an inner heading beside the one before it', () => {
+  expect(outlineText(added('House:\n  Walls:\n    A\n   Roof:\n    B'))).toBe(
+    'House(Walls(A) Roof(B))',
+  );
+});
+
+test.each([
+  ['tabs', 'House:\n\tRoof:\n\t\tA\n\tB'],
+  ['single spaces', 'House:\n Roof:\n  A\n B'],
+])('a list that is indented by %s throughout nests', (_, list) => {
+  expect(outlineText(added(list))).toBe('House(Roof(A) B)');
+});
+
 test('Markdown headings nest by their level', () => {
   expect(outlineText(added('# House\n## Roof\n- A\n## Walls\n- B\n# Yard\n- C'))).toBe(
     'House(Roof(A) Walls(B)) Yard(C)',
