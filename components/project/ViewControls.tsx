@@ -1,3 +1,4 @@
+import { CatchUpPill } from '@/components/catchUp/CatchUpPill';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Glyph } from '@/components/ui/Glyph';
 import { Label } from '@/components/ui/Label';
@@ -25,6 +26,7 @@ export function ViewControls({ projectId, onToday }: ViewControlsProps) {
   const { isCramped } = useWindowLayout();
   const mode = useView(projectId, (view) => view.mode);
   const zoom = useView(projectId, (view) => (view.pinchedWidth === null ? view.zoom : null));
+  const isSelecting = useView(projectId, (view) => Boolean(view.selection));
   const { label, icon } = VIEW_MODES.find(({ value }) => value === mode)!;
   const isIconOnly = isCramped && mode === 'gantt';
 
@@ -58,6 +60,7 @@ export function ViewControls({ projectId, onToday }: ViewControlsProps) {
           <ActionButton look="small" label="Today" onPress={onToday} />
         </>
       )}
+      {mode === 'list' && !isSelecting && <CatchUpPill projectId={projectId} />}
     </Line>
   );
 }

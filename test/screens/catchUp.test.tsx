@@ -44,6 +44,14 @@ async function catchUpFromToday() {
   return app;
 }
 
+test('the List leads into Catch up too', async () => {
+  const app = await openProject(KITCHEN);
+
+  await app.press('View: Gantt', 'List', 'Catch up, 3 tasks behind');
+
+  expect(app.control('Update the plan')).toBeOnTheScreen();
+});
+
 test('a card that needs longer scrolls to the middle, so that its date is in sight', async () => {
   const scroll = jest.spyOn(SectionList.prototype, 'scrollToLocation');
   const app = await openCatchUp();
