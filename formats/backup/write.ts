@@ -1,5 +1,4 @@
-import { strToU8 } from 'fflate';
-import JSZip from 'jszip';
+import { Zip, ZipDeflate, strToU8 } from 'fflate';
 
 import {
   BACKUP_VERSION,
@@ -45,27 +44,14 @@ function projectFile(project: Project): Uint8Array {
   return strToU8(text);
 }
 
-/**
- * Not by fflate: `zipSync` cannot report progress, and `Zip` puts each file's length after the file,
- * which some unzip apps cannot follow. Nothing is compressed, as a JPEG is already.
- */
-function pack(files: JSZip, report: ReportProgress): Promise<Uint8Array> {
-  const stream = files.generateInternalStream({ type: 'uint8array' });
-  let isPaused = false;
-
-  async function pauseToReport(percent: number) {
-    // A file's chunks come all at once. A wait for each would end the later pauses early.
-    if (isPaused) return;
-    isPaused = true;
-    stream.pause();
-    await report(percent / 100);
-    isPaused = false;
-    stream.resume();
+function joined(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  let filled = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
   }
-
-  return new Promise((resolve, reject) => {
-    stream.accumulate(({ percent }) => pauseToReport(percent).catch(reject)).then(resolve, reject);
-  });
+  return bytes;
 }
 
 /** One zip of the projects and their images. An image that has not arrived from Drive is left out. */
@@ -85,14 +71,22 @@ export async function writeBackup(
     checksums: {},
     archived: [],
   };
-  const files = new JSZip();
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
   const total = { bytes: 0, files: 0 };
 
   async function add(path: string, bytes: Uint8Array) {
     checkLimits((total.bytes += bytes.length), ++total.files);
-    files.file(path, bytes, { date: new Date(now), createFolders: false });
+    // Nothing is compressed, as a JPEG is already. Some unzip apps refuse `ZipPassThrough`'s files.
+    const file = new ZipDeflate(path, { level: 0 });
+    file.mtime = now;
+    zip.add(file);
+    file.push(bytes, true);
     index.checksums[path] = await device.sha256(bytes);
-    await report(total.files / (projects.length + imageNames.size + 1) / 2);
+    await report(total.files / (projects.length + imageNames.size + 1));
   }
 
   for (const [place, project] of projects.entries()) {
@@ -105,8 +99,9 @@ export async function writeBackup(
     await add(IMAGES_FOLDER + name, await imageFiles.readBytes(name));
   }
   await add(INDEX_PATH, strToU8(JSON.stringify(index, null, 2)));
+  zip.end();
 
-  const zip = await pack(files, (share) => report((1 + share) / 2));
-  checkLimits(zip.length);
-  return zip;
+  const backup = joined(chunks);
+  checkLimits(backup.length);
+  return backup;
 }
