@@ -26,6 +26,8 @@ interface ConflictOver<Kind extends RecordKind> {
   aspect: string | null;
   /** Null when the edit was a deletion. */
   mine: RecordsByKind[Kind] | null;
+  /** When this device made that deletion, if it had a stamp. */
+  deletedAt?: number;
 }
 
 /** An edit made on this device that a merge set aside. */

@@ -57,6 +57,7 @@ export const conflictSchema = forEachKind<Conflict>((kind) => ({
   recordId: text,
   aspect: text.nullable(),
   mine: RECORD_SCHEMAS[kind].nullable(),
+  deletedAt: number.optional(),
 }));
 
 export const driveStateSchema: z.ZodType<DriveState> = z.object({

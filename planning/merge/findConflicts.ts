@@ -157,7 +157,9 @@ function deletionConflict(merge: Merge, { before, after }: Change<Tombstone>): C
   // It had been deleted, perhaps on this device, and someone else's edit may have brought it back.
   if (before?.stamp) {
     const isBackUnseen = !deletion && isUnseenBy(merge, arrivalOf(current), before.stamp);
-    return isBackUnseen ? conflictOver(before.stamp, kind, id, null, null) : null;
+    if (!isBackUnseen) return null;
+    const deletedAt = timeBy(merge.deviceId, before.stamp);
+    return { ...conflictOver(before.stamp, kind, id, null, null), deletedAt };
   }
 
   // The merge may have deleted it, with work of this device's in it.

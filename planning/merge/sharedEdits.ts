@@ -22,17 +22,17 @@ export function keptDuplicateOf(
  * author too, so that it is told if that edit is set aside in turn.
  */
 export function withSharedEdits(local: Project, merged: Project, deviceId: string): Project {
-  function withThisDevice(stamp: Stamp): Stamp {
+  function withThisDevice(stamp: Stamp, at = local.updatedAt): Stamp {
     if (stamp.by === deviceId) return stamp;
-    return { ...stamp, alsoBy: { ...stamp.alsoBy, [deviceId]: local.updatedAt } };
+    return { ...stamp, alsoBy: { ...stamp.alsoBy, [deviceId]: at } };
   }
 
   // A record whose deletion awaits Review here, and which someone else has now deleted too.
   const deletions = new Map<string, Tombstone>();
-  for (const { recordId, mine } of local.conflicts) {
+  for (const { recordId, mine, deletedAt } of local.conflicts) {
     const tombstone = byId(merged.tombstones).get(recordId);
     if (mine || !tombstone?.stamp) continue;
-    deletions.set(recordId, { ...tombstone, stamp: withThisDevice(tombstone.stamp) });
+    deletions.set(recordId, { ...tombstone, stamp: withThisDevice(tombstone.stamp, deletedAt) });
   }
 
   // A dependency of this device's that the merge dropped as a duplicate.

@@ -214,6 +214,21 @@ describe('work that a deletion hides', () => {
     expect(x.project().conflicts).toMatchObject([{ recordId: 'Walls' }, { recordId: 'A' }]);
   });
 
+  test('is not given up by a deletion that its author made before it', async () => {
+    const { x, y } = await twoPhones();
+    x.edit(deleteTasks(['A']));
+    y.edit(noteOnA('Keep'));
+    await syncInTurn(y, x);
+    x.edit(addDependency('C', 'A'));
+    y.edit(deleteTasks(['A']));
+    await syncInTurn(y, x, y);
+
+    y.edit(deleteTasks(['C']));
+    await syncInTurn(y, x);
+
+    expect(x.project().conflicts.map(({ recordId }) => recordId)).toEqual(['A', 'C']);
+  });
+
   test('stays on offer when it is the deletion of an item that went with its task', async () => {
     const { x, y } = await twoPhones(aKitchen({ checklist: [anItem('A', 'Measure')] }));
     x.edit(removing('checklist', 'A:Measure'));
