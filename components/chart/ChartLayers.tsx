@@ -69,8 +69,9 @@ export function ChartLayers({ viewport, scene, liveDrag, actions, moves }: Chart
   const allRows = { height: (rows.length + 1) * layout.rowHeight };
   const dateProps = { layout, firstDay: window.days.start, lastDay: window.days.end, shownDates };
   const rowProps = { plan, layout, selectedId, landings: preview?.landings, stateOf, actions };
-  const dragRow =
-    !drag || drag.shape === 'new' ? rows.length : rows.findIndex((row) => row.id === drag.id);
+  // A new bar is drawn on the empty row under the last one.
+  const rowOf = (bar: Drag) =>
+    bar.shape === 'new' ? rows.length : rows.findIndex((row) => row.id === bar.id);
   // On Fit's low rows, every arrow at once would be a tangle through the names.
   const showsAllArrows = layout.zoom !== 'fit';
 
@@ -133,8 +134,8 @@ export function ChartLayers({ viewport, scene, liveDrag, actions, moves }: Chart
             <LiftedBar
               drag={drag}
               liveDrag={liveDrag}
-              row={rows[dragRow]}
-              index={dragRow}
+              row={rows[rowOf(drag)]}
+              index={rowOf(drag)}
               layout={layout}
               days={window.days}
             />
@@ -148,7 +149,7 @@ export function ChartLayers({ viewport, scene, liveDrag, actions, moves }: Chart
           drag={drag}
           preview={preview}
           settings={settings}
-          index={dragRow}
+          index={rowOf(drag)}
           layout={layout}
           shownY={shownY}
         />

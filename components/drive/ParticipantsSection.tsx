@@ -22,6 +22,7 @@ import { useProject } from '@/hooks/project/useProject';
 import { useParticipants } from '@/hooks/sharing/useParticipants';
 import { useServices } from '@/hooks/useApp';
 import { themedStyles } from '@/hooks/useTheme';
+import { isOwner } from '@/stores/sync/status';
 import type { DriveState } from '@/types/sync.types';
 
 interface ParticipantsSectionProps {
@@ -37,7 +38,6 @@ export function ParticipantsSection({ projectId, drive }: ParticipantsSectionPro
   const attempt = useAttempt();
   const { participants, problem, load, invite, remove } = useParticipants(projectId);
   const [email, setEmail] = useState('');
-  const isOwner = drive.folderId !== null;
 
   async function sendInvitation() {
     if (!(await invite(email))) return;
@@ -61,7 +61,7 @@ export function ParticipantsSection({ projectId, drive }: ParticipantsSectionPro
             </View>
             <TitleAndDetail title={participant.name} detail={participant.email} />
             {participant.role === 'owner' && <Tag label="Owner" />}
-            {participant.role !== 'owner' && isOwner && (
+            {participant.role !== 'owner' && isOwner(drive) && (
               <GlyphButton
                 icon="close"
                 label={`Remove ${participant.name}`}
@@ -71,7 +71,7 @@ export function ParticipantsSection({ projectId, drive }: ParticipantsSectionPro
           </Line>
         ))}
       </Panel>
-      {isOwner && (
+      {isOwner(drive) && (
         <Line>
           <View style={fill}>
             <TextField

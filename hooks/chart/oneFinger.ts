@@ -69,9 +69,9 @@ export function oneFingerGestures(parts: OneFingerParts) {
   const continueDrag = (current: Touch, to: Point) => {
     'worklet';
     if (isScrollingAfterAll(current, to)) {
-      dragging.release(false);
+      dragging.letGo(false);
       updateTouch({ mode: 'scrolling', hasMoved: true });
-    } else if (!isOnlyWobbling(current, to) && dragging.follow(to.x)) {
+    } else if (!isOnlyWobbling(current, to) && dragging.carryTo(to.x)) {
       updateTouch({ hasMoved: true });
     }
   };
@@ -113,7 +113,7 @@ export function oneFingerGestures(parts: OneFingerParts) {
     .onFinalize(({ velocityX, velocityY }, isFinished) => {
       'worklet';
       const current = touch.get();
-      dragging.release(isFinished && current?.hasMoved === true);
+      dragging.letGo(isFinished && current?.hasMoved === true);
       if (!current || current.mode === 'ignored') return;
       const isOnThumb = current.hit.zone === 'rowThumb' || current.hit.zone === 'dayThumb';
       const isThrown = isFinished && current.mode === 'scrolling' && !isOnThumb;
@@ -173,7 +173,7 @@ export function oneFingerGestures(parts: OneFingerParts) {
   const cancelTouch = () => {
     'worklet';
     updateTouch({ mode: 'ignored', isHeld: false });
-    dragging.release(false);
+    dragging.letGo(false);
     scrolling.stopFling();
   };
 

@@ -20,6 +20,8 @@ import { clamp } from '@/utils/clamp';
 
 /** Within this many points of the grid's side, a drag scrolls the chart, faster the nearer it is. */
 const EDGE_REACH = 36;
+/** How far a finger must move towards an edge that it was near to begin with. */
+const MOVE_TO_EDGE = 4;
 const EDGE_POINTS_A_SECOND = 280;
 
 /** A bar that is being dragged: by which part, from which dates, and where the finger has it now. */
@@ -68,7 +70,7 @@ export function useDragging(
     device.haptic('tick');
     setDrag(moved);
   };
-  const showRelease = (dropped: Drag | null) => {
+  const showLetGo = (dropped: Drag | null) => {
     setDrag(null);
     if (dropped) onDrop(dropped);
   };
@@ -82,7 +84,7 @@ export function useDragging(
   };
 
   /** Takes the bar to the finger, and tells whether it is now away from where it was lifted. */
-  const follow = (x: number) => {
+  const carryTo = (x: number) => {
     'worklet';
     const held = liveDrag.get();
     const before = finger.get();
@@ -101,17 +103,17 @@ export function useDragging(
     return days !== 0;
   };
 
-  const release = (isDropped: boolean) => {
+  const letGo = (isDropped: boolean) => {
     'worklet';
     const held = liveDrag.get();
     if (!held) return;
     liveDrag.set(null);
     finger.set(null);
-    scheduleOnRN(showRelease, isDropped ? held : null);
+    scheduleOnRN(showLetGo, isDropped ? held : null);
   };
 
-  useScrollAtEdge(drag !== null, scroll, scene, finger, follow);
-  return { drag, liveDrag, dragging: { lift, follow, release } };
+  useScrollAtEdge(drag !== null, scroll, scene, finger, carryTo);
+  return { drag, liveDrag, dragging: { lift, carryTo, letGo } };
 }
 
 /** Scrolls the dates while a dragging finger is near a side of the grid, and takes the bar along. */
@@ -120,7 +122,7 @@ function useScrollAtEdge(
   scroll: Scroll,
   scene: SharedValue<Scene>,
   finger: SharedValue<Finger | null>,
-  follow: (x: number) => void,
+  carryTo: (x: number) => void,
 ) {
   const scrollAtEdge = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
@@ -130,16 +132,19 @@ function useScrollAtEdge(
       const { x, firstX } = current;
       const { layout } = scene.get();
       // A bar that is lifted near an edge stays put until the finger heads for that edge.
-      const left = Math.min(layout.nameWidth + EDGE_REACH, firstX - 4);
-      const right = Math.max(layout.nameWidth + layout.gridWidth - EDGE_REACH, firstX + 4);
+      const left = Math.min(layout.nameWidth + EDGE_REACH, firstX - MOVE_TO_EDGE);
+      const right = Math.max(
+        layout.nameWidth + layout.gridWidth - EDGE_REACH,
+        firstX + MOVE_TO_EDGE,
+      );
       const depth = clamp((x - clamp(x, [left, right])) / EDGE_REACH, [-1, 1]);
       if (depth === 0) return;
       const seconds = (timeSincePreviousFrame ?? 0) / 1000;
       const points = depth * EDGE_POINTS_A_SECOND * seconds;
       scroll.middleDay.set(scroll.middleDay.get() + points / layout.dayWidth);
-      follow(x);
+      carryTo(x);
     },
-    [finger, scene, scroll, follow],
+    [finger, scene, scroll, carryTo],
   );
   const eachFrame = useFrameCallback(scrollAtEdge, false);
   useEffect(() => eachFrame.setActive(isDragging), [eachFrame, isDragging]);

@@ -65,6 +65,8 @@ export function mergeInOrder<T extends Ordered>(sorted: T[], records: T[]): T[] 
 /**
  * What the orders of new rows between two others begin with. It ends in a mark of their author's,
  * so that two people who add rows at the same place get a run each, and not their rows in turns.
+ * Between "a1" and "a3", the device "…7f3c" has the run "a27f3cV". Its rows get orders that go on
+ * from there and stay below "a27f3cVz", since z is the highest digit.
  */
 function runBetween(above: string | null, below: string | null, authorId: string): string {
   // An order holds only letters and digits, and may not end in 0.

@@ -2,7 +2,7 @@ import { problemOf } from '@/services/drive/driveError';
 import type { Account } from '@/stores/sync/account';
 import { requirePremium, type SyncContext } from '@/stores/sync/context';
 import { NotSharedError, sharedProject } from '@/stores/sync/sharedProject';
-import type { SyncActivity } from '@/stores/sync/status';
+import { isOwner, type SyncActivity } from '@/stores/sync/status';
 import { syncProject } from '@/stores/sync/syncProject';
 import type { DriveState, SyncProblem } from '@/types/sync.types';
 import { logError } from '@/utils/log';
@@ -35,7 +35,7 @@ export function createScheduler(
     const problem = problemOf(error);
     if (problem !== 'notFound') return problem;
     if ((await account.current())?.email !== drive.email) return 'wrongAccount';
-    return drive.folderId ? 'gone' : 'notFound';
+    return isOwner(drive) ? 'gone' : 'notFound';
   }
 
   async function attempt(projectId: string): Promise<SyncProblem | null> {

@@ -8,7 +8,7 @@ import { requireDrive, requirePremium, type SyncContext } from '@/stores/sync/co
 import { ownFolderId, removeAccess } from '@/stores/sync/participants';
 import type { Scheduler } from '@/stores/sync/scheduler';
 import { newlyShared, sharedProject } from '@/stores/sync/sharedProject';
-import { hasUnsentWork } from '@/stores/sync/status';
+import { hasUnsentWork, isOwner } from '@/stores/sync/status';
 import { downloadPlan } from '@/stores/sync/syncProject';
 import type { DriveFile, LeavingRisk, NewDriveFile } from '@/types/drive.types';
 import type { Project } from '@/types/project.types';
@@ -143,7 +143,7 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
     const risks: LeavingRisk[] = [];
     if (hasUnsentWork(project) || hasUnsentImage) risks.push('unsent');
     if (problem) risks.push('unfetched');
-    if (problem && drive.folderId && UNREACHABLE.includes(problem)) risks.push('othersKeepAccess');
+    if (problem && isOwner(drive) && UNREACHABLE.includes(problem)) risks.push('othersKeepAccess');
     return risks;
   }
 
@@ -155,7 +155,7 @@ export function createSharing(context: SyncContext, account: Account, scheduler:
       const risks = risksOfLeaving(shared.project(), problem);
       if (risks.some((risk) => !accepted.includes(risk))) return { outcome: 'askFirst', risks };
       try {
-        if (shared.drive().folderId) await takeOffDrive(projectId, shared.drive());
+        if (isOwner(shared.drive())) await takeOffDrive(projectId, shared.drive());
       } catch (error) {
         logError('stop sharing', error);
         return {

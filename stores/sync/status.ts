@@ -2,7 +2,7 @@ import { tierIncludes } from '@/planning/allowance';
 import { PROBLEMS } from '@/services/drive/driveError';
 import type { Tier } from '@/types/billing.types';
 import type { Project } from '@/types/project.types';
-import type { SyncProblem, SyncStatus } from '@/types/sync.types';
+import type { DriveState, SyncProblem, SyncStatus } from '@/types/sync.types';
 import { countText } from '@/utils/countText';
 
 export interface SyncActivity {
@@ -12,6 +12,8 @@ export interface SyncActivity {
 }
 
 export const IDLE: SyncActivity = { isSyncing: false, problem: null };
+
+export const isOwner = (drive: DriveState) => drive.folderId !== null;
 
 const LOCAL: SyncStatus = {
   state: 'local',

@@ -13,10 +13,13 @@ import type { Project } from '@/types/project.types';
 export async function downloadImages(sync: Sync): Promise<ImagePack | undefined> {
   const { shared } = sync;
   const { packId, pack: known } = shared.drive();
+  // The pack is large, so what it last held decides whether to ask Drive about it at all.
   const expected = compareWithPack(sync, shared.project(), known.imageIds);
+  const wasInStep = !expected.isOutdated && expected.missing.length === 0;
   const mayBeOverwritten = known.mayHaveChanged && shared.project().images.length > 0;
-  if (!expected.isOutdated && expected.missing.length === 0 && !mayBeOverwritten) return;
+  if (wasInStep && !mayBeOverwritten) return;
 
+  // Its revision then decides whether to download it.
   const file = await requireDrive(sync).client.inspect(packId).catch(nullOn('notFound'));
   if (!file || file.isTrashed) throw new DriveError('imagesLost');
   const needsContents = expected.toSave.length > 0 || (expected.isOutdated && file.canEdit);
