@@ -1,4 +1,11 @@
-import { deletedIn, diffProjects, idOf, replaceRecords, withoutChanges } from '@/planning/changes';
+import {
+  addsAny,
+  deletedIn,
+  diffProjects,
+  idOf,
+  replaceRecords,
+  withoutChanges,
+} from '@/planning/changes';
 import { isSameSpan } from '@/planning/dates/days';
 import { settle, tidy } from '@/planning/dependencies/settle';
 import { changedAspects, withAspects } from '@/planning/merge/aspects';
@@ -6,6 +13,7 @@ import { stampChanges } from '@/planning/merge/stamping';
 import { NOBODY, compareStamps, nextEditTime, stampOf } from '@/planning/merge/stamps';
 import { withoutLoopingMoves } from '@/planning/outline/phaseLoops';
 import { withContentsInPlace } from '@/planning/outline/removedPhases';
+import { hasChecklist, progressFields } from '@/planning/progress/progress';
 import { RECORD_KINDS, byId, recordsOf, taskIdsOf, withRecords } from '@/planning/records';
 import { repair } from '@/planning/repair';
 import type { Step } from '@/planning/undo/history';
@@ -57,6 +65,7 @@ function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditC
   if (step.predatesMerge || bringsTasksBack) {
     edited = repair(withoutLoopingMoves(withTasksInUse(edited, project), project), project);
   }
+  if (addsAny(step.checklist)) edited = withProgressUncovered(edited);
 
   const stamped = stampChanges(project, edited, diffProjects(project, edited), deviceId);
   const tasks = withoutSideEffects(stamped, step.tasks, deviceId);
@@ -68,6 +77,16 @@ function editBack(project: Project, step: Step, { deviceId, calendarFor }: EditC
   return step.predatesMerge || hasOtherDates
     ? settle(reverted, diffProjects(project, reverted), calendarFor(reverted.settings))
     : tidy(reverted);
+}
+
+/** Progress that shows again once a checklist is taken back is an edit, like all that Undo restores. */
+function withProgressUncovered(project: Project): Project {
+  const tasks = project.tasks.map((task) =>
+    task.enteredProgress === null || hasChecklist(project, task.id)
+      ? task
+      : { ...task, ...progressFields(task.enteredProgress) },
+  );
+  return { ...project, tasks };
 }
 
 function isEditedByOthers(current: Stamped, afterStep: Stamped, aspect: string, deviceId: string) {

@@ -55,7 +55,7 @@ test('a restored tick counts even if every item is ticked already', async () => 
   expect(taskOn(y, 'A').done).toBe(true);
 });
 
-test('a tick is offered when a checklist that was undone had made it look like a percentage', async () => {
+test('a tick that an Undo uncovers is a new edit, and the percentage that it beats is offered', async () => {
   const { x, y } = await twoPhones();
   x.edit(setDone('A', true));
   y.edit(updateTask('A', { progress: 70 }));
@@ -63,9 +63,23 @@ test('a tick is offered when a checklist that was undone had made it look like a
   await syncInTurn(x, y);
   x.undo();
 
-  await x.sync();
+  await syncInTurn(x, y);
 
-  expect(x.project().conflicts).toMatchObject([{ mine: { done: true } }]);
+  expect(taskOn(y, 'A').done).toBe(true);
+  expect(y.project().conflicts).toMatchObject([{ mine: { progress: 70 } }]);
+});
+
+test('progress that an Undo uncovers is offered when a partner keeps the checklist’s', async () => {
+  const { x, y } = await twoPhones();
+  x.edit(adding('checklist', anItem('A', 'Measure', true)));
+  await syncInTurn(x, y);
+  x.undo();
+  const opened = editorOn(y, 'A');
+  y.edit(saveDraft(opened, withChecklist(opened, [])));
+
+  await syncInTurn(y, x);
+
+  expect(x.project().conflicts).toMatchObject([{ mine: { progress: 0 } }]);
 });
 
 test('a percentage counts again once the checklist that covered it is undone', async () => {
