@@ -1,7 +1,7 @@
 import { diffRecords, replaceRecords } from '@/planning/changes';
 import { dependencyBetween } from '@/planning/dependencies/graph';
 import { looksAlike } from '@/planning/merge/aspects';
-import { NOBODY, stampOf, timeBy } from '@/planning/merge/stamps';
+import { stampOf, timeBy } from '@/planning/merge/stamps';
 import { byId } from '@/planning/records';
 import type { Project } from '@/types/project.types';
 import type { Dependency, RecordKind, Stamp, Stamped, Tombstone } from '@/types/records.types';
@@ -35,10 +35,10 @@ export function withSharedEdits(local: Project, merged: Project, deviceId: strin
     deletions.set(recordId, { ...tombstone, stamp: withThisDevice(tombstone.stamp, deletedAt) });
   }
 
-  // A dependency of this device's that the merge dropped as a duplicate.
+  // A dependency of this device's that has been dropped for a duplicate.
   const dependencies = new Map<string, Dependency>();
   for (const { before, after } of diffRecords(local.tombstones, merged.tombstones)) {
-    if (before?.stamp || after?.stamp?.by !== NOBODY || !after.record) continue;
+    if (before?.stamp || !after?.stamp || !after.record) continue;
     const kept = keptDuplicateOf(after.kind, after.record, merged);
     if (!kept || timeBy(deviceId, stampOf(after.record, 'gap')) === 0) continue;
     dependencies.set(kept.id, {

@@ -83,6 +83,19 @@ describe('a change that two people made alike', () => {
     expect(x.project().conflicts).toMatchObject([{ mine: { fromTaskId: 'B', toTaskId: 'C' } }]);
   });
 
+  test('is offered to both when a Save repeated the dependency and a loop then drops it', async () => {
+    const { x, y, z } = await threePhones();
+    z.edit(addDependency('C', 'B'));
+    const opened = editorOn(y, 'C');
+    x.edit(addDependency('B', 'C'));
+    await syncInTurn(x, y);
+    y.edit(saveDraft(opened, { ...opened, dependencies: [aLink('B', 'C')] }));
+
+    await syncInTurn(y, x, z, x);
+
+    expect(x.project().conflicts).toMatchObject([{ mine: { fromTaskId: 'B', toTaskId: 'C' } }]);
+  });
+
   test('is offered again when the deletion that settled it is set aside as well', async () => {
     const { x, y, z } = await threePhones();
     x.edit(deleteTasks(['A']));
