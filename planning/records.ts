@@ -123,8 +123,8 @@ export function blankDependency(
   return { id, stamps: UNSTAMPED, fromTaskId, toTaskId, lagDays, overlapDays: 0 };
 }
 
-/** A copy to set fields on before it goes into a project. */
-export function copyOf<T extends Stamped>(kind: RecordKind, record: T): T {
+/** The same record as a new object, to set fields on before it goes into a project. */
+export function cloneRecord<T extends Stamped>(kind: RecordKind, record: T): T {
   if (kind !== 'tasks') return { ...record };
   const task = record as T & Task;
   return movedTask(task, task) as T & Task;

@@ -1,6 +1,6 @@
 import { isSameSpan } from '@/planning/dates/days';
 import { enteredProgressOf } from '@/planning/progress/progress';
-import { copyOf } from '@/planning/records';
+import { cloneRecord } from '@/planning/records';
 import { isAlikeButForSpan } from '@/planning/taskFields';
 import type { RecordKind, RecordsByKind, Stamped, Task } from '@/types/records.types';
 import { isEqual } from '@/utils/isEqual';
@@ -117,7 +117,7 @@ export function withAspects<T extends Stamped>(
   source: Stamped,
   taken: readonly string[],
 ): T {
-  const result = copyOf(kind, record);
+  const result = cloneRecord(kind, record);
   for (const aspect of taken) {
     for (const field of FIELDS[kind][aspect]) (result as Values)[field] = (source as Values)[field];
   }

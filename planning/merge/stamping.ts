@@ -6,7 +6,7 @@ import { NOBODY, authorsOf, stampOf } from '@/planning/merge/stamps';
 import {
   RECORD_KINDS,
   byId,
-  copyOf,
+  cloneRecord,
   hasItsTasks,
   recordsOf,
   withRecords,
@@ -101,7 +101,7 @@ function stampChanged(stamping: Stamping, kind: RecordKind, before: Stamped, aft
     const wasCovered = aspect === 'progress' && (before as Task).enteredProgress !== null;
     stamps[aspect] = wasCovered ? stampReplacing({}) : stampOver(stampOf(before, aspect));
   }
-  const stamped = copyOf(kind, after);
+  const stamped = cloneRecord(kind, after);
   stamped.stamps = stamps;
   return stamped;
 }

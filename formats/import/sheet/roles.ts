@@ -32,6 +32,7 @@ const ROLES = Object.keys(HEADER_WORDS) as ColumnRole[];
 const isPrimary = ({ words }: Candidate) => !SECONDARY_HEADER.test(words);
 const holdsDates = mostly(looksLikeDate);
 const holdsQuarters = mostly(isQuarter);
+const dependencyColumn = ({ predecessors, successors }: Found) => predecessors ?? successors;
 
 /** Whether a column's cells suit the role. An exact header needs less proof than a vague one. */
 function fits(role: ColumnRole, isExact: boolean, column: Candidate): boolean {
@@ -129,9 +130,9 @@ function takeStructure(names: Candidate, columns: Candidate[], found: Found, tak
   for (const keys of [names.cells, ids?.cells ?? positions, found.outline?.cells ?? []]) {
     take('predecessors', (column) => column !== ids && namesPredecessors(column, keys, spans));
   }
-  const links = found.predecessors ?? found.successors;
-  take('id', (column) => links && holdsIds(column) && refersTo(links, column.cells));
-  take('id', (column) => column === ids && (!links || refersTo(links, names.cells)));
+  const dependencies = dependencyColumn(found);
+  take('id', (column) => dependencies && holdsIds(column) && refersTo(dependencies, column.cells));
+  take('id', (column) => column === ids && (!dependencies || refersTo(dependencies, names.cells)));
   take('phase', (column) => column.index < names.index && holdsGroups(column, names));
 }
 
@@ -165,7 +166,7 @@ export function guessRoles(candidates: Candidate[]): ColumnRoles {
   takeByHeader('notes', take);
   if (found.name) takeStructure(found.name, free(), found, take);
   // Dependencies without dates need durations, so a lone column of numbers must hold them.
-  const needsDurations = (found.predecessors ?? found.successors) && !found.start && !found.end;
+  const needsDurations = dependencyColumn(found) && !found.start && !found.end;
   const amounts = free().filter(mostly(readAmount));
   if (needsDurations && amounts.length === 1) found.duration ??= amounts[0];
   take('people', (column) => !isKnownHeader(column.header) && holdsPeople(column));
